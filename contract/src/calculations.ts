@@ -1,0 +1,152 @@
+import { z } from 'zod';
+import { idField, textField, timeSchema } from './common';
+
+export const DISCLAIMER = 'For qualified engineers – verify before use.';
+
+export const inputValueSchema = z.union([z.number(), z.string()], 'Give a number or an option.');
+export type InputValue = z.infer<typeof inputValueSchema>;
+
+/** Inputs as a request carries them. A key left out keeps the value that it had. */
+export type InputValues = Record<string, InputValue>;
+
+/** Each value is judged against its own definition, which gives the better message. */
+const sentInputsSchema = z.record(
+  z.string(),
+  z.unknown(),
+  'inputs must map each key to its value.',
+);
+
+/** An input's definition together with its value, so that a revision can draw its own form. */
+export const calcInputSchema = z.object({
+  key: z.string(),
+  label: z.string(),
+  value: inputValueSchema,
+  unit: z.string(),
+  min: z.number().optional(),
+  max: z.number().optional(),
+  whole: z.boolean().optional(),
+  options: z.array(z.string()).optional(),
+  /** Words to show for an option, where they differ from its value. */
+  optionLabels: z.record(z.string(), z.string()).optional(),
+  /** How formulas write it. */
+  symbol: z.string().optional(),
+  group: z.string(),
+  help: z.string().optional(),
+  /** A choice of the designer's, as opposed to a fact or an assumption. */
+  design: z.boolean().optional(),
+});
+export type CalcInput = z.infer<typeof calcInputSchema>;
+
+export const calcResultSchema = z.object({
+  key: z.string(),
+  label: z.string(),
+  symbol: z.string(),
+  value: z.number(),
+  /** The value rounded for reading, with a decimal point and no grouping. */
+  display: z.string(),
+  unit: z.string(),
+});
+export type CalcResult = z.infer<typeof calcResultSchema>;
+
+export const calcCheckSchema = z.object({
+  key: z.string(),
+  label: z.string(),
+  utilisation: z.number(),
+  pass: z.boolean(),
+  formula: z.string(),
+  substitution: z.string(),
+  source: z.string(),
+});
+export type CalcCheck = z.infer<typeof calcCheckSchema>;
+
+export const traceLineSchema = z.object({
+  resultKey: z.string(),
+  formula: z.string(),
+  /** The formula with this revision's numbers put in. */
+  substitution: z.string(),
+  source: z.string(),
+});
+export type TraceLine = z.infer<typeof traceLineSchema>;
+
+/** What a type covers and leaves out. */
+export const calcScopeSchema = z.object({
+  name: z.string(),
+  standard: z.string(),
+  assumptions: z.array(z.string()),
+  notChecked: z.array(z.string()),
+});
+export type CalcScope = z.infer<typeof calcScopeSchema>;
+
+export const calculationTypeSchema = calcScopeSchema.extend({
+  type: z.string(),
+  discipline: z.string(),
+  summary: z.string(),
+  inputs: z.array(calcInputSchema),
+});
+export type CalculationType = z.infer<typeof calculationTypeSchema>;
+
+export const calculationSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  title: z.string(),
+  type: z.string(),
+  typeName: z.string(),
+  currentRevision: z.number(),
+  /** The server never answers `pending`: that is a phone's view of its own queued edit. */
+  status: z.enum(['ok', 'failing', 'pending']),
+  governing: calcCheckSchema.pick({ key: true, label: true, utilisation: true, pass: true }),
+  updatedAt: timeSchema,
+});
+export type Calculation = z.infer<typeof calculationSchema>;
+
+export const outcomeSchema = z.object({
+  results: z.array(calcResultSchema),
+  checks: z.array(calcCheckSchema),
+});
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+export const revisionSchema = outcomeSchema.extend({
+  id: z.string(),
+  calculationId: z.string(),
+  number: z.number(),
+  typeVersion: z.number(),
+  scope: calcScopeSchema,
+  inputs: z.array(calcInputSchema),
+  trace: z.array(traceLineSchema),
+  note: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  createdAt: timeSchema,
+  syncState: z.literal('synced'),
+});
+export type CalcRevision = z.infer<typeof revisionSchema>;
+
+export const noteField = textField('The revision note', { max: 500 });
+export const titleField = textField('The title', { max: 200 });
+
+export const newCalculationSchema = z.object({
+  title: titleField,
+  type: textField('The type', { max: 60 }),
+  inputs: sentInputsSchema.default({}),
+  note: noteField.optional(),
+});
+export type NewCalculation = z.infer<typeof newCalculationSchema>;
+
+const BASE_VERSION_MESSAGE = 'baseVersion must be the number of the revision that was edited.';
+
+export const newRevisionSchema = z.object({
+  inputs: sentInputsSchema,
+  note: noteField,
+  baseVersion: z.int32(BASE_VERSION_MESSAGE).min(0, BASE_VERSION_MESSAGE),
+  proposalId: idField('proposalId').optional(),
+});
+export type NewRevision = z.infer<typeof newRevisionSchema>;
+
+export const previewRequestSchema = z.object({ inputs: sentInputsSchema.default({}) });
+
+export const solveRequestSchema = previewRequestSchema.extend({
+  vary: z.string('vary must name the input to change.'),
+});
+
+export const solutionSchema = outcomeSchema.extend({ value: inputValueSchema.nullable() });
+export type Solution = z.infer<typeof solutionSchema>;

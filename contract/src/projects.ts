@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { emailField } from './accounts';
+import { idField, textField, timeSchema } from './common';
+
+/** Lowest first: each role can do all that the one before it can. */
+export const ROLES = ['viewer', 'editor', 'approver'] as const;
+export const roleSchema = z.enum(ROLES, 'Role must be viewer, editor or approver.');
+export type Role = z.infer<typeof roleSchema>;
+
+export function hasRole(role: Role, needed: Role) {
+  return ROLES.indexOf(role) >= ROLES.indexOf(needed);
+}
+
+/** Why `role` may not act, in the words that both a disabled button and a 403 use. */
+export function roleRefusal(role: Role, needed: Role) {
+  if (hasRole(role, needed)) return undefined;
+  const who = needed === 'approver' ? 'approvers' : 'editors and approvers';
+  return `Only ${who} can do this. Your role in this project is ${role}.`;
+}
+
+const CURRENCY_MESSAGE = 'Currency must be a three-letter ISO 4217 code such as GBP.';
+
+export const currencyField = z
+  .string(CURRENCY_MESSAGE)
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, CURRENCY_MESSAGE);
+
+export const projectSchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  name: z.string(),
+  currency: z.string(),
+  costBookId: z.string().nullable(),
+  myRole: roleSchema,
+  updatedAt: timeSchema,
+});
+export type Project = z.infer<typeof projectSchema>;
+
+export const newProjectSchema = z.object({
+  code: textField('Project code', { max: 60 }),
+  name: textField('Project name', { max: 200 }),
+  currency: currencyField,
+  costBookId: idField('The cost book id').nullish(),
+});
+export type NewProject = z.infer<typeof newProjectSchema>;
+
+export const projectChangeSchema = newProjectSchema
+  .pick({ name: true, costBookId: true })
+  .partial();
+export type ProjectChange = z.infer<typeof projectChangeSchema>;
+
+export const memberSchema = z.object({
+  userId: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberRequestSchema = z.object({
+  email: emailField,
+  role: roleSchema,
+  displayName: textField('Name', { min: 0, max: 120 }).optional(),
+});
+export type MemberRequest = z.infer<typeof memberRequestSchema>;

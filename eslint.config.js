@@ -1,0 +1,46 @@
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier/flat';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const TOOLING = ['./dev', './test', './bench'];
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results', 'playwright-report']),
+  expo,
+  prettier,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    // The type checker covers these, and each has to parse every imported package.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['index.ts', '{src,server,contract}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./index.ts', './src'], from: ['./server', ...TOOLING] },
+            { target: './server', from: ['./src', ...TOOLING] },
+            { target: './contract', from: ['./src', './server', ...TOOLING] },
+          ].map((zone) => ({
+            ...zone,
+            message: 'Imports run one way: dev, test, bench → src or server → contract.',
+          })),
+        },
+      ],
+    },
+  },
+]);
