@@ -1,0 +1,131 @@
+import { z } from 'zod';
+
+import { decimalSchema, textField } from './common';
+
+/** As `sheet`, reads every sheet that holds a table. No sheet can have this name. */
+export const ALL_SHEETS = '*';
+
+/** As a field's column, says that the file has none. */
+export const NO_COLUMN = '(none)';
+
+export const MAX_FILE_SUPPLIERS = 100;
+
+export const IMPORT_FIELD_NAMES = {
+  ref: 'ref',
+  code: 'code',
+  section: 'section',
+  category: 'category',
+  description: 'description',
+  quantity: 'quantity',
+  unit: 'unit',
+  rate: 'rate',
+  amount: 'amount',
+  rateDate: 'rate date',
+} as const;
+export type ImportField = keyof typeof IMPORT_FIELD_NAMES;
+
+const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_NAMES) as ImportField[];
+
+/** A column's heading, or its letter. */
+const columnSchema = textField('A column', { max: 500 });
+const fieldColumnSchema = z
+  .preprocess((value) => (value === null || value === '' ? NO_COLUMN : value), columnSchema)
+  .optional();
+
+const supplierColumnSchema = z.preprocess(
+  (value) => (typeof value === 'string' ? { column: value } : value),
+  z.object(
+    { column: columnSchema, name: textField("A supplier's name", { max: 200 }).optional() },
+    'Give each supplier as a heading, or as {"column", "name"}.',
+  ),
+);
+
+const columnsSchema = z.strictObject(
+  {
+    ...(Object.fromEntries(IMPORT_FIELDS.map((field) => [field, fieldColumnSchema])) as Record<
+      ImportField,
+      typeof fieldColumnSchema
+    >),
+    suppliers: z
+      .array(supplierColumnSchema, 'suppliers must be a list of columns.')
+      .min(1, 'Choose at least one supplier.')
+      .max(MAX_FILE_SUPPLIERS, `Choose at most ${MAX_FILE_SUPPLIERS} suppliers.`)
+      .optional(),
+  },
+  `columns must be JSON from our field to the file's heading, such as {"rate": "Net price"}. ` +
+    `The fields are ${IMPORT_FIELDS.join(', ')} and suppliers.`,
+);
+
+/** Text that is not JSON stays text, which the schema then refuses in its own words. */
+function parseJson(value: unknown): unknown {
+  try {
+    return typeof value === 'string' ? JSON.parse(value) : value;
+  } catch {
+    return value;
+  }
+}
+
+/** A form sends a field that was left alone as empty text. */
+function formField<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+}
+
+const decimalMarkSchema = z.enum(['.', ','], 'decimal must be "." or ",".');
+export type DecimalMark = z.infer<typeof decimalMarkSchema>;
+
+/** The form fields beside `file`. */
+export const importOptionsSchema = z.object({
+  sheet: formField(z.string('sheet must be given once.').max(200)),
+  columns: formField(z.preprocess(parseJson, columnsSchema)),
+  decimal: formField(decimalMarkSchema),
+  dateOrder: formField(z.enum(['dmy', 'mdy'], 'dateOrder must be "dmy" or "mdy".')),
+  dryRun: formField(z.stringbool('dryRun must be true or false.')),
+});
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
+export const skippedRowSchema = z.object({
+  /** Null in a CSV file. */
+  sheet: z.string().nullable(),
+  row: z.int(),
+  reason: z.string(),
+});
+export type SkippedRow = z.infer<typeof skippedRowSchema>;
+
+export const importReadingSchema = z.object({
+  /** One table, unless every sheet was asked for. */
+  tables: z.array(
+    z.object({
+      sheet: z.string().nullable(),
+      headerRow: z.int(),
+      /** Our field to the file's heading. */
+      columns: z.partialRecord(z.enum(IMPORT_FIELDS), z.string()),
+      /** Every column of the table, by the name that `columns` takes for it. */
+      headings: z.array(z.string()),
+    }),
+  ),
+  /** Every sheet of the workbook; empty for a CSV file. */
+  sheets: z.array(z.string()),
+  decimal: decimalMarkSchema,
+  /** Sentences on whatever was not taken just as it stood. */
+  notes: z.array(z.string()),
+});
+export type ImportReading = z.infer<typeof importReadingSchema>;
+
+export const importReportSchema = z.object({
+  imported: z.int(),
+  total: decimalSchema,
+  skipped: z.array(skippedRowSchema),
+  reading: importReadingSchema,
+});
+export type ImportReport = z.infer<typeof importReportSchema>;
+
+/** In a 422, what to send with the file so that it can be read. */
+export const importQuestionSchema = z.object({
+  option: z.enum(['sheet', 'columns', 'decimal', 'dateOrder', 'supplierName']),
+  /** For `columns`, the key to set. */
+  field: z.enum([...IMPORT_FIELDS, 'suppliers']).optional(),
+  prompt: z.string(),
+  /** Empty where the answer is typed. */
+  choices: z.array(z.object({ value: z.string(), label: z.string() })),
+});
+export type ImportQuestion = z.infer<typeof importQuestionSchema>;

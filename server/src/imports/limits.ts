@@ -1,0 +1,22 @@
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  bytes: 120 * MEGABYTE,
+  unpackedBytes: 600 * MEGABYTE,
+  rows: 600_000,
+  columns: 500,
+  cells: 8_000_000,
+  sheets: 500,
+  /** Items of one bill or tabulation. */
+  billRows: 100_000,
+} as const;
+
+/** The most characters of each text field. */
+export const TEXT_LIMITS = {
+  code: 100,
+  ref: 100,
+  unit: 100,
+  category: 300,
+  section: 1000,
+  description: 10_000,
+} as const;

@@ -1,0 +1,93 @@
+import type { ImportReport } from '@quoin/contract/imports';
+
+/** Where a record stands in its file. Rows count from 1, as a spreadsheet shows them. */
+export interface Place {
+  sheet: string | null;
+  row: number;
+}
+
+export interface FileCostItem extends Place {
+  /** Unique in the file. */
+  code: string;
+  description: string;
+  /** Empty where the file gives none. */
+  unit: string;
+  category: string | null;
+  rate: string;
+  /** YYYY-MM-DD. */
+  rateDate: string | null;
+}
+
+export interface CostBookFile {
+  items: FileCostItem[];
+  /** Its total is the sum of the rates. */
+  report: ImportReport;
+}
+
+export type BillRowKind = 'measured' | 'lumpSum' | 'rateOnly' | 'included';
+
+/** What bills and quotations both say of a piece of work. */
+export interface WorkItem {
+  ref: string;
+  section: string | null;
+  description: string;
+  /** Empty where the file gives none. */
+  unit: string;
+  quantity: string | null;
+}
+
+export interface FileBillRow extends WorkItem, Place {
+  kind: BillRowKind;
+  rate: string | null;
+  /** The file's own amount, unrounded; quantity × rate where the file leaves it out. */
+  amount: string | null;
+}
+
+export interface BillFile {
+  rows: FileBillRow[];
+  /** Its total is the sum of the amounts, rounded once, as the file's own total is. */
+  report: ImportReport;
+}
+
+export interface SupplierColumn {
+  /** The name that `columns.suppliers` takes for it. */
+  column: string;
+  /** Null where the file does not say whose rates these are. */
+  name: string | null;
+  isEstimate: boolean;
+  chosen: boolean;
+}
+
+export interface FileSupplier {
+  column: string;
+  name: string;
+  pricedRows: number;
+  /** The sum of its rounded lines, at the file's quantities. */
+  total: string;
+}
+
+export interface FileQuotationRow extends WorkItem, Place {
+  /** One for each supplier, in their order. Null is not priced; "0" is included. */
+  rates: (string | null)[];
+}
+
+export interface QuotationFile {
+  /** Every column that could be a supplier's rates. */
+  candidates: SupplierColumn[];
+  suppliers: FileSupplier[];
+  rows: FileQuotationRow[];
+  /** It counts the rows; its total is the lowest among the suppliers who priced most of them. */
+  report: ImportReport;
+}
+
+export interface RowDifference {
+  field: 'ref' | 'description' | 'unit' | 'quantity';
+  file: string | null;
+  bill: string | null;
+}
+
+export interface BillMatch<FileRow, BillRow> {
+  matches: { fileRow: FileRow; billRow: BillRow; differences: RowDifference[] }[];
+  /** Rows of the file that the bill does not have. */
+  unmatched: FileRow[];
+}
