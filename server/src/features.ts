@@ -1,0 +1,7 @@
+import { auth } from './auth/feature';
+import type { Feature } from './feature';
+import { idempotency } from './http/idempotency';
+import { outbox } from './mail/outbox';
+import { projects } from './projects/feature';
+
+export const features: Feature[] = [idempotency, outbox, auth, projects];

@@ -1,0 +1,49 @@
+import type { Role } from '@quoin/contract/projects';
+import type { Identity } from '../auth/accessTokens';
+import type { Services } from '../services';
+import type { Settings } from '../settings';
+import { forbidden, unauthorised } from './errors';
+
+/** Who is asking, and about what. The query and the body have not been checked yet. */
+export interface Applicant {
+  user: Identity | undefined;
+  params: unknown;
+  query: unknown;
+  body: unknown;
+}
+
+export interface Caller {
+  user?: Identity;
+  project?: { id: string; role: Role };
+}
+
+/** A route's rule for who may call it. `admit` throws, or gives what it learnt of the caller. */
+export interface Access<Admitted extends Caller = Caller> {
+  needs: 'nothing' | 'account' | 'administrator' | Role;
+  admit(services: Services, applicant: Applicant): Admitted | Promise<Admitted>;
+}
+
+export function requireUser({ user }: Applicant) {
+  if (!user) throw unauthorised();
+  return user;
+}
+
+export function isAdministrator({ adminEmails }: Settings, { email }: Identity) {
+  return adminEmails.includes(email);
+}
+
+export const anyone: Access = { needs: 'nothing', admit: () => ({}) };
+
+export const signedIn: Access<{ user: Identity }> = {
+  needs: 'account',
+  admit: (_services, applicant) => ({ user: requireUser(applicant) }),
+};
+
+export const administrator: Access<{ user: Identity }> = {
+  needs: 'administrator',
+  admit({ settings }, applicant) {
+    const user = requireUser(applicant);
+    if (!isAdministrator(settings, user)) throw forbidden('Only administrators can do this.');
+    return { user };
+  },
+};

@@ -1,0 +1,68 @@
+import { fieldMessages, type ErrorBody, type FieldMessages } from '@quoin/contract/common';
+import type { z } from 'zod';
+
+/** A refusal whose message is fit to show a person. `details` join the reply's body. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly details: { fields?: FieldMessages; [name: string]: unknown } = {},
+  ) {
+    super(message);
+  }
+
+  get body(): ErrorBody {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+export function malformed(message: string, fields?: FieldMessages) {
+  return new ApiError(400, 'malformed', message, { fields });
+}
+
+export function unauthorised(message = 'Sign in to continue.') {
+  return new ApiError(401, 'unauthorised', message);
+}
+
+export function forbidden(message: string) {
+  return new ApiError(403, 'forbidden', message);
+}
+
+export function notFound(
+  message = 'That record does not exist, or you are not a member of its project.',
+  fields?: FieldMessages,
+) {
+  return new ApiError(404, 'not_found', message, { fields });
+}
+
+export function conflict(message: string, current: unknown) {
+  return new ApiError(409, 'conflict', message, { current });
+}
+
+export function tooLarge(message: string) {
+  return new ApiError(413, 'too_large', message);
+}
+
+export function refused(message: string, fields?: FieldMessages) {
+  return new ApiError(422, 'invalid', message, { fields });
+}
+
+export function refusedField(field: string, message: string) {
+  return refused(message, { [field]: message });
+}
+
+export function unavailable(message: string) {
+  return new ApiError(503, 'unavailable', message);
+}
+
+const MOST_FIELDS_REPORTED = 100;
+
+/** The parsed value, or the error that `fail` makes of the schema's messages. */
+export function parse<Schema extends z.ZodType>(schema: Schema, value: unknown, fail = refused) {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const faults = Object.entries(fieldMessages(result.error)).slice(0, MOST_FIELDS_REPORTED);
+  const messages = [...new Set(faults.map(([, message]) => message))];
+  throw fail(messages.slice(0, 3).join(' '), Object.fromEntries(faults));
+}

@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import { configure } from 'safe-stable-stringify';
+import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import type { Feature } from '../feature';
+import { malformed, refused } from './errors';
+
+const KEY_LIFE_DAYS = 180;
+const MAX_KEY_LENGTH = 255;
+
+const canonicalJson = configure({ maximumDepth: 10 });
+
+export interface Claim {
+  userId: string;
+  key: string;
+  /** The request as parsed. The same key with other content is refused. */
+  content: object;
+}
+
+/**
+ * Runs `work` unless this user has already sent this key, in which case it gives the first reply.
+ * The key is claimed in the write's own transaction: a twin that arrives at the same moment waits
+ * on the claim, and a write that fails leaves its key unused.
+ */
+export async function runOnce<Reply>(
+  db: Sequelize,
+  transaction: Transaction,
+  { userId, key, content }: Claim,
+  work: () => Promise<Reply>,
+): Promise<Reply> {
+  if (key.length > MAX_KEY_LENGTH) {
+    throw malformed(`Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.`);
+  }
+  const fingerprint = createHash('sha256').update(canonicalJson(content)).digest('base64url');
+  const query = <Row extends object>(sql: string, ...values: (string | null)[]) =>
+    db.query<Row>(sql, { bind: [userId, key, ...values], type: QueryTypes.SELECT, transaction });
+
+  const [claimed] = await query(
+    `INSERT INTO idempotency_keys (user_id, key, fingerprint) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING RETURNING key`,
+    fingerprint,
+  );
+  if (claimed) {
+    const reply = await work();
+    await query(
+      'UPDATE idempotency_keys SET reply = $3 WHERE user_id = $1 AND key = $2',
+      JSON.stringify(reply ?? null),
+    );
+    return reply;
+  }
+
+  const [first] = await query<{ reply: string }>(
+    'SELECT reply FROM idempotency_keys WHERE user_id = $1 AND key = $2 AND fingerprint = $3',
+    fingerprint,
+  );
+  if (!first) throw refused('This Idempotency-Key was already used for a different request.');
+  return JSON.parse(first.reply) as Reply;
+}
+
+export const idempotency: Feature = {
+  async upkeep({ db }) {
+    await db.query(
+      'DELETE FROM idempotency_keys WHERE created_at < now() - make_interval(days => $1)',
+      { bind: [KEY_LIFE_DAYS] },
+    );
+  },
+};

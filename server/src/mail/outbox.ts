@@ -1,0 +1,63 @@
+import { addMinutes, subDays } from 'date-fns';
+import {
+  DataTypes,
+  Model,
+  Op,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Transaction,
+} from 'sequelize';
+import { idColumn, nowColumn } from '../db/columns';
+import type { Feature } from '../feature';
+import type { Services } from '../services';
+import type { Mail } from './mailer';
+
+const RETRY_MINUTES = 5;
+const GIVE_UP_DAYS = 3;
+
+class OutgoingMail extends Model<
+  InferAttributes<OutgoingMail>,
+  InferCreationAttributes<OutgoingMail>
+> {
+  declare id: CreationOptional<string>;
+  declare message: Mail;
+  declare dueAt: CreationOptional<Date>;
+  declare createdAt: CreationOptional<Date>;
+}
+
+/** Stores a mail with the write that causes it, so that a mail server that is down loses none. */
+export async function queueMail(message: Mail, transaction: Transaction) {
+  await OutgoingMail.create({ message }, { transaction });
+}
+
+export async function sendQueuedMail({ mailer, logger }: Services) {
+  // Moving the time on is the claim: no other copy of the server finds these rows due.
+  const now = new Date();
+  const [, due] = await OutgoingMail.update(
+    { dueAt: addMinutes(now, RETRY_MINUTES) },
+    { where: { dueAt: { [Op.lte]: now } }, returning: true },
+  );
+  for (const mail of due) {
+    try {
+      await mailer.send(mail.message);
+      await mail.destroy();
+    } catch (err) {
+      logger.warn({ err }, 'a mail was not sent, and will be tried again');
+    }
+  }
+}
+
+export const outbox: Feature = {
+  initModels(sequelize) {
+    OutgoingMail.init(
+      { id: idColumn(), message: DataTypes.JSONB, dueAt: nowColumn(), createdAt: nowColumn() },
+      { sequelize, tableName: 'outgoing_mail' },
+    );
+  },
+  async upkeep(services) {
+    const tooOld = { [Op.lt]: subDays(new Date(), GIVE_UP_DAYS) };
+    await OutgoingMail.destroy({ where: { createdAt: tooOld } });
+    await sendQueuedMail(services);
+  },
+};

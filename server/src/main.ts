@@ -1,0 +1,23 @@
+import { listen } from './http/listen';
+import { openServer } from './server';
+import { readSettings, SettingError } from './settings';
+
+try {
+  const settings = readSettings(process.env);
+  const server = await openServer(settings);
+  const listener = await listen(server.app, settings.port);
+  const { logger } = server.services;
+  const stopRequested = new Promise((resolve) => {
+    process.once('SIGTERM', resolve).once('SIGINT', resolve);
+  });
+  logger.info({ port: settings.port }, 'listening');
+
+  await stopRequested;
+  logger.info('finishing open requests');
+  await listener.close();
+  await server.close();
+  process.exit(0);
+} catch (error) {
+  console.error(error instanceof SettingError ? error.message : error);
+  process.exit(1);
+}

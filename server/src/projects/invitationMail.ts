@@ -1,0 +1,30 @@
+import type { Member, Role } from '@quoin/contract/projects';
+import type { Identity } from '../auth/accessTokens';
+import type { Mail } from '../mail/mailer';
+import type { Settings } from '../settings';
+import type { Project } from './models';
+
+const ROLE_SENTENCES: Record<Role, string> = {
+  viewer: 'As a viewer you can read everything in it.',
+  editor: 'As an editor you can revise calculations, price estimates and add photos.',
+  approver: 'As an approver you can edit its work, and decide bills and quotations.',
+};
+
+export function invitationMail(
+  { publicUrl }: Settings,
+  inviter: Identity,
+  project: Project,
+  { email, displayName, role }: Member,
+): Mail {
+  const paragraphs = [
+    `Hello ${displayName},`,
+    `${inviter.email} has added you to ${project.name} in Quoin. ${ROLE_SENTENCES[role]}`,
+    'Open the Quoin app and sign in with this address. There is no password: you are mailed a code.',
+  ];
+  if (role === 'approver') paragraphs.push(`The office pages are at ${publicUrl}/office`);
+  return {
+    to: email,
+    subject: `You are invited to ${project.name} in Quoin`,
+    text: paragraphs.join('\n\n'),
+  };
+}

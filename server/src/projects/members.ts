@@ -1,0 +1,70 @@
+import { emailField } from '@quoin/contract/accounts';
+import type { PageQuery } from '@quoin/contract/common';
+import type { Member, MemberRequest } from '@quoin/contract/projects';
+import { Op, type Transaction } from 'sequelize';
+import type { Identity } from '../auth/accessTokens';
+import { findOrInviteUser, nameFromEmail } from '../auth/users';
+import { isAdministrator } from '../http/access';
+import { refusedField } from '../http/errors';
+import { readCursor, toPage } from '../http/paging';
+import { queueMail } from '../mail/outbox';
+import type { Settings } from '../settings';
+import { invitationMail } from './invitationMail';
+import { Membership } from './models';
+import { lockProject } from './projects';
+
+function present({ user, role }: Pick<Membership, 'user' | 'role'>): Member {
+  return { userId: user.id, email: user.email, displayName: user.displayName, role };
+}
+
+export async function listMembers(projectId: string, { limit, cursor }: PageQuery) {
+  const after = readCursor(cursor, emailField);
+  const rows = await Membership.findAll({
+    where: { projectId },
+    include: { association: 'user', where: after ? { email: { [Op.gt]: after } } : {} },
+    order: [['user', 'email', 'ASC']],
+    limit: limit + 1,
+    raw: true,
+    nest: true,
+  });
+  return toPage(rows, limit, ({ user }) => user.email, present);
+}
+
+/** Call it with the project locked, or two approvers could remove each other at once. */
+async function requireApprover(projectId: string, transaction: Transaction) {
+  if (await Membership.count({ where: { projectId, role: 'approver' }, transaction })) return;
+  throw refusedField('role', 'A project needs an approver. Make someone else an approver first.');
+}
+
+export async function setMember(
+  { settings, inviter, projectId }: { settings: Settings; inviter: Identity; projectId: string },
+  { email, role, displayName }: MemberRequest,
+  transaction: Transaction,
+) {
+  const project = await lockProject(projectId, transaction);
+  const user = await findOrInviteUser(email, transaction);
+
+  // A name signs revisions in every project, so one project's approver cannot change a given one.
+  const mayName =
+    user.displayName === nameFromEmail(email) ||
+    user.id === inviter.id ||
+    isAdministrator(settings, inviter);
+  if (displayName && mayName) await user.update({ displayName }, { transaction });
+
+  const where = { projectId, userId: user.id };
+  const [changed] = await Membership.update({ role }, { where, transaction });
+  const member = present({ user, role });
+  if (changed) {
+    await requireApprover(projectId, transaction);
+  } else {
+    await Membership.create({ ...where, role }, { transaction });
+    await queueMail(invitationMail(settings, inviter, project, member), transaction);
+  }
+  return member;
+}
+
+export async function removeMember(projectId: string, userId: string, transaction: Transaction) {
+  await lockProject(projectId, transaction);
+  await Membership.destroy({ where: { projectId, userId }, transaction });
+  await requireApprover(projectId, transaction);
+}

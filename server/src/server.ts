@@ -1,0 +1,52 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import type { Logger } from 'pino';
+import { createAccessTokens } from './auth/accessTokens';
+import { findOrInviteUser } from './auth/users';
+import { connect } from './db/connect';
+import { migrate } from './db/migrate';
+import { features } from './features';
+import { createApp } from './http/app';
+import { createLogger } from './logger';
+import { createMailer } from './mail/mailer';
+import type { Services } from './services';
+import { SettingError, type Settings } from './settings';
+import { scheduleUpkeep } from './upkeep';
+
+async function prepareMediaFolder(folder: string) {
+  try {
+    await mkdir(folder, { recursive: true });
+    await access(folder, constants.W_OK);
+  } catch (cause) {
+    throw new SettingError('MEDIA_DIR must be a folder that the server can write to.', { cause });
+  }
+}
+
+/** Connects, migrates and builds the app. Models bind to one database, so open one a process. */
+export async function openServer(
+  settings: Settings,
+  logger: Logger = createLogger(settings.logLevel),
+) {
+  await prepareMediaFolder(settings.mediaDir);
+  const db = await connect(settings);
+  await migrate(db, logger);
+  for (const feature of features) feature.initModels?.(db);
+  for (const email of settings.adminEmails) await findOrInviteUser(email);
+
+  const services: Services = {
+    settings,
+    logger,
+    db,
+    mailer: createMailer(settings),
+    accessTokens: await createAccessTokens(settings.tokenSecret),
+  };
+  const stopUpkeep = scheduleUpkeep(services);
+
+  return {
+    app: createApp(services, features),
+    services,
+    async close() {
+      await stopUpkeep();
+      await db.close();
+    },
+  };
+}
