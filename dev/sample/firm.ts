@@ -1,0 +1,37 @@
+import { ROLES, type NewProject, type Project } from '@quoin/contract/projects';
+import type { LocalServer } from '../localServer';
+import { LOGINS } from './logins';
+
+/** Creates the sample firm's people and projects through the API, as its office would. */
+export async function foundFirm(server: LocalServer) {
+  const admin = await server.signIn(LOGINS.admin.email);
+
+  async function openProject(values: NewProject) {
+    const project: Project = await admin.post('/projects', values);
+    const members = `/projects/${project.id}/members`;
+    await admin.put(members, { ...LOGINS.admin, role: 'approver' });
+    await Promise.all(ROLES.map((role) => admin.put(members, { ...LOGINS[role], role })));
+    return project;
+  }
+
+  const currency = 'GBP';
+  const projects = {
+    /** Well under way, with something in every tab. */
+    wharf: await openProject({ code: 'HF-2604', name: 'Tanners Wharf Apartments', currency }),
+    school: await openProject({ code: 'HF-2611', name: 'Alder Road Primary School', currency }),
+    pumping: await openProject({ code: 'HF-2617', name: 'Mill Lane Pumping Station', currency }),
+    /** Only just opened, so its tabs are empty. */
+    depot: await openProject({ code: 'HF-2702', name: 'Ringsend Bus Depot', currency: 'EUR' }),
+  };
+
+  return {
+    db: server.services.db,
+    projects,
+    admin,
+    approver: await server.signIn(LOGINS.approver.email),
+    editor: await server.signIn(LOGINS.editor.email),
+    viewer: await server.signIn(LOGINS.viewer.email),
+  };
+}
+
+export type SampleFirm = Awaited<ReturnType<typeof foundFirm>>;

@@ -1,0 +1,61 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { apiClient, type ApiClient } from '../../dev/apiClient';
+import { freePort } from '../../dev/freePort';
+import { fromRoot } from '../../dev/paths';
+
+export const FROM_SOURCE = ['--import=tsx', fromRoot('server/src/main.ts')];
+export const AS_BUILT = [fromRoot('server/dist/main.js')];
+
+/** A copy of the server in a process of its own. Give it a test server's `env` to share its data. */
+export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 } = {}) {
+  port ||= await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const child = spawn(process.execPath, entry, {
+    env: {
+      PATH: process.env.PATH,
+      NODE_ENV: 'production',
+      ...env,
+      PORT: `${port}`,
+      PUBLIC_URL: url,
+    },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  process.once('exit', () => child.kill('SIGKILL'));
+
+  while (!(await fetch(`${url}/health`).catch(() => undefined))?.ok) {
+    if (child.exitCode !== null) throw new Error('The server stopped as it started.');
+    await setTimeout(50);
+  }
+
+  return {
+    url,
+    port,
+    /** The same user, calling this copy. */
+    as: ({ tokens }: ApiClient) => apiClient(url, tokens),
+
+    /** The most memory that the process held while `work` ran, in MB. */
+    async peakMemoryDuring(work: () => Promise<unknown>) {
+      let peak = 0;
+      let isDone = false;
+      const sample = async () => {
+        while (!isDone) {
+          const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', `${child.pid}`]);
+          peak = Math.max(peak, Number(stdout) / 1024);
+          await setTimeout(50);
+        }
+      };
+      await Promise.all([sample(), work().finally(() => (isDone = true))]);
+      return peak;
+    },
+
+    /** Gives the exit code. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { listen } from '@quoin/server/http/listen';
+import express from 'express';
+import { runExpo } from '../../dev/expoCli';
+import { fromRoot } from '../../dev/paths';
+
+const EXPORTED = fromRoot('dev/web/dist');
+
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', hasTouch: true };
+
+export function chromiumOptions() {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((file) => existsSync(file));
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
+
+export function exportWebApp() {
+  return runExpo(fromRoot('dev/web'), ['export', '--platform', 'web', '--output-dir', EXPORTED]);
+}
+
+export async function serveWebApp() {
+  const site = express()
+    .use(express.static(EXPORTED, { dotfiles: 'allow' }))
+    .use((_request, response) => response.sendFile('index.html', { root: EXPORTED }));
+  const listener = await listen(site, 0, '127.0.0.1');
+  return { url: `http://localhost:${listener.port}`, close: () => listener.close(0) };
+}
