@@ -28,7 +28,7 @@ export const calcInputSchema = z.object({
   options: z.array(z.string()).optional(),
   /** Words to show for an option, where they differ from its value. */
   optionLabels: z.record(z.string(), z.string()).optional(),
-  /** How formulas write it. */
+  /** How formulas write it. See `splitSubscripts` for the notation. */
   symbol: z.string().optional(),
   group: z.string(),
   help: z.string().optional(),
@@ -48,23 +48,39 @@ export const calcResultSchema = z.object({
 });
 export type CalcResult = z.infer<typeof calcResultSchema>;
 
-export const calcCheckSchema = z.object({
+/** How a number was reached. */
+const derivationSchema = z.object({
+  /** The right-hand side alone: `w_Ed·L²/8`. */
+  formula: z.string(),
+  /** The formula with this revision's numbers put in: `40.82 × 6² / 8`. */
+  substitution: z.string(),
+  /** Why this formula applies, where the clause has several: `f_ck ≤ 50 (30 ≤ 50)`. */
+  condition: z.string().optional(),
+  /** The clause, and any remark on it. */
+  source: z.string(),
+});
+export type Derivation = z.infer<typeof derivationSchema>;
+
+export const calcCheckSchema = derivationSchema.extend({
   key: z.string(),
   label: z.string(),
   utilisation: z.number(),
   pass: z.boolean(),
-  formula: z.string(),
-  substitution: z.string(),
-  source: z.string(),
 });
 export type CalcCheck = z.infer<typeof calcCheckSchema>;
 
-export const traceLineSchema = z.object({
+export const workedStepSchema = derivationSchema.extend({
+  /** The heading that it stands under, such as Bending. */
+  section: z.string(),
+  ...calcResultSchema.pick({ label: true, symbol: true, display: true, unit: true }).shape,
+});
+export type WorkedStep = z.infer<typeof workedStepSchema>;
+
+export const traceLineSchema = derivationSchema.extend({
   resultKey: z.string(),
-  formula: z.string(),
-  /** The formula with this revision's numbers put in. */
-  substitution: z.string(),
-  source: z.string(),
+  section: z.string(),
+  /** The intermediate values worked out since the result before this one. */
+  working: z.array(workedStepSchema),
 });
 export type TraceLine = z.infer<typeof traceLineSchema>;
 
@@ -121,6 +137,10 @@ export const revisionSchema = outcomeSchema.extend({
 });
 export type CalcRevision = z.infer<typeof revisionSchema>;
 
+/** The `current` of a 409: the newest revision, which also reads as the calculation's state. */
+export const currentRevisionSchema = revisionSchema.extend({ currentRevision: z.number() });
+export type CurrentRevision = z.infer<typeof currentRevisionSchema>;
+
 export const noteField = textField('The revision note', { max: 500 });
 export const titleField = textField('The title', { max: 200 });
 
@@ -148,5 +168,6 @@ export const solveRequestSchema = previewRequestSchema.extend({
   vary: z.string('vary must name the input to change.'),
 });
 
+/** Where `value` is null, the results and checks are empty. */
 export const solutionSchema = outcomeSchema.extend({ value: inputValueSchema.nullable() });
 export type Solution = z.infer<typeof solutionSchema>;

@@ -1,0 +1,72 @@
+import { describeValue } from '@quoin/contract/calcInputs';
+import type { CalcInput } from '@quoin/contract/calculations';
+import { compileExpression, type Values, type Variables } from './expression';
+import { figuresFor } from './substitution';
+
+/** What a formula may mention. An input's slot is its index; an option is held as its index. */
+export interface Vocabulary {
+  inputs: readonly CalcInput[];
+  variables: Variables;
+}
+
+export interface Condition {
+  slots: number[];
+  holds: (values: Values) => boolean;
+  explain: (values: Values) => string;
+}
+
+/** Sides that differ only by floating-point noise are equal, so that a limit itself is inside. */
+const noise = (limit: number) => 1e-12 * Math.abs(limit);
+
+const COMPARISONS: Record<string, (a: number, b: number) => boolean> = {
+  '≤': (a, b) => a - b <= noise(b),
+  '>': (a, b) => a - b > noise(b),
+  '≥': (a, b) => b - a <= noise(b),
+  '<': (a, b) => b - a > noise(b),
+};
+
+function compileComparison(text: string, { variables }: Vocabulary): Condition {
+  const [, leftText = '', sign = '', rightText = ''] = /^(.+) ([≤>≥<]) (.+)$/.exec(text) ?? [];
+  const compare = COMPARISONS[sign];
+  if (!compare) throw new Error(`Cannot read the condition ${text}`);
+  const left = compileExpression(leftText, variables);
+  const right = compileExpression(rightText, variables);
+  const uses = [...left.uses, ...right.uses];
+  const holds = (values: Values) => compare(left.evaluate(values), right.evaluate(values));
+  return {
+    slots: uses.map(({ slot }) => slot),
+    holds,
+    explain(values) {
+      const figureOf = figuresFor(uses, values, holds);
+      return `${text} (${left.substitute(figureOf)} ${sign} ${right.substitute(figureOf)})`;
+    },
+  };
+}
+
+function compileOptionTest(text: string, { inputs }: Vocabulary): Condition {
+  const [key, names = ''] = text.split(' is ');
+  const slot = inputs.findIndex((candidate) => candidate.key === key);
+  const input = inputs[slot];
+  const options = input?.options ?? [];
+  const accepted = names.split(' or ').map((name) => options.indexOf(name));
+  if (!input || accepted.includes(-1)) throw new Error(`Cannot read the condition ${text}`);
+  return {
+    slots: [slot],
+    holds: (values) => accepted.includes(values[slot]!),
+    explain: (values) => `${input.label}: ${describeValue(input, options[values[slot]!])}`,
+  };
+}
+
+/** Reads `f_ck ≤ 50` or `serviceClass is 1 or 2`, or several such tests joined by `and`. */
+export function compileCondition(text: string, vocabulary: Vocabulary): Condition {
+  return text
+    .split(' and ')
+    .map((test) =>
+      (test.includes(' is ') ? compileOptionTest : compileComparison)(test, vocabulary),
+    )
+    .reduce((first, second) => ({
+      slots: [...first.slots, ...second.slots],
+      holds: (values) => first.holds(values) && second.holds(values),
+      explain: (values) => `${first.explain(values)}; ${second.explain(values)}`,
+    }));
+}

@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { outcomeOf } from '@quoin/server/engineering/calculate';
+import { resolveInputs } from '@quoin/server/engineering/evaluate';
+import { CALC_TYPES } from '@quoin/server/engineering/library';
+import cases from './referenceCases.json';
+
+// Each case's `source` credits the library or published example that its values came from.
+for (const type of CALC_TYPES) {
+  describe(`${type.type} agrees with outside references`, () => {
+    const own = cases.filter((each) => each.type === type.type);
+
+    test('has at least eight cases', () => assert.ok(own.length >= 8));
+
+    for (const { name, source, inputs, expect, checks, tolerance } of own) {
+      test(name ?? source.split(/\. (?:Outside|Own)/)[0], () => {
+        const outcome = outcomeOf(type, resolveInputs(type, inputs));
+        for (const [key, expected] of Object.entries(expect)) {
+          const value = outcome.results.find((result) => result.key === key)?.value;
+          assert.ok(
+            Math.abs(value - expected) <= tolerance * Math.abs(expected) + 1e-9,
+            `${key} is ${value}, not ${expected}. Source: ${source}`,
+          );
+        }
+        for (const [key, pass] of Object.entries(checks)) {
+          assert.equal(outcome.checks.find((check) => check.key === key)?.pass, pass, key);
+        }
+      });
+    }
+  });
+}
