@@ -19,6 +19,11 @@ export default defineConfig([
     },
   },
   {
+    // These guard how Metro inlines settings, and Node code is not bundled by Metro.
+    files: ['{server,test,bench}/**/*.ts', 'dev/*.ts'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['**/*.cjs'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
