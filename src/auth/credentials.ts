@@ -1,0 +1,85 @@
+import { tokensSchema, type Tokens } from '@quoin/contract/accounts';
+import { ApiError, isApiError } from '@/services/http/apiError';
+import { json, noContent } from '@/services/http/http';
+import { REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
+import { ignore, singleFlight } from '@/services/tasks';
+import type { Surroundings } from '@/services/workspace';
+
+/** Renewing a little early saves sending a whole photo only to be told 401. */
+const USABLE_SHARE_OF_LIFE = 0.9;
+
+export type Credentials = ReturnType<typeof createCredentials>;
+
+/** The tokens of one session. The access token never leaves memory. */
+export function createCredentials({ device, http, clock }: Surroundings, onExpired: () => void) {
+  let access: { token: string; renewAt: number } | undefined;
+  let refreshToken: string | null = null;
+  let storing = Promise.resolve();
+  let closed = false;
+
+  async function adopt(tokens: Tokens) {
+    storing = device.secrets.set(REFRESH_TOKEN_SECRET, tokens.refreshToken).then(
+      () => {
+        refreshToken = tokens.refreshToken;
+      },
+      () => {
+        // The stored token stays good only as long as its successor goes unused.
+        refreshToken ??= tokens.refreshToken;
+      },
+    );
+    await storing;
+    const renewAt = clock.now() + tokens.expiresIn * 1000 * USABLE_SHARE_OF_LIFE;
+    access = { token: tokens.accessToken, renewAt };
+  }
+
+  async function readRefreshToken() {
+    refreshToken ??= await device.secrets.get(REFRESH_TOKEN_SECRET);
+    return refreshToken;
+  }
+
+  const refresh = singleFlight(async () => {
+    try {
+      const data = { refreshToken: await readRefreshToken() };
+      if (closed || data.refreshToken === null) throw new ApiError('unauthorised');
+      const request = { method: 'POST', url: '/auth/refresh', data };
+      const tokens = await http.send(request, json(tokensSchema));
+      if (!closed) await adopt(tokens);
+      return tokens.accessToken;
+    } catch (error) {
+      if (isApiError(error, 'unreachable')) throw error;
+      // Any other refusal is about the refresh, and must not fail the write that was waiting on it.
+      if (!isApiError(error, 'unauthorised')) throw new ApiError('fault');
+      if (!closed) onExpired();
+      closed = true;
+      throw error;
+    }
+  });
+
+  return {
+    adopt,
+
+    async accessToken() {
+      const held = access && clock.now() < access.renewAt ? access.token : undefined;
+      const token = closed ? undefined : (held ?? (await refresh()));
+      if (closed || token === undefined) throw new ApiError('unauthorised');
+      return token;
+    },
+
+    /** A late 401 for a token that has since been replaced starts no second refresh. */
+    noteRefused(token: string) {
+      if (access?.token === token) access = undefined;
+    },
+
+    /** Tells the server if it can be told, without waiting for it. */
+    async revoke() {
+      const data = { refreshToken: await readRefreshToken().catch(ignore) };
+      if (!data.refreshToken) return;
+      http.send({ method: 'POST', url: '/auth/sign-out', data }, noContent).catch(ignore);
+    },
+
+    async close() {
+      closed = true;
+      await storing;
+    },
+  };
+}

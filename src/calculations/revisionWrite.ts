@@ -1,0 +1,64 @@
+import {
+  inputValueSchema,
+  revisionSchema,
+  type CalcRevision,
+  type NewRevision,
+} from '@quoin/contract/calculations';
+import { z } from 'zod';
+import { cacheRevision } from '@/services/calculations';
+import { compareVersions } from '@/sync/merge';
+import type { WriteKind } from '@/sync/writeKind';
+
+const valuesSchema = z.record(z.string(), inputValueSchema);
+
+const revisionEditSchema = z.object({
+  calculationId: z.string(),
+  title: z.string(),
+  /** Every input as the form first showed it, earlier queued edits included. */
+  base: valuesSchema,
+  /** Only what the user changed. The server keeps the other inputs as they are. */
+  changes: valuesSchema,
+  note: z.string(),
+  proposalId: z.string().optional(),
+});
+export type RevisionEdit = z.infer<typeof revisionEditSchema>;
+
+/** Sets an edit beside a revision that it has not seen, input by input. */
+export function compareWithRevision({ base, changes }: RevisionEdit, revision: CalcRevision) {
+  return compareVersions({
+    base: Object.entries(base),
+    mine: Object.entries({ ...base, ...changes }),
+    theirs: revision.inputs.map(({ key, value }) => [key, value] as const),
+  });
+}
+
+export const revisionWrite: WriteKind<RevisionEdit, CalcRevision, CalcRevision> = {
+  name: 'revision',
+  payload: revisionEditSchema,
+  current: revisionSchema,
+  records: ({ calculationId }) => [calculationId],
+
+  send({ baseVersion, payload: { calculationId, changes, note, proposalId } }, { post }) {
+    const body: NewRevision = { inputs: changes, note, baseVersion, proposalId };
+    return post(`/calculations/${calculationId}/revisions`, revisionSchema, body);
+  },
+
+  advance(later, accepted, revision) {
+    if (later.baseVersion > accepted.baseVersion) return undefined;
+    // After a merge the revision also holds a colleague's work, which only the user may overrule.
+    const overrulesColleague =
+      later.baseVersion < accepted.baseVersion &&
+      compareWithRevision(later.payload, revision).some(({ change }) => change === 'clash');
+    return overrulesColleague ? undefined : { ...later, baseVersion: revision.number };
+  },
+
+  accept: (revision, { projectId }, { cache }) => cacheRevision(cache, projectId, revision),
+
+  describe: ({ title, note }) => ({ title: `Revision of ${title}`, detail: note }),
+
+  route({ id, projectId, state, payload }) {
+    const calculation = `/projects/${projectId}/calculations/${payload.calculationId}`;
+    if (state === 'pending') return calculation;
+    return `${calculation}/${state === 'conflict' ? 'conflict' : 'edit'}?item=${id}`;
+  },
+};

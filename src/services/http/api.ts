@@ -1,0 +1,120 @@
+import { MAX_PAGE_SIZE, pageSchema, type Page } from '@quoin/contract/common';
+import type { AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+import type { Credentials } from '@/auth/credentials';
+import type { Clock } from '../clock';
+import { ignore } from '../tasks';
+import { ApiError, isApiError } from './apiError';
+import { isFileOfType, type FileType } from './fileTypes';
+import { json, noContent, TIMEOUT_MS, type Http, type Reader } from './http';
+
+const DOWNLOAD_TIMEOUT_MS = 30_000;
+
+interface CallOptions {
+  params?: Record<string, string | number | undefined>;
+  signal?: AbortSignal;
+  idempotencyKey?: string;
+}
+
+interface UploadOptions extends CallOptions {
+  onProgress(fraction: number): void;
+}
+
+export type Api = ReturnType<typeof createApi>;
+
+/** The server as one user calls it. Each call gives checked data or throws an `ApiError`. */
+export function createApi(http: Http, credentials: Credentials, clock: Clock) {
+  async function authorised<Data>(
+    { idempotencyKey, params, signal }: CallOptions,
+    send: (request: AxiosRequestConfig) => Promise<Data>,
+  ) {
+    for (let tries = 0; tries < 2; tries++) {
+      const token = await credentials.accessToken();
+      const headers = { Authorization: `Bearer ${token}`, 'Idempotency-Key': idempotencyKey };
+      try {
+        return await send({ headers, params, signal });
+      } catch (error) {
+        if (!isApiError(error, 'unauthorised')) throw error;
+        credentials.noteRefused(token);
+      }
+    }
+    // The server turned down a token that it has just issued, which is no reason to sign out.
+    throw new ApiError('fault');
+  }
+
+  function call<Data>(request: AxiosRequestConfig, read: Reader<Data>, options: CallOptions = {}) {
+    return authorised(options, (common) => http.send({ ...common, ...request }, read));
+  }
+
+  function get<Data>(url: string, schema: z.ZodType<Data>, options?: CallOptions) {
+    return call({ url }, json(schema), options);
+  }
+
+  return {
+    get,
+
+    /** Reads every page of a list. */
+    async list<Item>(url: string, item: z.ZodType<Item>, options?: CallOptions) {
+      const schema = pageSchema(item);
+      const items: Item[] = [];
+      let cursor: string | undefined;
+      do {
+        const params = { ...options?.params, limit: MAX_PAGE_SIZE, cursor };
+        const page: Page<Item> = await get(url, schema, { ...options, params });
+        items.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      return items;
+    },
+
+    post<Data>(url: string, schema: z.ZodType<Data>, data: unknown, options?: CallOptions) {
+      return call({ method: 'POST', url, data }, json(schema), options);
+    },
+
+    async delete(url: string, options?: CallOptions) {
+      await call({ method: 'DELETE', url }, noContent, options);
+    },
+
+    /** Takes as long as it needs, and gives up only when nothing has moved for the usual timeout. */
+    upload<Data>(url: string, schema: z.ZodType<Data>, data: FormData, options: UploadOptions) {
+      return authorised(options, async (common) => {
+        const stall = new AbortController();
+        const abort = () => stall.abort();
+        let cancelTimer = clock.after(TIMEOUT_MS, abort);
+        let noteProgress = (fraction: number) => {
+          cancelTimer();
+          cancelTimer = clock.after(TIMEOUT_MS, abort);
+          options.onProgress(fraction);
+        };
+        if (options.signal?.aborted) abort();
+        options.signal?.addEventListener('abort', abort);
+        const request: AxiosRequestConfig = {
+          ...common,
+          method: 'POST',
+          url,
+          data,
+          timeout: 0,
+          signal: stall.signal,
+          onUploadProgress: ({ progress }) => noteProgress(progress ?? 0),
+        };
+        try {
+          return await http.send(request, json(schema));
+        } finally {
+          noteProgress = ignore;
+          cancelTimer();
+        }
+      });
+    },
+
+    download(url: string, type: FileType, options?: CallOptions) {
+      return call(
+        { url, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS },
+        ({ data }) => {
+          const bytes = new Uint8Array(data as ArrayBuffer);
+          return isFileOfType(bytes, type) ? bytes : undefined;
+        },
+        options,
+      );
+    },
+  };
+}

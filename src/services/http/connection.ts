@@ -1,0 +1,49 @@
+import { createStore } from 'zustand/vanilla';
+import type { Clock } from '../clock';
+import { ignore } from '../tasks';
+
+const FIRST_RECHECK_MS = 1000;
+const LONGEST_RECHECK_MS = 15_000;
+
+export type Connection = ReturnType<typeof createConnection>;
+
+/** Knows whether our own server can be reached, and keeps asking while it cannot. */
+export function createConnection(isHealthy: () => Promise<boolean>, clock: Clock) {
+  const store = createStore(() => ({ online: true }));
+  let latestProbe: Promise<boolean> | undefined;
+  let recheckMs = FIRST_RECHECK_MS;
+  let cancelRecheck = ignore;
+  let stopped = false;
+
+  function settle(online: boolean) {
+    latestProbe = undefined;
+    cancelRecheck();
+    if (stopped) return;
+    if (!online) cancelRecheck = clock.after(recheckMs, probe);
+    recheckMs = online ? FIRST_RECHECK_MS : Math.min(2 * recheckMs, LONGEST_RECHECK_MS);
+    if (online !== store.getState().online) store.setState({ online });
+  }
+
+  /** Asks afresh. Newer evidence overrules a probe that is still hanging on a dead network. */
+  function probe() {
+    const started: Promise<boolean> = isHealthy().then((online) => {
+      if (latestProbe === started) settle(online);
+      return latestProbe ?? store.getState().online;
+    });
+    latestProbe = started;
+    return started;
+  }
+
+  return {
+    store,
+    isOnline: () => store.getState().online,
+    probe,
+    /** As `probe`, but shares one that is under way. */
+    check: () => latestProbe ?? probe(),
+    noteAnswer: () => settle(true),
+    stop() {
+      stopped = true;
+      cancelRecheck();
+    },
+  };
+}

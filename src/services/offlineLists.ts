@@ -1,0 +1,8 @@
+import type { OfflineList } from './cache/offlinePacks';
+import { storeCalculations } from './calculations';
+
+/** What opening a project stores in the background: a line a feature. */
+export const OFFLINE_LISTS: OfflineList[] = [
+  // In the order of the project's tabs.
+  storeCalculations,
+];

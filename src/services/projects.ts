@@ -1,0 +1,51 @@
+import { notifyManager } from '@tanstack/react-query';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { NO_PROJECT, projectsQuery } from './cache/storedQuery';
+import { useDevice, useOnline, useWorkspace } from './CoreProvider';
+import { useStored } from './useStored';
+
+export function useProjects() {
+  return useStored(projectsQuery);
+}
+
+/** Undefined until the list is there, and for a project that is not on it. */
+export function useProject(projectId: string) {
+  return useProjects().data?.find(({ id }) => id === projectId);
+}
+
+/** Stores the open project's lists in the background, and again on each return to it. */
+export function useKeepOffline(projectId: string) {
+  const { packs } = useWorkspace();
+  const { network } = useDevice();
+  const online = useOnline();
+  useEffect(() => {
+    if (!online) return undefined;
+    void packs.store(projectId);
+    return network.onForeground(() => void packs.store(projectId));
+  }, [packs, network, projectId, online]);
+}
+
+export function useOfflineState(projectId: string): 'ready' | 'storing' | 'notStored' {
+  const { packs } = useWorkspace();
+  const isReady = useStore(packs.readiness, (readyAt) => typeof readyAt[projectId] === 'number');
+  const isStoring = useStore(packs.running, (runs) => runs[projectId] !== undefined);
+  if (isReady) return 'ready';
+  return isStoring ? 'storing' : 'notStored';
+}
+
+/** When the oldest data on show was fetched, in ms: a project's, or else the project list's. */
+export function useFetchedAt(projectId = NO_PROJECT) {
+  const queries = useWorkspace().cache.client.getQueryCache();
+  const subscribe = useCallback(
+    (onChange: () => void) => queries.subscribe(notifyManager.batchCalls(onChange)),
+    [queries],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const times = queries
+      .findAll({ queryKey: [projectId], type: 'active' })
+      .filter((query) => query.meta?.stored && query.state.data !== undefined && !query.isStatic())
+      .map((query) => query.state.dataUpdatedAt);
+    return times.length > 0 ? Math.min(...times) : undefined;
+  });
+}

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useDevice, useWorkspace } from './CoreProvider';
+import { FILE_TYPES, fileName, type FileType } from './http/fileTypes';
+
+interface ServerFile {
+  path: string;
+  type: FileType;
+  /** Becomes the file's name. */
+  title: string;
+}
+
+const NOT_SHARED = 'The file could not be shared. Check that the phone has free space.';
+
+/** Downloads a file and opens the share sheet, unless the user has left the screen by then. */
+export function useShareFile() {
+  const { api, cache } = useWorkspace();
+  const { files } = useDevice();
+  const download = useRef<AbortController>(undefined);
+  useEffect(() => () => download.current?.abort(), []);
+
+  async function share({ path, type, title }: ServerFile) {
+    download.current?.abort();
+    download.current = new AbortController();
+    const bytes = await api.download(path, type, { signal: download.current.signal });
+    const { mimeType, uti } = FILE_TYPES[type];
+    await files.share({ name: fileName(title, type), mimeType, uti, bytes }).catch((cause) => {
+      throw new Error(NOT_SHARED, { cause });
+    });
+  }
+
+  return useMutation({ mutationFn: share }, cache.client);
+}

@@ -1,0 +1,197 @@
+import type { FieldMessages } from '@quoin/contract/common';
+import { NO_PROJECT } from '@/services/cache/storedQuery';
+import type { Documents } from '@/services/storage/documents';
+import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
+import { createTurns, ignore } from '@/services/tasks';
+import { openLedger } from './ledger';
+import type { QueueItem, Write } from './queueItem';
+import { afterFailure, sendable, sharesRecordWith, UNTRIED } from './queueRules';
+import { createSender, type SenderParts } from './sender';
+import type { WriteKind } from './writeKind';
+
+/** How long a form waits for its reply before it leaves the item to the queue. */
+const REPLY_WAIT_MS = 2500;
+const REMEMBERED_REPLIES = 20;
+const CLOSED_MESSAGE = 'This could not be saved because the session has ended. Sign in again.';
+
+export type Submitted<Reply> =
+  | { status: 'synced'; reply: Reply }
+  | { status: 'queued' | 'conflict'; itemId: string }
+  | { status: 'failed'; itemId: string; message: string; fields: FieldMessages }
+  | { status: 'notStored'; message: string };
+
+interface QueueParts extends SenderParts {
+  kinds: WriteKind[];
+  documents: Documents;
+}
+
+export type Queue = Awaited<ReturnType<typeof openQueue>>;
+
+/** The one path of every write: stored on the phone, then sent, then removed. */
+export async function openQueue(parts: QueueParts) {
+  const { connection, clock, context } = parts;
+  const { cache, device } = context;
+  const ledger = await openLedger(parts.documents, context.userId, parts.kinds);
+  const { store, kindOf } = ledger;
+  const inTurn = createTurns();
+  const replyListeners = new Map<string, (reply: unknown) => void>();
+  /** A form that was opened before one of these was accepted still names the version before it. */
+  let lately: { item: QueueItem; reply: unknown }[] = [];
+  let closed = false;
+
+  const settled = () => inTurn(async () => {});
+  const whileOpen = (task: () => Promise<void>) =>
+    inTurn(async () => (closed ? undefined : task()));
+
+  const sender = createSender(ledger, parts, {
+    settled,
+    accepted: (item, reply) => whileOpen(() => finish(item, reply)),
+    failed: (item, error) => whileOpen(() => noteFailure(item, error)),
+  });
+
+  /** The item is erased last: killed before that, the app sends it again and gets the same reply. */
+  async function finish(item: QueueItem, reply: unknown) {
+    const kind = kindOf(item);
+    if (kind.advance) {
+      lately = [...lately, { item, reply }].slice(-REMEMBERED_REPLIES);
+      for (const later of ledger.items().filter(sharesRecordWith(item))) {
+        const moved = later.id !== item.id && kind.advance(later, item, reply);
+        if (moved) await ledger.note({ ...later, ...moved });
+      }
+    }
+    await kind.accept(reply, item, context).catch(() => void cache.refresh(item.projectId));
+    replyListeners.get(item.id)?.(reply);
+    ledger.hide(item.id);
+    await cache.written();
+    await ledger
+      .erase(item.id)
+      .then(() => kind.release?.(item, context))
+      .catch(ignore);
+  }
+
+  async function noteFailure({ id }: QueueItem, error: unknown) {
+    const item = ledger.find(id);
+    if (!item) return;
+    const tried = afterFailure(item, kindOf(item), error);
+    await ledger.note(tried);
+    if (tried.state === 'pending') return;
+    // The phone's copy of the record, or of the user's role, has proved to be out of date.
+    void cache.refresh(item.projectId);
+    void cache.refresh(NO_PROJECT);
+  }
+
+  function newItem(kind: WriteKind, { projectId, baseVersion, payload }: Write): QueueItem {
+    // Parsing now refuses anything that could not be read back after a restart.
+    let write: Write = { projectId, baseVersion, payload: kind.payload.parse(payload) };
+    const touching = { kind: kind.name, records: kind.records(write.payload) };
+    const isRelated = sharesRecordWith(touching);
+    for (const { item, reply } of lately) {
+      if (isRelated(item)) write = kind.advance?.(write, item, reply) ?? write;
+    }
+    return {
+      ...write,
+      ...touching,
+      ...UNTRIED,
+      id: device.ids.uuid(),
+      idempotencyKey: device.ids.uuid(),
+      // The time puts it after unreadable items too. The count holds if the clock is set back.
+      position: Math.max(clock.now(), (ledger.items().at(-1)?.position ?? 0) + 1),
+      createdAt: new Date(clock.now()).toISOString(),
+    };
+  }
+
+  /** What a form can be told now, or undefined while a reply may be a moment away. */
+  function verdictOn(itemId: string): Submitted<never> | undefined {
+    const queued = { status: 'queued', itemId } as const;
+    if (!connection.isOnline() || store.getState().backoff) return queued;
+    const item = ledger.find(itemId);
+    if (item?.state === 'conflict') return { status: 'conflict', itemId };
+    if (item?.state === 'failed') {
+      return { status: 'failed', itemId, message: item.lastError ?? '', fields: item.fields ?? {} };
+    }
+    return item && [...sendable(ledger.items())].includes(item) ? undefined : queued;
+  }
+
+  function awaitVerdict<Reply>(itemId: string) {
+    return new Promise<Submitted<Reply>>((resolve) => {
+      const look = () => tell(verdictOn(itemId));
+      const stops = [
+        store.subscribe(look),
+        connection.store.subscribe(look),
+        clock.after(REPLY_WAIT_MS, () => tell({ status: 'queued', itemId })),
+        () => replyListeners.delete(itemId),
+      ];
+      replyListeners.set(itemId, (reply) => tell({ status: 'synced', reply: reply as Reply }));
+
+      function tell(verdict: Submitted<Reply> | undefined) {
+        if (!verdict) return;
+        for (const stop of stops) stop();
+        resolve(verdict);
+      }
+    });
+  }
+
+  async function retryWhere(isChosen: (item: QueueItem) => boolean) {
+    await whileOpen(async () => {
+      for (const item of ledger.items().filter(isChosen))
+        await ledger.note({ ...item, ...UNTRIED });
+    });
+    if (!connection.isOnline()) void connection.check();
+    sender.wake();
+  }
+
+  sender.run();
+
+  return {
+    store,
+    wake: sender.wake,
+    describe: (item: QueueItem) => kindOf(item).describe(item.payload),
+    route: (item: QueueItem) => kindOf(item).route(item),
+
+    /**
+     * Stores a write and, online, waits a moment for its reply. It takes the place of the item
+     * `replaces` if that is failed or in conflict. A pending one may have reached the server
+     * already, so the write goes in behind it.
+     */
+    async submit<Payload, Reply>(
+      { name }: WriteKind<Payload, Reply>,
+      write: Write<NoInfer<Payload>>,
+      replaces?: string,
+    ): Promise<Submitted<Reply>> {
+      if (closed) return { status: 'notStored', message: CLOSED_MESSAGE };
+      const itemId = await inTurn(async () => {
+        const item = newItem(kindOf({ kind: name }), write);
+        const old = ledger.find(replaces);
+        if (!old || old.state === 'pending') return ledger.add(item).then(() => item.id, ignore);
+        const { id, position } = old;
+        return ledger.replace({ ...item, id, position }).then(() => id, ignore);
+      });
+      if (!itemId) return { status: 'notStored', message: STORAGE_FULL_MESSAGE };
+      sender.run();
+      return verdictOn(itemId) ?? awaitVerdict(itemId);
+    },
+
+    /** Sends an item again as it is, under the same key, with five new attempts. */
+    retry: (id: string) => retryWhere((item) => item.id === id),
+    retryAll: () => retryWhere((item) => item.state === 'failed'),
+
+    discard: (id: string) =>
+      whileOpen(async () => {
+        const item = ledger.find(id);
+        if (!item) return;
+        await ledger.erase(id);
+        ledger.hide(id);
+        sender.forget(id);
+        await kindOf(item).release?.(item, context).catch(ignore);
+        // The server may have stored it all the same, if only the reply was lost.
+        void cache.refresh(item.projectId);
+      }),
+
+    async close() {
+      closed = true;
+      sender.stop();
+      await settled();
+      store.setState({ items: [], sending: undefined, backoff: undefined, unreadable: 0 });
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { FieldMessages } from '@quoin/contract/common';
+
+export const KIND_NAMES = [
+  'revision',
+  'estimate',
+  'boqDecision',
+  'quoteDecision',
+  'attachment',
+] as const;
+export type KindName = (typeof KIND_NAMES)[number];
+
+/** What a form hands to the queue. */
+export interface Write<Payload = unknown> {
+  projectId: string;
+  /** The version of the record that was edited, or 0 where there is none. */
+  baseVersion: number;
+  payload: Payload;
+}
+
+export interface QueueItem<Payload = unknown, Current = unknown> extends Write<Payload> {
+  id: string;
+  kind: KindName;
+  /** Orders the queue. */
+  position: number;
+  idempotencyKey: string;
+  /** The ids of the records that it changes. */
+  records: string[];
+  state: 'pending' | 'failed' | 'conflict';
+  attempts: number;
+  lastError?: string;
+  /** The server's message for each field that it refused. */
+  fields?: FieldMessages;
+  /** In a conflict, the record as the server then had it. */
+  current?: Current;
+  createdAt: string;
+}

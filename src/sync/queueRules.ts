@@ -1,0 +1,55 @@
+import { ApiError } from '@/services/http/apiError';
+import type { QueueItem } from './queueItem';
+import type { WriteKind } from './writeKind';
+
+const BACKOFF_MS = [5000, 30_000, 120_000, 600_000];
+
+export const MAX_ATTEMPTS = BACKOFF_MS.length + 1;
+
+export const UNTRIED = {
+  state: 'pending',
+  attempts: 0,
+  lastError: undefined,
+  fields: undefined,
+  current: undefined,
+} satisfies Partial<QueueItem>;
+
+export function backoffMs(attempts: number) {
+  return BACKOFF_MS[attempts - 1] ?? 0;
+}
+
+type Touching = Pick<QueueItem, 'kind' | 'records'>;
+
+const recordKeys = ({ kind, records }: Touching) => records.map((id) => `${kind}/${id}`);
+
+export function sharesRecordWith(item: Touching) {
+  const records = new Set(item.records);
+  return (other: Touching) =>
+    other.kind === item.kind && other.records.some((id) => records.has(id));
+}
+
+/**
+ * The items that can go, in order. One that is failed or in conflict holds back later items of its
+ * records, and those in turn hold back the later items of theirs.
+ */
+export function* sendable(items: QueueItem[]) {
+  const held = new Set<string>();
+  for (const item of items) {
+    const keys = recordKeys(item);
+    if (item.state === 'pending' && !keys.some((key) => held.has(key))) yield item;
+    else for (const key of keys) held.add(key);
+  }
+}
+
+/** The item after an attempt that failed although the server could be reached. */
+export function afterFailure(item: QueueItem, kind: WriteKind, error: unknown): QueueItem {
+  const attempts = item.attempts + 1;
+  const lastError = error instanceof Error ? error.message : String(error);
+  const tried = { ...item, attempts, lastError };
+  if (!(error instanceof ApiError)) return { ...tried, state: 'failed' };
+  if (error.kind === 'refused') return { ...tried, state: 'failed', fields: error.fields };
+  if (error.kind === 'conflict') {
+    return { ...tried, state: 'conflict', current: kind.current?.safeParse(error.current).data };
+  }
+  return { ...tried, state: attempts < MAX_ATTEMPTS ? 'pending' : 'failed' };
+}

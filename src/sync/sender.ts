@@ -1,0 +1,115 @@
+import type { Clock } from '@/services/clock';
+import type { Api } from '@/services/http/api';
+import { isApiError } from '@/services/http/apiError';
+import type { Connection } from '@/services/http/connection';
+import { ignore } from '@/services/tasks';
+import type { Ledger } from './ledger';
+import type { QueueItem } from './queueItem';
+import { backoffMs, sendable } from './queueRules';
+import type { WriteContext } from './writeKind';
+
+export interface SenderParts {
+  api: Api;
+  connection: Connection;
+  clock: Clock;
+  context: WriteContext;
+}
+
+interface Results {
+  /** Resolves once no change to the queue is half made. */
+  settled(): Promise<void>;
+  accepted(item: QueueItem, reply: unknown): Promise<void>;
+  failed(item: QueueItem, error: unknown): Promise<void>;
+}
+
+/** Sends the queue's items one at a time, first in first out, whenever there is a connection. */
+export function createSender(
+  ledger: Ledger,
+  { api, connection, clock, context }: SenderParts,
+  results: Results,
+) {
+  const { store } = ledger;
+  let request = new AbortController();
+  let cancelBackoff = ignore;
+  let isRunning = false;
+  let stopped = false;
+
+  function send(item: QueueItem) {
+    request = new AbortController();
+    const options = { idempotencyKey: item.idempotencyKey, signal: request.signal };
+    const onProgress = (progress: number) => store.setState({ sending: { id: item.id, progress } });
+    onProgress(0);
+    return ledger.kindOf(item).send(item, {
+      ...context,
+      post: (path, reply, body) => api.post(path, reply, body, options),
+      upload: (path, reply, form) => api.upload(path, reply, form, { ...options, onProgress }),
+    });
+  }
+
+  async function attempt(item: QueueItem) {
+    let reply: unknown;
+    try {
+      reply = await send(item);
+    } catch (error) {
+      // Neither waiting for sign-in nor being offline uses up an attempt.
+      if (isApiError(error, 'unauthorised')) stopped = true;
+      if (stopped || request.signal.aborted) return;
+      if (isApiError(error, 'unreachable') && !(await connection.check())) return;
+      await results.failed(item, error);
+      const tried = ledger.find(item.id);
+      if (tried?.state === 'pending' && !stopped) backOff(tried);
+      return;
+    }
+    await results.accepted(item, reply);
+  }
+
+  function backOff({ id, attempts }: QueueItem) {
+    const ms = backoffMs(attempts);
+    cancelBackoff();
+    cancelBackoff = clock.after(ms, wake);
+    store.setState({ backoff: { id, until: clock.now() + ms } });
+  }
+
+  async function run() {
+    if (isRunning) return;
+    isRunning = true;
+    try {
+      for (;;) {
+        await results.settled();
+        if (stopped || !connection.isOnline()) return;
+        const [item] = sendable(ledger.items());
+        if (!item || item.id === store.getState().backoff?.id) return;
+        await attempt(item);
+        store.setState({ sending: undefined });
+      }
+    } finally {
+      isRunning = false;
+    }
+  }
+
+  /** Sends now, without waiting out a backoff. */
+  function wake() {
+    cancelBackoff();
+    store.setState({ backoff: undefined });
+    void run();
+  }
+
+  return {
+    run: () => void run(),
+    wake,
+
+    /** Gives up on an item that has left the queue, and goes on with the rest. */
+    forget(id: string) {
+      const { sending, backoff } = store.getState();
+      if (sending?.id === id) request.abort();
+      if (backoff?.id === id) wake();
+      else void run();
+    },
+
+    stop() {
+      stopped = true;
+      cancelBackoff();
+      request.abort();
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { useRef } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useWorkspace } from '@/services/CoreProvider';
+import type { QueueState } from '@/stores/queueStore';
+import type { Submitted } from './queue';
+import type { Write } from './queueItem';
+import { isOfKind, type WriteKind } from './writeKind';
+
+export function useQueueState<Slice>(select: (state: QueueState) => Slice) {
+  return useStore(useWorkspace().queue.store, useShallow(select));
+}
+
+/** How many items are waiting, of any kind and state: all, or one project's. */
+export function useQueueCount(projectId?: string) {
+  return useQueueState(
+    ({ items }) =>
+      (projectId ? items.filter((item) => item.projectId === projectId) : items).length,
+  );
+}
+
+/** The items of a kind, oldest first. */
+export function useQueueItems<Payload, Current>(
+  kind: WriteKind<Payload, unknown, Current>,
+  { projectId, record }: { projectId?: string; record?: string } = {},
+) {
+  return useQueueState(({ items }) =>
+    items
+      .filter((item) => isOfKind(item, kind))
+      .filter((item) => projectId === undefined || item.projectId === projectId)
+      .filter((item) => record === undefined || item.records.includes(record)),
+  );
+}
+
+/** From 0 to 1 while the item is being sent, and undefined while it is not. */
+export function useSendProgress(itemId: string | undefined) {
+  return useQueueState(({ sending }) => (sending?.id === itemId ? sending?.progress : undefined));
+}
+
+/**
+ * A form's way to save. A double tap saves once, and saving the same records again after a refusal
+ * takes the refused item's place. `reopened` is the failed or conflicting item that the form shows.
+ */
+export function useSubmit<Payload, Reply>(kind: WriteKind<Payload, Reply>, reopened?: string) {
+  const { queue } = useWorkspace();
+  const running = useRef(new Map<string, Promise<Submitted<Reply>>>());
+  const refused = useRef(new Map<string, string>());
+
+  return function submit(write: Write<Payload>) {
+    const content = JSON.stringify(write);
+    const records = kind.records(write.payload).join();
+    const run =
+      running.current.get(content) ??
+      queue
+        .submit(kind, write, refused.current.get(records) ?? reopened)
+        .then((result) => {
+          if (result.status === 'failed') refused.current.set(records, result.itemId);
+          return result;
+        })
+        .finally(() => running.current.delete(content));
+    running.current.set(content, run);
+    return run;
+  };
+}

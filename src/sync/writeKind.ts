@@ -1,0 +1,53 @@
+import type { z } from 'zod';
+import type { Cache } from '@/services/cache/cache';
+import type { Device } from '@/services/device/device';
+import type { KindName, QueueItem, Write } from './queueItem';
+
+export interface WriteContext {
+  cache: Cache;
+  device: Device;
+  userId: string;
+}
+
+/** Both calls carry the item's `Idempotency-Key`. */
+export interface SendContext extends WriteContext {
+  post<Reply>(path: string, reply: z.ZodType<Reply>, body: unknown): Promise<Reply>;
+  upload<Reply>(path: string, reply: z.ZodType<Reply>, form: FormData): Promise<Reply>;
+}
+
+/** All that the queue needs to know about one kind of write. */
+export interface WriteKind<Payload = unknown, Reply = unknown, Current = unknown> {
+  name: KindName;
+  /** A stored format: every later release must still read what it accepts today. */
+  payload: z.ZodType<Payload>;
+  /** What a 409 holds as `current`. */
+  current?: z.ZodType<Current>;
+  /** The ids of the records that a write changes. Writes that share one never change order. */
+  records(payload: Payload): string[];
+  /** Makes one call, the same each time. An error of its own fails the item with that message. */
+  send(write: Write<Payload>, context: SendContext): Promise<Reply>;
+  /**
+   * Moves a later write of the same record on to the version that `accepted` made, or gives
+   * undefined to leave it. After a restart it may be asked again about one that it has moved.
+   */
+  advance?(
+    later: Write<Payload>,
+    accepted: Write<Payload>,
+    reply: Reply,
+  ): Write<Payload> | undefined;
+  /** Enters the reply in the cache. The item leaves the queue only afterwards. */
+  accept(reply: Reply, write: Write<Payload>, context: WriteContext): Promise<void>;
+  /** Frees what the write holds outside the queue, once it is accepted or discarded. */
+  release?(write: Write<Payload>, context: WriteContext): Promise<void>;
+  /** How Settings and the sign-out warning name it. */
+  describe(payload: Payload): { title: string; detail: string };
+  /** Where the user goes to see the item, or to mend it if it is failed or in conflict. */
+  route(item: QueueItem<Payload, Current>): string;
+}
+
+export function isOfKind<Payload, Current>(
+  item: QueueItem,
+  kind: WriteKind<Payload, unknown, Current>,
+): item is QueueItem<Payload, Current> {
+  return item.kind === kind.name;
+}

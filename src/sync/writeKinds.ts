@@ -1,0 +1,7 @@
+import { revisionWrite } from '@/calculations/revisionWrite';
+import type { WriteKind } from './writeKind';
+
+export const WRITE_KINDS: WriteKind[] = [
+  // A kind that is missing here cannot be read back after a restart.
+  revisionWrite,
+];
