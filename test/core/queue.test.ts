@@ -1,0 +1,274 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { calculationsQuery, revisionQuery } from '@/services/calculations';
+import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
+import { settle } from './support/fakeClock';
+import { PROJECT, refusal, valuesOf } from './support/modelServer';
+import {
+  clear,
+  createSite,
+  loginPage,
+  noSignal,
+  only,
+  replyLost,
+  SAVES,
+  silence,
+  type Site,
+} from './support/site';
+
+const states = ({ phone }: Site) => phone.items.map(({ state }) => state);
+
+test('a write is on the phone before it is on the network', async () => {
+  const site = await createSite();
+  const queued = () => [...site.phone.storage.values.keys()].filter((key) => /queue/.test(key));
+  let storedWhenSent = 0;
+  site.network.link = only(SAVES, (_request, deliver) => {
+    storedWhenSent = queued().length;
+    return deliver();
+  });
+
+  const result = await site.edit('Longer', { changes: { span: 7 } });
+
+  assert.equal(storedWhenSent, 1);
+  assert.equal(result.status === 'synced' && result.reply.number, 2);
+  assert.deepEqual(queued(), []);
+});
+
+test('attempts follow the backoff of 5 s, 30 s, 2 min and 10 min, and the fifth fails the item', async () => {
+  const site = await createSite();
+  site.network.link = only(SAVES, () => refusal(503, 'Down for repair.'));
+  assert.equal((await site.edit('Longer')).status, 'queued');
+
+  for (const [index, ms] of [5000, 30_000, 120_000, 600_000].entries()) {
+    await site.clock.advance(ms - 1);
+    assert.equal(site.network.count(SAVES), index + 1);
+    await site.clock.advance(1);
+    assert.equal(site.network.count(SAVES), index + 2);
+  }
+  await site.clock.advance(3_600_000);
+
+  assert.equal(site.network.count(SAVES), 5);
+  assert.deepEqual(states(site), ['failed']);
+  assert.equal(site.phone.items[0].lastError, 'Down for repair.');
+});
+
+test('an item that failed with every reply lost is not doubled by Retry all', async () => {
+  const site = await createSite();
+  site.network.link = only(SAVES, replyLost);
+  await site.edit('Longer');
+  await site.clock.advance(800_000);
+  assert.deepEqual(states(site), ['failed']);
+
+  site.network.link = clear;
+  await site.phone.workspace.queue.retryAll();
+  await settle();
+
+  assert.deepEqual([site.saved(), states(site)], [['Longer'], []]);
+});
+
+for (const [name, link] of [
+  ['no signal', noSignal],
+  ...[200, 302, 401, 403, 409, 502, 511].map((status) => [
+    `a login page that answers ${status}`,
+    loginPage(status),
+  ]),
+]) {
+  test(`an hour behind ${name} uses no attempt, and the queue recovers unprompted`, async () => {
+    const site = await createSite();
+    site.network.link = link;
+    assert.equal((await site.edit('Longer')).status, 'queued');
+    await site.clock.advance(3_600_000);
+    await site.restart();
+    assert.equal(site.phone.items[0].attempts, 0);
+    assert.equal(site.phone.core.connection.isOnline(), false);
+
+    site.network.link = clear;
+    await site.clock.advance(15_000);
+
+    assert.deepEqual([site.saved(), states(site)], [['Longer'], []]);
+  });
+}
+
+test('a proxy that refuses a write while the server is up fails the item', async () => {
+  const site = await createSite();
+  site.network.link = only(SAVES, loginPage(413));
+  assert.equal((await site.edit('Longer')).status, 'failed');
+});
+
+test('an item in backoff keeps its place, and the foreground wakes it', async () => {
+  const site = await createSite();
+  site.network.link = only(SAVES, () => refusal(500));
+  await site.edit('First');
+  site.network.link = clear;
+  assert.equal((await site.edit('Second', { of: 'c2' })).status, 'queued');
+  assert.deepEqual(site.saved('c2'), []);
+
+  site.phone.comeToForeground();
+  await settle();
+
+  assert.deepEqual(site.network.log.filter((line) => SAVES.test(line)).slice(1), [
+    'POST /calculations/c1/revisions',
+    'POST /calculations/c2/revisions',
+  ]);
+});
+
+test('a form waits only a moment for a slow reply', async () => {
+  const site = await createSite();
+  site.network.link = only(SAVES, silence);
+  const result = site.edit('Longer');
+  await site.clock.advance(2500);
+  assert.equal((await result).status, 'queued');
+});
+
+test('a refusal reaches the form, and holds back later edits of that record alone', async () => {
+  const site = await createSite();
+  const fields = { 'inputs.span': 'Span must be at most 20 m.' };
+  site.network.link = only(SAVES, () => refusal(422, 'Check the span.', { fields }));
+  const result = await site.edit('Too long');
+  site.network.link = clear;
+
+  const [{ id, idempotencyKey }] = site.phone.items;
+  assert.deepEqual(result, { status: 'failed', itemId: id, message: 'Check the span.', fields });
+  assert.equal((await site.edit('Deeper')).status, 'queued');
+  assert.equal((await site.edit('Other', { of: 'c2' })).status, 'synced');
+
+  await site.connect(noSignal);
+  await site.edit('Mended', { replaces: id });
+  await site.restart();
+  assert.notEqual(site.phone.items[0].idempotencyKey, idempotencyKey);
+  await site.connect(clear);
+  assert.deepEqual(site.saved(), ['Mended', 'Deeper']);
+});
+
+test('discarding an item lets those behind it go', async () => {
+  for (const link of [() => refusal(403), () => refusal(503)]) {
+    const site = await createSite();
+    site.network.link = only(SAVES, link);
+    await site.edit('First');
+    site.network.link = clear;
+    await site.edit('Second');
+
+    await site.phone.workspace.queue.discard(site.phone.items[0].id);
+    await settle();
+    assert.deepEqual(site.saved(), ['Second']);
+    await site.restart();
+    assert.deepEqual([site.saved(), states(site)], [['Second'], []]);
+  }
+});
+
+test('a conflict keeps the other version for reading with no signal', async () => {
+  const site = await createSite();
+  site.server.save('c1', 'rival', { depth: 600 }, 'Deeper');
+  assert.equal((await site.edit('Longer', { changes: { span: 7 } })).status, 'conflict');
+
+  site.network.link = noSignal;
+  await site.restart();
+
+  assert.deepEqual(states(site), ['conflict']);
+  assert.equal(valuesOf(site.phone.items[0].current).depth, 600);
+});
+
+test('after a merge, a later edit follows unless it would overrule the colleague', async () => {
+  const site = await createSite();
+  await site.connect(noSignal);
+  await site.edit('Longer', { changes: { span: 7 } });
+  await site.edit('More bars', { changes: { bars: 4 } });
+  await site.edit('Shallower', { changes: { depth: 450 } });
+  site.server.save('c1', 'rival', { depth: 600 }, 'Deeper');
+  await site.connect(clear);
+
+  const replaces = site.phone.items[0].id;
+  await site.edit('Longer', { changes: { span: 7 }, baseVersion: 2, replaces });
+
+  assert.deepEqual(valuesOf(site.server.revisions.c1.at(-1)), { span: 7, depth: 600, bars: 4 });
+  assert.deepEqual([site.saved(), states(site)], [['Deeper', 'Longer', 'More bars'], ['conflict']]);
+});
+
+test('a form opened before the last edit synced does not conflict with that edit', async () => {
+  const site = await createSite();
+  await site.edit('First', { baseVersion: 1 });
+  await site.edit('Second', { baseVersion: 1 });
+  assert.equal((await site.edit('Third', { baseVersion: 1 })).status, 'synced');
+});
+
+test('edits keep their order when the phone’s clock is set back between them', async () => {
+  const site = await createSite();
+  await site.connect(noSignal);
+  await site.edit('First');
+  site.clock.setBack(86_400_000);
+  await site.edit('Second');
+  site.network.link = clear;
+  await site.restart();
+  assert.deepEqual(site.saved(), ['First', 'Second']);
+});
+
+test('the reply is in the cache before the item leaves, and still there offline', async () => {
+  const site = await createSite();
+  const { cache, queue } = site.phone.workspace;
+  const list = calculationsQuery(PROJECT);
+  await cache.load(list);
+  const seen = new Set<string>();
+  queue.store.subscribe(({ items }) => {
+    const [{ currentRevision }] = cache.client.getQueryData(cache.options(list).queryKey)!;
+    seen.add(`revision ${currentRevision}, ${items.length} queued`);
+  });
+
+  await site.edit('Longer');
+  assert.deepEqual([...seen], ['revision 1, 1 queued', 'revision 2, 0 queued']);
+
+  site.network.link = noSignal;
+  await site.restart();
+  const revision = await site.phone.workspace.cache.peek(revisionQuery(PROJECT, 'c1', 2));
+  assert.equal(revision?.note, 'Longer');
+});
+
+test('an unreadable item is counted and kept, and takes no other with it', async () => {
+  const site = await createSite();
+  await site.connect(noSignal);
+  await site.edit('Longer');
+  await site.phone.storage.set('quoin/queue/ann/torn', '{"format":1,"id":');
+  await site.phone.storage.set('quoin/queue/ann/newer', '{"format":2}');
+
+  site.network.link = clear;
+  await site.restart();
+
+  assert.deepEqual(site.saved(), ['Longer']);
+  assert.equal(site.phone.workspace.queue.store.getState().unreadable, 2);
+  assert.equal(await site.phone.storage.get('quoin/queue/ann/newer'), '{"format":2}');
+});
+
+test('in a full store the cache gives way, then an edit is refused, and the queue survives', async () => {
+  const site = await createSite();
+  const { phone } = site;
+  await phone.workspace.cache.load(calculationsQuery(PROJECT));
+  await phone.workspace.cache.load(revisionQuery(PROJECT, 'c1', 1));
+  await site.connect(noSignal);
+  phone.storage.capacityBytes = phone.storage.usedBytes;
+
+  const stored: string[] = [];
+  let result = await site.edit('Edit 0');
+  while (result.status === 'queued') {
+    stored.push(`Edit ${stored.length}`);
+    result = await site.edit(`Edit ${stored.length}`);
+  }
+
+  assert.ok(stored.length >= 2);
+  assert.deepEqual(result, { status: 'notStored', message: STORAGE_FULL_MESSAGE });
+  assert.equal(phone.items.length, stored.length);
+  site.network.link = clear;
+  await site.restart();
+  assert.deepEqual(site.saved(), stored);
+});
+
+test('a store that refuses every write still lets the queue empty', async () => {
+  const site = await createSite();
+  await site.connect(noSignal);
+  await site.edit('First');
+  await site.edit('Second');
+  site.phone.storage.capacityBytes = 0;
+
+  await site.connect(clear);
+  await site.restart();
+
+  assert.deepEqual([site.saved(), states(site)], [['First', 'Second'], []]);
+});
