@@ -1,0 +1,25 @@
+import { getLocales } from 'expo-localization';
+import { writeDecimal, writeForTyping, writeMoney, type Decimal } from './decimalText';
+import { numberLocale } from './numberLocale';
+import { readTypedNumber } from './typedNumber';
+
+const [preferred] = getLocales();
+
+export const PHONE_LOCALE = numberLocale(preferred.languageTag, preferred);
+
+export function parseNumber(typed: string) {
+  return readTypedNumber(typed, PHONE_LOCALE);
+}
+
+export function formatDecimal(value: Decimal) {
+  return writeDecimal(value, PHONE_LOCALE);
+}
+
+export function formatMoney(amount: string, currency: string) {
+  return writeMoney(amount, currency, PHONE_LOCALE);
+}
+
+/** A stored value as the first text of a number field, which `parseNumber` reads back. */
+export function formatForTyping(value: Decimal) {
+  return writeForTyping(value, PHONE_LOCALE);
+}
