@@ -1,0 +1,109 @@
+import { createContext, useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { defineStyles, SIZE, SPACE, usePalette } from '@/theme';
+import { FloatingAction, type FloatingActionProps } from './FloatingAction';
+import { useGutter, useScreenScroll } from './screenScroll';
+
+export interface BodyProps {
+  /** A bar that stays at the foot of the screen, above the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: FloatingActionProps;
+  /** Turns pull-to-refresh on. The spinner shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export const InsideBodyContext = createContext(false);
+
+/** The props that the scroll view of either kind of body takes. */
+export function useBodyScroller({ footer, floatingAction, onRefresh }: BodyProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const gutter = useGutter();
+  const { onScroll, headerHeight } = useScreenScroll();
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh() {
+    const stop = () => setRefreshing(false);
+    setRefreshing(true);
+    onRefresh?.().then(stop, stop);
+  }
+
+  return {
+    onScroll,
+    scrollEventThrottle: 16,
+    keyboardShouldPersistTaps: 'handled',
+    // Lets a keyboard scroll a page that has no control of its own.
+    tabIndex: 0,
+    contentContainerStyle: {
+      paddingHorizontal: gutter,
+      paddingTop: headerHeight + SPACE.xs,
+      paddingBottom: SPACE.xl + (footer ? 0 : insets.bottom) + (floatingAction ? SIZE.row : 0),
+    },
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={refresh}
+        progressViewOffset={headerHeight}
+        tintColor={palette.accent}
+        colors={[palette.accent]}
+        progressBackgroundColor={palette.field}
+      />
+    ),
+  } as const;
+}
+
+export function BodyFrame({
+  footer,
+  floatingAction,
+  children,
+}: Omit<BodyProps, 'onRefresh'> & { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const gutter = useGutter();
+  return (
+    <InsideBodyContext value>
+      <View style={styles.body}>
+        {children}
+        {floatingAction && (
+          <View
+            style={[
+              styles.floating,
+              { right: gutter, bottom: SPACE.lg + (footer ? 0 : insets.bottom) },
+            ]}
+          >
+            <FloatingAction {...floatingAction} />
+          </View>
+        )}
+      </View>
+      {footer ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.footer}
+          contentContainerStyle={[
+            styles.footerContent,
+            { paddingHorizontal: gutter, paddingBottom: insets.bottom + SPACE.md },
+          ]}
+        >
+          {footer}
+        </ScrollView>
+      ) : null}
+    </InsideBodyContext>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  body: { flex: 1 },
+  floating: { position: 'absolute' },
+  // With large text and the keyboard open, the bar scrolls rather than squeeze the body out.
+  footer: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.bar,
+  },
+  footerContent: { gap: SPACE.sm, paddingTop: SPACE.md },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { defineStyles, RADIUS, SPACE, usePalette, type Tone } from '@/theme';
+import { Tappable } from './Tappable';
+
+interface CardProps {
+  /** Colours the edge, for a card that stands out from its neighbours. */
+  tone?: Tone;
+  /** Holds `ListRow`s, which bring their own padding and dividers. */
+  rows?: boolean;
+  onPress?: () => void;
+  /** Names the card as a group, or as a button when it can be pressed. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Card({ tone, rows, onPress, label, style, children }: CardProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const look = [styles.card, rows && styles.ofRows, tone && { borderColor: palette[tone] }, style];
+  const content = rows ? <View style={styles.lastDividerHidden}>{children}</View> : children;
+  return onPress ? (
+    <Tappable aria-label={label} onPress={() => onPress()} style={look}>
+      {content}
+    </Tappable>
+  ) : (
+    <View role={label ? 'group' : undefined} aria-label={label} style={look}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  card: {
+    gap: SPACE.sm,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  ofRows: { paddingVertical: 0, overflow: 'hidden' },
+  lastDividerHidden: { marginBottom: -1 },
+}));

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { SPACE, useTextScale, type Tone } from '@/theme';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  message?: string;
+  tone?: Tone;
+  action?: ButtonProps;
+}
+
+const WORDS_WIDTH = 300;
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
+  const width = WORDS_WIDTH * useTextScale();
+  return (
+    <Column gap="lg" align="center" style={styles.state}>
+      <IconTile icon={icon} tone={tone} size={72} />
+      <Column gap="sm" style={{ width }}>
+        <Text role="heading" aria-level={2} variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="neutral" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ state: { paddingVertical: SPACE.xxl + SPACE.lg } });

@@ -1,0 +1,57 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { SPACE } from '@/theme';
+import { BodyFrame, useBodyScroller, type BodyProps } from './BodyFrame';
+import { Column } from './Layout';
+
+type OwnedProps =
+  'onRefresh' | 'onScroll' | 'contentContainerStyle' | 'ListHeaderComponent' | 'ListEmptyComponent';
+
+interface ListBodyProps<Item> extends BodyProps, Omit<FlashListProps<Item>, OwnedProps> {
+  /** Scrolls with the list, above its first item. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  /** Leaves a gap between items, as cards need. */
+  spaced?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+// Wrapping a component loses its type parameter.
+const FollowedList = Animated.createAnimatedComponent(FlashList) as unknown as typeof FlashList;
+
+/** A screen's content as a recycling list. */
+export function ListBody<Item>({
+  header,
+  empty,
+  spaced,
+  footer,
+  floatingAction,
+  onRefresh,
+  ...list
+}: ListBodyProps<Item>) {
+  const scroller = useBodyScroller({ footer, floatingAction, onRefresh });
+  return (
+    <BodyFrame footer={footer} floatingAction={floatingAction}>
+      <FollowedList
+        {...scroller}
+        // Otherwise a record added at the top would arrive out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : undefined}
+        ListEmptyComponent={empty}
+        ItemSeparatorComponent={spaced ? Gap : undefined}
+        {...list}
+      />
+    </BodyFrame>
+  );
+}
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.md },
+  gap: { height: SPACE.md },
+});

@@ -1,0 +1,128 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { defineStyles, SIZE, SPACE } from '@/theme';
+import { Row } from './Layout';
+import { ScreenScrollContext, useGutter } from './screenScroll';
+import { Text } from './Text';
+import { TopBar, type Parent } from './TopBar';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Badges under the title. They scroll away with it, and take no taps. */
+  summary?: ReactNode;
+  back?: Parent;
+  /** `IconButton`s, at the right of the bar. */
+  actions?: ReactNode;
+  /** Tabs or a search field, which stay once the title has gone. */
+  pinned?: ReactNode;
+  /** Keeps the title in the bar, for a screen that needs all its height. */
+  compact?: boolean;
+  /** One `ScrollBody` or `ListBody`. */
+  children: ReactNode;
+}
+
+/** A title longer than this would fill a small phone at full size. */
+const LONG_TITLE = 48;
+
+export function Screen({
+  title,
+  subtitle,
+  summary,
+  back,
+  actions,
+  pinned,
+  compact,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sides = { paddingHorizontal: useGutter() };
+  const offset = useSharedValue(0);
+  const [titleHeight, setTitleHeight] = useState<number>(SIZE.target);
+  const [pinnedHeight, setPinnedHeight] = useState<number>(SIZE.target);
+  const [isCollapsed, setCollapsed] = useState(false);
+  const headerHeight = compact ? 0 : titleHeight + (pinned ? pinnedHeight : 0);
+
+  useAnimatedReaction(
+    () => offset.get() > titleHeight * 0.6,
+    (collapsed, before) => {
+      if (collapsed !== before) scheduleOnRN(setCollapsed, collapsed);
+    },
+  );
+  const lift = useAnimatedStyle(() => ({
+    transform: [{ translateY: -Math.min(Math.max(offset.get(), 0), titleHeight) }],
+  }));
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(offset.get(), [titleHeight * 0.5, titleHeight * 0.9], [1, 0], 'clamp'),
+  }));
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <TopBar title={compact || isCollapsed ? title : undefined} back={back} actions={actions} />
+      <View style={[styles.stage, isCollapsed && !pinned && styles.ruled]}>
+        <Animated.View pointerEvents="box-none" style={compact ? undefined : [styles.header, lift]}>
+          {!compact && (
+            <View style={styles.untouchable} onLayout={whenMeasured(setTitleHeight)}>
+              <Animated.View style={[styles.titles, sides, fade]}>
+                <Text
+                  role="heading"
+                  aria-hidden={isCollapsed}
+                  variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+                {subtitle ? <Text tone="neutral">{subtitle}</Text> : null}
+                {summary ? (
+                  <Row wrap style={styles.summary}>
+                    {summary}
+                  </Row>
+                ) : null}
+              </Animated.View>
+            </View>
+          )}
+          {pinned ? (
+            <View style={[styles.pinned, sides]} onLayout={whenMeasured(setPinnedHeight)}>
+              {pinned}
+            </View>
+          ) : null}
+        </Animated.View>
+        <ScreenScrollContext value={{ offset, headerHeight }}>{children}</ScreenScrollContext>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen under another may measure as nothing, which must not move its list. */
+function whenMeasured(setHeight: (height: number) => void) {
+  return ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.height > 0) setHeight(layout.height);
+  };
+}
+
+const useStyles = defineStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.page },
+  stage: { flex: 1, overflow: 'hidden', borderTopWidth: 1, borderColor: palette.page },
+  ruled: { borderColor: palette.hairline },
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  // A drag that starts on the title reaches the list beneath it.
+  untouchable: { pointerEvents: 'none' },
+  titles: { gap: SPACE.xs, paddingBottom: SPACE.md },
+  title: { letterSpacing: -0.4 },
+  summary: { paddingTop: SPACE.xs },
+  pinned: { gap: SPACE.sm, paddingBottom: SPACE.sm, backgroundColor: palette.page },
+}));

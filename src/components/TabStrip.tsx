@@ -1,0 +1,94 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { feel } from '@/lib/haptics';
+import { defineStyles, SIZE, SPACE } from '@/theme';
+import type { Option } from './option';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface TabStripProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Tabs that run to the page's edges and scroll, keeping the open one in the middle. */
+export function TabStrip<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: TabStripProps<Value>) {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [middles, setMiddles] = useState<Record<string, number>>({});
+  const middle = middles[value];
+
+  useEffect(() => {
+    if (middle && width) scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
+  }, [middle, width]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.strip}
+    >
+      <View role="tablist" aria-label={label} style={styles.tabs}>
+        {options.map((option) => {
+          const isOpen = option.value === value;
+          return (
+            <Tappable
+              key={option.value}
+              role="tab"
+              aria-selected={isOpen}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setMiddles((known) => ({ ...known, [option.value]: layout.x + layout.width / 2 }))
+              }
+              onPress={() => {
+                feel('chosen');
+                onChange(option.value);
+              }}
+              style={styles.tab}
+            >
+              <Text variant="strong" tone={isOpen ? 'accent' : 'neutral'}>
+                {option.label}
+              </Text>
+              {isOpen && <View style={styles.marker} />}
+            </Tappable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  strip: {
+    flexGrow: 0,
+    marginHorizontal: -SPACE.lg,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  tabs: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
+  tab: {
+    minHeight: SIZE.target,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  marker: {
+    position: 'absolute',
+    left: SPACE.md,
+    right: SPACE.md,
+    bottom: 0,
+    height: 3,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+    backgroundColor: palette.accent,
+  },
+}));

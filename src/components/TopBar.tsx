@@ -1,0 +1,78 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '@/theme';
+import { Appear } from './Appear';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { useGutter } from './screenScroll';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface Parent {
+  label: string;
+  /** Where back leads when a link opened this screen, and nothing is behind it. */
+  href: Href;
+}
+
+interface TopBarProps {
+  /** Takes the place of the parent's name. */
+  title?: string;
+  back?: Parent;
+  actions?: ReactNode;
+}
+
+export function goBack(fallback: Href) {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export function TopBar({ title, back, actions }: TopBarProps) {
+  const insets = useSafeAreaInsets();
+  const gutter = useGutter();
+  return (
+    <View style={{ paddingTop: insets.top, paddingHorizontal: gutter }}>
+      <Row style={styles.bar}>
+        <Row fill gap="none">
+          {back && (
+            <Tappable
+              aria-label={`Back to ${back.label}`}
+              onPress={() => goBack(back.href)}
+              style={styles.back}
+            >
+              <Icon name="chevron-back" size={26} tone="accent" />
+              {title === undefined && (
+                <Text variant="strong" tone="accent" numberOfLines={1}>
+                  {back.label}
+                </Text>
+              )}
+            </Tappable>
+          )}
+          {title !== undefined && (
+            <Appear style={styles.title}>
+              <Text role="heading" variant="heading" numberOfLines={1}>
+                {title}
+              </Text>
+            </Appear>
+          )}
+        </Row>
+        {actions}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: SIZE.row },
+  back: {
+    minWidth: SIZE.target,
+    minHeight: SIZE.target,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -SPACE.lg,
+    paddingHorizontal: SPACE.sm,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { createContext, useContext, useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useAnimatedScrollHandler, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '@/theme';
+import { QUICK_TIMING } from '@/theme/easing';
+
+interface ScreenScroll {
+  /** How far the body has scrolled, which the header follows. */
+  offset?: SharedValue<number>;
+  /** The header lies over the body, which starts this far down. */
+  headerHeight: number;
+}
+
+export const ScreenScrollContext = createContext<ScreenScroll>({ headerHeight: 0 });
+
+/** Ties a scrolling body to the header of the screen around it. */
+export function useScreenScroll() {
+  const { offset, headerHeight } = useContext(ScreenScrollContext);
+  // A new body, such as another tab's, starts at its top.
+  useEffect(() => offset?.set(withTiming(0, QUICK_TIMING)), [offset]);
+  const onScroll = useAnimatedScrollHandler((event) => {
+    offset?.set(event.contentOffset.y);
+  });
+  return { onScroll, headerHeight };
+}
+
+/** The margin at each side of the page. On a tablet it grows, to keep content in the middle. */
+export function useGutter() {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(left, right, (width - SIZE.content) / 2) + SPACE.lg;
+}
