@@ -1,7 +1,8 @@
+import { attachments } from './attachments/feature';
 import { auth } from './auth/feature';
 import type { Feature } from './feature';
 import { idempotency } from './http/idempotency';
 import { outbox } from './mail/outbox';
 import { projects } from './projects/feature';
 
-export const features: Feature[] = [idempotency, outbox, auth, projects];
+export const features: Feature[] = [idempotency, outbox, auth, projects, attachments];

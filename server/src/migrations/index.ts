@@ -1,5 +1,6 @@
 import * as accounts from './001-accounts';
 import * as projects from './002-projects';
+import * as attachments from './008-attachments';
 
 /** In the order that they apply. One that has been released never changes: add another. */
-export const migrations: { name: string; sql: string }[] = [accounts, projects];
+export const migrations: { name: string; sql: string }[] = [accounts, projects, attachments];

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { idField, textField, timeSchema } from './common';
+
+export const PHOTO_LONG_EDGE_PX = 2048;
+export const PHOTO_QUALITY = 0.8;
+export const MAX_PHOTO_MB = 10;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;
+export const MAX_CAPTION_LENGTH = 500;
+
+export const CATEGORIES = ['progress', 'quotation', 'document'] as const;
+export const categorySchema = z.enum(
+  CATEGORIES,
+  'Category must be progress, quotation or document.',
+);
+export type Category = z.infer<typeof categorySchema>;
+
+export const captionField = textField('Caption', { min: 0, max: MAX_CAPTION_LENGTH });
+
+export const attachmentSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  category: categorySchema,
+  caption: z.string(),
+  blobKey: z.string(),
+  width: z.number(),
+  height: z.number(),
+  takenAt: timeSchema,
+  /** A user's id. */
+  uploadedBy: z.string(),
+  uploaderName: z.string(),
+  uploadedAt: timeSchema,
+  /** The other states exist only on the phone. */
+  uploadState: z.literal('done'),
+});
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+const TAKEN_AT_MESSAGE = 'takenAt must be a time with its zone, such as 2026-03-14T09:30:00Z.';
+
+export const newAttachmentSchema = z.object({
+  id: idField('The photo id').optional(),
+  category: categorySchema,
+  caption: captionField.default(''),
+  // The range is wide, because a camera's wrong clock is no reason to refuse its photo.
+  takenAt: z.iso
+    .datetime({ offset: true, error: TAKEN_AT_MESSAGE })
+    .refine((time) => /^[12]/.test(time), TAKEN_AT_MESSAGE),
+});
+export type NewAttachment = z.infer<typeof newAttachmentSchema>;
+
+export const IMAGE_SIZES = ['thumb', 'full'] as const;
+export type ImageSize = (typeof IMAGE_SIZES)[number];
+
+export const imageQuerySchema = z.object({
+  size: z.enum(IMAGE_SIZES, 'size must be thumb or full.').default('full'),
+});

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import {
+  newAttachmentSchema,
+  type Attachment as AttachmentReply,
+  type NewAttachment,
+} from '@quoin/contract/attachments';
+import { idField, type PageQuery } from '@quoin/contract/common';
+import { Op, type Transaction } from 'sequelize';
+import { z } from 'zod';
+import { forbidden, notFound, refusedField } from '../http/errors';
+import { readCursor, toPage } from '../http/paging';
+import { holdBlob, releaseBlob } from './blobs';
+import { Attachment } from './models';
+
+type Upload = NewAttachment &
+  Pick<Attachment, 'projectId' | 'uploadedBy' | 'blobKey' | 'digest' | 'width' | 'height'>;
+
+const DELETED_MESSAGE = 'This photo has been deleted.';
+
+const positionSchema = z.tuple([newAttachmentSchema.shape.takenAt, idField()]);
+
+const withUploader = () => ({
+  include: { association: 'uploader', attributes: ['displayName'] },
+  raw: true,
+  nest: true,
+});
+
+function present(row: Attachment): AttachmentReply {
+  const { id, projectId, category, caption, blobKey, width, height, uploadedBy } = row;
+  return {
+    id,
+    projectId,
+    category,
+    caption,
+    blobKey,
+    width,
+    height,
+    takenAt: row.takenAt.toISOString(),
+    uploadedBy,
+    uploaderName: row.uploader.displayName,
+    uploadedAt: row.uploadedAt.toISOString(),
+    uploadState: 'done',
+  };
+}
+
+function olderThan([takenAt, id]: z.infer<typeof positionSchema>) {
+  return {
+    takenAt: { [Op.lte]: takenAt },
+    [Op.or]: [{ takenAt: { [Op.lt]: takenAt } }, { id: { [Op.lt]: id } }],
+  };
+}
+
+export async function listAttachments(projectId: string, { limit, cursor }: PageQuery) {
+  const after = readCursor(cursor, positionSchema);
+  const rows = await Attachment.findAll({
+    ...withUploader(),
+    where: { projectId, deletedAt: null, ...(after && olderThan(after)) },
+    order: [
+      ['takenAt', 'DESC'],
+      ['id', 'DESC'],
+    ],
+    limit: limit + 1,
+  });
+  return toPage(rows, limit, ({ takenAt, id }) => [takenAt, id], present);
+}
+
+export async function readBlobKey(id: string) {
+  const { blobKey } = await Attachment.findOne({
+    attributes: ['blobKey'],
+    where: { id, deletedAt: null },
+    raw: true,
+    rejectOnEmpty: notFound(DELETED_MESSAGE),
+  });
+  return blobKey;
+}
+
+/** The same user sending the same file under the same id gets the photo that they first made. */
+export async function addAttachment(
+  { id = randomUUID(), takenAt, ...upload }: Upload,
+  transaction: Transaction,
+) {
+  await Attachment.bulkCreate([{ ...upload, id, takenAt: new Date(takenAt) }], {
+    ignoreDuplicates: true,
+    transaction,
+  });
+  const row = await Attachment.findByPk(id, {
+    ...withUploader(),
+    rejectOnEmpty: true,
+    transaction,
+  });
+
+  const isSamePhoto =
+    row.uploadedBy === upload.uploadedBy &&
+    row.projectId === upload.projectId &&
+    row.digest === upload.digest;
+  if (!isSamePhoto) throw refusedField('id', 'This id cannot be used. Give the photo a new one.');
+  if (row.deletedAt) throw refusedField('id', DELETED_MESSAGE);
+
+  if (row.blobKey === upload.blobKey) await holdBlob(row.blobKey, transaction);
+  return present(row);
+}
+
+/** Gives the key of the files, which may be removed once the transaction has committed. */
+export async function markDeleted(id: string, userId: string, transaction: Transaction) {
+  const row = await Attachment.findOne({
+    where: { id, deletedAt: null },
+    lock: true,
+    rejectOnEmpty: notFound(DELETED_MESSAGE),
+    transaction,
+  });
+  if (row.uploadedBy !== userId)
+    throw forbidden('Only the person who added a photo can delete it.');
+
+  await row.update({ deletedAt: new Date(), caption: '' }, { transaction });
+  await releaseBlob(row.blobKey, transaction);
+  return row.blobKey;
+}

@@ -1,0 +1,68 @@
+import type { Category } from '@quoin/contract/attachments';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type NonAttribute,
+  type Sequelize,
+} from 'sequelize';
+import { User } from '../auth/models';
+import { idColumn, nowColumn } from '../db/columns';
+
+export class Attachment extends Model<
+  InferAttributes<Attachment>,
+  InferCreationAttributes<Attachment>
+> {
+  declare id: string;
+  declare projectId: string;
+  declare category: Category;
+  declare caption: string;
+  declare blobKey: string;
+  /** Of the file as it was sent, to tell a repeat from another photo under the same id. */
+  declare digest: string;
+  declare width: number;
+  declare height: number;
+  declare takenAt: Date;
+  declare uploadedBy: string;
+  declare uploadedAt: CreationOptional<Date>;
+  /** The row outlives its photo, so that a late repeat of the upload cannot bring it back. */
+  declare deletedAt: CreationOptional<Date | null>;
+  declare uploader: NonAttribute<User>;
+}
+
+/** Files that no record holds: those of an upload under way, or of a photo just deleted. */
+export class LooseBlob extends Model<
+  InferAttributes<LooseBlob>,
+  InferCreationAttributes<LooseBlob>
+> {
+  declare blobKey: CreationOptional<string>;
+  declare looseSince: CreationOptional<Date>;
+}
+
+export function initModels(sequelize: Sequelize) {
+  const { DATE, INTEGER, TEXT, UUID } = DataTypes;
+  Attachment.init(
+    {
+      id: idColumn(),
+      projectId: UUID,
+      category: TEXT,
+      caption: TEXT,
+      blobKey: UUID,
+      digest: TEXT,
+      width: INTEGER,
+      height: INTEGER,
+      takenAt: DATE,
+      uploadedBy: UUID,
+      uploadedAt: nowColumn(),
+      deletedAt: DATE,
+    },
+    { sequelize, tableName: 'attachments' },
+  );
+  Attachment.belongsTo(User, { as: 'uploader', foreignKey: 'uploadedBy' });
+  LooseBlob.init(
+    { blobKey: idColumn(), looseSince: nowColumn() },
+    { sequelize, tableName: 'loose_blobs' },
+  );
+}
