@@ -13,6 +13,15 @@ export function withValues(inputs: readonly CalcInput[], values: InputValues): C
   return inputs.map((input) => ({ ...input, value: values[input.key] ?? input.value }));
 }
 
+/** The inputs under their headings, in the order that the type gives them. */
+export function inputGroups(inputs: readonly CalcInput[]) {
+  const titles = new Set(inputs.map(({ group }) => group));
+  return [...titles].map((title) => ({
+    title,
+    inputs: inputs.filter(({ group }) => group === title),
+  }));
+}
+
 /** `6 m`, `32°` or a bare `0.85`. */
 export function withUnit(figure: InputValue, unit: string) {
   return unit === '' || unit === '°' ? `${figure}${unit}` : `${figure} ${unit}`;

@@ -1,4 +1,4 @@
-import type { CalcRevision, WorkedStep } from './calculations';
+import type { CalcRevision, Derivation, WorkedStep } from './calculations';
 
 /** An underscore, then letters and digits, with commas between them: `M_Ed`, `V_Rd,max`. */
 export const SUBSCRIPT = /_([A-Za-zΑ-ω\d]+(?:,[A-Za-zΑ-ω\d]+)*)/;
@@ -42,6 +42,6 @@ export function calculationSheet({ results, trace }: Pick<CalcRevision, 'results
 }
 
 /** What stands between a step's symbol and its value. A looked-up constant has nothing there. */
-export function intermediateForms({ formula, substitution }: WorkedStep) {
+export function intermediateForms({ formula, substitution }: Derivation) {
   return [...new Set([formula, substitution])].filter((form) => !/^[\d.]+$/.test(form));
 }

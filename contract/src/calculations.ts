@@ -9,12 +9,15 @@ export type InputValue = z.infer<typeof inputValueSchema>;
 /** Inputs as a request carries them. A key left out keeps the value that it had. */
 export type InputValues = Record<string, InputValue>;
 
+const MOST_INPUTS = 100;
+
 /** Each value is judged against its own definition, which gives the better message. */
-const sentInputsSchema = z.record(
-  z.string(),
-  z.unknown(),
-  'inputs must map each key to its value.',
-);
+const sentInputsSchema = z
+  .record(z.string(), z.unknown(), 'inputs must map each key to its value.')
+  .refine(
+    (sent) => Object.keys(sent).length <= MOST_INPUTS,
+    `inputs can have at most ${MOST_INPUTS} keys.`,
+  );
 
 /** An input's definition together with its value, so that a revision can draw its own form. */
 export const calcInputSchema = z.object({

@@ -1,8 +1,9 @@
 import { attachments } from './attachments/feature';
 import { auth } from './auth/feature';
+import { calculations } from './calculations/feature';
 import type { Feature } from './feature';
 import { idempotency } from './http/idempotency';
 import { outbox } from './mail/outbox';
 import { projects } from './projects/feature';
 
-export const features: Feature[] = [idempotency, outbox, auth, projects, attachments];
+export const features: Feature[] = [idempotency, outbox, auth, projects, calculations, attachments];

@@ -7,11 +7,8 @@ import { DEGREE, type Values } from './notation/expression';
 
 /** Inputs that are out of range, unknown or impossible together, with a message for each. */
 export class RefusedInputs extends Error {
-  readonly fields: FieldMessages;
-
-  constructor(fields: FieldMessages) {
-    super(Object.values(fields)[0]);
-    this.fields = fields;
+  constructor(readonly fields: FieldMessages) {
+    super([...new Set(Object.values(fields))].slice(0, 3).join(' '));
   }
 }
 

@@ -1,6 +1,12 @@
 import * as accounts from './001-accounts';
 import * as projects from './002-projects';
+import * as calculations from './003-calculations';
 import * as attachments from './008-attachments';
 
 /** In the order that they apply. One that has been released never changes: add another. */
-export const migrations: { name: string; sql: string }[] = [accounts, projects, attachments];
+export const migrations: { name: string; sql: string }[] = [
+  accounts,
+  projects,
+  calculations,
+  attachments,
+];

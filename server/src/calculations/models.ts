@@ -1,0 +1,88 @@
+import type {
+  CalcCheck,
+  CalcInput,
+  CalcResult,
+  CalcScope,
+  Calculation as CalculationReply,
+  InputValues,
+  TraceLine,
+} from '@quoin/contract/calculations';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+import { idColumn } from '../db/columns';
+
+export class Calculation extends Model<
+  InferAttributes<Calculation>,
+  InferCreationAttributes<Calculation>
+> {
+  declare id: CreationOptional<string>;
+  declare projectId: string;
+  /** The order of creation, which lists keep. */
+  declare position: CreationOptional<number>;
+  declare title: string;
+  declare type: string;
+  declare currentRevision: number;
+  /** These two repeat the current revision's, so that a list or a preview need not read it. */
+  declare inputValues: InputValues;
+  declare governing: CalculationReply['governing'];
+  declare updatedAt: Date;
+}
+
+/** Never changes. It holds all that it showed when it was saved, whatever its type becomes. */
+export class Revision extends Model<InferAttributes<Revision>, InferCreationAttributes<Revision>> {
+  declare id: CreationOptional<string>;
+  declare calculationId: string;
+  declare number: number;
+  declare typeVersion: number;
+  declare scope: CalcScope;
+  declare inputs: CalcInput[];
+  declare results: CalcResult[];
+  declare checks: CalcCheck[];
+  declare trace: TraceLine[];
+  declare note: string;
+  declare authorId: string;
+  declare authorName: string;
+  declare createdAt: Date;
+}
+
+export function initModels(sequelize: Sequelize) {
+  const { DATE, INTEGER, JSON, TEXT, UUID } = DataTypes;
+  Calculation.init(
+    {
+      id: idColumn(),
+      projectId: UUID,
+      position: INTEGER,
+      title: TEXT,
+      type: TEXT,
+      currentRevision: INTEGER,
+      inputValues: JSON,
+      governing: JSON,
+      updatedAt: DATE,
+    },
+    { sequelize, tableName: 'calculations' },
+  );
+  Revision.init(
+    {
+      id: idColumn(),
+      calculationId: UUID,
+      number: INTEGER,
+      typeVersion: INTEGER,
+      scope: JSON,
+      inputs: JSON,
+      results: JSON,
+      checks: JSON,
+      trace: JSON,
+      note: TEXT,
+      authorId: UUID,
+      authorName: TEXT,
+      createdAt: DATE,
+    },
+    { sequelize, tableName: 'calculation_revisions' },
+  );
+}

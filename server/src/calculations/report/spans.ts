@@ -1,0 +1,21 @@
+import { splitSubscripts } from '@quoin/contract/calcTrace';
+import { COLOURS, SIZES } from '../../pdf/style';
+import type { Span } from '../../pdf/typesetter';
+
+export const SMALL = { size: SIZES.small, colour: COLOURS.muted };
+
+export const small = (text: string): Span => ({ text, ...SMALL });
+
+/** A symbol or formula, with its subscripts set below the line. */
+export function notation(text: string, style?: Omit<Span, 'text'>): Span[] {
+  return splitSubscripts(text).map((run) => ({ ...run, ...style }));
+}
+
+/** A figure with a true minus sign. */
+export const signed = (figure: string) => figure.replace(/^-/, '−');
+
+export function verdictStyle(pass: boolean) {
+  return pass
+    ? { word: 'PASS', colour: COLOURS.pass, band: COLOURS.passBand }
+    : { word: 'FAIL', colour: COLOURS.fail, band: COLOURS.failBand };
+}
