@@ -29,10 +29,8 @@ async function recordRevision(
   transaction: Transaction,
 ) {
   const { displayName: authorName } = await readUser(content.authorId, transaction);
-  const revision = await Revision.create(
-    { calculationId, number, ...content, authorName, createdAt },
-    { returning: false, transaction },
-  );
+  const revision = Revision.build({ calculationId, number, ...content, authorName, createdAt });
+  await revision.save({ returning: false, transaction });
   return presentRevision(revision.get());
 }
 

@@ -1,13 +1,16 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 import { FONT_FILES } from '../paths';
 
 export type FontName = keyof typeof FONT_FILES;
 
+const parseFont = (path: string) => create(readFileSync(path)) as Font;
+
 /** Parsed once: that takes as long as laying out a whole report. */
 const FONTS: Record<FontName, Font> = {
-  regular: openSync(FONT_FILES.regular) as Font,
-  semibold: openSync(FONT_FILES.semibold) as Font,
-  mono: openSync(FONT_FILES.mono) as Font,
+  regular: parseFont(FONT_FILES.regular),
+  semibold: parseFont(FONT_FILES.semibold),
+  mono: parseFont(FONT_FILES.mono),
 };
 
 export function registerFonts(doc: PDFKit.PDFDocument) {
