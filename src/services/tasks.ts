@@ -5,7 +5,7 @@ export function ignore() {}
 export function createTurns() {
   let last: Promise<unknown> = Promise.resolve();
   return function inTurn<Result>(task: () => Promise<Result>) {
-    const result = last.then(task);
+    const result = last.then(() => task());
     last = result.catch(ignore);
     return result;
   };

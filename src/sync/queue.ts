@@ -5,7 +5,7 @@ import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
 import { createTurns, ignore } from '@/services/tasks';
 import { openLedger } from './ledger';
 import type { QueueItem, Write } from './queueItem';
-import { afterFailure, sendable, sharesRecordWith, UNTRIED } from './queueRules';
+import { afterFailure, resubmitted, sendable, sharesRecordWith, UNTRIED } from './queueRules';
 import { createSender, type SenderParts } from './sender';
 import type { WriteKind } from './writeKind';
 
@@ -163,8 +163,7 @@ export async function openQueue(parts: QueueParts) {
         const item = newItem(kindOf({ kind: name }), write);
         const old = ledger.find(replaces);
         if (!old || old.state === 'pending') return ledger.add(item).then(() => item.id, ignore);
-        const { id, position } = old;
-        return ledger.replace({ ...item, id, position }).then(() => id, ignore);
+        return ledger.replace(resubmitted(old, item)).then(() => old.id, ignore);
       });
       if (!itemId) return { status: 'notStored', message: STORAGE_FULL_MESSAGE };
       sender.run();

@@ -53,3 +53,13 @@ export function afterFailure(item: QueueItem, kind: WriteKind, error: unknown): 
   }
   return { ...tried, state: attempts < MAX_ATTEMPTS ? 'pending' : 'failed' };
 }
+
+/**
+ * `next` in the place of `old`. A failed item that is saved again unchanged keeps its key, as it may
+ * have failed only because every reply was lost.
+ */
+export function resubmitted(old: QueueItem, next: QueueItem): QueueItem {
+  const isUnchanged = JSON.stringify(old.payload) === JSON.stringify(next.payload);
+  if (old.state === 'failed' && isUnchanged) return { ...old, ...UNTRIED };
+  return { ...next, id: old.id, position: old.position };
+}

@@ -52,14 +52,17 @@ export function createCache(shelves: Shelves, api: Api, connection: Connection) 
   function dropUnlistedProjects() {
     const listed = new Set<unknown>(stateOf(projectsQuery)?.data?.map(({ id }) => id));
     listed.add(NO_PROJECT);
-    const gone = new Set(shelves.projectIds().filter((id) => !listed.has(id)));
-    for (const query of client.getQueryCache().getAll()) {
-      const [projectId] = query.queryKey;
-      if (!query.meta?.stored || listed.has(projectId) || query.state.data === undefined) continue;
-      gone.add(String(projectId));
-      void client.resetQueries({ queryKey: query.queryKey });
+    const inMemory = client
+      .getQueryCache()
+      .findAll({
+        predicate: ({ meta, state }) => Boolean(meta?.stored) && state.data !== undefined,
+      })
+      .map(({ queryKey }) => String(queryKey[0]));
+    for (const id of new Set([...shelves.projectIds(), ...inMemory])) {
+      if (listed.has(id)) continue;
+      // The disk goes first, or a screen that is still open would read it back.
+      void shelves.dropProject(id).then(() => client.resetQueries({ queryKey: [id] }));
     }
-    for (const projectId of gone) void shelves.dropProject(projectId);
   }
 
   /** What the phone holds, in memory or on disk. It never asks the server. */
@@ -67,9 +70,7 @@ export function createCache(shelves: Shelves, api: Api, connection: Connection) 
     if (stateOf(query)?.data === undefined) {
       const stored = await shelves.read(query);
       if (stored && stateOf(query)?.data === undefined) {
-        const { data } = query.schema.safeParse(stored.data);
-        if (data === undefined) void shelves.remove(query);
-        else client.setQueryData(keyOf(query), data, { updatedAt: stored.fetchedAt });
+        client.setQueryData(keyOf(query), stored.data, { updatedAt: stored.fetchedAt });
       }
     }
     return stateOf(query)?.data;

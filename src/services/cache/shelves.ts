@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Documents } from '../storage/documents';
 import { cachePrefix, CACHES_PREFIX } from '../storage/keys';
 import { createTurns, ignore } from '../tasks';
-import { NO_PROJECT } from './storedQuery';
+import { NO_PROJECT, type StoredQuery } from './storedQuery';
 
 const CACHE_FORMAT = 1;
 
@@ -17,10 +17,7 @@ const indexSchema = z.object({
 });
 type Index = z.infer<typeof indexSchema>;
 
-interface Place {
-  projectId: string;
-  name: string;
-}
+type Place = Pick<StoredQuery<unknown>, 'projectId' | 'name'>;
 
 export type Shelves = Awaited<ReturnType<typeof openShelves>>;
 
@@ -36,6 +33,8 @@ export async function openShelves(documents: Documents, userId: string, budgetBy
   const indexes = new Map<string, Index>();
   const readiness = createStore<Record<string, number | null>>(() => ({}));
   const unwritten = new Map<string, { data: unknown; fetchedAt: number }>();
+  /** react-query keeps the same object when a fetch changes nothing, and that needs no rewriting. */
+  const entryHolding = new WeakMap<object, object>();
   const inTurn = createTurns();
 
   const entryAt = ({ projectId, name }: Place) => indexes.get(projectId)?.entries[name];
@@ -66,7 +65,7 @@ export async function openShelves(documents: Documents, userId: string, budgetBy
   }
 
   /** Other users' caches go first, then the project left alone longest, and the project list last. */
-  async function evict() {
+  async function evict(mayGo: (place: Place) => boolean = () => true) {
     const own = cachePrefix(userId);
     const foreign = documents.names(CACHES_PREFIX).filter((name) => !name.startsWith(own));
     await Promise.all(foreign.map(documents.remove));
@@ -76,29 +75,40 @@ export async function openShelves(documents: Documents, userId: string, budgetBy
     const usedAt = new Map(entries.map((entry) => [entry.projectId, entry.fetchedAt]));
     usedAt.set(NO_PROJECT, Number.MAX_SAFE_INTEGER);
     const lastUse = ({ projectId }: Place) => usedAt.get(projectId) ?? 0;
-    const [victim] = entries.sort((a, b) => lastUse(a) - lastUse(b) || a.fetchedAt - b.fetchedAt);
+    entries.sort((a, b) => lastUse(a) - lastUse(b) || a.fetchedAt - b.fetchedAt);
+    const victim = entries.find(mayGo);
     if (victim) await remove(victim.projectId, [victim.name]);
     return victim !== undefined;
   }
 
   async function store(place: Place, data: unknown, fetchedAt: number) {
+    const held = entryAt(place);
+    if (held && held === entryHolding.get(Object(data))) {
+      return changeIndex(place.projectId, () => Object.assign(held, { fetchedAt }));
+    }
+
     const text = JSON.stringify(data);
-    const bytes = 2 * text.length;
-    const growth = () => bytes - (entryAt(place)?.bytes ?? 0);
+    const entry = { bytes: 2 * text.length, fetchedAt };
+    const growth = () => entry.bytes - (entryAt(place)?.bytes ?? 0);
+    const fitsBudget = () => usedBytes + growth() <= budgetBytes;
 
     async function write() {
       await documents.write(dataKey(place), text);
       usedBytes += growth();
+      entryHolding.set(Object(data), entry);
       await changeIndex(place.projectId, ({ entries }) => {
-        entries[place.name] = { bytes, fetchedAt };
+        entries[place.name] = entry;
       });
       return true;
     }
 
-    if (bytes <= budgetBytes) {
+    // On a full phone, one long list must not cost its project the rest of its data.
+    const isElsewhere = ({ projectId }: Place) =>
+      ![place.projectId, NO_PROJECT].includes(projectId);
+    if (entry.bytes <= budgetBytes) {
       do {
-        if (usedBytes + growth() <= budgetBytes && (await write().catch(ignore))) return;
-      } while (await evict());
+        if (fitsBudget() && (await write().catch(ignore))) return;
+      } while (await evict(fitsBudget() ? isElsewhere : undefined));
     }
     await remove(place.projectId, [place.name]);
   }
@@ -129,10 +139,17 @@ export async function openShelves(documents: Documents, userId: string, budgetBy
     projectIds: () => [...indexes.keys()],
     has: (place: Place) => entryAt(place) !== undefined,
 
-    async read(place: Place) {
-      const entry = entryAt(place);
-      const data = entry && (await documents.read(dataKey(place)).catch(ignore));
-      return entry && { data, fetchedAt: entry.fetchedAt };
+    /** What cannot be read, or no longer has the query's shape, is dropped. */
+    async read<Data>(query: StoredQuery<Data>) {
+      const entry = entryAt(query);
+      if (!entry) return undefined;
+      const { data } = query.schema.safeParse(await documents.read(dataKey(query)).catch(ignore));
+      if (data === undefined) {
+        inTurn(() => remove(query.projectId, [query.name])).catch(ignore);
+        return undefined;
+      }
+      entryHolding.set(Object(data), entry);
+      return { data, fetchedAt: entry.fetchedAt };
     },
 
     /** Writes in the background. Of several versions that are waiting, only the last is written. */

@@ -8,8 +8,6 @@ export const expoSignInBrowser: SignInBrowser = {
 
   async open(url) {
     const result = await WebBrowser.openAuthSessionAsync(url, APP_REDIRECT_URI, {
-      // Without this, Android closes the page when the user leaves it to fetch the mailed code.
-      showInRecents: true,
       // The page needs no cookies of Safari's, so iOS need not ask to share them.
       preferEphemeralSession: true,
     });
