@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { z } from 'zod';
+import { refusal } from './support/modelServer';
+import { createSite, loginPage, only, type Link } from './support/site';
+
+async function apiWith(link: Link) {
+  const site = await createSite();
+  site.network.link = only(/things/, link);
+  return { api: site.phone.workspace.api, clock: site.clock };
+}
+
+test('a list is read to its last page, with 20 s for each', async () => {
+  const { api } = await apiWith(({ params: { cursor = '0' }, timeout }) => {
+    const nextCursor = cursor === '2' ? null : String(Number(cursor) + 1);
+    return { status: 200, data: { items: [`${cursor}:${timeout}`], nextCursor } };
+  });
+  assert.deepEqual(await api.list('/things', z.string()), ['0:20000', '1:20000', '2:20000']);
+});
+
+test('a 200 of the wrong shape is no data, no file and no deletion', async () => {
+  const { api } = await apiWith(loginPage());
+  await assert.rejects(api.list('/things', z.string()), { kind: 'fault' });
+  await assert.rejects(api.download('/things', 'pdf'), { kind: 'fault' });
+  await assert.rejects(api.delete('/things'), { kind: 'fault' });
+});
+
+test('a download has 30 s, and must be of the type that was asked for', async () => {
+  const { api } = await apiWith(({ timeout }) => ({
+    status: 200,
+    data: Buffer.from(`%PDF-${timeout}`),
+  }));
+  assert.equal(Buffer.from(await api.download('/things', 'pdf')).toString(), '%PDF-30000');
+  await assert.rejects(api.download('/things', 'xlsx'), { kind: 'fault' });
+});
+
+test('a refused download gives the server’s message', async () => {
+  const data = Buffer.from(JSON.stringify(refusal(404, 'No such revision.').data));
+  const { api } = await apiWith(() => ({ status: 404, data }));
+  await assert.rejects(api.download('/things', 'pdf'), { message: 'No such revision.' });
+});
+
+test('an upload goes on while it moves, and is given up after 20 s of standing still', async () => {
+  let request;
+  const { api, clock } = await apiWith((sent) => {
+    request = sent;
+    return new Promise((_resolve, reject) => request.signal.addEventListener('abort', reject));
+  });
+  const told: unknown[] = [];
+  api
+    .upload('/things', z.string(), new FormData(), { onProgress: (share) => told.push(share) })
+    .catch(({ kind }) => told.push(kind));
+
+  for (const progress of [0.25, 0.5, 0.75]) {
+    await clock.advance(19_000);
+    request.onUploadProgress({ progress });
+  }
+  await clock.advance(19_999);
+  assert.deepEqual([request.timeout, told], [0, [0.25, 0.5, 0.75]]);
+  await clock.advance(1);
+  assert.equal(told.at(-1), 'unreachable');
+});
