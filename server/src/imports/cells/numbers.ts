@@ -1,0 +1,81 @@
+import type { DecimalMark } from '@quoin/contract/imports';
+import Big from 'big.js';
+
+import type { Cell } from '../files/sheet';
+
+const LOCAL_CURRENCIES =
+  'Rs|Re|Rp|RM|R|kr|zł|Kč|Ft|lei|лв|руб|р|грн|Ksh|Kshs|Tsh|Ush|Tk|S/|Fr|SFr|TL|Dh|Dhs|SR|QR|KD|元|円|원';
+
+/** The source of a pattern for a currency's sign, code or local abbreviation. */
+export const CURRENCY = `(?:[A-Z]{0,3}\\p{Sc}|${Intl.supportedValuesOf('currency').join('|')}|${LOCAL_CURRENCIES})`;
+
+const CURRENCY_BEFORE = new RegExp(
+  `^([-+(]? ?)${CURRENCY}(?:(?<=\\p{L})\\.)? ?(?=[-+(.,\\d])`,
+  'iu',
+);
+const CURRENCY_AFTER = new RegExp(`(?<=[\\d)-]) ?${CURRENCY}\\.?(?=\\)?$)`, 'iu');
+const SHAPE = /^([-+(]?) ?([\d.,][\d.,' ]*?)(e[-+]?\d{1,2})? ?(%?)([-)]?)$/i;
+const MAX_LENGTH = 60;
+
+/** Groups of three, or of two and then three as in 12,34,567, with one separator throughout. */
+function digitsPattern(mark: string, separator: string) {
+  const groups = `[1-9]\\d{0,2}([${separator}' ])(?:(?:\\d{3}\\2)*|(?<!\\d{3}.)(?:\\d{2}\\2)+)\\d{3}`;
+  return new RegExp(`^(\\d*|${groups})(?:[${mark}](\\d*))?$`);
+}
+const DIGITS = { '.': digitsPattern('.', ','), ',': digitsPattern(',', '.') };
+const BARE = {
+  '.': /^(0|[1-9]\d{0,30})(?:\.(\d{1,30}))?$/,
+  ',': /^(0|[1-9]\d{0,30})(?:,(\d{1,30}))?$/,
+};
+
+function withoutDressing(text: string): string {
+  return text
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replaceAll('’', "'")
+    .replace(/^'|(?<=\d) ?(\/[-=]|[.,]--?)/g, '')
+    .replace(CURRENCY_BEFORE, '$1')
+    .replace(CURRENCY_AFTER, '');
+}
+
+/** The plain decimal that text such as `(£1,055.00)` stands for, if it is one under this mark. */
+export function parseNumber(text: string, mark: DecimalMark): string | undefined {
+  const bare = BARE[mark].exec(text);
+  if (bare) {
+    const fraction = bare[2]?.replace(/0+$/, '');
+    return fraction ? `${bare[1]}.${fraction}` : bare[1];
+  }
+  if (text.length > MAX_LENGTH || !/\d/.test(text)) return undefined;
+
+  const [, before, body = '', exponent = '', percent, after] =
+    SHAPE.exec(withoutDressing(text)) ?? [];
+  const [, whole = '', , fraction = ''] = DIGITS[mark].exec(body) ?? [];
+  const sign = `${before}${after}`;
+  if (!(whole || fraction) || !['', '+', '-', '()'].includes(sign)) return undefined;
+  return Big(`0${whole.replace(/\D/g, '')}.${fraction}0${exponent}`)
+    .times(sign === '-' || sign === '()' ? -1 : 1)
+    .times(percent ? '0.01' : 1)
+    .toFixed();
+}
+
+/** The decimal mark that this text proves; `either` for 1,250, which is a number both ways. */
+export function markShown(text: string): DecimalMark | 'either' | undefined {
+  if (!/[.,]/.test(text)) return undefined;
+  const withPoint = parseNumber(text, '.');
+  const withComma = parseNumber(text, ',');
+  if (withPoint === withComma) return undefined;
+  if (withPoint && withComma) return 'either';
+  return withPoint ? '.' : ',';
+}
+
+/** A cell's size under either mark, for telling what a column holds. Never for money. */
+export function roughNumber(cell: Cell): number | undefined {
+  if (typeof cell === 'object') return cell.format.isDate ? undefined : cell.value;
+  if (typeof cell !== 'string') return cell;
+  const plain = parseNumber(cell, '.') ?? parseNumber(cell, ',');
+  return plain === undefined ? undefined : Number(plain);
+}
+
+export function isNumber(cell: Cell): boolean {
+  return roughNumber(cell) !== undefined;
+}

@@ -1,0 +1,74 @@
+import { CURRENCY } from './numbers';
+import { anyPhrase, folded, oneOf } from './text';
+
+const LUMP_SUM_UNITS = `item, sum, ls, l sum, lump, lump sum, ps, prov sum, provisional sum, pc sum, lot, job,
+  allow, allowance, vb, verba, psch, pauschal, forfait, fft, ens, pa, a corpo, global, glb, 式`;
+
+export const isLumpSumUnit = oneOf(LUMP_SUM_UNITS);
+
+/** Enough units to recognise a column of them. A file's own units need not be here. */
+export const isUnit =
+  oneOf(`${LUMP_SUM_UNITS}, m, m2, m3, mm, km, lm, ml, rm, rmt, mtr, metre, meter, sqm,
+  cum, ha, kg, t, ton, tonne, mt, qtl, quintal, l, ltr, litre, nr, no, nos, ea, each, pc, pcs, set, pair, un, und,
+  unid, ud, u, st, stk, h, hr, hour, day, week, wk, month, mes, ft, lf, lft, sf, sft, sqft, cft, sy, sys, cy, cys,
+  lb, gal, acre, mile, bag, roll, sheet, шт, м, м2, м3, т, кг`);
+
+export const saysIncluded = (text: string) =>
+  /^(inc|incl|incld|incls|included|inclusive|inkl|incluido|incluso|inclus|compris)( |$)/.test(
+    folded(text),
+  );
+
+export const saysRateOnly = oneOf('rate only, rates only, ro, qro, nur ep, nep, pm, pour memoire');
+
+const isNothingWord =
+  oneOf(`n/a, nil, none, null, nan, tba, tbc, tbd, poa, on request, price on application, no bid, nb,
+  no quote, nq, not quoted, not priced, no price, unpriced, not applicable, not used, not required, not included, nic,
+  excl, excluded, by others, by client, by owner, omit, omitted, deleted, void, as required, as reqd, varies,
+  prov, provisional, regret, declined, x, xx, xxx, xxxx`);
+const BLANK_TO_FILL = new RegExp(`^${CURRENCY}?[-\\u2010-\\u2015_.…*? ]*${CURRENCY}?$`, 'iu');
+
+/** A dash, a line to write on, a lone currency sign, or words such as "No bid". */
+export const saysNothing = (text: string) => BLANK_TO_FILL.test(text) || isNothingWord(text);
+
+const TOTAL_NAMES = `total, totals, subtotal, subtotals, sub total, grand total, totale, totaal, subtotaal, sous total,
+  summe, zwischensumme, gesamtsumme, titelsumme, übertrag, soma, suma, итого, всего, razem, toplam, jumlah, 合计, 小计, 合計, 小計`;
+
+export const isTotalName = oneOf(`${TOTAL_NAMES}, sum, say, say rs, c/f, b/f`);
+
+const TOTAL_WORDS =
+  anyPhrase(`${TOTAL_NAMES}, carried forward, carried fwd, carry forward, carried over, brought forward,
+  brought fwd, carried to, to summary, to collection, to general summary, to main summary, from page, c/f, b/f, c/fwd, b/fwd,
+  tender sum, contract sum, form of tender, à reporter`);
+
+export const saysTotal = (text: string) =>
+  text.length < 160 && (TOTAL_WORDS.test(folded(text)) || isTotalName(text));
+
+const ADDITIONS = anyPhrase(
+  'vat, gst, sales tax, tax, bdi, iva, tva, mwst, ust, btw, ндс, discount',
+);
+
+/** What a file adds to its total, or takes off it, after the last item. */
+export const saysAddition = (text: string) => ADDITIONS.test(folded(text));
+
+const SUMMARIES =
+  anyPhrase(`summary, recapitulation, recap, general abstract, gen abstract, resumo, resumen,
+  récapitulatif, zusammenstellung, riepilogo`);
+
+export const saysSummary = (text: string) =>
+  text.length < 80 &&
+  (SUMMARIES.test(folded(text)) ||
+    /^((bill|page|section)\b.*)?collection( page)?$/.test(folded(text)));
+
+/** A heading of the highest level, such as "Bill No. 2". */
+export const namesPart = (text: string) =>
+  /^(bill|part|chapter|division|schedule|section|lot|capitulo|titel) (no |nr )?(\d+|[a-z]|[ivx]+)( |$)/.test(
+    folded(text.slice(0, 40)),
+  );
+
+/** A sentence addressed to the tenderer, as against the name of some work. */
+export const isPreamble = (text: string) =>
+  /^(notes?|nb)\b/i.test(text) ||
+  (/^[\d.() ]*(the|all|any|this|these|rates?|prices?|quantities|tenderers?|contractors?|bidders?)\b/i.test(
+    text,
+  ) &&
+    /\b(shall|must|is|are|will|should|to include|includes?)\b/i.test(text));

@@ -1,0 +1,105 @@
+import { isAscii } from 'node:buffer';
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+
+import { headerScore } from '../layout/headings';
+import { IMPORT_LIMITS } from '../limits';
+import { tooLarge } from '../../http/errors';
+import { unreadable } from '../refusals';
+import { type Row, rowCounter, type Sheet, textCell } from './sheet';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+/** Chunks are 64 kB, so a row that spans this many is a quotation mark left open. */
+const MAX_CHUNKS_IN_ROW = 16;
+/** Empty lines are not rows, but they too take time to read. */
+const MAX_LINES = 4 * IMPORT_LIMITS.rows;
+const BAD_QUOTES =
+  'a quotation mark is not closed, or stands alone inside quoted text. Write " inside a cell as "".';
+
+/** The first chunk that says anything of the encoding: a large file can start as plain ASCII. */
+async function encodingSample(path: string): Promise<Buffer> {
+  let before: Buffer = Buffer.alloc(0);
+  for await (const chunk of createReadStream(path) as AsyncIterable<Buffer>) {
+    if (!isAscii(chunk)) return Buffer.concat([before.subarray(-4096), chunk]);
+    before = chunk;
+  }
+  return before.subarray(-4096);
+}
+
+async function* textChunks(path: string, encoding: string): AsyncGenerator<string> {
+  const decoder = iconv.getDecoder(encoding);
+  let afterReturn = false;
+  for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
+    const text = decoder.write(bytes);
+    // Lines of one file can end in different ways, and the parser takes only one.
+    yield (afterReturn ? text.replace(/^\n/, '') : text).replace(/\r\r\n|\r\n?/g, '\n');
+    afterReturn = text.endsWith('\r');
+  }
+  yield `${decoder.end() ?? ''}\n`;
+}
+
+/** The separator that makes a header of some row. Counting alone is misled by decimal commas. */
+function separatorOf(opening: string): string {
+  const scores = SEPARATORS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(opening, { delimiter, preview: 60 });
+    return Math.max(0, ...data.map((fields) => headerScore(fields.map(textCell))));
+  });
+  const best = Math.max(...scores);
+  const guess = { delimitersToGuess: SEPARATORS, skipEmptyLines: 'greedy', preview: 60 } as const;
+  return (
+    (best > 1 && SEPARATORS[scores.indexOf(best)]) || Papa.parse(opening, guess).meta.delimiter
+  );
+}
+
+/** Exports write ="0010" so that a spreadsheet keeps the zeros. */
+function fieldCell(field: string) {
+  return textCell(field.startsWith('="') && field.endsWith('"') ? field.slice(2, -1) : field);
+}
+
+export async function readCsv(path: string): Promise<Sheet> {
+  const encoding = chardet.detect(await encodingSample(path));
+  if (!encoding || !iconv.encodingExists(encoding)) {
+    throw unreadable('This is not a spreadsheet. Send .xlsx, or CSV saved as UTF-8.');
+  }
+  const source = Readable.from(textChunks(path, encoding));
+  const rows: Row[] = [];
+  const count = rowCounter();
+  let lines = 0;
+  let chunksInRow = 0;
+
+  function take({ data, errors }: Papa.ParseResult<string[]>) {
+    // A fault past the last whole row may be only where the chunk was cut.
+    const fault = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
+    chunksInRow = data.length > 0 ? 0 : chunksInRow + 1;
+    if (fault || chunksInRow > MAX_CHUNKS_IN_ROW) {
+      throw unreadable(BAD_QUOTES, { row: lines + (fault?.row ?? 0) + 1 });
+    }
+    for (const fields of data) {
+      if (++lines > MAX_LINES) throw tooLarge('The file has too many empty lines. Remove them.');
+      const cells = fields.map(fieldCell);
+      cells.length = cells.findLastIndex((cell) => cell !== undefined) + 1;
+      if (cells.length === 0) continue;
+      count(cells.length);
+      rows.push({ number: lines, cells, fields: fields.length });
+    }
+  }
+
+  try {
+    await new Promise((complete, error) => {
+      Papa.parse<string[]>(source, {
+        delimiter: separatorOf,
+        newline: '\n',
+        chunk: take,
+        complete,
+        error,
+      });
+    });
+  } finally {
+    source.destroy();
+  }
+  return { name: null, rows, hiddenRows: [] };
+}

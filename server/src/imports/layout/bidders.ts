@@ -1,0 +1,75 @@
+import { anyPhrase, folded } from '../cells/text';
+import type { Row } from '../files/sheet';
+import { highest } from './contents';
+import type { Column } from './grid';
+import { meaningsOf, NAMED, withoutCurrency, WORDED } from './headings';
+import { COMPANY_WORDS, ESTIMATE_COLUMNS, STATISTIC_COLUMNS } from './vocabulary';
+
+const COMPANY = anyPhrase(COMPANY_WORDS);
+const ESTIMATE = anyPhrase(ESTIMATE_COLUMNS);
+const STATISTIC = anyPhrase(STATISTIC_COLUMNS);
+const PLACEHOLDER =
+  /^(apparent |low |\d\w\w )*(bid|bidder|contractor|supplier|vendor|tenderer)( no)?[ #\d]*$/;
+const RATE_WORDS =
+  /^(unit[ _])?(rate|price|cost)s?[ _:(/–-]+|[ _:(/–-]+(unit[ _])?(rate|price|cost)s?[ .()]*$/i;
+const TITLE_ROWS_SEARCHED = 15;
+
+export const namesCompany = (name: string) => COMPANY.test(folded(name));
+
+export function namesEstimate(name: string): boolean {
+  return /\bestimate\b/i.test(name) || (ESTIMATE.test(folded(name)) && !namesCompany(name));
+}
+
+export function namesStatistic(name: string): boolean {
+  return STATISTIC.test(folded(name)) && !namesCompany(name);
+}
+
+export const isRateColumn = ({ meanings }: Column) => (meanings.rate ?? 0) >= WORDED;
+
+function couldBeName(cell: unknown): cell is string {
+  return (
+    typeof cell === 'string' &&
+    /\p{L}/u.test(withoutCurrency(cell)) &&
+    !Object.values(meaningsOf(cell)).includes(NAMED)
+  );
+}
+
+/** A block over a bidder's columns also holds addresses and labels such as "Bidder 2". */
+function likeness(name: string | undefined): number {
+  if (name === undefined) return 0;
+  if (PLACEHOLDER.test(folded(name))) return 1;
+  return namesCompany(name) || namesEstimate(name) ? 4 : 3;
+}
+
+/** Acme, from "Acme unit price" or "Rate (Acme)". */
+function nameInHeading({ heading, meanings }: Column): string | undefined {
+  if (meanings.rate === NAMED) return undefined;
+  const name = heading.replace(/ ?\(?\p{Sc}\)?/u, '').replace(RATE_WORDS, '');
+  return name.includes('(') ? name : name.replace(/\)$/, '');
+}
+
+/** Where a table has several rate columns, finds whose each one is. */
+export function nameOwners(columns: Column[], rowsAbove: Row[]): void {
+  const rates = columns.filter(isRateColumn);
+  const [first, second] = rates;
+  if (!first || !second) return;
+  const stride = second.index - first.index;
+
+  // A bidder's block can start before the rate, with a quantity of its own.
+  const readings = rowsAbove.slice(-TITLE_ROWS_SEARCHED).flatMap(({ cells }) =>
+    Array.from({ length: Math.min(stride, 3, first.index + 1) }, (_, shift) =>
+      rates.map(({ index }, at) => {
+        const end = rates[at + 1]?.index ?? index + stride;
+        return cells.slice(index - shift, end - shift).find(couldBeName);
+      }),
+    ),
+  );
+  const names = highest(
+    readings.filter((found) => new Set(found.filter(Boolean)).size >= rates.length / 2),
+    (found) => [...new Set(found)].reduce((sum, name) => sum + likeness(name), 0),
+  );
+  rates.forEach((column, at) => {
+    const isOnly = rates.every((other) => other === column || other.heading !== column.heading);
+    column.owner = ((isOnly ? nameInHeading(column) : undefined) ?? names?.[at])?.slice(0, 200);
+  });
+}

@@ -1,0 +1,77 @@
+import { ALL_SHEETS, type ImportField, type ImportOptions } from '@quoin/contract/imports';
+import { setImmediate } from 'node:timers/promises';
+
+import { readSheets } from '../files/readSheets';
+import type { Findings } from '../findings';
+import { quoted, unreadable } from '../refusals';
+import type { Column, Grid } from './grid';
+import { findGrid } from './header';
+
+/** The columns whose headings could mean any of these fields. */
+export function columnsFor({ columns }: Grid, ...fields: ImportField[]): Column[] {
+  return columns.filter(({ meanings }) => fields.some((field) => meanings[field]));
+}
+
+/** Applies each test in turn, unless it would leave nothing. */
+export function narrowed(
+  grids: Grid[],
+  ...tests: ((grid: Grid, rivals: Grid[]) => boolean)[]
+): Grid[] {
+  return tests.reduce((left, test) => {
+    const passed = left.filter((grid) => test(grid, left));
+    return passed.length > 0 ? passed : left;
+  }, grids);
+}
+
+function askSheet(grids: Grid[]) {
+  const names = grids.map(({ sheet }) => sheet.name ?? '');
+  return unreadable(
+    `More than one sheet holds a table. Choose a sheet from ${names.map(quoted).join(', ')}, or ${ALL_SHEETS} for all of them.`,
+    {},
+    {
+      option: 'sheet',
+      prompt: 'Which sheet should be read?',
+      choices: [
+        ...names.map((name) => ({ value: name, label: name })),
+        { value: ALL_SHEETS, label: `All ${names.length} of these sheets` },
+      ],
+    },
+  );
+}
+
+/** Opens a file and finds the tables to read. `likeliest` keeps those of the kind wanted. */
+export async function chooseGrids(
+  path: string,
+  options: ImportOptions,
+  findings: Findings,
+  likeliest: (grids: Grid[]) => Grid[],
+): Promise<Grid[]> {
+  const { sheets, names } = await readSheets(
+    path,
+    options.sheet === ALL_SHEETS ? undefined : options.sheet,
+  );
+  const only = { sheet: sheets.length === 1 ? sheets[0]?.name : null };
+  if (sheets.every(({ rows }) => rows.length === 0)) {
+    throw unreadable(only.sheet ? `Sheet ${quoted(only.sheet)} is empty.` : 'The file is empty.');
+  }
+  const givenHeadings = Object.values(options.columns ?? {}).flatMap((given) =>
+    Array.isArray(given) ? given.map(({ column }) => column) : (given ?? []),
+  );
+  const found: Grid[] = [];
+  for (const sheet of sheets) {
+    const grid = findGrid(sheet, givenHeadings);
+    if (grid) found.push(grid);
+    await setImmediate();
+  }
+  if (found.length === 0) {
+    throw unreadable(
+      `No header row was found${only.sheet ? ` in sheet ${quoted(only.sheet)}` : ''}. Put a row of column headings, such as Description, Unit and Rate, above the items.`,
+    );
+  }
+
+  const grids =
+    found.length > 1 ? likeliest(narrowed(found, ({ body }) => body.length > 0)) : found;
+  if (grids.length > 1 && options.sheet === undefined) throw askSheet(grids);
+  findings.sheetsRead(names, grids);
+  return grids;
+}

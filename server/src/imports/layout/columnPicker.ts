@@ -1,0 +1,103 @@
+import {
+  IMPORT_FIELD_NAMES,
+  type ImportField,
+  type ImportOptions,
+  NO_COLUMN,
+} from '@quoin/contract/imports';
+
+import { folded } from '../cells/text';
+import { quoted, unreadable } from '../refusals';
+import { type Column, columnLetter, type Grid } from './grid';
+import { LOOSE } from './headings';
+
+export type Fields = Partial<Record<ImportField, Column>>;
+
+/** The columns that a user may mean by a label, a heading, a bidder's name or a letter. */
+export function columnsCalled({ columns }: Grid, name: string): Column[] {
+  const same = (text = '') => text !== '' && folded(text) === folded(name);
+  const [, letter] = /(?:^|\bcolumn )([A-Z]{1,2})\)?$/i.exec(name) ?? [];
+  const tests: ((column: Column) => boolean)[] = [
+    ({ label }) => label === name,
+    ({ label, heading }) => same(label) || same(heading),
+    ({ owner }) => same(owner),
+    ({ parts }) => parts.some(same),
+    ({ index }) => columnLetter(index) === letter?.toUpperCase(),
+  ];
+  return tests.map((test) => columns.filter(test)).find((found) => found.length > 0) ?? [];
+}
+
+/** Gives each of a table's columns to at most one field. The user's word comes first. */
+export class ColumnPicker {
+  readonly fields: Fields = {};
+  private readonly settled = new Set<ImportField>();
+
+  constructor(
+    readonly grid: Grid,
+    private readonly required: readonly ImportField[],
+  ) {}
+
+  /** Takes the user's columns. `among` chooses where several have the heading given. */
+  obey(
+    given: ImportOptions['columns'],
+    fields: readonly ImportField[],
+    among?: (field: ImportField, columns: Column[]) => Column | undefined,
+  ): void {
+    for (const field of fields) {
+      const name = given?.[field];
+      if (name === undefined) continue;
+      this.settled.add(field);
+      if (name === NO_COLUMN) continue;
+      const found = columnsCalled(this.grid, name);
+      if (found.length === 0) throw this.question(field, `no column is headed ${quoted(name)}.`);
+      const column = found.length === 1 ? found[0] : among?.(field, found);
+      if (!column) throw this.question(field, `several columns are headed ${quoted(name)}.`, found);
+      this.fields[field] = column;
+    }
+  }
+
+  isOpen(field: ImportField): boolean {
+    return !this.settled.has(field) && !this.fields[field];
+  }
+
+  /** Gives the field the column that `choose` finds, unless it is settled already. */
+  pick(field: ImportField, choose: () => Column | undefined): void {
+    const column = this.isOpen(field) ? choose() : undefined;
+    if (column) this.fields[field] = column;
+  }
+
+  free(): Column[] {
+    const taken = Object.values(this.fields);
+    return this.grid.columns.filter((column) => !taken.includes(column));
+  }
+
+  /** The free columns whose headings mean the field at least this surely. */
+  meaning(field: ImportField, atLeast = LOOSE): Column[] {
+    return this.free().filter(({ meanings }) => (meanings[field] ?? 0) >= atLeast);
+  }
+
+  /** Of the free columns that pass the test, those whose headings mean the field most surely. */
+  surest(field: ImportField, test: (column: Column) => boolean = () => true): Column[] {
+    const columns = this.meaning(field).filter(test);
+    const best = Math.max(...columns.map(({ meanings }) => meanings[field] ?? 0));
+    return columns.filter(({ meanings }) => meanings[field] === best);
+  }
+
+  /** The fields as picked, once none that is required is missing. */
+  finish(): Fields {
+    const missing = this.required.find((field) => !this.fields[field]);
+    if (!missing) return this.fields;
+    throw this.question(missing, `no column was found for the ${IMPORT_FIELD_NAMES[missing]}.`);
+  }
+
+  question(field: ImportField, cause: string, columns = this.grid.columns) {
+    const name = IMPORT_FIELD_NAMES[field];
+    const labels = columns.map(({ label }) => label);
+    const choices = labels.map((label) => ({ value: label, label }));
+    if (!this.required.includes(field)) choices.push({ value: NO_COLUMN, label: `No ${name}` });
+    return unreadable(
+      `${cause} Choose the ${name} column from ${labels.map(quoted).join(', ')}.`,
+      { sheet: this.grid.sheet.name, row: this.grid.header.number },
+      { option: 'columns', field, prompt: `Which column holds the ${name}?`, choices },
+    );
+  }
+}

@@ -1,0 +1,149 @@
+import { isNumber } from '../cells/numbers';
+import { cellText, folded } from '../cells/text';
+import { saysNothing } from '../cells/words';
+import type { Row, Sheet } from '../files/sheet';
+import { nameOwners } from './bidders';
+import { type Column, columnLetter, type Grid } from './grid';
+import { headerScore, type Meanings, meaningsOf, NAMED } from './headings';
+
+const ROWS_SEARCHED = 300;
+const SAMPLE_ROWS = 150;
+
+const isNamed = (meanings: Meanings) => Object.values(meanings).includes(NAMED);
+const hasNumbers = (row: Row) => row.cells.some(isNumber);
+const texts = (row: Row) => row.cells.filter((cell) => cell !== undefined).map(cellText);
+
+/** Whether a row inside a table is a header, such as the one that starts each page. */
+export function isHeaderRow(row: Row): boolean {
+  return headerScore(row.cells, NAMED) >= (hasNumbers(row) ? 3 : 2);
+}
+
+function headerIndex(rows: Row[], givenHeadings: string[]): number {
+  const opening = rows.slice(0, ROWS_SEARCHED);
+  const given = new Set(givenHeadings.map(folded));
+  const score = (row: Row) => {
+    const others = texts(row).filter((text) => text.length < 3 || !given.has(folded(text)));
+    return texts(row).length - others.length + headerScore(others);
+  };
+  // Labels such as "Ref:" belong to a title block, and have their values beside them.
+  const isForm = (row: Row) => {
+    const labels = texts(row).filter((text) => text.endsWith(':')).length;
+    return labels > 1 && labels <= texts(row).length / 2;
+  };
+  const tests = [
+    (row: Row) => score(row) >= 3 && !isForm(row) && (!hasNumbers(row) || isHeaderRow(row)),
+    (row: Row) => score(row) >= 2 && !hasNumbers(row),
+    // In a language we do not know: a row of words as wide as the figures under it.
+    (row: Row, index: number) => {
+      const figures = rows.slice(index, index + 4).find(hasNumbers);
+      return (
+        !!figures && figures !== row && texts(row).length >= Math.max(3, texts(figures).length)
+      );
+    },
+  ];
+  for (const test of tests) {
+    const index = opening.findIndex(test);
+    if (index >= 0) return index;
+  }
+  return -1;
+}
+
+/** Whether `lower` is the header's second row, as against a section heading or the first item. */
+function continuesHeader(header: Row, lower: Row | undefined): lower is Row {
+  if (!lower || hasNumbers(lower)) return false;
+  const strengths = Array.from(header.cells, (cell) => meaningsOf(cellText(cell)).description ?? 0);
+  const description = strengths.indexOf(Math.max(...strengths));
+  const own = cellText(lower.cells[description]);
+  if (own && meaningsOf(own).description !== NAMED) return false;
+  const rest = texts({ ...lower, cells: lower.cells.slice(description + 1) });
+  return rest.length > 1 || rest.some((text) => saysNothing(text) || isNamed(meaningsOf(text)));
+}
+
+/** A heading's cells in two rows. The upper one may be merged across several lower ones. */
+function stacked(upper: Row, lower: Row, index: number): string[] {
+  let start = index;
+  while (start > 0 && !upper.cells[start] && lower.cells[start] && lower.cells[start - 1]) start--;
+  return [...new Set([upper.cells[start], lower.cells[index]].map(cellText))].filter(Boolean);
+}
+
+function meaningsOfParts([top = '', bottom]: string[]): Meanings {
+  if (bottom === undefined) return meaningsOf(top);
+  const [above, below, joined] = [
+    meaningsOf(top),
+    meaningsOf(bottom),
+    meaningsOf(`${top} ${bottom}`),
+  ];
+  if (isNamed(joined)) return joined;
+  if (isNamed(below) && !isNamed(above)) return below;
+  return Object.keys(joined).length > 0 ? joined : above;
+}
+
+/** The opening rows and a spread of the rest. */
+function sampleOf(body: Row[]): Row[] {
+  const step = Math.ceil(body.length / SAMPLE_ROWS);
+  return body
+    .filter((_, index) => index < SAMPLE_ROWS / 3 || index % step === 0)
+    .filter((row) => hasNumbers(row) || !isHeaderRow(row));
+}
+
+/** Forms number their columns under the header: 1, 2, 3, 4 or (1), (2), (3), (4). */
+function numbersColumns(row: Row | undefined): boolean {
+  const numbers = row ? texts(row).map((text) => /^[(-]?(\d+)\)?( ?=.*)?$/.exec(text)?.[1]) : [];
+  return numbers.length > 2 && numbers.every((number, index) => Number(number) === index + 1);
+}
+
+function label(columns: Column[]) {
+  const names = columns.map(({ heading, owner }) =>
+    owner && !heading.includes(owner) ? `${owner}: ${heading}` : heading,
+  );
+  columns.forEach((column, at) => {
+    const name = names[at];
+    const letter = columnLetter(column.index);
+    if (!name) column.label = `Column ${letter}`;
+    else
+      column.label =
+        names.indexOf(name) === names.lastIndexOf(name) ? name : `${name} (column ${letter})`;
+  });
+}
+
+/** Finds a sheet's header. `givenHeadings` are those that the user has named. */
+export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefined {
+  const { rows } = sheet;
+  const at = headerIndex(rows, givenHeadings);
+  const [above, header, below] = [rows[at - 1], rows[at], rows[at + 1]];
+  if (!header) return undefined;
+  const second = continuesHeader(header, below) ? below : undefined;
+  const end = at + (second ? 2 : 1);
+  const body = rows.slice(numbersColumns(rows[end]) ? end + 1 : end);
+  const sample = sampleOf(body);
+
+  function partsAt(top: Row, index: number): string[] {
+    if (second) return stacked(top, second, index);
+    const own = cellText(top.cells[index]);
+    // The row above counts where it completes a heading, or heads a column that has no other.
+    if (above && index > 0 && (above.number === top.number - 1 || own)) {
+      const both = stacked(above, top, index);
+      const completes = isNamed(meaningsOf(both.join(' '))) || isNamed(meaningsOf(both[0] ?? ''));
+      if (own ? completes : sample.some(({ cells }) => cells[index] !== undefined)) return both;
+    }
+    return own ? [own] : [];
+  }
+
+  const width = Math.max(...[header, second ?? header, ...sample].map(({ cells }) => cells.length));
+  const columns = Array.from({ length: width }, (_, index): Column => {
+    const parts = partsAt(header, index);
+    return {
+      index,
+      parts,
+      heading: parts.join(' ').slice(0, 200),
+      label: '',
+      meanings: meaningsOfParts(parts),
+      sample: sample.map(({ cells }) => cells[index]),
+    };
+  }).filter((column) => column.heading || column.sample.some((cell) => cell !== undefined));
+
+  const titles = rows.slice(0, at);
+  nameOwners(columns, second ? [...titles, header] : titles);
+  label(columns);
+  return { sheet, header, titles, columns, body };
+}

@@ -1,0 +1,46 @@
+import type { ColumnPicker } from './columnPicker';
+import { highest, isEmpty, isNumeric, unitShare, variety, wordiness } from './contents';
+import type { Column } from './grid';
+import { LOOSE, WORDED } from './headings';
+
+const LETTERS_IN_A_DESCRIPTION = 6;
+
+export const isUnknown = ({ meanings }: Column) => Object.keys(meanings).length === 0;
+
+export function pickDescription(picker: ColumnPicker): void {
+  picker.pick('description', () => {
+    const headed = picker.surest('description', (column) => !isNumeric(column));
+    if (headed.some(({ meanings }) => meanings.description !== LOOSE))
+      return highest(headed, wordiness);
+    const wordy = picker
+      .free()
+      .filter((column) => isUnknown(column) && wordiness(column) >= LETTERS_IN_A_DESCRIPTION);
+    // "Item" heads descriptions in some files and refs in others.
+    const named = headed.filter((column) => !column.meanings.code || wordiness(column) > 4);
+    return highest(named.length > 0 ? named : wordy, wordiness);
+  });
+}
+
+export function pickUnit(picker: ColumnPicker): void {
+  picker.pick('unit', () => {
+    const headed = highest(
+      picker.surest('unit', (column) => !isNumeric(column)),
+      unitShare,
+    );
+    // Some forms head the rate's "per" column Unit, and leave the units themselves unheaded.
+    const unheaded = highest(picker.free().filter(isUnknown), unitShare);
+    const isBetter = unheaded && unitShare(unheaded) > 0.5 + (headed ? unitShare(headed) : 0);
+    return isBetter ? unheaded : headed;
+  });
+}
+
+/** A bill's ref or a cost item's code; either heading serves where the other is missing. */
+export function pickIdentifier(picker: ColumnPicker, field: 'ref' | 'code'): void {
+  const other = field === 'ref' ? 'code' : 'ref';
+  const isUsed = (column: Column) => !isEmpty(column) || picker.grid.body.length === 0;
+  picker.pick(field, () => {
+    const own = picker.surest(field, isUsed);
+    const columns = own.length > 0 ? own : picker.meaning(other, WORDED).filter(isUsed);
+    return field === 'ref' ? columns[0] : highest(columns, variety);
+  });
+}

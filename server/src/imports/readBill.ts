@@ -1,0 +1,81 @@
+import type { ImportOptions } from '@quoin/contract/imports';
+
+import { lineTotal, sumAmounts } from '../money';
+import { saysSummary } from './cells/words';
+import { Findings } from './findings';
+import { billColumns } from './layout/billColumns';
+import { chooseGrids, columnsFor, narrowed } from './layout/chooseGrids';
+import { hasFigures } from './layout/contents';
+import type { Grid } from './layout/grid';
+import { eachPaced } from './pacing';
+import { findDecimalMark } from './rows/decimalMark';
+import { makeRefsUnique } from './rows/refs';
+import { Table } from './rows/table';
+import { readWorkRows, type WorkRow } from './rows/workRows';
+import type { BillFile, FileBillRow } from './types';
+
+const isPriced = (grid: Grid) => columnsFor(grid, 'rate', 'amount').some(hasFigures);
+const descriptions = (grid: Grid) =>
+  columnsFor(grid, 'description').flatMap(({ sample }) => sample.filter(Boolean));
+
+/** The unpriced form that a priced sheet was filled in from. */
+function isBlankForm(grid: Grid, rivals: Grid[]): boolean {
+  if (isPriced(grid)) return false;
+  const priced = new Set(rivals.filter(isPriced).flatMap(descriptions));
+  const own = descriptions(grid);
+  return own.filter((text) => priced.has(text)).length > 0.8 * own.length;
+}
+
+function billGrids(grids: Grid[]) {
+  return narrowed(
+    grids,
+    (grid) => !saysSummary(grid.sheet.name ?? '') || columnsFor(grid, 'unit').length > 0,
+    (grid) => columnsFor(grid, 'rate', 'amount').length > 0,
+    (grid, rivals) => !isBlankForm(grid, rivals),
+  );
+}
+
+function billRows(table: Table, { source, item, prices }: WorkRow): FileBillRow[] {
+  return prices.map(({ kind, rate, amount }) => {
+    const quantity = item.quantity ?? (kind === 'lumpSum' ? '1' : null);
+    const isSummed = kind === 'measured' || kind === 'lumpSum';
+    if (amount !== null || rate === null || quantity === null || !isSummed)
+      return { ...item, kind, rate, amount };
+    if (table.fields.amount)
+      table.findings.note('A missing amount was worked out as quantity × rate', item);
+    return {
+      ...item,
+      kind,
+      rate,
+      amount: table.bounded(source, 'amount', undefined, lineTotal(quantity, rate)),
+    };
+  });
+}
+
+export async function readBill(path: string, options: ImportOptions): Promise<BillFile> {
+  const findings = new Findings();
+  const grids = await chooseGrids(path, options, findings, billGrids);
+  const tables = grids.map((grid) => new Table(grid, billColumns(grid, options.columns), findings));
+  findings.decimal =
+    options.decimal ??
+    (await findDecimalMark(
+      tables.map(({ grid, fields }) => ({
+        grid,
+        numbers: [fields.quantity, fields.rate, fields.amount],
+      })),
+    ));
+
+  const rows: FileBillRow[] = [];
+  for (const table of tables) {
+    const { rate, amount } = table.fields;
+    if (!rate && !amount) findings.note('No column was read as the rate, so the bill is unpriced');
+    const workRows = await readWorkRows(table, [{ rate, amount }]);
+    await eachPaced(workRows, (row) => rows.push(...billRows(table, row)));
+  }
+  if (tables.length > 1) for (const row of rows) row.section ??= row.sheet;
+  makeRefsUnique(rows);
+  return {
+    rows,
+    report: findings.report(rows.length, sumAmounts(rows.map(({ amount }) => amount ?? 0))),
+  };
+}

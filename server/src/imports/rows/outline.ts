@@ -1,0 +1,126 @@
+import { isCapitals } from '../cells/text';
+import { isPreamble, namesPart } from '../cells/words';
+import { TEXT_LIMITS } from '../limits';
+import { areAlike, isSubRef, isUnder, subMark } from './refs';
+
+/** Levels of heading, from the highest. A lead-in is the first part of its items' descriptions. */
+const PART = 0;
+const CAPITALS = 1;
+const PLAIN = 2;
+const LEAD_IN = 3;
+
+const LONGEST_HEADING = 200;
+const LONGEST_NUMBERED_HEADING = 70;
+const DEEPEST = 8;
+
+export interface TextRow {
+  row: number;
+  ref: string;
+  text: string;
+}
+
+interface Entry extends TextRow {
+  level: number;
+  used: boolean;
+  hasChild: boolean;
+}
+
+const startsLowerCase = (text: string) => /^\p{Ll}{2,}\b/u.test(text);
+
+/** Follows the rows of text between a table's items, to give each item its place among them. */
+export class Outline {
+  private readonly open: Entry[] = [];
+
+  constructor(
+    private readonly kind: 'bill' | 'costBook',
+    /** Hears of text that turned out to be no item's heading or lead-in. */
+    private readonly onUnused: (text: TextRow) => void,
+  ) {}
+
+  addText(text: TextRow): void {
+    const top = this.open.at(-1);
+    if (top && !top.used && !text.ref && startsLowerCase(text.text) && !startsLowerCase(top.text)) {
+      top.text = `${top.text} ${text.text}`;
+      if (top.ref) top.level = LEAD_IN;
+    } else if (
+      isPreamble(text.ref) ||
+      isPreamble(text.text) ||
+      (!text.ref && text.text.length > LONGEST_HEADING)
+    ) {
+      this.onUnused(text);
+    } else {
+      const entry = { ...text, level: this.levelOf(text), used: false, hasChild: false };
+      this.closeWhile((outer) => this.open.length >= DEEPEST || !contains(outer, entry));
+      this.open.push(entry);
+    }
+  }
+
+  /** An item's section, with its ref and description completed from the lead-ins over it. */
+  addItem(ref: string, description: string) {
+    if (this.open.length === 0) return { ref, description, section: null };
+    const isSubItem = ref === '' || isSubRef(ref);
+    if (!isSubItem) {
+      const ended = this.open.findIndex((outer) => this.endsAt(outer, ref));
+      if (ended >= 0) this.close(ended);
+    }
+    const top = this.open.at(-1);
+    const continues = !description || startsLowerCase(description) || subMark(ref || description);
+    if (top?.ref && top.level === PLAIN && !top.used && isSubItem && continues) top.level = LEAD_IN;
+
+    for (const entry of this.open) {
+      entry.used = true;
+      entry.hasChild ||= isUnder(ref, entry.ref);
+    }
+    const start = this.open.findIndex(({ level }) => level === LEAD_IN);
+    const leadIns = start < 0 ? [] : this.open.slice(start);
+    const headings = this.open.slice(0, this.open.length - leadIns.length);
+    const parentRef = leadIns.findLast((entry) => entry.ref && !isSubRef(entry.ref))?.ref;
+    const mark = ref ? (subMark(ref) ?? ref.replace('.', '')) : subMark(description);
+    const section = headings.map(({ text }) => text.replace(/ ?:-?$/, '')).join(' › ');
+    return {
+      ref: isSubItem && parentRef ? `${parentRef}${mark ? `(${mark})` : ''}` : ref,
+      description: [...leadIns.map(({ text }) => text), description].join(' ').trim(),
+      section: section.slice(-TEXT_LIMITS[this.kind === 'bill' ? 'section' : 'category']) || null,
+    };
+  }
+
+  end(): void {
+    this.closeWhile(() => true);
+  }
+
+  private levelOf({ ref, text }: TextRow): number {
+    if (namesPart(text) && text.length <= LONGEST_HEADING) return PART;
+    if (isCapitals(text)) return ref && text.length > LONGEST_HEADING / 2 ? LEAD_IN : CAPITALS;
+    // A cost item is found alone, by a search, so it needs even a short parent's words.
+    const isParent = this.kind === 'costBook' && /\d\W\d/.test(ref);
+    return ref && (isParent || text.length > LONGEST_NUMBERED_HEADING) ? LEAD_IN : PLAIN;
+  }
+
+  private endsAt(entry: Entry, ref: string): boolean {
+    if (!entry.ref || isUnder(ref, entry.ref)) return false;
+    const isUnpricedItem = this.kind === 'costBook' && areAlike(entry.ref, ref);
+    return (
+      entry.level === LEAD_IN || isUnpricedItem || (entry.hasChild && areAlike(entry.ref, ref))
+    );
+  }
+
+  /** Closes an entry, and those inside it that have had their turn. */
+  private close(index: number) {
+    const [ended, ...inner] = this.open.splice(index);
+    if (ended && !ended.used) this.onUnused(ended);
+    this.open.push(...inner.filter(({ used }) => !used));
+  }
+
+  private closeWhile(test: (entry: Entry) => boolean) {
+    for (let top = this.open.at(-1); top && test(top); top = this.open.at(-1)) {
+      this.close(this.open.length - 1);
+    }
+  }
+}
+
+function contains(outer: Entry, inner: Entry): boolean {
+  if (isUnder(inner.ref, outer.ref)) return true;
+  if (areAlike(outer.ref, inner.ref) && outer.level !== PART) return false;
+  const isSubHeading = inner.ref ? isSubRef(inner.ref) : inner.level === PLAIN;
+  return outer.level < inner.level || (outer.ref !== '' && isSubHeading);
+}
