@@ -1,13 +1,19 @@
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { Core } from '@/services/core';
 import { CoreProvider } from '@/services/CoreProvider';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+void preventAutoHideAsync();
 
 const routes = require.context('./app');
 
 export function Root({ core }: { core: Core }) {
   return (
     <CoreProvider core={core}>
-      <ExpoRoot context={routes} />
+      <ThemeProvider textScale={core.device.textScale}>
+        <ExpoRoot context={routes} />
+      </ThemeProvider>
     </CoreProvider>
   );
 }

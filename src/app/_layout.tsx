@@ -1,5 +1,33 @@
+import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { SessionGate } from '@/components/auth/SessionGate';
+import { Layers } from '@/components/Layers';
+import { useSession } from '@/services/CoreProvider';
+import { usePalette } from '@/theme';
+import { FONT_FILES } from '@/theme/fontFiles';
+
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
 export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  const palette = usePalette();
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const hasStarted = useSession(({ status }) => status !== 'starting');
+  const isReady = hasStarted && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <Layers>
+      <SessionGate>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+        />
+      </SessionGate>
+    </Layers>
+  );
 }

@@ -19,6 +19,8 @@ interface ScreenProps {
   subtitle?: string;
   /** Badges under the title. They scroll away with it, and take no taps. */
   summary?: ReactNode;
+  /** An `OfflineBanner`, under the summary. */
+  banner?: ReactNode;
   back?: Parent;
   /** `IconButton`s, at the right of the bar. */
   actions?: ReactNode;
@@ -37,6 +39,7 @@ export function Screen({
   title,
   subtitle,
   summary,
+  banner,
   back,
   actions,
   pinned,
@@ -86,12 +89,13 @@ export function Screen({
                 >
                   {title}
                 </Text>
-                {subtitle ? <Text tone="neutral">{subtitle}</Text> : null}
-                {summary ? (
-                  <Row wrap style={styles.summary}>
-                    {summary}
-                  </Row>
+                {subtitle ? (
+                  <Text tone="neutral" style={styles.subtitle}>
+                    {subtitle}
+                  </Text>
                 ) : null}
+                {summary ? <Row wrap>{summary}</Row> : null}
+                {banner}
               </Animated.View>
             </View>
           )}
@@ -121,8 +125,8 @@ const useStyles = defineStyles((palette) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   // A drag that starts on the title reaches the list beneath it.
   untouchable: { pointerEvents: 'none' },
-  titles: { gap: SPACE.xs, paddingBottom: SPACE.md },
+  titles: { gap: SPACE.sm, paddingBottom: SPACE.md },
   title: { letterSpacing: -0.4 },
-  summary: { paddingTop: SPACE.xs },
+  subtitle: { marginTop: -SPACE.xs },
   pinned: { gap: SPACE.sm, paddingBottom: SPACE.sm, backgroundColor: palette.page },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/theme';
 import { Appear } from './Appear';
+import { QuoinMark } from './brand/QuoinMark';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { useGutter } from './screenScroll';
@@ -49,6 +50,7 @@ export function TopBar({ title, back, actions }: TopBarProps) {
               )}
             </Tappable>
           )}
+          {!back && title === undefined && <QuoinMark size={36} />}
           {title !== undefined && (
             <Appear style={styles.title}>
               <Text role="heading" variant="heading" numberOfLines={1}>

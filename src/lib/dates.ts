@@ -41,5 +41,5 @@ export function formatAgo(moment: Moment, now: number) {
   const days = differenceInCalendarDays(now, toDate(moment));
   if (days === 0 || minutes < 12 * 60) return `${plural(Math.floor(minutes / 60), 'hour')} ago`;
   if (days === 1) return 'yesterday';
-  return days < 7 ? `${days} days ago` : `on ${formatDate(moment)}`;
+  return days < 7 ? `${days} days ago` : formatDate(moment);
 }

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ProjectScreen } from '@/components/projects/ProjectScreen';
+
+export default function ProjectRoute() {
+  const { projectId, tab } = useLocalSearchParams<{ projectId: string; tab?: string }>();
+  return <ProjectScreen projectId={projectId} tab={tab} />;
+}

@@ -1,0 +1,12 @@
+import { useCore } from '@/services/CoreProvider';
+import { toast } from '../Toast';
+
+/** Turns biometric unlock on or off, and says how that went. */
+export function useBiometricsSwitch() {
+  const { session } = useCore();
+  return async function switchBiometrics(enabled: boolean) {
+    const state = enabled ? 'on' : 'off';
+    if (await session.setBiometrics(enabled)) toast(`Biometric unlock is ${state}`);
+    else toast(`Biometric unlock was not turned ${state}. Try again in Settings.`, 'danger');
+  };
+}

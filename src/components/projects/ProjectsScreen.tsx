@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { matchesSearch } from '@/lib/matchesSearch';
+import { useProjects } from '@/services/projects';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { ListBody } from '../ListBody';
+import { Screen } from '../Screen';
+import { SearchField } from '../SearchField';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { QueryContent } from '../sync/QueryContent';
+import { QueueLink } from '../sync/QueueLink';
+import { ProjectCard } from './ProjectCard';
+
+export function ProjectsScreen() {
+  const query = useProjects();
+  const [search, setSearch] = useState('');
+  const hasProjects = Boolean(query.data?.length);
+
+  const empty = hasProjects ? (
+    <EmptyState
+      icon="search-outline"
+      title="No project matches"
+      message="Try part of its name or its code."
+    />
+  ) : (
+    <EmptyState
+      icon="business-outline"
+      title="No projects yet – create one on the web."
+      message="A project also appears here once a colleague adds you to it."
+      action={{
+        label: 'Check again',
+        variant: 'secondary',
+        icon: 'refresh',
+        busy: query.isFetching,
+        onPress: query.refetch,
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      title="Projects"
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => router.navigate('/settings')}
+        />
+      }
+      pinned={
+        hasProjects && (
+          <SearchField label="Search projects" value={search} onChangeText={setSearch} />
+        )
+      }
+    >
+      <QueryContent query={query} what="your projects">
+        {(projects) => (
+          <ListBody
+            spaced
+            data={projects.filter(({ code, name }) => matchesSearch(`${code} ${name}`, search))}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <ProjectCard project={item} />}
+            onRefresh={query.refetch}
+            header={
+              <>
+                <OfflineBanner />
+                <QueueLink />
+              </>
+            }
+            empty={empty}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Project } from '@quoin/contract/projects';
+import type { ComponentType } from 'react';
+
+/** The round buttons in a project's bar, from left to right. */
+export const PROJECT_ACTIONS: ComponentType<{ project: Project }>[] = [];

@@ -1,0 +1,11 @@
+import type { Project } from '@quoin/contract/projects';
+import type { ComponentType } from 'react';
+import type { Option } from '../option';
+
+interface ProjectTab extends Option {
+  /** Draws one `ListBody` or `ScrollBody`. */
+  Body: ComponentType<{ project: Project }>;
+}
+
+/** In the order shown. A tab's `value` is its `?tab=` in a link. */
+export const PROJECT_TABS: ProjectTab[] = [];

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { plural } from '@/lib/plural';
+import { useCore, useWorkspace } from '@/services/CoreProvider';
+import { useQueueState } from '@/sync/useQueue';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { confirm } from '../dialogs/dialogs';
+import { ListRow } from '../ListRow';
+import { Notice } from '../Notice';
+
+const MOST_LISTED = 50;
+
+export function SignOutButton() {
+  const { session } = useCore();
+  const hasUnsent = useQueueState(({ items, unreadable }) => items.length + unreadable > 0);
+  const [isLeaving, setLeaving] = useState(false);
+
+  async function signOut() {
+    const isSure = await confirm({
+      title: 'Sign out?',
+      message:
+        'Your stored projects and drafts will be removed from this phone. Signing in again needs a connection.',
+      content: <UnsentItems />,
+      confirmLabel: hasUnsent ? 'Discard and sign out' : 'Sign out',
+      danger: true,
+    });
+    if (!isSure) return;
+    setLeaving(true);
+    await session.signOut();
+  }
+
+  return (
+    <Button
+      variant="danger"
+      icon="log-out-outline"
+      label="Sign out"
+      busy={isLeaving}
+      onPress={signOut}
+    />
+  );
+}
+
+/** Follows the queue, which goes on sending while the question is open. */
+function UnsentItems() {
+  const { queue } = useWorkspace();
+  const items = useQueueState((state) => state.items);
+  const unreadable = useQueueState((state) => state.unreadable);
+  const count = items.length + unreadable;
+  if (count === 0) return null;
+  return (
+    <>
+      <Notice
+        tone="danger"
+        title={`${plural(count, 'item has', 'items have')} not synced and will be lost`}
+      />
+      <Card rows>
+        {items.slice(0, MOST_LISTED).map((item) => {
+          const { title, detail } = queue.describe(item);
+          return <ListRow key={item.id} title={title} subtitle={detail} />;
+        })}
+        {items.length > MOST_LISTED && <ListRow title={`And ${items.length - MOST_LISTED} more`} />}
+        {unreadable > 0 && (
+          <ListRow title={`${plural(unreadable, 'item')} that this version cannot read`} />
+        )}
+      </Card>
+    </>
+  );
+}
