@@ -1,9 +1,18 @@
 import { attachments } from './attachments/feature';
 import { auth } from './auth/feature';
 import { calculations } from './calculations/feature';
+import { costs } from './costs/feature';
 import type { Feature } from './feature';
 import { idempotency } from './http/idempotency';
 import { outbox } from './mail/outbox';
 import { projects } from './projects/feature';
 
-export const features: Feature[] = [idempotency, outbox, auth, projects, calculations, attachments];
+export const features: Feature[] = [
+  idempotency,
+  outbox,
+  auth,
+  projects,
+  calculations,
+  costs,
+  attachments,
+];

@@ -1,6 +1,7 @@
 import * as accounts from './001-accounts';
 import * as projects from './002-projects';
 import * as calculations from './003-calculations';
+import * as costBooks from './004-cost-books';
 import * as attachments from './008-attachments';
 
 /** In the order that they apply. One that has been released never changes: add another. */
@@ -8,5 +9,6 @@ export const migrations: { name: string; sql: string }[] = [
   accounts,
   projects,
   calculations,
+  costBooks,
   attachments,
 ];

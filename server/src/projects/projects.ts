@@ -6,6 +6,7 @@ import {
   type ProjectChange,
 } from '@quoin/contract/projects';
 import { Op, UniqueConstraintError, type Transaction } from 'sequelize';
+import { checkBookChoice } from '../costs/books';
 import { notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { Membership, Project } from './models';
@@ -42,6 +43,7 @@ export function lockProject(id: string, transaction: Transaction) {
 }
 
 export async function createProject(userId: string, values: NewProject, transaction: Transaction) {
+  await checkBookChoice(values, transaction);
   const project = await Project.create(values, { transaction }).catch((error: unknown) => {
     if (!(error instanceof UniqueConstraintError)) throw error;
     throw refusedField('code', `Another project already has the code ${values.code}.`);
@@ -52,6 +54,7 @@ export async function createProject(userId: string, values: NewProject, transact
 
 export async function changeProject(id: string, change: ProjectChange, transaction: Transaction) {
   const project = await lockProject(id, transaction);
+  await checkBookChoice({ ...change, currency: project.currency }, transaction);
   await project.update({ ...change, updatedAt: new Date() }, { transaction });
   return present({ project, role: 'approver' });
 }

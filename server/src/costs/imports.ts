@@ -1,0 +1,95 @@
+import type { PageQuery } from '@quoin/contract/common';
+import type { CostImport as CostImportReply, CostImportReport } from '@quoin/contract/costs';
+import { Op, type Sequelize } from 'sequelize';
+import { z } from 'zod';
+import { readCursor, toPage } from '../http/paging';
+import type { CostBookFile } from '../imports/types';
+import { findChanges, saveChanges, type ItemChange } from './itemChanges';
+import { CostBook, CostImport } from './models';
+import { openIndexWriter } from './search/indexWriter';
+import { runSql, type Connection } from './sql';
+
+function tally(counts: { added: number; updated: number }, changes: ItemChange[]) {
+  for (const { was } of changes) counts[was ? 'updated' : 'added']++;
+}
+
+/** One spelling of each unit or category that the book uses. */
+async function listChoices(connection: Connection, bookId: string, field: 'unit' | 'category') {
+  const rows = await runSql<{ name: string }>(
+    connection,
+    `SELECT min(${field}) AS name FROM cost_items WHERE book_id = $bookId AND ${field}_key <> ''
+     GROUP BY ${field}_key ORDER BY ${field === 'unit' ? 'count(*) DESC,' : ''} min(ordinal)`,
+    { bookId },
+  );
+  return rows.map(({ name }) => name);
+}
+
+export async function previewImport(
+  db: Sequelize,
+  bookId: string,
+  { items, report }: CostBookFile,
+): Promise<CostImportReport> {
+  const book = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
+  const counts = { added: 0, updated: 0 };
+  for await (const changes of findChanges({ db }, book, items)) tally(counts, changes);
+  return { ...report, ...counts };
+}
+
+export async function importItems(
+  connection: Required<Connection>,
+  source: Pick<CostImport, 'bookId' | 'fileName' | 'importedBy'>,
+  { items, report }: CostBookFile,
+): Promise<CostImportReport> {
+  const { transaction } = connection;
+  // Imports of one book take turns, while projects can still choose it.
+  const lock = transaction.LOCK.NO_KEY_UPDATE;
+  const book = await CostBook.findByPk(source.bookId, { lock, rejectOnEmpty: true, transaction });
+
+  const counts = { added: 0, updated: 0 };
+  const index = openIndexWriter(connection, book);
+  for await (const changes of findChanges(connection, book, items)) {
+    await saveChanges(connection, book.id, changes);
+    await index.write(changes);
+    tally(counts, changes);
+  }
+
+  const summary = {
+    shelves: await index.finish(),
+    units: await listChoices(connection, book.id, 'unit'),
+    categories: await listChoices(connection, book.id, 'category'),
+    itemCount: book.itemCount + counts.added,
+    importedAt: new Date(),
+  };
+  await book.update(summary, { transaction });
+  await CostImport.create(
+    {
+      ...source,
+      ...counts,
+      imported: report.imported,
+      skipped: report.skipped.length,
+      importedAt: summary.importedAt,
+    },
+    { transaction },
+  );
+  return { ...report, ...counts };
+}
+
+function present(row: CostImport): CostImportReply {
+  const { id, fileName, imported, added, updated, skipped, importedBy } = row;
+  const who = { importedBy, importedByName: row.importer.displayName };
+  const importedAt = row.importedAt.toISOString();
+  return { id, fileName, imported, added, updated, skipped, ...who, importedAt };
+}
+
+export async function listImports(bookId: string, { limit, cursor }: PageQuery) {
+  const before = readCursor(cursor, z.int32().positive());
+  const rows = await CostImport.findAll({
+    where: { bookId, ...(before && { number: { [Op.lt]: before } }) },
+    include: { association: 'importer', attributes: ['displayName'] },
+    order: [['number', 'DESC']],
+    limit: limit + 1,
+    raw: true,
+    nest: true,
+  });
+  return toPage(rows, limit, ({ number }) => number, present);
+}

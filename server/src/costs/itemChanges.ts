@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import type { CostItem } from '@quoin/contract/costs';
+import type { FileCostItem } from '../imports/types';
+import { isChanged, mergeItem } from './mergeItem';
+import type { CostBook } from './models';
+import { toKey } from './search/words';
+import { ITEM_COLUMNS, runSql, toColumns, type Connection } from './sql';
+
+/** Small enough that other requests get their turn between two batches. */
+const BATCH_SIZE = 1000;
+
+export type BookItem = CostItem & { ordinal: number };
+
+export interface ItemChange {
+  was?: BookItem;
+  now: BookItem;
+}
+
+async function findByCodes(connection: Connection, bookId: string, codes: string[]) {
+  // LIMIT keeps this a look-up for each code while the table is outgrowing its statistics.
+  const items = await runSql<BookItem>(
+    connection,
+    `SELECT ${ITEM_COLUMNS}, item.ordinal
+     FROM unnest($keys::text[], $codes::text[]) sent (key, code), LATERAL (
+       SELECT * FROM cost_items
+       WHERE book_id = $bookId AND code_key = sent.key AND code = sent.code LIMIT 1
+     ) item`,
+    { bookId, codes, keys: codes.map(toKey) },
+  );
+  return new Map(items.map((item) => [item.code, item]));
+}
+
+/** How a file differs from the book, a batch at a time. No batch is empty. */
+export async function* findChanges(connection: Connection, book: CostBook, items: FileCostItem[]) {
+  const today = new Date().toISOString().slice(0, 10);
+  let lastOrdinal: number = book.itemCount;
+
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const batch = items.slice(start, start + BATCH_SIZE);
+    const codes = batch.map(({ code }) => code);
+    const known = await findByCodes(connection, book.id, book.itemCount > 0 ? codes : []);
+    const changes = batch.flatMap((sent): ItemChange[] => {
+      const was = known.get(sent.code);
+      const values = mergeItem(sent, was, today);
+      if (!was) return [{ now: { id: randomUUID(), ordinal: ++lastOrdinal, ...values } }];
+      return isChanged(was, values) ? [{ was, now: { ...was, ...values } }] : [];
+    });
+    if (changes.length > 0) yield changes;
+  }
+}
+
+export async function saveChanges(connection: Connection, bookId: string, changes: ItemChange[]) {
+  const rows = changes.map(({ now }) => ({
+    codeKey: toKey(now.code),
+    unitKey: toKey(now.unit),
+    categoryKey: toKey(now.category),
+    ...now,
+  }));
+  await runSql(
+    connection,
+    `INSERT INTO cost_items (book_id, id, ordinal, code, description, unit, category, rate,
+       rate_date, code_key, unit_key, category_key)
+     SELECT $bookId, * FROM unnest($id::uuid[], $ordinal::integer[], $code::text[],
+       $description::text[], $unit::text[], $category::text[], $rate::numeric[], $rateDate::date[],
+       $codeKey::text[], $unitKey::text[], $categoryKey::text[])
+     ON CONFLICT (book_id, ordinal) DO UPDATE SET
+       description = excluded.description, rate = excluded.rate, rate_date = excluded.rate_date,
+       unit = excluded.unit, unit_key = excluded.unit_key,
+       category = excluded.category, category_key = excluded.category_key`,
+    { bookId, ...toColumns(rows) },
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type NonAttribute,
+  type Sequelize,
+} from 'sequelize';
+import { User } from '../auth/models';
+import { idColumn } from '../db/columns';
+
+export class CostBook extends Model<InferAttributes<CostBook>, InferCreationAttributes<CostBook>> {
+  declare id: CreationOptional<string>;
+  /** Stands for the book in the search index, where its id would be too long. */
+  declare number: CreationOptional<number>;
+  declare name: string;
+  declare currency: string;
+  declare itemCount: CreationOptional<number>;
+  declare units: CreationOptional<string[]>;
+  declare categories: CreationOptional<string[]>;
+  /** The parts of the search index that hold its items, shortest descriptions first. */
+  declare shelves: CreationOptional<string[]>;
+  declare importedAt: Date | null;
+}
+
+/** Never deleted, so an estimate can always find the item that a line came from. */
+export class CostItem extends Model<InferAttributes<CostItem>, InferCreationAttributes<CostItem>> {
+  declare id: string;
+  declare bookId: string;
+  /** Its place in the book, from 1, in the order that items were first imported. */
+  declare ordinal: number;
+  declare code: string;
+  declare description: string;
+  declare unit: string;
+  declare category: string;
+  declare rate: string;
+  declare rateDate: string;
+  declare codeKey: string;
+  declare unitKey: string;
+  declare categoryKey: string;
+}
+
+export class CostImport extends Model<
+  InferAttributes<CostImport>,
+  InferCreationAttributes<CostImport>
+> {
+  declare id: CreationOptional<string>;
+  declare number: CreationOptional<number>;
+  declare bookId: string;
+  declare fileName: string;
+  declare imported: number;
+  declare added: number;
+  declare updated: number;
+  declare skipped: number;
+  declare importedBy: string;
+  declare importedAt: Date;
+  declare importer: NonAttribute<User>;
+}
+
+export function initModels(sequelize: Sequelize) {
+  const { ARRAY, DATE, DATEONLY, DECIMAL, INTEGER, TEXT, UUID } = DataTypes;
+  const serial = () => ({ type: INTEGER, autoIncrement: true });
+  const list = () => ({ type: ARRAY(TEXT), defaultValue: [] });
+  CostBook.init(
+    {
+      id: idColumn(),
+      number: serial(),
+      name: TEXT,
+      currency: TEXT,
+      itemCount: { type: INTEGER, defaultValue: 0 },
+      units: list(),
+      categories: list(),
+      shelves: list(),
+      importedAt: DATE,
+    },
+    { sequelize, tableName: 'cost_books' },
+  );
+  CostItem.init(
+    {
+      id: idColumn(),
+      bookId: UUID,
+      ordinal: INTEGER,
+      code: TEXT,
+      description: TEXT,
+      unit: TEXT,
+      category: TEXT,
+      rate: DECIMAL,
+      rateDate: DATEONLY,
+      codeKey: TEXT,
+      unitKey: TEXT,
+      categoryKey: TEXT,
+    },
+    { sequelize, tableName: 'cost_items' },
+  );
+  CostImport.init(
+    {
+      id: idColumn(),
+      number: serial(),
+      bookId: UUID,
+      fileName: TEXT,
+      imported: INTEGER,
+      added: INTEGER,
+      updated: INTEGER,
+      skipped: INTEGER,
+      importedBy: UUID,
+      importedAt: DATE,
+    },
+    { sequelize, tableName: 'cost_imports' },
+  );
+  CostImport.belongsTo(User, { as: 'importer', foreignKey: 'importedBy' });
+}

@@ -1,0 +1,49 @@
+import type { ItemChange } from '../itemChanges';
+import { isReworded } from '../mergeItem';
+import type { CostBook } from '../models';
+import { runSql, toColumns, type Connection } from '../sql';
+import { toEntry } from './lexemes';
+import { addWordUses } from './vocabulary';
+
+/** Keeps a book's search entries and vocabulary in step with the changes of one import. */
+export function openIndexWriter(connection: Connection, book: CostBook) {
+  const shelves = new Set<string>(book.shelves);
+  const uses = new Map<string, number>();
+
+  function count(words: string[], step: number) {
+    for (const word of words) uses.set(word, (uses.get(word) ?? 0) + step);
+  }
+
+  return {
+    async write(changes: ItemChange[]) {
+      const rows = [];
+      for (const { was, now } of changes) {
+        if (was && !isReworded(was, now)) continue;
+        if (was) count(toEntry(book.number, was).vocabulary, -1);
+        const { shelf, wordCount, lexemes, vocabulary } = toEntry(book.number, now);
+        count(vocabulary, 1);
+        shelves.add(shelf);
+        rows.push({ ordinal: now.ordinal, wordCount, lexemes: lexemes.join('\n') });
+      }
+      if (rows.length === 0) return;
+      await runSql(
+        connection,
+        `INSERT INTO cost_entries (book_id, ordinal, word_count, lexemes)
+         SELECT $bookId, ordinal, word_count, array_to_tsvector(string_to_array(lines, chr(10)))
+         FROM unnest($ordinal::integer[], $wordCount::integer[], $lexemes::text[])
+           sent (ordinal, word_count, lines)
+         ON CONFLICT (book_id, ordinal)
+         DO UPDATE SET word_count = excluded.word_count, lexemes = excluded.lexemes`,
+        { bookId: book.id, ...toColumns(rows) },
+      );
+    },
+
+    /** Gives the book's shelves. */
+    async finish() {
+      await addWordUses(connection, book.id, uses);
+      // Every search would otherwise read through the newest entries one by one.
+      await runSql(connection, `SELECT gin_clean_pending_list('cost_entries_lexemes')`);
+      return [...shelves].sort();
+    },
+  };
+}
