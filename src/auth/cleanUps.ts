@@ -1,3 +1,4 @@
+import { clearPhotoFiles } from '@/photos/photoFiles';
 import type { Device } from '@/services/device/device';
 import {
   cachePrefix,
@@ -15,4 +16,5 @@ export const SIGN_OUT_CLEAN_UPS: CleanUp[] = [
   ({ storage }, id) =>
     removeKeysUnder(storage, [queuePrefix(id), draftPrefix(id), cachePrefix(id)]),
   ({ files }) => files.clearDownloads(),
+  clearPhotoFiles,
 ];

@@ -1,5 +1,7 @@
 import type { User } from '@quoin/contract/accounts';
 import type { Credentials } from '@/auth/credentials';
+import { createImageCache, type ImageCache } from '@/photos/imageCache';
+import { openIntake, type Intake } from '@/photos/intake';
 import { openQueue, type Queue } from '@/sync/queue';
 import { WRITE_KINDS } from '@/sync/writeKinds';
 import { createCache, type Cache } from './cache/cache';
@@ -22,6 +24,8 @@ export interface Workspace {
   packs: OfflinePacks;
   queue: Queue;
   drafts: Drafts;
+  images: ImageCache;
+  intake: Intake;
   /** Stops all work and empties the memory. What is stored stays. */
   close(): Promise<void>;
 }
@@ -43,14 +47,18 @@ export async function openWorkspace(
   const shelves = await openShelves(documents, user.id, CACHE_BUDGET_BYTES);
   const cache = createCache(shelves, api, connection);
   const precious = withPriority(documents, shelves.makeRoom);
+  const drafts = createDrafts(precious, user.id);
+  const images = createImageCache({ device, userId: user.id, api, connection, cache });
+  const context = { cache, images, device, userId: user.id };
   const queue = await openQueue({
     kinds: WRITE_KINDS,
     documents: precious,
-    context: { cache, device, userId: user.id },
+    context,
     api,
     connection,
     clock,
   });
+  const intake = openIntake(context, queue, drafts, clock);
 
   function catchUp() {
     if (!connection.isOnline()) return;
@@ -65,10 +73,12 @@ export async function openWorkspace(
     cache,
     packs: createOfflinePacks(OFFLINE_LISTS, cache, shelves, clock),
     queue,
-    drafts: createDrafts(precious, user.id),
+    drafts,
+    images,
+    intake,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      await Promise.all([credentials.close(), queue.close()]);
+      await Promise.all([credentials.close(), queue.close(), intake.close(), images.close()]);
       await documents.close();
       cache.client.clear();
     },

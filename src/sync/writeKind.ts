@@ -1,10 +1,12 @@
 import type { z } from 'zod';
+import type { ImageCache } from '@/photos/imageCache';
 import type { Cache } from '@/services/cache/cache';
 import type { Device } from '@/services/device/device';
 import type { KindName, QueueItem, Write } from './queueItem';
 
 export interface WriteContext {
   cache: Cache;
+  images: ImageCache;
   device: Device;
   userId: string;
 }

@@ -1,7 +1,9 @@
 import { revisionWrite } from '@/calculations/revisionWrite';
+import { photoWrite } from '@/photos/photoWrite';
 import type { WriteKind } from './writeKind';
 
 export const WRITE_KINDS: WriteKind[] = [
   // A kind that is missing here cannot be read back after a restart.
   revisionWrite,
+  photoWrite,
 ];

@@ -1,4 +1,6 @@
 import type { CreateAxiosDefaults } from 'axios';
+import type { Camera } from './camera';
+import type { OpenFolder } from './folder';
 
 export type Unsubscribe = () => void;
 
@@ -68,6 +70,8 @@ export interface Device {
   ids: Ids;
   network: Network;
   files: Files;
+  camera: Camera;
+  openFolder: OpenFolder;
   /** How far the app must enlarge text itself: 1 where the system does that. */
   textScale: number;
 }

@@ -1,6 +1,8 @@
 import type { Device } from './device';
 import { expoBiometrics } from './expoBiometrics';
+import { expoCamera } from './expoCamera';
 import { expoFiles } from './expoFiles';
+import { openExpoFolder } from './expoFolder';
 import { expoIds } from './expoIds';
 import { createExpoNetwork } from './expoNetwork';
 import { expoSecrets } from './expoSecrets';
@@ -16,6 +18,8 @@ export function createExpoDevice(serverUrl: string): Device {
     ids: expoIds,
     network: createExpoNetwork(serverUrl),
     files: expoFiles,
+    camera: expoCamera,
+    openFolder: openExpoFolder,
     textScale: 1,
   };
 }

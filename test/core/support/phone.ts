@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import { systemClock, type Clock } from '@/services/clock';
 import { startCore, type Core } from '@/services/core';
 import type { BiometricResult, Device, SharedFile } from '@/services/device/device';
+import { createMemoryCamera, createMemoryDisk } from './memoryDisk';
 import { createMemoryStorage } from './memoryStorage';
 
 const never = () => new Promise<never>(() => {});
@@ -12,8 +13,6 @@ interface PhoneOptions {
   serverUrl: string;
   adapter?: AxiosAdapter;
   clock?: Clock;
-  /** Further capabilities, such as a camera. */
-  extras?: Partial<Device>;
 }
 
 export type Phone = ReturnType<typeof createPhone>;
@@ -23,8 +22,8 @@ export function createPhone({
   serverUrl,
   adapter = axios.getAdapter('http'),
   clock = systemClock,
-  extras,
 }: PhoneOptions) {
+  const disk = createMemoryDisk();
   let life = { isOver: true, events: new EventEmitter(), timers: new Set<() => void>() };
 
   function launch() {
@@ -39,6 +38,8 @@ export function createPhone({
         if (own.isOver) return never();
         return call(...args).finally(() => (own.isOver ? never() : undefined));
       };
+    const allMortal = (target) =>
+      new Proxy(target, { get: (_, method) => mortal((...args) => target[method](...args)) });
     const listen = (event: string) => (listener) => {
       events.on(event, listener);
       return () => void events.off(event, listener);
@@ -79,8 +80,9 @@ export function createPhone({
         share: async (file) => void phone.downloads.push(file),
         clearDownloads: async () => void phone.downloads.splice(0),
       },
+      camera: allMortal(phone.camera),
+      openFolder: (place, name) => allMortal(disk.openFolder(place, name)),
       textScale: 1,
-      ...extras,
     } as Device;
 
     return startCore(device, serverUrl, {
@@ -96,6 +98,8 @@ export function createPhone({
   const phone = {
     storage: createMemoryStorage(),
     secrets: createMemoryStorage(),
+    disk,
+    camera: createMemoryCamera(disk),
     downloads: [] as SharedFile[],
     biometricResult: 'success' as BiometricResult,
     /** Plays the user on the sign-in page, and gives the link that it returns by. */

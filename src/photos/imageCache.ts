@@ -1,0 +1,97 @@
+import type { ImageSize } from '@quoin/contract/attachments';
+import { hashKey } from '@tanstack/react-query';
+import type { Cache } from '@/services/cache/cache';
+import { projectsQuery } from '@/services/cache/storedQuery';
+import type { Device } from '@/services/device/device';
+import type { Api } from '@/services/http/api';
+import { ApiError } from '@/services/http/apiError';
+import type { Connection } from '@/services/http/connection';
+import { ignore } from '@/services/tasks';
+import { boundedFolder } from './boundedFolder';
+import { imageFolder, unsentFolder, uploadName, type Shot } from './photoFiles';
+
+/** Kept apart, so that viewing photos never costs the grid its thumbnails. */
+const BUDGET_MB: Record<ImageSize, number> = { thumb: 100, full: 200 };
+
+const NO_ROOM_MESSAGE = 'The phone’s storage is full. Free some space to see this photo.';
+
+interface ImageCacheParts {
+  device: Device;
+  userId: string;
+  api: Api;
+  connection: Connection;
+  cache: Cache;
+}
+
+const nameOf = ({ projectId, id }: Shot) => `${projectId}_${id}.jpg`;
+
+export type ImageCache = ReturnType<typeof createImageCache>;
+
+/**
+ * Gives each photo as a file on the phone. Downloads go through the API client, which renews the
+ * token, and showing a file needs no token at all.
+ */
+export function createImageCache({ device, userId, api, connection, cache }: ImageCacheParts) {
+  const unsent = unsentFolder(device, userId);
+  const open = (size: ImageSize) =>
+    boundedFolder(imageFolder(device, userId, size), BUDGET_MB[size] * 2 ** 20);
+  const held = { thumb: open('thumb'), full: open('full') };
+
+  const removeWhere = (isUnwanted: (name: string) => boolean) =>
+    Promise.all([held.thumb.removeWhere(isUnwanted), held.full.removeWhere(isUnwanted)]);
+
+  const projectsKey = cache.options(projectsQuery).queryKey;
+  const stopFollowingProjects = cache.client.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
+    if (event.query.queryHash !== hashKey(projectsKey)) return;
+    const listed = new Set<unknown>(cache.client.getQueryData(projectsKey)?.map(({ id }) => id));
+    void removeWhere((name) => !listed.has(name.split('_')[0]));
+  });
+
+  async function download({ id }: Shot, size: ImageSize, signal?: AbortSignal) {
+    if (!connection.isOnline()) throw new ApiError('unreachable');
+    return api.download(`/attachments/${id}/image`, 'jpg', { params: { size }, signal });
+  }
+
+  async function fetchFile(shot: Shot, size: ImageSize, signal?: AbortSignal) {
+    await held[size].write(nameOf(shot), await download(shot, size, signal)).catch(ignore);
+    const uri = await held[size].uri(nameOf(shot));
+    if (!uri) throw new Error(NO_ROOM_MESSAGE);
+    return uri;
+  }
+
+  return {
+    /** The address of a file that shows the photo at this size or better. */
+    async uri(shot: Shot, size: ImageSize, signal?: AbortSignal) {
+      const exact = await held[size].uri(nameOf(shot));
+      if (exact) return exact;
+      const larger = await held.full.uri(nameOf(shot));
+      // It serves for now, but will be dropped long before a thumbnail would.
+      if (larger) fetchFile(shot, size).catch(ignore);
+      return larger ?? (await unsent.uri(uploadName(shot))) ?? fetchFile(shot, size, signal);
+    },
+
+    bytes: (shot: Shot) =>
+      unsent
+        .read(uploadName(shot))
+        .catch(() => held.full.read(nameOf(shot)))
+        .catch(() => download(shot, 'full')),
+
+    /** Saves downloading what this phone has just sent. */
+    keepUploaded: (shot: Shot) =>
+      unsent
+        .read(uploadName(shot))
+        .then((bytes) => held.full.write(nameOf(shot), bytes))
+        .catch(ignore),
+
+    forget: (shot: Shot) => removeWhere((name) => name === nameOf(shot)),
+
+    /** For a new photo on a full phone: the server can give these back. */
+    makeRoom: () => held.full.removeWhere(() => true),
+
+    async close() {
+      stopFollowingProjects();
+      await Promise.all([held.thumb.close(), held.full.close()]);
+    },
+  };
+}

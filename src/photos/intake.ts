@@ -1,0 +1,189 @@
+import type { Category } from '@quoin/contract/attachments';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Clock } from '@/services/clock';
+import type { PhotoSource, PickedImage } from '@/services/device/camera';
+import { photosQuery } from '@/services/photos';
+import type { Drafts } from '@/services/storage/drafts';
+import { createTurns, ignore, singleFlight } from '@/services/tasks';
+import type { Queue } from '@/sync/queue';
+import { isOfKind, type WriteContext } from '@/sync/writeKind';
+import { originalName, shotOfName, unsentFolder, uploadName, type Shot } from './photoFiles';
+import { photoWrite, type NewPhoto } from './photoWrite';
+import { PREPARATION_PROBLEMS, prepareUpload } from './prepareUpload';
+import { takenAtOf } from './takenAt';
+
+export const MAX_QUEUED_PHOTOS = 200;
+
+/** The draft that names the project for which the picker is open. */
+const PICKING_FOR = 'photo-picker';
+
+const MESSAGES = {
+  queueFull: `This project already has ${MAX_QUEUED_PHOTOS} photos queued, which is the limit. This one is kept: add it once some have uploaded.`,
+  storageFull: 'The phone’s storage is full. Free some space, then add the photo.',
+  camera: 'The camera gave no photo. Check that it works and that the phone has free space.',
+  library: 'That could not be read. Choose images only, and check that the phone has free space.',
+};
+
+/** A photo that is safe on the phone, and has yet to be captioned and queued. */
+export interface WaitingPhoto extends Shot {
+  /** Set once it is ready to upload. */
+  uri?: string;
+  problem?: string;
+}
+
+interface IntakeState {
+  waiting: WaitingPhoto[];
+  /** The project of photos that an earlier run left waiting, until the user has been told. */
+  toOffer?: string;
+}
+
+export type Picked = 'kept' | 'cancelled' | 'denied' | { problem: string };
+
+export type Intake = ReturnType<typeof openIntake>;
+
+/** Carries photos from the camera to the queue. Any unsent file that is not queued is waiting. */
+export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, clock: Clock) {
+  const { device, userId, cache, images } = context;
+  const { camera } = device;
+  const folder = unsentFolder(device, userId);
+  const store = createStore<IntakeState>(() => ({ waiting: [] }));
+  const inTurn = createTurns();
+  let closed = false;
+
+  const whileOpen = (task: () => Promise<void>) =>
+    inTurn(async () => (closed ? undefined : task()));
+  const queued = () => queue.store.getState().items.filter((item) => isOfKind(item, photoWrite));
+  const isQueued = (id: string) => queued().some(({ payload }) => payload.id === id);
+  const waitingIn = (projectId: string) =>
+    store.getState().waiting.filter((photo) => photo.projectId === projectId);
+
+  function change(edit: (waiting: WaitingPhoto[]) => WaitingPhoto[]) {
+    store.setState(({ waiting }) => ({ waiting: edit(waiting) }));
+  }
+  const note = (id: string, facts: Partial<WaitingPhoto>) =>
+    change((all) => all.map((photo) => (photo.id === id ? { ...photo, ...facts } : photo)));
+  const drop = (id: string) => change((all) => all.filter((photo) => photo.id !== id));
+
+  async function prepare(shot: Shot) {
+    let problem = await prepareUpload(shot, folder, camera);
+    if (problem === PREPARATION_PROBLEMS.noRoom) {
+      await images.makeRoom();
+      problem = await prepareUpload(shot, folder, camera);
+    }
+    note(shot.id, { problem, uri: problem ? undefined : await folder.uri(uploadName(shot)) });
+  }
+
+  function admit(shot: Shot) {
+    change((all) => [...all, shot].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)));
+    whileOpen(() => prepare(shot)).catch(ignore);
+  }
+
+  async function keep(projectId: string, picked: PickedImage[]) {
+    for (const [index, { uri, exif }] of picked.entries()) {
+      // Images that state no time still keep the order that they were picked in.
+      const takenAt = takenAtOf(exif, clock.now() + index);
+      const shot = { projectId, id: device.ids.uuid(), takenAt };
+      await folder.moveIn(uri, originalName(shot));
+      admit(shot);
+    }
+  }
+
+  async function findLeftOver() {
+    const found = (await folder.names()).flatMap((name) => shotOfName(name) ?? []);
+    for (const shot of new Map(found.map((one) => [one.id, one])).values()) {
+      if (isQueued(shot.id)) continue;
+      const uploaded = await cache.peek(photosQuery(shot.projectId));
+      if (uploaded?.some(({ id }) => id === shot.id)) await folder.remove(uploadName(shot));
+      else {
+        admit(shot);
+        store.setState({ toOffer: shot.projectId });
+      }
+    }
+  }
+  const opened = findLeftOver().catch(ignore);
+
+  const recover = singleFlight(async () => {
+    await opened;
+    const projectId = await drafts.read(PICKING_FOR, z.string());
+    const picked = projectId ? await camera.recover().catch(ignore) : undefined;
+    if (!projectId || !picked?.length) return;
+    await keep(projectId, picked).catch(ignore);
+    store.setState({ toOffer: projectId });
+    await drafts.remove(PICKING_FOR);
+  });
+  // Android may also end only the app's window, and hand the photo over when that comes back.
+  const stopRecovering = device.network.onForeground(() => void recover());
+
+  async function pick(projectId: string, source: PhotoSource): Promise<Picked> {
+    await recover();
+    try {
+      await drafts.write(PICKING_FOR, projectId);
+    } catch {
+      return { problem: MESSAGES.storageFull };
+    }
+    try {
+      const picked = await camera.pick(source);
+      if (picked === 'denied') return 'denied';
+      await keep(projectId, picked);
+      if (picked.length === 0) return 'cancelled';
+      await drafts.remove(PICKING_FOR);
+      return 'kept';
+    } catch {
+      return { problem: MESSAGES[source] };
+    }
+  }
+
+  /** Resolves as soon as the photo is stored, or with the reason that it is not. */
+  function enqueue(projectId: string, payload: NewPhoto) {
+    let unsubscribe = ignore;
+    return new Promise<string | undefined>((resolve, reject) => {
+      unsubscribe = queue.store.subscribe(() => isQueued(payload.id) && resolve(undefined));
+      queue
+        .submit(photoWrite, { projectId, baseVersion: 0, payload })
+        .then((result) => resolve(result.status === 'notStored' ? result.message : undefined))
+        .catch(reject);
+    }).finally(() => unsubscribe());
+  }
+
+  async function add(projectId: string, category: Category, captions: Record<string, string>) {
+    const photos = waitingIn(projectId).filter(({ id }) => id in captions);
+    for (const photo of photos) if (!photo.uri) await prepare(photo);
+
+    for (const { id, takenAt, uri } of waitingIn(projectId)) {
+      const caption = captions[id]?.trim();
+      if (!uri || caption === undefined) continue;
+      const count = queued().filter((item) => item.projectId === projectId).length;
+      const problem =
+        count < MAX_QUEUED_PHOTOS
+          ? await enqueue(projectId, { id, category, caption, takenAt })
+          : MESSAGES.queueFull;
+      if (problem) note(id, { problem });
+      else drop(id);
+    }
+  }
+
+  return {
+    store,
+    /** Resolves once all that an earlier run left behind is in the store. */
+    recovered: recover(),
+    markOffered: () => store.setState({ toOffer: undefined }),
+    pick,
+
+    /** Queues the photos that `captions` names. Any that cannot go stay waiting, with the reason. */
+    add: (...request: Parameters<typeof add>) => whileOpen(() => add(...request)),
+
+    discard: (shot: Shot) =>
+      whileOpen(async () => {
+        await folder.remove(uploadName(shot));
+        await folder.remove(originalName(shot));
+        drop(shot.id);
+      }),
+
+    async close() {
+      closed = true;
+      stopRecovering();
+      await inTurn(async () => {});
+    },
+  };
+}

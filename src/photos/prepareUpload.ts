@@ -1,0 +1,37 @@
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '@quoin/contract/attachments';
+import type { Camera } from '@/services/device/camera';
+import type { Folder } from '@/services/device/folder';
+import { originalName, uploadName, type Shot } from './photoFiles';
+
+export const PREPARATION_PROBLEMS = {
+  noImage: 'This file is not an image that Quoin can read. Discard it and choose another.',
+  tooLarge: `This photo is over the limit of ${MAX_PHOTO_MB} MB, even after resizing.`,
+  noRoom: 'The phone’s storage is full. This photo is kept: free some space, then add it again.',
+};
+
+/** On a full disk, Android writes part of a JPEG and reports no error. */
+const endsWhole = (jpeg: Uint8Array) =>
+  jpeg[jpeg.length - 2] === 0xff && jpeg[jpeg.length - 1] === 0xd9;
+
+/**
+ * Replaces a photo's original with the JPEG to upload, unless that has been done. If it cannot, it
+ * leaves the original and gives the reason.
+ */
+export async function prepareUpload(shot: Shot, folder: Folder, camera: Camera) {
+  const { noImage, tooLarge, noRoom } = PREPARATION_PROBLEMS;
+  try {
+    const original = await folder.uri(originalName(shot));
+    if (!original) return undefined;
+    const shrunk = await camera.shrink(original);
+    if (!shrunk) return noImage;
+
+    await folder.moveIn(shrunk, uploadName(shot));
+    const jpeg = await folder.read(uploadName(shot));
+    if (!endsWhole(jpeg)) return noRoom;
+    if (jpeg.length > MAX_PHOTO_BYTES) return tooLarge;
+    await folder.remove(originalName(shot));
+    return undefined;
+  } catch {
+    return noRoom;
+  }
+}

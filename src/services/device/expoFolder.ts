@@ -1,0 +1,57 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { FILE_TYPES } from '../http/fileTypes';
+import type { OpenFolder } from './folder';
+
+/** Writing is synchronous, so one name serves every file on its way in. */
+const UNFINISHED = '.unfinished';
+
+export const openExpoFolder: OpenFolder = (place, folderName) => {
+  const folder = () => new Directory(place === 'cache' ? Paths.cache : Paths.document, folderName);
+
+  function existing(name: string) {
+    const file = new File(folder(), name);
+    return file.exists ? file : undefined;
+  }
+
+  function destination(name: string) {
+    folder().create({ idempotent: true, intermediates: true });
+    return new File(folder(), name);
+  }
+
+  return {
+    async names() {
+      const entries = folder().exists ? folder().list() : [];
+      return entries.map(({ name }) => name).filter((name) => name !== UNFINISHED);
+    },
+
+    uri: async (name) => existing(name)?.uri,
+
+    async facts(name) {
+      const file = existing(name);
+      return file && { bytes: file.size, modifiedAt: file.lastModified ?? 0 };
+    },
+
+    read: async (name) => new File(folder(), name).bytes(),
+
+    async write(name, bytes) {
+      const file = destination(UNFINISHED);
+      file.create({ overwrite: true });
+      file.write(bytes);
+      file.moveSync(destination(name), { overwrite: true });
+    },
+
+    moveIn: async (uri, name) => new File(uri).moveSync(destination(name), { overwrite: true }),
+
+    async attach(name, form) {
+      const part = { uri: new File(folder(), name).uri, name, type: FILE_TYPES.jpg.mimeType };
+      // React Native's FormData takes a file by its address, which the web's types do not know.
+      form.append('file', part as unknown as Blob);
+    },
+
+    remove: async (name) => existing(name)?.delete(),
+
+    async clear() {
+      if (folder().exists) folder().delete();
+    },
+  };
+};

@@ -1,0 +1,47 @@
+import type { ImageSize } from '@quoin/contract/attachments';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { mergePhotos, type Photo } from '@/photos/gallery';
+import { photoWrite } from '@/photos/photoWrite';
+import { useQueueItems } from '@/sync/useQueue';
+import { useWorkspace } from './CoreProvider';
+import { photosQuery } from './photos';
+import { useLive, useStored } from './useStored';
+
+/** A project's photos, with those still in the queue among them. */
+export function usePhotos(projectId: string) {
+  const { user } = useWorkspace();
+  const query = useStored(photosQuery(projectId));
+  const uploads = useQueueItems(photoWrite, { projectId });
+  const { data } = query;
+  const photos = useMemo(() => mergePhotos(data ?? [], uploads, user), [data, uploads, user]);
+  return { query, photos };
+}
+
+/** The address of a file that shows the photo. A failed download is tried again on reconnecting. */
+export function usePhotoImage(photo: Photo, size: ImageSize, { enabled = true } = {}) {
+  const { images } = useWorkspace();
+  // The file moves when its upload ends. The old one stays on show until the new one is found.
+  const place = photo.upload ? 'unsent' : 'sent';
+  return useLive<string>(
+    [photo.projectId, 'image', photo.id, size, place],
+    (_api, signal) => images.uri(photo, size, signal),
+    {
+      enabled,
+      // A file that is out of sight may be dropped, so its address is not remembered.
+      gcTime: 0,
+      placeholderData: (uri, earlier) => (earlier?.queryKey.includes(photo.id) ? uri : undefined),
+    },
+  );
+}
+
+/** Photos that have been taken but not yet captioned and queued: all, or one project's. */
+export function useWaitingPhotos(projectId?: string) {
+  return useStore(
+    useWorkspace().intake.store,
+    useShallow(({ waiting }) =>
+      projectId ? waiting.filter((photo) => photo.projectId === projectId) : waiting,
+    ),
+  );
+}
