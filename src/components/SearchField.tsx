@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/theme';
+import { SPACE, useLargeText } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
 
-export function SearchField(props: Omit<InputBoxProps, 'leading' | 'trailing'>) {
+export function SearchField({
+  placeholder,
+  ...props
+}: Omit<InputBoxProps, 'leading' | 'trailing'>) {
   const { label, value, onChangeText } = props;
+  const largeText = useLargeText();
   return (
     <InputBox
       role="searchbox"
-      placeholder={label}
+      placeholder={largeText ? 'Search' : (placeholder ?? label)}
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -18,8 +18,7 @@ export function SignOutButton() {
   async function signOut() {
     const isSure = await confirm({
       title: 'Sign out?',
-      message:
-        'Your stored projects and drafts will be removed from this phone. Signing in again needs a connection.',
+      message: 'This clears your projects and drafts from the phone.',
       content: <UnsentItems />,
       confirmLabel: hasUnsent ? 'Discard and sign out' : 'Sign out',
       danger: true,
