@@ -1,0 +1,79 @@
+import type { Expense as ExpenseReply, NewExpense } from '@quoin/contract/budget';
+import type { PageQuery } from '@quoin/contract/common';
+import { Op } from 'sequelize';
+import { z } from 'zod';
+import { refusedField } from '../http/errors';
+import { readCursor, toPage } from '../http/paging';
+import { toAmount } from '../money';
+import { latestCorrections, recordCorrection } from '../procurement/corrections';
+import type { Scope, WriteScope } from '../procurement/scope';
+import { Expense, PurchaseOrder } from './models';
+
+const WITH_NAMES = { include: ['creator', 'purchaseOrder'], raw: true, nest: true };
+
+async function expensePresenter(scope: Scope, expenses: Expense[]) {
+  const endings = await latestCorrections(scope, expenses);
+  return (expense: Expense): ExpenseReply => ({
+    id: expense.id,
+    projectId: expense.projectId,
+    costCode: expense.costCode,
+    description: expense.description,
+    amount: expense.amount,
+    purchaseOrderId: expense.purchaseOrderId,
+    purchaseOrderNumber: expense.purchaseOrder?.number ?? null,
+    status: expense.status,
+    createdByName: expense.creator.displayName,
+    createdAt: expense.createdAt.toISOString(),
+    ending: endings.get(expense.id) ?? null,
+  });
+}
+
+async function readExpense(scope: Scope, id: string) {
+  const { transaction } = scope;
+  const expense = await Expense.findByPk(id, { ...WITH_NAMES, rejectOnEmpty: true, transaction });
+  return (await expensePresenter(scope, [expense]))(expense);
+}
+
+export async function listExpenses(scope: Scope, { limit, cursor }: PageQuery) {
+  const before = readCursor(cursor, z.int());
+  const expenses = await Expense.findAll({
+    ...WITH_NAMES,
+    where: { projectId: scope.projectId, ...(before && { position: { [Op.lt]: before } }) },
+    order: [['position', 'DESC']],
+    limit: limit + 1,
+  });
+  return toPage(expenses, limit, ({ position }) => position, await expensePresenter(scope, expenses));
+}
+
+async function requireOrder({ projectId, transaction }: WriteScope, id: string, costCode: string) {
+  const order = await PurchaseOrder.findOne({ where: { id, projectId }, raw: true, transaction });
+  if (!order) throw refusedField('purchaseOrderId', `This project has no purchase order ${id}.`);
+  if (order.status === 'void') {
+    const message = `Purchase order ${order.number} is void, so it takes no expenses.`;
+    throw refusedField('purchaseOrderId', message);
+  }
+  // Under two codes, the same money would be a commitment of one and an actual of the other.
+  if (order.costCode !== costCode) {
+    const message = `Purchase order ${order.number} has the cost code ${order.costCode}, and its expenses must too.`;
+    throw refusedField('costCode', message);
+  }
+}
+
+export async function enterExpense(scope: WriteScope, values: NewExpense) {
+  const { projectId, userId, transaction } = scope;
+  if (values.purchaseOrderId) await requireOrder(scope, values.purchaseOrderId, values.costCode);
+  const { id } = await Expense.create(
+    { ...values, projectId, amount: toAmount(values.amount), status: 'entered', createdBy: userId },
+    { transaction },
+  );
+  return readExpense(scope, id);
+}
+
+export async function voidExpense(scope: WriteScope, id: string) {
+  const expense = await readExpense(scope, id);
+  if (expense.status === 'void') return expense;
+  await Expense.update({ status: 'void' }, { where: { id }, transaction: scope.transaction });
+  const subject = `The expense ${expense.description}`;
+  await recordCorrection(scope, { recordId: id, action: 'voided', subject });
+  return readExpense(scope, id);
+}

@@ -1,0 +1,94 @@
+import type { Expense as ExpenseReply, PurchaseOrder as OrderReply } from '@quoin/contract/budget';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type NonAttribute,
+  type Sequelize,
+} from 'sequelize';
+import { User } from '../auth/models';
+import { idColumn, nowColumn } from '../db/columns';
+
+export class BudgetLine extends Model<
+  InferAttributes<BudgetLine>,
+  InferCreationAttributes<BudgetLine>
+> {
+  declare projectId: string;
+  declare costCode: string;
+  declare position: number;
+  declare name: string;
+  declare budget: string;
+}
+
+export class PurchaseOrder extends Model<
+  InferAttributes<PurchaseOrder>,
+  InferCreationAttributes<PurchaseOrder>
+> {
+  declare id: CreationOptional<string>;
+  declare projectId: string;
+  declare number: number;
+  declare costCode: string;
+  declare supplierName: string;
+  declare amount: string;
+  declare quotationId: string | null;
+  declare status: OrderReply['status'];
+  declare createdBy: string;
+  declare createdAt: CreationOptional<Date>;
+  declare creator: NonAttribute<User>;
+}
+
+export class Expense extends Model<InferAttributes<Expense>, InferCreationAttributes<Expense>> {
+  declare id: CreationOptional<string>;
+  declare projectId: string;
+  declare position: CreationOptional<number>;
+  declare costCode: string;
+  declare description: string;
+  declare amount: string;
+  declare purchaseOrderId: string | null;
+  declare status: ExpenseReply['status'];
+  declare createdBy: string;
+  declare createdAt: CreationOptional<Date>;
+  declare creator: NonAttribute<User>;
+  declare purchaseOrder: NonAttribute<PurchaseOrder | null>;
+}
+
+export function initModels(sequelize: Sequelize) {
+  const { DECIMAL, INTEGER, TEXT, UUID } = DataTypes;
+  const entryColumns = () => ({
+    id: idColumn(),
+    projectId: UUID,
+    costCode: TEXT,
+    amount: DECIMAL,
+    status: TEXT,
+    createdBy: UUID,
+    createdAt: nowColumn(),
+  });
+  BudgetLine.init(
+    {
+      projectId: { type: UUID, primaryKey: true },
+      costCode: { type: TEXT, primaryKey: true },
+      position: INTEGER,
+      name: TEXT,
+      budget: DECIMAL,
+    },
+    { sequelize, tableName: 'budget_lines' },
+  );
+  PurchaseOrder.init(
+    { ...entryColumns(), number: INTEGER, supplierName: TEXT, quotationId: UUID },
+    { sequelize, tableName: 'purchase_orders' },
+  );
+  Expense.init(
+    {
+      ...entryColumns(),
+      position: { type: INTEGER, autoIncrement: true },
+      description: TEXT,
+      purchaseOrderId: UUID,
+    },
+    { sequelize, tableName: 'expenses' },
+  );
+  PurchaseOrder.belongsTo(User, { as: 'creator', foreignKey: 'createdBy' });
+  Expense.belongsTo(User, { as: 'creator', foreignKey: 'createdBy' });
+  Expense.belongsTo(PurchaseOrder, { as: 'purchaseOrder', foreignKey: 'purchaseOrderId' });
+}

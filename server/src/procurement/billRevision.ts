@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import type { BoqItem } from '@quoin/contract/boq';
+import Big from 'big.js';
+import { withoutRepeatMark } from '../imports/rows/refs';
+import type { FileBillRow } from '../imports/types';
+import { toAmount, toPlainDecimal } from '../money';
+import { flagOf } from './rowFlags';
+
+export interface BillRow extends Omit<BoqItem, 'expectedAmount'> {
+  id: string;
+  fileRef: string;
+}
+
+type Content = Omit<BillRow, 'id' | 'ref'>;
+
+const WORDS = ['section', 'description', 'unit'] as const;
+const CONTENT = [...WORDS, 'kind', 'quantity', 'rate', 'amount'] as const;
+
+/**
+ * What shows that a file's row is one that the bill already has, surest first. A ref alone does
+ * not: one inserted row reletters all those after it.
+ */
+const LIKENESSES: readonly (readonly (keyof Content)[])[] = [
+  ['fileRef', ...CONTENT],
+  CONTENT,
+  ['fileRef', ...WORDS],
+  WORDS,
+  ['fileRef', 'description'],
+  ['fileRef', 'section'],
+];
+
+/** Every digit of the file's amount, and at least the two decimals that money has. */
+function writeAmount(amount: string) {
+  return Big(amount).eq(toAmount(amount)) ? toAmount(amount) : toPlainDecimal(amount);
+}
+
+function contentOf(row: Omit<FileBillRow, 'sheet' | 'row'>): Content {
+  return {
+    fileRef: row.ref,
+    section: row.section,
+    description: row.description,
+    unit: row.unit,
+    kind: row.kind,
+    quantity: row.quantity && toPlainDecimal(row.quantity),
+    rate: row.rate && toPlainDecimal(row.rate),
+    amount: row.amount && writeAmount(row.amount),
+    flag: flagOf(row),
+  };
+}
+
+function pairUp<Held extends BillRow>(contents: Content[], held: Held[]) {
+  const partners = new Map<Content, Held>();
+  const free = new Set(held);
+  for (const fields of LIKENESSES) {
+    if (free.size === 0) break;
+    const keyOf = (row: Content) => JSON.stringify(fields.map((field) => row[field]));
+    const waiting = new Map<string, Held[]>();
+    for (const row of [...free].reverse()) {
+      const key = keyOf(row);
+      const alike = waiting.get(key);
+      if (alike) alike.push(row);
+      else waiting.set(key, [row]);
+    }
+    for (const content of contents) {
+      const partner = partners.has(content) ? undefined : waiting.get(keyOf(content))?.pop();
+      if (!partner) continue;
+      partners.set(content, partner);
+      free.delete(partner);
+    }
+  }
+  return { partners, unpaired: [...free] };
+}
+
+/** Hands out each ref as written or, where that is taken, with the next free number: `A (2)`. */
+function refIssuer(taken: Set<string>) {
+  const lastNumbers = new Map<string, number>();
+  return (wanted: string) => {
+    const stem = withoutRepeatMark(wanted);
+    let ref = wanted;
+    while (taken.has(ref)) {
+      const number = (lastNumbers.get(stem) ?? 1) + 1;
+      lastNumbers.set(stem, number);
+      ref = `${stem} (${number})`;
+    }
+    taken.add(ref);
+    return ref;
+  };
+}
+
+/**
+ * Works out what a file does to a bill. `held` is every row that the bill has or once had, so that
+ * a row which comes back finds its quoted rates again. `otherRefs` are those of the other bills.
+ */
+export function reviseBill<Held extends BillRow & { removed: boolean }>(
+  fileRows: Omit<FileBillRow, 'sheet' | 'row'>[],
+  held: Held[],
+  otherRefs: string[],
+) {
+  const contents = fileRows.map(contentOf);
+  const presentFirst = held.toSorted((a, b) => Number(a.removed) - Number(b.removed));
+  const { partners, unpaired } = pairUp(contents, presentFirst);
+
+  const keptRefs = new Map<Content, string>();
+  for (const [content, { removed, fileRef, ref }] of partners) {
+    if (!removed && fileRef === content.fileRef) keptRefs.set(content, ref);
+  }
+  const issueRef = refIssuer(new Set([...otherRefs, ...keptRefs.values()]));
+
+  const rows = contents.map((content) => {
+    const partner = partners.get(content);
+    const before = partner?.removed ? undefined : partner;
+    const ref = keptRefs.get(content) ?? issueRef(content.fileRef);
+    const after: BillRow = { ...content, id: partner?.id ?? randomUUID(), ref };
+    const isUnchanged = CONTENT.every((field) => before?.[field] === content[field]);
+    return { before, after, isUnchanged, isNew: !partner };
+  });
+  return { rows, removed: unpaired.filter((row) => !row.removed) };
+}

@@ -1,0 +1,129 @@
+import type { Bill as BillReply, BoqStatus, BoqSummary, BoqTallies } from '@quoin/contract/boq';
+import type { PageQuery } from '@quoin/contract/common';
+import { subMinutes } from 'date-fns';
+import { Op } from 'sequelize';
+import { z } from 'zod';
+import { refused } from '../http/errors';
+import { readCursor, toPage } from '../http/paging';
+import { sumAmounts } from '../money';
+import { latestCorrections, recordCorrection } from './corrections';
+import { Bill, BoqRow } from './models';
+import { findPackagesPricing } from './packageVersions';
+import { NEXT_VERSION } from './reviews';
+import { select, type Scope, type WriteScope } from './scope';
+
+/** Covers decisions that are stamped but not yet committed, and clocks that disagree. */
+const OVERLAP_MINUTES = 5;
+
+const WITH_IMPORTER = { include: 'importer', raw: true, nest: true };
+
+interface Group {
+  billId: string;
+  status: BoqStatus;
+  isFlagged: boolean;
+  count: number;
+  amount: string;
+}
+
+function readGroups(scope: Scope) {
+  return select<Group>(
+    scope,
+    `SELECT bill_id AS "billId", status, flag IS NOT NULL AS "isFlagged",
+       count(*)::integer AS count, coalesce(sum(amount), 0) AS amount
+     FROM boq_rows WHERE project_id = $1 AND NOT removed GROUP BY 1, 2, 3`,
+    [scope.projectId],
+  );
+}
+
+/** The file's own amounts are summed and then rounded once, as the file's total is. */
+function talliesOf(groups: Group[]): BoqTallies {
+  const tally = (chosen: Group[]) => ({
+    count: chosen.reduce((sum, { count }) => sum + count, 0),
+    amount: sumAmounts(chosen.map(({ amount }) => amount)),
+  });
+  const ofStatus = (wanted: BoqStatus) => tally(groups.filter(({ status }) => status === wanted));
+  return {
+    all: tally(groups),
+    imported: ofStatus('imported'),
+    accepted: ofStatus('accepted'),
+    rejected: ofStatus('rejected'),
+    flagged: tally(groups.filter(({ isFlagged }) => isFlagged)),
+  };
+}
+
+export async function summariseBills(scope: Scope): Promise<BoqSummary> {
+  const asOf = subMinutes(new Date(), OVERLAP_MINUTES).toISOString();
+  const [bills, groups] = await Promise.all([
+    Bill.findAll({ where: { projectId: scope.projectId }, order: ['number'], raw: true }),
+    readGroups(scope),
+  ]);
+  return {
+    edition: bills.reduce((sum, { version }) => sum + version, 0),
+    asOf,
+    bills: bills.filter(({ withdrawn }) => !withdrawn).map(({ id, name }) => ({ id, name })),
+    tallies: talliesOf(groups),
+  };
+}
+
+async function billPresenter(scope: Scope, bills: Bill[]) {
+  const groups = await readGroups(scope);
+  const withdrawals = await latestCorrections(scope, bills);
+  return ({ id, projectId, name, importer, importedAt }: Bill): BillReply => ({
+    id,
+    projectId,
+    name,
+    importedByName: importer.displayName,
+    importedAt: importedAt.toISOString(),
+    tallies: talliesOf(groups.filter(({ billId }) => billId === id)),
+    withdrawal: withdrawals.get(id) ?? null,
+  });
+}
+
+export async function listBills(scope: Scope, { limit, cursor }: PageQuery) {
+  const bills = await Bill.findAll({
+    ...WITH_IMPORTER,
+    where: { projectId: scope.projectId, number: { [Op.gt]: readCursor(cursor, z.int()) ?? 0 } },
+    order: ['number'],
+    limit: limit + 1,
+  });
+  return toPage(bills, limit, ({ number }) => number, await billPresenter(scope, bills));
+}
+
+async function requireUnused(scope: WriteScope, { id, name }: Bill) {
+  const rows = await BoqRow.findAll({
+    attributes: ['id', 'ref', 'status'],
+    where: { billId: id, removed: false },
+    order: ['position'],
+    raw: true,
+    transaction: scope.transaction,
+  });
+  const decided = rows.find(({ status }) => status !== 'imported');
+  if (decided) {
+    throw refused(
+      `${name} cannot be withdrawn, because row ${decided.ref} is ${decided.status}. ` +
+        'Reopen its decided rows first.',
+    );
+  }
+  const rowIds = rows.map((row) => row.id);
+  const [pricing] = await findPackagesPricing(scope, rowIds);
+  if (pricing) {
+    throw refused(
+      `${name} cannot be withdrawn, because the package ${pricing.name} prices its rows. ` +
+        'Withdraw that package first.',
+    );
+  }
+}
+
+export async function withdrawBill(scope: WriteScope, id: string) {
+  const { transaction } = scope;
+  const bill = await Bill.findByPk(id, { ...WITH_IMPORTER, rejectOnEmpty: true, transaction });
+  if (!bill.withdrawn) {
+    await requireUnused(scope, bill);
+    const version = NEXT_VERSION;
+    await BoqRow.update({ removed: true, version }, { where: { billId: id }, transaction });
+    await Bill.update({ withdrawn: true, version }, { where: { id }, transaction });
+    const subject = `The bill ${bill.name}`;
+    await recordCorrection(scope, { recordId: id, action: 'withdrawn', subject });
+  }
+  return (await billPresenter(scope, [bill]))(bill);
+}

@@ -1,0 +1,9 @@
+import type { Feature } from '../feature';
+import * as billRoutes from './billRoutes';
+import { initModels } from './models';
+import * as packageRoutes from './packageRoutes';
+
+export const procurement: Feature = {
+  initModels,
+  routes: [...Object.values(billRoutes), ...Object.values(packageRoutes)],
+};

@@ -1,0 +1,183 @@
+import type { BoqItem, BoqStatus } from '@quoin/contract/boq';
+import type { Correction as CorrectionReply } from '@quoin/contract/decisions';
+import type {
+  Package as PackageReply,
+  Quotation as QuotationReply,
+} from '@quoin/contract/quotations';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type NonAttribute,
+  type Sequelize,
+} from 'sequelize';
+import { User } from '../auth/models';
+import { idColumn, nowColumn } from '../db/columns';
+
+export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<Bill>> {
+  declare id: string;
+  declare projectId: string;
+  declare number: number;
+  declare name: string;
+  declare version: number;
+  declare importedBy: string;
+  declare importedAt: Date;
+  declare withdrawn: boolean;
+  declare importer: NonAttribute<User>;
+}
+
+export class BoqRow extends Model<InferAttributes<BoqRow>, InferCreationAttributes<BoqRow>> {
+  declare id: string;
+  declare projectId: string;
+  declare billId: string;
+  /** Orders the rows of all a project's bills. A bigint, so it is read as text. */
+  declare position: string;
+  declare ref: string;
+  /** The ref before it was made unique among the project's bills. */
+  declare fileRef: string;
+  declare section: string | null;
+  declare description: string;
+  declare kind: BoqItem['kind'];
+  declare quantity: string | null;
+  declare unit: string;
+  declare rate: string | null;
+  declare amount: string | null;
+  declare flag: BoqItem['flag'];
+  declare status: BoqStatus;
+  declare reason: string | null;
+  declare reviewedBy: string | null;
+  declare reviewedAt: Date | null;
+  declare statusChangedAt: Date | null;
+  declare version: number;
+  /** A row that leaves its bill is kept, for its quoted rates and for decisions still on their way. */
+  declare removed: boolean;
+}
+
+export class Package extends Model<InferAttributes<Package>, InferCreationAttributes<Package>> {
+  declare id: CreationOptional<string>;
+  declare projectId: string;
+  declare name: string;
+  declare version: number;
+  declare lastChange: string;
+  declare status: PackageReply['status'];
+}
+
+export class Quotation extends Model<
+  InferAttributes<Quotation>,
+  InferCreationAttributes<Quotation>
+> {
+  declare id: string;
+  declare projectId: string;
+  declare packageId: string;
+  declare supplierName: string;
+  declare receivedAt: Date;
+  declare status: QuotationReply['status'];
+  declare reason: string | null;
+  declare reviewedBy: string | null;
+  declare reviewedAt: Date | null;
+  declare withdrawn: boolean;
+}
+
+export class QuotationLine extends Model<
+  InferAttributes<QuotationLine>,
+  InferCreationAttributes<QuotationLine>
+> {
+  declare quotationId: string;
+  declare rowId: string;
+  declare rate: string;
+}
+
+export class Correction extends Model<
+  InferAttributes<Correction>,
+  InferCreationAttributes<Correction>
+> {
+  declare id: CreationOptional<number>;
+  declare projectId: string;
+  declare recordId: string;
+  declare action: CorrectionReply['action'];
+  declare subject: string;
+  declare userId: string;
+  declare at: CreationOptional<Date>;
+  declare user: NonAttribute<User>;
+}
+
+export function initModels(sequelize: Sequelize) {
+  const { BIGINT, BOOLEAN, DATE, DECIMAL, INTEGER, TEXT, UUID } = DataTypes;
+  const review = { status: TEXT, reason: TEXT, reviewedBy: UUID, reviewedAt: DATE };
+  Bill.init(
+    {
+      id: idColumn(),
+      projectId: UUID,
+      number: INTEGER,
+      name: TEXT,
+      version: INTEGER,
+      importedBy: UUID,
+      importedAt: DATE,
+      withdrawn: BOOLEAN,
+    },
+    { sequelize, tableName: 'bills' },
+  );
+  BoqRow.init(
+    {
+      id: idColumn(),
+      projectId: UUID,
+      billId: UUID,
+      position: BIGINT,
+      ref: TEXT,
+      fileRef: TEXT,
+      section: TEXT,
+      description: TEXT,
+      kind: TEXT,
+      quantity: DECIMAL,
+      unit: TEXT,
+      rate: DECIMAL,
+      amount: DECIMAL,
+      flag: TEXT,
+      ...review,
+      statusChangedAt: DATE,
+      version: INTEGER,
+      removed: BOOLEAN,
+    },
+    { sequelize, tableName: 'boq_rows' },
+  );
+  Package.init(
+    { id: idColumn(), projectId: UUID, name: TEXT, version: INTEGER, lastChange: TEXT, status: TEXT },
+    { sequelize, tableName: 'packages' },
+  );
+  Quotation.init(
+    {
+      id: idColumn(),
+      projectId: UUID,
+      packageId: UUID,
+      supplierName: TEXT,
+      receivedAt: DATE,
+      ...review,
+      withdrawn: BOOLEAN,
+    },
+    { sequelize, tableName: 'quotations' },
+  );
+  QuotationLine.init(
+    {
+      quotationId: { type: UUID, primaryKey: true },
+      rowId: { type: UUID, primaryKey: true },
+      rate: DECIMAL,
+    },
+    { sequelize, tableName: 'quotation_lines' },
+  );
+  Correction.init(
+    {
+      id: { type: INTEGER, primaryKey: true, autoIncrement: true },
+      projectId: UUID,
+      recordId: UUID,
+      action: TEXT,
+      subject: TEXT,
+      userId: UUID,
+      at: nowColumn(),
+    },
+    { sequelize, tableName: 'corrections' },
+  );
+  Bill.belongsTo(User, { as: 'importer', foreignKey: 'importedBy' });
+  Correction.belongsTo(User, { as: 'user', foreignKey: 'userId' });
+}

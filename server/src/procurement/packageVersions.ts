@@ -1,0 +1,27 @@
+import { Package } from './models';
+import { NEXT_VERSION } from './reviews';
+import { select, type Scope, type WriteScope } from './scope';
+
+export function findPackagesPricing(scope: Scope, rowIds: string[]) {
+  return select<Pick<Package, 'id' | 'name' | 'status'>>(
+    scope,
+    `SELECT id, name, status FROM packages WHERE id IN (
+       SELECT package_id FROM quotations JOIN quotation_lines ON quotation_id = id
+       WHERE NOT withdrawn AND row_id = ANY($1)
+     ) ORDER BY name`,
+    [rowIds],
+  );
+}
+
+/** `lastChange` is what an approver is told whose decision was made on the version before. */
+export async function raiseVersions(
+  { transaction }: WriteScope,
+  packages: { id: string }[],
+  lastChange: string,
+  status?: Package['status'],
+) {
+  await Package.update(
+    { version: NEXT_VERSION, lastChange, ...(status && { status }) },
+    { where: { id: packages.map(({ id }) => id) }, transaction },
+  );
+}
