@@ -73,7 +73,9 @@ const quotedLineSchema = z.object(
   {
     boqRef: textField('A line’s ref', { max: 200 }),
     /** Blank is "not priced". */
-    rate: z.preprocess((rate) => (rate === '' ? null : rate), rateField('Rate', 'any').nullish()).optional(),
+    rate: z
+      .preprocess((rate) => (rate === '' ? null : rate), rateField('Rate', 'any').nullish())
+      .optional(),
   },
   LINES_MESSAGE,
 );
@@ -97,7 +99,10 @@ export const quotationImportSchema = importOptionsSchema.extend({
   supplierName: textField('Supplier name', { min: 0, max: 200 }).optional(),
   /** The bill that the file prices. Left blank, it is the one that fits best. */
   bill: z
-    .union([z.literal(['', NEW_BILL]), idField('bill')], `bill must be a bill’s id or "${NEW_BILL}".`)
+    .union(
+      [z.literal(['', NEW_BILL]), idField('bill')],
+      `bill must be a bill’s id or "${NEW_BILL}".`,
+    )
     .optional(),
   /** Leaves out priced rows that the bill lacks, which otherwise refuse the file. */
   skipUnmatched: z.stringbool('skipUnmatched must be true or false.').optional(),

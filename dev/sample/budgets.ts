@@ -36,7 +36,9 @@ export async function addBudgets(firm: SampleFirm, groundworks: Quotation) {
   await admin.post(`/purchase-orders/${hoarding.id}/close`);
   await wharf.spend('100', 'Welfare cabins and temporary power', '14385.60');
 
-  const piling = await admin.post(`/quotations/${groundworks.id}/purchase-order`, { costCode: '200' });
+  const piling = await admin.post(`/quotations/${groundworks.id}/purchase-order`, {
+    costCode: '200',
+  });
   await wharf.invoice(piling, 'Valuation 1', '148300');
   await wharf.invoice(piling, 'Valuation 2, with obstructions to piling', '157950');
   await wharf.spend('200', 'Contaminated soil: testing and haulage', '19870.40');

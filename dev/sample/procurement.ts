@@ -20,7 +20,7 @@ const FRAME: Bidder[] = [
   ['Dunmore Construction (Northern) Limited', 1.06],
   ['Ellery RC', 1.01, { '3.07': '0' }],
   ['Foyle & Kearney', 1.03],
-  ['Greystoke Frames', 0.98, { '3.07': null, '3.08': null }],
+  ['Greystoke Frames', 1.02, { '3.07': null, '3.08': null }],
   ['Hallam Reinforced', 1.08],
   ['Ironbridge Civils', 1.12, { '3.08': null }],
   ['Jessop Building', 1.05],
@@ -85,7 +85,10 @@ export async function addProcurement(firm: SampleFirm) {
   await wharf.tender('Masonry', MASONRY);
 
   const { version }: Package = await approver.get(`/packages/${winner.packageId}`);
-  await approver.post(`/quotations/${winner.id}/decision`, { decision: 'accept', baseVersion: version });
+  await approver.post(`/quotations/${winner.id}/decision`, {
+    decision: 'accept',
+    baseVersion: version,
+  });
 
   const school = await importBill(firm, projects.school.id, SCHOOL_BILL);
   await school.tender('Structural steelwork', STEELWORK);

@@ -42,7 +42,12 @@ export async function listExpenses(scope: Scope, { limit, cursor }: PageQuery) {
     order: [['position', 'DESC']],
     limit: limit + 1,
   });
-  return toPage(expenses, limit, ({ position }) => position, await expensePresenter(scope, expenses));
+  return toPage(
+    expenses,
+    limit,
+    ({ position }) => position,
+    await expensePresenter(scope, expenses),
+  );
 }
 
 async function requireOrder({ projectId, transaction }: WriteScope, id: string, costCode: string) {

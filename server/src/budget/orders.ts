@@ -41,7 +41,11 @@ async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
 
 async function readOrder(scope: Scope, id: string) {
   const { transaction } = scope;
-  const order = await PurchaseOrder.findByPk(id, { ...WITH_CREATOR, rejectOnEmpty: true, transaction });
+  const order = await PurchaseOrder.findByPk(id, {
+    ...WITH_CREATOR,
+    rejectOnEmpty: true,
+    transaction,
+  });
   return (await orderPresenter(scope, [order]))(order);
 }
 
@@ -87,7 +91,9 @@ export async function issueOrder(scope: WriteScope, values: NewPurchaseOrder) {
 export async function orderQuotation(scope: WriteScope, quotationId: string, costCode: string) {
   const { supplierName, total } = await readOrderableQuotation(scope, quotationId);
   if (Big(total).lte(0)) {
-    throw refused(`The quotation from ${supplierName} totals ${total}, so there is nothing to order.`);
+    throw refused(
+      `The quotation from ${supplierName} totals ${total}, so there is nothing to order.`,
+    );
   }
   return createOrder(scope, { costCode, supplierName, amount: total, quotationId });
 }

@@ -4,8 +4,7 @@ import { sumAmounts, toAmount } from '../money';
 
 /** An order with the sum of its expenses, or expenses that have no order. */
 export type Spending =
-  | { kind: 'open' | 'closed'; ordered: string; spent: string }
-  | { kind: 'direct'; spent: string };
+  { kind: 'open' | 'closed'; ordered: string; spent: string } | { kind: 'direct'; spent: string };
 
 function partsOf(spending: Spending) {
   const spent = Big(spending.spent);

@@ -82,7 +82,9 @@ export async function withdrawPackage(scope: WriteScope, id: string) {
   const { transaction } = scope;
   const { held, isDecided } = await lockPackage(scope, id);
   if (isDecided) {
-    throw refused(`${held.name} has a decided quotation. Reopen the package before withdrawing it.`);
+    throw refused(
+      `${held.name} has a decided quotation. Reopen the package before withdrawing it.`,
+    );
   }
   if (held.status !== 'withdrawn') {
     await Quotation.update({ withdrawn: true }, { where: { packageId: id }, transaction });

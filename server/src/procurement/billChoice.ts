@@ -10,7 +10,11 @@ interface Match extends BillMatch<FileQuotationRow, BillRow> {
   billName: string | null;
 }
 
-export function matchRows(fileRows: FileQuotationRow[], billName: string | null, rows: BillRow[]): Match {
+export function matchRows(
+  fileRows: FileQuotationRow[],
+  billName: string | null,
+  rows: BillRow[],
+): Match {
   return { billName, ...matchToBill(fileRows, rows) };
 }
 
@@ -52,7 +56,9 @@ export async function matchToHeldBill(
 
   const across = second && matchRows(fileRows, null, rows);
   const best = across && byFit(across, first) < 0 ? across : first;
-  const fits = billId ? best.matches.length > 0 : countAlike(best) * 2 >= Math.max(best.matches.length, 1);
+  const fits = billId
+    ? best.matches.length > 0
+    : countAlike(best) * 2 >= Math.max(best.matches.length, 1);
   if (!fits) {
     throw refusedField(
       'bill',

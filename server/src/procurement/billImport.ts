@@ -64,12 +64,17 @@ export function reportBill(plan: BillPlan): BillImportReport {
       removed: removed.length,
       decisionsUndone: differing.filter(({ before }) => before?.reviewedAt).length,
     },
-    affectedPackages: packages.map(({ name, status }) => ({ name, isAwarded: status === 'awarded' })),
-    firstRows: rows.slice(0, PREVIEW_ROWS).map(({ after }) => presentItem(after)),
-    differences: differing.slice(0, replaces ? MOST_DIFFERENCES_SHOWN : 0).map(({ before, after }) => ({
-      before: before ? presentItem(before) : null,
-      after: after ? presentItem(after) : null,
+    affectedPackages: packages.map(({ name, status }) => ({
+      name,
+      isAwarded: status === 'awarded',
     })),
+    firstRows: rows.slice(0, PREVIEW_ROWS).map(({ after }) => presentItem(after)),
+    differences: differing
+      .slice(0, replaces ? MOST_DIFFERENCES_SHOWN : 0)
+      .map(({ before, after }) => ({
+        before: before ? presentItem(before) : null,
+        after: after ? presentItem(after) : null,
+      })),
   };
 }
 

@@ -61,7 +61,9 @@ function price({ rates }: Bid, compared: { row: PricedRow; line: PackageLine }[]
   });
   const missing = compared.filter(({ row }) => !rates.has(row.id));
   const total = sumAmounts(lines.map(({ amount }) => amount ?? 0));
-  const allowance = sumAmounts(missing.map(({ row, line }) => amountAt(row, line.levellingRate) ?? 0));
+  const allowance = sumAmounts(
+    missing.map(({ row, line }) => amountAt(row, line.levellingRate) ?? 0),
+  );
   return {
     lines,
     missingRefs: missing.map(({ row }) => row.ref),

@@ -143,7 +143,14 @@ export function initModels(sequelize: Sequelize) {
     { sequelize, tableName: 'boq_rows' },
   );
   Package.init(
-    { id: idColumn(), projectId: UUID, name: TEXT, version: INTEGER, lastChange: TEXT, status: TEXT },
+    {
+      id: idColumn(),
+      projectId: UUID,
+      name: TEXT,
+      version: INTEGER,
+      lastChange: TEXT,
+      status: TEXT,
+    },
     { sequelize, tableName: 'packages' },
   );
   Quotation.init(

@@ -102,7 +102,7 @@ export async function planImport(scope: Scope, upload: Upload) {
       const { unit, quantity, rates } = row;
       return { ...placeOf(row), unit, quantity, rates };
     }),
-    differing: match.matches.flatMap(({ fileRow, billRow: { boqRef }, differences }) =>
+    differing: match.matches.flatMap(({ fileRow, billRow: { ref: boqRef }, differences }) =>
       differences.length > 0 ? { ...placeOf(fileRow), boqRef, differences } : [],
     ),
     unmatched: match.unmatched.filter(({ rates }) => rates.some(Boolean)).map(placeOf),

@@ -11,7 +11,10 @@ export const NO_REVIEW: Reviewed = { reason: null, reviewedBy: null, reviewedAt:
 export const NEXT_VERSION = literal('version + 1');
 
 /** The columns that a decision sets on a row or a quotation. */
-export function reviewOf({ userId }: WriteScope, { decision, reason }: Omit<Decision, 'baseVersion'>) {
+export function reviewOf(
+  { userId }: WriteScope,
+  { decision, reason }: Omit<Decision, 'baseVersion'>,
+) {
   return {
     status: DECIDED_STATUS[decision],
     reason: reason || null,

@@ -17,6 +17,8 @@ export function flagOf({
   // A blank tender's formulas give an amount of 0 beside each empty rate.
   if (rate === null) return Big(amount).eq(0) ? 'unpriced' : null;
 
-  const gap = Big(quantity ?? 1).times(rate).minus(amount);
+  const gap = Big(quantity ?? 1)
+    .times(rate)
+    .minus(amount);
   return gap.abs().gte(ONE_PENNY) ? 'amountDiffers' : null;
 }

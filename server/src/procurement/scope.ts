@@ -24,7 +24,11 @@ export function scopeOf({ services, project }: Pick<Call, 'services' | 'project'
   return { db: services.db, projectId: project.id };
 }
 
-export function select<Row extends object>({ db, transaction }: Scope, sql: string, bind: unknown[]) {
+export function select<Row extends object>(
+  { db, transaction }: Scope,
+  sql: string,
+  bind: unknown[],
+) {
   return db.query<Row>(sql, { bind, type: QueryTypes.SELECT, transaction });
 }
 
