@@ -1,11 +1,14 @@
 import type { LocalServer } from '../localServer';
+import { addBudgets } from './budgets';
 import { addCalculations } from './calculations';
 import { addCostBook } from './costBook';
 import { foundFirm } from './firm';
+import { addProcurement } from './procurement';
 
 export async function addSampleFirm(server: LocalServer) {
   const firm = await foundFirm(server);
   await addCostBook(firm);
   await addCalculations(firm);
+  await addBudgets(firm, await addProcurement(firm));
   return firm;
 }

@@ -1,10 +1,12 @@
 import { attachments } from './attachments/feature';
 import { auth } from './auth/feature';
+import { budget } from './budget/feature';
 import { calculations } from './calculations/feature';
 import { costs } from './costs/feature';
 import type { Feature } from './feature';
 import { idempotency } from './http/idempotency';
 import { outbox } from './mail/outbox';
+import { procurement } from './procurement/feature';
 import { projects } from './projects/feature';
 
 export const features: Feature[] = [
@@ -14,5 +16,7 @@ export const features: Feature[] = [
   projects,
   calculations,
   costs,
+  procurement,
+  budget,
   attachments,
 ];

@@ -2,6 +2,8 @@ import * as accounts from './001-accounts';
 import * as projects from './002-projects';
 import * as calculations from './003-calculations';
 import * as costBooks from './004-cost-books';
+import * as procurement from './006-procurement';
+import * as budget from './007-budget';
 import * as attachments from './008-attachments';
 
 /** In the order that they apply. One that has been released never changes: add another. */
@@ -10,5 +12,7 @@ export const migrations: { name: string; sql: string }[] = [
   projects,
   calculations,
   costBooks,
+  procurement,
+  budget,
   attachments,
 ];
