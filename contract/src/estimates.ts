@@ -75,15 +75,13 @@ export const estimateRequestSchema = estimatePreviewSchema.extend({
 });
 export type EstimateRequest = z.infer<typeof estimateRequestSchema>;
 
-const rateDateSchema = z.iso.date().nullable();
-
 /** How the project's cost book differs from a line today. Repricing follows only `rate`. */
 const bookChangeSchema = z.union([
   z.object({
     kind: z.enum(['rate', 'unit']),
     unit: z.string(),
     rate: decimalSchema,
-    rateDate: rateDateSchema,
+    rateDate: z.iso.date(),
   }),
   z.object({ kind: z.literal('missing') }),
 ]);
@@ -98,7 +96,7 @@ const estimateLineSchema = z.object({
   unit: z.string(),
   quantity: decimalSchema,
   rate: decimalSchema,
-  rateDate: rateDateSchema,
+  rateDate: z.iso.date(),
   lineTotal: decimalSchema,
   note: z.string().nullable(),
   bookChange: bookChangeSchema.nullable(),

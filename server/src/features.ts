@@ -3,6 +3,7 @@ import { auth } from './auth/feature';
 import { budget } from './budget/feature';
 import { calculations } from './calculations/feature';
 import { costs } from './costs/feature';
+import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
 import { idempotency } from './http/idempotency';
 import { outbox } from './mail/outbox';
@@ -16,6 +17,7 @@ export const features: Feature[] = [
   projects,
   calculations,
   costs,
+  estimates,
   procurement,
   budget,
   attachments,

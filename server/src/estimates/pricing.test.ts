@@ -28,7 +28,10 @@ function priceSaved(book: Item[], reprice = false) {
 
 test('a total is the sum of the rounded lines', () => {
   const { lines, total } = priceEach(Array(3).fill({ quantity: '1.005', rate: '1.00' }));
-  assert.deepEqual([...lines.map((line) => line.lineTotal), total], ['1.01', '1.01', '1.01', '3.03']);
+  assert.deepEqual(
+    [...lines.map((line) => line.lineTotal), total],
+    ['1.01', '1.01', '1.01', '3.03'],
+  );
 });
 
 test('a half rounds away from zero, where a float would fall short of it', () => {

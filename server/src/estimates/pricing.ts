@@ -19,7 +19,7 @@ export type SavedLine = Item & Pick<EstimateLine, 'id' | 'quantity' | 'note'>;
 
 export type Prices = Pick<Estimate, 'lines' | 'subtotal' | 'markups' | 'total'>;
 
-type Content = Pick<EstimatePreviewRequest, 'id' | 'lines' | 'markups' | 'reprice'>;
+export type Content = Pick<EstimatePreviewRequest, 'id' | 'lines' | 'markups' | 'reprice'>;
 
 /** Two books can use one code for different work, so across books the words must agree too. */
 function isSameWork(kept: Item, inBook: Item) {

@@ -2,6 +2,7 @@ import * as accounts from './001-accounts';
 import * as projects from './002-projects';
 import * as calculations from './003-calculations';
 import * as costBooks from './004-cost-books';
+import * as estimates from './005-estimates';
 import * as procurement from './006-procurement';
 import * as budget from './007-budget';
 import * as attachments from './008-attachments';
@@ -12,6 +13,7 @@ export const migrations: { name: string; sql: string }[] = [
   projects,
   calculations,
   costBooks,
+  estimates,
   procurement,
   budget,
   attachments,

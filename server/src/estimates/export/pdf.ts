@@ -1,0 +1,118 @@
+import type { Estimate } from '@quoin/contract/estimates';
+import type { Project } from '@quoin/contract/projects';
+import { padRate } from '@quoin/contract/rates';
+import { small } from '../../calculations/report/spans';
+import { renderPdf, type Pages } from '../../pdf/pages';
+import { COLOURS, SIZES } from '../../pdf/style';
+import { drawTable } from '../../pdf/table';
+import { drawTitleBlock, writeTime } from '../../pdf/titleBlock';
+import type { Span } from '../../pdf/typesetter';
+
+const RATE_DATE = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+
+const DIGIT_WIDTH = 0.6 * SIZES.body;
+const CELL_MARGIN = 10;
+
+const grouped = (decimal: string) =>
+  decimal.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+const figure = (text: string): Span => ({ text, font: 'mono' });
+
+/** As wide as its longest figure, since a figure that wraps could be misread. */
+function figureColumn(title: string, figures: string[], leastWidth: number) {
+  const longest = figures.reduce((most, { length }) => Math.max(most, length), 0);
+  const width = Math.max(leastWidth, longest * DIGIT_WIDTH + CELL_MARGIN);
+  return { title, width, align: 'right' } as const;
+}
+
+function drawSummary(pages: Pages, { subtotal, markups, total }: Estimate, currency: string) {
+  const strong = { font: 'semibold', size: SIZES.heading } as const;
+  pages.heading('Summary');
+  drawTable(
+    pages,
+    [{}, { align: 'right' }],
+    [
+      { cells: ['Subtotal', figure(grouped(subtotal))] },
+      ...markups.map(({ label, percent, amount }) => ({
+        cells: [`${label} (${percent}%)`, figure(grouped(amount))],
+      })),
+      {
+        cells: [
+          { text: `Total (${currency})`, ...strong },
+          { text: grouped(total), ...strong },
+        ],
+        band: COLOURS.band,
+      },
+    ],
+  );
+  if (markups.length > 1) {
+    pages.space(4);
+    pages.paragraph(small('Each mark-up applies to the subtotal and the mark-ups above it.'));
+  }
+}
+
+function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string) {
+  const rows = lines.map((line, index) => ({
+    ...line,
+    number: String(index + 1),
+    quantity: grouped(line.quantity),
+    rate: grouped(padRate(line.rate, currency)),
+    amount: grouped(line.lineTotal),
+  }));
+  const all = (field: 'quantity' | 'rate' | 'amount') => rows.map((row) => row[field]);
+
+  pages.heading('Lines');
+  drawTable(
+    pages,
+    [
+      figureColumn('No.', [String(lines.length)], 24),
+      { title: 'Item' },
+      figureColumn('Quantity', all('quantity'), 48),
+      { title: 'Unit', width: 40 },
+      figureColumn(`Rate (${currency})`, all('rate'), 62),
+      figureColumn(`Amount (${currency})`, [...all('amount'), grouped(subtotal)], 72),
+    ],
+    [
+      ...rows.map((row) => ({
+        cells: [
+          { ...figure(row.number), colour: COLOURS.muted },
+          [`${row.description}\n`, small([row.code, row.note].filter(Boolean).join(' · '))],
+          figure(row.quantity),
+          row.unit,
+          [figure(`${row.rate}\n`), small(RATE_DATE.format(new Date(row.rateDate)))],
+          figure(row.amount),
+        ],
+      })),
+      {
+        cells: ['', { text: 'Subtotal', font: 'semibold' }, '', '', '', figure(grouped(subtotal))],
+        band: COLOURS.band,
+      },
+    ],
+  );
+}
+
+export function writePdf(estimate: Estimate, project: Project) {
+  const { name, serverVersion, updatedAt, updatedByName } = estimate;
+  const projectTitle = `${project.code} · ${project.name}`;
+  return renderPdf(
+    {
+      title: `${name}, version ${serverVersion}`,
+      header: [projectTitle, `Version ${serverVersion} · ${name}`],
+      footer: `Amounts are in ${project.currency}. Each rate is as at the date below it.`,
+    },
+    (pages) => {
+      drawTitleBlock(pages, {
+        kind: 'Cost estimate',
+        title: name,
+        facts: {
+          Project: projectTitle,
+          Version: String(serverVersion),
+          'Saved by': updatedByName,
+          Date: writeTime(updatedAt),
+        },
+      });
+      drawSummary(pages, estimate, project.currency);
+      drawLines(pages, estimate, project.currency);
+    },
+  );
+}

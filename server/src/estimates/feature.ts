@@ -1,0 +1,5 @@
+import type { Feature } from '../feature';
+import { initModels } from './models';
+import * as routes from './routes';
+
+export const estimates: Feature = { initModels, routes: Object.values(routes) };

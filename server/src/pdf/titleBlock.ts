@@ -1,0 +1,29 @@
+import type { Pages } from './pages';
+import { COLOURS } from './style';
+import { drawTable } from './table';
+
+interface TitleBlock {
+  /** What sort of document it is, above the title. */
+  kind: string;
+  title: string;
+  facts: Record<string, string>;
+}
+
+const TIME = new Intl.DateTimeFormat('en-GB', {
+  dateStyle: 'long',
+  timeStyle: 'short',
+  timeZone: 'UTC',
+});
+
+export const writeTime = (time: string) => `${TIME.format(new Date(time))} UTC`;
+
+export function drawTitleBlock(pages: Pages, { kind, title, facts }: TitleBlock) {
+  pages.paragraph({ text: kind, font: 'semibold', colour: COLOURS.accent });
+  pages.title(title);
+  pages.space(10);
+  pages.rule();
+  const rows = Object.entries(facts).map(([label, value]) => ({
+    cells: [{ text: label, colour: COLOURS.muted }, value],
+  }));
+  drawTable(pages, [{ width: 70 }, {}], rows);
+}
