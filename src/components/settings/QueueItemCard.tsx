@@ -7,16 +7,16 @@ import type { QueueItem } from '@/sync/queueItem';
 import { useQueueState } from '@/sync/useQueue';
 import { Button, ButtonRow } from '../Button';
 import { Card } from '../Card';
-import { confirm } from '../dialogs/dialogs';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { SyncBadge } from '../sync/SyncBadge';
+import { useDiscardItem } from '../sync/useDiscardItem';
 import { Text } from '../Text';
-import { toast } from '../Toast';
 import { waitingReason } from './waitingReason';
 
 export function QueueItemCard({ item, isHeldBack }: { item: QueueItem; isHeldBack: boolean }) {
   const { queue } = useWorkspace();
+  const discardItem = useDiscardItem();
   const online = useOnline();
   const now = useNow();
   const project = useProject(item.projectId);
@@ -27,17 +27,6 @@ export function QueueItemCard({ item, isHeldBack }: { item: QueueItem; isHeldBac
   const { title, detail } = queue.describe(item);
   const isStuck = item.state !== 'pending';
   const reason = isSending ? undefined : waitingReason(item, { online, isHeldBack, retryAt });
-
-  async function discard() {
-    const isSure = await confirm({
-      title: 'Discard this change?',
-      message: `“${title}” has not synced. Once discarded, it cannot be brought back.`,
-      confirmLabel: 'Discard',
-      danger: true,
-    });
-    if (!isSure) return;
-    queue.discard(item.id).catch(() => toast('It could not be discarded. Try again.', 'danger'));
-  }
 
   return (
     <Card label={title}>
@@ -54,7 +43,7 @@ export function QueueItemCard({ item, isHeldBack }: { item: QueueItem; isHeldBac
       </Column>
       {reason ? <Notice tone={isStuck ? 'danger' : 'neutral'} message={reason} /> : null}
       <ButtonRow compact>
-        <Button variant="secondary" label="Discard" onPress={discard} />
+        <Button variant="secondary" label="Discard" onPress={() => discardItem(item)} />
         {/* Sending a conflict again as it is could only meet the same conflict. */}
         {item.state !== 'conflict' && (
           <Button
