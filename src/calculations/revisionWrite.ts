@@ -1,3 +1,4 @@
+import { withValues } from '@quoin/contract/calcInputs';
 import {
   inputValueSchema,
   revisionSchema,
@@ -7,7 +8,9 @@ import {
 import { z } from 'zod';
 import { cacheRevision } from '@/services/calculations';
 import { compareVersions } from '@/sync/merge';
+import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
+import { calculationLink, queuedEditLink } from './links';
 
 const valuesSchema = z.record(z.string(), inputValueSchema);
 
@@ -22,6 +25,13 @@ const revisionEditSchema = z.object({
   proposalId: z.string().optional(),
 });
 export type RevisionEdit = z.infer<typeof revisionEditSchema>;
+
+export type QueuedEdit = QueueItem<RevisionEdit, CalcRevision>;
+
+/** A revision's inputs as they will be once the waiting edits have all synced. */
+export function inputsAfter({ inputs }: CalcRevision, edits: readonly QueuedEdit[]) {
+  return edits.reduce((held, { payload }) => withValues(held, payload.changes), inputs);
+}
 
 /** Sets an edit beside a revision that it has not seen, input by input. */
 export function compareWithRevision({ base, changes }: RevisionEdit, revision: CalcRevision) {
@@ -56,9 +66,6 @@ export const revisionWrite: WriteKind<RevisionEdit, CalcRevision, CalcRevision> 
 
   describe: ({ title, note }) => ({ title: `Revision of ${title}`, detail: note }),
 
-  route({ id, projectId, state, payload }) {
-    const calculation = `/projects/${projectId}/calculations/${payload.calculationId}`;
-    if (state === 'pending') return calculation;
-    return `${calculation}/${state === 'conflict' ? 'conflict' : 'edit'}?item=${id}`;
-  },
+  route: (item) =>
+    queuedEditLink(calculationLink(item.projectId, item.payload.calculationId), item),
 };

@@ -1,0 +1,20 @@
+import type { QueueItem } from '@/sync/queueItem';
+
+export const calculationsLink = (projectId: string) => `/projects/${projectId}?tab=calculations`;
+
+export const calculationLink = (projectId: string, calculationId: string) =>
+  `/projects/${projectId}/calculations/${calculationId}`;
+
+export const revisionLink = (projectId: string, calculationId: string, number: number) =>
+  `${calculationLink(projectId, calculationId)}/revisions/${number}`;
+
+export const newCalculationLink = (projectId: string) => `/projects/${projectId}/calculations/new`;
+
+/** Where an edit that has not synced is seen, or mended if it is stuck. */
+export function queuedEditLink(
+  calculation: string,
+  { id, state }: Pick<QueueItem, 'id' | 'state'>,
+) {
+  if (state === 'pending') return calculation;
+  return `${calculation}/${state === 'conflict' ? 'conflict' : 'edit'}?item=${id}`;
+}

@@ -1,0 +1,81 @@
+import { governingCheck } from '@quoin/contract/calcChecks';
+import type { CalcRevision } from '@quoin/contract/calculations';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { revisionLink } from '@/calculations/links';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { LinkRow } from '@/components/LinkRow';
+import { QueryContent } from '@/components/sync/QueryContent';
+import { Text } from '@/components/Text';
+import { formatDateTime } from '@/lib/dates';
+import { historyQuery, holdRevision } from '@/services/calculations';
+import { useWorkspace } from '@/services/CoreProvider';
+import { useStored } from '@/services/useStored';
+import { VerdictBadge } from './badges';
+import { utilisationText } from './wording';
+
+interface HistoryProps {
+  projectId: string;
+  newest: CalcRevision;
+  cursor?: string;
+}
+
+/** One page of revisions, followed by the next once the user asks for it. */
+export function History({ projectId, newest, cursor }: HistoryProps) {
+  const { cache } = useWorkspace();
+  const query = useStored(historyQuery(projectId, newest.calculationId, cursor));
+  const [showsOlder, setShowsOlder] = useState(false);
+
+  const listed = query.data?.items ?? [];
+  const lacksNewest = !cursor && newest.number > (listed[0]?.number ?? 0);
+  const revisions = lacksNewest ? [newest, ...listed] : listed;
+
+  /** Its screen also needs the one before it. Both are at hand, so neither needs a signal. */
+  async function open({ number, calculationId }: CalcRevision) {
+    const needed = revisions.filter((other) => [number, number - 1].includes(other.number));
+    await Promise.all(needed.map((revision) => holdRevision(cache, projectId, revision)));
+    router.navigate(revisionLink(projectId, calculationId, number));
+  }
+
+  return (
+    <>
+      {revisions.map((revision) => (
+        <HistoryRow key={revision.id} revision={revision} onPress={() => open(revision)} />
+      ))}
+      {revisions.at(-1)?.number !== 1 && (
+        <QueryContent query={query} what="the earlier revisions">
+          {({ nextCursor }) =>
+            nextCursor &&
+            (showsOlder ? (
+              <History projectId={projectId} newest={newest} cursor={nextCursor} />
+            ) : (
+              <Button
+                variant="secondary"
+                label="Show earlier revisions"
+                onPress={() => setShowsOlder(true)}
+              />
+            ))
+          }
+        </QueryContent>
+      )}
+    </>
+  );
+}
+
+function HistoryRow({ revision, onPress }: { revision: CalcRevision; onPress: () => void }) {
+  const governing = governingCheck(revision.checks);
+  return (
+    <LinkRow
+      title={`Revision ${revision.number}`}
+      subtitle={`${revision.authorName} · ${formatDateTime(revision.createdAt)}`}
+      onPress={onPress}
+    >
+      <Text>{revision.note}</Text>
+      <Row wrap>
+        <VerdictBadge pass={governing.pass} />
+        <Text variant="caption">{`${governing.label} ${utilisationText(governing)}`}</Text>
+      </Row>
+    </LinkRow>
+  );
+}

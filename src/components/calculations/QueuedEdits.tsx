@@ -1,0 +1,47 @@
+import { inputChanges } from '@quoin/contract/calcChanges';
+import { withValues } from '@quoin/contract/calcInputs';
+import { Fragment } from 'react';
+import type { QueuedEdit } from '@/calculations/revisionWrite';
+import { Notice } from '@/components/Notice';
+import { SectionLabel } from '@/components/SectionLabel';
+import { Text } from '@/components/Text';
+import { formatDateTime } from '@/lib/dates';
+import { InputChanges } from './Changes';
+import type { OpenCalculation } from './WithCalculation';
+
+function Standing({ edit: { state, lastError } }: { edit: QueuedEdit }) {
+  if (state === 'pending') {
+    return (
+      <Notice
+        tone="warning"
+        icon="time"
+        title="Saved on this phone"
+        message="It is sent as soon as the server can be reached, and the results are computed then."
+      />
+    );
+  }
+  const title =
+    state === 'conflict' ? 'A newer revision was saved first' : 'The server did not take it';
+  return <Notice tone="danger" title={title} message={lastError} />;
+}
+
+/** The user's edits that have not synced, newest first, each with what it changes. */
+export function QueuedEdits({ revision, edits }: Pick<OpenCalculation, 'revision' | 'edits'>) {
+  return (
+    <>
+      {edits[0] && <Standing edit={edits[0]} />}
+      {[...edits].reverse().map(({ id, createdAt, payload }) => {
+        const base = withValues(revision.inputs, payload.base);
+        return (
+          <Fragment key={id}>
+            <SectionLabel trailing={<Text variant="caption">{formatDateTime(createdAt)}</Text>}>
+              Your edit
+            </SectionLabel>
+            <Text>{payload.note}</Text>
+            <InputChanges changes={inputChanges(base, withValues(base, payload.changes))} />
+          </Fragment>
+        );
+      })}
+    </>
+  );
+}

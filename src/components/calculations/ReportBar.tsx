@@ -1,0 +1,63 @@
+import { DISCLAIMER, type Calculation } from '@quoin/contract/calculations';
+import { Button, ButtonRow, type ButtonProps } from '@/components/Button';
+import { confirm } from '@/components/dialogs/dialogs';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { useOnline } from '@/services/CoreProvider';
+import { useShareFile } from '@/services/useShareFile';
+import { useLargeText } from '@/theme';
+
+interface ReportBarProps {
+  calculation: Calculation;
+  /** The revision to share. An edit that has not synced has none. */
+  number: number | undefined;
+  mainAction?: ButtonProps;
+}
+
+/** The foot of a calculation: its actions, and the disclaimer that never scrolls away. */
+export function ReportBar({ calculation, number, mainAction }: ReportBarProps) {
+  const { mutate, isPending } = useShareFile();
+  const online = useOnline();
+  const largeText = useLargeText();
+
+  async function offerRetry({ message }: Error) {
+    const title = online ? 'The PDF could not be made' : 'A PDF needs a connection';
+    if (await confirm({ title, message, confirmLabel: 'Retry' })) sharePdf();
+  }
+
+  function sharePdf() {
+    const path = `/calculations/${calculation.id}/revisions/${number}/report.pdf`;
+    const title = `${calculation.title} rev ${number}`;
+    mutate({ path, type: 'pdf', title }, { onError: offerRetry });
+  }
+
+  const share = {
+    icon: 'share-outline',
+    label: 'Share PDF',
+    busy: isPending,
+    disabled: number === undefined,
+    onPress: sharePdf,
+  } as const;
+
+  return (
+    <Column gap="sm">
+      {largeText && mainAction ? (
+        <Row>
+          <IconButton {...share} />
+          <Column fill>
+            <Button {...mainAction} icon={undefined} />
+          </Column>
+        </Row>
+      ) : (
+        <ButtonRow>
+          <Button {...share} variant={mainAction ? 'secondary' : 'primary'} />
+          {mainAction && <Button {...mainAction} />}
+        </ButtonRow>
+      )}
+      <Text variant="tag" tone="neutral" align="center">
+        {DISCLAIMER}
+      </Text>
+    </Column>
+  );
+}
