@@ -1,5 +1,6 @@
 import type { Project } from '@quoin/contract/projects';
 import type { ComponentType } from 'react';
+import { CalculationsTab } from '../calculations/CalculationsTab';
 import type { Option } from '../option';
 
 interface ProjectTab extends Option {
@@ -8,4 +9,6 @@ interface ProjectTab extends Option {
 }
 
 /** In the order shown. A tab's `value` is its `?tab=` in a link. */
-export const PROJECT_TABS: ProjectTab[] = [];
+export const PROJECT_TABS: ProjectTab[] = [
+  { value: 'calculations', label: 'Calculations', Body: CalculationsTab },
+];
