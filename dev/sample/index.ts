@@ -3,6 +3,7 @@ import { addBudgets } from './budgets';
 import { addCalculations } from './calculations';
 import { addCostBook } from './costBook';
 import { foundFirm } from './firm';
+import { addPhotos } from './photos';
 import { addProcurement } from './procurement';
 
 export async function addSampleFirm(server: LocalServer) {
@@ -10,5 +11,6 @@ export async function addSampleFirm(server: LocalServer) {
   await addCostBook(firm);
   await addCalculations(firm);
   await addBudgets(firm, await addProcurement(firm));
+  await addPhotos(firm);
   return firm;
 }
