@@ -4,6 +4,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { SessionGate } from '@/components/auth/SessionGate';
 import { Layers } from '@/components/Layers';
+import { WaitingPhotosPrompt } from '@/components/photos/WaitingPhotosPrompt';
 import { useSession } from '@/services/CoreProvider';
 import { usePalette } from '@/theme';
 import { FONT_FILES } from '@/theme/fontFiles';
@@ -27,6 +28,7 @@ export default function RootLayout() {
         <Stack
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
         />
+        <WaitingPhotosPrompt />
       </SessionGate>
     </Layers>
   );

@@ -6,15 +6,13 @@ export interface Size {
 }
 
 /** Measured from the middle of the frame. */
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** How far a photo is enlarged, and where its middle then lies. */
-export interface Zoom extends Point {
-  scale: number;
-}
+export type Zoom = { scale: number; x: number; y: number };
 
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
 

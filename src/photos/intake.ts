@@ -161,6 +161,7 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
       if (problem) note(id, { problem });
       else drop(id);
     }
+    return waitingIn(projectId).length;
   }
 
   return {
@@ -170,8 +171,8 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
     markOffered: () => store.setState({ toOffer: undefined }),
     pick,
 
-    /** Queues the photos that `captions` names. Any that cannot go stay waiting, with the reason. */
-    add: (...request: Parameters<typeof add>) => whileOpen(() => add(...request)),
+    /** Queues the photos that `captions` names, and gives how many stay waiting with a problem. */
+    add: (...request: Parameters<typeof add>) => inTurn(() => add(...request)),
 
     discard: (shot: Shot) =>
       whileOpen(async () => {

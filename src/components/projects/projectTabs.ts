@@ -2,6 +2,7 @@ import type { Project } from '@quoin/contract/projects';
 import type { ComponentType } from 'react';
 import { CalculationsTab } from '../calculations/CalculationsTab';
 import type { Option } from '../option';
+import { PhotosTab } from '../photos/PhotosTab';
 
 interface ProjectTab extends Option {
   /** Draws one `ListBody` or `ScrollBody`. */
@@ -11,4 +12,5 @@ interface ProjectTab extends Option {
 /** In the order shown. A tab's `value` is its `?tab=` in a link. */
 export const PROJECT_TABS: ProjectTab[] = [
   { value: 'calculations', label: 'Calculations', Body: CalculationsTab },
+  { value: 'photos', label: 'Photos', Body: PhotosTab },
 ];

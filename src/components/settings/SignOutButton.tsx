@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { plural } from '@/lib/plural';
 import { useCore, useWorkspace } from '@/services/CoreProvider';
+import { useWaitingPhotos } from '@/services/usePhotos';
 import { useQueueState } from '@/sync/useQueue';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -10,9 +11,16 @@ import { Notice } from '../Notice';
 
 const MOST_LISTED = 50;
 
+function useUnsent() {
+  const items = useQueueState((state) => state.items);
+  const unreadable = useQueueState((state) => state.unreadable);
+  const photos = useWaitingPhotos().length;
+  return { items, unreadable, photos, count: items.length + unreadable + photos };
+}
+
 export function SignOutButton() {
   const { session } = useCore();
-  const hasUnsent = useQueueState(({ items, unreadable }) => items.length + unreadable > 0);
+  const hasUnsent = useUnsent().count > 0;
   const [isLeaving, setLeaving] = useState(false);
 
   async function signOut() {
@@ -42,9 +50,7 @@ export function SignOutButton() {
 /** Follows the queue, which goes on sending while the question is open. */
 function UnsentItems() {
   const { queue } = useWorkspace();
-  const items = useQueueState((state) => state.items);
-  const unreadable = useQueueState((state) => state.unreadable);
-  const count = items.length + unreadable;
+  const { items, unreadable, photos, count } = useUnsent();
   if (count === 0) return null;
   return (
     <>
@@ -53,6 +59,7 @@ function UnsentItems() {
         title={`${plural(count, 'item has', 'items have')} not synced and will be lost`}
       />
       <Card rows>
+        {photos > 0 && <ListRow title={`${plural(photos, 'photo')} taken but not yet added`} />}
         {items.slice(0, MOST_LISTED).map((item) => {
           const { title, detail } = queue.describe(item);
           return <ListRow key={item.id} title={title} subtitle={detail} />;

@@ -1,0 +1,137 @@
+import { captionField, categorySchema } from '@quoin/contract/attachments';
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { z } from 'zod';
+import { plural } from '@/lib/plural';
+import { CATEGORY_OPTIONS } from '@/photos/categories';
+import type { WaitingPhoto } from '@/photos/intake';
+import { useWorkspace } from '@/services/CoreProvider';
+import { useProject } from '@/services/projects';
+import type { useDraft } from '@/services/useDraft';
+import { Button } from '../Button';
+import { confirm } from '../dialogs/dialogs';
+import { FieldFrame } from '../FieldFrame';
+import { Notice } from '../Notice';
+import { ScrollBody } from '../ScrollBody';
+import { Segments } from '../Segments';
+import { Text } from '../Text';
+import { toast } from '../Toast';
+import { goBack } from '../TopBar';
+import { NewPhotoCard } from './NewPhotoCard';
+import { photosTab } from './photoRoutes';
+
+export const photoDetailsSchema = z.object({
+  category: categorySchema,
+  /** By photo id. */
+  captions: z.record(z.string(), z.string()),
+});
+type Details = z.infer<typeof photoDetailsSchema>;
+
+const BLANK: Details = { category: 'progress', captions: {} };
+
+interface NewPhotosFormProps {
+  projectId: string;
+  photos: WaitingPhoto[];
+  draft: ReturnType<typeof useDraft<Details>>;
+}
+
+export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) {
+  const { intake } = useWorkspace();
+  const project = useProject(projectId);
+  const navigation = useNavigation();
+  const [details, setDetails] = useState(draft.initial ?? BLANK);
+  const [isAdding, setAdding] = useState(false);
+  const { category, captions } = details;
+  const hasSeveral = photos.length > 1;
+
+  const captionOf = (id: string) => captions[id] ?? '';
+  const errorOf = (id: string) => captionField.safeParse(captionOf(id)).error?.issues[0]?.message;
+  const captionEach = (caption: (id: string) => string) =>
+    Object.fromEntries(photos.map(({ id }) => [id, caption(id)]));
+
+  function change(changes: Partial<Details>) {
+    setDetails({ ...details, ...changes });
+    void draft.save({ ...details, ...changes });
+  }
+
+  function finish() {
+    void draft.clear();
+    if (navigation.isFocused()) goBack(photosTab(projectId).href);
+  }
+
+  async function add() {
+    setAdding(true);
+    const left = await intake.add(projectId, category, captionEach(captionOf));
+    setAdding(false);
+    if (left > 0) {
+      toast(`${plural(left, 'photo')} could not be added`, 'danger');
+    } else {
+      toast(`${plural(photos.length, 'photo')} added`);
+      finish();
+    }
+  }
+
+  async function discard(photo: WaitingPhoto) {
+    const isSure = await confirm({
+      title: 'Discard this photo?',
+      message: 'It has not been added to the project. One taken in Quoin is kept nowhere else.',
+      confirmLabel: 'Discard',
+      danger: true,
+    });
+    if (!isSure) return;
+    await intake.discard(photo).then(
+      () => hasSeveral || finish(),
+      () => toast('It could not be discarded. Try again.', 'danger'),
+    );
+  }
+
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          label={hasSeveral ? `Save ${photos.length} photos` : 'Save photo'}
+          busy={isAdding}
+          disabledReason={
+            photos.some(({ id }) => errorOf(id)) ? 'Correct the caption first.' : undefined
+          }
+          onPress={add}
+        />
+      }
+    >
+      {project && <Text tone="neutral">For {project.name}</Text>}
+      {draft.problem && <Notice tone="danger" message={draft.problem} />}
+      <FieldFrame label="Category">
+        <Segments
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={(chosen) => change({ category: chosen })}
+        />
+      </FieldFrame>
+      {photos.map((photo, index) => (
+        <NewPhotoCard
+          key={photo.id}
+          photo={photo}
+          name={hasSeveral ? `photo ${index + 1}` : 'photo'}
+          captionLabel={hasSeveral ? `Caption ${index + 1} of ${photos.length}` : 'Caption'}
+          caption={captionOf(photo.id)}
+          error={errorOf(photo.id)}
+          onCaption={(caption) => change({ captions: { ...captions, [photo.id]: caption } })}
+          onDiscard={() => discard(photo)}
+        >
+          {hasSeveral && index === 0 && (
+            <Button
+              variant="secondary"
+              icon="copy-outline"
+              label="Copy to empty captions"
+              disabled={!captionOf(photo.id) || photos.every(({ id }) => captionOf(id))}
+              onPress={() =>
+                change({ captions: captionEach((id) => captionOf(id) || captionOf(photo.id)) })
+              }
+            />
+          )}
+        </NewPhotoCard>
+      ))}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { formatDateTime } from '@/lib/dates';
+import { CATEGORY_LABELS, photoTitle } from '@/photos/categories';
+import type { Photo } from '@/photos/gallery';
+import { useWorkspace } from '@/services/CoreProvider';
+import { Badge } from '../Badge';
+import { Button, ButtonRow } from '../Button';
+import { Column, Row } from '../Layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { UploadBadge } from './UploadBadge';
+
+interface PhotoDetailsProps {
+  photo: Photo;
+  onShare: () => void;
+  onDiscard: () => void;
+  /** Buttons at the end of the last line, where they keep their place from photo to photo. */
+  children: ReactNode;
+}
+
+export function PhotoDetails({ photo, onShare, onDiscard, children }: PhotoDetailsProps) {
+  const { queue } = useWorkspace();
+  const { upload } = photo;
+  const hasFailed = upload?.state !== 'pending';
+  return (
+    <>
+      {upload?.lastError && (
+        <Notice
+          tone={hasFailed ? 'danger' : 'warning'}
+          title={hasFailed ? 'Not uploaded, but safe on this phone' : 'Quoin will try again'}
+          message={upload.lastError}
+        >
+          <ButtonRow compact>
+            <Button variant="secondary" label="Discard" onPress={onDiscard} />
+            <Button variant="secondary" label="Share" onPress={onShare} />
+            <Button label="Retry" onPress={() => queue.retry(upload.id)} />
+          </ButtonRow>
+        </Notice>
+      )}
+      <Column gap="none">
+        <Text variant="strong">{photoTitle(photo)}</Text>
+        <Text variant="caption">
+          {photo.uploaderName} · {formatDateTime(photo.takenAt)}
+        </Text>
+      </Column>
+      <Row align="flex-end">
+        <Row fill wrap style={{ alignSelf: 'center' }}>
+          <Badge label={CATEGORY_LABELS[photo.category]} />
+          <UploadBadge photo={photo} />
+        </Row>
+        {children}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { photoTitle } from '@/photos/categories';
+import type { Photo } from '@/photos/gallery';
+import { UNZOOMED, type Size, type Zoom } from '@/photos/geometry';
+import { isApiError } from '@/services/http/apiError';
+import { usePhotoImage } from '@/services/usePhotos';
+import { SPACE } from '@/theme';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { FileImage } from './FileImage';
+
+interface PhotoPageProps {
+  photo: Photo;
+  place: number;
+  width: number;
+  /** Which place is in the frame. It lies between two during a swipe. */
+  position: SharedValue<number>;
+  /** Given to the current page alone. */
+  zoom: SharedValue<Zoom> | undefined;
+  onSize: (size: Size) => void;
+}
+
+/** Shows the thumbnail at once. Only the current page spends signal on the full image. */
+export function PhotoPage({ photo, place, width, position, zoom, onSize }: PhotoPageProps) {
+  const isCurrent = zoom !== undefined;
+  const thumb = usePhotoImage(photo, 'thumb');
+  const full = usePhotoImage(photo, 'full', { enabled: isCurrent });
+  const uri = full.data ?? thumb.data;
+
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: (place - position.get()) * (width + SPACE.lg) }],
+  }));
+  const enlarge = useAnimatedStyle(() => {
+    const { x, y, scale } = zoom?.get() ?? UNZOOMED;
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <Animated.View aria-hidden={!isCurrent} style={[styles.page, slide]}>
+      <Animated.View style={[styles.page, enlarge]}>
+        {uri ? (
+          <FileImage
+            accessible
+            uri={uri}
+            alt={photoTitle(photo)}
+            contentFit="contain"
+            // Otherwise it is decoded at the screen's size, and small print blurs when enlarged.
+            allowDownscaling={false}
+            onLoad={({ source }) => onSize({ width: source.width, height: source.height })}
+          />
+        ) : (
+          <Icon name="image-outline" size={56} />
+        )}
+      </Animated.View>
+      {isCurrent && !full.data && (
+        <View style={styles.status}>
+          {full.error ? (
+            <Notice
+              tone="warning"
+              message={
+                isApiError(full.error, 'unreachable')
+                  ? 'The full photo is not on this phone yet. It will load when you are online.'
+                  : full.error.message
+              }
+              action={{ label: 'Retry', onPress: () => full.refetch() }}
+            />
+          ) : (
+            <Badge icon="cloud-download-outline" label="Loading the full photo" />
+          )}
+        </View>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  status: { position: 'absolute', top: SPACE.sm, left: SPACE.lg, right: SPACE.lg },
+});

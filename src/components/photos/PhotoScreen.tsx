@@ -1,0 +1,129 @@
+import type { Category } from '@quoin/contract/attachments';
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+import { inCategory, type Photo } from '@/photos/gallery';
+import { useWorkspace } from '@/services/CoreProvider';
+import { useProject } from '@/services/projects';
+import { usePhotos } from '@/services/usePhotos';
+import { BodyFrame } from '../BodyFrame';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
+import { ScrollBody } from '../ScrollBody';
+import { QueryContent } from '../sync/QueryContent';
+import { toast } from '../Toast';
+import { goBack } from '../TopBar';
+import { PhotoDetails } from './PhotoDetails';
+import { PhotoPager } from './PhotoPager';
+import { photosTab } from './photoRoutes';
+import { confirmRemoval, usePhotoActions } from './usePhotoActions';
+
+interface PhotoScreenProps {
+  projectId: string;
+  photoId: string;
+  /** The grid's filter, which swiping keeps to. */
+  category: Category | undefined;
+}
+
+// iOS would otherwise take a swipe to the previous photo for a swipe back.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+export function PhotoScreen({ projectId, photoId, category }: PhotoScreenProps) {
+  const { user } = useWorkspace();
+  const role = useProject(projectId)?.myRole;
+  const { query, photos: all } = usePhotos(projectId);
+  const { share, remove } = usePhotoActions();
+  /** The photo on show, and the one to show once that is deleted. */
+  const [{ id, successor }, setChoice] = useState<{ id?: string; successor?: string }>({
+    id: photoId,
+  });
+  const photos = inCategory(all, category);
+  const photo = photos.find((one) => one.id === id) ?? photos.find((one) => one.id === successor);
+  const back = photosTab(projectId);
+
+  if (!photo) {
+    return (
+      <Screen compact title="Photo" back={back}>
+        <ScrollBody>
+          <QueryContent query={query} what="this photo">
+            {() => (
+              <EmptyState
+                icon="image-outline"
+                title="This photo is no longer here"
+                action={{ label: 'See the photos', onPress: () => goBack(back.href) }}
+              />
+            )}
+          </QueryContent>
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const index = photos.indexOf(photo);
+  const mayDelete = photo.upload || (photo.uploadedBy === user.id && role !== 'viewer');
+  const turnTo = (place: number) => setChoice({ id: photos[place]?.id });
+
+  async function askToRemove(unwanted: Photo) {
+    if (!(await confirmRemoval(unwanted))) return;
+    const neighbour = photos[index + 1] ?? photos[index - 1];
+    setChoice({ id: unwanted.id, successor: neighbour?.id });
+    remove.mutate(unwanted, {
+      onSuccess() {
+        toast('Photo deleted');
+        if (!neighbour) goBack(back.href);
+      },
+    });
+  }
+
+  return (
+    <Screen
+      compact
+      title={`${index + 1} of ${photos.length}`}
+      back={back}
+      actions={
+        <>
+          <IconButton
+            icon="share-outline"
+            label="Share photo"
+            busy={share.isPending}
+            onPress={() => share.mutate(photo)}
+          />
+          {mayDelete && (
+            <IconButton
+              icon="trash-outline"
+              label="Delete photo"
+              busy={remove.isPending}
+              onPress={() => askToRemove(photo)}
+            />
+          )}
+        </>
+      }
+    >
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <BodyFrame
+        footer={
+          <PhotoDetails
+            photo={photo}
+            onShare={() => share.mutate(photo)}
+            onDiscard={() => askToRemove(photo)}
+          >
+            <IconButton
+              icon="chevron-back"
+              label="Previous photo"
+              disabled={index === 0}
+              onPress={() => turnTo(index - 1)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label="Next photo"
+              disabled={index === photos.length - 1}
+              onPress={() => turnTo(index + 1)}
+            />
+          </PhotoDetails>
+        }
+      >
+        <PhotoPager photos={photos} index={index} onTurn={turnTo} />
+      </BodyFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Photo } from '@/photos/gallery';
+import { useSendProgress } from '@/sync/useQueue';
+import { SyncBadge, type SyncState } from '../sync/SyncBadge';
+
+export function useUploadState({ upload }: Photo): {
+  state: SyncState;
+  label: string;
+  progress?: number;
+} {
+  const progress = useSendProgress(upload?.id);
+  if (!upload) return { state: 'synced', label: 'Done' };
+  if (upload.state !== 'pending') return { state: 'failed', label: 'Failed' };
+  if (progress === undefined) return { state: 'pending', label: 'Queued' };
+  return { state: 'sending', label: `Uploading ${Math.floor(progress * 100)}%`, progress };
+}
+
+export function UploadBadge({ photo }: { photo: Photo }) {
+  const { state, label } = useUploadState(photo);
+  return <SyncBadge state={state} label={label} />;
+}

@@ -1,0 +1,36 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+import { plural } from '@/lib/plural';
+import { projectsQuery } from '@/services/cache/storedQuery';
+import { useWorkspace } from '@/services/CoreProvider';
+import { useWaitingPhotos } from '@/services/usePhotos';
+import { confirm } from '../dialogs/dialogs';
+import { newPhotosPath, openNewPhotos } from './photoRoutes';
+
+/** Offers photos that were taken before the app was closed or killed, wherever the app reopens. */
+export function WaitingPhotosPrompt() {
+  const { intake, cache } = useWorkspace();
+  const toOffer = useStore(intake.store, (state) => state.toOffer);
+  const count = useWaitingPhotos(toOffer).length;
+  const path = usePathname();
+
+  const offer = useEffectEvent(async (projectId: string) => {
+    intake.markOffered();
+    if (count === 0 || path === newPhotosPath(projectId)) return;
+    const project = (await cache.peek(projectsQuery))?.find(({ id }) => id === projectId);
+    const wantsTo = await confirm({
+      title: `Finish adding ${plural(count, 'photo')}?`,
+      message: `What you took for ${project?.name ?? 'a project'} is safe on this phone, but has not been added yet.`,
+      cancelLabel: 'Later',
+      confirmLabel: 'Finish adding',
+    });
+    if (wantsTo) openNewPhotos(projectId);
+  });
+
+  useEffect(() => {
+    if (toOffer) void offer(toOffer);
+  }, [toOffer]);
+
+  return null;
+}

@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { photoTitle } from '@/photos/categories';
+import { deletePhoto } from '@/photos/deletePhoto';
+import type { Photo } from '@/photos/gallery';
+import { useDevice, useWorkspace } from '@/services/CoreProvider';
+import { FILE_TYPES, fileName } from '@/services/http/fileTypes';
+import { confirm, inform } from '../dialogs/dialogs';
+
+export function confirmRemoval({ upload }: Photo) {
+  return confirm({
+    title: upload ? 'Discard this photo?' : 'Delete this photo?',
+    message: upload
+      ? 'Its upload will be cancelled and it will be removed from Quoin. This cannot be undone.'
+      : 'It will be removed for everyone on the project. This cannot be undone.',
+    confirmLabel: upload ? 'Discard' : 'Delete',
+    danger: true,
+  });
+}
+
+function usePhotoAction(failureTitle: string, act: (photo: Photo) => Promise<void>) {
+  const onError = ({ message }: Error) => void inform({ title: failureTitle, message });
+  return useMutation({ mutationFn: act, onError }, useWorkspace().cache.client);
+}
+
+export function usePhotoActions() {
+  const workspace = useWorkspace();
+  const { files } = useDevice();
+  return {
+    remove: usePhotoAction('Could not delete the photo', (photo) => deletePhoto(workspace, photo)),
+    share: usePhotoAction('Could not share the photo', async (photo) =>
+      files.share({
+        ...FILE_TYPES.jpg,
+        name: fileName(photoTitle(photo), 'jpg'),
+        bytes: await workspace.images.bytes(photo),
+      }),
+    ),
+  };
+}
