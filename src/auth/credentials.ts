@@ -8,11 +8,16 @@ import type { Surroundings } from '@/services/workspace';
 /** Renewing a little early saves sending a whole photo only to be told 401. */
 const USABLE_SHARE_OF_LIFE = 0.9;
 
+interface Access {
+  token: string;
+  renewAt: number;
+}
+
 export type Credentials = ReturnType<typeof createCredentials>;
 
 /** The tokens of one session. The access token never leaves memory. */
 export function createCredentials({ device, http, clock }: Surroundings, onExpired: () => void) {
-  let access: { token: string; renewAt: number } | undefined;
+  let access: Access | undefined;
   let refreshToken: string | null = null;
   let storing = Promise.resolve();
   let closed = false;
@@ -44,7 +49,7 @@ export function createCredentials({ device, http, clock }: Surroundings, onExpir
       const request = { method: 'POST', url: '/auth/refresh', data };
       const tokens = await http.send(request, json(tokensSchema));
       if (!closed) await adopt(tokens);
-      return tokens.accessToken;
+      return access;
     } catch (error) {
       if (isApiError(error, 'unreachable')) throw error;
       // Any other refusal is about the refresh, and must not fail the write that was waiting on it.
@@ -58,16 +63,16 @@ export function createCredentials({ device, http, clock }: Surroundings, onExpir
   return {
     adopt,
 
-    async accessToken() {
-      const held = access && clock.now() < access.renewAt ? access.token : undefined;
-      const token = closed ? undefined : (held ?? (await refresh()));
-      if (closed || token === undefined) throw new ApiError('unauthorised');
-      return token;
+    async access() {
+      const isUsable = access && clock.now() < access.renewAt;
+      const granted = isUsable ? access : await refresh();
+      if (closed || !granted) throw new ApiError('unauthorised');
+      return granted;
     },
 
     /** A late 401 for a token that has since been replaced starts no second refresh. */
-    noteRefused(token: string) {
-      if (access?.token === token) access = undefined;
+    noteRefused(refused: Access) {
+      if (access === refused) access = undefined;
     },
 
     /** Tells the server if it can be told, without waiting for it. */

@@ -4,6 +4,7 @@ import { queuePrefix } from '@/services/storage/keys';
 import { ignore } from '@/services/tasks';
 import { createQueueStore } from '@/stores/queueStore';
 import { KIND_NAMES, type KindName, type QueueItem } from './queueItem';
+import { sharesRecordWith } from './queueRules';
 import type { WriteKind } from './writeKind';
 
 const QUEUE_FORMAT = 1;
@@ -31,6 +32,8 @@ export type Ledger = Awaited<ReturnType<typeof openLedger>>;
 export async function openLedger(documents: Documents, userId: string, kinds: WriteKind[]) {
   const prefix = queuePrefix(userId);
   const unwritten = new Set<string>();
+  /** Accepted items that are still on disk, newest first. */
+  let retained: QueueItem[] = [];
 
   function kindOf({ kind: name }: { kind: KindName }) {
     const kind = kinds.find((candidate) => candidate.name === name);
@@ -59,6 +62,8 @@ export async function openLedger(documents: Documents, userId: string, kinds: Wr
   const items = () => store.getState().items;
   const find = (id: string | undefined) =>
     id === undefined ? undefined : items().find((item) => item.id === id);
+
+  const unwrittenItems = () => items().filter(({ id }) => unwritten.has(id));
 
   function show(item: QueueItem) {
     store.setState({ items: items().map((other) => (other.id === item.id ? item : other)) });
@@ -91,10 +96,30 @@ export async function openLedger(documents: Documents, userId: string, kinds: Wr
       store.setState({ items: items().filter((item) => item.id !== id) });
     },
 
-    async erase(id: string) {
-      await documents.remove(prefix + id);
-      unwritten.delete(id);
-      for (const item of [...unwritten].map(find)) if (item) await write(item).catch(ignore);
+    erase: (id: string) => documents.remove(prefix + id),
+
+    /**
+     * Erases an accepted item, and gives all that it could erase. Where a full store has kept a
+     * later item from noting its new version, the accepted one stays on disk: sending it again
+     * after a restart moves the later one on just as before.
+     */
+    async retire(accepted: QueueItem) {
+      for (const item of unwrittenItems()) await write(item).catch(ignore);
+      const dependants = unwrittenItems();
+      const kept: QueueItem[] = [];
+      const erased: QueueItem[] = [];
+      for (const item of [accepted, ...retained]) {
+        const isNeeded = [...dependants, ...kept].some(sharesRecordWith(item));
+        if (isNeeded) kept.push(item);
+        else {
+          await documents.remove(prefix + item.id).then(
+            () => erased.push(item),
+            () => kept.push(item),
+          );
+        }
+      }
+      retained = kept;
+      return erased;
     },
   };
 }

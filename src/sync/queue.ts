@@ -39,6 +39,7 @@ export async function openQueue(parts: QueueParts) {
   let lately: { item: QueueItem; reply: unknown }[] = [];
   let closed = false;
 
+  const release = (item: QueueItem) => kindOf(item).release?.(item, context).catch(ignore);
   const settled = () => inTurn(async () => {});
   const whileOpen = (task: () => Promise<void>) =>
     inTurn(async () => (closed ? undefined : task()));
@@ -63,10 +64,7 @@ export async function openQueue(parts: QueueParts) {
     replyListeners.get(item.id)?.(reply);
     ledger.hide(item.id);
     await cache.written();
-    await ledger
-      .erase(item.id)
-      .then(() => kind.release?.(item, context))
-      .catch(ignore);
+    for (const erased of await ledger.retire(item)) await release(erased);
   }
 
   async function noteFailure({ id }: QueueItem, error: unknown) {
@@ -181,7 +179,7 @@ export async function openQueue(parts: QueueParts) {
         await ledger.erase(id);
         ledger.hide(id);
         sender.forget(id);
-        await kindOf(item).release?.(item, context).catch(ignore);
+        await release(item);
         // The server may have stored it all the same, if only the reply was lost.
         void cache.refresh(item.projectId);
       }),

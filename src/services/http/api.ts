@@ -29,13 +29,16 @@ export function createApi(http: Http, credentials: Credentials, clock: Clock) {
     send: (request: AxiosRequestConfig) => Promise<Data>,
   ) {
     for (let tries = 0; tries < 2; tries++) {
-      const token = await credentials.accessToken();
-      const headers = { Authorization: `Bearer ${token}`, 'Idempotency-Key': idempotencyKey };
+      const access = await credentials.access();
+      const headers = {
+        Authorization: `Bearer ${access.token}`,
+        'Idempotency-Key': idempotencyKey,
+      };
       try {
         return await send({ headers, params, signal });
       } catch (error) {
         if (!isApiError(error, 'unauthorised')) throw error;
-        credentials.noteRefused(token);
+        credentials.noteRefused(access);
       }
     }
     // The server turned down a token that it has just issued, which is no reason to sign out.
