@@ -5,7 +5,10 @@ import { startCore } from '@/services/core';
 import { serverAddress } from '@/services/serverAddress';
 import { createBrowserDevice } from './browserDevice';
 import { handLinkToRunningApp } from './browserSignIn';
-import { SERVER_KEY } from './settings';
+import { Workbench } from './panel/Workbench';
+import { NETWORK_EVENT, SERVER_KEY } from './settings';
+
+const WIDE_ENOUGH_FOR_PANEL = 920;
 
 function chooseServer() {
   const given = new URLSearchParams(location.search).get('server');
@@ -18,7 +21,12 @@ function chooseServer() {
 async function main() {
   if (await handLinkToRunningApp()) return;
   const serverUrl = chooseServer();
+  if (window === window.top && window.innerWidth >= WIDE_ENOUGH_FOR_PANEL) {
+    registerRootComponent(() => <Workbench serverUrl={serverUrl} />);
+    return;
+  }
   const core = startCore(createBrowserDevice(serverUrl), serverUrl);
+  window.addEventListener(NETWORK_EVENT, core.connection.probe);
   registerRootComponent(() => <Root core={core} />);
 }
 

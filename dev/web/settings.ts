@@ -8,3 +8,6 @@ export const SEED_KEY = 'quoin-dev-seed';
 export const STORAGE_FULL_KEY = 'quoin-dev-storage-full';
 /** While this is set, permission for the camera and the photo library is refused. */
 export const CAMERA_DENIED_KEY = 'quoin-dev-camera-denied';
+
+/** Sent to the app's window when the panel changes the network, as a phone would notice. */
+export const NETWORK_EVENT = 'quoin-dev-network';
