@@ -47,6 +47,8 @@ export function createSender(
   }
 
   async function attempt(item: QueueItem) {
+    const before = connection.store.getState();
+    const wasOffline = () => connection.store.getState() !== before;
     let reply: unknown;
     try {
       reply = await send(item);
@@ -54,7 +56,10 @@ export function createSender(
       // Neither waiting for sign-in nor being offline uses up an attempt.
       if (isApiError(error, 'unauthorised')) stopped = true;
       if (stopped || request.signal.aborted) return;
-      if (isApiError(error, 'unreachable') && !(await connection.check())) return;
+      if (isApiError(error, 'unreachable')) {
+        if (!wasOffline()) await connection.check();
+        if (wasOffline()) return;
+      }
       await results.failed(item, error);
       const tried = ledger.find(item.id);
       if (tried?.state === 'pending' && !stopped) backOff(tried);
