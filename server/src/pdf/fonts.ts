@@ -1,16 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { create, type Font } from 'fontkit';
 import { FONT_FILES } from '../paths';
+import { openFont } from './openFont';
 
 export type FontName = keyof typeof FONT_FILES;
 
-const parseFont = (path: string) => create(readFileSync(path)) as Font;
-
-/** Parsed once: that takes as long as laying out a whole report. */
-const FONTS: Record<FontName, Font> = {
-  regular: parseFont(FONT_FILES.regular),
-  semibold: parseFont(FONT_FILES.semibold),
-  mono: parseFont(FONT_FILES.mono),
+/** Opened once, and shared by every document. */
+const FONTS = {
+  regular: openFont(FONT_FILES.regular),
+  semibold: openFont(FONT_FILES.semibold),
+  mono: openFont(FONT_FILES.mono),
 };
 
 export function registerFonts(doc: PDFKit.PDFDocument) {

@@ -78,7 +78,7 @@ export class Pages {
 
   /** Also adds a bookmark. */
   heading(text: string) {
-    this.space(16);
+    if (this.y > this.top) this.space(16);
     this.reserve(ROOM_FOR_A_HEADING);
     this.doc.outline.addItem(text);
     this.paragraph({ text, font: 'semibold', size: SIZES.heading, colour: COLOURS.accent });

@@ -1,0 +1,42 @@
+import { readFileSync } from 'node:fs';
+import { create, type Font, type GlyphRun } from 'fontkit';
+
+/** Left on, contextual alternates would redraw a typed `->` as an arrow, and `3x4` with a `×`. */
+const AS_TYPED = { calt: false };
+
+const MOST_WORDS_KEPT = 5000;
+const LONGEST_WORD_KEPT = 40;
+
+type Shaped = Pick<GlyphRun, 'glyphs' | 'positions'>;
+
+/**
+ * A font that remembers the words it has shaped. Shaping is three quarters of the work of a
+ * report, most words recur in the next one, and PDFKit keeps them for one document only.
+ */
+export function openFont(path: string): Font {
+  const font = create(readFileSync(path)) as Font;
+  const shape = font.layout.bind(font);
+  const known = new Map<string, Shaped>();
+
+  function learn(word: string): Shaped {
+    const { glyphs, positions } = shape(word, { ...AS_TYPED });
+    if (known.size >= MOST_WORDS_KEPT) known.clear();
+    if (word.length <= LONGEST_WORD_KEPT) known.set(word, { glyphs, positions });
+    return { glyphs, positions };
+  }
+
+  function layout(word: string) {
+    const shaped = known.get(word) ?? learn(word);
+    // PDFKit scales the positions in place, and then asks for their sum.
+    const positions = shaped.positions.map((position) => ({ ...position }));
+    return {
+      glyphs: shaped.glyphs,
+      positions,
+      get advanceWidth() {
+        return positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
+      },
+    };
+  }
+
+  return Object.assign(font, { layout });
+}
