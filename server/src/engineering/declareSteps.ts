@@ -108,7 +108,7 @@ export function cappedAt99(checks: CheckDeclaration[]) {
   });
 }
 
-/** `clausesOf('EN 1990')('(6.10)')` is `EN 1990 (6.10)`. */
+/** Cites an equation as `EN 1990 (6.10)`, and a clause as `EN 1990 §6.4`. */
 export function clausesOf(standard: string) {
-  return (clause: string) => `${standard} ${clause}`;
+  return (clause: string) => `${standard} ${clause.replace(/(?<=^|, )(?=\d)/g, '§')}`;
 }

@@ -1,5 +1,5 @@
 import { formatUtilisation, governingCheck } from '@quoin/contract/calcChecks';
-import type { CalcCheck, CalcRevision, CalcScope } from '@quoin/contract/calculations';
+import type { CalcCheck, CalcRevision } from '@quoin/contract/calculations';
 import type { Project } from '@quoin/contract/projects';
 import type { Pages } from '../../pdf/pages';
 import { COLOURS, SIZES } from '../../pdf/style';
@@ -30,6 +30,7 @@ export function drawTitleBlock(
     Author: authorName,
     Date: `${SAVED_AT.format(new Date(createdAt))} UTC`,
     Note: note,
+    'Checked by': '\n\n',
   };
   const rows = Object.entries(facts).map(([label, value]) => ({
     cells: [{ text: label, colour: COLOURS.muted }, value],
@@ -60,22 +61,12 @@ export function drawVerdict(pages: Pages, checks: CalcCheck[]) {
   pages.space(VERDICT_HEIGHT);
 }
 
-export function drawScope(pages: Pages, { assumptions, notChecked }: CalcScope) {
+export function drawScope(pages: Pages, { scope, typeVersion }: CalcRevision) {
   pages.heading('Assumptions');
-  pages.bullets(assumptions);
+  pages.bullets(scope.assumptions);
   pages.heading('Not checked');
-  pages.bullets(notChecked);
-}
-
-const SIGN_OFF_HEIGHT = 76;
-
-export function drawSignOff(pages: Pages, { scope, typeVersion }: CalcRevision) {
-  pages.space(16);
-  pages.reserve(SIGN_OFF_HEIGHT);
-  pages.rule();
-  const blanks = ['Checked by', 'Signature', 'Date'].map((label) => small(`${label}\n\n\n`));
-  drawTable(pages, [{}, {}, { width: 110 }], [{ cells: blanks }]);
-  pages.space(6);
+  pages.bullets(scope.notChecked);
+  pages.space(4);
   pages.paragraph(
     small(
       `Worked by Quoin: ${scope.name}, version ${typeVersion}. ` +

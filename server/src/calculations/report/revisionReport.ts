@@ -5,7 +5,7 @@ import { renderPdf } from '../../pdf/pages';
 import { readProject } from '../../projects/projects';
 import { findCalculation } from '../calculations';
 import { readRevision } from '../revisions';
-import { drawScope, drawSignOff, drawTitleBlock, drawVerdict } from './frontMatter';
+import { drawScope, drawTitleBlock, drawVerdict } from './frontMatter';
 import { drawChecks, drawInputs, drawWorking } from './tables';
 
 export async function revisionReport(
@@ -33,11 +33,10 @@ export async function revisionReport(
     (pages) => {
       drawTitleBlock(pages, title, project, revision);
       drawVerdict(pages, revision.checks);
-      drawScope(pages, revision.scope);
+      drawScope(pages, revision);
       drawInputs(pages, revision, previous);
       drawWorking(pages, revision);
       drawChecks(pages, revision.checks);
-      drawSignOff(pages, revision);
     },
   );
   // The revision comes before the title, so that shortening a long name never loses it.

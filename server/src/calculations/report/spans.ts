@@ -6,9 +6,13 @@ export const SMALL = { size: SIZES.small, colour: COLOURS.muted };
 
 export const small = (text: string): Span => ({ text, ...SMALL });
 
+/** Without it, a multiplication dot is lost against a subscript. */
+const HAIR_SPACE = '\u200A';
+
 /** A symbol or formula, with its subscripts set below the line. */
 export function notation(text: string, style?: Omit<Span, 'text'>): Span[] {
-  return splitSubscripts(text).map((run) => ({ ...run, ...style }));
+  const spaced = text.replaceAll('·', `${HAIR_SPACE}·${HAIR_SPACE}`);
+  return splitSubscripts(spaced).map((run) => ({ ...run, ...style }));
 }
 
 /** A figure with a true minus sign. */

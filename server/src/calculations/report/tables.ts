@@ -8,7 +8,8 @@ import { COLOURS } from '../../pdf/style';
 import { drawTable, type Row } from '../../pdf/table';
 import { notation, signed, small, SMALL, verdictStyle } from './spans';
 
-const DESCRIPTION_WIDTH = 168;
+const DESCRIPTION_WIDTH = 160;
+const USUAL_CHECK_HEIGHT = 36;
 
 export function drawInputs(pages: Pages, { inputs }: CalcRevision, previous?: CalcRevision) {
   const changes = inputChanges(previous?.inputs ?? [], inputs);
@@ -72,7 +73,7 @@ export function drawWorking(pages: Pages, revision: CalcRevision) {
     [
       { title: 'Step and reference', width: DESCRIPTION_WIDTH },
       { title: 'Working' },
-      { title: 'Value', width: 86, align: 'right' },
+      { title: 'Value', width: 78, align: 'right' },
     ],
     calculationSheet(revision).flatMap(({ title, steps }) => [
       { heading: title },
@@ -103,6 +104,8 @@ function checkRow({ doc }: Pages, check: CalcCheck): Row {
 }
 
 export function drawChecks(pages: Pages, checks: CalcCheck[]) {
+  // A checker should see all the checks at once. The two extra rows are heading and titles.
+  pages.reserve((checks.length + 2) * USUAL_CHECK_HEIGHT);
   pages.heading('Checks');
   pages.paragraph(
     small('A check passes at a utilisation of 1 or less. Utilisations are rounded up.'),

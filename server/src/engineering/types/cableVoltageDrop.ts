@@ -90,7 +90,7 @@ export const cableVoltageDrop = defineType({
         u_c = √3·u   if phases is three    ; Line to line`,
       result('dropPercent', 'Drop in this cable', '%', iec('Annex G'))`
         Δu = 100·u/U_0`,
-      result('totalDropPercent', 'Drop from the origin', '%', iec('clause 525'))`
+      result('totalDropPercent', 'Drop from the origin', '%', iec('525'))`
         Δu_tot = Δu + Δu_0`,
     ],
     Limit: [
@@ -105,5 +105,5 @@ export const cableVoltageDrop = defineType({
     ],
   },
 
-  checks: cappedAt99([check('voltageDrop', 'Voltage drop', iec('clause 525'))`Δu_tot/Δu_lim`]),
+  checks: cappedAt99([check('voltageDrop', 'Voltage drop', iec('525'))`Δu_tot/Δu_lim`]),
 });

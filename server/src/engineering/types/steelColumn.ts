@@ -1,10 +1,11 @@
 import { RECOMMENDED_VALUES } from '../clauses/actions';
 import * as steel from '../clauses/steel';
 import { quantity } from '../declareInputs';
-import { check, onlyIf, result, step } from '../declareSteps';
+import { check, clausesOf, onlyIf, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const { ec3 } = steel;
+const plates = clausesOf('EN 1993-1-5');
 
 const BUCKLING_LENGTH = {
   range: [0.5, 30],
@@ -45,7 +46,7 @@ export const steelColumn = defineType({
     'Rolled I or H section in pure axial compression.',
     'The force is already factored, and includes self-weight.',
     'The engineer supplies the buckling lengths.',
-    'A class 4 web is allowed for by its effective area, to EN 1993-1-5 4.4.',
+    'A class 4 web is allowed for by its effective area, to EN 1993-1-5 §4.4.',
     RECOMMENDED_VALUES,
   ],
   notChecked: [
@@ -85,12 +86,12 @@ export const steelColumn = defineType({
     'Material and class': [...steel.steelMaterial, ...steel.classification([33, 38, 42])],
     'Section resistance': [
       ...onlyIf('Class > 3', [
-        step('Plate slenderness of the web', '', 'EN 1993-1-5 4.4(2)')`
+        step('Plate slenderness of the web', '', plates('4.4(2)'))`
           λ_p = (c/t_w)/(56.8·ε)`,
-        step('Effective share of the web', '', 'EN 1993-1-5 (4.2)')`
+        step('Effective share of the web', '', plates('(4.2)'))`
           ρ = min(1, (λ_p − 0.22)/λ_p²)`,
       ]),
-      result('aEff', 'Effective area', 'mm²', 'EN 1993-1-5 4.4')`
+      result('aEff', 'Effective area', 'mm²', plates('4.4'))`
         A_eff = A                   if Class ≤ 3
         A_eff = A − (1 − ρ)·c·t_w   if Class > 3`,
       result('ncRd', 'Compression resistance', 'kN', ec3('(6.10), (6.11)'))`
