@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { formatUtilisation } from '@quoin/contract/calcChecks';
+import { inputProblems, inputValues } from '@quoin/contract/calcInputs';
+import { calculationSheet, SUBSCRIPT } from '@quoin/contract/calcTrace';
+import { calculate } from '@quoin/server/engineering/calculate';
+import { CALC_TYPES } from '@quoin/server/engineering/library';
+import { canDraw } from '@quoin/server/pdf/fonts';
+import fc from 'fast-check';
+import { anyInputs, nearDefaults, verdictOn } from './arbitraryInputs';
+import { calculator } from './calculator';
+
+const SYMBOL = new RegExp(`\\p{L}+′?(?:${SUBSCRIPT.source})?`, 'gu');
+const BUILT_IN = ['π', 'min', 'max', 'exp', 'ln', 'log', 'sin', 'cos', 'tan', 'atan'];
+
+for (const type of CALC_TYPES) {
+  function always(numRuns, holds) {
+    const inputs = fc.oneof({ weight: 3, arbitrary: anyInputs(type) }, nearDefaults(type));
+    fc.assert(
+      fc.property(inputs, (values) => holds(calculate(type, values))),
+      { seed: 1992, numRuns },
+    );
+  }
+
+  describe(type.type, () => {
+    test('has defaults that are in range and pass', () => {
+      const defaults = inputValues(type.inputs);
+      assert.deepEqual(inputProblems(type.inputs, defaults), {});
+      assert.equal(verdictOn(type, defaults), true);
+    });
+
+    test('names only its own inputs as design inputs and in refusals', () => {
+      const keys = type.inputs.map(({ key }) => key);
+      const named = [...type.design, ...type.refusals.flatMap(({ fields }) => fields)];
+      assert.deepEqual(
+        named.filter((key) => !keys.includes(key)),
+        [],
+      );
+    });
+
+    test('gives finite results, each with a trace, and no negative utilisation', () => {
+      always(300, (revision) => {
+        const { results, checks, trace } = revision;
+        assert.deepEqual(
+          trace.map(({ resultKey }) => resultKey),
+          results.map(({ key }) => key),
+        );
+        for (const { key, utilisation, pass } of checks) {
+          assert.ok(utilisation >= 0, key);
+          assert.equal(pass, utilisation <= 1 + 1e-9, key);
+        }
+        for (const { display } of results) assert.match(display, /^-?\d+(\.\d+)?$/);
+        assert.doesNotMatch(JSON.stringify(revision), /NaN|Infinity|null|undefined/);
+      });
+    });
+
+    test('prints lines that a calculator reproduces', () => {
+      always(100, (revision) => {
+        for (const step of calculationSheet(revision).flatMap(({ steps }) => steps)) {
+          const result = revision.results.find(({ key }) => key === step.resultKey);
+          const value = result?.value ?? Number(step.display);
+          const error = Math.abs(
+            calculator(step.substitution) * (step.unit === '°' ? 180 / Math.PI : 1) - value,
+          );
+          assert.ok(error <= 1e-3 * Math.abs(value) + 1e-12, `${step.substitution} ≠ ${value}`);
+        }
+        for (const { substitution, utilisation } of revision.checks) {
+          assert.equal(formatUtilisation(calculator(substitution)), formatUtilisation(utilisation));
+        }
+      });
+    });
+
+    test('defines every symbol before it is used', () => {
+      always(100, (revision) => {
+        const known = new Set([...BUILT_IN, ...revision.inputs.map(({ symbol }) => symbol)]);
+        const steps = calculationSheet(revision).flatMap((section) => section.steps);
+        for (const { symbol, formula } of [...steps, ...revision.checks]) {
+          known.add(symbol);
+          for (const used of formula.match(SYMBOL) ?? []) assert.ok(known.has(used), used);
+        }
+      });
+    });
+
+    test('uses only signs that Inter has, on screen and in the report', () => {
+      const everyCase = JSON.stringify(type);
+      const signs = new Set(`${everyCase}${JSON.stringify(calculate(type, {}))}≤≥<>`);
+      const missing = [...signs].filter(
+        (sign) => !canDraw('regular', sign) || !canDraw('semibold', sign),
+      );
+      assert.deepEqual(missing, []);
+    });
+  });
+}

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { inputProblem } from '@quoin/contract/calcInputs';
+import { outcomeOf } from '@quoin/server/engineering/calculate';
+import { resolveInputs } from '@quoin/server/engineering/evaluate';
+import { CALC_TYPES, calcType } from '@quoin/server/engineering/library';
+import { passingChanges, solve } from '@quoin/server/engineering/solve';
+import fc from 'fast-check';
+import { anyInputs, nearDefaults, verdictOn } from './arbitraryInputs';
+
+function answer(key, sent, vary) {
+  const type = calcType(key);
+  return solve(type, resolveInputs(type, sent), vary).value;
+}
+
+test('offers whole bars, real sizes and round dimensions', () => {
+  const overloaded = { gk: 24, qk: 16 };
+  assert.equal(answer('rc-beam', overloaded, 'barCount'), 5);
+  assert.equal(answer('rc-beam', overloaded, 'barDia'), 25);
+  assert.equal(answer('rc-beam', overloaded, 'h'), 625);
+  assert.equal(answer('rc-beam', overloaded, 'span'), 5.65);
+  assert.equal(answer('cable-voltage-drop', { length: 70 }, 'crossSection'), 10);
+});
+
+test('keeps a dimension that already passes, but not a bar size that is not made', () => {
+  assert.equal(answer('rc-beam', { h: 553 }, 'h'), 553);
+  assert.equal(answer('rc-beam', { barDia: 21 }, 'barDia'), 20);
+});
+
+test('takes steel away where more of it fails', () => {
+  assert.equal(answer('rc-beam', { barDia: 40 }, 'barDia'), 25);
+  assert.equal(answer('rc-beam', { barCount: 12 }, 'barCount'), 5);
+});
+
+test('gives the lightest passing section of the same family', () => {
+  assert.equal(answer('steel-beam', { section: 'IPE600' }, 'section'), 'IPE360');
+  assert.equal(answer('steel-beam', { gk: 12, qk: 11 }, 'section'), 'IPE400');
+
+  const type = calcType('steel-beam');
+  const inputs = resolveInputs(type, {
+    span: 9,
+    gk: 20,
+    restraint: 'full',
+    section: 'UB127x76x13',
+  });
+  const massOf = (name) => Number(name.split('x')[2]);
+  const passing = type.inputs[0].options.filter(
+    (section) => section.startsWith('UB') && verdictOn(type, { ...inputs, section }),
+  );
+  assert.equal(massOf(solve(type, inputs, 'section').value), Math.min(...passing.map(massOf)));
+});
+
+test('says so where no value passes', () => {
+  const type = calcType('steel-beam');
+  const hopeless = resolveInputs(type, { span: 25, gk: 500 });
+  assert.deepEqual(solve(type, hopeless, 'section'), { value: null, results: [], checks: [] });
+});
+
+test('skips values that are impossible with the other inputs', () => {
+  assert.equal(answer('rc-beam', { span: 1 }, 'span'), 1.65);
+  assert.equal(answer('pad-footing', { thickness: 2 }, 'thickness'), 1);
+});
+
+test('refuses an impossibility that the varied input cannot mend, and an unknown input', () => {
+  assert.throws(() => answer('rc-beam', { span: 1 }, 'fck'), /deep beam/);
+  assert.throws(() => answer('rc-beam', {}, 'constructor'), /vary must be one of/);
+});
+
+const FAILING = {
+  'rc-beam': [{ gk: 24, qk: 16 }, 'barCount'],
+  'rc-punching': [{ vEd: 570 }, 'asy'],
+  'rebar-lap': [{ bond: 'poor' }, 'lapProvided'],
+  'concrete-early-strength': [{ age: 3, meanTemp: 5 }, 'age'],
+  'steel-beam': [{ span: 8 }, 'section'],
+  'steel-column': [{ nEd: 2500 }, 'section'],
+  'pad-footing': [{ permanentLoad: 2000 }, 'width'],
+  'retaining-wall': [{ heelLength: 0.8 }, 'heelLength'],
+  'timber-joist': [{ span: 5 }, 'depth'],
+  'pipe-pressure-loss': [{ flow: 8 }, 'innerDiameter'],
+  'gravity-drain': [{ flow: 40 }, 'innerDiameter'],
+  'cable-voltage-drop': [{ length: 120 }, 'crossSection'],
+};
+
+for (const type of CALC_TYPES) {
+  describe(type.type, () => {
+    const anyInput = fc.noBias(fc.constantFrom(...type.inputs));
+
+    test('gives only answers that are in range and pass', () => {
+      const start = fc.oneof(anyInputs(type), nearDefaults(type));
+      let answered = 0;
+      const property = fc.property(start, anyInput, (inputs, input) => {
+        const { value, ...outcome } = solve(type, inputs, input.key);
+        if (value === null) return;
+        answered += 1;
+        assert.equal(inputProblem(input, value), undefined);
+        assert.deepEqual(outcome, outcomeOf(type, { ...inputs, [input.key]: value }));
+        assert.ok(outcome.checks.every(({ pass }) => pass));
+      });
+      fc.assert(property, { seed: 1993, numRuns: 150 });
+      assert.ok(answered >= 10);
+    });
+
+    test('misses no nearer value that a full calculation would pass', () => {
+      const failing = nearDefaults(type).filter((inputs) => !verdictOn(type, inputs));
+      const property = fc.property(failing, anyInput, (inputs, { key, options }) => {
+        const candidates = [...type.candidates.get(key)(inputs[key])];
+        const distance = (value) => (options ? 0 : Math.abs(value - inputs[key]));
+        const nearest = candidates
+          .sort((a, b) => distance(a) - distance(b))
+          .find((value) => verdictOn(type, { ...inputs, [key]: value }));
+        assert.equal(solve(type, inputs, key).value, nearest ?? null);
+      });
+      fc.assert(property, { seed: 1997, numRuns: 20 });
+    });
+
+    test('mends a failing design by design inputs alone, the usual remedy first', () => {
+      const [sent, remedy] = FAILING[type.type];
+      const inputs = resolveInputs(type, sent);
+      const changes = passingChanges(type, inputs);
+      assert.equal(changes[0].key, remedy);
+      for (const { key, from, to } of changes) {
+        assert.ok(type.inputs.find((input) => input.key === key).design, key);
+        assert.equal(from, inputs[key]);
+        assert.equal(verdictOn(type, { ...inputs, [key]: to }), true);
+      }
+      assert.deepEqual(passingChanges(type, resolveInputs(type, {})), []);
+    });
+
+    test('never counts a span, load, soil value, cover, limit or factor as a design input', () => {
+      const facts =
+        /span|load|^[gq]k$|^.Ed$|moment|soil|angle|cover|restraint|bond|limit|gamma|alpha|^max|^min|required|flow|current/i;
+      assert.deepEqual(
+        type.design.filter((key) => facts.test(key)),
+        [],
+      );
+    });
+  });
+}

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { formatUtilisation } from '@quoin/contract/calcChecks';
+import { describeValue } from '@quoin/contract/calcInputs';
+import { calculationSheet, intermediateForms } from '@quoin/contract/calcTrace';
+import { DISCLAIMER } from '@quoin/contract/calculations';
+import { CALC_TYPES } from '@quoin/server/engineering/library';
+import { extractText } from 'unpdf';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const { editor, project } = await server.newProject();
+
+async function create(values) {
+  const body = { title: 'Beam B1', type: 'rc-beam', ...values };
+  const { id } = await editor.post(`/projects/${project.id}/calculations`, body);
+  return `/calculations/${id}/revisions`;
+}
+
+async function report(revisions, number = 1) {
+  const { body, headers } = await editor.send('GET', `${revisions}/${number}/report.pdf`);
+  const { text: pages } = await extractText(new Uint8Array(body));
+  return { headers, pages, text: pages.join('\n') };
+}
+
+/** Lines wrap, and a subscript loses its underscore. */
+function assertPrints(text, phrases) {
+  const squeeze = (phrase) => phrase.replace(/[\s_]/g, '');
+  const printed = squeeze(text);
+  assert.deepEqual(
+    phrases.filter((phrase) => !printed.includes(squeeze(phrase))),
+    [],
+  );
+}
+
+for (const { type } of CALC_TYPES) {
+  test(`the ${type} report holds its scope, inputs, working and checks`, async () => {
+    const revisions = await create({ type, note: 'For checking' });
+    const revision = await editor.get(`${revisions}/1`);
+    const { scope, inputs, checks } = revision;
+    const steps = calculationSheet(revision).flatMap((section) => section.steps);
+    const { text, pages } = await report(revisions);
+
+    assertPrints(pages[0], [
+      project.code,
+      project.name,
+      'Beam B1',
+      'Erik Lindqvist',
+      'For checking',
+    ]);
+    assertPrints(text, [
+      scope.standard,
+      ...scope.assumptions,
+      ...scope.notChecked,
+      ...inputs.map((input) => `${input.label} ${input.symbol ?? ''} ${describeValue(input)}`),
+      ...[...steps, ...checks].flatMap((line) => [
+        line.label + line.source,
+        ...intermediateForms(line),
+      ]),
+      ...steps.map(({ display, unit }) => display.replace('-', '−') + unit),
+      ...checks.map(({ utilisation }) => `${formatUtilisation(utilisation)} PASS`),
+    ]);
+    for (const [index, page] of pages.entries()) {
+      assertPrints(page, [DISCLAIMER, `Page ${index + 1} of ${pages.length}`]);
+    }
+    assert.doesNotMatch(text, /Superseded|U\+|FAIL/);
+  });
+}
+
+test('an older revision says on every page which one supersedes it', async () => {
+  const revisions = await create({});
+  await editor.post(revisions, { inputs: { span: 6.5 }, note: 'Longer', baseVersion: 1 });
+  await editor.post(revisions, { inputs: { span: 9 }, note: 'Longer still', baseVersion: 2 });
+
+  for (const page of (await report(revisions, 1)).pages)
+    assert.match(page, /Superseded by revision 3/);
+  const { text } = await report(revisions, 3);
+  assertPrints(text, ['9 m was 6.5 m', 'FAIL']);
+  assert.doesNotMatch(text, /Superseded/);
+});
+
+test('Greek, Cyrillic, accents and signs print as they were typed', async () => {
+  const title = 'Балка Б-1, Δοκός, poutre côté façade';
+  const note = 'Zażółć: Ø20 -> Ø25, 300x600 ≥ 2 × 250 <= limit';
+  assertPrints((await report(await create({ title, note }))).text, [title, note]);
+});
+
+test('a character that the fonts lack is given by its number, with a note that says so', async () => {
+  const { pages } = await report(await create({ title: '梁 B1' }));
+  assertPrints(pages[0], ['[U+6881] B1', 'given by its Unicode number']);
+});
+
+test('a title stays text in the file’s name', async () => {
+  const { headers } = await report(await create({ title: '../B1 "north"\r\nX-Extra: 1' }));
+  assert.equal(headers.get('Content-Type'), 'application/pdf');
+  assert.equal(
+    headers.get('Content-Disposition'),
+    `attachment; filename="${project.code} rev 1 .. B1 north X-Extra 1.pdf"`,
+  );
+});

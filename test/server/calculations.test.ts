@@ -1,0 +1,216 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { inputValues } from '@quoin/contract/calcInputs';
+import {
+  calculationSchema,
+  calculationTypeSchema,
+  revisionSchema,
+} from '@quoin/contract/calculations';
+import { User } from '@quoin/server/auth/models';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+after(() => server.close());
+
+async function newBeam(values = {}) {
+  const team = await server.newProject();
+  const list = `/projects/${team.project.id}/calculations`;
+  const beam = await team.editor.post(list, { title: 'Beam B1', type: 'rc-beam', ...values });
+  return { ...team, list, beam, path: `/calculations/${beam.id}` };
+}
+
+const edit = (inputs, baseVersion = 1) => ({ inputs, note: 'Measured on site', baseVersion });
+
+async function everyPage(client, path, limit) {
+  const items = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await client.get(`${path}?limit=${limit}&cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
+
+test('each of the twelve types can be created on its defaults, and replies fit the contract', async () => {
+  const { editor, project } = await server.newProject();
+  const types = await everyPage(editor, '/calculation-types', 5);
+  assert.equal(new Set(types.map(({ type }) => type)).size, 12);
+
+  for (const described of types) {
+    const { type, name: title, inputs } = described;
+    const created = await editor.post(`/projects/${project.id}/calculations`, { title, type });
+    const revision = await editor.get(`/calculations/${created.id}/revisions/1`);
+    assert.deepEqual([created.status, created.currentRevision], ['ok', 1]);
+    assert.deepEqual(revision.inputs, inputs);
+    assert.deepEqual(calculationTypeSchema.parse(described), described);
+    assert.deepEqual(calculationSchema.parse(created), created);
+    assert.deepEqual(revisionSchema.parse(revision), revision);
+  }
+});
+
+test('a save computes the next revision, and keeps the inputs that it leaves out', async () => {
+  const { editor, approver, path } = await newBeam({ inputs: { qk: 12 } });
+  const saved = await approver.post(`${path}/revisions`, edit({ span: 8 }));
+
+  assert.deepEqual([saved.number, saved.authorName], [2, 'Amara Okafor']);
+  assert.equal(inputValues(saved.inputs).qk, 12);
+  const moment = saved.trace.find(({ resultKey }) => resultKey === 'mEd');
+  assert.deepEqual([moment.formula, moment.substitution], ['w_Ed·L²/8', '43.82 × 8² / 8']);
+  assert.deepEqual(await editor.get(`${path}/revisions/2`), saved);
+
+  const { status, currentRevision, governing } = await editor.get(path);
+  assert.deepEqual([status, currentRevision, governing.pass], ['failing', 2, false]);
+});
+
+test('a revision never changes, even when its author is renamed', async () => {
+  const { editor, path } = await newBeam();
+  const first = await editor.get(`${path}/revisions/1`);
+  await editor.post(`${path}/revisions`, edit({ span: 5 }));
+  await User.update({ displayName: 'Another Name' }, { where: { id: editor.user.id } });
+  assert.deepEqual(await editor.get(`${path}/revisions/1`), first);
+});
+
+test('of edits made on one revision at once, one wins and the rest are shown it', async () => {
+  const { editor, path } = await newBeam();
+  const replies = await Promise.all(
+    Array.from({ length: 12 }, (_, gk) => editor.send('POST', `${path}/revisions`, edit({ gk }))),
+  );
+  const [winner, ...losers] = replies.sort((a, b) => a.status - b.status);
+  assert.equal(winner.status, 201);
+  for (const { status, body } of losers) {
+    assert.equal(status, 409);
+    assert.deepEqual(body.current, { ...winner.body, currentRevision: 2 });
+  }
+  assert.equal((await editor.send('POST', `${path}/revisions`, edit({}, 7))).status, 409);
+});
+
+test('a save that is sent again gets its first reply, and makes one revision', async () => {
+  const { editor, path } = await newBeam();
+  const key = randomUUID();
+  const save = () => editor.post(`${path}/revisions`, edit({ span: 5 }), { key });
+  const [first, twin] = await Promise.all([save(), save()]);
+  assert.deepEqual([twin, await save()], [first, first]);
+  assert.equal((await editor.get(path)).currentRevision, 2);
+});
+
+test('bad input is refused at its own field, and stores nothing', async () => {
+  const { editor, list, path } = await newBeam();
+  async function refusal(to, body) {
+    const reply = await editor.send('POST', to, body);
+    assert.equal(reply.status, 422, JSON.stringify(body));
+    return reply.body.fields;
+  }
+
+  for (const to of [`${path}/revisions`, `${path}/preview`, `${path}/solve`, list]) {
+    const send = (inputs) =>
+      refusal(to, { ...edit(inputs), vary: 'fck', title: 'B2', type: 'rc-beam' });
+    assert.deepEqual(await send({ span: 21, barCount: 2.5, brittlePartitions: true, spam: 1 }), {
+      span: 'Effective span must be at most 20 m.',
+      barCount: 'Number of main bars must be a whole number from 2 to 20.',
+      brittlePartitions: 'Carries brittle partitions must be "yes" or "no".',
+      spam: 'This calculation has no input called "spam".',
+    });
+    assert.deepEqual(Object.keys(await send({ span: 1 })), ['span', 'h']);
+    assert.deepEqual(Object.keys(await send({ span: null })), ['span']);
+    assert.deepEqual(Object.keys(await send([6])), ['inputs']);
+  }
+  assert.match((await refusal(`${path}/revisions`, { ...edit({}), note: ' ' })).note, /1–500/);
+  assert.match((await refusal(list, { title: 'Arch', type: 'arch' })).type, /rc-beam/);
+  assert.match((await refusal(`${path}/solve`, { vary: 'colour' })).vary, /span/);
+
+  const { items } = await editor.get(list);
+  assert.deepEqual(
+    items.map(({ currentRevision }) => currentRevision),
+    [1],
+  );
+});
+
+test('a mistyped id or revision number is not found', async () => {
+  const { editor, path } = await newBeam();
+  const wrong = ['2', '0', '1.5', 'abc', '99999999999', '2/report.pdf'].map(
+    (end) => `${path}/revisions/${end}`,
+  );
+  for (const address of [...wrong, '/calculations/b1', `/calculations/${randomUUID()}`]) {
+    assert.equal((await editor.send('GET', address)).status, 404, address);
+  }
+  assert.equal((await editor.send('POST', '/calculation-types/arch/preview', {})).status, 404);
+});
+
+test('a viewer reads and tries values but cannot save, and an outsider finds nothing', async () => {
+  const { viewer, outsider, project, list, path } = await newBeam();
+  const calls = [
+    [200, 'GET', list],
+    [200, 'GET', `/projects/${project.id}/current-revisions`],
+    [200, 'GET', path],
+    [200, 'GET', `${path}/revisions`],
+    [200, 'GET', `${path}/revisions/1`],
+    [200, 'GET', `${path}/revisions/1/report.pdf`],
+    [200, 'POST', `${path}/preview`, { inputs: {} }],
+    [200, 'POST', `${path}/solve`, { inputs: {}, vary: 'h' }],
+    [403, 'POST', `${path}/revisions`, edit({})],
+    [403, 'POST', list, { title: 'B2', type: 'rc-beam' }],
+  ];
+  for (const [status, ...call] of calls) {
+    assert.equal((await viewer.send(...call)).status, status, call[1]);
+    assert.equal((await outsider.send(...call)).status, 404, call[1]);
+  }
+});
+
+test('a preview and a solve start from the current revision, and match what a save gives', async () => {
+  const { editor, path } = await newBeam({ inputs: { gk: 24 } });
+  const { value, ...solved } = await editor.post(`${path}/solve`, {
+    inputs: { qk: 16 },
+    vary: 'barCount',
+  });
+  const inputs = { qk: 16, barCount: value };
+  const preview = await editor.post(`${path}/preview`, { inputs });
+  const { results, checks } = await editor.post(`${path}/revisions`, edit(inputs));
+
+  assert.equal(value, 5);
+  assert.deepEqual(preview, { results, checks });
+  assert.deepEqual(solved, preview);
+});
+
+test('a calculation can be previewed and solved before it is created', async () => {
+  const { editor } = await server.newProject();
+  const inputs = { gk: 12, qk: 11 };
+  const { checks } = await editor.post('/calculation-types/steel-beam/preview', { inputs });
+  const { value } = await editor.post('/calculation-types/steel-beam/solve', {
+    inputs,
+    vary: 'section',
+  });
+  assert.equal(checks.find(({ key }) => key === 'ltb').pass, false);
+  assert.equal(value, 'IPE400');
+});
+
+test('pages give each calculation, its current revision and its history once', async () => {
+  const { editor, project, list, path } = await newBeam();
+  for (const title of ['B2', 'B3']) await editor.post(list, { title, type: 'steel-beam' });
+  for (const base of [1, 2, 3, 4]) await editor.post(`${path}/revisions`, edit({ gk: base }, base));
+
+  const calculations = await everyPage(editor, list, 2);
+  const current = await everyPage(editor, `/projects/${project.id}/current-revisions`, 2);
+  const history = await everyPage(editor, `${path}/revisions`, 2);
+  assert.deepEqual(
+    calculations.map(({ title }) => title),
+    ['Beam B1', 'B2', 'B3'],
+  );
+  assert.deepEqual(
+    current.map(({ calculationId, number }) => [calculationId, number]),
+    calculations.map(({ id, currentRevision }) => [id, currentRevision]),
+  );
+  assert.deepEqual(
+    history.map(({ number }) => number),
+    [5, 4, 3, 2, 1],
+  );
+});
+
+test('a project without calculations has no current revisions', async () => {
+  await newBeam();
+  const { viewer, project } = await server.newProject();
+  assert.deepEqual(await viewer.get(`/projects/${project.id}/current-revisions`), {
+    items: [],
+    nextCursor: null,
+  });
+});
