@@ -1,0 +1,16 @@
+import { renderRouter } from 'expo-router/testing-library';
+import type { Core } from '@/services/core';
+import { CoreProvider } from '@/services/CoreProvider';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+/** Draws the app's real routes over a core, as `Root` does. It turns on fake timers. */
+export function renderApp(core: Core, initialUrl = '/') {
+  return renderRouter('src/app', {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <CoreProvider core={core}>
+        <ThemeProvider>{children}</ThemeProvider>
+      </CoreProvider>
+    ),
+  });
+}
