@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { writeDecimal, writeForTyping, writeMoney, type Decimal } from './decimalText';
+import { writeDecimal, writeForTyping, writeMoney, writeRate, type Decimal } from './decimalText';
 import { numberLocale } from './numberLocale';
 import { readTypedNumber } from './typedNumber';
 
@@ -17,6 +17,10 @@ export function formatDecimal(value: Decimal) {
 
 export function formatMoney(amount: string, currency: string) {
   return writeMoney(amount, currency, PHONE_LOCALE);
+}
+
+export function formatRate(rate: string, currency: string) {
+  return writeRate(rate, currency, PHONE_LOCALE);
 }
 
 /** A stored value as the first text of a number field, which `parseNumber` reads back. */
