@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { registerFonts, SUBSTITUTION_NOTE } from './fonts';
-import { COLOURS, SIZES } from './style';
+import { COLOURS, SIZES, SMALL } from './style';
 import { Typesetter, type Align, type Span, type Text } from './typesetter';
 
 /** What every page carries. */
@@ -99,10 +99,7 @@ function drawFrame(pages: Pages, { header, footer, notice }: Frame, pageNumber: 
   const { left, width, typesetter } = pages;
 
   function write(span: Span, y: number, share: number, align?: Align, x = left) {
-    const lines = typesetter.shortened(
-      { size: SIZES.small, colour: COLOURS.muted, ...span },
-      share * width,
-    );
+    const lines = typesetter.shortened({ ...SMALL, ...span }, share * width);
     typesetter.draw(lines, { x, y, width }, align);
   }
 

@@ -15,3 +15,7 @@ export const COLOURS = {
 
 /** In points. */
 export const SIZES = { small: 7.5, body: 9, heading: 12, title: 18 };
+
+export const SMALL = { size: SIZES.small, colour: COLOURS.muted };
+
+export const small = (text: string) => ({ text, ...SMALL });

@@ -1,5 +1,5 @@
 import type { Pages } from './pages';
-import { COLOURS, SIZES } from './style';
+import { COLOURS, SMALL } from './style';
 import { heightOf, type Align, type Line, type Text } from './typesetter';
 
 export interface Column {
@@ -88,7 +88,7 @@ function drawRow(pages: Pages, row: SetRow, ruleColour?: string) {
  */
 export function drawTable(pages: Pages, columns: Column[], rows: Row[]) {
   const boxes = columnBoxes(pages, columns);
-  const titleStyle = { font: 'semibold', size: SIZES.small, colour: COLOURS.muted } as const;
+  const titleStyle = { font: 'semibold', ...SMALL } as const;
   const titles = columns.some(({ title }) => title)
     ? setRow(pages, boxes, {
         cells: columns.map(({ title = '' }) => ({ text: title, ...titleStyle })),

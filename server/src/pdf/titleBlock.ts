@@ -6,6 +6,7 @@ interface TitleBlock {
   /** What sort of document it is, above the title. */
   kind: string;
   title: string;
+  subtitle?: string;
   facts: Record<string, string>;
 }
 
@@ -17,9 +18,10 @@ const TIME = new Intl.DateTimeFormat('en-GB', {
 
 export const writeTime = (time: string) => `${TIME.format(new Date(time))} UTC`;
 
-export function drawTitleBlock(pages: Pages, { kind, title, facts }: TitleBlock) {
+export function drawTitleBlock(pages: Pages, { kind, title, subtitle, facts }: TitleBlock) {
   pages.paragraph({ text: kind, font: 'semibold', colour: COLOURS.accent });
   pages.title(title);
+  if (subtitle) pages.paragraph({ text: subtitle, colour: COLOURS.muted });
   pages.space(10);
   pages.rule();
   const rows = Object.entries(facts).map(([label, value]) => ({

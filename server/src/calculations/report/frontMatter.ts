@@ -2,40 +2,27 @@ import { formatUtilisation, governingCheck } from '@quoin/contract/calcChecks';
 import type { CalcCheck, CalcRevision } from '@quoin/contract/calculations';
 import type { Project } from '@quoin/contract/projects';
 import type { Pages } from '../../pdf/pages';
-import { COLOURS, SIZES } from '../../pdf/style';
-import { drawTable } from '../../pdf/table';
-import { small, verdictStyle } from './spans';
+import { SIZES, small } from '../../pdf/style';
+import { drawTitleBlock, writeTime } from '../../pdf/titleBlock';
+import { verdictStyle } from './spans';
 
-const SAVED_AT = new Intl.DateTimeFormat('en-GB', {
-  dateStyle: 'long',
-  timeStyle: 'short',
-  timeZone: 'UTC',
-});
+const ROOM_TO_SIGN = '\n\n';
 
-export function drawTitleBlock(
-  pages: Pages,
-  title: string,
-  project: Project,
-  revision: CalcRevision,
-) {
+export function drawTitle(pages: Pages, title: string, project: Project, revision: CalcRevision) {
   const { scope, number, authorName, createdAt, note } = revision;
-  pages.paragraph({ text: 'Calculation report', font: 'semibold', colour: COLOURS.accent });
-  pages.title(title);
-  pages.paragraph({ text: `${scope.name} · ${scope.standard}`, colour: COLOURS.muted });
-  pages.space(10);
-  pages.rule();
-  const facts = {
-    Project: `${project.code} · ${project.name}`,
-    Revision: String(number),
-    Author: authorName,
-    Date: `${SAVED_AT.format(new Date(createdAt))} UTC`,
-    Note: note,
-    'Checked by': '\n\n',
-  };
-  const rows = Object.entries(facts).map(([label, value]) => ({
-    cells: [{ text: label, colour: COLOURS.muted }, value],
-  }));
-  drawTable(pages, [{ width: 70 }, {}], rows);
+  drawTitleBlock(pages, {
+    kind: 'Calculation report',
+    title,
+    subtitle: `${scope.name} · ${scope.standard}`,
+    facts: {
+      Project: `${project.code} · ${project.name}`,
+      Revision: String(number),
+      Author: authorName,
+      Date: writeTime(createdAt),
+      Note: note,
+      'Checked by': ROOM_TO_SIGN,
+    },
+  });
 }
 
 const VERDICT_HEIGHT = 40;

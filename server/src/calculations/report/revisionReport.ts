@@ -5,7 +5,7 @@ import { renderPdf } from '../../pdf/pages';
 import { readProject } from '../../projects/projects';
 import { findCalculation } from '../calculations';
 import { readRevision } from '../revisions';
-import { drawScope, drawTitleBlock, drawVerdict } from './frontMatter';
+import { drawScope, drawTitle, drawVerdict } from './frontMatter';
 import { drawChecks, drawInputs, drawWorking } from './tables';
 
 export async function revisionReport(
@@ -31,7 +31,7 @@ export async function revisionReport(
           : undefined,
     },
     (pages) => {
-      drawTitleBlock(pages, title, project, revision);
+      drawTitle(pages, title, project, revision);
       drawVerdict(pages, revision.checks);
       drawScope(pages, revision);
       drawInputs(pages, revision, previous);

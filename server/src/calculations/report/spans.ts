@@ -1,10 +1,6 @@
 import { splitSubscripts } from '@quoin/contract/calcTrace';
-import { COLOURS, SIZES } from '../../pdf/style';
+import { COLOURS } from '../../pdf/style';
 import type { Span } from '../../pdf/typesetter';
-
-export const SMALL = { size: SIZES.small, colour: COLOURS.muted };
-
-export const small = (text: string): Span => ({ text, ...SMALL });
 
 /** Without it, a multiplication dot is lost against a subscript. */
 const HAIR_SPACE = '\u200A';

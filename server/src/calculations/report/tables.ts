@@ -4,9 +4,9 @@ import { describeValue, inputGroups, withUnit } from '@quoin/contract/calcInputs
 import { calculationSheet, intermediateForms, type SheetStep } from '@quoin/contract/calcTrace';
 import type { CalcCheck, CalcInput, CalcRevision, Derivation } from '@quoin/contract/calculations';
 import type { Pages } from '../../pdf/pages';
-import { COLOURS } from '../../pdf/style';
+import { COLOURS, small, SMALL } from '../../pdf/style';
 import { drawTable, type Row } from '../../pdf/table';
-import { notation, signed, small, SMALL, verdictStyle } from './spans';
+import { notation, signed, verdictStyle } from './spans';
 
 const DESCRIPTION_WIDTH = 160;
 const USUAL_CHECK_HEIGHT = 36;

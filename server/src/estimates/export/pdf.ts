@@ -1,9 +1,8 @@
 import type { Estimate } from '@quoin/contract/estimates';
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
-import { small } from '../../calculations/report/spans';
 import { renderPdf, type Pages } from '../../pdf/pages';
-import { COLOURS, SIZES } from '../../pdf/style';
+import { COLOURS, SIZES, small } from '../../pdf/style';
 import { drawTable } from '../../pdf/table';
 import { drawTitleBlock, writeTime } from '../../pdf/titleBlock';
 import type { Span } from '../../pdf/typesetter';
