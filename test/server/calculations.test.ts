@@ -138,10 +138,9 @@ test('a mistyped id or revision number is not found', async () => {
 });
 
 test('a viewer reads and tries values but cannot save, and an outsider finds nothing', async () => {
-  const { viewer, outsider, project, list, path } = await newBeam();
+  const { viewer, outsider, list, path } = await newBeam();
   const calls = [
     [200, 'GET', list],
-    [200, 'GET', `/projects/${project.id}/current-revisions`],
     [200, 'GET', path],
     [200, 'GET', `${path}/revisions`],
     [200, 'GET', `${path}/revisions/1`],
@@ -184,33 +183,19 @@ test('a calculation can be previewed and solved before it is created', async () 
   assert.equal(value, 'IPE400');
 });
 
-test('pages give each calculation, its current revision and its history once', async () => {
-  const { editor, project, list, path } = await newBeam();
+test('pages give each calculation and each revision once', async () => {
+  const { editor, list, path } = await newBeam();
   for (const title of ['B2', 'B3']) await editor.post(list, { title, type: 'steel-beam' });
   for (const base of [1, 2, 3, 4]) await editor.post(`${path}/revisions`, edit({ gk: base }, base));
 
   const calculations = await everyPage(editor, list, 2);
-  const current = await everyPage(editor, `/projects/${project.id}/current-revisions`, 2);
   const history = await everyPage(editor, `${path}/revisions`, 2);
   assert.deepEqual(
     calculations.map(({ title }) => title),
     ['Beam B1', 'B2', 'B3'],
   );
   assert.deepEqual(
-    current.map(({ calculationId, number }) => [calculationId, number]),
-    calculations.map(({ id, currentRevision }) => [id, currentRevision]),
-  );
-  assert.deepEqual(
     history.map(({ number }) => number),
     [5, 4, 3, 2, 1],
   );
-});
-
-test('a project without calculations has no current revisions', async () => {
-  await newBeam();
-  const { viewer, project } = await server.newProject();
-  assert.deepEqual(await viewer.get(`/projects/${project.id}/current-revisions`), {
-    items: [],
-    nextCursor: null,
-  });
 });

@@ -22,7 +22,7 @@ import { findCalculation, listCalculations, presentCalculation } from './calcula
 import { withInputs } from './engine';
 import { Calculation } from './models';
 import { revisionReport } from './report/revisionReport';
-import { listCurrentRevisions, listRevisions, readRevision } from './revisions';
+import { listRevisions, readRevision } from './revisions';
 import { createCalculation, saveRevision } from './save';
 
 const NUMBER_MESSAGE = 'The revision must be a whole number from 1.';
@@ -82,16 +82,6 @@ export const getCalculations = route({
   query: pageQuerySchema,
   reply: pageSchema(calculationSchema),
   handle: ({ project, query }) => listCalculations(project.id, query),
-});
-
-export const getCurrentRevisions = route({
-  method: 'get',
-  path: '/projects/:id/current-revisions',
-  summary: 'List the current revision of each of a project’s calculations',
-  access: member('viewer'),
-  query: pageQuerySchema,
-  reply: pageSchema(revisionSchema),
-  handle: ({ project, query }) => listCurrentRevisions(project.id, query),
 });
 
 export const postCalculation = route({
