@@ -47,7 +47,9 @@ export function createApp(services: Services, features: Feature[]) {
   const app = express();
   app.set('trust proxy', services.settings.trustedProxies);
   app.set('etag', false);
-  app.use(requestLog(services), securityHeaders(services.settings), compression());
+  app.use(requestLog(services), securityHeaders(services.settings));
+  // A shorter reply crosses in one round trip as it is, and compressing it would only delay it.
+  app.use(compression({ threshold: '5kb' }));
   app.use('/assets', assets());
 
   // The phone keeps its own copy and clears it on sign-out. No other cache may hold a firm's data.
