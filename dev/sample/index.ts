@@ -2,6 +2,7 @@ import type { LocalServer } from '../localServer';
 import { addBudgets } from './budgets';
 import { addCalculations } from './calculations';
 import { addCostBook } from './costBook';
+import { addEstimates } from './estimates';
 import { foundFirm } from './firm';
 import { addPhotos } from './photos';
 import { addProcurement } from './procurement';
@@ -10,6 +11,7 @@ export async function addSampleFirm(server: LocalServer) {
   const firm = await foundFirm(server);
   await addCostBook(firm);
   await addCalculations(firm);
+  await addEstimates(firm);
   await addBudgets(firm, await addProcurement(firm));
   await addPhotos(firm);
   return firm;

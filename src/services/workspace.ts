@@ -1,5 +1,6 @@
 import type { User } from '@quoin/contract/accounts';
 import type { Credentials } from '@/auth/credentials';
+import { openEditing, type Editing } from '@/estimates/editing';
 import { createImageCache, type ImageCache } from '@/photos/imageCache';
 import { openIntake, type Intake } from '@/photos/intake';
 import { openQueue, type Queue } from '@/sync/queue';
@@ -24,6 +25,7 @@ export interface Workspace {
   packs: OfflinePacks;
   queue: Queue;
   drafts: Drafts;
+  editing: Editing;
   images: ImageCache;
   intake: Intake;
   /** Stops all work and empties the memory. What is stored stays. */
@@ -58,6 +60,7 @@ export async function openWorkspace(
     connection,
     clock,
   });
+  const editing = await openEditing(drafts, queue, cache, clock);
   const intake = openIntake(context, queue, drafts, clock);
 
   function catchUp() {
@@ -74,6 +77,7 @@ export async function openWorkspace(
     packs: createOfflinePacks(OFFLINE_LISTS, cache, shelves, clock),
     queue,
     drafts,
+    editing,
     images,
     intake,
     async close() {

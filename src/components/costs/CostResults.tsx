@@ -1,0 +1,139 @@
+import type { CostItem } from '@quoin/contract/costs';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Column, Row } from '@/components/Layout';
+import { ListBody } from '@/components/ListBody';
+import { LoadingState } from '@/components/LoadingState';
+import { Notice } from '@/components/Notice';
+import { useOnline } from '@/services/CoreProvider';
+import { useCostBook, useCostSearch } from '@/services/useCostSearch';
+import { SPACE, usePalette } from '@/theme';
+import { CostFilter } from './CostFilter';
+
+interface CostResultsProps {
+  projectId: string;
+  q: string;
+  renderItem: (item: CostItem) => ReactElement;
+  footer: ReactNode;
+}
+
+const NO_FILTERS = { unit: '', category: '' };
+
+export function CostResults({ projectId, q, renderItem, footer }: CostResultsProps) {
+  const online = useOnline();
+  const palette = usePalette();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const book = useCostBook(projectId);
+  const search = useCostSearch(projectId, { q, ...filters });
+  const { data, error, hasNextPage, isFetching, isPlaceholderData } = search;
+  const pages = online ? data?.pages : undefined;
+  const items = pages?.flatMap((page) => page.items) ?? [];
+  const hasBook = pages?.[0]?.costBookId !== null;
+  const mended = isPlaceholderData ? undefined : pages?.[0]?.correctedQuery;
+
+  const list = useRef<FlashListRef<CostItem>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [q, filters]);
+
+  function retry() {
+    void book.refetch();
+    void (search.isFetchNextPageError ? search.fetchNextPage() : search.refetch());
+  }
+
+  function whyEmpty() {
+    if (!online) {
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title="Cost search needs a connection"
+          message="It carries on by itself when the signal is back. Estimates on this phone can still be changed."
+        />
+      );
+    }
+    if (error)
+      return <ErrorState title="Could not search" message={error.message} onRetry={retry} />;
+    if (!pages || isPlaceholderData) return <LoadingState label="Searching" />;
+    if (!hasBook) {
+      return (
+        <EmptyState
+          icon="book-outline"
+          title="This project has no cost book"
+          message="An approver can choose one on the web, in the project’s settings."
+          action={{ label: 'Check again', icon: 'refresh', onPress: retry, busy: isFetching }}
+        />
+      );
+    }
+    const isFiltered = filters.unit !== '' || filters.category !== '';
+    if (!q && !isFiltered) {
+      return (
+        <EmptyState
+          icon="book-outline"
+          title="The cost book is empty"
+          message="An administrator can import rates on the web."
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="No items match"
+        message="Try fewer words, or the start of a code."
+        action={
+          isFiltered ? { label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) } : undefined
+        }
+      />
+    );
+  }
+
+  const header = online && hasBook && (
+    <>
+      <Row wrap>
+        <CostFilter
+          name="Unit"
+          choices={book.data?.units}
+          value={filters.unit}
+          onChange={(unit) => setFilters({ ...filters, unit })}
+        />
+        <CostFilter
+          name="Category"
+          choices={book.data?.categories}
+          value={filters.category}
+          onChange={(category) => setFilters({ ...filters, category })}
+        />
+        {isPlaceholderData && <ActivityIndicator aria-label="Searching" color={palette.accent} />}
+      </Row>
+      {mended ? (
+        <Notice tone="accent" icon="sparkles" title={`Showing results for “${mended}”`} />
+      ) : null}
+    </>
+  );
+
+  const more = search.isFetchNextPageError ? (
+    <Notice tone="danger" message={error?.message} action={{ label: 'Retry', onPress: retry }} />
+  ) : (
+    <ActivityIndicator aria-label="Loading more items" color={palette.accent} />
+  );
+
+  return (
+    <ListBody
+      ref={list}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderItem(item)}
+      header={header}
+      empty={items.length === 0 ? whyEmpty() : undefined}
+      footer={footer}
+      keyboardDismissMode="on-drag"
+      onEndReachedThreshold={2}
+      onEndReached={() =>
+        hasNextPage && !isFetching && !search.isFetchNextPageError && search.fetchNextPage()
+      }
+      ListFooterComponent={
+        pages && hasNextPage ? <Column style={{ paddingTop: SPACE.lg }}>{more}</Column> : undefined
+      }
+    />
+  );
+}

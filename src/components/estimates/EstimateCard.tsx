@@ -1,0 +1,33 @@
+import type { Project } from '@quoin/contract/projects';
+import { router } from 'expo-router';
+import { Row } from '@/components/Layout';
+import { LinkRow } from '@/components/LinkRow';
+import { Text } from '@/components/Text';
+import { estimateLink } from '@/estimates/links';
+import type { ListEntry } from '@/estimates/listEntries';
+import { formatAgo } from '@/lib/dates';
+import { plural } from '@/lib/plural';
+import { useNow } from '@/lib/useNow';
+import { StandingBadge } from './StandingBadge';
+import { totalText } from './wording';
+
+export function EstimateCard({ entry, project }: { entry: ListEntry; project: Project }) {
+  const { id, name, lineCount, updatedAt, standing, saved } = entry;
+  const facts = [plural(lineCount, 'line'), saved?.updatedByName, formatAgo(updatedAt, useNow())];
+  return (
+    <LinkRow
+      title={name}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      onPress={() => router.navigate(estimateLink(project.id, id))}
+    >
+      <Row wrap>
+        {!saved && <StandingBadge standing={standing} />}
+        {(saved || standing === 'pending') && (
+          <Text variant="figure" tone={saved ? 'accent' : 'neutral'}>
+            {totalText(saved?.total, project.currency)}
+          </Text>
+        )}
+      </Row>
+    </LinkRow>
+  );
+}

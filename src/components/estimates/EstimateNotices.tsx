@@ -1,0 +1,102 @@
+import { Notice } from '@/components/Notice';
+import { isOvertaken, stuckSave } from '@/estimates/unsynced';
+import { plural } from '@/lib/plural';
+import { useOnline, useWorkspace } from '@/services/CoreProvider';
+import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
+import { useStore } from 'zustand';
+import type { Editor } from './WithEstimate';
+
+export function EstimateNotices(editor: Editor) {
+  const isStorageFull = useStore(useWorkspace().editing.store, (state) => state.isStorageFull);
+  return (
+    <>
+      {isStorageFull && editor.estimate.unsynced.draft && (
+        <Notice
+          tone="danger"
+          title="The draft would not survive a restart"
+          message={STORAGE_FULL_MESSAGE}
+        />
+      )}
+      <SaveNotice {...editor} />
+      <PricingNotice {...editor} />
+      <RatesNotice {...editor} />
+    </>
+  );
+}
+
+function SaveNotice({ estimate: { standing, unsynced, saved } }: Editor) {
+  const reason = stuckSave(unsynced)?.lastError;
+  if (standing === 'failed')
+    return <Notice tone="danger" title="The server did not take it" message={reason} />;
+  if (standing === 'conflict')
+    return <Notice tone="danger" title="Your changes are not saved yet" message={reason} />;
+  if (standing === 'pending') {
+    return (
+      <Notice
+        tone="warning"
+        icon="time"
+        title="Waiting to sync"
+        message="It is sent as soon as the server can be reached, and the totals follow."
+      />
+    );
+  }
+  if (!saved || !isOvertaken(unsynced, saved)) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="people"
+      title={`${saved.updatedByName} has saved a newer version`}
+      message="When you save, you can compare the two and keep the work of both."
+    />
+  );
+}
+
+function PricingNotice({ estimate: { standing }, prices: { totals, error, retry } }: Editor) {
+  const online = useOnline();
+  if (totals || standing !== 'draft') return null;
+  if (!online)
+    return <Notice message="Totals follow when you are back online. You can save now." />;
+  if (!error) return null;
+  return (
+    <Notice
+      tone="danger"
+      title="The totals could not be worked out"
+      message={error.message}
+      action={{ label: 'Retry', icon: 'refresh', onPress: retry }}
+    />
+  );
+}
+
+function RatesNotice({ estimate: { content, standing, change }, prices, canEdit }: Editor) {
+  const count = (kind: string) =>
+    content.lines.filter((line) => prices.figuresOf(line).bookChange?.kind === kind).length;
+  const setReprice = (label: string, reprice: boolean) =>
+    canEdit ? { label, onPress: () => change(() => ({ reprice })) } : undefined;
+
+  if (content.reprice) {
+    const left = count('unit');
+    return (
+      <Notice
+        tone="accent"
+        icon="swap-vertical"
+        title="Repriced at today’s rates"
+        message={
+          left > 0
+            ? `${plural(left, 'line keeps its', 'lines keep their')} rate, as the unit has changed.`
+            : undefined
+        }
+        action={standing === 'pending' ? undefined : setReprice('Keep the saved rates', false)}
+      />
+    );
+  }
+  const moved = count('rate');
+  if (moved === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="swap-vertical"
+      title={`${plural(moved, 'rate has', 'rates have')} moved in the cost book`}
+      action={setReprice('Reprice at today’s rates', true)}
+    />
+  );
+}

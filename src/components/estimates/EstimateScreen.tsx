@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Segments } from '@/components/Segments';
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { Text } from '@/components/Text';
+import { estimatesLink } from '@/estimates/links';
+import { formatAgo } from '@/lib/dates';
+import { useNow } from '@/lib/useNow';
+import { useWorkspace } from '@/services/CoreProvider';
+import { EstimateMenu } from './EstimateMenu';
+import { EstimateNotices } from './EstimateNotices';
+import { Lines } from './Lines';
+import { Markups } from './Markups';
+import { ShareEstimate } from './ShareEstimate';
+import { StandingBadge } from './StandingBadge';
+import { TotalBar } from './TotalBar';
+import { WithEstimate, type Editor, type EstimateParams } from './WithEstimate';
+
+export function EstimateScreen(params: EstimateParams) {
+  return (
+    <WithEstimate key={params.estimateId} {...params}>
+      {(editor) => <OpenEditor {...editor} />}
+    </WithEstimate>
+  );
+}
+
+function OpenEditor(editor: Editor) {
+  const { projectId, content, saved, standing } = editor.estimate;
+  const { cache } = useWorkspace();
+  const now = useNow();
+  const [part, setPart] = useState<'lines' | 'markups'>('lines');
+  const body = { footer: <TotalBar {...editor} />, onRefresh: () => cache.refresh(projectId) };
+  const notices = <EstimateNotices {...editor} />;
+
+  return (
+    <Screen
+      title={content.name}
+      back={{ label: 'Estimates', href: estimatesLink(projectId) }}
+      summary={
+        <>
+          <StandingBadge standing={standing} />
+          {saved && standing === 'synced' && (
+            <Text variant="caption">
+              {`v${saved.serverVersion} · ${saved.updatedByName} · ${formatAgo(saved.updatedAt, now)}`}
+            </Text>
+          )}
+        </>
+      }
+      banner={<OfflineBanner projectId={projectId} />}
+      actions={
+        <>
+          <ShareEstimate {...editor} />
+          <EstimateMenu {...editor} />
+        </>
+      }
+      pinned={
+        <Segments
+          label="Parts of the estimate"
+          options={[
+            { value: 'lines', label: `Lines (${content.lines.length})` },
+            { value: 'markups', label: `Mark-ups (${content.markups.length})` },
+          ]}
+          value={part}
+          onChange={setPart}
+        />
+      }
+    >
+      {part === 'lines' ? (
+        <Lines editor={editor} notices={notices} {...body} />
+      ) : (
+        <ScrollBody {...body}>
+          {notices}
+          <Markups {...editor} />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}

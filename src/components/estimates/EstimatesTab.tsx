@@ -1,0 +1,51 @@
+import { hasRole, type Project } from '@quoin/contract/projects';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button, type ButtonProps } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ListBody } from '@/components/ListBody';
+import { QueryContent } from '@/components/sync/QueryContent';
+import { costSearchLink } from '@/estimates/links';
+import { useEstimateList } from '@/services/useEstimates';
+import { EstimateCard } from './EstimateCard';
+import { NewEstimateSheet } from './NewEstimateSheet';
+
+export function EstimatesTab({ project }: { project: Project }) {
+  const list = useEstimateList(project.id);
+  const [isNaming, setNaming] = useState(false);
+  const search: ButtonProps = {
+    label: 'Search costs',
+    icon: 'search',
+    onPress: () => router.navigate(costSearchLink(project.id)),
+  };
+
+  return (
+    <>
+      <QueryContent query={list} what="the estimates">
+        {(entries) => (
+          <ListBody
+            spaced
+            data={entries}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <EstimateCard entry={item} project={project} />}
+            header={entries.length > 0 && <Button variant="secondary" {...search} />}
+            empty={
+              <EmptyState
+                icon="receipt-outline"
+                title="No estimates – search the cost database to start."
+                action={search}
+              />
+            }
+            onRefresh={list.refetch}
+            floatingAction={
+              hasRole(project.myRole, 'editor')
+                ? { icon: 'add', label: 'New estimate', onPress: () => setNaming(true) }
+                : undefined
+            }
+          />
+        )}
+      </QueryContent>
+      {isNaming && <NewEstimateSheet projectId={project.id} onClose={() => setNaming(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { totalText } from './wording';
+
+export function GrandTotal({ total, currency }: { total: string | undefined; currency: string }) {
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`Total ${totalText(total, currency)}`}
+      aria-live="polite"
+      spread
+      wrap
+      gap="xs"
+    >
+      <Text variant="strong">Total</Text>
+      <Text variant="figureLarge" tone={total ? undefined : 'neutral'}>
+        {totalText(total, currency)}
+      </Text>
+    </Row>
+  );
+}

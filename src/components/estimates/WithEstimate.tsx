@@ -1,0 +1,47 @@
+import { hasRole, type Project } from '@quoin/contract/projects';
+import type { ReactNode } from 'react';
+import { LoadingState } from '@/components/LoadingState';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { QueryContent } from '@/components/sync/QueryContent';
+import { estimatesLink } from '@/estimates/links';
+import { useProject } from '@/services/projects';
+import { useEstimate, type OpenEstimate } from '@/services/useEstimates';
+import { usePrices, type Prices } from '@/services/usePrices';
+
+export type EstimateParams = { projectId: string; estimateId: string };
+
+export interface Editor {
+  project: Project;
+  estimate: OpenEstimate;
+  prices: Prices;
+  currency: string;
+  canEdit: boolean;
+}
+
+interface WithEstimateProps extends EstimateParams {
+  children: (editor: Editor) => ReactNode;
+}
+
+/** Finds what an estimate's screens need, and stands in for them until it is there. */
+export function WithEstimate({ projectId, estimateId, children }: WithEstimateProps) {
+  const project = useProject(projectId);
+  const known = useEstimate(projectId, estimateId);
+  const prices = usePrices(known);
+  const { content, error, refetch } = known;
+
+  if (project && content) {
+    const { currency, myRole } = project;
+    const estimate = { ...known, content };
+    return children({ project, estimate, prices, currency, canEdit: hasRole(myRole, 'editor') });
+  }
+  return (
+    <Screen title="Estimate" back={{ label: 'Estimates', href: estimatesLink(projectId) }}>
+      <ScrollBody>
+        <QueryContent query={{ data: undefined, error, refetch }} what="this estimate">
+          {() => <LoadingState />}
+        </QueryContent>
+      </ScrollBody>
+    </Screen>
+  );
+}

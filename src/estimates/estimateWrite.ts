@@ -1,0 +1,52 @@
+import { estimateSchema, type Estimate } from '@quoin/contract/estimates';
+import { z } from 'zod';
+import { plural } from '@/lib/plural';
+import { cacheEstimate } from '@/services/estimates';
+import type { QueueItem, Write } from '@/sync/queueItem';
+import type { WriteKind } from '@/sync/writeKind';
+import { choicesSchema, contentSchema, sameChoices, toRequest } from './content';
+import { conflictLink, estimateLink } from './links';
+
+export const estimateEditSchema = z.object({
+  estimateId: z.string(),
+  /** What the editor showed before the first change, earlier queued saves included. */
+  base: choicesSchema,
+  content: contentSchema,
+});
+export type EstimateEdit = z.infer<typeof estimateEditSchema>;
+
+export type QueuedSave = QueueItem<EstimateEdit, Estimate>;
+
+/**
+ * Moves an edit on to a later version that holds just what the edit started from. A save replaces
+ * the whole estimate, so moving it on to any other version would undo a colleague's work.
+ */
+export function movedOnTo(write: Write<EstimateEdit>, estimate: Estimate) {
+  return write.baseVersion < estimate.serverVersion && sameChoices(write.payload.base, estimate)
+    ? { ...write, baseVersion: estimate.serverVersion }
+    : undefined;
+}
+
+export const estimateWrite: WriteKind<EstimateEdit, Estimate, Estimate> = {
+  name: 'estimate',
+  payload: estimateEditSchema,
+  current: estimateSchema,
+  records: ({ estimateId }) => [estimateId],
+
+  send({ projectId, baseVersion, payload: { estimateId, content } }, { post }) {
+    const request = { ...toRequest(projectId, estimateId, content), baseVersion };
+    return post('/estimates', estimateSchema, request);
+  },
+
+  advance: (later, _accepted, estimate) => movedOnTo(later, estimate),
+
+  accept: (estimate, _write, { cache }) => cacheEstimate(cache, estimate),
+
+  describe: ({ content: { name, lines } }) => ({
+    title: name,
+    detail: `Estimate with ${plural(lines.length, 'line')}`,
+  }),
+
+  route: ({ projectId, state, payload }) =>
+    (state === 'conflict' ? conflictLink : estimateLink)(projectId, payload.estimateId),
+};

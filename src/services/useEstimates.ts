@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { contentOf, type Content } from '@/estimates/content';
+import { estimateWrite } from '@/estimates/estimateWrite';
+import { listEntries } from '@/estimates/listEntries';
+import { latestEdit, standingOf } from '@/estimates/unsynced';
+import { useQueueItems } from '@/sync/useQueue';
+import { useWorkspace } from './CoreProvider';
+import { estimateQuery, estimatesQuery } from './estimates';
+import { useStored } from './useStored';
+
+/** Drafts and queued saves show even where the server's list has never been fetched. */
+export function useEstimateList(projectId: string) {
+  const { data, error, refetch } = useStored(estimatesQuery(projectId));
+  const saves = useQueueItems(estimateWrite, { projectId });
+  const allDrafts = useStore(useWorkspace().editing.store, (state) => state.drafts);
+  const drafts = Object.values(allDrafts).filter((draft) => draft.projectId === projectId);
+  const entries = listEntries(data ?? [], saves, drafts);
+  return { data: data || entries.length > 0 ? entries : undefined, error, refetch };
+}
+
+/** An estimate as this phone knows it. `content` is undefined until there is any to show. */
+export function useEstimate(projectId: string, estimateId: string, { isNew = false } = {}) {
+  const { editing } = useWorkspace();
+  const saves = useQueueItems(estimateWrite, { projectId, record: estimateId });
+  const draft = useStore(editing.store, (state) => state.drafts[estimateId]);
+  const unsynced = { saves, draft };
+  const edit = latestEdit(unsynced);
+
+  const isListed = useStored(estimatesQuery(projectId)).data?.some(({ id }) => id === estimateId);
+  const enabled = isListed || (edit ? edit.baseVersion > 0 : !isNew);
+  const {
+    data: saved,
+    error,
+    refetch,
+  } = useStored(estimateQuery(projectId, estimateId), {
+    enabled,
+  });
+  const savedContent = useMemo(() => saved && contentOf(saved), [saved]);
+
+  return {
+    projectId,
+    estimateId,
+    saved,
+    unsynced,
+    standing: standingOf(unsynced),
+    content: edit?.payload.content ?? savedContent,
+    error,
+    refetch,
+    change: (changes: (content: Content) => Partial<Content>) =>
+      void editing.change({ projectId, estimateId, saved }, changes),
+  };
+}
+
+export type KnownEstimate = ReturnType<typeof useEstimate>;
+export type OpenEstimate = KnownEstimate & { content: Content };
