@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const ROWS_PER_TURN = 1000;
+const TURN_MS = 8;
+const ITEMS_BETWEEN_CLOCK_READS = 32;
 
 /** A loop that lets the server answer other requests as it goes. */
 export async function eachPaced<Item>(
@@ -8,8 +9,12 @@ export async function eachPaced<Item>(
   visit: (item: Item, index: number) => void,
 ): Promise<void> {
   let index = 0;
+  let turnEnds = performance.now() + TURN_MS;
   for (const item of items) {
     visit(item, index);
-    if (++index % ROWS_PER_TURN === 0) await setImmediate();
+    if (++index % ITEMS_BETWEEN_CLOCK_READS === 0 && performance.now() > turnEnds) {
+      await setImmediate();
+      turnEnds = performance.now() + TURN_MS;
+    }
   }
 }

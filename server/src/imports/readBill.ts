@@ -1,11 +1,12 @@
 import type { ImportOptions } from '@quoin/contract/imports';
 
 import { lineTotal, sumAmounts } from '../money';
+import { roughNumber } from './cells/numbers';
 import { saysSummary } from './cells/words';
 import { Findings } from './findings';
 import { billColumns } from './layout/billColumns';
 import { chooseGrids, columnsFor, narrowed } from './layout/chooseGrids';
-import { hasFigures } from './layout/contents';
+
 import type { Grid } from './layout/grid';
 import { eachPaced } from './pacing';
 import { findDecimalMark } from './rows/decimalMark';
@@ -14,14 +15,17 @@ import { Table } from './rows/table';
 import { readWorkRows, type WorkRow } from './rows/workRows';
 import type { BillFile, FileBillRow } from './types';
 
-const isPriced = (grid: Grid) => columnsFor(grid, 'rate', 'amount').some(hasFigures);
+const priceCount = (grid: Grid) =>
+  columnsFor(grid, 'rate', 'amount').flatMap(({ sample }) => sample.filter(roughNumber)).length;
 const descriptions = (grid: Grid) =>
   columnsFor(grid, 'description').flatMap(({ sample }) => sample.filter(Boolean));
 
-/** The unpriced form that a priced sheet was filled in from. */
+/** The form that a priced sheet was filled in from. It may fix a price or two itself. */
 function isBlankForm(grid: Grid, rivals: Grid[]): boolean {
-  if (isPriced(grid)) return false;
-  const priced = new Set(rivals.filter(isPriced).flatMap(descriptions));
+  const prices = priceCount(grid);
+  const priced = new Set(
+    rivals.filter((rival) => priceCount(rival) > 5 * prices).flatMap(descriptions),
+  );
   const own = descriptions(grid);
   return own.filter((text) => priced.has(text)).length > 0.8 * own.length;
 }

@@ -4,7 +4,7 @@ import Big from 'big.js';
 import { toAmount } from '../money';
 import { isNumber } from './cells/numbers';
 import { isErrorText } from './cells/text';
-import { isTotalName, saysNothing, saysTotal } from './cells/words';
+import { isTotalName, saysTotal } from './cells/words';
 import { type Row, UNCALCULATED } from './files/sheet';
 import { Findings, SKIPPED } from './findings';
 import { chooseGrids, columnsFor, narrowed } from './layout/chooseGrids';
@@ -16,6 +16,7 @@ import { quoted, spotName } from './refusals';
 import { findDecimalMark } from './rows/decimalMark';
 import { Outline } from './rows/outline';
 import { RateDates } from './rows/rateDates';
+import { withRepeatMark } from './rows/refs';
 import { Table } from './rows/table';
 import type { CostBookFile, FileCostItem } from './types';
 
@@ -27,7 +28,7 @@ function costBookGrids(grids: Grid[]) {
 function whyNoRate(table: Table, row: Row): string {
   const text = table.text(row, 'rate');
   if (text === '') return SKIPPED.noRate;
-  const isWords = !/\d/.test(text) || /\p{L}{3}.* .*\p{L}{3}/u.test(text) || saysNothing(text);
+  const isWords = !/\d/.test(text) || /(^| )\p{L}{2,}( |$)/u.test(text);
   if (text === UNCALCULATED || !(isWords || isErrorText(text)))
     throw table.notANumber(row, table.fields.rate);
   return `It has no rate: the cell holds ${quoted(text)}.`;
@@ -38,6 +39,14 @@ async function readItems(table: Table, dates: RateDates, add: (item: FileCostIte
   const sheet = grid.sheet.name;
   const skip = (row: number, reason: string) => findings.skip({ sheet, row }, reason);
   const outline = new Outline('costBook', ({ row }) => skip(row, SKIPPED.noRate));
+
+  // Sub-items with no code of their own share their parent's, and are told apart as refs are.
+  const uses = new Map<string, number>();
+  function subItemCode(code: string) {
+    const use = (uses.get(code) ?? 0) + 1;
+    uses.set(code, use);
+    return use > 1 ? withRepeatMark(code, use) : code;
+  }
 
   await table.eachRow((row) => {
     const code = table.identifier(row, 'code');
@@ -67,7 +76,7 @@ async function readItems(table: Table, dates: RateDates, add: (item: FileCostIte
     add({
       sheet,
       row: row.number,
-      code: table.checked(row, 'code', placed.ref),
+      code: table.checked(row, 'code', placed.ref === code ? code : subItemCode(placed.ref)),
       description: table.checked(row, 'description', placed.description),
       unit: table.checked(row, 'unit', unit),
       category: table.checked(row, 'category', table.text(row, 'category')) || placed.section,

@@ -1,40 +1,67 @@
 import Big from 'big.js';
 
-import { lineTotal, sumAmounts } from '../money';
+import { cellText, oneOf } from './cells/text';
 import { Findings } from './findings';
-import { pickWork, workColumns } from './layout/billColumns';
+import { pickWork, WORK_FIELDS } from './layout/billColumns';
 import { chooseGrids, columnsFor, narrowed } from './layout/chooseGrids';
-import { hasFigures } from './layout/contents';
+import { ColumnPicker } from './layout/columnPicker';
+import { hasFigures, isEmpty, isNumeric } from './layout/contents';
 import type { Grid } from './layout/grid';
 import { chooseSuppliers, findOffers, type QuotationOptions } from './layout/supplierColumns';
+import { SUPPLIER_HEADINGS } from './layout/vocabulary';
 import { eachPaced } from './pacing';
 import { quoted } from './refusals';
 import { findDecimalMark } from './rows/decimalMark';
-import { makeRefsUnique } from './rows/refs';
-import { Table } from './rows/table';
+import { cellIn, Table } from './rows/table';
+import { type QuotedList, tabulate } from './rows/tabulate';
 import { type Price, readWorkRows, type WorkRow } from './rows/workRows';
-import type { FileQuotationRow, FileSupplier, QuotationFile, SupplierColumn } from './types';
+import type { QuotationFile, SupplierColumn } from './types';
+
+const headsSuppliers = oneOf(SUPPLIER_HEADINGS);
 
 function quotationGrids(grids: Grid[]) {
   return narrowed(
     grids,
     (grid) => columnsFor(grid, 'quantity').length > 0,
     (grid) => columnsFor(grid, 'rate').some(hasFigures),
+    (grid) => grid.columns.some(({ owner }) => owner),
   );
 }
 
 function openTable(grid: Grid, options: QuotationOptions, findings: Findings) {
-  const picker = workColumns(grid, options.columns);
+  const picker = new ColumnPicker(grid, []);
+  picker.obey(options.columns, WORK_FIELDS);
   pickWork(picker);
-  const fields = picker.finish();
+  const { fields } = picker;
+  if (!fields.ref && !fields.description) {
+    throw picker.question('description', 'no column was found for the ref or the description.');
+  }
   const offers = findOffers(picker);
-  const chosen = chooseSuppliers(grid, offers, options);
+  // Some tabulations give each bid a row of its own, with the bidder's name in a column.
+  const names =
+    offers.some(({ rate }) => rate.owner) || !offers.some(({ name }) => name === null)
+      ? undefined
+      : picker
+          .free()
+          .find(
+            (column) => headsSuppliers(column.heading) && !isNumeric(column) && !isEmpty(column),
+          );
+  const chosen = chooseSuppliers(grid, offers, {
+    ...options,
+    supplierName: options.supplierName ?? names?.label,
+  });
   const candidates = offers.map(({ rate, name, isEstimate }): SupplierColumn => {
     const supplier = chosen.find((offer) => offer.rate === rate);
     return { column: rate.label, name: supplier?.name ?? name, isEstimate, chosen: !!supplier };
   });
-  const numbers = [fields.quantity, ...chosen.flatMap(({ rate, amount }) => [rate, amount])];
-  return { grid, table: new Table(grid, fields, findings), chosen, candidates, numbers };
+  return {
+    grid,
+    table: new Table(grid, fields, findings),
+    chosen,
+    candidates,
+    names: chosen.length === 1 && !options.supplierName ? names : undefined,
+    numbers: [fields.quantity, ...chosen.flatMap(({ rate, amount }) => [rate, amount])],
+  };
 }
 
 /** Suppliers often price a lump sum in the amount column alone. */
@@ -51,12 +78,34 @@ function quotedRate(
   return table.bounded(source, 'rate', undefined, Big(amount).div(quantity).toFixed());
 }
 
-/** A supplier who leaves lines out must not look cheapest. */
-function lowestTotal(suppliers: FileSupplier[]): string {
-  const [lowest] = suppliers.toSorted(
-    (a, b) => b.pricedRows - a.pricedRows || Big(a.total).cmp(b.total),
-  );
-  return lowest?.total ?? '0.00';
+/** A table's rows: one list, or one for each bidder where a column names them. */
+async function readLists({
+  table,
+  chosen,
+  names,
+}: ReturnType<typeof openTable>): Promise<QuotedList[]> {
+  const lists = new Map<string, QuotedList>();
+  let bidder = '';
+  await eachPaced(await readWorkRows(table, chosen), (row) => {
+    bidder = cellText(cellIn(row.source, names)).slice(0, 200) || bidder;
+    if (names && !bidder) throw table.refusal(row.source, names, 'the supplier is not named.');
+    const rates = new Map<string, string | null>();
+    chosen.forEach(({ name }, index) => {
+      const price = row.prices[index];
+      rates.set(bidder || name, price ? quotedRate(table, row, price) : null);
+    });
+    const list = lists.get(bidder) ?? {
+      columns: new Map(chosen.map(({ name, rate }) => [bidder || name, rate.label])),
+      rows: [],
+    };
+    lists.set(bidder, list);
+    list.rows.push({
+      ...row.item,
+      rates,
+      isRateOnly: row.prices.some(({ kind }) => kind === 'rateOnly'),
+    });
+  });
+  return [...lists.values()];
 }
 
 export async function readQuotations(
@@ -65,51 +114,19 @@ export async function readQuotations(
 ): Promise<QuotationFile> {
   const findings = new Findings();
   const grids = await chooseGrids(path, options, findings, quotationGrids);
-  const sheets = grids.map((grid) => openTable(grid, options, findings));
-  findings.decimal = options.decimal ?? (await findDecimalMark(sheets));
+  const tables = grids.map((grid) => openTable(grid, options, findings));
+  findings.decimal = options.decimal ?? (await findDecimalMark(tables));
 
-  const bids = new Map(
-    sheets
-      .flatMap(({ chosen }) => chosen)
-      .map(({ name, rate }) => [
-        name,
-        { column: rate.label, pricedRows: 0, lines: [] as string[] },
-      ]),
-  );
-  const rows: FileQuotationRow[] = [];
-  for (const { table, chosen } of sheets) {
-    const positions = new Map(chosen.map(({ name }, index) => [name, index]));
-    await eachPaced(await readWorkRows(table, chosen), (row) => {
-      const rates = [...bids].map(([name, bid]) => {
-        const price = row.prices[positions.get(name) ?? -1];
-        const rate = price ? quotedRate(table, row, price) : null;
-        if (rate === null) return null;
-        bid.pricedRows++;
-        if (price?.kind !== 'rateOnly') bid.lines.push(lineTotal(row.item.quantity ?? 1, rate));
-        return rate;
-      });
-      const section = row.item.section ?? (sheets.length > 1 ? row.item.sheet : null);
-      rows.push({ ...row.item, section, rates });
-    });
-  }
-  makeRefsUnique(rows);
+  const lists: QuotedList[] = [];
+  for (const table of tables) lists.push(...(await readLists(table)));
+  if (tables.length > 1) for (const row of lists.flat()) row.section ??= row.sheet;
+  const { rows, suppliers, lowestTotal } = await tabulate(lists);
 
-  const suppliers = [...bids].map(([name, { lines, ...bid }]) => ({
-    ...bid,
-    name,
-    total: sumAmounts(lines),
-  }));
-  const candidates = new Map(
-    sheets.flatMap((sheet) => sheet.candidates).map((each) => [each.column, each]),
+  const byColumn = new Map(
+    tables.flatMap((table) => table.candidates).map((each) => [each.column, each]),
   );
-  const left = [...candidates.values()]
-    .filter(({ chosen }) => !chosen)
-    .map(({ column }) => quoted(column));
+  const candidates = [...byColumn.values()];
+  const left = candidates.filter(({ chosen }) => !chosen).map(({ column }) => quoted(column));
   if (left.length > 0) findings.note(`Columns not read as suppliers: ${left.join(', ')}`);
-  return {
-    candidates: [...candidates.values()],
-    suppliers,
-    rows,
-    report: findings.report(rows.length, lowestTotal(suppliers)),
-  };
+  return { candidates, suppliers, rows, report: findings.report(rows.length, lowestTotal) };
 }

@@ -38,6 +38,7 @@ function withMonthName(name: string, [first = '', second, ...rest]: string[]) {
 
 /** The date as written, as YYYY-MM-DD: no time zone moves it. A month alone means its first day. */
 export function parseDate(text: string, order: DateOrder): string | undefined {
+  if (text.length > 60) return undefined;
   if (/^[2-7]\d{4}(\.\d+)?$/.test(text)) {
     const [year, month, day] = dateFromSerial(Number(text));
     return calendarDate(year, month, day);

@@ -45,7 +45,7 @@ export function parseNumber(text: string, mark: DecimalMark): string | undefined
     const fraction = bare[2]?.replace(/0+$/, '');
     return fraction ? `${bare[1]}.${fraction}` : bare[1];
   }
-  if (text.length > MAX_LENGTH || !/\d/.test(text)) return undefined;
+  if (text.length > MAX_LENGTH || !/\p{Nd}/u.test(text)) return undefined;
 
   const [, before, body = '', exponent = '', percent, after] =
     SHAPE.exec(withoutDressing(text)) ?? [];

@@ -20,28 +20,32 @@ export const saysIncluded = (text: string) =>
 
 export const saysRateOnly = oneOf('rate only, rates only, ro, qro, nur ep, nep, pm, pour memoire');
 
-const isNothingWord =
-  oneOf(`n/a, nil, none, null, nan, tba, tbc, tbd, poa, on request, price on application, no bid, nb,
-  no quote, nq, not quoted, not priced, no price, unpriced, not applicable, not used, not required, not included, nic,
-  excl, excluded, by others, by client, by owner, omit, omitted, deleted, void, as required, as reqd, varies,
-  prov, provisional, regret, declined, x, xx, xxx, xxxx`);
+const isNothingWord = oneOf(`n/a, nil, none, null, nan, tba, tbc, tbd, poa, on request, nb, nq, nic,
+  price on application, unpriced, excl, excluded, omit, omitted, deleted, void, varies, prov,
+  provisional, regret, declined, withdrawn, non-responsive, x, xx, xxx, xxxx`);
+/** No bid, not quoted, by others, as required, see note. */
+const EXCUSE = /^(no|not|by|as|see) \D+$/i;
 const BLANK_TO_FILL = new RegExp(`^${CURRENCY}?[-\\u2010-\\u2015_.…*? ]*${CURRENCY}?$`, 'iu');
 
 /** A dash, a line to write on, a lone currency sign, or words such as "No bid". */
-export const saysNothing = (text: string) => BLANK_TO_FILL.test(text) || isNothingWord(text);
+export const saysNothing = (text: string) =>
+  BLANK_TO_FILL.test(text) || EXCUSE.test(text) || isNothingWord(text);
 
 const TOTAL_NAMES = `total, totals, subtotal, subtotals, sub total, grand total, totale, totaal, subtotaal, sous total,
   summe, zwischensumme, gesamtsumme, titelsumme, übertrag, soma, suma, итого, всего, razem, toplam, jumlah, 合计, 小计, 合計, 小計`;
 
 export const isTotalName = oneOf(`${TOTAL_NAMES}, sum, say, say rs, c/f, b/f`);
 
-const TOTAL_WORDS =
-  anyPhrase(`${TOTAL_NAMES}, carried forward, carried fwd, carry forward, carried over, brought forward,
-  brought fwd, carried to, to summary, to collection, to general summary, to main summary, from page, c/f, b/f, c/fwd, b/fwd,
-  tender sum, contract sum, form of tender, à reporter`);
+const CARRIED =
+  anyPhrase(`carried forward, carried fwd, carry forward, carried over, brought forward,
+  brought fwd, to summary, to collection, to general summary, to main summary, to grand summary,
+  to final summary, to bill summary, to form of tender, c/fwd, b/fwd, à reporter`);
+const TOTAL = anyPhrase(`${TOTAL_NAMES}, from page, c/f, b/f, tender sum, contract sum`);
+
+export const saysCarried = (text: string) => text.length < 160 && CARRIED.test(folded(text));
 
 export const saysTotal = (text: string) =>
-  text.length < 160 && (TOTAL_WORDS.test(folded(text)) || isTotalName(text));
+  text.length < 160 && (TOTAL.test(folded(text)) || isTotalName(text) || saysCarried(text));
 
 const ADDITIONS = anyPhrase(
   'vat, gst, sales tax, tax, bdi, iva, tva, mwst, ust, btw, ндс, discount',
@@ -67,8 +71,11 @@ export const namesPart = (text: string) =>
 
 /** A sentence addressed to the tenderer, as against the name of some work. */
 export const isPreamble = (text: string) =>
-  /^(notes?|nb)\b/i.test(text) ||
+  /^(general |pricing |user )?(notes?|nb|preambles?)\b/i.test(text) ||
   (/^[\d.() ]*(the|all|any|this|these|rates?|prices?|quantities|tenderers?|contractors?|bidders?)\b/i.test(
     text,
   ) &&
     /\b(shall|must|is|are|will|should|to include|includes?)\b/i.test(text));
+
+export const isSentence = (text: string) =>
+  text.split(' ').length > 3 && /(?<!etc)\.$|\b(shall|must|deemed|are|is)\b/i.test(text);

@@ -3,11 +3,22 @@ import type { Row } from '../files/sheet';
 import { highest } from './contents';
 import type { Column } from './grid';
 import { meaningsOf, NAMED, withoutCurrency, WORDED } from './headings';
-import { COMPANY_WORDS, ESTIMATE_COLUMNS, STATISTIC_COLUMNS } from './vocabulary';
+import {
+  COMPANY_WORDS,
+  ESTIMATE_NAMES,
+  ESTIMATE_WORDS,
+  FILLER_WORDS,
+  STATISTIC_NAMES,
+} from './vocabulary';
 
 const COMPANY = anyPhrase(COMPANY_WORDS);
-const ESTIMATE = anyPhrase(ESTIMATE_COLUMNS);
-const STATISTIC = anyPhrase(STATISTIC_COLUMNS);
+const ESTIMATE = anyPhrase(ESTIMATE_WORDS);
+const ESTIMATE_NAME = anyPhrase(ESTIMATE_NAMES);
+const STATISTIC = anyPhrase(STATISTIC_NAMES);
+const NOBODYS_NAME = new RegExp(
+  anyPhrase([ESTIMATE_NAMES, STATISTIC_NAMES, FILLER_WORDS].join()),
+  'gu',
+);
 const PLACEHOLDER =
   /^(apparent |low |\d\w\w )*(bid|bidder|contractor|supplier|vendor|tenderer)( no)?[ #\d]*$/;
 const RATE_WORDS =
@@ -16,12 +27,23 @@ const TITLE_ROWS_SEARCHED = 15;
 
 export const namesCompany = (name: string) => COMPANY.test(folded(name));
 
+/** Whether a name has these words, and none that could be a firm's. */
+function saysOnly(name: string, words: RegExp): boolean {
+  const text = folded(withoutCurrency(name));
+  return words.test(text) && !/\p{L}/u.test(text.replace(NOBODYS_NAME, ''));
+}
+
 export function namesEstimate(name: string): boolean {
-  return /\bestimate\b/i.test(name) || (ESTIMATE.test(folded(name)) && !namesCompany(name));
+  const isFirm = namesCompany(name) || /\w engineers$/i.test(name);
+  return (
+    /\bestimate\b/i.test(name) ||
+    (ESTIMATE.test(folded(name)) && !isFirm) ||
+    saysOnly(name, ESTIMATE_NAME)
+  );
 }
 
 export function namesStatistic(name: string): boolean {
-  return STATISTIC.test(folded(name)) && !namesCompany(name);
+  return name.includes('%') || saysOnly(name, STATISTIC);
 }
 
 export const isRateColumn = ({ meanings }: Column) => (meanings.rate ?? 0) >= WORDED;
@@ -44,6 +66,7 @@ function likeness(name: string | undefined): number {
 /** Acme, from "Acme unit price" or "Rate (Acme)". */
 function nameInHeading({ heading, meanings }: Column): string | undefined {
   if (meanings.rate === NAMED) return undefined;
+  if (/^\w+ (&|and) /.test(heading) && !/(rate|price|cost)\W*$/i.test(heading)) return heading;
   const name = heading.replace(/ ?\(?\p{Sc}\)?/u, '').replace(RATE_WORDS, '');
   return name.includes('(') ? name : name.replace(/\)$/, '');
 }
@@ -52,6 +75,9 @@ function nameInHeading({ heading, meanings }: Column): string | undefined {
 export function nameOwners(columns: Column[], rowsAbove: Row[]): void {
   const rates = columns.filter(isRateColumn);
   const [first, second] = rates;
+  if (first?.parts.length === 2 && first.meanings.rate === NAMED && !second) {
+    first.owner = first.parts.slice(0, 1).filter(couldBeName).find(namesCompany);
+  }
   if (!first || !second) return;
   const stride = second.index - first.index;
 

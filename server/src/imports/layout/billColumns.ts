@@ -33,13 +33,9 @@ function quantityColumn(picker: ColumnPicker) {
   throw picker.question('quantity', 'more than one column could be the quantity.', filled);
 }
 
-/** Picks the columns that describe the work, which bills and quotations share. */
-export function workColumns(grid: Grid, given: ImportOptions['columns']): ColumnPicker {
-  const picker = new ColumnPicker(grid, ['description']);
-  picker.obey(given, ['ref', 'code', 'section', 'description', 'unit', 'quantity']);
-  return picker;
-}
+export const WORK_FIELDS = ['ref', 'code', 'section', 'description', 'unit', 'quantity'] as const;
 
+/** Picks the columns that describe the work, which bills and quotations share. */
 export function pickWork(picker: ColumnPicker): void {
   pickDescription(picker);
   pickIdentifier(picker, 'ref');
@@ -83,7 +79,8 @@ function rateColumn(picker: ColumnPicker) {
 
 function amountColumn(picker: ColumnPicker) {
   const { rate, quantity } = picker.fields;
-  const headed = picker.meaning('amount').filter(({ parts }) => !namesCompany(parts.at(-1) ?? ''));
+  const offered = offeredColumns(picker);
+  const headed = picker.meaning('amount').filter((column) => !offered.includes(column));
   const used = headed.filter(hasFigures);
   if (used.length === 0) {
     return (
@@ -116,7 +113,8 @@ function refuseSplitMoney(grid: Grid, { rate, amount }: Fields) {
 }
 
 export function billColumns(grid: Grid, given: ImportOptions['columns']): Fields {
-  const picker = workColumns(grid, given);
+  const picker = new ColumnPicker(grid, ['description']);
+  picker.obey(given, WORK_FIELDS);
   // A heading that every bidder has means the first bidder who gave prices.
   picker.obey(given, ['rate', 'amount'], (field: ImportField, columns) => {
     const start = field === 'amount' ? (picker.fields.rate?.index ?? 0) : 0;

@@ -5,7 +5,7 @@ import {
   NO_COLUMN,
 } from '@quoin/contract/imports';
 
-import { folded } from '../cells/text';
+import { cellText, folded } from '../cells/text';
 import { quoted, unreadable } from '../refusals';
 import { type Column, columnLetter, type Grid } from './grid';
 import { LOOSE } from './headings';
@@ -24,6 +24,13 @@ export function columnsCalled({ columns }: Grid, name: string): Column[] {
     ({ index }) => columnLetter(index) === letter?.toUpperCase(),
   ];
   return tests.map((test) => columns.filter(test)).find((found) => found.length > 0) ?? [];
+}
+
+/** A column to choose from a list, with one of its values to know it by. */
+export function columnChoice({ label, sample }: Column) {
+  const values = sample.filter((cell) => cell !== undefined);
+  const example = cellText(values[Math.floor(values.length / 2)]);
+  return { value: label, label: example ? `${label}, such as ${quoted(example)}` : label };
 }
 
 /** Gives each of a table's columns to at most one field. The user's word comes first. */
@@ -92,7 +99,7 @@ export class ColumnPicker {
   question(field: ImportField, cause: string, columns = this.grid.columns) {
     const name = IMPORT_FIELD_NAMES[field];
     const labels = columns.map(({ label }) => label);
-    const choices = labels.map((label) => ({ value: label, label }));
+    const choices = columns.map(columnChoice);
     if (!this.required.includes(field)) choices.push({ value: NO_COLUMN, label: `No ${name}` });
     return unreadable(
       `${cause} Choose the ${name} column from ${labels.map(quoted).join(', ')}.`,

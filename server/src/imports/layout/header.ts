@@ -37,7 +37,9 @@ function headerIndex(rows: Row[], givenHeadings: string[]): number {
     (row: Row, index: number) => {
       const figures = rows.slice(index, index + 4).find(hasNumbers);
       return (
-        !!figures && figures !== row && texts(row).length >= Math.max(3, texts(figures).length)
+        !!figures &&
+        figures !== row &&
+        texts(row).length >= Math.max(3 - score(row), texts(figures).length)
       );
     },
   ];
@@ -63,7 +65,9 @@ function continuesHeader(header: Row, lower: Row | undefined): lower is Row {
 function stacked(upper: Row, lower: Row, index: number): string[] {
   let start = index;
   while (start > 0 && !upper.cells[start] && lower.cells[start] && lower.cells[start - 1]) start--;
-  return [...new Set([upper.cells[start], lower.cells[index]].map(cellText))].filter(Boolean);
+  return [...new Set([upper.cells[start], lower.cells[index]].map(cellText))].filter((text) =>
+    /[^-–]/.test(text),
+  );
 }
 
 function meaningsOfParts([top = '', bottom]: string[]): Meanings {
@@ -121,9 +125,11 @@ export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefine
     if (second) return stacked(top, second, index);
     const own = cellText(top.cells[index]);
     // The row above counts where it completes a heading, or heads a column that has no other.
-    if (above && index > 0 && (above.number === top.number - 1 || own)) {
+    if (above && index > 0 && !hasNumbers(above)) {
       const both = stacked(above, top, index);
-      const completes = isNamed(meaningsOf(both.join(' '))) || isNamed(meaningsOf(both[0] ?? ''));
+      const { rate, amount, quantity } = meaningsOf(both[0] ?? '');
+      const headsFigures = [rate, amount, quantity].includes(NAMED) && !both[0]?.endsWith(':');
+      const completes = isNamed(meaningsOf(both.join(' '))) || headsFigures;
       if (own ? completes : sample.some(({ cells }) => cells[index] !== undefined)) return both;
     }
     return own ? [own] : [];

@@ -3,7 +3,7 @@ import { type ImportOptions, MAX_FILE_SUPPLIERS, NO_COLUMN } from '@quoin/contra
 import { folded } from '../cells/text';
 import { quoted, unreadable } from '../refusals';
 import { isRateColumn, namesCompany, namesEstimate, namesStatistic } from './bidders';
-import { type ColumnPicker, columnsCalled } from './columnPicker';
+import { columnChoice, type ColumnPicker, columnsCalled } from './columnPicker';
 import { hasFigures, isNumeric, multiplies } from './contents';
 import type { Column, Grid } from './grid';
 import { NAMED } from './headings';
@@ -19,12 +19,15 @@ export interface Offer {
 export type QuotationOptions = ImportOptions & { supplierName?: string };
 
 function isAmount(column: Column, { grid, fields }: ColumnPicker): boolean {
-  if (column.meanings.amount && !namesCompany(column.parts.at(-1) ?? '')) return true;
+  const { quantity } = fields;
   const before = grid.columns.find(({ index }) => index === column.index - 1);
-  if (!before || !isRateColumn(before)) return false;
-  return (
-    !!column.meanings.amount || (!!fields.quantity && multiplies(fields.quantity, before, column))
-  );
+  if (quantity && before && before !== quantity) {
+    const couldBe = !!column.meanings.amount || !column.heading || isRateColumn(before);
+    if (couldBe && multiplies(quantity, before, column)) return true;
+  }
+  // "Total Roofing" is a supplier, unless the table heads its rates as rates.
+  const couldBeFirm = /^total /i.test(column.heading) && !grid.columns.some(isRateColumn);
+  return column.meanings.amount === NAMED || (!!column.meanings.amount && !couldBeFirm);
 }
 
 /** Every free column that could hold somebody's rates. */
@@ -47,15 +50,14 @@ export function findOffers(picker: ColumnPicker): Offer[] {
       rate,
       amount,
       name,
-      isEstimate:
-        namesEstimate(rate.owner ? rate.label : rate.heading) &&
-        namesEstimate(name ?? rate.heading),
+      isEstimate: namesEstimate(name ?? rate.heading),
     };
   });
 }
 
-function isBid({ rate, name, isEstimate }: Offer): boolean {
-  return hasFigures(rate) && !isEstimate && !(name && namesStatistic(name));
+function isBid({ rate, amount, name, isEstimate }: Offer): boolean {
+  const isPriced = hasFigures(rate) || (!!amount && hasFigures(amount));
+  return isPriced && !isEstimate && !(name && namesStatistic(name));
 }
 
 /** The free columns of figures that stand under a name of some kind. */
@@ -66,9 +68,8 @@ export function offeredColumns(picker: ColumnPicker): Column[] {
 }
 
 function askSuppliers(grid: Grid, cause: string, offers: Offer[]) {
-  const labels = (offers.length > 0 ? offers.map(({ rate }) => rate) : grid.columns).map(
-    ({ label }) => label,
-  );
+  const columns = offers.length > 0 ? offers.map(({ rate }) => rate) : grid.columns;
+  const labels = columns.map(({ label }) => label);
   return unreadable(
     `${cause} Choose the suppliers' columns from ${labels.map(quoted).join(', ')}.`,
     { sheet: grid.sheet.name, row: grid.header.number },
@@ -76,7 +77,7 @@ function askSuppliers(grid: Grid, cause: string, offers: Offer[]) {
       option: 'columns',
       field: 'suppliers',
       prompt: "Which columns hold suppliers' rates?",
-      choices: labels.map((label) => ({ value: label, label })),
+      choices: columns.map(columnChoice),
     },
   );
 }

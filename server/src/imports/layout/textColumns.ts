@@ -29,7 +29,8 @@ export function pickUnit(picker: ColumnPicker): void {
     );
     // Some forms head the rate's "per" column Unit, and leave the units themselves unheaded.
     const unheaded = highest(picker.free().filter(isUnknown), unitShare);
-    const isBetter = unheaded && unitShare(unheaded) > 0.5 + (headed ? unitShare(headed) : 0);
+    const toBeat = headed ? unitShare(headed) + (unheaded?.heading ? 0.5 : 0) : 0;
+    const isBetter = unheaded && unitShare(unheaded) > Math.max(0.5, toBeat);
     return isBetter ? unheaded : headed;
   });
 }

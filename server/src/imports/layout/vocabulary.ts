@@ -49,12 +49,13 @@ export const HEADING_WORDS: [ImportField, string][] = [
   ],
   ['amount', 'amount, amt, total, extension, extended, ext, importe, montant, importo, сумма'],
   ['category', 'category, categoria, group, grupo, classe, trade, section, chapter name, division'],
-  ['code', 'code, código, cod, codice, код'],
+
   [
     'description',
     `description, desc, particulars, descrição, discriminação, descripción, désignation, bezeichnung,
     descrizione, uraian, наименование`,
   ],
+  ['code', 'code, código, cod, codice, код'],
   [
     'rate',
     'rate, rates, price, prices, cost, preço, custo, precio, costo, prix, preis, prezzo, prijs, цена',
@@ -79,13 +80,22 @@ export const LOOSE_HEADINGS: Partial<Record<ImportField, string>> = {
 export const NOT_THE_RATE = `low, lowest, high, highest, min, minimum, max, maximum, old, previous, prior, labour, labor,
   material, materials, plant, equipment, mão de obra, vat rate, tax rate, gst rate, exchange, discount, change, %`;
 
-export const ESTIMATE_COLUMNS = `estimate, estimates, estimated, est, engineer, eng est, engr, ee, opinion, opcc, budget, pre tender, pte,
-  cost plan, boq rate, bill rate, benchmark, target, orçamento, presupuesto, estimation, schätzung`;
+/** Words that make any heading the client's own estimate. */
+export const ESTIMATE_WORDS = `estimate, estimates, estimated, engineer's, eng est, engr est, opinion of, opcc,
+  pre-tender, cost plan`;
+
+/** Words that do so only with no name beside them: Target Roofing is a supplier. */
+export const ESTIMATE_NAMES = `est, engineer, engr, ee, qs, pte, budget, boq, bill, benchmark, target, client, owner,
+  orçamento, presupuesto, estimation, schätzung`;
 
 /** Figures that stand beside bids and are nobody's offer. */
-export const STATISTIC_COLUMNS = `average, avg, mean, median, low, lowest, high, highest, min, minimum, max, maximum, best,
-  variance, difference, diff, deviation, saving, savings, spread, rank, %, percent, vat, tax, gst, discount, weight, page,
-  year, note, notes, remark, remarks, comment, comments, spec, length, width, breadth, height, depth, lead time`;
+export const STATISTIC_NAMES = `average, avg, mean, median, low, lowest, high, highest, min, minimum, max, maximum,
+  best, cheapest, variance, difference, diff, deviation, saving, savings, spread, rank, %, percent,
+  vat, tax, gst, discount, markup, margin, waste, weight, page, year, note, notes, remark, remarks,
+  comment, comments, spec, length, width, breadth, height, depth, lead time, days, weeks, hours`;
+
+export const FILLER_WORDS = `unit, rate, rates, price, prices, cost, bid, bids, bidder, tender, quote, total, of, vs, to,
+  from, the, all, weighted, standard, std, no, kg, m, mm`;
 
 export const COMPANY_WORDS = `ltd, limited, inc, llc, llp, lp, plc, co, company, corp, corporation, gmbh, ltda, sa, srl, bv, pty,
   pvt, sons, bros, brothers, construction, contracting, contractors, builders, supplies, paving`;

@@ -4,12 +4,13 @@ import {
   isLumpSumUnit,
   isTotalName,
   isUnit,
+  saysCarried,
   saysIncluded,
   saysNothing,
   saysRateOnly,
   saysTotal,
 } from '../cells/words';
-import type { Row } from '../files/sheet';
+import type { Cell, Row } from '../files/sheet';
 import { hasFigures } from '../layout/contents';
 import type { Column } from '../layout/grid';
 import { cellIn, type Table } from './table';
@@ -35,8 +36,10 @@ export interface Line {
   worth: number;
 }
 
-const marksWork = (text: string) =>
-  text !== '' && (saysIncluded(text) || saysRateOnly(text) || isLumpSumUnit(text));
+const marksWork = (cell: Cell) =>
+  typeof cell === 'string' &&
+  /\p{L}/u.test(cell) &&
+  (saysIncluded(cell) || saysRateOnly(cell) || isLumpSumUnit(cell));
 const isWords = (text: string) =>
   /\p{L}{2}/u.test(text) && !isNumber(text) && !saysNothing(text) && !isErrorText(text);
 /** Headings are often typed into the ref's column, or merged across from it. */
@@ -58,15 +61,21 @@ function readLine(table: Table, row: Row, prices: PriceColumns[]): Line {
     (hasFigure || written !== '') && /\p{L}/u.test(unit) && !saysNothing(unit) && !saysTotal(unit);
   const hasUnit = couldBeUnit || isUnit(unit);
   const isMeasured = quantity !== undefined && (hasUnit || !!rate);
-  const isNamed = description !== '' || (written !== '' && hasUnit);
+  const isNamed = description !== '' || (written !== '' && !isTitle(written));
+  const isMarked = [quantityCell, ...rateCells, ...amountCells].some(marksWork);
+  // A supplier may send only refs and rates.
+  const isBareRate = !table.fields.quantity && written !== '' && rateCells.some(isNumber);
   const isWork =
-    isMeasured ||
-    (isNamed &&
-      (hasUnit ||
-        quantity !== undefined ||
-        [quantityCell, ...rateCells, ...amountCells].map(cellText).some(marksWork)));
+    isMeasured || (isNamed && (hasUnit || quantity !== undefined || isMarked || isBareRate));
 
-  const words = isMeasured ? [] : row.cells.map(cellText).filter(isWords);
+  const words = isMeasured && hasUnit ? [] : row.cells.map(cellText).filter(isWords);
+  const namesTotal = () => {
+    if (hasUnit)
+      return !isMeasured && !rate && (isTotalName(description) || saysCarried(description));
+    // Some totals add up every column, quantities and rates too.
+    if (isMeasured && (written || !table.fields.unit)) return isTotalName(description || written);
+    return words.some((text) => saysTotal(text) && (text === description || !marksWork(text)));
+  };
   const hasTitleAsRef = !isWork && isTitle(written) && (!description || !hasFigure);
   const label = description && !hasTitleAsRef ? description : [...new Set(words)].join(' ');
   return {
@@ -76,7 +85,7 @@ function readLine(table: Table, row: Row, prices: PriceColumns[]): Line {
     label,
     form: isWork ? 'work' : rate || amount ? 'sum' : 'text',
     hasUnit,
-    saysTotal: !isMeasured && (hasUnit ? isTotalName(label) && !rate : words.some(saysTotal)),
+    saysTotal: namesTotal(),
     worth: amount ?? (rate ?? 0) * (quantity ?? 1),
   };
 }

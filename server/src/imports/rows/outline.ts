@@ -1,5 +1,5 @@
 import { isCapitals } from '../cells/text';
-import { isPreamble, namesPart } from '../cells/words';
+import { isPreamble, isSentence, namesPart } from '../cells/words';
 import { TEXT_LIMITS } from '../limits';
 import { areAlike, isSubRef, isUnder, subMark } from './refs';
 
@@ -30,6 +30,7 @@ const startsLowerCase = (text: string) => /^\p{Ll}{2,}\b/u.test(text);
 /** Follows the rows of text between a table's items, to give each item its place among them. */
 export class Outline {
   private readonly open: Entry[] = [];
+  private lastOwnRef = '';
 
   constructor(
     private readonly kind: 'bill' | 'costBook',
@@ -40,12 +41,12 @@ export class Outline {
   addText(text: TextRow): void {
     const top = this.open.at(-1);
     if (top && !top.used && !text.ref && startsLowerCase(text.text) && !startsLowerCase(top.text)) {
-      top.text = `${top.text} ${text.text}`;
+      top.text = `${top.text} ${text.text}`.slice(0, TEXT_LIMITS.description + 1);
       if (top.ref) top.level = LEAD_IN;
     } else if (
       isPreamble(text.ref) ||
       isPreamble(text.text) ||
-      (!text.ref && text.text.length > LONGEST_HEADING)
+      (!text.ref && (text.text.length > LONGEST_HEADING || isSentence(text.text)))
     ) {
       this.onUnused(text);
     } else {
@@ -57,8 +58,9 @@ export class Outline {
 
   /** An item's section, with its ref and description completed from the lead-ins over it. */
   addItem(ref: string, description: string) {
+    const isSubItem = this.open.length > 0 && this.isSubItem(ref);
+    if (!isSubItem) this.lastOwnRef = ref;
     if (this.open.length === 0) return { ref, description, section: null };
-    const isSubItem = ref === '' || isSubRef(ref);
     if (!isSubItem) {
       const ended = this.open.findIndex((outer) => this.endsAt(outer, ref));
       if (ended >= 0) this.close(ended);
@@ -88,12 +90,22 @@ export class Outline {
     this.closeWhile(() => true);
   }
 
+  /** Capital letters mark sub-items only where the items themselves are numbered. */
+  private isSubItem(ref: string): boolean {
+    if (ref === '' || isSubRef(ref)) return true;
+    const isParent = (entry: Entry) =>
+      entry.level === LEAD_IN && areAlike(entry.ref, this.lastOwnRef);
+    return /^[A-Z]\.?$/.test(ref) && /\d/.test(this.lastOwnRef) && this.open.some(isParent);
+  }
+
   private levelOf({ ref, text }: TextRow): number {
     if (namesPart(text) && text.length <= LONGEST_HEADING) return PART;
     if (isCapitals(text)) return ref && text.length > LONGEST_HEADING / 2 ? LEAD_IN : CAPITALS;
     // A cost item is found alone, by a search, so it needs even a short parent's words.
     const isParent = this.kind === 'costBook' && /\d\W\d/.test(ref);
-    return ref && (isParent || text.length > LONGEST_NUMBERED_HEADING) ? LEAD_IN : PLAIN;
+    return ref && (isParent || isSentence(text) || text.length > LONGEST_NUMBERED_HEADING)
+      ? LEAD_IN
+      : PLAIN;
   }
 
   private endsAt(entry: Entry, ref: string): boolean {

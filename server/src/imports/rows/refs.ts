@@ -33,6 +33,10 @@ export function follows(ref: string, before: string): boolean {
   return next.stem === last.stem && next.step === last.step + 1;
 }
 
+export function withRepeatMark(ref: string, use: number): string {
+  return `${ref} (${use})`;
+}
+
 /** A ref as its file wrote it. */
 export function withoutRepeatMark(ref: string): string {
   return ref.replace(/ \(\d+\)$/, '');
@@ -52,7 +56,7 @@ export function makeRefsUnique(rows: { ref: string }[]): void {
       return;
     }
     let use = uses.get(base) ?? 1;
-    do row.ref = `${base} (${++use})`;
+    do row.ref = withRepeatMark(base, ++use);
     while (written.has(row.ref));
     written.add(row.ref);
     if (uses.has(base)) uses.set(base, use);

@@ -1,5 +1,5 @@
 import { folded, isCapitals } from '../cells/text';
-import { isPreamble, isTotalName, saysAddition, saysSummary } from '../cells/words';
+import { isPreamble, isTotalName, saysAddition, saysCarried, saysSummary } from '../cells/words';
 import type { Line } from './lines';
 import { areAlike, follows, isSubRef, isUnder } from './refs';
 
@@ -7,6 +7,10 @@ export type Role = 'item' | 'text' | 'total' | 'summary' | 'addition' | 'section
 
 const ROWS_LOOKED_AHEAD = 2000;
 const STARTS_KEPT = 200;
+const LONGEST_OPENING_SUMMARY = 60;
+
+const namesSame = (heading: string, name: string) =>
+  heading.length > 3 && (heading.includes(name) || name.endsWith(heading));
 
 /** Equal, but for the rounding of lines. */
 const isNear = (a: number, b: number) => Math.abs(a - b) < 0.011 + Math.min(0.5, Math.abs(a) / 1e5);
@@ -73,16 +77,21 @@ export class Roles {
     const next = this.lines[index + 1];
     if (line.saysTotal && !this.isLumpSumNamedTotal(line)) return 'total';
     if (line.form === 'text') return this.isBlankItem(line, next) ? 'item' : 'text';
-    if (!line.ref && !line.hasUnit && this.isAddition(line, next)) {
+    if (!line.hasUnit && !this.inSummary && this.isAddition(line, next)) {
       return isNear(this.running, line.worth) ? 'total' : 'addition';
     }
-    if (line.form === 'work')
-      return this.inSummary && this.repeatsSection(line) ? 'summary' : 'item';
+    if (line.form === 'work') {
+      // A summary may give each bill a quantity of 1 or a page number, and now and then a unit.
+      const isSummary = line.hasUnit
+        ? this.inSummary && this.repeatsSection(line)
+        : this.inSummary || this.repeatsSection(line);
+      return isSummary ? 'summary' : 'item';
+    }
 
     if (!line.label && !line.ref) return 'total';
     if (this.inSummary) return 'summary';
     if (this.headsItsItems(line, index)) return 'sectionTotal';
-    if (this.repeatsSection(line)) return 'summary';
+    if (this.repeatsSection(line) || this.announcesSection(line, index)) return 'summary';
     const closesWork = !line.ref && this.lastItem?.form === 'work' && this.addsUp(line.worth);
     const isAlone = this.lastItem && !this.lastItem.ref && isNear(this.lastItem.worth, line.worth);
     return (closesWork && !isAlone) || (!line.description && !line.ref) ? 'total' : 'item';
@@ -98,7 +107,7 @@ export class Roles {
       isInTurn &&
       !isRepeat &&
       !isTotalName(label) &&
-      !/carried|forward/i.test(label)
+      !saysCarried(label)
     );
   }
 
@@ -111,10 +120,12 @@ export class Roles {
     return !next || next.saysTotal || (follows(next.ref, ref) && !isSubRef(next.ref));
   }
 
-  private isAddition({ label, form }: Line, next: Line | undefined): boolean {
-    const endsTable = !next || next.saysTotal || (!next.ref && !next.hasUnit);
-    const followsTotal = this.afterTotal && (form === 'sum' || this.lastItem?.ref !== '');
-    return endsTable && (followsTotal || (label.length < 30 && saysAddition(label)));
+  private isAddition({ ref, label, form }: Line, next: Line | undefined): boolean {
+    const last = this.lastItem;
+    const looksLikeItem = form === 'work' && !last?.ref && !last?.hasUnit;
+    if (!last || looksLikeItem || (next && !next.saysTotal && next.hasUnit)) return false;
+    const isNamed = label.length < 30 && saysAddition(label);
+    return ref ? this.afterTotal && isNamed : this.afterTotal || isNamed;
   }
 
   private isSubtotal(worth: number): boolean {
@@ -127,12 +138,24 @@ export class Roles {
   private repeatsSection({ label, worth }: Line): boolean {
     if (!this.isSubtotal(worth)) return false;
     const name = folded(label);
-    const isNamed = (heading: string) =>
-      heading.length > 3 && (heading.includes(name) || name.endsWith(heading));
+    const isNamed = (heading: string) => namesSame(heading, name);
     return (
       this.inSummary ||
       this.lastRole === 'summary' ||
       this.headings.slice(-ROWS_LOOKED_AHEAD).some(isNamed)
+    );
+  }
+
+  /** A line of a summary that stands before the bills. */
+  private announcesSection({ label, worth }: Line, index: number): boolean {
+    if (this.lastItem || index > LONGEST_OPENING_SUMMARY) return false;
+    const name = folded(label);
+    const start = this.lines.findIndex(
+      (line, at) => at > index && line.form === 'text' && namesSame(folded(line.label), name),
+    );
+    return (
+      start >= 0 &&
+      this.lines.some((line, at) => at > start && line.saysTotal && isNear(line.worth, worth))
     );
   }
 

@@ -62,7 +62,7 @@ export class Table {
   /** A ref or code. Call it for each row in turn: the number 2.1, straight after 2.9, is 2.10. */
   identifier(row: Row, field: 'ref' | 'code'): string {
     const cell = cellIn(row, this.fields[field]);
-    let text = cellText(cell);
+    let text = cellText(cell).slice(0, TEXT_LIMITS[field] + 1);
     if (typeof cell === 'number' && /\.\d$/.test(text)) {
       const [whole, last] = this.lastRef.split('.');
       if (`${text}0` === `${whole}.${Number(last) + 1}`) text += '0';

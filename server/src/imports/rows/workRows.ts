@@ -80,7 +80,7 @@ function readItem(
     line.ref,
     line.description || (line.form === 'sum' ? line.label : ''),
   );
-  if (!description)
+  if (!description && table.fields.description)
     throw table.refusal(row, table.fields.description, 'the item has no description.');
   const quantityText = table.text(row, 'quantity');
   const sections = section?.includes(ownSection) ? [section] : [ownSection, section];
