@@ -7,6 +7,7 @@ import type { BillMatch, RowDifference, WorkItem } from './types';
 function keysOf<Row extends WorkItem>(row: Row) {
   return {
     row,
+    uniqueRef: row.ref.toLowerCase(),
     ref: withoutRepeatMark(row.ref).toLowerCase(),
     // A spreadsheet that has been through a supplier's hands may have made 0010 into 10.
     looseRef: folded(withoutRepeatMark(row.ref).replace(/^0+(?=\d)|(?<=\.\d)0$/g, '')),
@@ -65,10 +66,10 @@ export function matchToBill<FileRow extends WorkItem, BillRow extends WorkItem>(
   const billLeft = new Set(billRows.map(keysOf));
   const pairs = new Map<Keyed<FileRow>, Keyed<BillRow>>();
 
-  for (const keys of PASSES) {
-    if (filesLeft.size === 0) break;
+  function pairBy(keys: Key[], rows: Keyed<FileRow>[]) {
+    if (rows.length === 0) return;
     const billGroups = grouped(billLeft, keys);
-    for (const [key, group] of grouped(filesLeft, keys)) {
+    for (const [key, group] of grouped(rows, keys)) {
       const partners = billGroups.get(key);
       if (partners?.length !== group.length) continue;
       group.forEach((file, index) => {
@@ -80,6 +81,13 @@ export function matchToBill<FileRow extends WorkItem, BillRow extends WorkItem>(
       });
     }
   }
+
+  // A list of bare refs can only have been taken from the bill as we hold it.
+  pairBy(
+    ['uniqueRef'],
+    files.filter(({ description, section }) => !description && !section),
+  );
+  for (const keys of PASSES) pairBy(keys, [...filesLeft]);
   return {
     matches: files.flatMap((file) => {
       const bill = pairs.get(file);

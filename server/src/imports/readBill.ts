@@ -1,6 +1,6 @@
 import type { ImportOptions } from '@quoin/contract/imports';
 
-import { lineTotal, sumAmounts } from '../money';
+import { lineTotal, sumAmounts, toPlainDecimal } from '../money';
 import { roughNumber } from './cells/numbers';
 import { saysSummary } from './cells/words';
 import { Findings } from './findings';
@@ -51,7 +51,7 @@ function billRows(table: Table, { source, item, prices }: WorkRow): FileBillRow[
       ...item,
       kind,
       rate,
-      amount: table.bounded(source, 'amount', undefined, lineTotal(quantity, rate)),
+      amount: table.bounded(source, 'amount', undefined, toPlainDecimal(lineTotal(quantity, rate))),
     };
   });
 }

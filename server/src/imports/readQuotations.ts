@@ -119,7 +119,8 @@ export async function readQuotations(
 
   const lists: QuotedList[] = [];
   for (const table of tables) lists.push(...(await readLists(table)));
-  if (tables.length > 1) for (const row of lists.flat()) row.section ??= row.sheet;
+  if (tables.length > 1)
+    for (const row of lists.flatMap(({ rows }) => rows)) row.section ??= row.sheet;
   const { rows, suppliers, lowestTotal } = await tabulate(lists);
 
   const byColumn = new Map(

@@ -6,12 +6,21 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+import { highest } from '../layout/contents';
 import { headerScore } from '../layout/headings';
 import { IMPORT_LIMITS } from '../limits';
 import { tooLarge } from '../../http/errors';
 import { unreadable } from '../refusals';
 import { type Row, rowCounter, type Sheet, textCell } from './sheet';
 
+/** A file whose only accent is the ² of m² gives little to go on, so common encodings count for more. */
+const COMMONNESS: Record<string, number> = {
+  'UTF-8': 3,
+  'windows-1252': 2,
+  'ISO-8859-1': 2,
+  'UTF-16LE': 3,
+  'UTF-16BE': 3,
+};
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Chunks are 64 kB, so a row that spans this many is a quotation mark left open. */
 const MAX_CHUNKS_IN_ROW = 16;
@@ -61,7 +70,11 @@ function fieldCell(field: string) {
 }
 
 export async function readCsv(path: string): Promise<Sheet> {
-  const encoding = chardet.detect(await encodingSample(path));
+  const guesses = chardet.analyse(await encodingSample(path));
+  const encoding = highest(
+    guesses,
+    ({ name, confidence }) => confidence * (COMMONNESS[name] ?? 1),
+  )?.name;
   if (!encoding || !iconv.encodingExists(encoding)) {
     throw unreadable('This is not a spreadsheet. Send .xlsx, or CSV saved as UTF-8.');
   }

@@ -1,3 +1,4 @@
+import { CURRENCY } from '../cells/numbers';
 import { anyPhrase, folded } from '../cells/text';
 import type { Row } from '../files/sheet';
 import { highest } from './contents';
@@ -23,6 +24,7 @@ const PLACEHOLDER =
   /^(apparent |low |\d\w\w )*(bid|bidder|contractor|supplier|vendor|tenderer)( no)?[ #\d]*$/;
 const RATE_WORDS =
   /^(unit[ _])?(rate|price|cost)s?[ _:(/–-]+|[ _:(/–-]+(unit[ _])?(rate|price|cost)s?[ .()]*$/i;
+const MONEY_UNIT = new RegExp(` ?(\\(${CURRENCY}\\)|\\p{Sc})$`, 'u');
 const TITLE_ROWS_SEARCHED = 15;
 
 export const namesCompany = (name: string) => COMPANY.test(folded(name));
@@ -63,11 +65,16 @@ function likeness(name: string | undefined): number {
   return namesCompany(name) || namesEstimate(name) ? 4 : 3;
 }
 
+/** Acme, from "Acme £" or "Acme (GBP)". A bare code stays: it may be part of a name. */
+export function withoutMoneyUnit(heading: string): string {
+  return heading.replace(MONEY_UNIT, '');
+}
+
 /** Acme, from "Acme unit price" or "Rate (Acme)". */
 function nameInHeading({ heading, meanings }: Column): string | undefined {
   if (meanings.rate === NAMED) return undefined;
   if (/^\w+ (&|and) /.test(heading) && !/(rate|price|cost)\W*$/i.test(heading)) return heading;
-  const name = heading.replace(/ ?\(?\p{Sc}\)?/u, '').replace(RATE_WORDS, '');
+  const name = withoutMoneyUnit(heading).replace(RATE_WORDS, '');
   return name.includes('(') ? name : name.replace(/\)$/, '');
 }
 

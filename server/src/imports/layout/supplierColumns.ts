@@ -2,7 +2,13 @@ import { type ImportOptions, MAX_FILE_SUPPLIERS, NO_COLUMN } from '@quoin/contra
 
 import { folded } from '../cells/text';
 import { quoted, unreadable } from '../refusals';
-import { isRateColumn, namesCompany, namesEstimate, namesStatistic } from './bidders';
+import {
+  isRateColumn,
+  namesCompany,
+  namesEstimate,
+  namesStatistic,
+  withoutMoneyUnit,
+} from './bidders';
 import { columnChoice, type ColumnPicker, columnsCalled } from './columnPicker';
 import { hasFigures, isNumeric, multiplies } from './contents';
 import type { Column, Grid } from './grid';
@@ -45,7 +51,7 @@ export function findOffers(picker: ColumnPicker): Offer[] {
     const amount = amounts.find(({ index }) => index > rate.index && index < end);
     const isPlainRate =
       rate.meanings.rate === NAMED || (!!rate.meanings.rate && !namesCompany(rate.heading));
-    const name = rate.owner ?? ((!isPlainRate && rate.heading) || null);
+    const name = rate.owner ?? ((!isPlainRate && withoutMoneyUnit(rate.heading)) || null);
     return {
       rate,
       amount,
