@@ -30,39 +30,16 @@ const TOKEN = new RegExp(`log₁₀|\\p{L}+′?(?:${SUBSCRIPT.source})?|\\d+(?:\
 const SPELT_OUT: Record<string, string> = { '·': ' × ', '/': ' / ' };
 
 const FUNCTIONS = new Map([
-  ['exp', Math.exp],
-  ['ln', Math.log],
-  ['log₁₀', Math.log10],
-  ['sin', Math.sin],
-  ['cos', Math.cos],
-  ['tan', Math.tan],
-  ['atan', Math.atan],
+  ['√', 'sqrt'],
+  ['ln', 'log'],
+  ['log₁₀', 'log10'],
+  ...['exp', 'sin', 'cos', 'tan', 'atan'].map((name) => [name, name] as const),
 ]);
 
-const OPERATORS = {
-  '+': (a, b) => (values) => a(values) + b(values),
-  '−': (a, b) => (values) => a(values) - b(values),
-  '·': (a, b) => (values) => a(values) * b(values),
-  '/': (a, b) => (values) => a(values) / b(values),
-  '^': (a, b) => (values) => a(values) ** b(values),
-  min: (a, b) => (values) => Math.min(a(values), b(values)),
-  max: (a, b) => (values) => Math.max(a(values), b(values)),
-} satisfies Record<string, (a: Evaluate, b: Evaluate) => Evaluate>;
+const OPERATORS = { '+': '+', '−': '-', '·': '*', '/': '/' };
 
-function constant(value: number): Evaluate {
-  return () => value;
-}
-
-function applied(operation: (value: number) => number, operand: Evaluate): Evaluate {
-  return (values) => operation(operand(values));
-}
-
-function read({ slot, unit }: Variable): Evaluate {
-  const scale = unit === '°' ? DEGREE : 1;
-  return (values) => values[slot]! * scale;
-}
-
-function parse(text: string, tokens: string[], variables: Variables) {
+/** The same arithmetic in JavaScript. Only digits pass through: all else is looked up or refused. */
+function translate(text: string, tokens: string[], variables: Variables) {
   let position = 0;
 
   function fail(): never {
@@ -75,54 +52,53 @@ function parse(text: string, tokens: string[], variables: Variables) {
     return token;
   }
 
-  function closedBy(token: string, inner: Evaluate) {
-    return take(token) ? inner : fail();
+  function closedBy(token: string, inner: string) {
+    return take(token) ? `(${inner})` : fail();
   }
 
-  function chain(operand: () => Evaluate, ...signs: (keyof typeof OPERATORS)[]) {
-    let left = operand();
+  function chain(operand: () => string, ...signs: (keyof typeof OPERATORS)[]) {
+    let code = operand();
     for (let sign = take(...signs); sign; sign = take(...signs)) {
-      left = OPERATORS[sign](left, operand());
+      code += ` ${OPERATORS[sign]} ${operand()}`;
     }
-    return left;
+    return code;
   }
 
   const sum = () => chain(product, '+', '−');
   const product = () => chain(power, '·', '/');
 
-  function power(): Evaluate {
-    if (take('−')) return OPERATORS['−'](constant(0), power());
+  function power(): string {
+    if (take('−')) return `(0 - ${power()})`;
     const base = atom();
-    if (take('^')) return OPERATORS['^'](base, atom());
+    if (take('^')) return `${base} ** ${atom()}`;
     const raised = take(...SUPERSCRIPTS);
-    return raised ? OPERATORS['^'](base, constant(SUPERSCRIPTS.indexOf(raised))) : base;
+    return raised ? `${base} ** ${SUPERSCRIPTS.indexOf(raised)}` : base;
   }
 
-  function atom(): Evaluate {
+  function atom(): string {
     if (take('(')) return closedBy(')', sum());
-    if (take('|')) return applied(Math.abs, closedBy('|', sum()));
-    if (take('√')) return applied(Math.sqrt, atom());
-    if (take('π')) return constant(Math.PI);
+    if (take('|')) return `Math.abs${closedBy('|', sum())}`;
+    if (take('π')) return 'Math.PI';
 
     const extreme = take('min', 'max');
     if (extreme) {
       const operands = take('(') ? [sum()] : fail();
       while (take(',')) operands.push(sum());
-      return closedBy(')', operands.reduce(OPERATORS[extreme]));
+      return `Math.${extreme}${closedBy(')', operands.join(', '))}`;
     }
 
     const token = tokens[position] ?? fail();
     const variable = variables.get(token);
-    const operation = FUNCTIONS.get(token);
-    if (!variable && !operation && !/^\d/.test(token)) fail();
+    const name = FUNCTIONS.get(token);
+    if (!variable && !name && !/^\d/.test(token)) fail();
     position += 1;
-    if (variable) return read(variable);
-    if (operation) return applied(operation, atom());
-    return constant(Number(token) * (take('°') ? DEGREE : 1));
+    if (name) return `Math.${name}(${atom()})`;
+    const value = variable ? `values[${variable.slot}]` : token;
+    return variable?.unit === '°' || take('°') ? `(${value} * ${DEGREE})` : value;
   }
 
-  const evaluate = sum();
-  return position === tokens.length ? evaluate : fail();
+  const code = sum();
+  return position === tokens.length ? code : fail();
 }
 
 function operandText(figure: string, { unit }: Variable) {
@@ -138,7 +114,12 @@ export function compileExpression(text: string, variables: Variables): Expressio
   return {
     text,
     uses: [...new Set(parts.filter((part) => typeof part !== 'string'))],
-    evaluate: parse(text, significant, variables),
+    // The solver works a formula thousands of times, and a tree of closures takes twice as long.
+    // Formulas come only from the types' own files, never from a request.
+    evaluate: new Function(
+      'values',
+      `return ${translate(text, significant, variables)}`,
+    ) as Evaluate,
     substitute: (figureOf) =>
       parts
         .map((part) => (typeof part === 'string' ? part : operandText(figureOf(part), part)))
