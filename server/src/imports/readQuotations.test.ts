@@ -91,6 +91,15 @@ test('a tabulation read as the bill asks whose rates it takes', async () => {
   );
 });
 
+test("a bill that takes an empty estimate's rates does not take a bidder's amounts", async () => {
+  const path = csvFile(
+    ',,,,Estimate,,Acme,',
+    `Ref,Description,Unit,Qty,${PAIR},${PAIR}`,
+    '1,Sand,t,2,,,3,6',
+  );
+  assert.equal((await readBill(path, { columns: { rate: 'Estimate' } })).report.total, '0.00');
+});
+
 test('suppliers are told from other columns however they are headed', async () => {
   for (const [headings, figures, names] of [
     ['Acme rate,Acme total,Rate (Brick),Amount (Brick)', '3,6,4,8', ['Acme', 'Brick']],

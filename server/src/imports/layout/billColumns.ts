@@ -81,19 +81,25 @@ function amountColumn(picker: ColumnPicker) {
   const { rate, quantity } = picker.fields;
   const offered = offeredColumns(picker);
   const headed = picker.meaning('amount').filter((column) => !offered.includes(column));
+  const otherRates = picker.meaning('rate', WORDED);
+  if (rate?.owner) {
+    const end = otherRates.find(({ index }) => index > rate.index)?.index ?? Infinity;
+    const own = headed.find(({ index }) => index > rate.index && index < end);
+    if (own || headed.length > 1) return own;
+  }
+  // With the rates declined, the amounts that go with them are declined too.
+  if (!rate && otherRates.some(hasFigures)) return undefined;
+
   const used = headed.filter(hasFigures);
-  if (used.length === 0) {
+  if (used.length === 0)
     return (
       (rate && provenPair(picker)?.[1]) ?? headed.find((column) => !isEmpty(column)) ?? headed[0]
     );
-  }
-  // With the rates declined, the amounts that go with them are declined too.
-  if (!rate && picker.meaning('rate', WORDED).filter(hasFigures).length > 1) return undefined;
-  if (used.length === 1) return used[0];
-  const after = used.filter(({ index }) => rate && index > rate.index);
-  const own = after.find((total) => rate && quantity && multiplies(quantity, rate, total));
-  if (rate?.owner) return after[0];
-  if (own) return own;
+  const amount =
+    used.length === 1
+      ? used[0]
+      : used.find((total) => rate && quantity && multiplies(quantity, rate, total));
+  if (amount) return amount;
   throw picker.question('amount', 'more than one column could be the amount.', used);
 }
 

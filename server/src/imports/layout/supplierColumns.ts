@@ -50,7 +50,8 @@ export function findOffers(picker: ColumnPicker): Offer[] {
     const end = rates[at + 1]?.index ?? Infinity;
     const amount = amounts.find(({ index }) => index > rate.index && index < end);
     const isPlainRate =
-      rate.meanings.rate === NAMED || (!!rate.meanings.rate && !namesCompany(rate.heading));
+      rate.meanings.rate === NAMED ||
+      (!!rate.meanings.rate && !namesCompany(rate.heading) && (rates.length === 1 || !!amount));
     const name = rate.owner ?? ((!isPlainRate && withoutMoneyUnit(rate.heading)) || null);
     return {
       rate,
