@@ -1,5 +1,6 @@
 import { inputChanges } from '@quoin/contract/calcChanges';
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { changedEntries } from '@/calculations/inputsForm';
 import { calculationLink } from '@/calculations/links';
@@ -37,7 +38,8 @@ function Conflict({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
     edit: open.edits.find((one) => one.id === itemId && one.state === 'conflict'),
     revision: open.revision,
   }));
-  const leave = () => goBack(link);
+  const leave = (nextConflict?: string) =>
+    nextConflict ? router.replace(nextConflict) : goBack(link);
 
   return (
     <Screen title="Conflict" subtitle={title} back={{ label: 'Back', href: link }}>
@@ -58,7 +60,7 @@ function Conflict({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
 
 interface ResolutionProps extends Pick<OpenCalculation, 'revision'> {
   edit: QueuedEdit;
-  leave: () => void;
+  leave: (nextConflict?: string) => void;
 }
 
 function Resolution({ edit, revision, leave }: ResolutionProps) {

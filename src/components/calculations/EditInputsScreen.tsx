@@ -1,6 +1,6 @@
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
 import { hasRole } from '@quoin/contract/projects';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { changedEntries, typedInputs } from '@/calculations/inputsForm';
 import { calculationLink } from '@/calculations/links';
@@ -56,9 +56,10 @@ function Editor({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
   async function save({ inputs, note }: Entered, release: () => void) {
     const base = inputValues(start.inputs);
     const payload = { calculationId: id, title, base, changes: changedEntries(base, inputs), note };
-    const refusal = await saveEdit({ projectId, baseVersion, payload }, () => {
+    const refusal = await saveEdit({ projectId, baseVersion, payload }, (conflictLink) => {
       release();
-      goBack(link);
+      if (conflictLink) router.replace(conflictLink);
+      else goBack(link);
     });
     if (refusal?.status === 'failed' && !reopened) refusedItem.current = refusal.itemId;
     return refusal;

@@ -59,9 +59,7 @@ export function NewCalculationScreen({ projectId, type }: { projectId: string; t
                       icon={DISCIPLINE_ICONS[discipline] ?? 'calculator-outline'}
                       title={one.name}
                       subtitle={one.summary}
-                      onPress={() =>
-                        router.navigate(`${newCalculationLink(projectId)}/${one.type}`)
-                      }
+                      onPress={() => router.replace(`${newCalculationLink(projectId)}/${one.type}`)}
                     />
                   ))}
               </Fragment>
@@ -85,8 +83,7 @@ function FirstRevision({ projectId, chosen }: { projectId: string; chosen: Calcu
 
     release();
     toast('Revision 1 saved');
-    router.dismissTo(calculationsLink(projectId));
-    router.push(calculationLink(projectId, created.id));
+    router.replace(calculationLink(projectId, created.id));
     return undefined;
   }
 
@@ -94,7 +91,7 @@ function FirstRevision({ projectId, chosen }: { projectId: string; chosen: Calcu
     <InputsForm
       purpose="create"
       subtitle={chosen.name}
-      back={{ label: 'Types', href: newCalculationLink(projectId) }}
+      back={{ label: 'Calculations', href: calculationsLink(projectId) }}
       trial={{ projectId, path: `/calculation-types/${chosen.type}` }}
       scope={chosen}
       inputs={chosen.inputs}

@@ -14,7 +14,10 @@ import { InputChanges } from '../Changes';
 import { UtilisationBar } from '../UtilisationBar';
 import { valueText } from '../wording';
 
-export const SOLVE_ACTION = { icon: 'locate-outline', label: 'Find a value that passes' } as const;
+export const SOLVE_ACTION = {
+  icon: 'color-wand-outline',
+  label: 'Find a value that passes',
+} as const;
 
 interface SolverProps {
   trial: Trial;
@@ -49,7 +52,8 @@ export function Solver({ trial, inputs, onUse, onClose }: SolverProps) {
               <ListRow
                 key={input.key}
                 title={input.label}
-                figure={valueText(input)}
+                figure={valueText({ ...input, unit: '' })}
+                unit={input.unit}
                 onPress={() => setVaried(input)}
               />
             ))}

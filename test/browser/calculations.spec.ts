@@ -1,0 +1,136 @@
+import { DISCLAIMER } from '@quoin/contract/calculations';
+import { addBeam, button, noteField, saveSpan, sharedPdf, shown, spanField } from './support/beam';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+test('an engineer signs in by mailed code, revises a beam and shares its report', async ({
+  page,
+  server,
+  team,
+}) => {
+  const beam = await addBeam(team);
+  const { email } = team.editor.user;
+  await page.goto(`/?server=${server.url}`);
+  const [signIn] = await Promise.all([page.waitForEvent('popup'), button(page, 'Sign in').click()]);
+  await signIn.getByLabel('Email').fill(email);
+  await button(signIn, 'Send code').click();
+  await signIn.getByLabel('Six-digit code').waitFor();
+  await signIn.getByLabel('Six-digit code').fill(server.mail.latestCode(email));
+  await button(signIn, 'Sign in').click({ noWaitAfter: true });
+  await button(page, 'Not now').click();
+
+  await button(page, /Canal Street Offices/).click();
+  await button(page, /Beam B1/).click();
+  await saveSpan(page, '6,4');
+  await expect(shown(page, 'Revision 2')).toBeVisible();
+  expect(await beam.history()).toEqual([6, 6.4]);
+
+  await page.getByRole('tab', { name: 'Results' }).click();
+  await expect(shown(page, /^209(\.0)? kNm$/)).toBeVisible();
+  expect(await sharedPdf(page, 'Share PDF')).toContain('Measured on site');
+});
+
+test('Acceptance 5: Out-of-range input', async ({ page, team, open }) => {
+  await open(team.editor, `${(await addBeam(team)).route}/edit`);
+  await expect(button(page, 'Save')).toBeDisabled();
+  await noteField(page).fill('Longer bay');
+  await expect(button(page, 'Save')).toBeEnabled();
+
+  await spanField(page).fill('25');
+  await expect(page.getByRole('alert')).toHaveText(/Effective span must be at most 20 m\./);
+  await expect(button(page, 'Save')).toBeDisabled();
+  await expectAccessible(page);
+
+  // In range alone, but too short for this depth: the server says so at both fields.
+  await spanField(page).fill('1.2');
+  await expect(page.getByRole('alert')).toHaveText([/deep beam/, /deep beam/]);
+  await expect(button(page, 'Save')).toBeDisabled();
+});
+
+test('Acceptance 11: Share PDF', async ({ page, server, team, open }) => {
+  await page.clock.install();
+  await open(team.viewer, (await addBeam(team)).route);
+  await expect(shown(page, DISCLAIMER)).toBeInViewport();
+  await expect(button(page, 'Edit inputs')).toBeDisabled();
+  await expectAccessible(page);
+
+  await page.route(`${server.url}/**/report.pdf`, () => {}, { times: 1 });
+  await Promise.all([page.waitForRequest(/report\.pdf/), button(page, 'Share PDF').click()]);
+  await page.clock.fastForward(30_000);
+  expect(await sharedPdf(page, 'Retry')).toContain(DISCLAIMER);
+});
+
+test('the preview follows the typing, and a late reply is never shown', async ({
+  page,
+  team,
+  open,
+}) => {
+  const beam = await addBeam(team);
+  await open(team.editor, `${beam.route}/edit`);
+  await expect(button(page, /^Preview: .* pass$/)).toBeVisible();
+
+  const held = new Promise((resolve) => void page.route(/\/preview$/, resolve, { times: 1 }));
+  await spanField(page).fill('6.5');
+  const late = await held;
+  await expect(shown(page, 'Computing…')).toBeVisible();
+
+  await spanField(page).fill('7');
+  const failing = button(page, /^Preview: Bending.* 0\.74 → 1\.01, fail$/);
+  await expect(failing).toBeVisible();
+  await late.continue();
+  await expect(failing).toBeVisible();
+  expect(await beam.history()).toEqual([6]);
+});
+
+test('a new steel beam is made to pass by the solver, and exists only once saved', async ({
+  page,
+  team,
+  open,
+}) => {
+  const list = `/projects/${team.project.id}/calculations`;
+  await open(team.editor, `/projects/${team.project.id}`);
+  await button(page, 'New calculation').click();
+  await button(page, /^Steel beam/).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Canopy beam');
+  await button(page, 'Section: IPE360').click();
+  await page.getByRole('searchbox').fill('ipe 200');
+  await page.getByRole('radio', { name: 'IPE200' }).click();
+
+  await button(page, /^Preview: .* fail$/).click();
+  await button(page, 'Find a value that passes').click();
+  await button(page, /^Section/).click();
+  await button(page, /^Use IPE\d+$/).click();
+  await expect(button(page, /^Preview: .* pass$/)).toBeVisible();
+  expect((await team.editor.get(list)).items).toEqual([]);
+
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Revision 1')).toBeVisible();
+  expect((await team.editor.get(list)).items).toMatchObject([
+    { title: 'Canopy beam', status: 'ok' },
+  ]);
+  await button(page, /Calculations$/).click();
+  await expect(button(page, /Canopy beam/)).toBeVisible();
+});
+
+test('an earlier revision shows what it changed, and its report says it is superseded', async ({
+  page,
+  team,
+  open,
+}) => {
+  const beam = await addBeam(team);
+  for (let baseVersion = 1; baseVersion <= 11; baseVersion++) {
+    await team.editor.post(beam.revisions, {
+      inputs: { span: 7 },
+      note: 'Grid moved',
+      baseVersion,
+    });
+  }
+  await open(team.viewer, beam.route);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await button(page, 'Show earlier revisions').click();
+  await button(page, /^Revision 2\b/).click();
+
+  await expect(shown(page, '6 → 7 m')).toBeVisible();
+  await expect(shown(page, '0.74 → 1.01')).toBeVisible();
+  await expectAccessible(page);
+  expect(await sharedPdf(page, 'Share PDF')).toMatch(/superseded by revision 12/i);
+});
