@@ -21,8 +21,8 @@ export function useKeepOffline(projectId: string) {
   const online = useOnline();
   useEffect(() => {
     if (!online) return undefined;
-    void packs.store(projectId);
-    return network.onForeground(() => void packs.store(projectId));
+    const stops = [packs.keep(projectId), network.onForeground(() => void packs.store(projectId))];
+    return () => stops.forEach((stop) => stop());
   }, [packs, network, projectId, online]);
 }
 

@@ -135,14 +135,38 @@ test('past its budget the cache gives up the project left alone longest', async 
   assert.deepEqual(places.map(shelves.has), [true, true, false, true, true]);
 });
 
-test('a project is ready offline once all of it is stored, and only while it is', async () => {
+/** The model server has calculations alone, so these packs hold nothing else. */
+async function siteWithPacks() {
   const site = await createSite();
   const storage = createMemoryStorage();
   const reopen = async () => openShelves(await openDocuments(storage), 'ann', Infinity);
   const shelves = await reopen();
   const cache = createCache(shelves, site.phone.workspace.api, site.phone.core.connection);
   const packs = createOfflinePacks([storeCalculations], cache, shelves, site.clock);
+  return { site, reopen, shelves, cache, packs };
+}
 
+test('an open project fetches a colleague’s revision, and is not called ready without it', async () => {
+  const { site, shelves, cache, packs } = await siteWithPacks();
+  const isReady = () => Boolean(packs.readiness.getState()[PROJECT]);
+  packs.keep(PROJECT);
+  await settle();
+  assert.equal(isReady(), true);
+
+  site.server.save('c2', 'rival', {}, 'From the office');
+  site.network.link = only(/c2/, () => refusal(503));
+  await cache.refresh();
+  await cache.load(list);
+  await settle();
+  assert.equal(isReady(), false);
+
+  site.network.link = clear;
+  await site.clock.advance(60_000);
+  assert.deepEqual([isReady(), shelves.has(revisionQuery(PROJECT, 'c2', 2))], [true, true]);
+});
+
+test('a project is ready offline once all of it is stored, and only while it is', async () => {
+  const { site, reopen, shelves, packs } = await siteWithPacks();
   site.network.link = only(/c3/, () => refusal(503));
   assert.equal(await packs.store(PROJECT), false);
   site.network.link = clear;

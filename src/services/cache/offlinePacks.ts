@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../clock';
+import { ignore } from '../tasks';
 import type { Cache } from './cache';
 import type { Shelves } from './shelves';
 import type { StoredQuery } from './storedQuery';
 
 /** Leaves connections free for whatever the user is waiting for. */
 const FETCHES_AT_ONCE = 3;
+const RETRY_MS = 60_000;
 
 export interface Packer {
   /** Stores a query and gives its data, for finding out what else to store. */
@@ -17,6 +19,8 @@ export interface Packer {
 /** Stores what one feature needs to show a project with no signal. */
 export type OfflineList = (projectId: string, packer: Packer) => Promise<unknown>;
 
+type Fetching = 'all' | 'missing';
+
 export type OfflinePacks = ReturnType<typeof createOfflinePacks>;
 
 export function createOfflinePacks(
@@ -27,40 +31,71 @@ export function createOfflinePacks(
 ) {
   const running = createStore<Record<string, Promise<boolean> | undefined>>(() => ({}));
 
-  async function pack(projectId: string) {
+  async function pack(projectId: string, fetching: Fetching) {
     const needed: StoredQuery<unknown>[] = [];
+    const isHeld = (query: StoredQuery<unknown>) =>
+      (query.immutable || fetching === 'missing') && shelves.has(query);
+
     const packer: Packer = {
-      load(query) {
+      async load(query) {
         needed.push(query);
-        return cache.load(query);
+        return (isHeld(query) ? await cache.peek(query) : undefined) ?? cache.load(query);
       },
       async loadAll(queries) {
-        const waiting = [...queries].reverse();
+        needed.push(...queries);
+        const waiting = queries.filter((query) => !isHeld(query)).reverse();
         async function work() {
-          for (let query = waiting.pop(); query; query = waiting.pop()) {
-            if (query.immutable && shelves.has(query)) needed.push(query);
-            else await packer.load(query);
-          }
+          for (let query = waiting.pop(); query; query = waiting.pop()) await cache.load(query);
         }
         await Promise.all(Array.from({ length: FETCHES_AT_ONCE }, work));
       },
     };
     const results = await Promise.allSettled(lists.map((list) => list(projectId, packer)));
-    if (results.some(({ status }) => status === 'rejected')) return false;
-    return shelves.markReady(projectId, needed, clock.now());
+    await shelves.written();
+
+    const isWhole = needed.every(shelves.has);
+    if (!isWhole) await shelves.setReadyAt(projectId, null);
+    if (!isWhole || results.some(({ status }) => status === 'rejected')) return false;
+    return shelves.setReadyAt(projectId, clock.now());
   }
 
-  return {
-    running,
-    readiness: shelves.readiness,
+  /** Stores a project's lists, and says whether all of that succeeded. */
+  function store(projectId: string, fetching: Fetching = 'all') {
+    const run =
+      running.getState()[projectId] ??
+      pack(projectId, fetching).finally(() => running.setState({ [projectId]: undefined }));
+    running.setState({ [projectId]: run });
+    return run;
+  }
 
-    /** Stores all of a project's lists, and says whether it is now ready for offline use. */
-    store(projectId: string) {
-      const run =
-        running.getState()[projectId] ??
-        pack(projectId).finally(() => running.setState({ [projectId]: undefined }));
-      running.setState({ [projectId]: run });
-      return run;
-    },
-  };
+  /**
+   * Stores a project and keeps it whole until told to stop: it tries again after a failure, and
+   * fetches what a list newly points to, such as a colleague's revision.
+   */
+  function keep(projectId: string) {
+    let cancelRetry = ignore;
+    let stopped = false;
+
+    async function run(fetching: Fetching) {
+      const isStored = await store(projectId, fetching);
+      cancelRetry();
+      if (!isStored && !stopped) cancelRetry = clock.after(RETRY_MS, () => run('missing'));
+    }
+
+    const unsubscribe = cache.client.getQueryCache().subscribe((event) => {
+      const isFetched =
+        event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+      const isOurs = event.query.queryKey[0] === projectId && event.query.meta?.stored;
+      if (isFetched && isOurs) void run('missing');
+    });
+    void run('all');
+
+    return () => {
+      stopped = true;
+      cancelRetry();
+      unsubscribe();
+    };
+  }
+
+  return { running, readiness: shelves.readiness, store, keep };
 }

@@ -165,13 +165,11 @@ export async function openShelves(documents: Documents, userId: string, budgetBy
 
     remove: ({ projectId, name }: Place) => inTurn(() => remove(projectId, [name])).catch(ignore),
 
-    /** Marks the project ready if all these queries are on disk, and says whether they are. */
-    markReady: (projectId: string, needed: Place[], now: number) =>
+    /** Says whether it could be noted. */
+    setReadyAt: (projectId: string, readyAt: number | null) =>
       inTurn(async () => {
-        if (!needed.every(entryAt)) return false;
-        await changeIndex(projectId, (index) => {
-          index.readyAt = now;
-        });
+        if (!indexes.has(projectId)) return false;
+        await changeIndex(projectId, (index) => Object.assign(index, { readyAt }));
         return true;
       }).catch(() => false),
 
