@@ -1,5 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { BIOMETRICS_KEY, NETWORK_EVENT, STORAGE_FULL_KEY, TEXT_SCALE_KEY } from '../settings';
+import {
+  BIOMETRICS_KEY,
+  CAMERA_DENIED_KEY,
+  NETWORK_EVENT,
+  STORAGE_FULL_KEY,
+  TEXT_SCALE_KEY,
+} from '../settings';
 import { Choice } from './Choice';
 import { CONDITIONS } from './conditions';
 import { Logins } from './Logins';
@@ -27,6 +33,7 @@ export function Workbench({ serverUrl }: { serverUrl: string }) {
   const biometrics = useSetting(BIOMETRICS_KEY, 'success');
   const textScale = useSetting(TEXT_SCALE_KEY, '1');
   const storage = useSetting(STORAGE_FULL_KEY, '');
+  const camera = useSetting(CAMERA_DENIED_KEY, '');
 
   // The address bar follows the app, so that a reload stays on the same screen.
   useEffect(() => {
@@ -74,14 +81,24 @@ export function Workbench({ serverUrl }: { serverUrl: string }) {
             restart();
           }}
         />
-        <Choice
-          title="Phone storage"
-          options={[
-            ['', 'Has room'],
-            ['full', 'Full'],
-          ]}
-          {...storage}
-        />
+        <footer>
+          <Choice
+            title="Phone storage"
+            options={[
+              ['', 'Has room'],
+              ['full', 'Full'],
+            ]}
+            {...storage}
+          />
+          <Choice
+            title="Camera and photos"
+            options={[
+              ['', 'Allowed'],
+              ['denied', 'Denied'],
+            ]}
+            {...camera}
+          />
+        </footer>
       </aside>
     </div>
   );

@@ -14,7 +14,7 @@ export const CONDITIONS = [
   { label: 'Saves get 409', fault: { kind: 'conflict', ...WRITES } },
   { label: 'Calls get 503', fault: { kind: 'serverError', path: '^(?!/health)' } },
   {
-    label: 'Session expired',
+    label: 'Calls get 401',
     fault: { kind: 'unauthorised', path: '^/(?!health|auth/|assets/)|^/auth/refresh' },
   },
 ];

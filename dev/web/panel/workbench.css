@@ -39,7 +39,7 @@
   background: var(--card);
 }
 
-.workbench header {
+.workbench :is(header, footer) {
   display: flex;
   align-items: center;
   justify-content: space-between;
