@@ -1,24 +1,19 @@
-import type { FieldMessages } from '@quoin/contract/common';
 import { NO_PROJECT } from '@/services/cache/storedQuery';
 import type { Documents } from '@/services/storage/documents';
 import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
 import { createTurns, ignore } from '@/services/tasks';
+import { createDoubleTapGuard } from './doubleTap';
 import { openLedger } from './ledger';
 import type { QueueItem, Write } from './queueItem';
-import { afterFailure, resubmitted, sendable, sharesRecordWith, UNTRIED } from './queueRules';
+import { afterFailure, resubmitted, sharesRecordWith, UNTRIED } from './queueRules';
 import { createSender, type SenderParts } from './sender';
+import { createVerdicts, type Submitted } from './verdicts';
 import type { WriteKind } from './writeKind';
 
-/** How long a form waits for its reply before it leaves the item to the queue. */
-const REPLY_WAIT_MS = 2500;
 const REMEMBERED_REPLIES = 20;
 const CLOSED_MESSAGE = 'This could not be saved because the session has ended. Sign in again.';
 
-export type Submitted<Reply> =
-  | { status: 'synced'; reply: Reply }
-  | { status: 'queued' | 'conflict'; itemId: string }
-  | { status: 'failed'; itemId: string; message: string; fields: FieldMessages }
-  | { status: 'notStored'; message: string };
+export type { Submitted };
 
 interface QueueParts extends SenderParts {
   kinds: WriteKind[];
@@ -34,7 +29,8 @@ export async function openQueue(parts: QueueParts) {
   const ledger = await openLedger(parts.documents, context.userId, parts.kinds);
   const { store, kindOf } = ledger;
   const inTurn = createTurns();
-  const replyListeners = new Map<string, (reply: unknown) => void>();
+  const verdicts = createVerdicts(ledger, parts);
+  const doubleTap = createDoubleTapGuard(clock);
   /** A form that was opened before one of these was accepted still names the version before it. */
   let lately: { item: QueueItem; reply: unknown }[] = [];
   let closed = false;
@@ -61,7 +57,7 @@ export async function openQueue(parts: QueueParts) {
       }
     }
     await kind.accept(reply, item, context).catch(() => void cache.refresh(item.projectId));
-    replyListeners.get(item.id)?.(reply);
+    verdicts.noteReply(item.id, reply);
     ledger.hide(item.id);
     await cache.written();
     for (const erased of await ledger.retire(item)) await release(erased);
@@ -98,35 +94,20 @@ export async function openQueue(parts: QueueParts) {
     };
   }
 
-  /** What a form can be told now, or undefined while a reply may be a moment away. */
-  function verdictOn(itemId: string): Submitted<never> | undefined {
-    const queued = { status: 'queued', itemId } as const;
-    if (!connection.isOnline() || store.getState().backoff) return queued;
-    const item = ledger.find(itemId);
-    if (item?.state === 'conflict') return { status: 'conflict', itemId };
-    if (item?.state === 'failed') {
-      return { status: 'failed', itemId, message: item.lastError ?? '', fields: item.fields ?? {} };
-    }
-    return item && [...sendable(ledger.items())].includes(item) ? undefined : queued;
-  }
-
-  function awaitVerdict<Reply>(itemId: string) {
-    return new Promise<Submitted<Reply>>((resolve) => {
-      const look = () => tell(verdictOn(itemId));
-      const stops = [
-        store.subscribe(look),
-        connection.store.subscribe(look),
-        clock.after(REPLY_WAIT_MS, () => tell({ status: 'queued', itemId })),
-        () => replyListeners.delete(itemId),
-      ];
-      replyListeners.set(itemId, (reply) => tell({ status: 'synced', reply: reply as Reply }));
-
-      function tell(verdict: Submitted<Reply> | undefined) {
-        if (!verdict) return;
-        for (const stop of stops) stop();
-        resolve(verdict);
-      }
+  async function enqueue<Reply>(
+    kind: WriteKind,
+    write: Write,
+    replaces?: string,
+  ): Promise<Submitted<Reply>> {
+    const itemId = await inTurn(async () => {
+      const item = newItem(kind, write);
+      const old = ledger.find(replaces);
+      if (!old || old.state === 'pending') return ledger.add(item).then(() => item.id, ignore);
+      return ledger.replace(resubmitted(old, item)).then(() => old.id, ignore);
     });
+    if (!itemId) return { status: 'notStored', message: STORAGE_FULL_MESSAGE };
+    sender.run();
+    return verdicts.waitFor(itemId);
   }
 
   async function retryWhere(isChosen: (item: QueueItem) => boolean) {
@@ -157,15 +138,9 @@ export async function openQueue(parts: QueueParts) {
       replaces?: string,
     ): Promise<Submitted<Reply>> {
       if (closed) return { status: 'notStored', message: CLOSED_MESSAGE };
-      const itemId = await inTurn(async () => {
-        const item = newItem(kindOf({ kind: name }), write);
-        const old = ledger.find(replaces);
-        if (!old || old.state === 'pending') return ledger.add(item).then(() => item.id, ignore);
-        return ledger.replace(resubmitted(old, item)).then(() => old.id, ignore);
-      });
-      if (!itemId) return { status: 'notStored', message: STORAGE_FULL_MESSAGE };
-      sender.run();
-      return verdictOn(itemId) ?? awaitVerdict(itemId);
+      return doubleTap.once(JSON.stringify([name, write, replaces]), () =>
+        enqueue<Reply>(kindOf({ kind: name }), write, replaces),
+      );
     },
 
     /** Sends an item again as it is, under the same key, with five new attempts. */
@@ -179,6 +154,7 @@ export async function openQueue(parts: QueueParts) {
         await ledger.erase(id);
         ledger.hide(id);
         sender.forget(id);
+        doubleTap.forget();
         await release(item);
         // The server may have stored it all the same, if only the reply was lost.
         void cache.refresh(item.projectId);

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useWorkspace } from '@/services/CoreProvider';
 import type { QueueState } from '@/stores/queueStore';
-import type { Submitted } from './queue';
 import type { Write } from './queueItem';
 import { isOfKind, type WriteKind } from './writeKind';
 
@@ -43,22 +42,12 @@ export function useSendProgress(itemId: string | undefined) {
  */
 export function useSubmit<Payload, Reply>(kind: WriteKind<Payload, Reply>, reopened?: string) {
   const { queue } = useWorkspace();
-  const running = useRef(new Map<string, Promise<Submitted<Reply>>>());
   const refused = useRef(new Map<string, string>());
 
-  return function submit(write: Write<Payload>) {
-    const content = JSON.stringify(write);
+  return async function submit(write: Write<Payload>) {
     const records = kind.records(write.payload).join();
-    const run =
-      running.current.get(content) ??
-      queue
-        .submit(kind, write, refused.current.get(records) ?? reopened)
-        .then((result) => {
-          if (result.status === 'failed') refused.current.set(records, result.itemId);
-          return result;
-        })
-        .finally(() => running.current.delete(content));
-    running.current.set(content, run);
-    return run;
+    const result = await queue.submit(kind, write, refused.current.get(records) ?? reopened);
+    if (result.status === 'failed') refused.current.set(records, result.itemId);
+    return result;
   };
 }

@@ -117,6 +117,18 @@ test('an item in backoff keeps its place, and the foreground wakes it', async ()
   ]);
 });
 
+test('a double tap saves once, however quickly the first save ends', async () => {
+  for (const link of [clear, noSignal]) {
+    const site = await createSite();
+    await site.connect(link);
+    await Promise.all([site.edit('Longer'), site.edit('Longer')]);
+    await site.clock.advance(300);
+    await site.edit('Longer');
+    await site.connect(clear);
+    assert.deepEqual(site.saved(), ['Longer']);
+  }
+});
+
 test('a form waits only a moment for a slow reply', async () => {
   const site = await createSite();
   site.network.link = only(SAVES, silence);
