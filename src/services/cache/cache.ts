@@ -89,7 +89,7 @@ export function createCache(shelves: Shelves, api: Api, connection: Connection) 
           throw new ApiError('unreachable');
         }
         fetches.set(hashKey(queryKey), { query, changes: [] });
-        return query.fetch(api);
+        return query.fetch(api, held);
       },
     });
   }

@@ -12,8 +12,8 @@ const RETRY_MS = 60_000;
 export interface Packer {
   /** Stores a query and gives its data, for finding out what else to store. */
   load<Data>(query: StoredQuery<Data>): Promise<Data>;
-  /** Stores many, a few at a time, passing over the immutable ones that are already held. */
-  loadAll(queries: StoredQuery<unknown>[]): Promise<void>;
+  /** Stores many, a few at a time, passing over held ones that are immutable or `isCurrent`. */
+  loadAll<Data>(queries: StoredQuery<Data>[], isCurrent?: (held: Data) => boolean): Promise<void>;
 }
 
 /** Stores what one feature needs to show a project with no signal. */
@@ -41,11 +41,15 @@ export function createOfflinePacks(
         needed.push(query);
         return (isHeld(query) ? await cache.peek(query) : undefined) ?? cache.load(query);
       },
-      async loadAll(queries) {
+      async loadAll(queries, isCurrent) {
         needed.push(...queries);
-        const waiting = queries.filter((query) => !isHeld(query)).reverse();
+        const waiting = [...queries].reverse();
         async function work() {
-          for (let query = waiting.pop(); query; query = waiting.pop()) await cache.load(query);
+          for (let query = waiting.pop(); query; query = waiting.pop()) {
+            const held = isCurrent && shelves.has(query) ? await cache.peek(query) : undefined;
+            const isKept = isCurrent ? held !== undefined && isCurrent(held) : isHeld(query);
+            if (!isKept) await cache.load(query);
+          }
         }
         await Promise.all(Array.from({ length: FETCHES_AT_ONCE }, work));
       },

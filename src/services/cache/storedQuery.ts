@@ -12,7 +12,8 @@ export interface StoredQuery<Data> {
   name: string;
   /** Also checks what comes back from storage, which an earlier release may have written. */
   schema: z.ZodType<Data>;
-  fetch(api: Api): Promise<Data>;
+  /** `held` is what the phone has, for a query that can ask for only what has changed. */
+  fetch(api: Api, held?: Data): Promise<Data>;
   /** It never changes, so it is fetched once. */
   immutable?: boolean;
 }
