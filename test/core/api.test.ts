@@ -40,7 +40,7 @@ test('a refused download gives the server’s message', async () => {
   await assert.rejects(api.download('/things', 'pdf'), { message: 'No such revision.' });
 });
 
-test('an upload goes on while it moves, and is given up after 20 s of standing still', async () => {
+test('an upload goes on while it moves, and is given up 20 s after it must have drained', async () => {
   let request;
   const { api, clock } = await apiWith((sent) => {
     request = sent;
@@ -53,9 +53,9 @@ test('an upload goes on while it moves, and is given up after 20 s of standing s
 
   for (const progress of [0.25, 0.5, 0.75]) {
     await clock.advance(19_000);
-    request.onUploadProgress({ progress });
+    request.onUploadProgress({ progress, loaded: progress * 200_000 });
   }
-  await clock.advance(19_999);
+  await clock.advance(30_000 + 19_999);
   assert.deepEqual([request.timeout, told], [0, [0.25, 0.5, 0.75]]);
   await clock.advance(1);
   assert.equal(told.at(-1), 'unreachable');

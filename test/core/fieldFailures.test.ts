@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, test, type TestContext } from 'node:test';
 import { revisionWrite } from '@/calculations/revisionWrite';
 import { projectsQuery } from '@/services/cache/storedQuery';
-import { calculationsQuery, revisionsQuery } from '@/services/calculations';
+import { calculationsQuery, revisionQuery } from '@/services/calculations';
 import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
 import type { ApiClient } from '../../dev/apiClient';
 import { openSignIn } from '../support/signInForms';
@@ -195,7 +195,7 @@ check(
   'in a full store the cache gives way, then an edit is refused, and the queue survives',
   async (site) => {
     const { phone, network } = site;
-    await phone.workspace.cache.load(revisionsQuery(site.projectId, site.calculationId));
+    await phone.workspace.cache.load(revisionQuery(site.projectId, site.calculationId, 1));
     await phone.workspace.cache.written();
     network.link = noSignal;
     phone.storage.capacityBytes = phone.storage.usedBytes;

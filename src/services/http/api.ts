@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE, pageSchema, type Page } from '@quoin/contract/common';
-import type { AxiosRequestConfig } from 'axios';
+import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import type { Credentials } from '@/auth/credentials';
 import type { Clock } from '../clock';
@@ -9,6 +9,12 @@ import { isFileOfType, type FileType } from './fileTypes';
 import { json, noContent, TIMEOUT_MS, type Http, type Reader } from './http';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
+const SOCKET_BUFFER_BYTES = 500_000;
+const SLOWEST_BYTES_PER_MS = 5;
+
+/** Progress counts what the socket has taken, which a weak signal then drains with no event. */
+const stallMs = (bytesTaken: number) =>
+  TIMEOUT_MS + Math.min(bytesTaken, SOCKET_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS;
 
 interface CallOptions {
   params?: Record<string, string | number | undefined>;
@@ -78,16 +84,16 @@ export function createApi(http: Http, credentials: Credentials, clock: Clock) {
       await call({ method: 'DELETE', url }, noContent, options);
     },
 
-    /** Takes as long as it needs, and gives up only when nothing has moved for the usual timeout. */
+    /** Takes as long as it needs, and gives up only once it has stopped moving. */
     upload<Data>(url: string, schema: z.ZodType<Data>, data: FormData, options: UploadOptions) {
       return authorised(options, async (common) => {
         const stall = new AbortController();
         const abort = () => stall.abort();
         let cancelTimer = clock.after(TIMEOUT_MS, abort);
-        let noteProgress = (fraction: number) => {
+        let noteProgress = ({ loaded, progress = 0 }: AxiosProgressEvent) => {
           cancelTimer();
-          cancelTimer = clock.after(TIMEOUT_MS, abort);
-          options.onProgress(fraction);
+          cancelTimer = clock.after(stallMs(loaded), abort);
+          options.onProgress(progress);
         };
         if (options.signal?.aborted) abort();
         options.signal?.addEventListener('abort', abort);
@@ -98,7 +104,7 @@ export function createApi(http: Http, credentials: Credentials, clock: Clock) {
           data,
           timeout: 0,
           signal: stall.signal,
-          onUploadProgress: ({ progress }) => noteProgress(progress ?? 0),
+          onUploadProgress: (event) => noteProgress(event),
         };
         try {
           return await http.send(request, json(schema));
