@@ -36,7 +36,7 @@ export async function addPhotos({ projects, editor, approver }: SampleFirm) {
     pour('15:40', 'Level 5 slab poured, column forms going up', concreteFrame(5, CLEAR_SKY)),
     walkRound('14:05', 'Sample corner with stone quoins', brickCorner()),
     walkRound('11:30', 'Kestrel’s price for the scaffold', quotation(dated(2)), 'quotation'),
-    pour('09:25', 'Concrete ticket, load 3 of 9', deliveryNote(dated(1)), 'document'),
+    pour('09:25', 'Concrete ticket for the level 5 slab', deliveryNote(dated(1)), 'document'),
     inspection('13:10', 'Foul drain to MH4 before backfill', pipeTrench('#d0692f')),
     inspection('08:45', 'Pad F3 reinforcement before the pour', padFoundation()),
     visit(approver, wharf, 26)('08:20', 'Frame at level 3', concreteFrame(3, MORNING_SKY)),

@@ -27,6 +27,5 @@ async function cancelUpload({ queue }: Workspace, { id }: Photo) {
 export async function deletePhoto(workspace: Workspace, photo: Photo) {
   await cancelUpload(workspace, photo);
   const deletion = deleteFromServer(workspace, photo);
-  if (photo.upload) deletion.catch(ignore);
-  else await deletion;
+  await (photo.upload ? deletion.catch(ignore) : deletion);
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useDevice, useWorkspace } from './CoreProvider';
+import type { Files, SharedFile } from './device/device';
 import { FILE_TYPES, fileName, type FileType } from './http/fileTypes';
 
 interface ServerFile {
@@ -11,6 +12,18 @@ interface ServerFile {
 }
 
 const NOT_SHARED = 'The file could not be shared. Check that the phone has free space.';
+
+export async function shareBytes(
+  files: Files,
+  title: string,
+  type: FileType,
+  bytes: SharedFile['bytes'],
+) {
+  const { mimeType, uti } = FILE_TYPES[type];
+  await files.share({ name: fileName(title, type), mimeType, uti, bytes }).catch((cause) => {
+    throw new Error(NOT_SHARED, { cause });
+  });
+}
 
 /** Downloads a file and opens the share sheet, unless the user has left the screen by then. */
 export function useShareFile() {
@@ -23,10 +36,7 @@ export function useShareFile() {
     download.current?.abort();
     download.current = new AbortController();
     const bytes = await api.download(path, type, { signal: download.current.signal });
-    const { mimeType, uti } = FILE_TYPES[type];
-    await files.share({ name: fileName(title, type), mimeType, uti, bytes }).catch((cause) => {
-      throw new Error(NOT_SHARED, { cause });
-    });
+    await shareBytes(files, title, type, bytes);
   }
 
   return useMutation({ mutationFn: share }, cache.client);

@@ -3,18 +3,19 @@ import { ActivityIndicator, View } from 'react-native';
 import { formatDateTime } from '@/lib/dates';
 import type { WaitingPhoto } from '@/photos/intake';
 import { defineStyles, RADIUS, SPACE, usePalette } from '@/theme';
+import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
+import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { FileImage } from './FileImage';
 
 interface NewPhotoCardProps {
   photo: WaitingPhoto;
-  /** "photo", or "photo 2" where there are several. */
-  name: string;
-  captionLabel: string;
+  /** "2 of 5", where there are several. */
+  place: string | undefined;
   caption: string;
   error: string | undefined;
   onCaption: (caption: string) => void;
@@ -22,48 +23,63 @@ interface NewPhotoCardProps {
   children?: ReactNode;
 }
 
-export function NewPhotoCard({ photo, name, children, ...props }: NewPhotoCardProps) {
+export function NewPhotoCard({
+  photo: { uri, problem, takenAt },
+  place,
+  caption,
+  error,
+  onCaption,
+  onDiscard,
+  children,
+}: NewPhotoCardProps) {
   const styles = useStyles();
   const palette = usePalette();
-  const { uri, problem } = photo;
-  const cannotShow = !uri && problem !== undefined;
+  const name = place ? `photo ${place}` : 'photo';
+
+  const picture = (
+    <View style={[styles.picture, place !== undefined && styles.small]}>
+      {uri && <FileImage accessible uri={uri} alt={`New ${name}`} contentFit="contain" />}
+      {!uri && problem && <Icon name="image-outline" size={32} />}
+      {!uri && !problem && (
+        <ActivityIndicator aria-label={`Preparing ${name}`} color={palette.accent} />
+      )}
+    </View>
+  );
+
   return (
-    <Column gap="sm" style={styles.card}>
-      <View style={[styles.picture, cannotShow && styles.blank]}>
-        {uri && <FileImage accessible uri={uri} alt={`New ${name}`} contentFit="contain" />}
-        {cannotShow && <Icon name="image-outline" size={32} />}
-        {!uri && !problem && (
-          <ActivityIndicator aria-label={`Preparing ${name}`} color={palette.accent} />
-        )}
-        <View style={styles.discard}>
-          <IconButton icon="trash-outline" label={`Discard ${name}`} onPress={props.onDiscard} />
-        </View>
-      </View>
+    <Card style={styles.card}>
+      {!place && picture}
+      <Row gap="md">
+        {place && picture}
+        <Column fill>
+          <Text variant="caption">Taken {formatDateTime(takenAt)}</Text>
+        </Column>
+        <IconButton icon="trash-outline" label={`Discard ${name}`} onPress={onDiscard} />
+      </Row>
       {problem && <Notice tone="danger" message={problem} />}
       <TextField
         multiline
-        label={props.captionLabel}
+        label={place ? `Caption ${place}` : 'Caption'}
         placeholder="What it shows, and where"
-        help={`Taken ${formatDateTime(photo.takenAt)}`}
-        value={props.caption}
-        error={props.error}
-        onChangeText={props.onCaption}
+        value={caption}
+        error={error}
+        onChangeText={onCaption}
       />
       {children}
-    </Column>
+    </Card>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  card: { paddingVertical: SPACE.xs },
+  card: { padding: SPACE.md },
   picture: {
-    height: 240,
+    aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.badge,
     overflow: 'hidden',
     backgroundColor: palette.inset,
   },
-  blank: { height: 96 },
-  discard: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  // An image is decoded at the size shown, and fifty at full width would take over 100 MB.
+  small: { width: '40%' },
 }));

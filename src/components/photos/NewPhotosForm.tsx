@@ -112,8 +112,7 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
         <NewPhotoCard
           key={photo.id}
           photo={photo}
-          name={hasSeveral ? `photo ${index + 1}` : 'photo'}
-          captionLabel={hasSeveral ? `Caption ${index + 1} of ${photos.length}` : 'Caption'}
+          place={hasSeveral ? `${index + 1} of ${photos.length}` : undefined}
           caption={captionOf(photo.id)}
           error={errorOf(photo.id)}
           onCaption={(caption) => change({ captions: { ...captions, [photo.id]: caption } })}

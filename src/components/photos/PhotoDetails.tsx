@@ -43,8 +43,8 @@ export function PhotoDetails({ photo, onShare, onDiscard, children }: PhotoDetai
           {photo.uploaderName} · {formatDateTime(photo.takenAt)}
         </Text>
       </Column>
-      <Row align="flex-end">
-        <Row fill wrap style={{ alignSelf: 'center' }}>
+      <Row>
+        <Row fill wrap>
           <Badge label={CATEGORY_LABELS[photo.category]} />
           <UploadBadge photo={photo} />
         </Row>

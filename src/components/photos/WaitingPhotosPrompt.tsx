@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { plural } from '@/lib/plural';
@@ -6,7 +6,7 @@ import { projectsQuery } from '@/services/cache/storedQuery';
 import { useWorkspace } from '@/services/CoreProvider';
 import { useWaitingPhotos } from '@/services/usePhotos';
 import { confirm } from '../dialogs/dialogs';
-import { newPhotosPath, openNewPhotos } from './photoRoutes';
+import { newPhotosPath, openNewPhotos, photosTab } from './photoRoutes';
 
 /** Offers photos that were taken before the app was closed or killed, wherever the app reopens. */
 export function WaitingPhotosPrompt() {
@@ -25,7 +25,10 @@ export function WaitingPhotosPrompt() {
       cancelLabel: 'Later',
       confirmLabel: 'Finish adding',
     });
-    if (wantsTo) openNewPhotos(projectId);
+    if (!wantsTo) return;
+    // Saving goes back, and should land among the project's photos.
+    router.navigate(photosTab(projectId).href);
+    openNewPhotos(projectId);
   });
 
   useEffect(() => {

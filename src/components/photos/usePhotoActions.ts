@@ -3,7 +3,7 @@ import { photoTitle } from '@/photos/categories';
 import { deletePhoto } from '@/photos/deletePhoto';
 import type { Photo } from '@/photos/gallery';
 import { useDevice, useWorkspace } from '@/services/CoreProvider';
-import { FILE_TYPES, fileName } from '@/services/http/fileTypes';
+import { shareBytes } from '@/services/useShareFile';
 import { confirm, inform } from '../dialogs/dialogs';
 
 export function confirmRemoval({ upload }: Photo) {
@@ -28,11 +28,7 @@ export function usePhotoActions() {
   return {
     remove: usePhotoAction('Could not delete the photo', (photo) => deletePhoto(workspace, photo)),
     share: usePhotoAction('Could not share the photo', async (photo) =>
-      files.share({
-        ...FILE_TYPES.jpg,
-        name: fileName(photoTitle(photo), 'jpg'),
-        bytes: await workspace.images.bytes(photo),
-      }),
+      shareBytes(files, photoTitle(photo), 'jpg', await workspace.images.bytes(photo)),
     ),
   };
 }
