@@ -10,6 +10,9 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
+/** Any further right, and a bar just over its limit would look just short of it. */
+const LAST_NOTCH_PERCENT = 98;
+
 export function ProgressBar({ value, label, valueText, tone = 'accent' }: ProgressBarProps) {
   const styles = useStyles();
   const palette = usePalette();
@@ -26,7 +29,9 @@ export function ProgressBar({ value, label, valueText, tone = 'accent' }: Progre
       style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: palette[tone] }]} />
-      {value > 1 && <View style={[styles.limit, { left: `${100 / value}%` }]} />}
+      {value > 1 && (
+        <View style={[styles.limit, { left: `${Math.min(100 / value, LAST_NOTCH_PERCENT)}%` }]} />
+      )}
     </View>
   );
 }

@@ -53,7 +53,7 @@ export function Screen({
   const [titleHeight, setTitleHeight] = useState<number>(SIZE.target);
   const [pinnedHeight, setPinnedHeight] = useState<number>(SIZE.target);
   const [isCollapsed, setCollapsed] = useState(false);
-  const headerHeight = compact ? 0 : titleHeight + (pinned ? pinnedHeight : 0);
+  const headerHeight = compact ? 0 : titleHeight + (pinned ? pinnedHeight + SPACE.sm : 0);
 
   useAnimatedReaction(
     () => offset.get() > titleHeight * 0.6,
@@ -128,5 +128,5 @@ const useStyles = defineStyles((palette) => ({
   titles: { gap: SPACE.sm, paddingBottom: SPACE.md },
   title: { letterSpacing: -0.4 },
   subtitle: { marginTop: -SPACE.xs },
-  pinned: { gap: SPACE.sm, paddingBottom: SPACE.sm, backgroundColor: palette.page },
+  pinned: { gap: SPACE.sm, paddingBottom: SPACE.xs, backgroundColor: palette.page },
 }));

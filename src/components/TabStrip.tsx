@@ -71,6 +71,8 @@ const useStyles = defineStyles((palette) => ({
   strip: {
     flexGrow: 0,
     marginHorizontal: -SPACE.lg,
+    // Puts the rule on the header's very edge, where the list slides under it.
+    marginBottom: -SPACE.xs,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },
