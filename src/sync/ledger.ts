@@ -77,7 +77,11 @@ export async function openLedger(documents: Documents, userId: string, kinds: Wr
 
     /** `add` and `replace` hold the user's own work: they reject, changing nothing, unless it is stored. */
     async add(item: QueueItem) {
-      await write(item);
+      await write(item).catch(async (error) => {
+        // iOS keeps a refused value in memory and stores it with the next write that succeeds.
+        await documents.remove(prefix + item.id).catch(ignore);
+        throw error;
+      });
       store.setState({ items: items().concat(item) });
     },
 

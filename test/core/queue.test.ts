@@ -254,6 +254,22 @@ test('an unreadable item is counted and kept, and takes no other with it', async
   assert.equal(await site.phone.storage.get('quoin/queue/ann/newer'), '{"format":2}');
 });
 
+test('an edit that was reported as not stored never turns up later', async (t) => {
+  const site = await createSite();
+  const { set } = site.phone.storage;
+  const keepButRefuse = t.mock.method(site.phone.storage, 'set', async (key, value) => {
+    await set(key, value);
+    throw new Error('Failed to write manifest file.');
+  });
+  assert.equal((await site.edit('Longer')).status, 'notStored');
+
+  keepButRefuse.mock.restore();
+  await site.edit('Longer');
+  await site.restart();
+
+  assert.deepEqual([site.saved(), states(site)], [['Longer'], []]);
+});
+
 test('a store that refuses every write still lets the queue empty', async () => {
   const site = await createSite();
   await site.connect(noSignal);
