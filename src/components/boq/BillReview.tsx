@@ -1,0 +1,149 @@
+import type { BoqRow } from '@quoin/contract/boq';
+import { hasRole, type Project } from '@quoin/contract/projects';
+import { useDeferredValue, useState } from 'react';
+import { plural } from '@/lib/plural';
+import {
+  choicesFor,
+  filterRows,
+  NO_FILTER,
+  queuedByRow,
+  underHeadings,
+  type BillEntry,
+} from '@/procurement/billReview';
+import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
+import type { BoqOverview } from '@/services/boq';
+import { useBoqRows } from '@/services/useBoqRows';
+import { useQueueItems } from '@/sync/useQueue';
+import { RoleNotice } from '../decisions/RoleNotice';
+import { EmptyState } from '../EmptyState';
+import { ListBody } from '../ListBody';
+import { Notice } from '../Notice';
+import { SectionLabel } from '../SectionLabel';
+import { Sheet } from '../sheets/Sheet';
+import { BillFilters } from './BillFilters';
+import { BillRow } from './BillRow';
+import { SelectionBar } from './SelectionBar';
+import { StuckRows } from './StuckRows';
+import { useRowDecisions } from './useRowDecisions';
+import { useRowSelection } from './useRowSelection';
+
+const WEB_ONLY = 'BOQs are created on the web.';
+
+const keyOf = ({ id }: BillEntry) => id;
+const typeOf = (entry: BillEntry) => ('heading' in entry ? 'heading' : 'row');
+
+interface BillReviewProps {
+  project: Project;
+  overview: BoqOverview;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function BillReview({ project, overview, onRefresh }: BillReviewProps) {
+  const { rows, isWhole, hasStalled, refetch } = useBoqRows(project.id, overview);
+  const items = useQueueItems(boqDecisionWrite, { projectId: project.id });
+  const { accept, reject, reasonSheet } = useRowDecisions(project);
+  const selection = useRowSelection();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [resolvingId, setResolvingId] = useState<string>();
+  const applied = useDeferredValue(filter);
+
+  const shown = filterRows(rows, applied);
+  const queued = queuedByRow(items);
+  const stuck = items.filter(({ state }) => state !== 'pending');
+  const resolving = stuck.find(({ id }) => id === resolvingId);
+  const isOpen = (row: BoqRow) => choicesFor(row, queued.get(row.id)).accept;
+  const maySelect = hasRole(project.myRole, 'approver') && !selection.isOn && rows.some(isOpen);
+  const found = `${plural(shown.length, 'row')} found. The total also counts those hidden.`;
+
+  const header = (
+    <>
+      {stuck.map((item) => (
+        <StuckRows key={item.id} project={project} item={item} rows={rows} />
+      ))}
+      {rows.length > 0 && (
+        <>
+          <RoleNotice role={project.myRole} />
+          <BillFilters
+            tallies={overview.tallies}
+            currency={project.currency}
+            filter={filter}
+            onChange={setFilter}
+            onSelect={maySelect ? () => selection.select([]) : undefined}
+            note={applied.search || applied.onlyFlagged ? found : WEB_ONLY}
+          />
+        </>
+      )}
+      {!isWhole && hasStalled && (
+        <Notice
+          tone="warning"
+          message="This phone does not hold all of the latest bill yet."
+          action={{ label: 'Retry', onPress: refetch }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ListBody
+        data={underHeadings(shown, overview.bills)}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item: entry }) =>
+          'heading' in entry ? (
+            <SectionLabel>{entry.heading}</SectionLabel>
+          ) : (
+            <BillRow
+              project={project}
+              row={entry}
+              queued={queued.get(entry.id)}
+              isSelected={selection.isOn ? selection.has(entry) : undefined}
+              onToggle={selection.toggle}
+              onAccept={accept}
+              onReject={reject}
+              onResolve={setResolvingId}
+            />
+          )
+        }
+        header={header}
+        empty={<NoRows isFiltered={rows.length > 0} onClear={() => setFilter(NO_FILTER)} />}
+        ListFooterComponent={
+          isWhole || hasStalled ? null : <Notice message="Loading the rest of the bill…" />
+        }
+        footer={
+          selection.isOn && (
+            <SelectionBar
+              selection={selection}
+              open={rows.filter(isOpen)}
+              openShown={shown.filter(isOpen)}
+              onAccept={accept}
+            />
+          )
+        }
+        onRefresh={onRefresh}
+      />
+      {reasonSheet}
+      {resolving && (
+        <Sheet title="Resolve" onClose={() => setResolvingId(undefined)}>
+          <StuckRows project={project} item={resolving} rows={rows} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function NoRows({ isFiltered, onClear }: { isFiltered: boolean; onClear: () => void }) {
+  return isFiltered ? (
+    <EmptyState
+      icon="search-outline"
+      title="No rows match"
+      action={{ variant: 'secondary', label: 'Show all rows', onPress: onClear }}
+    />
+  ) : (
+    <EmptyState
+      icon="list-outline"
+      title="No bill of quantities yet"
+      message={`${WEB_ONLY} Once one is imported, review its rows here.`}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { BoqRow } from '@quoin/contract/boq';
+import { useState } from 'react';
+import { feel } from '@/lib/haptics';
+
+/** A tick is for the version that was ticked: a row that changes afterwards loses it. */
+export function useRowSelection() {
+  const [ticks, setTicks] = useState<ReadonlyMap<string, number>>();
+  const has = ({ id, version }: BoqRow) => ticks?.get(id) === version;
+  return {
+    isOn: ticks !== undefined,
+    has,
+    select: (rows: BoqRow[]) => setTicks(new Map(rows.map(({ id, version }) => [id, version]))),
+    stop: () => setTicks(undefined),
+    toggle(row: BoqRow) {
+      const next = new Map(ticks);
+      if (has(row)) next.delete(row.id);
+      else next.set(row.id, row.version);
+      feel('chosen');
+      setTicks(next);
+    },
+  };
+}
+
+export type RowSelection = ReturnType<typeof useRowSelection>;

@@ -1,0 +1,44 @@
+import { Button, ButtonRow } from '../Button';
+
+interface DecisionButtonsProps {
+  /** Ends "Accept …" for a screen reader. */
+  subject: string;
+  choices: { accept: boolean; reject: boolean };
+  /** The screen says why, once. */
+  disabled: boolean;
+  /** Accepting this one is the screen's main action. */
+  isFavoured?: boolean;
+  onAccept: () => void;
+  onReject: () => void;
+}
+
+export function DecisionButtons({
+  subject,
+  choices,
+  disabled,
+  isFavoured,
+  onAccept,
+  onReject,
+}: DecisionButtonsProps) {
+  if (!choices.accept) return null;
+  return (
+    <ButtonRow compact>
+      {choices.reject && (
+        <Button
+          variant="secondary"
+          label="Reject"
+          spokenLabel={`Reject ${subject}`}
+          disabled={disabled}
+          onPress={onReject}
+        />
+      )}
+      <Button
+        variant={isFavoured ? 'primary' : 'secondary'}
+        label="Accept"
+        spokenLabel={`Accept ${subject}`}
+        disabled={disabled}
+        onPress={onAccept}
+      />
+    </ButtonRow>
+  );
+}

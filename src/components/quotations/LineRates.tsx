@@ -1,0 +1,93 @@
+import type { PackageLine, Quotation } from '@quoin/contract/quotations';
+import { View } from 'react-native';
+import { signOf } from '@/lib/decimalSign';
+import { formatMoney, formatRate } from '@/lib/numbers';
+import type { Bid } from '@/procurement/award';
+import { defineStyles, SPACE } from '@/theme';
+import { quantityText } from '../boq/rowText';
+import { Icon } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { Cells } from './Cells';
+import { Pinned } from './Pinned';
+import type { Table } from './useTable';
+
+type Price = Quotation['lines'][number];
+
+function basisText(line: PackageLine) {
+  if (line.basis === 'quantity') return quantityText(line);
+  if (line.basis === 'lumpSum') return 'Lump sum';
+  return line.unit ? `Rate only, per ${line.unit}` : 'Rate only';
+}
+
+/** A cell's two lines of text. */
+function wordsFor(line: PackageLine, price: Price | undefined, currency: string) {
+  if (!price) return ['Not priced', `(${formatRate(line.levellingRate, currency)})`];
+  if (signOf(price.rate) === 0) return ['Included'];
+  return [formatRate(price.rate, currency), price.amount && formatMoney(price.amount, currency)];
+}
+
+export function LineRates({ table, line }: { table: Table; line: PackageLine }) {
+  const styles = useStyles();
+  const { bids, currency } = table;
+  const prices = new Map(
+    bids.map((bid) => [bid, bid.lines.find(({ boqRef }) => boqRef === line.boqRef)]),
+  );
+  const isLowest = (bid: Bid) => line.lowestQuotationIds.includes(bid.id);
+  const billRate = line.billRate && `bill rate ${formatRate(line.billRate, currency)}`;
+
+  function toneOf(bid: Bid) {
+    if (isLowest(bid)) return 'success';
+    return prices.get(bid) ? undefined : 'warning';
+  }
+
+  function spoken(bid: Bid) {
+    const words = wordsFor(line, prices.get(bid), currency);
+    return [`line ${line.boqRef}`, ...words, isLowest(bid) && 'lowest'].filter(Boolean).join(', ');
+  }
+
+  return (
+    <View style={styles.line}>
+      <Pinned table={table}>
+        <Column gap="none">
+          <Text>{line.description}</Text>
+          <Text variant="caption">
+            {[line.boqRef, basisText(line), billRate].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Pinned>
+      <Cells table={table} toneOf={toneOf} spoken={spoken}>
+        {(bid) => {
+          const price = prices.get(bid);
+          const [rate, amount] = wordsFor(line, price, currency);
+          const tone = toneOf(bid);
+          return (
+            <>
+              <Row spread gap="none">
+                <Text variant={price && signOf(price.rate) ? 'figure' : 'body'} tone={tone}>
+                  {rate}
+                </Text>
+                {isLowest(bid) && <Icon name="arrow-down-circle" size={15} tone="success" />}
+              </Row>
+              {amount ? (
+                <Text variant="code" tone={tone}>
+                  {amount}
+                </Text>
+              ) : null}
+            </>
+          );
+        }}
+      </Cells>
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  line: {
+    gap: SPACE.xs,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+}));

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { formatMoney } from '@/lib/numbers';
+import type { Bid } from '@/procurement/award';
+import { defineStyles, SPACE, useLargeText } from '@/theme';
+import { DecisionBadge } from '../decisions/DecisionStatus';
+import { Text } from '../Text';
+import { Cells } from './Cells';
+import { Standing } from './Standing';
+import type { Table } from './useTable';
+
+/** Stays above the rates as they scroll, so it is kept short. The ranking has the names in full. */
+export function SupplierHeads({ table }: { table: Table }) {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const totalOf = (bid: Bid) => formatMoney(bid.levelledTotal, table.currency);
+  return (
+    <View style={[styles.heads, { paddingHorizontal: table.gutter }]}>
+      <Cells
+        table={table}
+        toneOf={() => 'neutral'}
+        spoken={(bid) =>
+          `rank ${bid.rank}, levelled total ${totalOf(bid)}, ${bid.status}${bid.isPending ? ' once synced' : ''}`
+        }
+      >
+        {(bid) => (
+          <>
+            <View style={styles.name}>
+              <Text variant="label" numberOfLines={largeText ? 2 : 3}>
+                {bid.supplierName}
+              </Text>
+            </View>
+            <Text variant="code" tone="text">
+              {totalOf(bid)}
+            </Text>
+            {!largeText && <Standing bid={bid} currency={table.currency} />}
+          </>
+        )}
+      </Cells>
+      <Cells table={table}>{(bid) => <DecisionBadge record={bid} />}</Cells>
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  heads: {
+    gap: SPACE.xs,
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  name: { flexGrow: 1, marginBottom: SPACE.xs },
+}));

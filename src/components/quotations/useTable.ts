@@ -1,0 +1,49 @@
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { formatMoney, formatRate } from '@/lib/numbers';
+import type { Bid } from '@/procurement/award';
+import { SPACE, typeStyle, useTextScale } from '@/theme';
+import { useGutter } from '../screenScroll';
+
+/** Every character of the mono face is this many ems wide. */
+const MONO_ADVANCE = 0.6;
+const LEAST_CHARACTERS = 12;
+export const CELL_PADDING = 6;
+export const COLUMN_GAP = SPACE.xs;
+
+/** The decimal that prints longest, given that each shows two decimals or more. */
+function widest(decimals: string[]) {
+  const lengthOf = (text: string) => Math.max(text.length, `${text}.`.indexOf('.') + 3);
+  return decimals.reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a), '0');
+}
+
+/** Sizes the columns to share the screen, but never so narrow that a figure would break. */
+export function useTable(bids: Bid[], currency: string) {
+  const scrolled = useSharedValue(0);
+  const scale = useTextScale();
+  const gutter = useGutter();
+  const visibleWidth = useWindowDimensions().width - 2 * gutter;
+
+  const prices = bids.flatMap(({ lines }) => lines);
+  const totals = bids.flatMap((bid) => [bid.total, bid.levelledTotal]);
+  const sum = widest(totals.concat(prices.map(({ amount }) => amount ?? '0')));
+  const addition = widest(bids.flatMap((bid) => [bid.aboveLowest, bid.allowance]));
+  const rate = widest(prices.map((price) => price.rate));
+  const widthOf = (characters: number, variant: 'code' | 'figure') =>
+    Math.ceil(characters * MONO_ADVANCE * typeStyle(variant, scale).fontSize) +
+    2 * CELL_PADDING +
+    1;
+
+  const gaps = COLUMN_GAP * (bids.length - 1);
+  const columnWidth = Math.max(
+    Math.floor((visibleWidth - gaps) / bids.length),
+    widthOf(Math.max(formatMoney(sum, currency).length, LEAST_CHARACTERS), 'code'),
+    widthOf(`+${formatMoney(addition, currency)}`.length, 'code'),
+    // Two more leave room for the mark of the lowest rate.
+    widthOf(formatRate(rate, currency).length + 2, 'figure'),
+  );
+  const width = Math.max(columnWidth * bids.length + gaps, visibleWidth);
+  return { bids, currency, scrolled, gutter, visibleWidth, columnWidth, width };
+}
+
+export type Table = ReturnType<typeof useTable>;

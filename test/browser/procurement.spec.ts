@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import { buyingOffice, longBill, rejecting } from '../support/procurement';
+import type { Team } from '../support/testServer';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+async function tender(team: Team) {
+  const office = buyingOffice(team);
+  await office.importBill();
+  await office.quote('Ash', { A: '9', B: '140', C: '4' });
+  await office.quote('Birch', { A: '8', C: '4' });
+  const { packageId } = await office.quote('Cedar', { A: '11', B: '160', C: '0' });
+  return { office, route: `${office.path}/packages/${packageId}` };
+}
+
+test('Acceptance 7: Accept quotation', async ({ page, team, open }) => {
+  const { office } = await tender(team);
+  await open(team.approver, `${office.path}?tab=quotations`);
+  await expect(page.getByText('1 incomplete')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Substructure' }).click();
+  await expect(group(page, 'Birch, line A, £8.00, £800.00, lowest')).toBeVisible();
+  await expect(group(page, 'Cedar, line C, Included')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Accept Birch').click();
+  await expect(page.getByRole('dialog')).toContainText(/incomplete.*\(B\).*not the lowest/);
+  await button(page, 'Cancel').click();
+  await button(page, 'Accept Ash').click();
+  await expect(page.getByRole('dialog')).toContainText(/rejects 2 other quotations.*Birch.*Cedar/);
+  await button(page, 'Accept quotation').click();
+  await expect(page.getByText('Awarded to Ash', { exact: true })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Ranking' }).click();
+  await expect(group(page, 'Ash')).toContainText('Accepted');
+  for (const name of ['Birch', 'Cedar']) {
+    await expect(group(page, name)).toContainText(/Rejected.*Other quotation accepted/);
+  }
+  await expectAccessible(page);
+  const [{ quotations }] = await office.packages();
+  expect(quotations.map(({ status }) => status)).toEqual(['accepted', 'rejected', 'rejected']);
+});
+
+test('Acceptance 8: Viewer role', async ({ page, team, open }) => {
+  const office = buyingOffice(team);
+  await office.importBill();
+  await open(team.viewer, `${office.path}?tab=boq`);
+  await expect(button(page, 'Accept row A')).toBeDisabled();
+  await expect(button(page, 'Reject row A')).toBeDisabled();
+  await expect(page.getByText('Your role in this project is viewer.')).toBeVisible();
+  await expect(page.getByText('BOQs are created on the web.')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an offline award that a revised price overtakes is a conflict, and can be made again', async ({
+  page,
+  context,
+  team,
+  open,
+}) => {
+  const { office, route } = await tender(team);
+  await open(team.approver, route);
+  await button(page, 'Accept Ash').click();
+  await context.setOffline(true);
+  await button(page, 'Accept quotation').click();
+  await expect(page.getByText('To be awarded to Ash')).toBeVisible();
+
+  await office.quote('Ash', { A: '9', B: '145', C: '4' });
+  await context.setOffline(false);
+  await expect(group(page, 'Decision not applied')).toContainText(
+    /Ash revised its quotation.*was £6,700.00 and is now £6,900.00/,
+  );
+  expect((await office.packages())[0].status).toBe('open');
+
+  await button(page, 'Decide again').click();
+  await button(page, 'Accept quotation').click();
+  await expect(page.getByText('Awarded to Ash', { exact: true })).toBeVisible();
+});
+
+test('a whole bill is reviewed offline, and a colleague’s decision is never overwritten', async ({
+  page,
+  context,
+  team,
+  open,
+}) => {
+  const office = buyingOffice(team);
+  const rows = await office.importBill(longBill(103));
+  await open(team.approver, `${office.path}?tab=boq`);
+  await expect(page.getByText('Ready offline')).toBeVisible();
+  await context.setOffline(true);
+
+  await page.getByRole('searchbox').fill('R103');
+  await button(page, 'Reject row R103').click();
+  await button(page, 'Reject row').click();
+  await expect(page.getByText('The reason must have 3–300 characters.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Measured twice');
+  await button(page, 'Reject row').click();
+  await expect(group(page, 'Row R103')).toContainText('Reject pending');
+
+  await page.getByRole('searchbox').fill('R9');
+  await button(page, 'Select rows').click();
+  await button(page, 'Select all 11').click();
+  await button(page, 'Accept 11 rows').click();
+  await button(page, 'Accept rows').click();
+  await expect(page.getByText('2 to sync')).toBeVisible();
+
+  await team.admin.post(`/boq-rows/${rows[8].id}/decision`, rejecting(1));
+  await context.setOffline(false);
+  await expect(group(page, 'Decision not applied')).toContainText('has already rejected row R9.');
+  await button(page, 'Accept the other 10').click();
+  await button(page, 'Accept rows').click();
+  await expect(page.getByRole('radio', { name: 'Accepted 10' })).toBeVisible();
+  await expect(group(page, 'Row R9')).toContainText('Too dear');
+  expect((await office.rows('status=rejected')).map(({ ref }) => ref)).toEqual(['R9', 'R103']);
+});
+
+test('an overrun stands out, and a tap shows how its variance is made up', async ({
+  page,
+  team,
+  open,
+}) => {
+  const path = `/projects/${team.project.id}`;
+  const costCode = '200';
+  await team.admin.put(`${path}/budget`, { lines: [{ costCode, name: 'Frame', budget: '100' }] });
+  await team.admin.post(`${path}/purchase-orders`, { costCode, supplierName: 'Ash', amount: '80' });
+  await team.admin.post(`${path}/expenses`, { costCode, description: 'Skips', amount: '35' });
+  await open(team.viewer, `${path}?tab=budget`);
+  await expect(page.getByText('Purchase orders and expenses: web only')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(
+    page,
+    '200 Frame £15.00 over Budget £100.00 Commitments £80.00 Actuals £35.00',
+  ).click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /£100.00.*£80.00.*£35.00.*Variance.*-£15.00/,
+  );
+});
