@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { features } from '@quoin/server/features';
 import { send } from '../../dev/apiClient';
 import { startTestServer, unique } from '../support/testServer';
 
@@ -63,4 +64,16 @@ test('a call with no token, or an altered one, gets 401', async () => {
   const headers = { Authorization: `Bearer ${admin.tokens.accessToken.slice(0, -4)}AAAA` };
   assert.equal((await send('GET', `${server.url}/me`)).status, 401);
   assert.equal((await send('GET', `${server.url}/me`, undefined, { headers })).status, 401);
+});
+
+test('the OpenAPI description holds every route, with its real limits', async () => {
+  const { paths } = (await send('GET', `${server.url}/openapi.json`)).body;
+  const operations = Object.values(paths).flatMap((methods) => Object.values(methods));
+  assert.equal(operations.length, features.flatMap(({ routes = [] }) => routes).length);
+
+  const { requestBody, responses } = paths['/calculations/{id}/revisions'].post;
+  const { schema } = requestBody.content['application/json'];
+  assert.deepEqual(schema.required, ['inputs', 'note', 'baseVersion']);
+  assert.equal(schema.properties.note.maxLength, 500);
+  assert.ok(responses[201].content['application/json'].schema.properties.checks);
 });

@@ -10,6 +10,7 @@ import type { Settings } from '../settings';
 import { apiRouter } from './apiRouter';
 import { errorHandler } from './errorHandler';
 import { notFound } from './errors';
+import { describeApi } from './openApi';
 
 function securityHeaders({ publicUrl, redirectUris }: Settings) {
   // Browsers hold the redirect that ends the sign-in form to form-action too.
@@ -61,12 +62,13 @@ export function createApp(services: Services, features: Feature[]) {
     await services.db.authenticate();
     response.json({ status: 'ok' });
   });
-  app.use(
-    apiRouter(
-      services,
-      features.flatMap(({ routes = [] }) => routes),
-    ),
-  );
+
+  const routes = features.flatMap((feature) => feature.routes ?? []);
+  let description: object | undefined;
+  app.get('/openapi.json', (_request, response) => {
+    response.json((description ??= describeApi(routes, services.settings.publicUrl)));
+  });
+  app.use(apiRouter(services, routes));
   for (const { pages } of features) if (pages) app.use(pages(services));
 
   app.use(() => {
