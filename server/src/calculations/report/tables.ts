@@ -73,7 +73,7 @@ export function drawWorking(pages: Pages, revision: CalcRevision) {
     [
       { title: 'Step and reference', width: DESCRIPTION_WIDTH },
       { title: 'Working' },
-      { title: 'Value', width: 78, align: 'right' },
+      { title: 'Value', width: 84, align: 'right' },
     ],
     calculationSheet(revision).flatMap(({ title, steps }) => [
       { heading: title },

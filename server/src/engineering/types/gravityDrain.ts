@@ -71,7 +71,7 @@ export const gravityDrain = defineType({
     'At the design flow': [
       // Manning gives Q/Qf = (θ − sin θ)^(5/3) / (2π·θ^(2/3)), which this rearranges for θ.
       step('Wetted angle', 'rad', 'Manning, rearranged for the angle', PART_FULL)`
-        θ = sin(θ) + (2·π·Q/Q_f)^0.6·θ^0.4   if Q ≤ Q_f   ; Iterated until both sides agree`,
+        θ = sin(θ) + (2·π·Q/Q_f)^0.6·θ^0.4   if Q ≤ Q_f   ; In radians, iterated until both sides agree`,
       result('depthRatio', 'Depth ratio', '', 'Manning, normal depth')`
         r = (1 − cos(θ/2))/2   if Q ≤ Q_f
         r = 1                  if Q > Q_f   ; Quoin’s convention: the pipe is surcharged`,
