@@ -24,6 +24,8 @@ export interface ComparedRow extends Record<Side, string> {
   label: string;
   /** Who moved it from the version that both started with. `both` asks the user to pick. */
   changedBy?: Side | 'both';
+  /** Words under a side's figure, or in place of an empty one. */
+  notes?: Partial<Record<Side, string>>;
 }
 
 interface VersionComparisonProps extends Record<Side, Version> {
@@ -69,6 +71,7 @@ export function VersionComparison({ rows, picks, onPick, ...versions }: VersionC
                   key={side}
                   owner={versions[side].title}
                   value={row[side]}
+                  note={row.notes?.[side]}
                   isKept={kept === side}
                   onPick={canPick ? () => onPick(row.key, side) : undefined}
                 />
@@ -102,11 +105,12 @@ function VersionCard({ side, title, who, when, note }: Version & { side: Side })
 interface ValueProps {
   owner: string;
   value: string;
+  note?: string;
   isKept: boolean;
   onPick?: () => void;
 }
 
-function Value({ owner, value, isKept, onPick }: ValueProps) {
+function Value({ owner, value, note, isKept, onPick }: ValueProps) {
   const styles = useStyles();
   const largeText = useLargeText();
   const look = [
@@ -115,11 +119,13 @@ function Value({ owner, value, isKept, onPick }: ValueProps) {
     onPick && styles.pickable,
     isKept && styles.kept,
   ];
+  const spoken = `${owner}: ${[value, note].filter(Boolean).join(', ')}`;
   const content = (
     <>
       <Column fill gap="none">
         {largeText && <Text variant="caption">{owner}</Text>}
-        <Text variant="figure">{value}</Text>
+        {value ? <Text variant="figure">{value}</Text> : null}
+        {note ? <Text variant="caption">{note}</Text> : null}
       </Column>
       {isKept && <Icon name={onPick ? 'checkmark-circle' : 'checkmark'} tone="accent" />}
       {!isKept && onPick && <Icon name="ellipse-outline" />}
@@ -127,12 +133,7 @@ function Value({ owner, value, isKept, onPick }: ValueProps) {
   );
   if (!onPick) {
     return (
-      <View
-        accessible
-        role="group"
-        aria-label={`${owner}: ${value}${isKept ? ', kept' : ''}`}
-        style={look}
-      >
+      <View accessible role="group" aria-label={isKept ? `${spoken}, kept` : spoken} style={look}>
         {content}
       </View>
     );
@@ -140,7 +141,7 @@ function Value({ owner, value, isKept, onPick }: ValueProps) {
   return (
     <Tappable
       role="radio"
-      aria-label={`${owner}: ${value}`}
+      aria-label={spoken}
       aria-checked={isKept}
       onPress={() => {
         feel('chosen');

@@ -33,24 +33,19 @@ function moneySample(tag: string, currency: string, unit: 1 | -1) {
   const key = `${tag} ${currency} ${unit}`;
   const sample =
     moneySamples.get(key) ??
-    new Intl.NumberFormat(tag, { style: 'currency', currency }).format(unit);
+    new Intl.NumberFormat(tag, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    }).format(unit);
   moneySamples.set(key, sample);
   return sample;
 }
-
-const SAMPLE_DIGITS = /\p{Nd}(?:.(\p{Nd}+))?/u;
 
 /** The locale places the sign and the symbol; the digits stay the server's, in every currency. */
 export function writeMoney(amount: string, currency: string, locale: NumberLocale) {
   const isNegative = amount.startsWith('-') && /[1-9]/.test(amount);
   const digits = writeDecimal(amount.replace('-', ''), locale);
-  return moneySample(locale.tag, currency, isNegative ? -1 : 1).replace(SAMPLE_DIGITS, digits);
-}
-
-/** A rate comes without trailing zeros, and gets back those usual in its currency: £9.50, ¥4.5. */
-export function writeRate(rate: string, currency: string, locale: NumberLocale) {
-  const [, usual = ''] = SAMPLE_DIGITS.exec(moneySample(locale.tag, currency, 1)) ?? [];
-  const [whole, fraction = ''] = rate.split('.');
-  const padded = [whole, fraction.padEnd(usual.length, '0')].filter(Boolean).join('.');
-  return writeMoney(padded, currency, locale);
+  return moneySample(locale.tag, currency, isNegative ? -1 : 1).replace(/\p{Nd}/u, digits);
 }

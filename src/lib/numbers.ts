@@ -1,5 +1,6 @@
+import { padRate } from '@quoin/contract/rates';
 import { getLocales } from 'expo-localization';
-import { writeDecimal, writeForTyping, writeMoney, writeRate, type Decimal } from './decimalText';
+import { writeDecimal, writeForTyping, writeMoney, type Decimal } from './decimalText';
 import { numberLocale } from './numberLocale';
 import { readTypedNumber } from './typedNumber';
 
@@ -20,7 +21,7 @@ export function formatMoney(amount: string, currency: string) {
 }
 
 export function formatRate(rate: string, currency: string) {
-  return writeRate(rate, currency, PHONE_LOCALE);
+  return formatMoney(padRate(rate, currency), currency);
 }
 
 /** A stored value as the first text of a number field, which `parseNumber` reads back. */
