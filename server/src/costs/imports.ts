@@ -9,6 +9,8 @@ import { CostBook, CostImport } from './models';
 import { openIndexWriter } from './search/indexWriter';
 import { runSql, type Connection } from './sql';
 
+const MOST_CHOICES = 5000;
+
 function tally(counts: { added: number; updated: number }, changes: ItemChange[]) {
   for (const { was } of changes) counts[was ? 'updated' : 'added']++;
 }
@@ -17,8 +19,9 @@ function tally(counts: { added: number; updated: number }, changes: ItemChange[]
 async function listChoices(connection: Connection, bookId: string, field: 'unit' | 'category') {
   const rows = await runSql<{ name: string }>(
     connection,
-    `SELECT min(${field}) AS name FROM cost_items WHERE book_id = $bookId AND ${field}_key <> ''
-     GROUP BY ${field}_key ORDER BY ${field === 'unit' ? 'count(*) DESC,' : ''} min(ordinal)`,
+    `SELECT min(${field}) AS name FROM cost_items WHERE book_id = $bookId AND ${field} <> ''
+     GROUP BY ${field}_key ORDER BY ${field === 'unit' ? 'count(*) DESC,' : ''} min(ordinal)
+     LIMIT ${MOST_CHOICES}`,
     { bookId },
   );
   return rows.map(({ name }) => name);
@@ -46,9 +49,9 @@ export async function importItems(
   const book = await CostBook.findByPk(source.bookId, { lock, rejectOnEmpty: true, transaction });
 
   const counts = { added: 0, updated: 0 };
-  const index = openIndexWriter(connection, book);
+  const index = await openIndexWriter(connection, book);
   for await (const changes of findChanges(connection, book, items)) {
-    await saveChanges(connection, book.id, changes);
+    await saveChanges(connection, book, changes);
     await index.write(changes);
     tally(counts, changes);
   }
@@ -70,6 +73,11 @@ export async function importItems(
       importedAt: summary.importedAt,
     },
     { transaction },
+  );
+  // Searches are planned for the book as it now is, without waiting for autovacuum.
+  await runSql(
+    connection,
+    'ANALYZE cost_items (book_id, code_key, unit_key, category_key), cost_words',
   );
   return { ...report, ...counts };
 }

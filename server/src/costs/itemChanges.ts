@@ -3,7 +3,7 @@ import type { CostItem } from '@quoin/contract/costs';
 import type { FileCostItem } from '../imports/types';
 import { isChanged, mergeItem } from './mergeItem';
 import type { CostBook } from './models';
-import { toKey } from './search/words';
+import { bookKey, plainUnit } from './search/words';
 import { ITEM_COLUMNS, runSql, toColumns, type Connection } from './sql';
 
 /** Small enough that other requests get their turn between two batches. */
@@ -16,16 +16,16 @@ export interface ItemChange {
   now: BookItem;
 }
 
-async function findByCodes(connection: Connection, bookId: string, codes: string[]) {
+async function findByCodes(connection: Connection, book: CostBook, codes: string[]) {
+  if (book.itemCount === 0) return new Map<string, BookItem>();
   // LIMIT keeps this a look-up for each code while the table is outgrowing its statistics.
   const items = await runSql<BookItem>(
     connection,
     `SELECT ${ITEM_COLUMNS}, item.ordinal
      FROM unnest($keys::text[], $codes::text[]) sent (key, code), LATERAL (
-       SELECT * FROM cost_items
-       WHERE book_id = $bookId AND code_key = sent.key AND code = sent.code LIMIT 1
+       SELECT * FROM cost_items WHERE code_key = sent.key AND code = sent.code LIMIT 1
      ) item`,
-    { bookId, codes, keys: codes.map(toKey) },
+    { codes, keys: codes.map((code) => bookKey(book.number, code)) },
   );
   return new Map(items.map((item) => [item.code, item]));
 }
@@ -38,7 +38,7 @@ export async function* findChanges(connection: Connection, book: CostBook, items
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     const batch = items.slice(start, start + BATCH_SIZE);
     const codes = batch.map(({ code }) => code);
-    const known = await findByCodes(connection, book.id, book.itemCount > 0 ? codes : []);
+    const known = await findByCodes(connection, book, codes);
     const changes = batch.flatMap((sent): ItemChange[] => {
       const was = known.get(sent.code);
       const values = mergeItem(sent, was, today);
@@ -49,11 +49,11 @@ export async function* findChanges(connection: Connection, book: CostBook, items
   }
 }
 
-export async function saveChanges(connection: Connection, bookId: string, changes: ItemChange[]) {
+export async function saveChanges(connection: Connection, book: CostBook, changes: ItemChange[]) {
   const rows = changes.map(({ now }) => ({
-    codeKey: toKey(now.code),
-    unitKey: toKey(now.unit),
-    categoryKey: toKey(now.category),
+    codeKey: bookKey(book.number, now.code),
+    unitKey: bookKey(book.number, plainUnit(now.unit)),
+    categoryKey: bookKey(book.number, now.category),
     ...now,
   }));
   await runSql(
@@ -67,6 +67,6 @@ export async function saveChanges(connection: Connection, bookId: string, change
        description = excluded.description, rate = excluded.rate, rate_date = excluded.rate_date,
        unit = excluded.unit, unit_key = excluded.unit_key,
        category = excluded.category, category_key = excluded.category_key`,
-    { bookId, ...toColumns(rows) },
+    { bookId: book.id, ...toColumns(rows) },
   );
 }

@@ -12,7 +12,7 @@ import { idColumn } from '../db/columns';
 
 export class CostBook extends Model<InferAttributes<CostBook>, InferCreationAttributes<CostBook>> {
   declare id: CreationOptional<string>;
-  /** Stands for the book in the search index, where its id would be too long. */
+  /** Stands for the book in indexes, where its id would be too long. */
   declare number: CreationOptional<number>;
   declare name: string;
   declare currency: string;
@@ -36,6 +36,7 @@ export class CostItem extends Model<InferAttributes<CostItem>, InferCreationAttr
   declare category: string;
   declare rate: string;
   declare rateDate: string;
+  /** Each is the `bookKey` of its field. */
   declare codeKey: string;
   declare unitKey: string;
   declare categoryKey: string;

@@ -44,11 +44,11 @@ CREATE TABLE cost_items (
   code_key text COLLATE "C" NOT NULL,
   unit_key text COLLATE "C" NOT NULL,
   category_key text COLLATE "C" NOT NULL,
-  UNIQUE (book_id, code_key, code),
+  UNIQUE (code_key, code),
   UNIQUE (book_id, ordinal)
 );
-CREATE INDEX ON cost_items (book_id, unit_key, ordinal);
-CREATE INDEX ON cost_items (book_id, category_key, ordinal);
+CREATE INDEX ON cost_items (unit_key, ordinal);
+CREATE INDEX ON cost_items (category_key, ordinal);
 
 -- Apart from cost_items, so that a new rate does not rewrite the search index.
 CREATE TABLE cost_entries (
@@ -67,7 +67,7 @@ CREATE TABLE cost_words (
   uses integer NOT NULL,
   PRIMARY KEY (book_id, word)
 );
-CREATE INDEX ON cost_words (book_id, right(word, 2));
+CREATE INDEX ON cost_words (right(word, 2), book_id);
 
 -- Tries probes[tier][shelf] in turn from a given place, and stops once it has enough entries.
 -- An entry belongs to the first tier that it matches. The settings keep every probe on the index.

@@ -1,6 +1,9 @@
 /** The text of a tsquery, with a gap wherever the name of a shelf belongs. */
 export type Condition = string;
 
+/** What no item can meet, such as a word that the book lacks. */
+export const NEVER: Condition = '()';
+
 /** No word or key holds a control character. */
 const SHELF_GAP = '\0';
 
@@ -18,11 +21,12 @@ function join(conditions: Condition[], operator: string) {
 }
 
 export function allOf(conditions: Condition[]): Condition {
-  return join(conditions, '&');
+  return conditions.includes(NEVER) ? NEVER : join(conditions, '&');
 }
 
 export function anyOf(conditions: Condition[]): Condition {
-  return join(conditions, '|');
+  const possible = conditions.filter((condition) => condition !== NEVER);
+  return possible.length === 0 ? NEVER : join(possible, '|');
 }
 
 export function onShelf(condition: Condition, shelf: string) {

@@ -1,78 +1,77 @@
 import type { CostItem } from '@quoin/contract/costs';
 import { z } from 'zod';
+import type { CostBook } from '../models';
 import { ITEM_COLUMNS, runSql, type Connection } from '../sql';
 import { allOf, has, onShelf, type Condition } from './conditions';
 import { lexeme } from './lexemes';
 import { LAST_CHARACTER } from './vocabulary';
+import { bookKey, toKey } from './words';
 
-/** The book and filters of one search. An empty key is no filter. */
+/** The book and filters of one search. An empty filter lets everything through. */
 export interface Scope {
   connection: Connection;
-  bookId: string;
-  shelves: string[];
-  unitKey: string;
-  categoryKey: string;
+  book: Pick<CostBook, 'id' | 'number' | 'shelves'>;
+  unit: string;
+  category: string;
 }
 
 /** `place` is where the next page would start after this item. */
 export type Found = CostItem & { place: unknown };
 
-const storedText = z.string().refine((text) => !text.includes('\0'));
-
 export const bookPlaceSchema = z.int32();
-export const codePlaceSchema = z.tuple([storedText, storedText]);
+export const codePlaceSchema = z.string().refine((code) => !code.includes('\0'));
 export const rankPlaceSchema = z.tuple([z.int32(), z.int32(), z.int32(), z.int32()]);
 export type RankPlace = z.infer<typeof rankPlaceSchema>;
 
-const IN_SCOPE = `book_id = $bookId
-  AND ($unitKey = '' OR unit_key = $unitKey)
-  AND ($categoryKey = '' OR category_key = $categoryKey)`;
+const PASSES_FILTERS = `($unitKey::text IS NULL OR unit_key = $unitKey)
+  AND ($categoryKey::text IS NULL OR category_key = $categoryKey)`;
 
-export function findInOrder({ connection, ...scope }: Scope, count: number, after = 0) {
+function filterKeys({ book, unit, category }: Scope) {
+  const keyOf = (filter: string) => (filter ? bookKey(book.number, filter) : null);
+  return { unitKey: keyOf(unit), categoryKey: keyOf(category) };
+}
+
+export function findInOrder(scope: Scope, count: number, after = 0) {
   return runSql<Found>(
-    connection,
+    scope.connection,
     `SELECT ${ITEM_COLUMNS}, ordinal AS place FROM cost_items item
-     WHERE ${IN_SCOPE} AND ordinal > $after ORDER BY ordinal LIMIT $count`,
-    { ...scope, count, after },
+     WHERE book_id = $bookId AND ordinal > $after AND ${PASSES_FILTERS}
+     ORDER BY ordinal LIMIT $count`,
+    { ...filterKeys(scope), bookId: scope.book.id, count, after },
   );
 }
 
-/** Items whose code starts with `key`. A code that is just the key sorts first. */
-export function findByCode(
-  { connection, ...scope }: Scope,
-  key: string,
-  count: number,
-  [afterKey, afterCode] = [key, ''],
-) {
+/** Items whose code starts with `start`. A code that is just that sorts first. */
+export function findByCode(scope: Scope, start: string, count: number, after = '') {
+  const [key, afterKey] = [start, after].map((code) => bookKey(scope.book.number, code));
   return runSql<Found>(
-    connection,
-    `SELECT ${ITEM_COLUMNS}, json_build_array(code_key, code) AS place FROM cost_items item
-     WHERE ${IN_SCOPE} AND code_key BETWEEN $afterKey AND $key || ${LAST_CHARACTER}
-       AND (code_key > $afterKey OR code > $afterCode)
+    scope.connection,
+    `SELECT ${ITEM_COLUMNS}, code AS place FROM cost_items item
+     WHERE code_key BETWEEN $key AND $key || ${LAST_CHARACTER} AND ${PASSES_FILTERS}
+       AND code_key >= $afterKey AND (code_key > $afterKey OR code > $after)
      ORDER BY code_key, code LIMIT $count`,
-    { ...scope, key, count, afterKey, afterCode },
+    { ...filterKeys(scope), key, count, afterKey, after },
   );
 }
 
 /** Items by tier, then by length, then in the book's order. */
 export function findByRank(
-  { connection, bookId, shelves, unitKey, categoryKey }: Scope,
+  { connection, book: { id: bookId, shelves }, unit, category }: Scope,
   tiers: Condition[],
   count: number,
   [tier, shelf, wordCount, ordinal]: RankPlace = [0, 0, 0, 0],
 ) {
   const filters = [
-    ...(unitKey ? [has(lexeme.unit(unitKey))] : []),
-    ...(categoryKey ? [has(lexeme.category(categoryKey))] : []),
+    ...(unit ? [has(lexeme.unit(toKey(unit)))] : []),
+    ...(category ? [has(lexeme.category(toKey(category)))] : []),
   ];
   const probes = tiers
     .map((condition) => allOf([condition, ...filters]))
     .map((condition) => shelves.map((name) => onShelf(condition, name)));
 
-  return runSql<CostItem & { codeKey: string; place: RankPlace }>(
+  return runSql<CostItem & { place: RankPlace }>(
     connection,
-    `SELECT ${ITEM_COLUMNS}, code_key AS "codeKey",
-       json_build_array(tier, shelf, word_count, entry.ordinal) AS place
+    `SELECT ${ITEM_COLUMNS}, json_build_array(tier, shelf, word_count, entry.ordinal) AS place
      FROM first_cost_entries($probes, $count, $tier, $shelf, $wordCount, $ordinal) entry, LATERAL (
        SELECT * FROM cost_items WHERE book_id = $bookId AND ordinal = entry.ordinal LIMIT 1
      ) item

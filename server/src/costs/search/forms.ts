@@ -1,14 +1,15 @@
 import type { Term } from './terms';
 import { FEW_COMPLETIONS, isInBook, type Completions } from './vocabulary';
-import { isFiller, isNumber } from './words';
-
-/** A word this short after a number is taken for its unit. */
-const LONGEST_UNIT = 3;
+import { isFiller, isNumber, isUnit } from './wordKinds';
 
 /** One way to write a term. An open one need only be the start of a word. */
 export interface Form {
   name: string;
   isOpen: boolean;
+  /** What was typed, where this is a word that starts with it. */
+  completes?: string;
+  /** Its words may stand anywhere in the description. */
+  isScattered?: boolean;
 }
 
 export interface Sought {
@@ -16,6 +17,8 @@ export interface Sought {
   isJoined: boolean;
   /** It is the unit of the number before it. */
   isUnit: boolean;
+  /** It belongs after the term before: it is joined to it, its unit or its next dimension. */
+  isBound: boolean;
 }
 
 const closed = (name: string): Form => ({ name, isOpen: false });
@@ -28,35 +31,55 @@ function numberForms({ typed, isJoined }: Term, isLast: boolean) {
 }
 
 /** The index is quicker with whole words than with a start, so a few are spelt out. */
-function wordForms({ typed }: Term, before: string, completions: Completions) {
-  const words = (completions.get(typed) ?? []).map(closed);
-  const longer = words.length > FEW_COMPLETIONS ? [open(typed), ...words.slice(0, 2)] : words;
-  const isFinished = isInBook(typed, completions) && !isFiller(typed, before);
+function wordForms({ typed }: Term, isSize: boolean, completions: Completions) {
+  const words = (completions.get(typed) ?? []).map((name) => ({
+    ...closed(name),
+    completes: typed,
+  }));
+  const longer = words.length > FEW_COMPLETIONS ? [open(typed), ...words.slice(0, 3)] : words;
+  const isFinished = isInBook(typed, completions) && (isSize || !isFiller(typed));
   return { own: isFinished ? [closed(typed)] : longer, longer };
 }
 
-/** Each term at three widths: as typed, in any of its forms, and also as the start of a word. */
+/** A trade name that was typed as several words is also just those words, in any order. */
+function rearrange({ typed, others }: Term) {
+  const [first, ...rest] = typed.split(' ');
+  const names =
+    rest.length > 0 ? [typed, ...others].filter((name) => name.startsWith(`${first} `)) : [];
+  return {
+    reversed: names.map((name) => closed(name.split(' ').reverse().join(' '))),
+    scattered: names.map((name) => ({ ...closed(name), isScattered: true })),
+    started: names.slice(0, 1).map((name) => ({ ...open(name), isScattered: true })),
+  };
+}
+
+/** The terms as typed, in any of their forms, with their words apart, and as starts of words. */
 export function widen(terms: Term[], completions: Completions) {
   const widths = terms.map((term, at) => {
     const { typed, others, isJoined } = term;
-    const before = terms[at - 1]?.typed ?? '';
     const next = terms[at + 1];
-    const isUnit = isNumber(before) && !isNumber(typed) && typed.length <= LONGEST_UNIT;
-    const sought = (...forms: Form[]): Sought => ({ forms, isJoined, isUnit });
+    const isSize = isNumber(terms[at - 1]?.typed ?? '') && (isUnit(typed) || isNumber(typed));
+    const ties = { isJoined, isUnit: isSize && isUnit(typed), isBound: isJoined || isSize };
+    const sought = (forms: Form[]): Sought => ({ forms, ...ties });
 
     const { own, longer } = isNumber(typed)
       ? numberForms(term, !next)
-      : wordForms(term, before, completions);
-    const alike = others.filter((name) => isInBook(name, completions)).map(closed);
+      : wordForms(term, isSize, completions);
+    const { reversed, scattered, started } = rearrange(term);
+    const isUsed = ({ name }: Form) => isInBook(name, completions);
+    const alike = [...own, ...[...others.map(closed), ...reversed].filter(isUsed)];
+    const spread = [...alike, ...scattered.filter(isUsed)];
     return {
-      exact: sought(...own),
-      alike: sought(...own, ...alike),
-      loose: sought(...own, ...alike, ...(next?.isJoined ? [] : longer)),
+      exact: sought(own),
+      alike: sought(alike),
+      spread: sought(spread),
+      loose: sought([...spread, ...started, ...(next?.isJoined ? [] : longer)]),
     };
   });
   return {
     exact: widths.map(({ exact }) => exact),
     alike: widths.map(({ alike }) => alike),
+    spread: widths.map(({ spread }) => spread),
     loose: widths.map(({ loose }) => loose),
   };
 }

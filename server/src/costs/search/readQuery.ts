@@ -1,20 +1,17 @@
 import type { Connection } from '../sql';
-import { canBeMended, mendWord, respell } from './spelling';
+import { canBeMended, respell, suggestWords } from './spelling';
 import { namesFor } from './synonyms';
 import { toTerms, type Term } from './terms';
+import { toTiers } from './tiers';
 import { completeWords, isInBook, type Completions } from './vocabulary';
-import { isNumber } from './words';
+import { isNumber } from './wordKinds';
 
 /** With more unknown words than this, the text is not about this book at all. */
 const MOST_MENDED = 4;
+const MOST_READINGS = 4;
 
-export interface Reading {
-  terms: Term[];
-  completions: Completions;
-  correctedQuery?: string;
-}
-
-async function readAsTyped(connection: Connection, bookId: string, query: string) {
+/** Reads a query in the light of a book's vocabulary. */
+export async function readQuery(connection: Connection, bookId: string, query: string) {
   const names = toTerms(query).flatMap(({ typed, others }) => [typed, ...others]);
   const words = [...new Set(names.flatMap((name) => name.split(' ')))];
   const completions = await completeWords(
@@ -22,34 +19,30 @@ async function readAsTyped(connection: Connection, bookId: string, query: string
     bookId,
     words.filter((word) => !isNumber(word)),
   );
-  return { terms: toTerms(query, completions), completions };
+  const terms = toTerms(query, completions);
+  return { tiers: toTiers(terms, completions), unknown: unknownWords(terms, completions) };
 }
 
-function unknownWords({ terms, completions }: Reading) {
+function unknownWords(terms: Term[], completions: Completions) {
   const isKnown = (name: string) => isInBook(name, completions) || namesFor(name).length > 0;
-  return terms
+  const words = terms
     .filter(({ typed, others }) => !completions.has(typed) && !others.some(isKnown))
-    .map(({ typed }) => typed)
-    .filter(canBeMended);
+    .map(({ typed }) => typed);
+  return [...new Set(words)].filter(canBeMended);
 }
 
-/** Reads a query in the light of a book's vocabulary, mending the words that it lacks. */
-export async function readQuery(
+/** The query with all its unknown words mended, likeliest first. */
+export async function suggestQueries(
   connection: Connection,
   bookId: string,
   query: string,
-): Promise<Reading> {
-  const asTyped = await readAsTyped(connection, bookId, query);
-  const unknown = new Set(unknownWords(asTyped));
-  if (unknown.size > MOST_MENDED) return asTyped;
-
-  const mended = new Map<string, string>();
+  unknown: string[],
+) {
+  if (unknown.length > MOST_MENDED) return [];
+  let queries = [query];
   for (const word of unknown) {
-    const meant = await mendWord(connection, bookId, word);
-    if (!meant) return asTyped;
-    mended.set(word, meant);
+    const suggestions = await suggestWords(connection, bookId, word);
+    queries = queries.flatMap((text) => suggestions.map((meant) => respell(text, word, meant)));
   }
-  const correctedQuery = respell(query, mended);
-  if (correctedQuery === query) return asTyped;
-  return { ...(await readAsTyped(connection, bookId, correctedQuery)), correctedQuery };
+  return queries.filter((text) => text !== query).slice(0, MOST_READINGS);
 }

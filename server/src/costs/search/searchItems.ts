@@ -2,6 +2,7 @@ import type { CostItem, CostItemPage, CostSearch } from '@quoin/contract/costs';
 import type { Sequelize } from 'sequelize';
 import { readCursor, toPage } from '../../http/paging';
 import { runSql } from '../sql';
+import type { Condition } from './conditions';
 import {
   bookPlaceSchema,
   codePlaceSchema,
@@ -10,11 +11,11 @@ import {
   findInOrder,
   rankPlaceSchema,
   type Found,
+  type RankPlace,
   type Scope,
 } from './finders';
-import { readQuery } from './readQuery';
-import { toTiers } from './tiers';
-import { clip, toKey } from './words';
+import { readQuery, suggestQueries } from './readQuery';
+import { clip, plainUnit, toKey } from './words';
 
 const LONGEST_QUERY = 400;
 
@@ -22,28 +23,44 @@ function present({ id, code, description, unit, category, rate, rateDate }: Foun
   return { id, code, description, unit, category, rate, rateDate };
 }
 
-/** Items whose code starts with the query, and after them the others that have its words. */
-async function findMatches(scope: Scope, query: string, count: number, cursor?: string) {
+/** Leaves out items whose code starts with the query, since they have been given already. */
+async function findByWords(
+  scope: Scope,
+  query: string,
+  tiers: Condition[],
+  count: number,
+  after?: RankPlace,
+) {
+  if (tiers.length === 0) return [];
   const key = toKey(query);
-  const after = readCursor(cursor, codePlaceSchema.or(rankPlaceSchema));
-  const found = after?.length === 4 ? [] : await findByCode(scope, key, count, after);
-  if (found.length === count) return { found };
-
-  const { terms, completions, correctedQuery } = await readQuery(
-    scope.connection,
-    scope.bookId,
-    query,
-  );
-  const tiers = toTiers(terms, completions);
-  if (tiers.length === 0) return { found };
-
-  let place = after?.length === 4 ? after : undefined;
+  const found: Found[] = [];
+  let place = after;
   do {
     const ranked = await findByRank(scope, tiers, count, place);
-    found.push(...ranked.filter(({ codeKey }) => !codeKey.startsWith(key)));
+    found.push(...ranked.filter(({ code }) => !toKey(code).startsWith(key)));
     place = ranked[count - 1]?.place;
   } while (place && found.length < count);
-  return { found, correctedQuery };
+  return found;
+}
+
+/** By code and then by words, or failing both, by the first mended spelling that finds anything. */
+async function findMatches(scope: Scope, query: string, count: number, cursor?: string) {
+  const { connection, book } = scope;
+  const after = readCursor(cursor, codePlaceSchema.or(rankPlaceSchema));
+  const byCode = Array.isArray(after) ? [] : await findByCode(scope, query, count, after);
+  if (byCode.length === count) return { found: byCode };
+
+  const place = Array.isArray(after) ? after : undefined;
+  const { tiers, unknown } = await readQuery(connection, book.id, query);
+  const asTyped = [...byCode, ...(await findByWords(scope, query, tiers, count, place))];
+  if (asTyped.length > 0) return { found: asTyped };
+
+  for (const correctedQuery of await suggestQueries(connection, book.id, query, unknown)) {
+    const mended = await readQuery(connection, book.id, correctedQuery);
+    const found = await findByWords(scope, query, mended.tiers, count, place);
+    if (found.length > 0) return { found, correctedQuery };
+  }
+  return { found: [] };
 }
 
 export async function searchItems(
@@ -52,16 +69,16 @@ export async function searchItems(
   { q = '', unit = '', category = '', limit, cursor }: CostSearch,
 ): Promise<CostItemPage> {
   const connection = { db };
-  const [book] = await runSql<Pick<Scope, 'bookId' | 'shelves'>>(
+  const [book] = await runSql<Scope['book']>(
     connection,
-    `SELECT id AS "bookId", shelves FROM cost_books
+    `SELECT id, number, shelves FROM cost_books
      WHERE id = (SELECT cost_book_id FROM projects WHERE id = $projectId)`,
     { projectId },
   );
-  const costBookId = book?.bookId ?? null;
+  const costBookId = book?.id ?? null;
   if (!book?.shelves.length) return { items: [], nextCursor: null, costBookId };
 
-  const scope = { connection, ...book, unitKey: toKey(unit), categoryKey: toKey(category) };
+  const scope = { connection, book, unit: plainUnit(unit), category: category.trim() };
   const query = clip(q.trim(), LONGEST_QUERY);
   const { found, ...mending } = toKey(query)
     ? await findMatches(scope, query, limit + 1, cursor)

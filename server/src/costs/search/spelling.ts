@@ -2,27 +2,34 @@ import { runSql, type Connection } from '../sql';
 import { neighbours } from './neighbours';
 import { ONE_WORD_NAMES } from './synonyms';
 import { LAST_CHARACTER } from './vocabulary';
-import { toWords } from './words';
+import { toKey } from './words';
 
-const SHORTEST_MENDED = 4;
+const SHORTEST_MENDED = 3;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_HALF = 3;
+const MOST_SUGGESTIONS = 3;
 
 export function canBeMended(word: string) {
   return /^[\p{L}\p{M}]+$/u.test(word) && [...word].length >= SHORTEST_MENDED;
 }
 
+/** The word with two neighbouring letters swapped, or made one where they are the same. */
+function undoCommonSlips(letters: string[]) {
+  return neighbours(letters).map(([a, b], at) =>
+    letters.toSpliced(at, 2, a === b ? a : b + a).join(''),
+  );
+}
+
 /**
- * What was probably meant by a word that the book lacks: the nearest and then the commonest of
- * its words and the trade names, two words run together, or a word with a slip in its start.
- * Only words that share the first letter or the last two are compared.
+ * What may have been meant by a word that the book lacks, likeliest first: one of its words or a
+ * trade name, two words run together, or a longer word with a slip in its start. Only words that
+ * share the first letter or the last two are compared. Three letters may be an abbreviation, so
+ * they are mended only where one is missing or two are swapped.
  */
-export async function mendWord(connection: Connection, bookId: string, typed: string) {
+export async function suggestWords(connection: Connection, bookId: string, typed: string) {
   const letters = [...typed];
   const [first = ''] = letters;
-  const swaps = neighbours(letters).map(([a, b], at) => letters.toSpliced(at, 2, b, a).join(''));
-
-  const [best] = await runSql<{ word: string }>(
+  const rows = await runSql<{ word: string }>(
     connection,
     `WITH candidate AS (
        SELECT word, uses FROM cost_words
@@ -34,10 +41,12 @@ export async function mendWord(connection: Connection, bookId: string, typed: st
        SELECT unnest($names::text[]), 0
      ), scored AS (
        SELECT word, uses, CASE
-         WHEN word = ANY ($swaps::text[]) THEN 1
+         WHEN word = ANY ($likeliest::text[]) THEN 0.5
+         WHEN length($typed) = ${SHORTEST_MENDED} AND length(word) <= length($typed) THEN NULL
          WHEN levenshtein_less_equal(word, $typed, $slips) <= $slips THEN levenshtein(word, $typed)
-         WHEN left(word, length($typed)) = ANY ($swaps::text[]) THEN 3
-         WHEN $slips > 1 AND levenshtein_less_equal(left(word, length($typed)), $typed, 1) = 1 THEN 3
+         WHEN $slips = 1 THEN NULL
+         WHEN left(word, length($typed)) = ANY ($likeliest::text[]) THEN 3
+         WHEN levenshtein_less_equal(left(word, length($typed)), $typed, 1) = 1 THEN 3
        END AS distance FROM candidate
        UNION ALL
        SELECT left($typed, cut) || ' ' || substr($typed, cut + 1), 0, 1.5
@@ -47,20 +56,21 @@ export async function mendWord(connection: Connection, bookId: string, typed: st
          WHERE book_id = $bookId AND word IN (left($typed, cut), substr($typed, cut + 1))
        )
      )
-     SELECT word FROM scored WHERE distance IS NOT NULL ORDER BY distance, uses DESC, word LIMIT 1`,
+     SELECT word FROM scored WHERE distance IS NOT NULL
+     GROUP BY word ORDER BY min(distance), max(uses) DESC, word LIMIT ${MOST_SUGGESTIONS}`,
     {
       bookId,
       typed,
-      swaps,
       first,
+      likeliest: undoCommonSlips(letters),
       names: ONE_WORD_NAMES.filter((name) => name.startsWith(first)),
       slips: letters.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2,
     },
   );
-  return best?.word;
+  return rows.map(({ word }) => word);
 }
 
-/** The query with its mended words replaced, and all else just as it was typed. */
-export function respell(query: string, mended: Map<string, string>) {
-  return query.replace(/[\p{L}\p{M}]+/gu, (typed) => mended.get(toWords(typed).join()) ?? typed);
+/** The query with one word replaced, and all else just as it was typed. */
+export function respell(query: string, word: string, meant: string) {
+  return query.replace(/[\p{L}\p{M}]+/gu, (typed) => (toKey(typed) === word ? meant : typed));
 }

@@ -1,4 +1,5 @@
-import { isFiller, toWords } from './words';
+import { isFiller } from './wordKinds';
+import { toWords } from './words';
 
 /** Each line names one thing, as British, American and Indian books and site talk have it. */
 const SYNONYMS = `

@@ -1,6 +1,7 @@
 import { LONGEST_NAME, namesFor, ONE_WORD_NAMES } from './synonyms';
 import type { Completions } from './vocabulary';
-import { isFiller, isNumber, toTypedWords } from './words';
+import { isFiller, isNumber, isTelling } from './wordKinds';
+import { toTypedWords } from './words';
 
 const MOST_WORDS = 32;
 const SHORTEST_START_OF_NAME = 4;
@@ -39,8 +40,9 @@ function otherForms(typed: string, isInBook: boolean) {
 function tellingWords(query: string) {
   return toTypedWords(query).flatMap(({ text, touches }, at, all) => {
     const before = all[at - 1]?.text ?? '';
+    const next = all[at + 1]?.text;
     // The last word may be unfinished: "for" is on the way to "formwork".
-    if (isFiller(text, before) && at < all.length - 1) return [];
+    if (next && !isTelling(text, next)) return [];
     return { text, isJoined: touches && !isNumber(before) && !isFiller(before) };
   });
 }

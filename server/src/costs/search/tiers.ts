@@ -1,38 +1,50 @@
-import { allOf, anyOf, has, hasStart, type Condition } from './conditions';
+import { allOf, anyOf, has, hasStart, NEVER, type Condition } from './conditions';
 import { widen, type Form, type Sought } from './forms';
-import { canBeSubject, lexeme } from './lexemes';
+import { lexeme } from './lexemes';
 import { neighbours } from './neighbours';
 import type { Term } from './terms';
 import type { Completions } from './vocabulary';
+import { canBeSubject } from './wordKinds';
 
 const firstWord = ({ name }: Form) => name.replace(/ .*/, '');
 const lastWord = ({ name }: Form) => name.replace(/.* /, '');
 const isOneWord = ({ name }: Form) => !name.includes(' ');
-const isBound = ({ isJoined, isUnit }: Sought) => isJoined || isUnit;
-const canMatch = (terms: Sought[]) => terms.every(({ forms }) => forms.length > 0);
 
 /** Matches a lexeme that ends in the form's first word. */
 function begins(form: Form, toLexeme: (word: string) => string) {
   return (form.isOpen ? hasStart : has)(toLexeme(firstWord(form)));
 }
 
-function mentions({ forms }: Sought) {
-  const hasPairs = ({ name }: Form) =>
-    allOf(neighbours(name.split(' ')).map((pair) => has(lexeme.pair(...pair))));
-  return anyOf(forms.map((form) => (isOneWord(form) ? begins(form, lexeme.word) : hasPairs(form))));
+/** The same for lexemes that few items share, where one start is quicker than several words. */
+function beginsRare(form: Form, toLexeme: (word: string) => string) {
+  return form.completes ? hasStart(toLexeme(form.completes)) : begins(form, toLexeme);
 }
+
+function hasForm({ name, isOpen, isScattered }: Form) {
+  const words = name.split(' ');
+  return allOf(
+    words.length === 1 || isScattered
+      ? words.map(lexeme.word).map(isOpen ? hasStart : has)
+      : neighbours(words).map((pair) => has(lexeme.pair(...pair))),
+  );
+}
+
+const mentions = ({ forms }: Sought) => anyOf(forms.map(hasForm));
 
 function follows(first: Sought, second: Sought) {
   return anyOf(
     first.forms
+      .filter(({ isOpen }) => !isOpen)
       .map(lastWord)
-      .flatMap((end) => second.forms.map((form) => begins(form, (word) => lexeme.pair(end, word)))),
+      .flatMap((end) =>
+        second.forms.map((form) => beginsRare(form, (word) => lexeme.pair(end, word))),
+      ),
   );
 }
 
 function adjoins(first: Sought, second: Sought) {
   const forwards = follows(first, second);
-  return isBound(second) ? forwards : anyOf([forwards, follows(second, first)]);
+  return second.isBound ? forwards : anyOf([forwards, follows(second, first)]);
 }
 
 /** That a description has every term, with neighbours placed as `link` asks, where it does. */
@@ -45,10 +57,10 @@ function hasTerms(terms: Sought[], link: (first: Sought, second: Sought) => Cond
   return [...links.filter((condition) => condition !== false), ...unproved.map(mentions)];
 }
 
-/** That a description is about one of the terms, where any of them could name a thing. */
-function isAbout(terms: Sought[]) {
+/** That one of the terms has this place in a description, where any of them could. */
+function leads(terms: Sought[], place: 'subject' | 'opening') {
   const names = terms.flatMap(({ forms }) => forms).filter((form) => canBeSubject(firstWord(form)));
-  return names.length > 0 ? [anyOf(names.map((form) => begins(form, lexeme.subject)))] : [];
+  return names.length > 0 ? [anyOf(names.map((form) => begins(form, lexeme[place])))] : [];
 }
 
 /** That each term is in the description or, unless it is part of a size, in the code or unit. */
@@ -58,7 +70,7 @@ function hasAnywhere(terms: Sought[]) {
     const isSize = term.isUnit || terms[at + 1]?.isUnit;
     const labels = isSize ? [] : term.forms.filter(isOneWord);
     return anyOf([
-      before && term.isJoined ? follows(before, term) : mentions(term),
+      before && (term.isJoined || term.isUnit) ? follows(before, term) : mentions(term),
       ...labels.map((form) => begins(form, lexeme.label)),
     ]);
   });
@@ -66,18 +78,19 @@ function hasAnywhere(terms: Sought[]) {
 
 /** What makes a match, best first. The last tier takes in every match. */
 export function toTiers(terms: Term[], completions: Completions): Condition[] {
-  const { exact, alike, loose } = widen(terms, completions);
-  if (terms.length === 0 || !canMatch(alike)) return [];
+  const { exact, alike, spread, loose } = widen(terms, completions);
+  if (terms.length === 0) return [];
 
   const together = hasTerms(alike, adjoins);
-  const apart = hasTerms(alike, (first, second) => isBound(second) && follows(first, second));
+  const apart = hasTerms(spread, (first, second) => second.isBound && follows(first, second));
   const tiers = [
-    ...(canMatch(exact) ? [[...hasTerms(exact, follows), ...isAbout(exact)]] : []),
-    [...together, ...isAbout(alike)],
+    [...hasTerms(exact, follows), ...leads(exact, 'subject')],
+    [...together, ...leads(alike, 'subject')],
+    [...together, ...leads(alike, 'opening')],
+    [...apart, ...leads(alike, 'subject')],
     together,
-    [...apart, ...isAbout(alike)],
     apart,
     hasAnywhere(loose),
   ];
-  return [...new Set(tiers.map(allOf))];
+  return [...new Set(tiers.map(allOf))].filter((tier) => tier !== NEVER);
 }

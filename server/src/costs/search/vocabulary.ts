@@ -1,5 +1,5 @@
 import { runSql, type Connection } from '../sql';
-import { isNumber } from './words';
+import { isNumber } from './wordKinds';
 
 /** The book's words that start with a typed one: itself first, then the commonest. */
 export type Completions = Map<string, string[]>;

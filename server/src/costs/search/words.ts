@@ -44,6 +44,19 @@ export function toKey(text: string) {
   return clip(fold(text).replace(/\s+/g, ' ').trim(), LONGEST_KEY);
 }
 
+/** "Sq.m.", "sq m" and "Sqm" are one unit. */
+export function plainUnit(unit: string) {
+  return unit.replace(/\s|\.(?!\d)/g, '');
+}
+
+/**
+ * A key that names its book too. A query by it needs no `book_id`, which would tempt the planner
+ * to read a whole book that is newer than its statistics.
+ */
+export function bookKey(bookNumber: number, text: string) {
+  return `${bookNumber}:${toKey(text)}`;
+}
+
 /** A letter of a script that puts no spaces between its words. Each counts as a word. */
 const UNSPACED = String.raw`(?=\p{L})[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]`;
 const AREA_OR_VOLUME = String.raw`(?:[cdkm]?m|ft|yd)[23](?![.,]?\d)`;
@@ -51,21 +64,23 @@ const NUMBER = String.raw`\p{Nd}+(?:[.,/:]\p{Nd}+)*`;
 const LETTERS = String.raw`(?:[a-z]|(?!${UNSPACED})\p{L}\p{M}*)+`;
 const WORD = new RegExp(`${AREA_OR_VOLUME}|${NUMBER}|${LETTERS}|${UNSPACED}\\p{M}*`, 'gu');
 
-export function isNumber(word: string) {
-  return /^\p{Nd}/u.test(word);
-}
-
-/** One spelling for each number: 1,200 is 1200, 12,50 is 12.5 and 1:3 is 1/3. */
+/** One spelling for each size: 1,200 is 1200, 12,50 is 12.5 and 1:3 is 1/3. */
 function tidy(word: string) {
+  if (word === 'inch' || word === 'inches') return 'in';
   if (!/[.,:]/.test(word)) return clip(word, LONGEST_WORD);
   const isGrouped = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(word);
   const number = word.replaceAll(',', isGrouped ? '' : '.').replaceAll(':', '/');
   return clip(/^\d+\.\d\d?$/.test(number) ? number.replace(/\.?0+$/, '') : number, LONGEST_WORD);
 }
 
+/** Closes up initials and ratios, so that "G.I." and "1 : 3" are one word each. */
+function closeUp(text: string) {
+  return text.replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '').replace(/(?<=\d) : ?(?=\d)/g, ':');
+}
+
 /** The words of a description or a query. Digits part from letters: "16mm" is "16" and "mm". */
 export function toWords(text: string) {
-  return (fold(text).match(WORD) ?? []).map(tidy);
+  return (closeUp(fold(text)).match(WORD) ?? []).map(tidy);
 }
 
 export interface TypedWord {
@@ -76,18 +91,9 @@ export interface TypedWord {
 
 export function toTypedWords(text: string): TypedWord[] {
   let end = -1;
-  return [...fold(text).matchAll(WORD)].map(({ 0: word, index }) => {
+  return [...closeUp(fold(text)).matchAll(WORD)].map(({ 0: word, index }) => {
     const touches = index === end;
     end = index + word.length;
     return { text: tidy(word), touches };
   });
-}
-
-const FILLERS = new Set(
-  'and at by for from in of on or the to with x com con da de do em en para'.split(' '),
-);
-
-/** Whether a word only links others. After a number, "in" is inches. */
-export function isFiller(word: string, before = '') {
-  return FILLERS.has(word) && !(word === 'in' && isNumber(before));
 }
