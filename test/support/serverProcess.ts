@@ -17,6 +17,8 @@ export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 }
     env: {
       PATH: process.env.PATH,
       NODE_ENV: 'production',
+      // As `npm run start:server` sets it.
+      MALLOC_MMAP_THRESHOLD_: '1048576',
       ...env,
       PORT: `${port}`,
       PUBLIC_URL: url,

@@ -9,12 +9,14 @@ const THUMB_LONG_EDGE_PX = 480;
 const THUMB_QUALITY = 0.7;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
-/**
- * These bound the memory that uploads take, and leave threads free for files. A baseline JPEG is
- * decoded a strip at a time, but a progressive one is held whole, at up to 8 bytes a pixel.
- */
-const BASELINE = { name: 'a JPEG', maxMegapixels: 64, inTurn: pLimit(2) };
-const PROGRESSIVE = { name: 'a progressive JPEG', maxMegapixels: 25, inTurn: pLimit(1) };
+// A baseline JPEG is decoded a strip at a time, but a progressive one is held whole.
+const BASELINE = { name: 'a JPEG', maxMegapixels: 64 };
+const PROGRESSIVE = { name: 'a progressive JPEG', maxMegapixels: 25 };
+
+// Taking turns bounds memory and leaves threads free for files. A phone's photo, already resized,
+// never waits behind another system's large one.
+const smallInTurn = pLimit(2);
+const largeInTurn = pLimit(1);
 
 // No image is read twice, so sharp's cache would only hold memory and deleted files.
 sharp.cache(false);
@@ -46,7 +48,7 @@ export async function preparePhoto(path: string): Promise<PreparedPhoto> {
   }
 
   const header = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseDamaged);
-  const { name, maxMegapixels, inTurn } = header.isProgressive ? PROGRESSIVE : BASELINE;
+  const { name, maxMegapixels } = header.isProgressive ? PROGRESSIVE : BASELINE;
   if (header.width * header.height > maxMegapixels * 1e6) {
     throw refusedField(
       'file',
@@ -54,7 +56,8 @@ export async function preparePhoto(path: string): Promise<PreparedPhoto> {
     );
   }
 
-  return inTurn(async () => {
+  const isLarge = Math.max(header.width, header.height) > PHOTO_LONG_EDGE_PX;
+  return (isLarge ? largeInTurn : smallInTurn)(async () => {
     const full = await encode(path, PHOTO_LONG_EDGE_PX, PHOTO_QUALITY).catch(refuseDamaged);
     const thumb = await encode(full.data, THUMB_LONG_EDGE_PX, THUMB_QUALITY);
     const { width, height } = full.info;
