@@ -19,7 +19,6 @@ interface ListRowProps {
   /** Sits outside the row's own tap area, so it may be a button. */
   trailing?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   /** Badges or a bar, under the words. */
   children?: ReactNode;
 }
@@ -38,7 +37,6 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  onLongPress,
   children,
 }: ListRowProps) {
   const styles = useStyles();
@@ -74,11 +72,7 @@ export function ListRow({
   return (
     <Row style={styles.divided}>
       {onPress ? (
-        <Tappable
-          onPress={() => onPress()}
-          onLongPress={onLongPress}
-          style={[styles.row, styles.tall]}
-        >
+        <Tappable onPress={() => onPress()} style={[styles.row, styles.tall]}>
           {content}
         </Tappable>
       ) : (

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { feel } from '@/lib/haptics';
 import { defineStyles, SIZE, SPACE } from '@/theme';
+import { MoreCue } from './MoreCue';
 import type { Option } from './option';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -23,6 +24,8 @@ export function TabStrip<Value extends string>({
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
+  const [fullWidth, setFullWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
   const [middles, setMiddles] = useState<Record<string, number>>({});
   const middle = middles[value];
 
@@ -31,45 +34,51 @@ export function TabStrip<Value extends string>({
   }, [middle, width]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.strip}
-    >
-      <View role="tablist" aria-label={label} style={styles.tabs}>
-        {options.map((option) => {
-          const isOpen = option.value === value;
-          return (
-            <Tappable
-              key={option.value}
-              role="tab"
-              aria-selected={isOpen}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setMiddles((known) => ({ ...known, [option.value]: layout.x + layout.width / 2 }))
-              }
-              onPress={() => {
-                feel('chosen');
-                onChange(option.value);
-              }}
-              style={styles.tab}
-            >
-              <Text variant="strong" tone={isOpen ? 'accent' : 'neutral'}>
-                {option.label}
-              </Text>
-              {isOpen && <View style={styles.marker} />}
-            </Tappable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View style={styles.strip}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(contentWidth) => setFullWidth(contentWidth)}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
+        onMomentumScrollEnd={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
+      >
+        <View role="tablist" aria-label={label} style={styles.tabs}>
+          {options.map((option) => {
+            const isOpen = option.value === value;
+            return (
+              <Tappable
+                key={option.value}
+                role="tab"
+                aria-selected={isOpen}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setMiddles((known) => ({ ...known, [option.value]: layout.x + layout.width / 2 }))
+                }
+                onPress={() => {
+                  feel('chosen');
+                  onChange(option.value);
+                }}
+                style={styles.tab}
+              >
+                <Text variant="strong" tone={isOpen ? 'accent' : 'neutral'}>
+                  {option.label}
+                </Text>
+                {isOpen && <View style={styles.marker} />}
+              </Tappable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      {offset > SPACE.lg && <MoreCue edge="left" />}
+      {fullWidth - width - offset > SPACE.lg && <MoreCue edge="right" />}
+    </View>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
   strip: {
-    flexGrow: 0,
     marginHorizontal: -SPACE.lg,
     // Puts the rule on the header's very edge, where the list slides under it.
     marginBottom: -SPACE.xs,
