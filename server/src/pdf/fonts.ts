@@ -7,7 +7,7 @@ export type FontName = keyof typeof FONT_FILES;
 const FONTS = {
   regular: openFont(FONT_FILES.regular),
   semibold: openFont(FONT_FILES.semibold),
-  mono: openFont(FONT_FILES.mono),
+  mono: openFont(FONT_FILES.mono, { monospaced: true }),
 };
 
 export function registerFonts(doc: PDFKit.PDFDocument) {

@@ -13,7 +13,7 @@ type Shaped = Pick<GlyphRun, 'glyphs' | 'positions'>;
  * A font that remembers the words it has shaped. Shaping is three quarters of the work of a
  * report, most words recur in the next one, and PDFKit keeps them for one document only.
  */
-export function openFont(path: string): Font {
+export function openFont(path: string, { monospaced = false } = {}): Font {
   const font = create(readFileSync(path)) as Font;
   const shape = font.layout.bind(font);
   const known = new Map<string, Shaped>();
@@ -25,8 +25,19 @@ export function openFont(path: string): Font {
     return { glyphs, positions };
   }
 
+  const recall = (word: string) => known.get(word) ?? learn(word);
+
+  /** Figures seldom recur, but with no kerning each is only its characters in a row. */
+  function spell(word: string): Shaped {
+    const characters = [...word].map(recall);
+    return {
+      glyphs: characters.flatMap(({ glyphs }) => glyphs),
+      positions: characters.flatMap(({ positions }) => positions),
+    };
+  }
+
   function layout(word: string) {
-    const shaped = known.get(word) ?? learn(word);
+    const shaped = monospaced && /^[ -~]+$/.test(word) ? spell(word) : recall(word);
     // PDFKit scales the positions in place, and then asks for their sum.
     const positions = shaped.positions.map((position) => ({ ...position }));
     return {

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { registerFonts, SUBSTITUTION_NOTE } from './fonts';
 import { COLOURS, SIZES, SMALL } from './style';
@@ -121,7 +122,10 @@ function drawFrame(pages: Pages, { header, footer, notice }: Frame, pageNumber: 
 }
 
 /** Makes a PDF of what `write` puts on the pages, and frames and numbers each of them. */
-export function renderPdf(frame: Frame, write: (pages: Pages) => void): Promise<Buffer> {
+export async function renderPdf(
+  frame: Frame,
+  write: (pages: Pages) => void | Promise<void>,
+): Promise<Buffer> {
   const doc = new PDFDocument({
     size: 'A4',
     margin: 0,
@@ -132,12 +136,13 @@ export function renderPdf(frame: Frame, write: (pages: Pages) => void): Promise<
   });
   registerFonts(doc);
   const pages = new Pages(doc, MARGIN.top + (frame.notice ? NOTICE_HEIGHT : 0));
-  write(pages);
+  await write(pages);
 
   const { count } = doc.bufferedPageRange();
   for (let index = 0; index < count; index += 1) {
     doc.switchToPage(index);
     drawFrame(pages, frame, `Page ${index + 1} of ${count}`);
+    await setImmediate();
   }
   doc.end();
   return buffer(doc);

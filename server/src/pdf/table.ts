@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Pages } from './pages';
 import { COLOURS, SMALL } from './style';
 import { heightOf, type Align, type Line, type Text } from './typesetter';
@@ -82,11 +83,8 @@ function drawRow(pages: Pages, row: SetRow, ruleColour?: string) {
   pages.rule(ruleColour);
 }
 
-/**
- * Draws a table over as many pages as it needs, with its titles at the top of each. A row is
- * split between pages only if it is taller than a third of one.
- */
-export function drawTable(pages: Pages, columns: Column[], rows: Row[]) {
+/** Gives a function that draws the table's next rows. */
+function startTable(pages: Pages, columns: Column[]) {
   const boxes = columnBoxes(pages, columns);
   const titleStyle = { font: 'semibold', ...SMALL } as const;
   const titles = columns.some(({ title }) => title)
@@ -95,24 +93,47 @@ export function drawTable(pages: Pages, columns: Column[], rows: Row[]) {
       })
     : undefined;
   const tallestUnsplit = (pages.bottom - pages.top) / 3;
-  const set = rows.map((row) => setRow(pages, boxes, row));
+  let isFirst = true;
 
   function drawTitles() {
     if (titles) drawRow(pages, titles, COLOURS.ink);
   }
 
-  for (const [index, row] of set.entries()) {
-    const together = rowHeight(row) + (row.keepWithNext ? rowHeight(set[index + 1]) : 0);
-    const needed = Math.min(together, tallestUnsplit) + (index === 0 ? rowHeight(titles) : 0);
-    const isFull = pages.y + needed > pages.bottom;
-    if (isFull) pages.turn();
-    if (isFull || index === 0) drawTitles();
+  return (rows: Row[]) => {
+    const set = rows.map((row) => setRow(pages, boxes, row));
+    for (const [index, row] of set.entries()) {
+      const together = rowHeight(row) + (row.keepWithNext ? rowHeight(set[index + 1]) : 0);
+      const needed = Math.min(together, tallestUnsplit) + (isFirst ? rowHeight(titles) : 0);
+      const isFull = pages.y + needed > pages.bottom;
+      if (isFull) pages.turn();
+      if (isFull || isFirst) drawTitles();
+      isFirst = false;
 
-    while (pages.y + rowHeight(row) > pages.bottom) {
-      drawRow(pages, takeWhatFits(row, pages.bottom - pages.y));
-      pages.turn();
-      drawTitles();
+      while (pages.y + rowHeight(row) > pages.bottom) {
+        drawRow(pages, takeWhatFits(row, pages.bottom - pages.y));
+        pages.turn();
+        drawTitles();
+      }
+      drawRow(pages, row);
     }
-    drawRow(pages, row);
+  };
+}
+
+/**
+ * Draws a table over as many pages as it needs, with its titles at the top of each. A row is
+ * split between pages only if it is taller than a third of one.
+ */
+export function drawTable(pages: Pages, columns: Column[], rows: Row[]) {
+  startTable(pages, columns)(rows);
+}
+
+const ROWS_AT_A_TIME = 10;
+
+/** As `drawTable`, for thousands of rows: other requests are answered while it draws. */
+export async function drawLongTable(pages: Pages, columns: Column[], rows: CellRow[]) {
+  const draw = startTable(pages, columns);
+  for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
+    draw(rows.slice(start, start + ROWS_AT_A_TIME));
+    await setImmediate();
   }
 }

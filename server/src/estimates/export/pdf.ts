@@ -2,8 +2,8 @@ import type { Estimate } from '@quoin/contract/estimates';
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
 import { renderPdf, type Pages } from '../../pdf/pages';
-import { COLOURS, SIZES, small } from '../../pdf/style';
-import { drawTable } from '../../pdf/table';
+import { COLOURS, SIZES, SMALL, small } from '../../pdf/style';
+import { drawLongTable, drawTable } from '../../pdf/table';
 import { drawTitleBlock, writeTime } from '../../pdf/titleBlock';
 import type { Span } from '../../pdf/typesetter';
 
@@ -11,6 +11,8 @@ const RATE_DATE = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZo
 
 const DIGIT_WIDTH = 0.6 * SIZES.body;
 const CELL_MARGIN = 10;
+/** Anything longer would leave the descriptions no room. */
+const LONGEST_FIGURE = 21;
 
 const grouped = (decimal: string) =>
   decimal.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
@@ -20,7 +22,7 @@ const figure = (text: string): Span => ({ text, font: 'mono' });
 /** As wide as its longest figure, since a figure that wraps could be misread. */
 function figureColumn(title: string, figures: string[], leastWidth: number) {
   const longest = figures.reduce((most, { length }) => Math.max(most, length), 0);
-  const width = Math.max(leastWidth, longest * DIGIT_WIDTH + CELL_MARGIN);
+  const width = Math.max(leastWidth, Math.min(longest, LONGEST_FIGURE) * DIGIT_WIDTH + CELL_MARGIN);
   return { title, width, align: 'right' } as const;
 }
 
@@ -61,7 +63,7 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
   const all = (field: 'quantity' | 'rate' | 'amount') => rows.map((row) => row[field]);
 
   pages.heading('Lines');
-  drawTable(
+  return drawLongTable(
     pages,
     [
       figureColumn('No.', [String(lines.length)], 24),
@@ -75,7 +77,11 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
       ...rows.map((row) => ({
         cells: [
           { ...figure(row.number), colour: COLOURS.muted },
-          [`${row.description}\n`, small([row.code, row.note].filter(Boolean).join(' · '))],
+          [
+            `${row.description}\n`,
+            { ...figure(row.code), ...SMALL },
+            small(row.note ? ` · ${row.note}` : ''),
+          ],
           figure(row.quantity),
           row.unit,
           [figure(`${row.rate}\n`), small(RATE_DATE.format(new Date(row.rateDate)))],
@@ -99,7 +105,7 @@ export function writePdf(estimate: Estimate, project: Project) {
       header: [projectTitle, `Version ${serverVersion} · ${name}`],
       footer: `Amounts are in ${project.currency}. Each rate is as at the date below it.`,
     },
-    (pages) => {
+    async (pages) => {
       drawTitleBlock(pages, {
         kind: 'Cost estimate',
         title: name,
@@ -111,7 +117,7 @@ export function writePdf(estimate: Estimate, project: Project) {
         },
       });
       drawSummary(pages, estimate, project.currency);
-      drawLines(pages, estimate, project.currency);
+      await drawLines(pages, estimate, project.currency);
     },
   );
 }
