@@ -5,8 +5,6 @@ import { decimalField, quantityField } from './decimals';
 export const MAX_ESTIMATE_LINES = 10_000;
 export const MAX_MARKUPS = 50;
 
-export const TOO_MANY_LINES = `An estimate can have at most ${MAX_ESTIMATE_LINES} lines.`;
-
 export const EXPORT_TYPES = {
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -25,7 +23,6 @@ const lineRequestSchema = z.object(
   },
   'A line must have an id, a costItemId and a quantity.',
 );
-export type LineRequest = z.infer<typeof lineRequestSchema>;
 
 export const markupRequestSchema = z.object(
   {
@@ -42,7 +39,7 @@ export type MarkupRequest = z.infer<typeof markupRequestSchema>;
 
 const linesField = z
   .array(lineRequestSchema, 'lines must be a list.')
-  .max(MAX_ESTIMATE_LINES, TOO_MANY_LINES)
+  .max(MAX_ESTIMATE_LINES, `An estimate can have at most ${MAX_ESTIMATE_LINES} lines.`)
   .superRefine((lines, context) => {
     const seen = new Set<string>();
     lines.forEach(({ id }, index) => {

@@ -2,8 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { padRate } from './rates';
 
-test('a rate is padded where its currency has cents, and is never cut', () => {
-  const rates = ['9.5', '1200', '0.1234'].map((rate) => padRate(rate, 'GBP'));
-  assert.deepEqual(rates, ['9.50', '1200.00', '0.1234']);
-  assert.equal(padRate('4.5', 'JPY'), '4.5');
+test('a rate gains the zeros usual in its currency, and loses no digit', () => {
+  assert.deepEqual(
+    [
+      padRate('12', 'GBP'),
+      padRate('-12.5', 'EUR'),
+      padRate('0.1255', 'USD'),
+      padRate('4.5', 'JPY'),
+    ],
+    ['12.00', '-12.50', '0.1255', '4.5'],
+  );
 });

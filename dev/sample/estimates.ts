@@ -8,10 +8,10 @@ import { inventItems, toCsv } from './rates/items';
 type Take = [search: string, quantity: string, note?: string];
 
 const BASEMENT: Take[] = [
-  ['excavation trenches', '129.6', '2 nr × 36 long × 1.2 wide × 1.5 deep'],
-  ['disposal inert', '129.6'],
+  ['excavation trenches', '77.76', '2 nr × 36 long × 1.2 wide × 0.9 deep'],
+  ['disposal inert', '77.76'],
   ['concrete c30 foundations', '51.84', '2 nr × 36 long × 1.2 wide × 0.6 deep · Grids A and F'],
-  ['rebar 16mm', '6.22', '120 kg/m3'],
+  ['rebar 16mm', '6.22', '120 kg/m³'],
   ['formwork walls', '446.4', '4 nr × 36 long × 3.1 deep'],
   ['mesh a393', '612'],
   ['type 1 150', '612'],
@@ -24,7 +24,7 @@ const PARTITIONS: Take[] = [
 ];
 
 const DRAINAGE: Take[] = [
-  ['excavation trenches', '60.48', '84 long × 0.6 wide × 1.2 deep'],
+  ['excavation trenches', '45.36', '84 long × 0.6 wide × 0.9 deep'],
   ['drain pipe 150', '84'],
   ['manhole 1200', '3'],
 ];

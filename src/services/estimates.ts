@@ -11,7 +11,11 @@ export const estimateQuery = (projectId: string, estimateId: string) =>
 
 export const storeEstimates: OfflineList = async (projectId, { load, loadAll }) => {
   const summaries = await load(estimatesQuery(projectId));
-  await loadAll(summaries.map(({ id }) => estimateQuery(projectId, id)));
+  const versions = new Map(summaries.map(({ id, serverVersion }) => [id, serverVersion]));
+  await loadAll(
+    summaries.map(({ id }) => estimateQuery(projectId, id)),
+    (held) => held.serverVersion === versions.get(held.id),
+  );
 };
 
 export async function cacheEstimate(cache: Cache, estimate: Estimate) {

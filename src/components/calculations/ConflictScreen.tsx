@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionLabel } from '@/components/SectionLabel';
+import { CHANGED_BY } from '@/components/sync/changedBy';
 import { useDiscardItem } from '@/components/sync/useDiscardItem';
 import { toast } from '@/components/Toast';
 import { goBack } from '@/components/TopBar';
@@ -21,8 +22,6 @@ import { InputChanges } from './Changes';
 import { useSaveEdit } from './useSaveEdit';
 import { WithCalculation, type CalculationParams, type OpenCalculation } from './WithCalculation';
 import { valueText } from './wording';
-
-const CHANGED_BY = { alike: undefined, mine: 'mine', theirs: 'theirs', clash: 'both' } as const;
 
 export function ConflictScreen({ item, ...params }: CalculationParams & { item?: string }) {
   return (

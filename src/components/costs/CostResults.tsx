@@ -106,7 +106,7 @@ export function CostResults({ projectId, q, renderItem, footer }: CostResultsPro
         {isPlaceholderData && <ActivityIndicator aria-label="Searching" color={palette.accent} />}
       </Row>
       {mended ? (
-        <Notice tone="accent" icon="sparkles" title={`Showing results for “${mended}”`} />
+        <Notice tone="accent" icon="search" title={`Showing results for “${mended}”`} />
       ) : null}
     </>
   );

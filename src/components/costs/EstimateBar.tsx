@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { estimateLink } from '@/estimates/links';
 import { plural } from '@/lib/plural';
 import type { KnownEstimate } from '@/services/useEstimates';
+import { useLargeText } from '@/theme';
 
 interface EstimateBarProps {
   estimate: KnownEstimate;
@@ -16,6 +17,7 @@ interface EstimateBarProps {
 /** The running total of the estimate that the search is adding to. */
 export function EstimateBar({ estimate, total, currency }: EstimateBarProps) {
   const { projectId, estimateId, content } = estimate;
+  const largeText = useLargeText();
   return (
     <Row spread wrap>
       <Column accessible gap="none">
@@ -25,7 +27,8 @@ export function EstimateBar({ estimate, total, currency }: EstimateBarProps) {
         </Text>
       </Column>
       <Button
-        label="View estimate"
+        label={largeText ? 'View' : 'View estimate'}
+        spokenLabel="View estimate"
         onPress={() => router.dismissTo(estimateLink(projectId, estimateId))}
       />
     </Row>

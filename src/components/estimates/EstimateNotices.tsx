@@ -1,9 +1,8 @@
+import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { isOvertaken, stuckSave } from '@/estimates/unsynced';
-import { plural } from '@/lib/plural';
 import { useOnline, useWorkspace } from '@/services/CoreProvider';
 import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
-import { useStore } from 'zustand';
 import type { Editor } from './WithEstimate';
 
 export function EstimateNotices(editor: Editor) {
@@ -19,7 +18,6 @@ export function EstimateNotices(editor: Editor) {
       )}
       <SaveNotice {...editor} />
       <PricingNotice {...editor} />
-      <RatesNotice {...editor} />
     </>
   );
 }
@@ -63,40 +61,6 @@ function PricingNotice({ estimate: { standing }, prices: { totals, error, retry 
       title="The totals could not be worked out"
       message={error.message}
       action={{ label: 'Retry', icon: 'refresh', onPress: retry }}
-    />
-  );
-}
-
-function RatesNotice({ estimate: { content, standing, change }, prices, canEdit }: Editor) {
-  const count = (kind: string) =>
-    content.lines.filter((line) => prices.figuresOf(line).bookChange?.kind === kind).length;
-  const setReprice = (label: string, reprice: boolean) =>
-    canEdit ? { label, onPress: () => change(() => ({ reprice })) } : undefined;
-
-  if (content.reprice) {
-    const left = count('unit');
-    return (
-      <Notice
-        tone="accent"
-        icon="swap-vertical"
-        title="Repriced at today’s rates"
-        message={
-          left > 0
-            ? `${plural(left, 'line keeps its', 'lines keep their')} rate, as the unit has changed.`
-            : undefined
-        }
-        action={standing === 'pending' ? undefined : setReprice('Keep the saved rates', false)}
-      />
-    );
-  }
-  const moved = count('rate');
-  if (moved === 0) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon="swap-vertical"
-      title={`${plural(moved, 'rate has', 'rates have')} moved in the cost book`}
-      action={setReprice('Reprice at today’s rates', true)}
     />
   );
 }

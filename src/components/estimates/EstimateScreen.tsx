@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { Badge } from '@/components/Badge';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { Segments } from '@/components/Segments';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
 import { estimatesLink } from '@/estimates/links';
 import { formatAgo } from '@/lib/dates';
@@ -31,7 +32,6 @@ function OpenEditor(editor: Editor) {
   const now = useNow();
   const [part, setPart] = useState<'lines' | 'markups'>('lines');
   const body = { footer: <TotalBar {...editor} />, onRefresh: () => cache.refresh(projectId) };
-  const notices = <EstimateNotices {...editor} />;
 
   return (
     <Screen
@@ -40,6 +40,7 @@ function OpenEditor(editor: Editor) {
       summary={
         <>
           <StandingBadge standing={standing} />
+          {!editor.canEdit && <Badge icon="eye" label="Read-only for viewers" />}
           {saved && standing === 'synced' && (
             <Text variant="caption">
               {`v${saved.serverVersion} · ${saved.updatedByName} · ${formatAgo(saved.updatedAt, now)}`}
@@ -55,7 +56,7 @@ function OpenEditor(editor: Editor) {
         </>
       }
       pinned={
-        <Segments
+        <TabStrip
           label="Parts of the estimate"
           options={[
             { value: 'lines', label: `Lines (${content.lines.length})` },
@@ -67,10 +68,10 @@ function OpenEditor(editor: Editor) {
       }
     >
       {part === 'lines' ? (
-        <Lines editor={editor} notices={notices} {...body} />
+        <Lines editor={editor} {...body} />
       ) : (
         <ScrollBody {...body}>
-          {notices}
+          <EstimateNotices {...editor} />
           <Markups {...editor} />
         </ScrollBody>
       )}

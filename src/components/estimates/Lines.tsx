@@ -1,4 +1,6 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import type { BodyProps } from '@/components/BodyFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { ListBody } from '@/components/ListBody';
@@ -6,19 +8,34 @@ import { SearchField } from '@/components/SearchField';
 import type { Line } from '@/estimates/content';
 import { matchesSearch } from '@/lib/matchesSearch';
 import { ChangeLineSheet } from './ChangeLineSheet';
+import { EstimateNotices } from './EstimateNotices';
 import { LineRow } from './LineRow';
+import { RatesNotice } from './RatesNotice';
 import type { Editor } from './WithEstimate';
 
 interface LinesProps extends BodyProps {
   editor: Editor;
-  notices: ReactNode;
 }
 
 const MOST_WITHOUT_SEARCH = 15;
 
-export function Lines({ editor, notices, ...body }: LinesProps) {
+/** On the way back from the search, brings the lines that were added there into view. */
+function useShowAdded(count: number) {
+  const list = useRef<FlashListRef<Line>>(null);
+  const countOnLeaving = useRef<number>(undefined);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    const before = countOnLeaving.current ?? count;
+    countOnLeaving.current = isFocused ? undefined : before;
+    if (isFocused && before > 0 && count > before) list.current?.scrollToEnd({ animated: true });
+  }, [isFocused, count]);
+  return list;
+}
+
+export function Lines({ editor, ...body }: LinesProps) {
   const { estimate, prices, currency, canEdit } = editor;
   const { lines } = estimate.content;
+  const list = useShowAdded(lines.length);
   const [open, setOpen] = useState<Line>();
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
@@ -32,6 +49,7 @@ export function Lines({ editor, notices, ...body }: LinesProps) {
     <>
       <ListBody
         {...body}
+        ref={list}
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -45,7 +63,8 @@ export function Lines({ editor, notices, ...body }: LinesProps) {
         )}
         header={
           <>
-            {notices}
+            <EstimateNotices {...editor} />
+            <RatesNotice {...editor} />
             {(lines.length > MOST_WITHOUT_SEARCH || typed !== '') && (
               <SearchField label="Find a line" value={typed} onChangeText={setTyped} />
             )}

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { Button, ButtonRow } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
 import { conflictLink, costSearchLink } from '@/estimates/links';
 import { isUnsaved } from '@/estimates/unsynced';
 import { useWorkspace } from '@/services/CoreProvider';
+import { useLargeText } from '@/theme';
 import { GrandTotal } from './GrandTotal';
 import { useSaving } from './useSaving';
 import type { Editor } from './WithEstimate';
@@ -11,30 +13,36 @@ import type { Editor } from './WithEstimate';
 export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
   const { projectId, estimateId, standing } = estimate;
   const { editing } = useWorkspace();
+  const largeText = useLargeText();
   const { isSaving, follow } = useSaving();
   const compare = () => router.navigate(conflictLink(projectId, estimateId));
   const save = () =>
     follow(editing.save(estimateId), ({ status }) => status === 'conflict' && compare());
 
+  const add = {
+    icon: 'add',
+    label: 'Add items',
+    onPress: () => router.navigate(costSearchLink(projectId, estimateId)),
+  } as const;
+
   return (
     <>
       <GrandTotal total={prices.totals?.total} currency={currency} />
-      {canEdit ? (
+      {canEdit && (
         <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="add"
-            label="Add items"
-            onPress={() => router.navigate(costSearchLink(projectId, estimateId))}
-          />
+          {largeText ? (
+            <Row>
+              <IconButton {...add} />
+            </Row>
+          ) : (
+            <Button variant="secondary" {...add} />
+          )}
           {standing === 'conflict' ? (
             <Button label="Resolve" onPress={compare} />
           ) : (
             <Button label="Save" busy={isSaving} disabled={!isUnsaved(standing)} onPress={save} />
           )}
         </ButtonRow>
-      ) : (
-        <Text variant="caption">Viewers can read and share estimates, but not change them.</Text>
       )}
     </>
   );

@@ -1,0 +1,24 @@
+import type { Locator, Page } from '@playwright/test';
+
+export const button = (within: Page | Locator, name: string) =>
+  within.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name });
+
+/** A line of the editor, or a row of the search. */
+export const line = (page: Page, code: string) =>
+  page.getByRole('button', { name: new RegExp(`^${code} `) });
+
+export const total = (page: Page) => page.getByRole('group', { name: /^Total/ });
+
+export async function addItem(page: Page, code: string, quantity: string) {
+  await line(page, code).click();
+  await field(page, 'Quantity').fill(quantity);
+  await button(page, 'Add to estimate').click();
+}
+
+export async function setQuantity(page: Page, code: string, quantity: string) {
+  await line(page, code).click();
+  await field(page, 'Quantity').fill(quantity);
+  await button(page, 'Update line').click();
+}
