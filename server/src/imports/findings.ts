@@ -11,6 +11,7 @@ export const SKIPPED = {
   addition: 'An addition to the total, not an item.',
   sectionTotal: 'A heading that carries the total of its items.',
   text: 'Text with no quantity, unit or price.',
+  earlierTable: 'It is in another table, above the header.',
   noRate: 'It has no rate.',
   noCode: 'It has no code.',
   noDescription: 'It has no description.',

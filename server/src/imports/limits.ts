@@ -5,7 +5,7 @@ export const IMPORT_LIMITS = {
   unpackedBytes: 600 * MEGABYTE,
   rows: 600_000,
   columns: 500,
-  cells: 8_000_000,
+  cells: 6_500_000,
   sheets: 500,
   /** Items of one bill or tabulation. */
   billRows: 100_000,

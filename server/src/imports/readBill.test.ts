@@ -101,10 +101,31 @@ test('a summary is not counted again, with no heading, before the bills or after
   for (const lines of [
     [...summary, ...bills],
     [...bills, ...summary],
+    [...bills, '1,Bill 1,,,,200', '2,Bill 2,,,,90'],
   ]) {
     const { imported, total } = await read(csvFile(HEADER, ...lines));
     assert.deepEqual([imported, total], [2, '290.00']);
   }
+});
+
+test('a summary with a header of its own, above the bill, is reported and not read', async () => {
+  const bill = await read(
+    csvFile('Item,Description,Amount', '1,Walls,50', HEADER, 'A,Bricks,10,m2,5,50'),
+  );
+  assert.deepEqual([bill.show('ref', 'amount'), bill.skippedRows], [['A|50'], [2]]);
+});
+
+test('numbered preambles are not headings, even with no full stop', async () => {
+  const bill = await read(
+    csvFile(
+      HEADER,
+      '1,Allow for visiting the site',
+      '2,Include for everything necessary',
+      ',Walls',
+      'A,Bricks,1,m2',
+    ),
+  );
+  assert.deepEqual(bill.show('section', 'description'), ['Walls|Bricks']);
 });
 
 test('a lump sum is an item even where its amount matches its neighbours', async () => {

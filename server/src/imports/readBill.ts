@@ -44,14 +44,14 @@ function billRows(table: Table, { source, item, prices }: WorkRow): FileBillRow[
     const quantity = item.quantity ?? (kind === 'lumpSum' ? '1' : null);
     const isSummed = kind === 'measured' || kind === 'lumpSum';
     if (amount !== null || rate === null || quantity === null || !isSummed)
-      return { ...item, kind, rate, amount };
+      return { kind, rate, amount, ...item };
     if (table.fields.amount)
       table.findings.note('A missing amount was worked out as quantity × rate', item);
     return {
-      ...item,
       kind,
       rate,
       amount: table.bounded(source, 'amount', undefined, toPlainDecimal(lineTotal(quantity, rate))),
+      ...item,
     };
   });
 }

@@ -99,11 +99,10 @@ async function readLists({
       rows: [],
     };
     lists.set(bidder, list);
-    list.rows.push({
-      ...row.item,
-      rates,
-      isRateOnly: row.prices.some(({ kind }) => kind === 'rateOnly'),
-    });
+    const kinds = row.prices.map(({ kind }) => kind);
+    const isSummed =
+      !kinds.includes('rateOnly') && (row.item.quantity !== null || kinds.includes('lumpSum'));
+    list.rows.push({ rates, isSummed, ...row.item });
   });
   return [...lists.values()];
 }

@@ -42,7 +42,10 @@ export function pickWork(picker: ColumnPicker): void {
   picker.pick('code', () => picker.meaning('code', WORDED)[0]);
   pickUnit(picker);
   picker.pick('quantity', () => quantityColumn(picker));
-  picker.pick('section', () => highest(picker.surest('section'), wordiness));
+  // Figures after the quantity are prices, even under a name such as Element.
+  const isNoPrice = (column: Column) =>
+    column.index < (picker.fields.quantity?.index ?? 0) || !isNumeric(column);
+  picker.pick('section', () => highest(picker.surest('section', isNoPrice), wordiness));
 }
 
 /** The one pair of columns, whatever their headings, of which quantity × one gives the other. */

@@ -18,6 +18,12 @@ export function isHeaderRow(row: Row): boolean {
   return headerScore(row.cells, NAMED) >= (hasNumbers(row) ? 3 : 2);
 }
 
+/** The rows of figures that stand under an earlier header, above the one that was taken. */
+export function earlierTable({ titles }: Grid): Row[] {
+  const start = titles.findIndex((row) => !hasNumbers(row) && isHeaderRow(row));
+  return start < 0 ? [] : titles.slice(start).filter(hasNumbers);
+}
+
 function headerIndex(rows: Row[], givenHeadings: string[]): number {
   const opening = rows.slice(0, ROWS_SEARCHED);
   const given = new Set(givenHeadings.map(folded));
@@ -31,7 +37,11 @@ function headerIndex(rows: Row[], givenHeadings: string[]): number {
     return labels > 1 && labels <= texts(row).length / 2;
   };
   const tests = [
-    (row: Row) => score(row) >= 3 && !isForm(row) && (!hasNumbers(row) || isHeaderRow(row)),
+    // The fuller header comes first, since a summary with a short one may stand above it.
+    ...[4, 3].map(
+      (least) => (row: Row) =>
+        score(row) >= least && !isForm(row) && (!hasNumbers(row) || isHeaderRow(row)),
+    ),
     (row: Row) => score(row) >= 2 && !hasNumbers(row),
     // In a language we do not know: a row of words as wide as the figures under it.
     (row: Row, index: number) => {

@@ -44,7 +44,7 @@ export function findOffers(picker: ColumnPicker): Offer[] {
     if (amounts.includes(column)) return false;
     const { ref, code, quantity, rateDate } = column.meanings;
     const isOtherField = (ref ?? code ?? quantity ?? rateDate) && !namesCompany(column.heading);
-    return isRateColumn(column) || (isNumeric(column) && !isOtherField);
+    return isRateColumn(column) || (hasFigures(column) && !isOtherField);
   });
   return rates.map((rate, at) => {
     const end = rates[at + 1]?.index ?? Infinity;
@@ -63,7 +63,9 @@ export function findOffers(picker: ColumnPicker): Offer[] {
 }
 
 function isBid({ rate, amount, name, isEstimate }: Offer): boolean {
-  const isPriced = hasFigures(rate) || (!!amount && hasFigures(amount));
+  const isPriced =
+    (hasFigures(rate) && (isRateColumn(rate) || isNumeric(rate))) ||
+    (!!amount && hasFigures(amount));
   return isPriced && !isEstimate && !(name && namesStatistic(name));
 }
 

@@ -16,7 +16,8 @@ export function pickDescription(picker: ColumnPicker): void {
       .free()
       .filter((column) => isUnknown(column) && wordiness(column) >= LETTERS_IN_A_DESCRIPTION);
     // "Item" heads descriptions in some files and refs in others.
-    const named = headed.filter((column) => !column.meanings.code || wordiness(column) > 4);
+    const fewest = wordy.length > 0 ? LETTERS_IN_A_DESCRIPTION : LETTERS_IN_A_DESCRIPTION / 2;
+    const named = headed.filter((column) => !column.meanings.code || wordiness(column) > fewest);
     return highest(named.length > 0 ? named : wordy, wordiness);
   });
 }

@@ -1,7 +1,7 @@
 import { isCapitals } from '../cells/text';
 import { isPreamble, isSentence, namesPart } from '../cells/words';
 import { TEXT_LIMITS } from '../limits';
-import { areAlike, isSubRef, isUnder, subMark } from './refs';
+import { areAlike, follows, isSubRef, isUnder, subMark } from './refs';
 
 /** Levels of heading, from the highest. A lead-in is the first part of its items' descriptions. */
 const PART = 0;
@@ -51,6 +51,10 @@ export class Outline {
       this.onUnused(text);
     } else {
       const entry = { ...text, level: this.levelOf(text), used: false, hasChild: false };
+      // Numbered lines with no item between them are paragraphs.
+      const isParagraph =
+        top && !top.used && follows(text.ref, top.ref) && text.text.split(' ').length > 3;
+      if (isParagraph && entry.level === PLAIN) entry.level = LEAD_IN;
       this.closeWhile((outer) => this.open.length >= DEEPEST || !contains(outer, entry));
       this.open.push(entry);
     }

@@ -32,7 +32,11 @@ export class Roles {
   private inSummary = false;
   private afterTotal = false;
 
-  constructor(private readonly lines: Line[]) {}
+  private readonly lastMeasured: number;
+
+  constructor(private readonly lines: Line[]) {
+    this.lastMeasured = lines.findLastIndex(({ hasUnit }) => hasUnit);
+  }
 
   /** Call it for each line in turn. */
   of(line: Line, index: number): Role {
@@ -91,7 +95,12 @@ export class Roles {
     if (!line.label && !line.ref) return 'total';
     if (this.inSummary) return 'summary';
     if (this.headsItsItems(line, index)) return 'sectionTotal';
-    if (this.repeatsSection(line) || this.announcesSection(line, index)) return 'summary';
+    if (
+      this.repeatsSection(line) ||
+      this.startsSummary(line, index) ||
+      this.announcesSection(line, index)
+    )
+      return 'summary';
     const closesWork = !line.ref && this.lastItem?.form === 'work' && this.addsUp(line.worth);
     const isAlone = this.lastItem && !this.lastItem.ref && isNear(this.lastItem.worth, line.worth);
     return (closesWork && !isAlone) || (!line.description && !line.ref) ? 'total' : 'item';
@@ -144,6 +153,14 @@ export class Roles {
       this.lastRole === 'summary' ||
       this.headings.slice(-ROWS_LOOKED_AHEAD).some(isNamed)
     );
+  }
+
+  /** After the last of the work, subtotals come round again under other names. */
+  private startsSummary({ worth }: Line, index: number): boolean {
+    const next = this.lines[index + 1];
+    if (index < this.lastMeasured || this.lastRole === 'item' || !this.isSubtotal(worth))
+      return false;
+    return this.afterTotal || (!!next && !next.saysTotal && this.isSubtotal(next.worth));
   }
 
   /** A line of a summary that stands before the bills. */

@@ -4,10 +4,10 @@ import Big from 'big.js';
 import { isNumber, parseNumber } from '../cells/numbers';
 import { cellText, folded, isErrorText, plainNumber } from '../cells/text';
 import { type Cell, type Row, UNCALCULATED } from '../files/sheet';
-import type { Findings } from '../findings';
+import { type Findings, SKIPPED } from '../findings';
 import type { Fields } from '../layout/columnPicker';
 import type { Column, Grid } from '../layout/grid';
-import { isHeaderRow } from '../layout/header';
+import { earlierTable, isHeaderRow } from '../layout/header';
 import { meaningsOf } from '../layout/headings';
 import { TEXT_LIMITS } from '../limits';
 import { eachPaced } from '../pacing';
@@ -37,6 +37,7 @@ export class Table {
     readonly findings: Findings,
   ) {
     findings.tableRead(grid, fields);
+    for (const row of earlierTable(grid)) findings.skip(this.place(row), SKIPPED.earlierTable);
   }
 
   /** Visits the rows under the header, apart from repeats of the header itself. */

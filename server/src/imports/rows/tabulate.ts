@@ -13,7 +13,8 @@ import { makeRefsUnique } from './refs';
 export interface QuotedRow extends WorkItem, Place {
   /** By supplier's name. */
   rates: Map<string, string | null>;
-  isRateOnly: boolean;
+  /** False for a rate that no quantity goes with. */
+  isSummed: boolean;
 }
 
 /** Rows that the same suppliers priced. `columns` has each one's column, by their name. */
@@ -56,13 +57,13 @@ export async function tabulate(lists: QuotedList[]) {
     total: '0.00',
   }));
   const rows: FileQuotationRow[] = [];
-  await eachPaced(all.rows, ({ rates, isRateOnly, ...item }) => {
-    rows.push({ ...item, rates: suppliers.map(({ name }) => rates.get(name) ?? null) });
+  await eachPaced(all.rows, ({ rates, isSummed, ...item }) => {
+    rows.push({ rates: suppliers.map(({ name }) => rates.get(name) ?? null), ...item });
     for (const supplier of suppliers) {
       const rate = rates.get(supplier.name);
       if (!rate) continue;
       supplier.pricedRows++;
-      if (!isRateOnly)
+      if (isSummed)
         supplier.total = sumAmounts([supplier.total, lineTotal(item.quantity ?? 1, rate)]);
     }
   });

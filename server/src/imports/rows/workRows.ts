@@ -63,9 +63,8 @@ function readPrice(
   const amount = isBroken ? null : figure(table, row, 'amount', columns.amount);
 
   const isOne = quantity === null || quantity === '1';
-  const isLumpSum =
-    (isOne && isLumpSumUnit(unit)) ||
-    (quantity === null && (amount !== null || (unit === '' && rate !== null)));
+  const isOneSum = amount === null ? unit === '' && rate !== null : (rate ?? amount) === amount;
+  const isLumpSum = (isOne && isLumpSumUnit(unit)) || (quantity === null && isOneSum);
   return { kind: said ?? (isLumpSum ? 'lumpSum' : 'measured'), rate, amount };
 }
 
@@ -85,7 +84,8 @@ function readItem(
   const quantityText = table.text(row, 'quantity');
   const sections = section?.includes(ownSection) ? [section] : [ownSection, section];
   return {
-    ...table.place(row),
+    sheet: table.grid.sheet.name,
+    row: row.number,
     ref: table.checked(row, 'ref', ref),
     section: table.checked(row, 'section', sections.filter(Boolean).join(' › ')) || null,
     description: table.checked(row, 'description', description),
