@@ -5,7 +5,6 @@ export const PHOTO_LONG_EDGE_PX = 2048;
 export const PHOTO_QUALITY = 0.8;
 export const MAX_PHOTO_MB = 10;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;
-export const MAX_CAPTION_LENGTH = 500;
 
 export const CATEGORIES = ['progress', 'quotation', 'document'] as const;
 export const categorySchema = z.enum(
@@ -14,7 +13,7 @@ export const categorySchema = z.enum(
 );
 export type Category = z.infer<typeof categorySchema>;
 
-export const captionField = textField('Caption', { min: 0, max: MAX_CAPTION_LENGTH });
+export const captionField = textField('Caption', { min: 0, max: 500 });
 
 export const attachmentSchema = z.object({
   id: z.string(),

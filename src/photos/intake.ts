@@ -13,13 +13,13 @@ import { photoWrite, type NewPhoto } from './photoWrite';
 import { PREPARATION_PROBLEMS, prepareUpload } from './prepareUpload';
 import { takenAtOf } from './takenAt';
 
-export const MAX_QUEUED_PHOTOS = 200;
+const MAX_QUEUED_PHOTOS = 200;
 
 /** The draft that names the project for which the picker is open. */
 const PICKING_FOR = 'photo-picker';
 
 const MESSAGES = {
-  queueFull: `This project already has ${MAX_QUEUED_PHOTOS} photos queued, which is the limit. This one is kept: add it once some have uploaded.`,
+  queueFull: `This project already has ${MAX_QUEUED_PHOTOS} photos queued, which is the limit. This one is kept: save it once some have uploaded.`,
   storageFull: 'The phone’s storage is full. Free some space, then add the photo.',
   camera: 'The camera gave no photo. Check that it works and that the phone has free space.',
   library: 'That could not be read. Choose images only, and check that the phone has free space.',
@@ -38,7 +38,7 @@ interface IntakeState {
   toOffer?: string;
 }
 
-export type Picked = 'kept' | 'cancelled' | 'denied' | { problem: string };
+type Picked = 'kept' | 'cancelled' | 'denied' | { problem: string };
 
 export type Intake = ReturnType<typeof openIntake>;
 
@@ -87,30 +87,33 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
       await folder.moveIn(uri, originalName(shot));
       admit(shot);
     }
+    await drafts.remove(PICKING_FOR);
   }
 
+  /** Like `collectFromPicker`, gives the project of the latest photo that it finds. */
   async function findLeftOver() {
     const found = (await folder.names()).flatMap((name) => shotOfName(name) ?? []);
     for (const shot of new Map(found.map((one) => [one.id, one])).values()) {
       if (isQueued(shot.id)) continue;
       const uploaded = await cache.peek(photosQuery(shot.projectId));
       if (uploaded?.some(({ id }) => id === shot.id)) await folder.remove(uploadName(shot));
-      else {
-        admit(shot);
-        store.setState({ toOffer: shot.projectId });
-      }
+      else admit(shot);
     }
+    return store.getState().waiting.at(-1)?.projectId;
   }
-  const opened = findLeftOver().catch(ignore);
 
-  const recover = singleFlight(async () => {
-    await opened;
+  async function collectFromPicker() {
     const projectId = await drafts.read(PICKING_FOR, z.string());
-    const picked = projectId ? await camera.recover().catch(ignore) : undefined;
-    if (!projectId || !picked?.length) return;
-    await keep(projectId, picked).catch(ignore);
-    store.setState({ toOffer: projectId });
-    await drafts.remove(PICKING_FOR);
+    const picked = projectId ? await camera.recover() : [];
+    if (!projectId || picked.length === 0) return undefined;
+    await keep(projectId, picked);
+    return projectId;
+  }
+
+  const recover = singleFlight(async ({ isStarting = false } = {}) => {
+    const leftOverIn = isStarting ? await findLeftOver().catch(ignore) : undefined;
+    const toOffer = (await collectFromPicker().catch(ignore)) ?? leftOverIn;
+    if (toOffer) store.setState({ toOffer });
   });
   // Android may also end only the app's window, and hand the photo over when that comes back.
   const stopRecovering = device.network.onForeground(() => void recover());
@@ -125,9 +128,8 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
     try {
       const picked = await camera.pick(source);
       if (picked === 'denied') return 'denied';
-      await keep(projectId, picked);
       if (picked.length === 0) return 'cancelled';
-      await drafts.remove(PICKING_FOR);
+      await keep(projectId, picked);
       return 'kept';
     } catch {
       return { problem: MESSAGES[source] };
@@ -167,7 +169,7 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
   return {
     store,
     /** Resolves once all that an earlier run left behind is in the store. */
-    recovered: recover(),
+    recovered: recover({ isStarting: true }),
     markOffered: () => store.setState({ toOffer: undefined }),
     pick,
 

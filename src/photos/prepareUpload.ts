@@ -6,7 +6,7 @@ import { originalName, uploadName, type Shot } from './photoFiles';
 export const PREPARATION_PROBLEMS = {
   noImage: 'This file is not an image that Quoin can read. Discard it and choose another.',
   tooLarge: `This photo is over the limit of ${MAX_PHOTO_MB} MB, even after resizing.`,
-  noRoom: 'The phone’s storage is full. This photo is kept: free some space, then add it again.',
+  noRoom: 'The phone’s storage is full. This photo is kept: free some space, then save it again.',
 };
 
 /** On a full disk, Android writes part of a JPEG and reports no error. */

@@ -43,6 +43,22 @@ test('a photo taken while Android killed the app is offered on return, for its p
   assert.equal((await site.onServer())[0].takenAt, '2026-03-14T09:30:00.000Z');
 });
 
+test('photos left without a caption are offered once, all together', async () => {
+  const { phone, project, ...site } = await newPhotographer(server);
+  await site.take([JPEG, JPEG, JPEG]);
+  await phone.start();
+
+  const { store } = phone.workspace.intake;
+  const offers = [];
+  store.subscribe(({ toOffer, waiting }) => {
+    if (!toOffer) return;
+    offers.push([toOffer, waiting.length]);
+    phone.workspace.intake.markOffered();
+  });
+  await until(store, ({ waiting }) => waiting.filter(({ uri }) => uri).length === 3);
+  assert.deepEqual(offers, [[project.id, 3]]);
+});
+
 test('a lost reply makes one photo', async () => {
   const { phone, ...site } = await newPhotographer(server);
   server.faults.set({ kind: 'lostReply', method: 'POST', path: 'attachments', times: 1 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { formatDateTime } from '@/lib/dates';
 import type { WaitingPhoto } from '@/photos/intake';
-import { defineStyles, RADIUS, SPACE, usePalette } from '@/theme';
+import { defineStyles, RADIUS, SPACE, useLargeText, usePalette } from '@/theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -34,8 +34,10 @@ export function NewPhotoCard({
 }: NewPhotoCardProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const largeText = useLargeText();
   const name = place ? `photo ${place}` : 'photo';
 
+  const time = <Text variant="caption">Taken {formatDateTime(takenAt)}</Text>;
   const picture = (
     <View style={[styles.picture, place !== undefined && styles.small]}>
       {uri && <FileImage accessible uri={uri} alt={`New ${name}`} contentFit="contain" />}
@@ -51,11 +53,10 @@ export function NewPhotoCard({
       {!place && picture}
       <Row gap="md">
         {place && picture}
-        <Column fill>
-          <Text variant="caption">Taken {formatDateTime(takenAt)}</Text>
-        </Column>
+        <Column fill>{!largeText && time}</Column>
         <IconButton icon="trash-outline" label={`Discard ${name}`} onPress={onDiscard} />
       </Row>
+      {largeText && time}
       {problem && <Notice tone="danger" message={problem} />}
       <TextField
         multiline

@@ -64,9 +64,9 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
     const left = await intake.add(projectId, category, captionEach(captionOf));
     setAdding(false);
     if (left > 0) {
-      toast(`${plural(left, 'photo')} could not be added`, 'danger');
+      toast(`${plural(left, 'photo')} could not be saved`, 'danger');
     } else {
-      toast(`${plural(photos.length, 'photo')} added`);
+      toast(`${plural(photos.length, 'photo')} saved`);
       finish();
     }
   }
@@ -121,7 +121,6 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
           {hasSeveral && index === 0 && (
             <Button
               variant="secondary"
-              icon="copy-outline"
               label="Copy to empty captions"
               disabled={!captionOf(photo.id) || photos.every(({ id }) => captionOf(id))}
               onPress={() =>

@@ -25,7 +25,7 @@ import { WaitingPhotosNotice } from './WaitingPhotosNotice';
 
 const FILTERS = [{ value: 'all', label: 'All' }, ...CATEGORY_OPTIONS] as const;
 
-/** Wide enough for "Uploading 100%" at the usual text size. */
+/** Two fit across the smallest phone, at the usual text size. */
 const NARROWEST_TILE = 136;
 
 function useTileLayout() {
@@ -98,7 +98,7 @@ export function PhotosTab({ project: { id: projectId, myRole } }: { project: Pro
         }
         // Queued photos show, and more can be added, even when the list has never loaded.
         ListFooterComponent={
-          <QueryContent query={query} what="the project’s photos">
+          <QueryContent query={query} what="the photos">
             {() => rows.length === 0 && <NoPhotos category={category} canAdd={canAdd} />}
           </QueryContent>
         }
