@@ -239,6 +239,18 @@ test('the reply is in the cache before the item leaves, and still there offline'
   assert.equal(revision?.note, 'Longer');
 });
 
+test('a queue item and a draft are long enough for iOS to keep each in its own file', async () => {
+  const site = await createSite();
+  await site.connect(noSignal);
+  await site.edit('Longer');
+  await site.phone.workspace.drafts.write('note', 'Short');
+  const kept = [...site.phone.storage.values].filter(([key]) => /queue|draft/.test(key));
+  assert.deepEqual(
+    kept.map(([, value]) => value.length > 1024),
+    [true, true],
+  );
+});
+
 test('an unreadable item is counted and kept, and takes no other with it', async () => {
   const site = await createSite();
   await site.connect(noSignal);

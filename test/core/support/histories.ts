@@ -29,7 +29,7 @@ const always = [
 const sometimes = [
   step(3, 'rival', { calculation, input }),
   step(1, 'discard', { index: fc.nat(3) }),
-  step(1, 'fillStore', { room: fc.constantFrom(-1e6, 0, 600, Infinity) }),
+  step(1, 'fillStore', { room: fc.constantFrom(-1e6, 0, 1500, Infinity) }),
 ];
 
 export const histories = fc
