@@ -47,8 +47,7 @@ export function createSender(
   }
 
   async function attempt(item: QueueItem) {
-    const before = connection.store.getState();
-    const wasOffline = () => connection.store.getState() !== before;
+    const wasServerThere = connection.watch();
     let reply: unknown;
     try {
       reply = await send(item);
@@ -56,10 +55,7 @@ export function createSender(
       // Neither waiting for sign-in nor being offline uses up an attempt.
       if (isApiError(error, 'unauthorised')) stopped = true;
       if (stopped || request.signal.aborted) return;
-      if (isApiError(error, 'unreachable')) {
-        if (!wasOffline()) await connection.check();
-        if (wasOffline()) return;
-      }
+      if (isApiError(error, 'unreachable') && !(await wasServerThere())) return;
       await results.failed(item, error);
       const tried = ledger.find(item.id);
       if (tried?.state === 'pending' && !stopped) backOff(tried);

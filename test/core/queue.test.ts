@@ -94,6 +94,20 @@ for (const [name, link] of [
   });
 }
 
+test('a login page’s refusal that arrives after the outage has ended fails nothing', async () => {
+  const site = await createSite();
+  site.network.link = (...args) =>
+    new Promise((resolve) => site.clock.after(1000, () => resolve(loginPage(403)(...args))));
+  void site.edit('Longer');
+  await settle();
+  await site.connect(noSignal);
+  await site.connect(clear);
+
+  await site.clock.advance(1000);
+
+  assert.deepEqual([site.saved(), states(site)], [['Longer'], []]);
+});
+
 test('a proxy that refuses a write while the server is up fails the item', async () => {
   const site = await createSite();
   site.network.link = only(SAVES, loginPage(413));

@@ -34,12 +34,20 @@ export function createConnection(isHealthy: () => Promise<boolean>, clock: Clock
     return started;
   }
 
+  /** As `probe`, but shares one that is under way. */
+  const check = () => latestProbe ?? probe();
+
   return {
     store,
     isOnline: () => store.getState().online,
     probe,
-    /** As `probe`, but shares one that is under way. */
-    check: () => latestProbe ?? probe(),
+    check,
+    /** Returns a way to ask, after a request has failed, whether the server was there throughout. */
+    watch() {
+      const before = store.getState();
+      const isUnbroken = () => before.online && store.getState() === before;
+      return async () => isUnbroken() && (await check()) && isUnbroken();
+    },
     noteAnswer: () => settle(true),
     stop() {
       stopped = true;

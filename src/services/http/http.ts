@@ -50,6 +50,7 @@ export function createHttp(serverUrl: string, network: Network, clock: Clock) {
   );
 
   async function send<Data>(request: AxiosRequestConfig, read: Reader<Data>): Promise<Data> {
+    const wasServerThere = connection.watch();
     const response = await client.request(request).catch(() => {
       if (!request.signal?.aborted) void connection.check();
       throw new ApiError('unreachable');
@@ -65,7 +66,7 @@ export function createHttp(serverUrl: string, network: Network, clock: Clock) {
     const body = status >= 400 ? errorBody(response) : undefined;
     if (body) connection.noteAnswer();
     // A login page or a proxy can answer with any status. It counts only if our server is there.
-    else if (!(await connection.check())) throw new ApiError('unreachable');
+    else if (!(await wasServerThere())) throw new ApiError('unreachable');
     throw new ApiError(kindOfStatus(status), { ...body, status });
   }
 
