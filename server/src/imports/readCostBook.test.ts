@@ -156,6 +156,7 @@ test('rows that are not priced items are skipped and reported, and a rate of 0 i
         ['A', 'Sharp sand', 't', 9],
         ['', 'Chalk', 't', 2],
         ['', 'Total', '', 11.3],
+        ['F', 'Extra for curved work', 'm', '10%'],
       ],
     }),
   );
@@ -175,6 +176,7 @@ test('rows that are not priced items are skipped and reported, and a rate of 0 i
       '8 Its code "A" repeats that of sheet "Sheet1", row 2, which was kept.',
       '9 It has no code.',
       '10 A total or subtotal, not an item.',
+      '11 It has no rate: the cell holds "10%".',
     ],
   );
 });

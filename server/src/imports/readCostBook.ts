@@ -17,7 +17,7 @@ import { findDecimalMark } from './rows/decimalMark';
 import { Outline } from './rows/outline';
 import { RateDates } from './rows/rateDates';
 import { withRepeatMark } from './rows/refs';
-import { Table } from './rows/table';
+import { cellIn, Table } from './rows/table';
 import type { CostBookFile, FileCostItem } from './types';
 
 function costBookGrids(grids: Grid[]) {
@@ -28,7 +28,7 @@ function costBookGrids(grids: Grid[]) {
 function whyNoRate(table: Table, row: Row): string {
   const text = table.text(row, 'rate');
   if (text === '') return SKIPPED.noRate;
-  const isWords = !/\d/.test(text) || /(^| )\p{L}{2,}( |$)/u.test(text);
+  const isWords = !/\d/.test(text) || /(^| )\p{L}{2,}( |$)|%$/u.test(text);
   if (text === UNCALCULATED || !(isWords || isErrorText(text)))
     throw table.notANumber(row, table.fields.rate);
   return `It has no rate: the cell holds ${quoted(text)}.`;
@@ -52,7 +52,10 @@ async function readItems(table: Table, dates: RateDates, add: (item: FileCostIte
     const code = table.identifier(row, 'code');
     const text = table.text(row, 'description');
     const unit = table.text(row, 'unit');
-    const rate = table.number(row, 'rate', fields.rate);
+    // "10%" is an extra on other items, and has no price of its own.
+    const cell = cellIn(row, fields.rate);
+    const isPercentage = typeof cell === 'string' && cell.endsWith('%');
+    const rate = isPercentage ? undefined : table.number(row, 'rate', fields.rate);
     if (!unit || !(code || text)) {
       const words = row.cells.filter(
         (cell): cell is string => typeof cell === 'string' && !isNumber(cell),

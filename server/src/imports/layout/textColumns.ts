@@ -5,7 +5,7 @@ import { LOOSE, WORDED } from './headings';
 
 const LETTERS_IN_A_DESCRIPTION = 6;
 
-export const isUnknown = ({ meanings }: Column) => Object.keys(meanings).length === 0;
+const isUnknown = ({ meanings }: Column) => Object.keys(meanings).length === 0;
 
 export function pickDescription(picker: ColumnPicker): void {
   picker.pick('description', () => {
