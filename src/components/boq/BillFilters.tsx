@@ -2,6 +2,7 @@ import type { BoqTallies } from '@quoin/contract/boq';
 import { formatDecimal, formatMoney } from '@/lib/numbers';
 import type { RowFilter } from '@/procurement/billReview';
 import { Chip } from '../Chip';
+import { Figure } from '../Figure';
 import { Column, Row } from '../Layout';
 import { SearchField } from '../SearchField';
 import { Segments } from '../Segments';
@@ -69,7 +70,7 @@ export function BillFilters({
       <Column gap="none">
         <Row spread wrap>
           <Text variant="strong">{STATUSES.find(({ value }) => value === status)?.sum}</Text>
-          <Text variant="figure">{formatMoney(tallies[status].amount, currency)}</Text>
+          <Figure>{formatMoney(tallies[status].amount, currency)}</Figure>
         </Row>
         <Text variant="caption">{note}</Text>
       </Column>

@@ -115,7 +115,7 @@ export function BillReview({ project, overview, onRefresh }: BillReviewProps) {
             <SelectionBar
               selection={selection}
               open={rows.filter(isOpen)}
-              openShown={shown.filter(isOpen)}
+              undecided={shown.filter((row) => choicesFor(row, queued.get(row.id)).reject)}
               onAccept={accept}
             />
           )

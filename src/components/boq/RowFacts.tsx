@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '@/theme';
 import { Badge } from '../Badge';
+import { Figure, figureWidth } from '../Figure';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { amountText, flagText, measureText } from './rowText';
@@ -14,17 +15,19 @@ interface RowFactsProps {
   actions?: ReactNode;
 }
 
-const LEAST_MEASURE_WIDTH = 100;
-
 export function RowFacts({ row, currency, actions }: RowFactsProps) {
-  const flexBasis = LEAST_MEASURE_WIDTH * useTextScale();
+  const amount = amountText(row, currency);
+  const measure = measureText(row, currency);
+  // The buttons move to a line of their own before a number would have to break.
+  const longestPart = Math.max(...measure.split(' ').map((part) => part.length));
+  const flexBasis = figureWidth(longestPart, 'code', useTextScale());
   return (
     <Column gap="xs">
       <Row spread wrap>
         <Text variant="code" tone="accent">
           {row.ref}
         </Text>
-        <Text variant={row.amount ? 'figure' : 'caption'}>{amountText(row, currency)}</Text>
+        {row.amount ? <Figure>{amount}</Figure> : <Text variant="caption">{amount}</Text>}
       </Row>
       <Text>{row.description}</Text>
       {row.flag && <Badge tone="warning" icon="flag" label={flagText(row, currency)} />}

@@ -6,15 +6,17 @@ import type { RowSelection } from './useRowSelection';
 
 interface SelectionBarProps {
   selection: RowSelection;
-  /** The rows that can be accepted: in the whole bill, and among those that the filter shows. */
+  /** Every row of the bill that can be accepted. */
   open: BoqRow[];
-  openShown: BoqRow[];
+  /** The undecided rows that the filter shows. */
+  undecided: BoqRow[];
   onAccept: (rows: BoqRow[]) => Promise<boolean>;
 }
 
-export function SelectionBar({ selection, open, openShown, onAccept }: SelectionBarProps) {
+export function SelectionBar({ selection, open, undecided, onAccept }: SelectionBarProps) {
   const chosen = open.filter(selection.has);
-  const hasAll = chosen.length > 0 && openShown.every(selection.has);
+  // Overruling a rejection takes a tick of its own.
+  const hasAll = chosen.length > 0 && undecided.every(selection.has);
   const isTooMany = chosen.length > MAX_ACCEPTED_ROWS;
 
   async function accept() {
@@ -27,9 +29,9 @@ export function SelectionBar({ selection, open, openShown, onAccept }: Selection
         <Button variant="secondary" label="Cancel" onPress={selection.stop} />
         <Button
           variant="secondary"
-          label={hasAll ? 'Select none' : `Select all ${openShown.length}`}
-          disabled={!hasAll && openShown.length === 0}
-          onPress={() => selection.select(hasAll ? [] : chosen.concat(openShown))}
+          label={hasAll ? 'Select none' : `Select all ${undecided.length}`}
+          disabled={!hasAll && undecided.length === 0}
+          onPress={() => selection.select(hasAll ? [] : chosen.concat(undecided))}
         />
       </ButtonRow>
       <Button

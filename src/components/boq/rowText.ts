@@ -2,7 +2,7 @@ import type { BoqRow } from '@quoin/contract/boq';
 import { formatDecimal, formatMoney, formatRate } from '@/lib/numbers';
 
 export function quantityText({ quantity, unit }: Pick<BoqRow, 'quantity' | 'unit'>) {
-  return [quantity && formatDecimal(quantity), unit].filter(Boolean).join(' ');
+  return [quantity && formatDecimal(quantity), unit].filter(Boolean).join('\u00a0');
 }
 
 /** 2,140 m³ × £9.85, or as much of that as the bill gives. */

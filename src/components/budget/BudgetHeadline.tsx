@@ -4,6 +4,7 @@ import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
+import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -33,9 +34,9 @@ export function BudgetHeadline({
           </Text>
           <Icon name="chevron-forward" />
         </Row>
-        <Text variant="figureLarge" tone={tone}>
+        <Figure variant="figureLarge" tone={tone}>
           {formatMoney(totals.variance, currency)}
-        </Text>
+        </Figure>
       </Column>
       <Row wrap>
         <Badge tone={tone} label={isOver ? 'Over budget' : 'Within budget'} />

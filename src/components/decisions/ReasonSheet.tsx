@@ -43,7 +43,7 @@ export function ReasonSheet({
     >
       <TextField
         label="Reason"
-        help={`${REASON_LENGTH.min}–${REASON_LENGTH.max} characters. Everyone on the project can read it.`}
+        help="Everyone on the project can read it."
         error={showsError ? error?.issues[0]?.message : undefined}
         multiline
         value={typed}

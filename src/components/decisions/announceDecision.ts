@@ -5,7 +5,7 @@ import { toast } from '../Toast';
 export function announceDecision(result: Submitted<unknown>, done: string) {
   if ('message' in result) toast(result.message, 'danger');
   else if (result.status === 'conflict') toast('Not applied: this has changed meanwhile', 'danger');
-  else if (result.status === 'queued') toast('Decision saved on this phone, to sync', 'warning');
+  else if (result.status === 'queued') toast('Decision saved. It is waiting to sync.', 'accent');
   else toast(done);
   return result.status !== 'notStored';
 }

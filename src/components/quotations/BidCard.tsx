@@ -3,9 +3,10 @@ import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import type { Bid } from '@/procurement/award';
-import { defineStyles, RADIUS, SPACE, useTextScale } from '@/theme';
+import { defineStyles, RADIUS, SPACE, useLargeText } from '@/theme';
 import { Card } from '../Card';
 import { DecisionStatus } from '../decisions/DecisionStatus';
+import { Figure } from '../Figure';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -15,7 +16,7 @@ import type { Comparing } from './useBidDecisions';
 
 export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
   const styles = useStyles();
-  const size = SPACE.lg * (1 + useTextScale());
+  const largeText = useLargeText();
   const { project, tender } = comparing;
   const money = (amount: string) => formatMoney(amount, project.currency);
   const dearest = Number(tender.quotations.at(-1)?.levelledTotal);
@@ -29,16 +30,20 @@ export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
       tone={bid.status === 'accepted' && !bid.isPending ? 'success' : undefined}
     >
       <Row gap="md">
-        <View style={[styles.rank, { width: size, height: size }]}>
-          <Text variant="label">{String(bid.rank)}</Text>
-        </View>
+        {!largeText && (
+          <View style={styles.rank}>
+            <Text variant="label">{String(bid.rank)}</Text>
+          </View>
+        )}
         <Column fill gap="none">
-          <Text variant="strong">{bid.supplierName}</Text>
+          <Text variant="strong">
+            {largeText ? `${bid.rank}. ${bid.supplierName}` : bid.supplierName}
+          </Text>
           <Text variant="caption">{`Received ${formatDate(bid.receivedAt)}`}</Text>
         </Column>
       </Row>
       <Row spread wrap>
-        <Text variant="figureLarge">{money(bid.levelledTotal)}</Text>
+        <Figure variant="figureLarge">{money(bid.levelledTotal)}</Figure>
         <Standing bid={bid} currency={project.currency} />
       </Row>
       <View style={styles.track}>
@@ -60,6 +65,8 @@ export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
 
 const useStyles = defineStyles((palette) => ({
   rank: {
+    width: SPACE.xxl,
+    height: SPACE.xxl,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -34,6 +34,8 @@ export function LineRates({ table, line }: { table: Table; line: PackageLine }) 
     bids.map((bid) => [bid, bid.lines.find(({ boqRef }) => boqRef === line.boqRef)]),
   );
   const isLowest = (bid: Bid) => line.lowestQuotationIds.includes(bid.id);
+  const lowest = bids.filter(isLowest);
+  const lowestRate = lowest[0] && prices.get(lowest[0])?.rate;
   const billRate = line.billRate && `bill rate ${formatRate(line.billRate, currency)}`;
 
   function toneOf(bid: Bid) {
@@ -54,6 +56,12 @@ export function LineRates({ table, line }: { table: Table; line: PackageLine }) 
           <Text variant="caption">
             {[line.boqRef, basisText(line), billRate].filter(Boolean).join(' · ')}
           </Text>
+          {table.overflows && lowestRate ? (
+            <Text
+              variant="caption"
+              tone="success"
+            >{`Lowest ${formatRate(lowestRate, currency)} · ${lowest.map((bid) => bid.supplierName).join(', ')}`}</Text>
+          ) : null}
         </Column>
       </Pinned>
       <Cells table={table} toneOf={toneOf} spoken={spoken}>

@@ -5,6 +5,7 @@ import { leaderOf, winnerOf, type Tender } from '@/procurement/award';
 import { defineStyles, SPACE } from '@/theme';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
+import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -34,9 +35,7 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
         <Column gap="none" style={styles.leader}>
           <Text variant="caption">{winner ? 'Accepted quotation' : standing}</Text>
           <Text variant="strong">{leader.supplierName}</Text>
-          <Text variant="figure">
-            {formatMoney(winner?.total ?? leader.levelledTotal, currency)}
-          </Text>
+          <Figure>{formatMoney(winner?.total ?? leader.levelledTotal, currency)}</Figure>
         </Column>
       )}
     </Card>

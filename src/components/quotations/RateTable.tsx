@@ -52,7 +52,9 @@ export function RateTable({ comparing, notices, onRefresh }: RateTableProps) {
       )}
       <Pinned table={table}>
         <SectionLabel
-          trailing={<LowestMark />}
+          trailing={
+            table.overflows ? <Text variant="caption">Swipe for more</Text> : <LowestMark />
+          }
         >{`Rates from ${plural(table.bids.length, 'supplier')}`}</SectionLabel>
       </Pinned>
     </>

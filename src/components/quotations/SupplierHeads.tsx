@@ -17,7 +17,7 @@ export function SupplierHeads({ table }: { table: Table }) {
     <View style={[styles.heads, { paddingHorizontal: table.gutter }]}>
       <Cells
         table={table}
-        toneOf={() => 'neutral'}
+        toneOf={({ missingRefs }) => (missingRefs.length > 0 ? 'warning' : 'neutral')}
         spoken={(bid) =>
           `rank ${bid.rank}, levelled total ${totalOf(bid)}, ${bid.status}${bid.isPending ? ' once synced' : ''}`
         }
@@ -29,6 +29,11 @@ export function SupplierHeads({ table }: { table: Table }) {
                 {bid.supplierName}
               </Text>
             </View>
+            {bid.missingRefs.length > 0 && (
+              <Text variant="tag" tone="warning">
+                Levelled to
+              </Text>
+            )}
             <Text variant="code" tone="text">
               {totalOf(bid)}
             </Text>
@@ -45,6 +50,7 @@ const useStyles = defineStyles((palette) => ({
   heads: {
     gap: SPACE.xs,
     paddingBottom: SPACE.xs,
+    marginBottom: SPACE.xs,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },

@@ -2,11 +2,10 @@ import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { formatMoney, formatRate } from '@/lib/numbers';
 import type { Bid } from '@/procurement/award';
-import { SPACE, typeStyle, useTextScale } from '@/theme';
+import { SPACE, useTextScale } from '@/theme';
+import { figureWidth } from '../Figure';
 import { useGutter } from '../screenScroll';
 
-/** Every character of the mono face is this many ems wide. */
-const MONO_ADVANCE = 0.6;
 const LEAST_CHARACTERS = 12;
 export const CELL_PADDING = 6;
 export const COLUMN_GAP = SPACE.xs;
@@ -30,9 +29,7 @@ export function useTable(bids: Bid[], currency: string) {
   const addition = widest(bids.flatMap((bid) => [bid.aboveLowest, bid.allowance]));
   const rate = widest(prices.map((price) => price.rate));
   const widthOf = (characters: number, variant: 'code' | 'figure') =>
-    Math.ceil(characters * MONO_ADVANCE * typeStyle(variant, scale).fontSize) +
-    2 * CELL_PADDING +
-    1;
+    figureWidth(characters, variant, scale) + 2 * CELL_PADDING;
 
   const gaps = COLUMN_GAP * (bids.length - 1);
   const columnWidth = Math.max(
@@ -43,7 +40,8 @@ export function useTable(bids: Bid[], currency: string) {
     widthOf(formatRate(rate, currency).length + 2, 'figure'),
   );
   const width = Math.max(columnWidth * bids.length + gaps, visibleWidth);
-  return { bids, currency, scrolled, gutter, visibleWidth, columnWidth, width };
+  const overflows = width > visibleWidth + gutter;
+  return { bids, currency, scrolled, gutter, visibleWidth, columnWidth, width, overflows };
 }
 
 export type Table = ReturnType<typeof useTable>;
