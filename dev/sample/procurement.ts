@@ -80,7 +80,7 @@ export async function addProcurement(firm: SampleFirm) {
   const wharf = await importBill(firm, projects.wharf.id, WHARF_BILL);
   await wharf.accept('Groundworks');
   await wharf.reject('1.02', 'The programme shows 28 weeks of crane, not 34.');
-  const [winner] = await wharf.tender('Groundworks', GROUNDWORKS);
+  const winner = (await wharf.tender('Groundworks', GROUNDWORKS))[0]!;
   await wharf.tender('Concrete frame', FRAME);
   await wharf.tender('Masonry', MASONRY);
 

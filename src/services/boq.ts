@@ -34,7 +34,7 @@ export function boqOverviewQuery(projectId: string): StoredQuery<BoqOverview> {
     projectId,
     name,
     schema: overviewSchema,
-    async fetch(api, held?: BoqOverview) {
+    async fetch(api, held) {
       const params = { changedSince: held?.asOf };
       const readFirstRows = async () => (await api.get(rowsPath(projectId), firstPageSchema)).items;
       const [summary, firstRows, changed] = await Promise.all([
@@ -60,7 +60,7 @@ export function boqRowsQuery(projectId: string, followedSince = ''): StoredQuery
     projectId,
     name,
     schema: downloadSchema,
-    async fetch(api, held?: Download) {
+    async fetch(api, held) {
       if (held?.followedSince === followedSince) return held;
       return { followedSince, rows: await api.list(name, boqRowSchema) };
     },

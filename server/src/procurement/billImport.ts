@@ -104,23 +104,25 @@ async function writeRows(
 export async function storeBill(scope: WriteScope, plan: BillPlan): Promise<BillImportReport> {
   const { projectId, userId, transaction } = scope;
   const { bill, outdatedIds, packages } = plan;
+  const written = plan.rows.flatMap(({ before, after, isUnchanged }, index) => {
+    const position = String(bill.number * POSITIONS_PER_BILL + index);
+    const isInPlace = before?.position === position && before.fileRef === after.fileRef;
+    return isUnchanged && isInPlace ? [] : { ...after, position };
+  });
+
+  // A new version has every phone download the bill again.
+  const isSame = plan.replaces && written.length === 0 && outdatedIds.length === 0;
   await Bill.upsert(
     {
       ...bill,
       projectId,
-      version: bill.version + 1,
+      version: isSame ? bill.version : bill.version + 1,
       importedBy: userId,
       importedAt: new Date(),
       withdrawn: false,
     },
     { transaction },
   );
-
-  const written = plan.rows.flatMap(({ before, after, isUnchanged }, index) => {
-    const position = String(bill.number * POSITIONS_PER_BILL + index);
-    const isInPlace = before?.position === position && before.fileRef === after.fileRef;
-    return isUnchanged && isInPlace ? [] : { ...after, position };
-  });
 
   // Rows leave the bill first and are then written back, so that two of them can swap refs.
   const reletteredIds = plan.rows.flatMap(({ before, after }) =>

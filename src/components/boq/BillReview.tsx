@@ -29,6 +29,9 @@ import { useRowSelection } from './useRowSelection';
 
 const WEB_ONLY = 'BOQs are created on the web.';
 
+/** Without a limit, every row that a long jump mounts on its way would stay mounted. */
+const SPARE_ROWS = 20;
+
 const keyOf = ({ id }: BillEntry) => id;
 const typeOf = (entry: BillEntry) => ('heading' in entry ? 'heading' : 'row');
 
@@ -89,6 +92,7 @@ export function BillReview({ project, overview, onRefresh }: BillReviewProps) {
         data={underHeadings(shown, overview.bills)}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        maxItemsInRecyclePool={SPARE_ROWS}
         renderItem={({ item: entry }) =>
           'heading' in entry ? (
             <SectionLabel>{entry.heading}</SectionLabel>

@@ -1,0 +1,127 @@
+import axios from 'axios';
+import assert from 'node:assert/strict';
+import { after, test, type TestContext } from 'node:test';
+import { profileText } from '@/auth/profile';
+import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
+import { withChanges } from '@/procurement/heldRows';
+import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
+import { boqOverviewQuery, boqRowsQuery } from '@/services/boq';
+import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
+import { BILL, buyingOffice, longBill, rejecting } from '../support/procurement';
+import { startTestServer } from '../support/testServer';
+import { createFakeClock } from './support/fakeClock';
+import { createPhone, until } from './support/phone';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const verdict = (reason?: string) => ({ decision: reason ? 'reject' : 'accept', reason });
+
+async function setUp(t: TestContext, bill = BILL) {
+  const team = await server.newProject();
+  const projectId = team.project.id;
+  const office = buyingOffice(team);
+  const rows = await office.importBill(bill);
+  const downloads: unknown[] = [];
+  const phone = createPhone({
+    serverUrl: server.url,
+    clock: createFakeClock(),
+    adapter(request) {
+      const { url, params } = request;
+      if (url?.endsWith('/boq-rows') && params?.limit && !params.changedSince) downloads.push(url);
+      return axios.getAdapter('http')(request);
+    },
+  });
+  t.after(phone.kill);
+  const { user, refreshToken } = team.approver.tokens;
+  await phone.storage.set(
+    PROFILE_KEY,
+    profileText({ user, biometricsEnabled: false, standing: 'active' }),
+  );
+  await phone.secrets.set(REFRESH_TOKEN_SECRET, refreshToken);
+  await phone.start();
+
+  return {
+    ...{ team, office, rows, phone, downloads },
+    queueBecomes: (...states: string[]) =>
+      until(
+        phone.workspace.queue.store,
+        ({ items, sending }) =>
+          !sending && items.map(({ state }) => state).join() === states.join(),
+      ),
+    async setOffline(isOffline: boolean) {
+      server.faults.set(...(isOffline ? [{ kind: 'offline' } as const] : []));
+      await phone.core.connection.probe();
+    },
+    decideRows: (chosen: typeof rows, reason?: string) =>
+      phone.workspace.queue.submit(boqDecisionWrite, {
+        projectId,
+        baseVersion: 0,
+        payload: {
+          ...verdict(reason),
+          rows: chosen.map((row) => ({ ...row, baseVersion: row.version })),
+        },
+      }),
+    decideBid: (bid, baseVersion: number, reason?: string, replaces?: string) =>
+      phone.workspace.queue.submit(
+        quoteDecisionWrite,
+        { projectId, baseVersion, payload: { ...bid, ...verdict(reason), quotationId: bid.id } },
+        replaces,
+      ),
+    /** Refreshes, restarts, and gives the rows that the disk then holds. */
+    async storedRows() {
+      await phone.workspace.cache.refresh(projectId);
+      assert.ok(await phone.workspace.packs.store(projectId));
+      await phone.start();
+      const { cache } = phone.workspace;
+      const overview = await cache.peek(boqOverviewQuery(projectId));
+      return withChanges((await cache.peek(boqRowsQuery(projectId)))!.rows, overview!.changedRows);
+    },
+  };
+}
+
+test('a bill is downloaded once for each edition, and still follows every decision', async (t) => {
+  const { team, office, rows, downloads, ...site } = await setUp(t, longBill(520));
+  assert.deepEqual(await site.storedRows(), rows);
+
+  await team.admin.post(`/boq-rows/${rows[0].id}/decision`, rejecting(1));
+  await site.decideRows(rows.slice(10));
+  await site.queueBecomes();
+  await team.admin.post(`/boq-rows/${rows[519].id}/reopen`);
+  assert.deepEqual([await site.storedRows(), downloads.length], [await office.rows(), 1]);
+
+  const revised = await office.importBill(longBill(60));
+  assert.deepEqual([await site.storedRows(), downloads.length], [revised, 2]);
+});
+
+test('offline decisions on one row or package do not conflict with each other', async (t) => {
+  const { office, rows, ...site } = await setUp(t);
+  const ash = await office.quote('Ash', { A: '9' });
+  const birch = await office.quote('Birch', { A: '10' });
+  await site.setOffline(true);
+  await site.decideRows([rows[0]], 'Too dear');
+  await site.decideRows(rows);
+  await site.decideBid(ash, 2, 'No insurance');
+  await site.decideBid(birch, 2);
+
+  await site.setOffline(false);
+  await site.queueBecomes();
+  assert.equal((await office.rows('status=accepted')).length, 3);
+  assert.equal((await office.packages())[0].status, 'awarded');
+});
+
+test('making one overtaken decision again does not carry a later award past the new price', async (t) => {
+  const { office, phone, ...site } = await setUp(t);
+  const ash = await office.quote('Ash', { A: '9' });
+  const birch = await office.quote('Birch', { A: '10' });
+  await office.quote('Birch', { A: '99' });
+  await site.setOffline(true);
+  await site.decideBid(ash, 2, 'No insurance');
+  await site.decideBid(birch, 2);
+
+  await site.setOffline(false);
+  await site.queueBecomes('conflict', 'pending');
+  await site.decideBid(ash, 3, 'No insurance', phone.items[0].id);
+  await site.queueBecomes('conflict');
+  assert.equal((await office.packages())[0].status, 'open');
+});
