@@ -26,7 +26,7 @@ export function Cells({ table, spoken, toneOf, children }: CellsProps) {
             accessible={Boolean(spoken)}
             aria-label={spoken ? `${bid.supplierName}, ${spoken(bid)}` : bid.supplierName}
             style={[
-              spoken && styles.words,
+              spoken ? styles.words : styles.controls,
               { width: table.columnWidth, backgroundColor: tone && wash[tone] },
             ]}
           >
@@ -40,5 +40,6 @@ export function Cells({ table, spoken, toneOf, children }: CellsProps) {
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', gap: COLUMN_GAP },
+  controls: { paddingRight: CELL_PADDING },
   words: { padding: CELL_PADDING, borderRadius: RADIUS.badge },
 });

@@ -49,6 +49,7 @@ export function SupplierHeads({ table }: { table: Table }) {
 const useStyles = defineStyles((palette) => ({
   heads: {
     gap: SPACE.xs,
+    paddingTop: SPACE.sm,
     paddingBottom: SPACE.xs,
     marginBottom: SPACE.xs,
     borderBottomWidth: 1,
