@@ -7,9 +7,9 @@ import {
 } from '@quoin/contract/calculations';
 import { fieldMessages, type FieldMessages } from '@quoin/contract/common';
 import { z } from 'zod';
-import { writeForTyping } from '@/lib/decimalText';
-import type { NumberLocale } from '@/lib/numberLocale';
-import { readTypedNumber } from '@/lib/typedNumber';
+import { writeForTyping } from '@quoin/contract/decimalText';
+import type { NumberLocale } from '@quoin/contract/numberLocale';
+import { readTypedNumber } from '@quoin/contract/typedNumber';
 
 /** What the form holds: the text of each input by its key, beside `note` and `title`. */
 export const typedSchema = z.record(z.string(), z.string());

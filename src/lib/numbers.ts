@@ -1,8 +1,13 @@
 import { padRate } from '@quoin/contract/rates';
 import { getLocales } from 'expo-localization';
-import { writeDecimal, writeForTyping, writeMoney, type Decimal } from './decimalText';
-import { numberLocale } from './numberLocale';
-import { readTypedNumber } from './typedNumber';
+import {
+  writeDecimal,
+  writeForTyping,
+  writeMoney,
+  type Decimal,
+} from '@quoin/contract/decimalText';
+import { numberLocale } from '@quoin/contract/numberLocale';
+import { readTypedNumber } from '@quoin/contract/typedNumber';
 
 const [preferred] = getLocales();
 
