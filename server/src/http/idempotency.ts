@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { configure } from 'safe-stable-stringify';
 import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
 import type { Feature } from '../feature';
-import { malformed, refused } from './errors';
+import { ApiError, malformed } from './errors';
+
+export const KEY_REUSED = 'key_reused';
 
 const KEY_LIFE_DAYS = 180;
 const MAX_KEY_LENGTH = 255;
@@ -52,7 +54,10 @@ export async function runOnce<Reply>(
     'SELECT reply FROM idempotency_keys WHERE user_id = $1 AND key = $2 AND fingerprint = $3',
     fingerprint,
   );
-  if (!first) throw refused('This Idempotency-Key was already used for a different request.');
+  if (!first) {
+    const message = 'This Idempotency-Key was already used for a different request.';
+    throw new ApiError(422, KEY_REUSED, message);
+  }
   return JSON.parse(first.reply) as Reply;
 }
 
