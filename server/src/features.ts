@@ -7,6 +7,7 @@ import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
 import { idempotency } from './http/idempotency';
 import { outbox } from './mail/outbox';
+import { office } from './office/feature';
 import { procurement } from './procurement/feature';
 import { projects } from './projects/feature';
 
@@ -21,4 +22,5 @@ export const features: Feature[] = [
   procurement,
   budget,
   attachments,
+  office,
 ];

@@ -1,0 +1,36 @@
+// Every page works without this script. It only adds what a server cannot know or show.
+
+const localTime = new Intl.DateTimeFormat(navigator.languages, {
+  dateStyle: 'medium',
+  timeStyle: 'short',
+});
+for (const time of document.querySelectorAll('time')) {
+  time.textContent = localTime.format(new Date(time.dateTime));
+}
+
+// On a phone the project's menu is one row that scrolls.
+const current = document.querySelector('.project [aria-current]');
+current?.parentElement.scrollTo(current.offsetLeft - (innerWidth - current.offsetWidth) / 2, 0);
+
+const working = Object.assign(document.createElement('p'), {
+  className: 'working',
+  role: 'status',
+});
+let hasUnsavedText = false;
+
+addEventListener('input', ({ target }) => {
+  hasUnsavedText ||= target.form?.method === 'post' && target.type === 'text';
+});
+
+addEventListener('beforeunload', (event) => {
+  if (hasUnsavedText) event.preventDefault();
+});
+
+addEventListener('submit', ({ target, submitter }) => {
+  hasUnsavedText = false;
+  if (!target.dataset.working) return;
+  (submitter?.parentElement ?? target).append(working);
+  working.textContent = target.dataset.working;
+});
+
+addEventListener('pageshow', () => working.remove());

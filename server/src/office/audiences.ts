@@ -1,0 +1,37 @@
+import { hasRole, roleRefusal } from '@quoin/contract/projects';
+import { forbidden } from '../http/errors';
+import { getProject } from '../projects/routes';
+import { OFFICE, type Visit } from './visit';
+
+// These decide who is shown a page. What a form may store is decided again by the route it calls.
+
+/** The path that every page of a project starts with. */
+export const PROJECT = '/projects/:projectId';
+
+export function projectAddress(id: string) {
+  return `${OFFICE}/projects/${id}`;
+}
+
+export function everyone(visit: Visit) {
+  return visit;
+}
+
+export function administrators(visit: Visit) {
+  if (!visit.isAdmin) throw forbidden('Only administrators can open this page.');
+  return visit;
+}
+
+export async function members(visit: Visit) {
+  const project = await visit.call(getProject, visit.params.projectId);
+  const mayChange = hasRole(project.myRole, 'approver');
+  return { ...visit, project, mayChange, home: projectAddress(project.id) };
+}
+
+export type ProjectVisit = Awaited<ReturnType<typeof members>>;
+
+export async function approvers(visit: Visit) {
+  const admitted = await members(visit);
+  const refusal = roleRefusal(admitted.project.myRole, 'approver');
+  if (refusal) throw forbidden(refusal);
+  return admitted;
+}

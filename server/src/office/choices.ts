@@ -1,0 +1,23 @@
+import { getBudget } from '../budget/routes';
+import { Bill, Package } from '../procurement/models';
+import type { ProjectVisit } from './audiences';
+
+// What a project's forms offer in their lists. The routes that list bills and packages would add
+// up every row, only for the names.
+
+const NAMES = { attributes: ['id', 'name'], raw: true };
+
+export function billChoices({ project }: ProjectVisit) {
+  const where = { projectId: project.id, withdrawn: false };
+  return Bill.findAll({ ...NAMES, where, order: ['number'] });
+}
+
+export function openPackageChoices({ project }: ProjectVisit) {
+  const where = { projectId: project.id, status: 'open' };
+  return Package.findAll({ ...NAMES, where, order: ['name'] });
+}
+
+export async function costCodeChoices({ call, project }: ProjectVisit) {
+  const { lines } = await call(getBudget, project.id);
+  return lines.map(({ costCode, name }) => [costCode, name]);
+}

@@ -1,0 +1,54 @@
+import type { Model, ModelStatic } from 'sequelize';
+import { notFound, parse } from '../http/errors';
+import { idParams, type Route } from '../http/route';
+import { approvers, PROJECT, type ProjectVisit } from './audiences';
+import { numberWriter } from './numbers';
+import { page } from './page';
+import { queryString } from './paging';
+
+interface Wording {
+  question: string;
+  consequence: string;
+  button: string;
+  notice: string;
+  /** The project's page that it was asked from. */
+  from: string;
+  /** Where to go afterwards, if not back there. */
+  next?: string;
+}
+
+interface Correction<Record extends Model> {
+  /** Under the project, with the record's `:id`. */
+  path: string;
+  model: ModelStatic<Record>;
+  route: Route;
+  words(record: Record, write: ReturnType<typeof numberWriter>): Wording;
+}
+
+/** A page that asks before it reopens, withdraws, closes or voids a record. */
+export function correction<Record extends Model & { projectId: string }>({
+  path,
+  model,
+  route,
+  words,
+}: Correction<Record>) {
+  async function load({ params, project, locale, home, query }: ProjectVisit) {
+    const record = await model.findByPk(parse(idParams, params, notFound).id);
+    if (record?.projectId !== project.id) throw notFound();
+    const confirm = words(record, numberWriter(locale, project.currency));
+    // The query is the list's own, so that the way back keeps its filters and its page.
+    return { confirm, back: `${home}/${confirm.from}${queryString(query)}` };
+  }
+
+  return page({
+    path: `${PROJECT}/${path}`,
+    audience: approvers,
+    view: 'confirm',
+    load,
+    async submit(visit) {
+      const { confirm, back } = await load(visit);
+      await visit.call(route, visit.params.id);
+      return { to: confirm.next ? `${visit.home}/${confirm.next}` : back, notice: confirm.notice };
+    },
+  });
+}

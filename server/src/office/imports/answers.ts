@@ -1,0 +1,59 @@
+import { IMPORT_FIELD_NAMES } from '@quoin/contract/imports';
+import { stringify } from 'safe-stable-stringify';
+import { hashSecret } from '../../auth/secrets';
+import type { Texts } from '../forms';
+
+export interface Supplier {
+  column: string;
+  name?: string;
+}
+
+/** All that a user has said about a file. What is not here, the importer works out. */
+export interface Answers {
+  options: Texts;
+  /** Our field to the file's heading. */
+  columns: Texts;
+  suppliers?: Supplier[];
+}
+
+export const NO_ANSWERS: Answers = { options: {}, columns: {} };
+
+const OPTIONS = ['name', 'packageName', 'supplierName', 'bill', 'sheet', 'decimal', 'dateOrder'];
+
+export const columnField = (field: string) => `column.${field}`;
+
+export function fingerprint(value: object) {
+  return hashSecret(stringify(value));
+}
+
+/** A field that the form lacks keeps its earlier answer, and one left blank drops it. */
+function updated(earlier: Texts, names: string[], typedFor: (name: string) => string | undefined) {
+  return Object.fromEntries(
+    names.map((name) => [name, typedFor(name) ?? earlier[name]]).filter(([, answer]) => answer),
+  ) as Texts;
+}
+
+export function tickedSuppliers(typed: Texts): Supplier[] {
+  return Object.entries(typed).flatMap(([field, column]) => {
+    const [, index] = /^supplier\.(\d+)$/.exec(field) ?? [];
+    return index && column ? { column, name: typed[`named.${index}`]?.trim() || undefined } : [];
+  });
+}
+
+export function readAnswers(typed: Texts, earlier = NO_ANSWERS): Answers {
+  const options = updated(earlier.options, OPTIONS, (name) => typed[name]);
+  // Another sheet has other columns.
+  if (options.sheet !== earlier.options.sheet) return { options, columns: {} };
+
+  const fields = Object.keys(IMPORT_FIELD_NAMES);
+  const columns = updated(earlier.columns, fields, (field) => typed[columnField(field)]);
+  const suppliers = tickedSuppliers(typed);
+  return typed.suppliersShown && typed.suppliersShown !== fingerprint(suppliers)
+    ? { options: { ...options, supplierName: undefined }, columns, suppliers }
+    : { options, columns, suppliers: earlier.suppliers };
+}
+
+/** The answers as an import route takes them. */
+export function toImportFields({ options, columns, suppliers }: Answers) {
+  return { ...options, columns: { ...columns, ...(suppliers && { suppliers }) } };
+}

@@ -1,0 +1,106 @@
+import { importQuestionSchema, type ImportField, type ImportReport } from '@quoin/contract/imports';
+import { Router } from 'express';
+import { ApiError } from '../../http/errors';
+import type { Route } from '../../http/route';
+import { IMPORT_LIMITS, MEGABYTE } from '../../imports/limits';
+import type { Spot } from '../../imports/refusals';
+import { page, type Audience, type Outcome } from '../page';
+import type { StagedFile } from '../models';
+import type { Visit } from '../visit';
+import { answerForm } from './answerForm';
+import { fingerprint, readAnswers, toImportFields } from './answers';
+import { readExcerpt } from './excerpt';
+import { groupSkipped } from './skippedRows';
+import { fileOf, findStagedFile, markImported, stageFile } from './stagedFiles';
+
+interface ImportKind<Admitted extends Visit, Report> {
+  path: string;
+  audience: Audience<Admitted>;
+  /** One template in import/ serves both steps. */
+  view: string;
+  route: Route<Report>;
+  /** The columns that such a file can have. */
+  fields: readonly ImportField[];
+  /** The route's `:id`. */
+  target(visit: Admitted): string;
+  load(visit: Admitted): object | Promise<object>;
+  outcome(visit: Admitted, report: Report): Outcome;
+}
+
+const CHANGED_SINCE_PREVIEW =
+  'Your changes are applied to this preview. Nothing is stored yet: check it, then import.';
+
+/** Two pages: one takes a file, and the other previews it until the user confirms the import. */
+export function importPages<Admitted extends Visit, Report extends ImportReport>(
+  kind: ImportKind<Admitted, Report>,
+) {
+  const shared = { audience: kind.audience, view: `import/${kind.view}` };
+
+  function send(visit: Admitted, staged: StagedFile, more: object) {
+    const file = fileOf(visit.services.settings, staged);
+    const fields = { ...toImportFields(staged.answers), ...more };
+    return visit.call(kind.route, kind.target(visit), { receive: async () => ({ file, fields }) });
+  }
+
+  async function dryRun(visit: Admitted, staged: StagedFile) {
+    try {
+      const report = await send(visit, staged, { dryRun: 'true' });
+      const form = answerForm(kind.fields, staged.answers, report);
+      return { ...form, report, skipped: groupSkipped(report.skipped) };
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const { data: question } = importQuestionSchema.safeParse(error.details.question);
+      const { path } = fileOf(visit.services.settings, staged);
+      const excerpt = await readExcerpt(path, error.details as Spot);
+      const form = answerForm(kind.fields, staged.answers, { question });
+      // The message ends by listing the choices, for callers that have no page to show them on.
+      const cause = error.message.replace(/^(.+[.?]) Choose .+$/s, '$1');
+      return { ...form, excerpt, ...(question ? { question, cause } : { error: error.body }) };
+    }
+  }
+
+  const choose = page({
+    ...shared,
+    path: kind.path,
+    load: async (visit, typed) => ({
+      ...(await kind.load(visit)),
+      values: typed ?? visit.query,
+      megabytes: IMPORT_LIMITS.bytes / MEGABYTE,
+    }),
+    upload: {
+      maxBytes: IMPORT_LIMITS.bytes,
+      async submit(visit, typed, file) {
+        const { id } = await stageFile(visit, file, readAnswers(typed));
+        return { to: `${visit.address}/${id}` };
+      },
+    },
+  });
+
+  const preview = page({
+    ...shared,
+    path: `${kind.path}/:fileId`,
+    async load(visit) {
+      const staged = await findStagedFile(visit);
+      const trial = staged.importedTo ? {} : await dryRun(visit, staged);
+      const restart = visit.address.slice(0, visit.address.lastIndexOf('/'));
+      return { ...(await kind.load(visit)), ...trial, staged, restart };
+    },
+    async submit(visit, typed) {
+      const staged = await findStagedFile(visit);
+      if (staged.importedTo) return { to: staged.importedTo };
+
+      const answers = readAnswers(typed, staged.answers);
+      await staged.update({ answers });
+      if (typed.intent !== 'import') return { to: visit.address };
+      if (typed.previewed !== fingerprint(answers)) {
+        return { to: visit.address, notice: CHANGED_SINCE_PREVIEW };
+      }
+      const report = await send(visit, staged, { skipUnmatched: typed.skipUnmatched });
+      const outcome = kind.outcome(visit, report);
+      await markImported(staged, outcome.to);
+      return outcome;
+    },
+  });
+
+  return Router().use(choose, preview);
+}

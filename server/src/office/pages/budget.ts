@@ -1,0 +1,112 @@
+import { MAX_BUDGET_LINES } from '@quoin/contract/budget';
+import { writeForTyping } from '@quoin/contract/decimalText';
+import { getBudget } from '../../budget/routes';
+import { ApiError, notFound } from '../../http/errors';
+import { approvers, members, PROJECT, type ProjectVisit } from '../audiences';
+import { changeBudgetLines, removeBudgetLine } from '../budgetChanges';
+import { markOf, type mergeBudget } from '../budgetMerge';
+import { blameRows, readNumbers, type Texts } from '../forms';
+import { numberWriter } from '../numbers';
+import { page } from '../page';
+
+const SPARE_ROWS = 5;
+
+export const budget = page({
+  path: `${PROJECT}/budget`,
+  audience: members,
+  view: 'budget',
+  load: async ({ call, project }) => ({ budget: await call(getBudget, project.id) }),
+});
+
+/** The numbers of a form's rows, in order. */
+function rowsOf(typed: Texts) {
+  return Object.keys(typed)
+    .filter((name) => name.startsWith('costCode.'))
+    .map((_name, row) => row);
+}
+
+async function storedValues({ call, project, locale }: ProjectVisit) {
+  const { lines } = await call(getBudget, project.id);
+  const budgeted = lines.filter(({ isBudgeted }) => isBudgeted);
+  return Object.fromEntries(
+    budgeted.flatMap((line, row) => [
+      [`costCode.${row}`, line.costCode],
+      [`name.${row}`, line.name],
+      [`budget.${row}`, writeForTyping(line.budget, locale)],
+      [`mark.${row}`, markOf(line)],
+    ]),
+  );
+}
+
+/** Says at each clashing row what the other person saved, and marks that as now seen. */
+function showClashes({ locale, project }: ProjectVisit, typed: Texts, rows: number[]) {
+  return (error: unknown): never => {
+    if (!(error instanceof ApiError && error.details.clashes)) throw error;
+    const { money } = numberWriter(locale, project.currency);
+    const clashes = error.details.clashes as ReturnType<typeof mergeBudget>['clashes'];
+    error.details.fields = {};
+    for (const { index, theirs } of clashes) {
+      typed[`mark.${rows[index]}`] = markOf(theirs);
+      error.details.fields[`budget.${rows[index]}`] = theirs
+        ? `Now saved as ${[theirs.name, money(theirs.budget)].filter(Boolean).join(', ')}.`
+        : 'This line has been removed.';
+    }
+    throw error;
+  };
+}
+
+export const editBudget = page({
+  path: `${PROJECT}/budget/edit`,
+  audience: approvers,
+  view: 'editBudget',
+  async load(visit, typed) {
+    const values: Texts = typed ?? (await storedValues(visit));
+    const spare = !typed || typed.intent === 'more' ? SPARE_ROWS : 0;
+    const length = Math.min(rowsOf(values).length + spare, MAX_BUDGET_LINES);
+    return { values, rows: Array.from({ length }, (_, row) => row) };
+  },
+  async submit(visit, typed) {
+    if (typed.intent === 'more') return undefined;
+    const rows = rowsOf(typed).filter((row) =>
+      ['costCode', 'name', 'budget'].some((field) => typed[`${field}.${row}`]?.trim()),
+    );
+    const amountFields = rows.map((row) => `budget.${row}`);
+    const amounts = readNumbers(typed, amountFields, visit.locale);
+    const lines = rows.map((row) => ({
+      costCode: typed[`costCode.${row}`],
+      name: typed[`name.${row}`],
+      budget: amounts[`budget.${row}`],
+    }));
+    const marks = rows.map((row) => typed[`mark.${row}`] ?? '');
+    await visit
+      .call(changeBudgetLines, visit.project.id, { body: { lines, marks } })
+      .catch(blameRows(rows))
+      .catch(showClashes(visit, typed, rows));
+    return { to: `${visit.home}/budget`, notice: 'The budget is saved.' };
+  },
+});
+
+export const removeLine = page({
+  path: `${PROJECT}/budget/remove`,
+  audience: approvers,
+  view: 'confirm',
+  async load({ call, project, query, home, locale }) {
+    const { lines } = await call(getBudget, project.id);
+    const line = lines.find(
+      ({ costCode, isBudgeted }) => isBudgeted && costCode === query.costCode,
+    );
+    if (!line) throw notFound('The budget has no such line.');
+    const amount = numberWriter(locale, project.currency).money(line.budget);
+    const confirm = {
+      question: `Remove budget line ${line.costCode}?`,
+      consequence: `Its ${amount} leaves the budget. Orders and expenses under this cost code stay, and show as having no budget.`,
+      button: 'Remove line',
+      from: 'budget',
+    };
+    return { confirm, back: `${home}/budget` };
+  },
+  async submit({ call, project, query, home }) {
+    await call(removeBudgetLine, project.id, { body: query });
+    return { to: `${home}/budget`, notice: 'The budget line is removed.' };
+  },
+});

@@ -1,0 +1,109 @@
+import { Expense, PurchaseOrder } from '../../budget/models';
+import {
+  getExpenses,
+  getOrders,
+  postExpense,
+  postExpenseVoid,
+  postOrder,
+  postOrderClose,
+  postOrderVoid,
+} from '../../budget/routes';
+import { approvers, members, PROJECT } from '../audiences';
+import { costCodeChoices } from '../choices';
+import { correction } from '../correction';
+import { readNumbers } from '../forms';
+import { numberWriter } from '../numbers';
+import { page } from '../page';
+import { orderIssued } from '../procurement';
+
+export const orders = page({
+  path: `${PROJECT}/orders`,
+  audience: members,
+  view: 'orders',
+  load: async ({ call, project, query }) => ({
+    list: await call(getOrders, project.id, { query }),
+  }),
+});
+
+export const newOrder = page({
+  path: `${PROJECT}/orders/new`,
+  audience: approvers,
+  view: 'newOrder',
+  load: async (visit) => ({ costCodes: await costCodeChoices(visit) }),
+  async submit(visit, typed) {
+    const body = { ...typed, ...readNumbers(typed, ['amount'], visit.locale) };
+    return orderIssued(visit, await visit.call(postOrder, visit.project.id, { body }));
+  },
+});
+
+export const closeOrder = correction({
+  path: 'orders/:id/close',
+  model: PurchaseOrder,
+  route: postOrderClose,
+  words: ({ number, supplierName, amount }, { money }) => ({
+    question: `Close order ${number}?`,
+    consequence: `What ${supplierName} has not invoiced of its ${money(amount)} goes back to the budget. A closed order cannot be opened again.`,
+    button: 'Close order',
+    notice: `Order ${number} is closed.`,
+    from: 'orders',
+  }),
+});
+
+export const voidOrder = correction({
+  path: 'orders/:id/void',
+  model: PurchaseOrder,
+  route: postOrderVoid,
+  words: ({ number, supplierName, amount }, { money }) => ({
+    question: `Void order ${number}?`,
+    consequence: `The ${money(amount)} ordered from ${supplierName} stops counting as a commitment. The order stays in the list, marked void. This cannot be undone.`,
+    button: 'Void order',
+    notice: `Order ${number} is void.`,
+    from: 'orders',
+  }),
+});
+
+export const expenses = page({
+  path: `${PROJECT}/expenses`,
+  audience: members,
+  view: 'expenses',
+  load: async ({ call, project, query }) => ({
+    list: await call(getExpenses, project.id, { query }),
+  }),
+});
+
+export const newExpense = page({
+  path: `${PROJECT}/expenses/new`,
+  audience: approvers,
+  view: 'newExpense',
+  async load(visit, typed) {
+    const all = await visit.listAll(getOrders, visit.project.id);
+    const order = all.find(({ id }) => id === visit.query.order);
+    return {
+      orders: all.filter(({ status }) => status !== 'void'),
+      costCodes: await costCodeChoices(visit),
+      values: typed ?? { purchaseOrderId: order?.id, costCode: order?.costCode },
+    };
+  },
+  async submit({ call, listAll, project, home, locale }, typed) {
+    const purchaseOrderId = typed.purchaseOrderId || null;
+    const all = purchaseOrderId ? await listAll(getOrders, project.id) : [];
+    const costCode = typed.costCode || all.find(({ id }) => id === purchaseOrderId)?.costCode;
+    const body = { ...typed, ...readNumbers(typed, ['amount'], locale), purchaseOrderId, costCode };
+    const { amount } = await call(postExpense, project.id, { body });
+    const sum = numberWriter(locale, project.currency).money(amount);
+    return { to: `${home}/expenses`, notice: `An expense of ${sum} is entered.` };
+  },
+});
+
+export const voidExpense = correction({
+  path: 'expenses/:id/void',
+  model: Expense,
+  route: postExpenseVoid,
+  words: ({ description, amount }, { money }) => ({
+    question: `Void this expense of ${money(amount)}?`,
+    consequence: `“${description}” stops counting as an actual. It stays in the list, marked void. This cannot be undone.`,
+    button: 'Void expense',
+    notice: 'The expense is void.',
+    from: 'expenses',
+  }),
+});
