@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { OfficeSession, StagedFile } from '@quoin/server/office/models';
+import { giveCostBook } from '../support/costBooks';
+import { officeBrowser, type OfficePage } from '../support/officeBrowser';
+import { accepting, BILL, buyingOffice, rejecting } from '../support/procurement';
+import { startTestServer, type Team } from '../support/testServer';
+
+const server = await startTestServer({ env: { PUBLIC_URL: 'https://quoin.firm.test' } });
+after(() => server.close());
+
+const homeOf = ({ project }: Team) => `/office/projects/${project.id}`;
+
+async function signedIn(client: Team['admin'], address?: string) {
+  const browser = officeBrowser(server);
+  return { ...browser, page: await browser.signIn(client.tokens.user.email, address) };
+}
+
+/** Every page that the links lead to from here. */
+async function crawl({ open }: ReturnType<typeof officeBrowser>, ...starts: string[]) {
+  const addresses = new Set(starts);
+  const pages: OfficePage[] = [];
+  for (const address of addresses) {
+    const page = await open(address);
+    assert.equal(page.status, 200, address);
+    pages.push(page);
+    for (const { attributes } of page.root.querySelectorAll('a')) {
+      if (starts.some((start) => attributes.href.startsWith(start))) addresses.add(attributes.href);
+    }
+  }
+  return pages;
+}
+
+const MARKUP = `"><i>x</i>&amp;'`;
+
+async function busyProject() {
+  const team = await server.newProject({ name: MARKUP });
+  const { admin } = team;
+  const { path, importBill, quote } = buyingOffice(team);
+  const book = await giveCostBook(team, [[MARKUP, MARKUP, MARKUP, '1', MARKUP]]);
+  const rows = await importBill([...BILL, '<i>D</i>,<i>x</i>,1,m,2,2'], { name: MARKUP });
+  await admin.post(`/boq-rows/${rows[3].id}/decision`, rejecting(1, MARKUP));
+  await quote(MARKUP, { A: '9' }, MARKUP);
+  const { id } = await quote(MARKUP, { B: '140' }, 'Concrete');
+  await admin.post(`/quotations/${id}/decision`, accepting(1));
+  const entry = { costCode: MARKUP, supplierName: MARKUP, description: MARKUP, amount: '5' };
+  await admin.put(`${path}/budget`, { lines: [{ ...entry, name: MARKUP, budget: '1' }] });
+  await admin.post(`${path}/purchase-orders`, entry);
+  await admin.post(`${path}/expenses`, entry);
+  await admin.post(`/expenses/${(await admin.post(`${path}/expenses`, entry)).id}/void`);
+  await server.addMember(team.project.id, 'viewer', MARKUP);
+  return { ...team, book };
+}
+
+const team = await busyProject();
+const home = homeOf(team);
+
+test('signing in sets a cookie that scripts and other sites cannot use', async () => {
+  const { jar, page } = await signedIn(team.viewer, `${home}/budget`);
+  assert.match(
+    jar.setCookie,
+    /^__Host-quoin-office=[\w-]{43}; Path=\/; Expires=.+; HttpOnly; Secure; SameSite=Lax$/,
+  );
+  assert.equal(page.url.pathname, `${home}/budget`);
+});
+
+test('sign-in leads only to the office’s own pages', async () => {
+  const { page } = await signedIn(team.viewer, '/office/sign-in?next=/health');
+  assert.equal(page.url.pathname, '/office');
+});
+
+test('a session ends on sign-out, on sign-out elsewhere, and when it lies unused', async () => {
+  const one = await signedIn(team.editor);
+  const two = await signedIn(team.editor);
+  const three = await signedIn(team.editor);
+  const isIn = async ({ open }: typeof one) => (await open(home)).url.pathname === home;
+
+  const { setCookie } = one.jar;
+  await one.page.press('Sign out');
+  one.jar.setCookie = setCookie;
+  assert.deepEqual([await isIn(one), await isIn(three)], [false, true]);
+
+  await (await two.open('/office/account')).press('Sign out of every browser');
+  assert.equal(await isIn(three), false);
+
+  const idle = await signedIn(team.editor);
+  await OfficeSession.update({ expiresAt: new Date() }, { where: {} });
+  assert.equal(await isIn(idle), false);
+});
+
+test('a post from another site, or without its token, stores nothing', async () => {
+  const { open } = await signedIn(team.approver);
+  const members = await open(`${home}/members`);
+  const upload = await open(`${home}/bills/import`);
+  const invitation = { email: 'stranger@firm.test', role: 'approver' };
+  const file = new File(['Ref,Description'], 'bill.csv');
+  const { page: another } = await signedIn(team.admin);
+  const anotherToken = another.root.querySelector('[name=token]').getAttribute('value');
+
+  for (const [typed, headers] of [
+    [{}, { Origin: 'https://elsewhere.test' }],
+    [{}, { Origin: 'null' }],
+    [{}, { 'Sec-Fetch-Site': 'same-site' }],
+    [{ token: undefined }, {}],
+    [{ token: anotherToken }, {}],
+  ]) {
+    const invited = await members.press('Send invitation', { ...invitation, ...typed }, headers);
+    const uploaded = await upload.press('Preview', { file, ...typed }, headers);
+    assert.deepEqual([invited.status, uploaded.status], [403, 403]);
+  }
+  assert.doesNotMatch((await open(`${home}/members`)).text, /stranger/);
+  assert.equal(await StagedFile.count(), 0);
+
+  const signIn = await officeBrowser(server).open('/');
+  const asked = await signIn.press('Send code', invitation, { 'Sec-Fetch-Site': 'cross-site' });
+  assert.equal(asked.status, 403);
+});
+
+test('markup in a name stays text on every page', async () => {
+  const admin = await signedIn(team.admin);
+  const pages = await crawl(admin, '/office');
+  assert.ok(pages.length > 35);
+  for (const { root, url } of pages) assert.equal(root.querySelector('i'), null, url.pathname);
+  assert.equal((await admin.open(`${home}/settings`)).field('Project name').value, MARKUP);
+});
+
+test('viewers and editors can read a project’s pages, but are offered no form', async () => {
+  for (const client of [team.viewer, team.editor]) {
+    const browser = await signedIn(client);
+    const pages = await crawl(browser, home);
+    assert.equal(pages.length, 11);
+    for (const { root } of pages) assert.equal(root.querySelector('main [method=post]'), null);
+
+    const refused = await browser.open(`${home}/expenses/new`);
+    assert.equal(refused.status, 403);
+    assert.match(refused.text, /Only approvers can do this/);
+    assert.equal((await browser.open(`/office/cost-books/${team.book.id}/import`)).status, 403);
+  }
+});
+
+test('a form that was opened as an approver is refused once that role is gone', async () => {
+  const other = await server.newProject();
+  const { page } = await signedIn(other.approver, `${homeOf(other)}/members`);
+  const { email } = other.approver.tokens.user;
+  await other.admin.put(`/projects/${other.project.id}/members`, { email, role: 'editor' });
+  assert.equal((await page.press('Send invitation', { email, role: 'approver' })).status, 403);
+});
+
+test('an outsider, a wrong address and another project’s record are all not found', async () => {
+  const { page } = await signedIn(team.outsider, home);
+  assert.equal(page.status, 404);
+
+  const elsewhere = homeOf(await server.newProject());
+  const [{ id }] = await buyingOffice(team).packages();
+  const { open } = await signedIn(team.admin);
+  for (const address of [
+    '/office/nothing',
+    '/office/projects/1',
+    `${home}/orders/1/void`,
+    `${elsewhere}/quotations/packages/${id}`,
+    `${elsewhere}/quotations/packages/${id}/reopen`,
+  ]) {
+    const { status, text } = await open(address);
+    assert.deepEqual([status, text.slice(0, 9)], [404, 'Not found'], address);
+  }
+});
