@@ -30,15 +30,17 @@ function numberForms({ typed, isJoined }: Term, isLast: boolean) {
   return { own, longer: [open(isLast ? typed : `${typed}/`)] };
 }
 
-/** The index is quicker with whole words than with a start, so a few are spelt out. */
+/** An unfinished word is taken for its commonest completions, and only then for any other. */
 function wordForms({ typed }: Term, isSize: boolean, completions: Completions) {
-  const words = (completions.get(typed) ?? []).map((name) => ({
-    ...closed(name),
-    completes: typed,
-  }));
-  const longer = words.length > FEW_COMPLETIONS ? [open(typed), ...words.slice(0, 3)] : words;
+  const words = completions.get(typed) ?? [];
+  const likely = words
+    .slice(0, FEW_COMPLETIONS)
+    .map((name) => ({ ...closed(name), completes: typed }));
   const isFinished = isInBook(typed, completions) && (isSize || !isFiller(typed));
-  return { own: isFinished ? [closed(typed)] : longer, longer };
+  return {
+    own: isFinished ? [closed(typed)] : likely,
+    longer: words.length > FEW_COMPLETIONS ? [open(typed)] : likely,
+  };
 }
 
 /** A trade name that was typed as several words is also just those words, in any order. */

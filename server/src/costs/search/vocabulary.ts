@@ -4,7 +4,7 @@ import { isNumber } from './wordKinds';
 /** The book's words that start with a typed one: itself first, then the commonest. */
 export type Completions = Map<string, string[]>;
 
-/** A list longer than this has been cut short. */
+/** So many are tried by name. A list holds one more only to show that there are others. */
 export const FEW_COMPLETIONS = 5;
 
 /** Sorts after every letter, so `start` to `start || this` spans all that begins with `start`. */
