@@ -6,8 +6,8 @@ import type { CostBook } from './models';
 import { bookKey, plainUnit } from './search/words';
 import { ITEM_COLUMNS, runSql, toColumns, type Connection } from './sql';
 
-/** Small enough that other requests get their turn between two batches. */
-const BATCH_SIZE = 1000;
+/** Small enough that other requests get their turn, and that a batch is soon garbage collected. */
+const BATCH_SIZE = 250;
 
 export type BookItem = CostItem & { ordinal: number };
 
