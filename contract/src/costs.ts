@@ -60,7 +60,15 @@ export type CostItemPage = z.infer<typeof costItemPageSchema>;
 /** Items that the file holds just as the book does are in neither count. */
 const changeCounts = { added: z.int(), updated: z.int() };
 
-export const costImportReportSchema = importReportSchema.extend(changeCounts);
+export const costImportReportSchema = importReportSchema.extend({
+  ...changeCounts,
+  /** As the file has them, to check how it was read. */
+  firstRows: z.array(
+    costItemSchema
+      .omit({ id: true })
+      .extend({ category: z.string().nullable(), rateDate: z.iso.date().nullable() }),
+  ),
+});
 export type CostImportReport = z.infer<typeof costImportReportSchema>;
 
 export const costImportSchema = z.object({

@@ -77,6 +77,10 @@ test('a dry run gives the real report and stores nothing', async () => {
   ];
 
   const preview = await admin.post(imports, costBookForm(rows, { dryRun: 'true' }));
+  assert.deepEqual(
+    preview.firstRows.map(({ rate }) => rate),
+    ['9', '10'],
+  );
   assert.deepEqual([await search(), await admin.get(imports)], before);
   assert.deepEqual(await admin.post(imports, costBookForm(rows)), preview);
 });
@@ -125,7 +129,7 @@ test('each import is recorded once, newest first, with who made it', async () =>
 });
 
 test('a project’s book gives its filters, and a project with none says so', async () => {
-  const { approver, viewer, project, book, search } = await openBook([
+  const { admin, approver, viewer, project, book, search } = await openBook([
     ...ROWS,
     ['Z', 'Sett', 'm².'],
   ]);
@@ -139,6 +143,7 @@ test('a project’s book gives its filters, and a project with none says so', as
   await approver.patch(`/projects/${project.id}`, { costBookId: null });
   assert.deepEqual(await viewer.get(path), { book: null, units: [], categories: [] });
   assert.deepEqual(await search('kerb'), { items: [], nextCursor: null, costBookId: null });
+  assert.equal((await admin.get(`/cost-books/${book.id}/items?q=kerb`)).items[0].code, '0010');
 });
 
 test('a project takes only a book that exists and shares its currency', async () => {
@@ -186,6 +191,7 @@ test('books are for administrators, and their items for a project’s members', 
     approver.send('POST', '/cost-books', { name: 'Mine', currency: 'GBP' }),
     approver.send('GET', '/cost-books'),
     approver.send('GET', `/cost-books/${book.id}`),
+    approver.send('GET', `/cost-books/${book.id}/items`),
     approver.send('GET', imports),
     approver.send('POST', imports, costBookForm(ROWS)),
     editor.send('GET', `/projects/${project.id}/cost-books`),
@@ -195,6 +201,6 @@ test('books are for administrators, and their items for a project’s members', 
   ]);
   assert.deepEqual(
     statuses.map(({ status }) => status),
-    [403, 403, 403, 403, 403, 403, 404, 404, 404],
+    [403, 403, 403, 403, 403, 403, 403, 404, 404, 404],
   );
 });

@@ -4,6 +4,7 @@ import { Op, type Sequelize } from 'sequelize';
 import { z } from 'zod';
 import { readCursor, toPage } from '../http/paging';
 import type { CostBookFile } from '../imports/types';
+import { PREVIEW_ROWS } from '../procurement/billImport';
 import { findChanges, saveChanges, type ItemChange } from './itemChanges';
 import { CostBook, CostImport } from './models';
 import { openIndexWriter } from './search/indexWriter';
@@ -11,7 +12,17 @@ import { runSql, type Connection } from './sql';
 
 const MOST_CHOICES = 5000;
 
-function tally(counts: { added: number; updated: number }, changes: ItemChange[]) {
+type Counts = Pick<CostImportReport, 'added' | 'updated'>;
+
+function toReport({ items, report }: CostBookFile, counts: Counts): CostImportReport {
+  const firstRows = items.slice(0, PREVIEW_ROWS).map((item) => {
+    const { code, description, unit, category, rate, rateDate } = item;
+    return { code, description, unit, category, rate, rateDate };
+  });
+  return { ...report, ...counts, firstRows };
+}
+
+function tally(counts: Counts, changes: ItemChange[]) {
   for (const { was } of changes) counts[was ? 'updated' : 'added']++;
 }
 
@@ -27,22 +38,18 @@ async function listChoices(connection: Connection, bookId: string, field: 'unit'
   return rows.map(({ name }) => name);
 }
 
-export async function previewImport(
-  db: Sequelize,
-  bookId: string,
-  { items, report }: CostBookFile,
-): Promise<CostImportReport> {
+export async function previewImport(db: Sequelize, bookId: string, file: CostBookFile) {
   const book = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
   const counts = { added: 0, updated: 0 };
-  for await (const changes of findChanges({ db }, book, items)) tally(counts, changes);
-  return { ...report, ...counts };
+  for await (const changes of findChanges({ db }, book, file.items)) tally(counts, changes);
+  return toReport(file, counts);
 }
 
 export async function importItems(
   connection: Required<Connection>,
   source: Pick<CostImport, 'bookId' | 'fileName' | 'importedBy'>,
-  { items, report }: CostBookFile,
-): Promise<CostImportReport> {
+  file: CostBookFile,
+) {
   const { transaction } = connection;
   // Imports of one book take turns, while projects can still choose it.
   const lock = transaction.LOCK.NO_KEY_UPDATE;
@@ -50,7 +57,7 @@ export async function importItems(
 
   const counts = { added: 0, updated: 0 };
   const index = await openIndexWriter(connection, book);
-  for await (const changes of findChanges(connection, book, items)) {
+  for await (const changes of findChanges(connection, book, file.items)) {
     await saveChanges(connection, book, changes);
     await index.write(changes);
     tally(counts, changes);
@@ -68,8 +75,8 @@ export async function importItems(
     {
       ...source,
       ...counts,
-      imported: report.imported,
-      skipped: report.skipped.length,
+      imported: file.report.imported,
+      skipped: file.report.skipped.length,
       importedAt: summary.importedAt,
     },
     { transaction },
@@ -79,7 +86,7 @@ export async function importItems(
     connection,
     'ANALYZE cost_items (book_id, code_key, unit_key, category_key), cost_words',
   );
-  return { ...report, ...counts };
+  return toReport(file, counts);
 }
 
 function present(row: CostImport): CostImportReply {

@@ -16,7 +16,7 @@ import { readCostBook } from '../imports/readCostBook';
 import { member } from '../projects/access';
 import { createBook, listBooks, listBooksForProject, readBook, readProjectBook } from './books';
 import { importItems, listImports, previewImport } from './imports';
-import { searchItems } from './search/searchItems';
+import { searchBook, searchProjectBook } from './search/searchItems';
 
 export const postCostBook = route({
   method: 'post',
@@ -46,6 +46,16 @@ export const getCostBook = route({
   access: administrator,
   reply: costBookSchema,
   handle: ({ params }) => readBook(params.id),
+});
+
+export const getBookItems = route({
+  method: 'get',
+  path: '/cost-books/:id/items',
+  summary: 'Search a cost book, best match first',
+  access: administrator,
+  query: costSearchSchema,
+  reply: costItemPageSchema,
+  handle: ({ services, params, query }) => searchBook(services.db, params.id, query),
 });
 
 export const postCostImport = route({
@@ -101,5 +111,5 @@ export const getCostItems = route({
   access: member('viewer'),
   query: costSearchSchema,
   reply: costItemPageSchema,
-  handle: ({ services, project, query }) => searchItems(services.db, project.id, query),
+  handle: ({ services, project, query }) => searchProjectBook(services.db, project.id, query),
 });

@@ -1,7 +1,8 @@
 import type { CostItem, CostItemPage, CostSearch } from '@quoin/contract/costs';
 import type { Sequelize } from 'sequelize';
 import { readCursor, toPage } from '../../http/paging';
-import { runSql } from '../sql';
+import { findBook } from '../books';
+import { runSql, type Connection } from '../sql';
 import type { Condition } from './conditions';
 import {
   bookPlaceSchema,
@@ -63,20 +64,13 @@ async function findMatches(scope: Scope, query: string, count: number, cursor?: 
   return { found: [] };
 }
 
-export async function searchItems(
-  db: Sequelize,
-  projectId: string,
+async function searchIn(
+  connection: Connection,
+  book: Scope['book'],
   { q = '', unit = '', category = '', limit, cursor }: CostSearch,
 ): Promise<CostItemPage> {
-  const connection = { db };
-  const [book] = await runSql<Scope['book']>(
-    connection,
-    `SELECT id, number, shelves FROM cost_books
-     WHERE id = (SELECT cost_book_id FROM projects WHERE id = $projectId)`,
-    { projectId },
-  );
-  const costBookId = book?.id ?? null;
-  if (!book?.shelves.length) return { items: [], nextCursor: null, costBookId };
+  const costBookId = book.id;
+  if (book.shelves.length === 0) return { items: [], nextCursor: null, costBookId };
 
   const scope = { connection, book, unit: plainUnit(unit), category: category.trim() };
   const query = clip(q.trim(), LONGEST_QUERY);
@@ -84,4 +78,18 @@ export async function searchItems(
     ? await findMatches(scope, query, limit + 1, cursor)
     : { found: await findInOrder(scope, limit + 1, readCursor(cursor, bookPlaceSchema)) };
   return { ...toPage(found, limit, ({ place }) => place, present), costBookId, ...mending };
+}
+
+export async function searchBook(db: Sequelize, bookId: string, search: CostSearch) {
+  return searchIn({ db }, await findBook(bookId), search);
+}
+
+export async function searchProjectBook(db: Sequelize, projectId: string, search: CostSearch) {
+  const [book] = await runSql<Scope['book']>(
+    { db },
+    `SELECT id, number, shelves FROM cost_books
+     WHERE id = (SELECT cost_book_id FROM projects WHERE id = $projectId)`,
+    { projectId },
+  );
+  return book ? searchIn({ db }, book, search) : { items: [], nextCursor: null, costBookId: null };
 }
