@@ -62,7 +62,6 @@ function CostSearch({ project, estimateId }: { project: Project; estimateId?: st
           label="Search costs"
           placeholder="Description or code"
           autoFocus
-          selectTextOnFocus
           maxLength={LONGEST_SEARCH}
           value={typed}
           onChangeText={setTyped}

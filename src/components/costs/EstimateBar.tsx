@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { totalText } from '@/components/estimates/wording';
-import { Column, Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { estimateLink } from '@/estimates/links';
 import { plural } from '@/lib/plural';
 import type { KnownEstimate } from '@/services/useEstimates';
-import { useLargeText } from '@/theme';
 
 interface EstimateBarProps {
   estimate: KnownEstimate;
@@ -17,20 +16,18 @@ interface EstimateBarProps {
 /** The running total of the estimate that the search is adding to. */
 export function EstimateBar({ estimate, total, currency }: EstimateBarProps) {
   const { projectId, estimateId, content } = estimate;
-  const largeText = useLargeText();
   return (
-    <Row spread wrap>
-      <Column accessible gap="none">
+    <ButtonRow>
+      <Column accessible gap="none" style={{ flexGrow: 4, justifyContent: 'center' }}>
         <Text variant="caption">{`Total of ${plural(content?.lines.length ?? 0, 'line')}`}</Text>
         <Text variant="figure" tone={total ? undefined : 'neutral'}>
           {totalText(total, currency)}
         </Text>
       </Column>
       <Button
-        label={largeText ? 'View' : 'View estimate'}
-        spokenLabel="View estimate"
+        label="View estimate"
         onPress={() => router.dismissTo(estimateLink(projectId, estimateId))}
       />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -23,12 +23,14 @@ export function EstimateNotices(editor: Editor) {
 }
 
 function SaveNotice({ estimate: { standing, unsynced, saved } }: Editor) {
+  const online = useOnline();
   const reason = stuckSave(unsynced)?.lastError;
   if (standing === 'failed')
     return <Notice tone="danger" title="The server did not take it" message={reason} />;
   if (standing === 'conflict')
     return <Notice tone="danger" title="Your changes are not saved yet" message={reason} />;
-  if (standing === 'pending') {
+  // A save that goes straight through must not make the list jump.
+  if (standing === 'pending' && (!online || unsynced.saves[0]?.attempts)) {
     return (
       <Notice
         tone="warning"

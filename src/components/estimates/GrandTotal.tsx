@@ -2,20 +2,27 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { totalText } from './wording';
 
+/** On a small phone, a longer total in large figures would break in two. */
+const LONGEST_LARGE = 17;
+
 export function GrandTotal({ total, currency }: { total: string | undefined; currency: string }) {
+  const text = totalText(total, currency);
   return (
     <Row
       accessible
       role="group"
-      aria-label={`Total ${totalText(total, currency)}`}
+      aria-label={`Total ${text}`}
       aria-live="polite"
       spread
       wrap
       gap="xs"
     >
       <Text variant="strong">Total</Text>
-      <Text variant="figureLarge" tone={total ? undefined : 'neutral'}>
-        {totalText(total, currency)}
+      <Text
+        variant={text.length > LONGEST_LARGE ? 'figure' : 'figureLarge'}
+        tone={total ? undefined : 'neutral'}
+      >
+        {text}
       </Text>
     </Row>
   );

@@ -85,7 +85,7 @@ export function LineSheet({ line, currency, onDone, onRemove, onClose, children 
           label="Quantity"
           unit={line.unit}
           autoFocus
-          selectTextOnFocus
+          selectTextOnFocus={line.quantity !== ''}
           {...form.field('quantity')}
         />
       ) : (

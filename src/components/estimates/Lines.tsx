@@ -27,7 +27,7 @@ function useShowAdded(count: number) {
   useEffect(() => {
     const before = countOnLeaving.current ?? count;
     countOnLeaving.current = isFocused ? undefined : before;
-    if (isFocused && before > 0 && count > before) list.current?.scrollToEnd({ animated: true });
+    if (isFocused && before > 0 && count > before) list.current?.scrollToEnd({ animated: false });
   }, [isFocused, count]);
   return list;
 }

@@ -20,7 +20,12 @@ export function NameSheet({ name, submitLabel, onDone, ...sheet }: NameSheetProp
   });
   return (
     <Sheet {...sheet} dirty={form.dirty}>
-      <TextField label="Estimate name" autoFocus selectTextOnFocus {...form.field('name')} />
+      <TextField
+        label="Estimate name"
+        autoFocus
+        selectTextOnFocus={name !== ''}
+        {...form.field('name')}
+      />
       <Button label={submitLabel} onPress={form.submit} />
     </Sheet>
   );
