@@ -37,6 +37,7 @@ export function usePreview({ projectId, estimateId, saved }: Target, content: Co
     {
       enabled: online && content !== undefined,
       placeholderData: keepPreviousData,
+      retry: (failures, { kind }) => failures < 2 && kind !== 'refused',
       staleTime: Infinity,
       gcTime: 0,
       structuralSharing: false,

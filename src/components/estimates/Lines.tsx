@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { BodyProps } from '@/components/BodyFrame';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { ListBody } from '@/components/ListBody';
 import { SearchField } from '@/components/SearchField';
@@ -11,6 +10,7 @@ import { ChangeLineSheet } from './ChangeLineSheet';
 import { EstimateNotices } from './EstimateNotices';
 import { LineRow } from './LineRow';
 import { RatesNotice } from './RatesNotice';
+import { useLinesInView } from './useLinesInView';
 import type { Editor } from './WithEstimate';
 
 interface LinesProps extends BodyProps {
@@ -19,31 +19,24 @@ interface LinesProps extends BodyProps {
 
 const MOST_WITHOUT_SEARCH = 15;
 
-/** On the way back from the search, brings the lines that were added there into view. */
-function useShowAdded(count: number) {
-  const list = useRef<FlashListRef<Line>>(null);
-  const countOnLeaving = useRef<number>(undefined);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    const before = countOnLeaving.current ?? count;
-    countOnLeaving.current = isFocused ? undefined : before;
-    if (isFocused && before > 0 && count > before) list.current?.scrollToEnd({ animated: false });
-  }, [isFocused, count]);
-  return list;
-}
-
 export function Lines({ editor, ...body }: LinesProps) {
   const { estimate, prices, currency, canEdit } = editor;
   const { lines } = estimate.content;
-  const list = useShowAdded(lines.length);
   const [open, setOpen] = useState<Line>();
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
-  const shown = search
-    ? lines.filter(({ code, description, note }) =>
-        matchesSearch(`${code} ${description} ${note ?? ''}`, search),
-      )
-    : lines;
+  const [onlyMoved, setOnlyMoved] = useState(false);
+
+  const isLong = lines.length > MOST_WITHOUT_SEARCH;
+  const moved = isLong ? lines.filter((line) => prices.figuresOf(line).bookChange) : [];
+  const isRefused = ({ id }: Line) => prices.problems.has(id);
+  const isSought = ({ code, description, note }: Line) =>
+    !search || matchesSearch(`${code} ${description} ${note ?? ''}`, search);
+  // Refused lines come first, under the notice about them.
+  const refused = lines.filter(isRefused);
+  const others = onlyMoved && moved.length > 0 ? moved : lines;
+  const shown = [...refused, ...others.filter((line) => !isRefused(line))].filter(isSought);
+  const list = useLinesInView(lines.length, estimate.standing === 'failed' || refused.length > 0);
 
   return (
     <>
@@ -65,8 +58,15 @@ export function Lines({ editor, ...body }: LinesProps) {
           <>
             <EstimateNotices {...editor} />
             <RatesNotice {...editor} />
-            {(lines.length > MOST_WITHOUT_SEARCH || typed !== '') && (
+            {(isLong || typed !== '') && (
               <SearchField label="Find a line" value={typed} onChangeText={setTyped} />
+            )}
+            {moved.length > 0 && (
+              <Chip
+                label={`Only where the book has moved (${moved.length})`}
+                selected={onlyMoved}
+                onPress={() => setOnlyMoved(!onlyMoved)}
+              />
             )}
           </>
         }
