@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { numberLocale } from '@/lib/numberLocale';
+import { numberLocale } from '@quoin/contract/numberLocale';
 import { readLineForm, readMarkupForm, toLineForm, type LineForm } from './forms';
 
 const ENGLISH = numberLocale('en-GB');

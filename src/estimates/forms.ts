@@ -6,10 +6,10 @@ import {
   markupRequestSchema,
   type MarkupRequest,
 } from '@quoin/contract/estimates';
+import { writeForTyping } from '@quoin/contract/decimalText';
+import type { NumberLocale } from '@quoin/contract/numberLocale';
+import { readTypedNumber } from '@quoin/contract/typedNumber';
 import type { z } from 'zod';
-import { writeForTyping } from '@/lib/decimalText';
-import type { NumberLocale } from '@/lib/numberLocale';
-import { readTypedNumber } from '@/lib/typedNumber';
 import type { Line } from './content';
 import {
   DIMENSIONS,
