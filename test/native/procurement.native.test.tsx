@@ -1,0 +1,77 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Rect } from 'react-native-svg';
+import { budgetQuery } from '@/services/budget';
+import { projectsQuery } from '@/services/cache/storedQuery';
+import { packagesQuery } from '@/services/packages';
+import { figuresOf } from '../../server/src/budget/variance';
+import { level } from '../../server/src/procurement/levelling';
+import { createSite, noSignal, type Site } from '../core/support/site';
+import { renderApp } from './support/renderApp';
+
+const project = {
+  id: 'wharf',
+  code: 'W',
+  name: 'Wharf',
+  currency: 'GBP',
+  myRole: 'approver',
+  updatedAt: '2026-05-11T08:00:00Z',
+};
+
+let site: Site;
+
+beforeEach(async () => {
+  jest.useRealTimers();
+  site = await createSite();
+  await site.phone.core.session.setBiometrics(false);
+  site.network.link = noSignal;
+  await site.phone.workspace.cache.update(projectsQuery, () => [project]);
+});
+afterEach(() => {
+  // The timers of queries made before the clock was faked would keep the process alive.
+  jest.useRealTimers();
+  site.phone.workspace.cache.client.clear();
+  jest.useFakeTimers();
+  site.phone.kill();
+});
+
+test('a screen reader hears whose rate each cell holds, and what accepting would reject', async () => {
+  const row = {
+    id: 'A',
+    ref: 'A',
+    description: 'Trenches',
+    kind: 'measured',
+    quantity: '100',
+    unit: 'm',
+  };
+  const bids = Object.entries({ Ash: '9', Birch: '10' }).map(([id, rate]) => ({
+    id,
+    rates: new Map([['A', rate]]),
+  }));
+  const { lines, ranked } = level([row], bids);
+  const quotations = ranked.map(({ bid: { id }, ...prices }) => ({
+    id,
+    supplierName: id,
+    status: 'received',
+    ...prices,
+  }));
+  await site.phone.workspace.cache.update(packagesQuery('wharf'), () => [
+    { id: 'dig', name: 'Groundworks', version: 2, status: 'open', lines, quotations },
+  ]);
+
+  renderApp(site.phone.core, '/projects/wharf/packages/dig');
+  const cell = await screen.findByLabelText('Ash, line A, £9.00, £900.00, lowest');
+  expect(cell.props.accessible).toBe(true);
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Accept Birch' })));
+  expect(await screen.findByText('This is not the lowest')).toBeOnTheScreen();
+  expect(screen.getByText('This rejects 1 other quotation:')).toBeOnTheScreen();
+});
+
+test('the native chart draws a budget as its share of an overrun', async () => {
+  const totals = figuresOf('80', [{ kind: 'direct', spent: '100' }]);
+  const lines = [{ costCode: '200', name: 'Frame', isBudgeted: true, ...totals }];
+  await site.phone.workspace.cache.update(budgetQuery('wharf'), () => ({ lines, totals }));
+
+  renderApp(site.phone.core, '/projects/wharf?tab=budget');
+  expect(await screen.findByText('£20.00 over')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Rect).map(({ props }) => props.width)).toContain('80.00%');
+});
