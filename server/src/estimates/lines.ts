@@ -1,6 +1,6 @@
 import type { Sequelize, Transaction } from 'sequelize';
-import { CostItem } from '../costs/models';
-import { toKey } from '../costs/search/words';
+import { CostBook, CostItem } from '../costs/models';
+import { bookKey } from '../costs/search/words';
 import { Project } from '../projects/models';
 import { EstimateLine } from './models';
 import { price, type Content, type SavedLine } from './pricing';
@@ -44,16 +44,17 @@ export async function priceFromBook(
 ) {
   const options = { raw: true, transaction };
   const project = await Project.findByPk(content.projectId, { ...options, rejectOnEmpty: true });
+  const bookId = project.costBookId;
+  if (!bookId) return price(content, saved, []);
 
-  async function findItems(field: 'id' | 'codeKey', values: string[]) {
-    if (!project.costBookId || values.length === 0) return [];
+  const findItems = async (field: 'id' | 'codeKey', values: string[]) => {
     const items = await CostItem.findAll({
       ...options,
       attributes: ['id', ...ITEM_FIELDS],
-      where: { bookId: project.costBookId, [field]: [...new Set(values)] },
+      where: { bookId, [field]: [...new Set(values)] },
     });
     return items.map((item) => ({ ...item, costItemId: item.id }));
-  }
+  };
 
   const named = await findItems(
     'id',
@@ -62,9 +63,12 @@ export async function priceFromBook(
   const found = new Set(named.map((item) => item.costItemId));
   // A line from a book that the project no longer uses can be found in this one only by its code.
   const strays = saved.filter((line) => !found.has(line.costItemId));
+  if (strays.length === 0) return price(content, saved, named);
+
+  const book = await CostBook.findByPk(bookId, { ...options, rejectOnEmpty: true });
   const namesakes = await findItems(
     'codeKey',
-    strays.map((line) => toKey(line.code)),
+    strays.map((line) => bookKey(book.number, line.code)),
   );
   return price(content, saved, [...named, ...namesakes]);
 }
