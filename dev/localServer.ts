@@ -10,6 +10,7 @@ import { apiClient } from './apiClient';
 import { databaseUrl, ensureDatabase } from './database';
 import { createFaults } from './faults';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
+import { startScriptedModel } from './scriptedModel';
 
 interface LocalServerOptions {
   database: string;
@@ -23,7 +24,7 @@ interface LocalServerOptions {
   onMail?(mail: CaughtMail): void;
 }
 
-/** The real server, with a mail catcher behind it and forced faults in front. */
+/** The real server, with a mail catcher and a scripted model behind it and forced faults in front. */
 export async function startLocalServer(options: LocalServerOptions) {
   const { database, appUrl, port = 0, host = '127.0.0.1' } = options;
   await ensureDatabase(database);
@@ -32,6 +33,7 @@ export async function startLocalServer(options: LocalServerOptions) {
   const listener = await listen(front, port, host);
   const url = `http://localhost:${listener.port}`;
   const mail = await startMailCatcher(options.onMail);
+  const model = await startScriptedModel();
   const env = {
     DATABASE_URL: databaseUrl(database),
     PORT: String(listener.port),
@@ -39,6 +41,7 @@ export async function startLocalServer(options: LocalServerOptions) {
     MAIL_FROM: 'Quoin <quoin@example.com>',
     LOG_LEVEL: 'error',
     ...options.env,
+    ...(options.env.ASSISTANT_URL === undefined && model.env),
     PUBLIC_URL: options.env.PUBLIC_URL ?? url,
     EXTRA_REDIRECT_URIS: [appUrl && `${appUrl}/auth`, options.env.EXTRA_REDIRECT_URIS]
       .filter(Boolean)
@@ -57,6 +60,7 @@ export async function startLocalServer(options: LocalServerOptions) {
     env,
     services,
     mail,
+    model,
     faults,
     /** Routes under /dev, which no forced fault touches. */
     controls,
@@ -74,6 +78,7 @@ export async function startLocalServer(options: LocalServerOptions) {
       await listener.close(500);
       await server.close();
       await mail.close();
+      await model.close();
     },
   };
 }

@@ -14,6 +14,9 @@ import { LOGINS } from './sample/logins';
 
 const { PORT, APP_PORT, PUBLIC_URL, EXTRA_REDIRECT_URIS } = process.env;
 
+/** A developer's own model, where ASSISTANT_URL is set, takes the scripted one's place. */
+const ownModel = Object.entries(process.env).filter(([name]) => name.startsWith('ASSISTANT_'));
+
 async function startServer(appUrl: string) {
   const database = devDatabaseName();
   const server = await startLocalServer({
@@ -23,6 +26,7 @@ async function startServer(appUrl: string) {
     // Other machines reach the test logins only once an address has been given for a phone.
     host: PUBLIC_URL ? '0.0.0.0' : '127.0.0.1',
     env: {
+      ...Object.fromEntries(ownModel),
       PUBLIC_URL,
       EXTRA_REDIRECT_URIS,
       TOKEN_SECRET: randomBytes(32).toString('hex'),

@@ -144,7 +144,9 @@ export type CalcRevision = z.infer<typeof revisionSchema>;
 export const currentRevisionSchema = revisionSchema.extend({ currentRevision: z.number() });
 export type CurrentRevision = z.infer<typeof currentRevisionSchema>;
 
-export const noteField = textField('The revision note', { max: 500 });
+export const MAX_NOTE_LENGTH = 500;
+
+export const noteField = textField('The revision note', { max: MAX_NOTE_LENGTH });
 export const titleField = textField('The title', { max: 200 });
 
 export const newCalculationSchema = z.object({

@@ -1,3 +1,4 @@
+import { assistant } from './assistant/feature';
 import { attachments } from './attachments/feature';
 import { auth } from './auth/feature';
 import { budget } from './budget/feature';
@@ -22,5 +23,6 @@ export const features: Feature[] = [
   procurement,
   budget,
   attachments,
+  assistant,
   office,
 ];

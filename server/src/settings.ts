@@ -39,6 +39,7 @@ const environmentSchema = z
     ASSISTANT_URL: webAddress('http://models.example.com/v1').optional(),
     ASSISTANT_MODEL: z.string().optional(),
     ASSISTANT_API_KEY: z.string().optional(),
+    ASSISTANT_TIMEOUT_SECONDS: wholeNumber(1, 300).default(60),
     EXTRA_REDIRECT_URIS: commaList(z.url(), 'must be addresses with commas between them').default(
       [],
     ),
@@ -75,7 +76,12 @@ export function readSettings(environment: Record<string, string | undefined>) {
     logLevel: env.LOG_LEVEL,
     assistant:
       env.ASSISTANT_URL && env.ASSISTANT_MODEL
-        ? { url: env.ASSISTANT_URL, model: env.ASSISTANT_MODEL, apiKey: env.ASSISTANT_API_KEY }
+        ? {
+            url: env.ASSISTANT_URL,
+            model: env.ASSISTANT_MODEL,
+            apiKey: env.ASSISTANT_API_KEY,
+            timeoutSeconds: env.ASSISTANT_TIMEOUT_SECONDS,
+          }
         : undefined,
   };
 }

@@ -7,6 +7,7 @@ import { CALC_TYPES, calcType } from '@quoin/server/engineering/library';
 import { passingChanges, solve } from '@quoin/server/engineering/solve';
 import fc from 'fast-check';
 import { anyInputs, nearDefaults, verdictOn } from './arbitraryInputs';
+import { FAILING } from './failingDesigns';
 
 function answer(key, sent, vary) {
   const type = calcType(key);
@@ -65,21 +66,6 @@ test('refuses an impossibility that the varied input cannot mend, and an unknown
   assert.throws(() => answer('rc-beam', { span: 1 }, 'fck'), /deep beam/);
   assert.throws(() => answer('rc-beam', {}, 'constructor'), /vary must be one of/);
 });
-
-const FAILING = {
-  'rc-beam': [{ gk: 24, qk: 16 }, 'barCount'],
-  'rc-punching': [{ vEd: 570 }, 'asy'],
-  'rebar-lap': [{ bond: 'poor' }, 'lapProvided'],
-  'concrete-early-strength': [{ age: 3, meanTemp: 5 }, 'age'],
-  'steel-beam': [{ span: 8 }, 'section'],
-  'steel-column': [{ nEd: 2500 }, 'section'],
-  'pad-footing': [{ permanentLoad: 2000 }, 'width'],
-  'retaining-wall': [{ heelLength: 0.8 }, 'heelLength'],
-  'timber-joist': [{ span: 5 }, 'depth'],
-  'pipe-pressure-loss': [{ flow: 8 }, 'innerDiameter'],
-  'gravity-drain': [{ flow: 40 }, 'innerDiameter'],
-  'cable-voltage-drop': [{ length: 120 }, 'crossSection'],
-};
 
 for (const type of CALC_TYPES) {
   describe(type.type, () => {

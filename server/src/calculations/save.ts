@@ -2,6 +2,7 @@ import { governingCheck } from '@quoin/contract/calcChecks';
 import { inputValues } from '@quoin/contract/calcInputs';
 import type { CurrentRevision, NewCalculation, NewRevision } from '@quoin/contract/calculations';
 import type { Transaction } from 'sequelize';
+import { markApplied } from '../assistant/proposals';
 import { readUser } from '../auth/users';
 import { calculate, type Calculated } from '../engineering/calculate';
 import { conflict } from '../http/errors';
@@ -64,10 +65,13 @@ async function lockAtVersion(id: string, baseVersion: number, transaction: Trans
 
 export async function saveRevision(
   { calculationId, authorId }: { calculationId: string; authorId: string },
-  { inputs, note, baseVersion }: NewRevision,
+  { inputs, note, baseVersion, proposalId }: NewRevision,
   transaction: Transaction,
 ) {
   const calculation = await lockAtVersion(calculationId, baseVersion, transaction);
+  if (proposalId) {
+    await markApplied({ id: proposalId, userId: authorId }, calculation, inputs, transaction);
+  }
   const calculated = withInputs(calculation, inputs, calculate);
   await calculation.update(stateAt(baseVersion + 1, calculated), { transaction });
   return recordRevision(calculation, { ...calculated, note, authorId }, transaction);

@@ -6,6 +6,7 @@ import * as estimates from './005-estimates';
 import * as procurement from './006-procurement';
 import * as budget from './007-budget';
 import * as attachments from './008-attachments';
+import * as assistant from './009-assistant';
 import * as office from './010-office';
 
 /** In the order that they apply. One that has been released never changes: add another. */
@@ -18,5 +19,6 @@ export const migrations: { name: string; sql: string }[] = [
   procurement,
   budget,
   attachments,
+  assistant,
   office,
 ];

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import {
+  calcInputSchema,
+  calculationSchema,
+  inputValueSchema,
+  outcomeSchema,
+  type InputValues,
+} from './calculations';
+import { idField, pageQuerySchema, textField, timeSchema } from './common';
+
+export const MAX_QUESTION_LENGTH = 1000;
+
+export const NO_MODEL_MESSAGE =
+  'Typed questions need a language model, and your firm has not set one up. The quick questions work without it.';
+
+const contextTypeField = z.enum(
+  ['project', 'calculation'],
+  'contextType must be "project" or "calculation".',
+);
+
+/** What a chat is about. */
+export const contextSchema = z.object({
+  contextType: contextTypeField,
+  contextId: idField('contextId'),
+});
+export type ChatContext = z.infer<typeof contextSchema>;
+
+export const capabilitiesSchema = z.object({
+  hasModel: z.boolean(),
+  questions: z.array(
+    z.object({ contextType: contextTypeField, key: z.string(), label: z.string() }),
+  ),
+});
+export type Capabilities = z.infer<typeof capabilitiesSchema>;
+
+/** A record or a list in the chat's own project. */
+const linkSchema = z.discriminatedUnion('to', [
+  z.object({ to: z.literal('calculation'), id: z.string(), revision: z.int().optional() }),
+  z.object({ to: z.literal('package'), id: z.string() }),
+  z.object({ to: z.enum(['calculations', 'boq', 'quotations', 'budget']) }),
+]);
+export type RecordLink = z.infer<typeof linkSchema>;
+
+const blockSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['paragraph', 'formula']), text: z.string() }),
+  z.object({
+    kind: z.literal('point'),
+    title: z.string(),
+    text: z.string(),
+    tone: z.enum(['success', 'warning', 'danger']).optional(),
+    link: linkSchema.optional(),
+  }),
+]);
+export type Block = z.infer<typeof blockSchema>;
+export type Point = Extract<Block, { kind: 'point' }>;
+
+/** Its results and checks are the engine's, for `revision` with the changes made. */
+const proposalSchema = outcomeSchema.extend({
+  calculationId: z.string(),
+  calculationTitle: z.string(),
+  revision: z.int(),
+  changes: z.array(z.object({ key: z.string(), from: inputValueSchema, to: inputValueSchema })),
+  /** The inputs that change, at their old values, for their labels and units. */
+  inputs: z.array(calcInputSchema),
+  checksBefore: z.array(calculationSchema.shape.governing),
+  /** A revision note to start from. */
+  note: z.string(),
+});
+export type Proposal = z.infer<typeof proposalSchema>;
+
+export const messageSchema = z.object({
+  id: z.string(),
+  ...contextSchema.shape,
+  role: z.enum(['user', 'assistant']),
+  text: z.string(),
+  /** The same words as `text`, laid out and with their links. */
+  blocks: z.array(blockSchema),
+  /** A quick question's key, on it and on its reply. Any other reply is the model's. */
+  question: z.string().nullable(),
+  /** On a reply, the id of its question. */
+  replyTo: z.string().nullable(),
+  disclaimer: z.string().nullable(),
+  proposal: proposalSchema.nullable(),
+  proposalState: z.enum(['none', 'open', 'applied', 'discarded']),
+  createdAt: timeSchema,
+});
+export type AssistantMessage = z.infer<typeof messageSchema>;
+
+export const messagesQuerySchema = pageQuerySchema.extend(contextSchema.shape);
+
+export const questionTextField = textField('A question', { max: MAX_QUESTION_LENGTH });
+
+export const newQuestionSchema = contextSchema
+  .extend({
+    /** Lets a caller know its own question when it meets it in the list. */
+    id: idField().optional(),
+    text: questionTextField.nullish(),
+    question: textField('A quick question’s key', { max: 60 }).nullish(),
+  })
+  .refine(({ text, question }) => Boolean(text) !== Boolean(question), {
+    path: ['text'],
+    error: 'Send either text or a quick question’s key.',
+  });
+export type NewQuestion = z.infer<typeof newQuestionSchema>;
+
+/** The card and the server both ask here. */
+export function isOutOfDate({ changes }: Pick<Proposal, 'changes'>, current: InputValues) {
+  return changes.some(({ key, from }) => current[key] !== from);
+}
+
+export function proposedValues({ changes }: Pick<Proposal, 'changes'>): InputValues {
+  return Object.fromEntries(changes.map(({ key, to }) => [key, to]));
+}

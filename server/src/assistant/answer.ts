@@ -1,0 +1,24 @@
+import type { Block, ChatContext, Point, Proposal } from '@quoin/contract/assistant';
+import type { Scope } from '../procurement/scope';
+
+/** What a question is about. Nothing outside its project may be read to answer it. */
+export type Subject = Scope & ChatContext;
+
+export interface Answer {
+  blocks: Block[];
+  proposal?: Proposal;
+}
+
+export function paragraph(...sentences: (string | false | undefined)[]): Block {
+  return { kind: 'paragraph', text: sentences.filter(Boolean).join(' ') };
+}
+
+export function point(title: string, text: string, more?: Pick<Point, 'tone' | 'link'>): Point {
+  return { kind: 'point', title, text, ...more };
+}
+
+export function plainText(blocks: Block[]) {
+  return blocks
+    .map((block) => (block.kind === 'point' ? `- ${block.title}: ${block.text}` : block.text))
+    .join('\n');
+}

@@ -1,0 +1,105 @@
+import type { BoqTallies } from '@quoin/contract/boq';
+import type { BudgetFigures, BudgetLine } from '@quoin/contract/budget';
+import Big from 'big.js';
+import { Calculation } from '../calculations/models';
+import { toAmount } from '../money';
+import type { Scope } from '../procurement/scope';
+import { Project } from '../projects/models';
+import { point } from './answer';
+import type { BidStanding } from './models';
+import { awaitsDecision, type Standing } from './standings';
+import { checkAt, counted, moneyIn, type Money } from './wording';
+
+// A project's records in words. Quick answers show these to the user, and prompts to the model.
+
+export async function readProject({ projectId }: Scope) {
+  const project = await Project.findByPk(projectId, { raw: true, rejectOnEmpty: true });
+  return { name: project.name, code: project.code, money: moneyIn(project.currency) };
+}
+
+export type ListedCalculation = Pick<Calculation, 'id' | 'title' | 'governing'>;
+
+/** Oldest first. */
+export function readCalculations({ projectId }: Scope): Promise<ListedCalculation[]> {
+  const attributes = ['id', 'title', 'governing'];
+  return Calculation.findAll({ attributes, where: { projectId }, order: ['position'], raw: true });
+}
+
+export function mostUtilisedFirst<One extends ListedCalculation>(calculations: One[]) {
+  return calculations.toSorted((a, b) => b.governing.utilisation - a.governing.utilisation);
+}
+
+export function calculationPoint({ id, title, governing }: ListedCalculation) {
+  return point(title, `${governing.pass ? 'Passes with' : 'Fails on'} ${checkAt(governing)}.`, {
+    tone: governing.pass ? 'success' : 'danger',
+    link: { to: 'calculation', id },
+  });
+}
+
+export const isOverrun = ({ variance }: BudgetFigures) => Big(variance).lt(0);
+
+export function leastLeftFirst(lines: BudgetLine[]) {
+  return lines.toSorted((a, b) => Big(a.variance).cmp(b.variance));
+}
+
+/** `£10.00 over budget, with £110.00 committed or spent against £100.00` */
+export function budgetStanding(figures: BudgetFigures, money: Money) {
+  const margin = money(toAmount(Big(figures.variance).abs()));
+  const side = isOverrun(figures) ? 'over' : 'under';
+  return `${margin} ${side} budget, with ${money(figures.used)} committed or spent against ${money(figures.budget)}`;
+}
+
+export function budgetPoint(line: BudgetLine, money: Money) {
+  const text = line.isBudgeted
+    ? budgetStanding(line, money)
+    : `${money(line.used)} committed or spent, with no budget`;
+  return point(`${line.costCode} ${line.name}`.trim(), `${text}.`, {
+    tone: isOverrun(line) ? 'danger' : 'success',
+    link: { to: 'budget' },
+  });
+}
+
+export function reviewPoint({ imported, flagged }: BoqTallies, money: Money) {
+  const waiting = `${counted(imported.count, 'row awaits', 'rows await')} review, worth ${money(imported.amount)}.`;
+  const doubts = ` The bill has ${counted(flagged.count, 'flagged row', 'flagged rows')}.`;
+  return point('Bill of quantities', waiting + (flagged.count > 0 ? doubts : ''), {
+    tone: 'warning',
+    link: { to: 'boq' },
+  });
+}
+
+export function bidPrice({ total, levelledTotal, missingLines }: BidStanding, money: Money) {
+  if (missingLines === 0) return money(total);
+  const gaps = counted(missingLines, 'line', 'lines');
+  return `${money(levelledTotal)} levelled (${money(total)} quoted, ${gaps} not priced)`;
+}
+
+/** `bids` come by rank. One that was rejected is no longer on offer, however low. */
+function contest(bids: BidStanding[], money: Money) {
+  const [leader, next] = bids.filter(({ status }) => status !== 'rejected');
+  const [lowest] = bids;
+  if (!lowest) return 'It has no quotations.';
+  const lowestOffer = `${lowest.supplierName} at ${bidPrice(lowest, money)}`;
+  if (!leader) return `Every quotation was rejected. The lowest was ${lowestOffer}.`;
+
+  const price = bidPrice(leader, money);
+  const isUndercut = Big(lowest.levelledTotal).lt(leader.levelledTotal);
+  const undercut = isUndercut ? ` ${lowestOffer} was lower, but was rejected.` : '';
+  if (leader.status === 'accepted') {
+    return `Awarded to ${leader.supplierName} at ${price}.${undercut || ' None was lower.'}`;
+  }
+  if (!next) return `${leader.supplierName} has the only open quotation, at ${price}.${undercut}`;
+
+  const gap = Big(next.levelledTotal).minus(leader.levelledTotal);
+  const lead = gap.eq(0) ? 'equal to' : `${money(toAmount(gap))} below`;
+  const rival = `${next.supplierName} at ${bidPrice(next, money)}`;
+  return `${leader.supplierName} is lowest at ${price}, ${lead} ${rival}.${undercut}`;
+}
+
+export function undecidedFirst(standings: Standing[]) {
+  return standings.toSorted((a, b) => Number(awaitsDecision(b)) - Number(awaitsDecision(a)));
+}
+
+export function packagePoint({ id, name, bids }: Standing, money: Money) {
+  return point(name, contest(bids, money), { link: { to: 'package', id } });
+}

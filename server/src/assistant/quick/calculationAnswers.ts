@@ -1,0 +1,129 @@
+import type { Block } from '@quoin/contract/assistant';
+import { checkChanges, inputChanges, type CheckChange } from '@quoin/contract/calcChanges';
+import { formatUtilisation, governingCheck, governingFirst } from '@quoin/contract/calcChecks';
+import { describeValue } from '@quoin/contract/calcInputs';
+import { intermediateForms } from '@quoin/contract/calcTrace';
+import type { CalcRevision } from '@quoin/contract/calculations';
+import { findCalculation } from '../../calculations/calculations';
+import { withInputs } from '../../calculations/engine';
+import { readRevision } from '../../calculations/revisions';
+import { outcomeOf } from '../../engineering/calculate';
+import type { CalcType } from '../../engineering/defineType';
+import { calcType } from '../../engineering/library';
+import { passingChanges, type PassingChange } from '../../engineering/solve';
+import { paragraph, point, type Answer, type Subject } from '../answer';
+import { propose } from '../proposals';
+import { changesText, checkAt, listed, midSentence, verdictOn } from '../wording';
+
+/** Beyond these, a check is mentioned only if it fails or used to. */
+const CHECKS_MENTIONED = 3;
+
+async function currentRevision({ contextId }: Subject) {
+  return readRevision(contextId, (await findCalculation(contextId)).currentRevision);
+}
+
+export async function whatGoverns(subject: Subject): Promise<Answer> {
+  const { number, checks, scope } = await currentRevision(subject);
+  const governing = governingCheck(checks);
+  const display = formatUtilisation(governing.utilisation);
+  const others = governingFirst(checks).filter((check) => check !== governing);
+  const alsoFailing = others.filter(({ pass }) => !pass).map(checkAt);
+  const nearest = others.find(({ pass, utilisation }) => pass && utilisation > 0);
+  const working = [...intermediateForms(governing), display];
+  return {
+    blocks: [
+      paragraph(
+        `${governing.label} governs revision ${number}, and`,
+        `${governing.pass ? 'passes' : 'fails'} at ${display}.`,
+        alsoFailing.length > 0 && `It also fails on ${listed(alsoFailing)}.`,
+        nearest && `The nearest of the rest is ${checkAt(nearest)}.`,
+      ),
+      { kind: 'formula', text: working.join(' = ') },
+      point('Source', governing.source),
+      point('Not checked', scope.notChecked.join('. ') + '.'),
+    ],
+  };
+}
+
+function inputsNamed({ inputs }: CalcType, keys: string[]) {
+  return keys.flatMap((key) => inputs.find((input) => input.key === key) ?? []);
+}
+
+function noRemedy(type: CalcType) {
+  const tried = inputsNamed(type, type.design).map(
+    ({ key, label }) => midSentence(label) + (key === 'section' ? ' (within its family)' : ''),
+  );
+  return paragraph(
+    `No single change of a design input makes it pass. I tried ${listed(tried)}.`,
+    'Try several changes together in Edit inputs, or look again at what it is asked to do.',
+  );
+}
+
+function otherRemedies(type: CalcType, remedies: PassingChange[]): Block[] {
+  if (remedies.length === 0) {
+    return type.design.length > 1 ? [paragraph('No other design input does it alone.')] : [];
+  }
+  const lines = remedies.flatMap(({ key, to, checks }) => {
+    const utilisation = formatUtilisation(governingCheck(checks).utilisation);
+    return inputsNamed(type, [key]).map(
+      (input) => `• ${input.label} ${describeValue(input, to)} (passes at ${utilisation})`,
+    );
+  });
+  const lead = `${lines.length === 1 ? 'This' : 'Any one of these'} would do instead:`;
+  return [paragraph([lead, ...lines].join('\n'))];
+}
+
+export async function makeItPass({ contextId }: Subject): Promise<Answer> {
+  const calculation = await findCalculation(contextId);
+  const { checks } = withInputs(calculation, {}, outcomeOf);
+  const standing = `Revision ${calculation.currentRevision} ${verdictOn(checks)}.`;
+  if (checks.every(({ pass }) => pass)) {
+    return { blocks: [paragraph('It already passes, so there is nothing to change.', standing)] };
+  }
+
+  const type = calcType(calculation.type);
+  const [usual, ...others] = withInputs(calculation, {}, passingChanges);
+  if (!usual) return { blocks: [paragraph(standing), noRemedy(type)] };
+
+  const { summary, proposal } = propose(calculation, { [usual.key]: usual.to });
+  return {
+    blocks: [paragraph(standing, summary), ...otherRemedies(type, others)],
+    proposal,
+  };
+}
+
+function checkPoint({ from, to }: CheckChange) {
+  const [before, after] = [from, to].map(({ utilisation }) => formatUtilisation(utilisation));
+  const verdict = `${from.pass === to.pass ? 'still' : 'now'} ${to.pass ? 'passes' : 'fails'}`;
+  return point(to.label, `From ${before} to ${after}, and ${verdict}.`, {
+    tone: to.pass ? 'success' : 'danger',
+  });
+}
+
+function notePoint({ calculationId: id, number: revision, note }: CalcRevision) {
+  return point(`Note on revision ${revision}`, note, { link: { to: 'calculation', id, revision } });
+}
+
+export async function whatChanged(subject: Subject): Promise<Answer> {
+  const after = await currentRevision(subject);
+  const { number, authorName } = after;
+  if (number === 1) {
+    const lead = `Nothing yet: revision 1, by ${authorName}, is the only one.`;
+    return { blocks: [paragraph(lead, `It ${verdictOn(after.checks)}.`)] };
+  }
+
+  const before = await readRevision(subject.contextId, number - 1);
+  const changes = inputChanges(before.inputs, after.inputs);
+  return {
+    blocks: [
+      paragraph(
+        `In revision ${number}, ${authorName} changed ${changesText(changes) || 'no inputs'}.`,
+        `It ${verdictOn(after.checks)}.`,
+      ),
+      ...checkChanges(before.checks, after.checks)
+        .filter(({ from, to }, index) => index < CHECKS_MENTIONED || !from.pass || !to.pass)
+        .map(checkPoint),
+      notePoint(after),
+    ],
+  };
+}

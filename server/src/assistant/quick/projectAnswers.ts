@@ -1,0 +1,108 @@
+import type { Point, RecordLink } from '@quoin/contract/assistant';
+import { readBudget } from '../../budget/budget';
+import { summariseBills } from '../../procurement/bills';
+import { paragraph, point, type Answer, type Subject } from '../answer';
+import {
+  budgetPoint,
+  budgetStanding,
+  calculationPoint,
+  isOverrun,
+  leastLeftFirst,
+  mostUtilisedFirst,
+  packagePoint,
+  readCalculations,
+  readProject,
+  reviewPoint,
+  undecidedFirst,
+} from '../projectFacts';
+import { awaitsDecision, readStandings } from '../standings';
+import { counted, listed } from '../wording';
+
+const MOST_POINTS = 8;
+const MOST_POINTS_OF_A_KIND = 4;
+
+/** The first few, and a link to the list that has the rest. */
+function firstOf(points: Point[], most: number, link: RecordLink) {
+  if (points.length <= most + 1) return points;
+  const rest = counted(points.length - most, 'other', 'others');
+  return [...points.slice(0, most), point(`And ${rest}`, `See the ${link.to}.`, { link })];
+}
+
+export async function needsAttention(subject: Subject): Promise<Answer> {
+  const [{ money }, calculations, budget, standings, { tallies }] = await Promise.all([
+    readProject(subject),
+    readCalculations(subject),
+    readBudget(subject),
+    readStandings(subject),
+    summariseBills(subject),
+  ]);
+  const failing = mostUtilisedFirst(calculations.filter(({ governing }) => !governing.pass));
+  const overruns = leastLeftFirst(budget.lines.filter(isOverrun)).map((line) =>
+    budgetPoint(line, money),
+  );
+  const undecided = standings
+    .filter(awaitsDecision)
+    .map((standing): Point => ({ ...packagePoint(standing, money), tone: 'warning' }));
+  const unreviewed = tallies.imported.count;
+
+  const concerns: Parameters<typeof counted>[] = [
+    [failing.length, 'calculation fails', 'calculations fail'],
+    [overruns.length, 'cost code is over budget', 'cost codes are over budget'],
+    [undecided.length, 'package awaits a decision', 'packages await a decision'],
+    [unreviewed, 'bill row awaits review', 'bill rows await review'],
+  ];
+  const summary =
+    listed(concerns.filter(([count]) => count > 0).map((concern) => counted(...concern))) ||
+    'Nothing needs attention: no calculation fails, no cost code is over budget, and no quotation or bill row awaits a decision';
+  return {
+    blocks: [
+      paragraph(`${summary}.`),
+      ...firstOf(failing.map(calculationPoint), MOST_POINTS_OF_A_KIND, { to: 'calculations' }),
+      ...firstOf(overruns, MOST_POINTS_OF_A_KIND, { to: 'budget' }),
+      ...firstOf(undecided, MOST_POINTS_OF_A_KIND, { to: 'quotations' }),
+      ...(unreviewed > 0 ? [reviewPoint(tallies, money)] : []),
+    ],
+  };
+}
+
+export async function budgetOverruns(subject: Subject): Promise<Answer> {
+  const [{ money }, budget] = await Promise.all([readProject(subject), readBudget(subject)]);
+  const lines = leastLeftFirst(budget.lines);
+  const [tightest] = lines;
+  if (!tightest) return { blocks: [paragraph('This project has no budget or spending yet.')] };
+
+  const overall = `The project as a whole is ${budgetStanding(budget.totals, money)}.`;
+  const overruns = lines.filter(isOverrun).map((line) => budgetPoint(line, money));
+  if (overruns.length === 0) {
+    const lead = paragraph('No cost code is over budget.', overall, 'This one has the least left:');
+    return { blocks: [lead, budgetPoint(tightest, money)] };
+  }
+  return {
+    blocks: [
+      paragraph(`${counted(overruns.length, 'cost code is', 'cost codes are')} over budget.`),
+      ...firstOf(overruns, MOST_POINTS, { to: 'budget' }),
+      paragraph(overall),
+    ],
+  };
+}
+
+export async function lowestQuotations(subject: Subject): Promise<Answer> {
+  const [{ money }, standings] = await Promise.all([readProject(subject), readStandings(subject)]);
+  if (standings.length === 0) return { blocks: [paragraph('This project has no quotations yet.')] };
+
+  const undecided = standings.filter(awaitsDecision).length;
+  const hasGaps = standings.some(({ bids }) => bids.some(({ missingLines }) => missingLines > 0));
+  const points = undecidedFirst(standings).map((standing) => packagePoint(standing, money));
+  return {
+    blocks: [
+      paragraph(
+        undecided > 0
+          ? `${counted(undecided, 'package awaits', 'packages await')} a decision.`
+          : 'Every quotation has been decided.',
+        hasGaps &&
+          'I compare levelled totals, which fill a line left unpriced with the highest rival rate.',
+      ),
+      ...firstOf(points, MOST_POINTS, { to: 'quotations' }),
+    ],
+  };
+}

@@ -1,0 +1,80 @@
+import { setTimeout } from 'node:timers/promises';
+import { addSeconds } from 'date-fns';
+import { Op } from 'sequelize';
+import { unavailable } from '../http/errors';
+import type { Services } from '../services';
+import type { Answer } from './answer';
+import { presentMessage } from './messages';
+import { Message, type MessageRow } from './models';
+import { quickQuestion } from './quick/catalogue';
+import { answerTyped } from './typed/answerTyped';
+
+/** What an answer may take besides the model's time. */
+const OWN_WORK_SECONDS = 15;
+const POLL_MS = 200;
+
+const firstState = ({ proposal }: { proposal?: unknown }) => (proposal ? 'open' : 'none');
+
+/** Gives the question, unless another request is answering it. A claim outlives no crash for long. */
+async function claim({ settings }: Services, id: string) {
+  const now = new Date();
+  const seconds = OWN_WORK_SECONDS + (settings.assistant?.timeoutSeconds ?? 0);
+  const [, [question]] = await Message.update(
+    { answeringUntil: addSeconds(now, seconds) },
+    { where: { id, answeringUntil: { [Op.or]: [null, { [Op.lt]: now }] } }, returning: true },
+  );
+  return question;
+}
+
+function findReply(replyTo: string) {
+  return Message.findOne({ where: { replyTo }, raw: true });
+}
+
+function answer(services: Services, asked: MessageRow): Promise<Answer> {
+  const { projectId, contextType, contextId, question } = asked;
+  const subject = { db: services.db, projectId, contextType, contextId };
+  return question
+    ? quickQuestion(contextType, question).answer(subject)
+    : answerTyped(services, subject, asked);
+}
+
+async function writeReply(services: Services, asked: Message) {
+  const { id, position, userId, projectId, contextType, contextId, question } = asked;
+  const chat = { userId, projectId, contextType, contextId };
+  try {
+    const content = await answer(services, asked);
+    return await Message.create({
+      ...chat,
+      ...content,
+      question,
+      replyTo: id,
+      position: position + 1,
+      proposalState: firstState(content),
+    });
+  } catch (error) {
+    await asked.update({ answeringUntil: null });
+    throw error;
+  }
+}
+
+/** The other request may be on another copy of the server, so only the database can tell. */
+async function awaitReply(id: string) {
+  for (;;) {
+    const { answeringUntil } = await Message.findByPk(id, { raw: true, rejectOnEmpty: true });
+    const reply = await findReply(id);
+    if (reply) return reply;
+    if (!answeringUntil || answeringUntil < new Date()) {
+      throw unavailable('The assistant could not finish its answer. Try again.');
+    }
+    await setTimeout(POLL_MS);
+  }
+}
+
+/** A stored question's one reply, as it was first given. No connection is held while it is made. */
+export async function replyTo(services: Services, questionId: string) {
+  const claimed = await claim(services, questionId);
+  const reply = claimed
+    ? ((await findReply(questionId)) ?? (await writeReply(services, claimed)))
+    : await awaitReply(questionId);
+  return { ...presentMessage(reply), proposalState: firstState(reply) } as const;
+}

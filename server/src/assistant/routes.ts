@@ -1,0 +1,77 @@
+import {
+  capabilitiesSchema,
+  contextSchema,
+  messageSchema,
+  messagesQuerySchema,
+  newQuestionSchema,
+  type ChatContext,
+} from '@quoin/contract/assistant';
+import { pageSchema } from '@quoin/contract/common';
+import { Calculation } from '../calculations/models';
+import { signedIn } from '../http/access';
+import { malformed, parse } from '../http/errors';
+import { route } from '../http/route';
+import { member, memberBy } from '../projects/access';
+import { Project } from '../projects/models';
+import { listMessages } from './messages';
+import { Message } from './models';
+import { discardProposal } from './proposals';
+import { countQuestion, requireModel, storeQuestion } from './questions';
+import { QUICK_QUESTIONS } from './quick/catalogue';
+import { replyTo } from './replies';
+
+function recordOf({ contextType, contextId }: ChatContext) {
+  return { model: contextType === 'project' ? Project : Calculation, id: contextId };
+}
+
+export const getAssistant = route({
+  method: 'get',
+  path: '/assistant',
+  summary: 'List the quick questions, and say whether a language model is set up',
+  access: signedIn,
+  reply: capabilitiesSchema,
+  handle: ({ services }) => ({
+    hasModel: services.settings.assistant !== undefined,
+    questions: QUICK_QUESTIONS.map(({ contextType, key, label }) => ({ contextType, key, label })),
+  }),
+});
+
+export const getMessages = route({
+  method: 'get',
+  path: '/assistant/messages',
+  summary: 'List your own chat about a project or a calculation, newest first',
+  access: memberBy('viewer', ({ query }) => recordOf(parse(contextSchema, query, malformed))),
+  query: messagesQuerySchema,
+  reply: pageSchema(messageSchema),
+  handle: ({ user, query }) => listMessages({ ...query, userId: user.id }, query),
+});
+
+export const postMessage = route({
+  method: 'post',
+  path: '/assistant/messages',
+  summary: 'Ask a typed or a quick question, and get the reply',
+  access: memberBy('viewer', ({ body }) => recordOf(parse(contextSchema, body))),
+  body: newQuestionSchema,
+  status: 201,
+  reply: messageSchema,
+  async handle({ services, user, project, body, store }) {
+    const [count] = await Promise.allSettled([countQuestion(services.db, user.id, body)]);
+    const questionId = await store((transaction) => {
+      // Refused in here, which a repeat skips, so that Retry always reaches its reply.
+      if (count.status === 'rejected') throw count.reason;
+      if (body.text) requireModel(services.settings);
+      return storeQuestion({ userId: user.id, projectId: project.id }, body, transaction);
+    });
+    return replyTo(services, questionId);
+  },
+});
+
+export const postDiscard = route({
+  method: 'post',
+  path: '/assistant/messages/:id/discard',
+  summary: 'Close a proposal without applying it',
+  access: member('viewer', Message),
+  reply: messageSchema,
+  handle: ({ user, params, store }) =>
+    store((transaction) => discardProposal({ id: params.id, userId: user.id }, transaction)),
+});

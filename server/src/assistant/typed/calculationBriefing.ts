@@ -1,0 +1,77 @@
+import { inputChanges } from '@quoin/contract/calcChanges';
+import { formatUtilisation, governingFirst } from '@quoin/contract/calcChecks';
+import { withUnit } from '@quoin/contract/calcInputs';
+import type { CalcCheck, CalcInput, CalcRevision } from '@quoin/contract/calculations';
+import { findCalculation } from '../../calculations/calculations';
+import { listRevisions } from '../../calculations/revisions';
+import { notFound } from '../../http/errors';
+import type { Subject } from '../answer';
+import { changesText, clipped } from '../wording';
+import { quoted, type Briefing } from './briefing';
+
+const MOST_OPTIONS = 12;
+const RECENT_REVISIONS = 3;
+
+/** Of a long list, such as the steel sections, only the present value's neighbours. */
+function optionsText(options: string[], value: string) {
+  if (options.length <= MOST_OPTIONS) return options.join(', ');
+  const first = Math.max(0, options.indexOf(value) - MOST_OPTIONS / 3);
+  return `${options.slice(first, first + MOST_OPTIONS).join(', ')} and others`;
+}
+
+export function inputLine({ key, label, value, unit }: CalcInput) {
+  return `${key}: ${label} = ${withUnit(value, unit)}`;
+}
+
+function inputLineWithLimits(input: CalcInput) {
+  const { options, value, min, max, design } = input;
+  const allowed = options ? optionsText(options, String(value)) : `${min} to ${max}`;
+  return `${inputLine(input)} (${allowed})${design ? ' design' : ''}`;
+}
+
+function checkLine({ label, utilisation, pass, formula, source }: CalcCheck) {
+  return `${label}: ${formatUtilisation(utilisation)} ${pass ? 'passes' : 'fails'}, ${formula}, ${source}`;
+}
+
+function revisionLine({ number, authorName, note, inputs }: CalcRevision, before?: CalcRevision) {
+  const changes = before && clipped(changesText(inputChanges(before.inputs, inputs)), 200);
+  return `${number} by ${quoted(authorName)}, note ${quoted(note)}${changes ? `, changed ${changes}` : ''}`;
+}
+
+export async function calculationBriefing({ contextId: id }: Subject): Promise<Briefing> {
+  const [{ title }, { items: revisions }] = await Promise.all([
+    findCalculation(id),
+    listRevisions(id, { limit: RECENT_REVISIONS + 1 }),
+  ]);
+  if (!revisions[0]) throw notFound();
+  const { number, scope, inputs, checks, results, trace } = revisions[0];
+  const symbols = new Map(results.map(({ key, symbol }) => [key, symbol]));
+
+  return {
+    topic: `the calculation ${quoted(title)} (${scope.name}, ${scope.standard}), at revision ${number}`,
+    calculations: [{ id, title }],
+    sections: [
+      { heading: 'Inputs', lines: inputs.map(inputLineWithLimits), share: 0.7 },
+      { heading: 'Checks', lines: governingFirst(checks).map(checkLine), share: 0.6 },
+      {
+        heading: 'Results',
+        lines: results.map((it) => `${it.label} ${it.symbol} = ${withUnit(it.display, it.unit)}`),
+        share: 0.7,
+      },
+      { heading: 'Not checked', lines: [scope.notChecked.join('; ')], share: 0.5 },
+      {
+        heading: 'Latest revisions',
+        lines: revisions
+          .slice(0, RECENT_REVISIONS)
+          .map((revision, index) => revisionLine(revision, revisions[index + 1])),
+        share: 0.6,
+      },
+      { heading: 'Assumptions', lines: scope.assumptions, share: 0.6 },
+      {
+        heading: 'Formulas',
+        lines: trace.map((it) => `${symbols.get(it.resultKey)} = ${it.formula}, ${it.source}`),
+        share: 1,
+      },
+    ],
+  };
+}

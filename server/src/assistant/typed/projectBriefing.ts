@@ -1,0 +1,132 @@
+import type { Point } from '@quoin/contract/assistant';
+import type { BoqTallies } from '@quoin/contract/boq';
+import type { BudgetFigures } from '@quoin/contract/budget';
+import { withValues } from '@quoin/contract/calcInputs';
+import { readBudget } from '../../budget/budget';
+import { findCalculation } from '../../calculations/calculations';
+import { calcType } from '../../engineering/library';
+import { Estimate } from '../../estimates/models';
+import { summariseBills } from '../../procurement/bills';
+import type { Subject } from '../answer';
+import {
+  bidPrice,
+  budgetPoint,
+  budgetStanding,
+  calculationPoint,
+  leastLeftFirst,
+  mostUtilisedFirst,
+  readCalculations,
+  readProject,
+  undecidedFirst,
+} from '../projectFacts';
+import { readStandings, type Standing } from '../standings';
+import type { Money } from '../wording';
+import { quoted, type Briefing, type NamedCalculation } from './briefing';
+import { inputLine } from './calculationBriefing';
+import type { Section } from './fitting';
+
+const CALCULATIONS_WITH_INPUTS = 2;
+const LOWEST_BIDS = 5;
+
+const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/**
+ * Not every record fits, so those whose names share most words with the latest question go first.
+ * `questions` are newest first, and the earlier ones break ties.
+ */
+function namedFirst<Item>(questions: string[], items: Item[], nameOf: (item: Item) => string) {
+  const named = items.map((item) => ({ item, words: wordsOf(nameOf(item)), shared: 0 }));
+  for (const question of questions.toReversed()) {
+    const asked = new Set(wordsOf(question));
+    for (const each of named) each.shared = each.words.filter((word) => asked.has(word)).length;
+    named.sort((a, b) => b.shared - a.shared);
+  }
+  return named.map(({ item }) => item);
+}
+
+const pointLine = ({ title, text }: Point) => `${quoted(title)}: ${text}`;
+
+function spendingText({ commitments, actuals }: BudgetFigures, money: Money) {
+  return `Commitments ${money(commitments)}, actuals ${money(actuals)}.`;
+}
+
+function packageLine({ name, bids }: Standing, money: Money) {
+  const offers = bids
+    .filter(({ status }, index) => index < LOWEST_BIDS || status === 'accepted')
+    .map((bid) => `${quoted(bid.supplierName)} ${bidPrice(bid, money)} ${bid.status}`);
+  return `${quoted(name)} (${offers.length} of ${bids.length}): ${offers.join('; ')}`;
+}
+
+function tallyLines({ all, imported, ...others }: BoqTallies, money: Money) {
+  return Object.entries({ 'in all': all, 'awaiting review': imported, ...others })
+    .filter(([, { count }]) => count > 0)
+    .map(([status, { count, amount }]) => `${count} ${status}, worth ${money(amount)}`);
+}
+
+async function inputsSection({ id, ref }: NamedCalculation): Promise<Section> {
+  const { title, type, inputValues } = await findCalculation(id);
+  const { inputs, scope } = calcType(type);
+  return {
+    heading: `Inputs of ${ref} ${quoted(title)} (${scope.name})`,
+    lines: withValues(inputs, inputValues).map(inputLine),
+    share: 0.25,
+  };
+}
+
+export async function projectBriefing(subject: Subject, questions: string[]): Promise<Briefing> {
+  const [{ name, code, money }, listed, budget, standings, bills, estimates] = await Promise.all([
+    readProject(subject),
+    readCalculations(subject),
+    readBudget(subject),
+    readStandings(subject),
+    summariseBills(subject),
+    Estimate.findAll({
+      attributes: ['name', 'total'],
+      where: { projectId: subject.projectId },
+      order: [['number', 'DESC']],
+      raw: true,
+    }),
+  ]);
+  const numbered = listed.map((calculation, index) => ({ ...calculation, ref: `C${index + 1}` }));
+  const calculations = namedFirst(questions, mostUtilisedFirst(numbered), (it) => it.title);
+  const failing = calculations.filter(({ governing }) => !governing.pass);
+  const packages = namedFirst(questions, undecidedFirst(standings), (it) => it.name);
+  const costCodes = namedFirst(
+    questions,
+    leastLeftFirst(budget.lines),
+    (it) => `${it.costCode} ${it.name}`,
+  );
+
+  return {
+    topic: `the project ${quoted(name)} (${quoted(code)})`,
+    calculations,
+    sections: [
+      ...(await Promise.all(calculations.slice(0, CALCULATIONS_WITH_INPUTS).map(inputsSection))),
+      { heading: 'Bill of quantities rows', lines: tallyLines(bills.tallies, money), share: 0.3 },
+      {
+        heading: 'Estimates',
+        lines: namedFirst(questions, estimates, (it) => it.name).map(
+          (it) => `${quoted(it.name)}: ${money(it.total)}`,
+        ),
+        share: 0.15,
+      },
+      {
+        heading: 'Quotations by package, lowest first',
+        lines: packages.map((it) => packageLine(it, money)),
+        share: 0.4,
+      },
+      {
+        heading: `Budget: ${budgetStanding(budget.totals, money)}. ${spendingText(budget.totals, money)}`,
+        lines: costCodes.map(
+          (it) => `${pointLine(budgetPoint(it, money))} ${spendingText(it, money)}`,
+        ),
+        share: 0.55,
+      },
+      {
+        heading: `Calculations: ${calculations.length}, of which ${failing.length} fail`,
+        lines: calculations.map((it) => `${it.ref} ${pointLine(calculationPoint(it))}`),
+        share: 1,
+      },
+    ],
+  };
+}
