@@ -6,6 +6,7 @@ import {
   type NewRevision,
 } from '@quoin/contract/calculations';
 import { z } from 'zod';
+import { cacheProposalState } from '@/services/assistant';
 import { cacheRevision } from '@/services/calculations';
 import { compareVersions } from '@/sync/merge';
 import type { QueueItem } from '@/sync/queueItem';
@@ -62,7 +63,11 @@ export const revisionWrite: WriteKind<RevisionEdit, CalcRevision, CalcRevision> 
     return overrulesColleague ? undefined : { ...later, baseVersion: revision.number };
   },
 
-  accept: (revision, { projectId }, { cache }) => cacheRevision(cache, projectId, revision),
+  async accept(revision, { projectId, payload: { calculationId, proposalId: id } }, { cache }) {
+    const chat = { projectId, calculationId };
+    if (id) await cacheProposalState(cache, chat, { id, proposalState: 'applied' });
+    await cacheRevision(cache, projectId, revision);
+  },
 
   describe: ({ title, note }) => ({ title: `Revision of ${title}`, detail: note }),
 

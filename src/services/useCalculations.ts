@@ -6,7 +6,7 @@ import {
   type InputValues,
   type NewCalculation,
 } from '@quoin/contract/calculations';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { cacheNewCalculation, newestHeldRevision, revisionQuery } from './calculations';
 import { useDevice, useOnline, useWorkspace } from './CoreProvider';
@@ -29,7 +29,12 @@ export function useCurrentRevision(calculation: Calculation) {
     () => newestHeldRevision(cache, calculation),
     { enabled: !data, gcTime: 0 },
   );
-  return { data: data ?? held.data ?? undefined, error, refetch };
+  const newest = data ?? held.data ?? undefined;
+
+  // The last one stays while a colleague's newer one loads, or an open form would be thrown away.
+  const [last, setLast] = useState(newest);
+  if (newest && newest !== last) setLast(newest);
+  return { data: newest ?? last, error, refetch };
 }
 
 /** The server's outcome for exactly these inputs. A reply to earlier ones is never given. */

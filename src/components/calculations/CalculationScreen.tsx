@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { calculationLink, calculationsLink, revisionLink } from '@/calculations/links';
 import { inputsAfter, revisionWrite } from '@/calculations/revisionWrite';
+import { AssistantButton } from '@/components/assistant/AssistantButton';
 import { Badge } from '@/components/Badge';
 import type { ButtonProps } from '@/components/Button';
 import { LinkRow } from '@/components/LinkRow';
@@ -65,6 +66,7 @@ function Detail(open: OpenCalculation) {
       summary={summary}
       banner={<OfflineBanner projectId={projectId} />}
       back={{ label: 'Calculations', href: calculationsLink(projectId) }}
+      actions={<AssistantButton project={{ id: projectId }} calculationId={calculation.id} />}
       pinned={
         <TabStrip label="Parts of the calculation" options={TABS} value={tab} onChange={setTab} />
       }

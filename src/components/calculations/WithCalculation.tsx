@@ -1,6 +1,6 @@
 import type { CalcRevision, Calculation } from '@quoin/contract/calculations';
 import type { Role } from '@quoin/contract/projects';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { calculationsLink } from '@/calculations/links';
 import { revisionWrite, type QueuedEdit } from '@/calculations/revisionWrite';
 import { EmptyState } from '@/components/EmptyState';
@@ -68,12 +68,7 @@ function WithRevision({
   const edits = useQueueItems(revisionWrite, { record: id });
   const role = useProject(projectId)?.myRole;
 
-  // The last one stays while a colleague's newer one loads, or an open form would be thrown away.
-  const [revision, setRevision] = useState(query.data);
-  if (query.data && query.data !== revision) setRevision(query.data);
-
-  const newest = query.data ?? revision;
-  if (newest && role) return children({ calculation, revision: newest, edits, role });
+  if (query.data && role) return children({ calculation, revision: query.data, edits, role });
   return (
     <Waiting projectId={projectId} title={title}>
       <QueryContent query={query} what="this calculation">

@@ -63,7 +63,7 @@ export function PreviewStrip({ outcome, problem, saved, onSolve }: PreviewStripP
   );
 }
 
-function NoPreview({ problem }: Pick<PreviewStripProps, 'problem'>) {
+export function NoPreview({ problem }: Pick<PreviewStripProps, 'problem'>) {
   const waiting = useOnline()
     ? ({ icon: 'hourglass-outline', text: 'Computing…' } as const)
     : ({ icon: 'cloud-offline-outline', text: 'Offline. Results need a connection.' } as const);

@@ -1,0 +1,127 @@
+import { proposedValues } from '@quoin/contract/assistant';
+import { inputValues } from '@quoin/contract/calcInputs';
+import { noteField, type InputValues } from '@quoin/contract/calculations';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { proposalStanding, type ProposalMessage } from '@/assistant/proposalStanding';
+import { inputsAfter } from '@/calculations/revisionWrite';
+import { calculationsQuery } from '@/services/calculations';
+import { useOnline, useWorkspace } from '@/services/CoreProvider';
+import { ignore } from '@/services/tasks';
+import { usePreview } from '@/services/useCalculations';
+import { useStored } from '@/services/useStored';
+import { Button } from '../Button';
+import { NoPreview } from '../calculations/form/PreviewStrip';
+import { useSaveEdit } from '../calculations/useSaveEdit';
+import type { OpenCalculation } from '../calculations/WithCalculation';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { Sheet } from '../sheets/Sheet';
+import { Text } from '../Text';
+import { TextField } from '../TextField';
+import { ProposedChanges, ProposedOutcome } from './ProposedChanges';
+
+interface ApplySheetProps extends OpenCalculation {
+  message: ProposalMessage;
+  onClose: () => void;
+}
+
+export function ApplySheet({ message, onClose, ...open }: ApplySheetProps) {
+  const { calculation, revision, edits } = open;
+  const { id: calculationId, projectId, title } = calculation;
+  const { proposal } = message;
+  const { cache, queue } = useWorkspace();
+  const saveEdit = useSaveEdit();
+  const [typed, setTyped] = useState(proposal.note);
+  const [refusal, setRefusal] = useState<string>();
+  const [isSaving, setSaving] = useState(false);
+
+  // A colleague may have saved since the phone last looked.
+  const { refetch } = useStored(calculationsQuery(projectId));
+  useEffect(() => void refetch(), [refetch]);
+
+  const base = inputValues(inputsAfter(revision, edits));
+  const changes = proposedValues(proposal);
+  const standing = proposalStanding(message, open);
+  const { data: note, error } = noteField.safeParse(typed);
+
+  async function save() {
+    if (!note) return;
+    setSaving(true);
+    const payload = { calculationId, title, base, changes, note, proposalId: message.id };
+    const refused = await saveEdit({ projectId, baseVersion: revision.number, payload }, (link) => {
+      onClose();
+      if (link) router.navigate(link);
+    });
+    if (refused?.status === 'failed') {
+      // The proposal and the note are both still here, so the queue need not keep them.
+      await queue.discard(refused.itemId).catch(ignore);
+      void cache.refresh(projectId);
+    }
+    setRefusal(refused?.message);
+    setSaving(false);
+  }
+
+  return (
+    <Sheet
+      title="Apply this proposal?"
+      subtitle={title}
+      dirty={typed !== proposal.note && !isSaving}
+      onClose={onClose}
+    >
+      <Card>
+        <ProposedChanges proposal={proposal} />
+      </Card>
+      {standing.is === 'outOfDate' ? (
+        <OutOfDate />
+      ) : (
+        <FreshOutcome {...open} inputs={{ ...base, ...changes }} />
+      )}
+      <TextField
+        multiline
+        label="Revision note"
+        error={error?.issues[0]?.message}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {refusal && <Notice tone="danger" title="Not saved" message={refusal} />}
+      <Button
+        label="Confirm and save"
+        busy={isSaving}
+        disabled={!isSaving && (!note || standing.is !== 'open')}
+        onPress={save}
+      />
+    </Sheet>
+  );
+}
+
+function FreshOutcome({
+  calculation: { id, projectId },
+  revision,
+  edits,
+  inputs,
+}: OpenCalculation & { inputs: InputValues }) {
+  const online = useOnline();
+  const { outcome, error } = usePreview({ projectId, path: `/calculations/${id}` }, inputs);
+  if (!outcome) return <NoPreview problem={online ? error?.message : undefined} />;
+
+  const waiting = edits.length > 0 ? ', with your edits that have not synced' : '';
+  return (
+    <Card>
+      <Text variant="caption">
+        {`Computed on revision ${revision.number} by ${revision.authorName}${waiting}`}
+      </Text>
+      <ProposedOutcome checks={outcome.checks} before={revision.checks} />
+    </Card>
+  );
+}
+
+export function OutOfDate() {
+  return (
+    <Notice
+      tone="warning"
+      title="Out of date"
+      message="A value that it starts from has changed. Ask again for a new proposal."
+    />
+  );
+}

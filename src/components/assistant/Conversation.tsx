@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import { toExchanges } from '@/assistant/exchanges';
+import { capabilitiesQuery, contextOf, messagesQuery, type Chat } from '@/services/assistant';
+import { useOnline } from '@/services/CoreProvider';
+import { useStored } from '@/services/useStored';
+import { Chip } from '../Chip';
+import { EmptyState } from '../EmptyState';
+import { Column, Row } from '../Layout';
+import { ScrollBody } from '../ScrollBody';
+import { QueryContent } from '../sync/QueryContent';
+import { Composer } from './Composer';
+import { EarlierMessages } from './EarlierMessages';
+import { ExchangeCards } from './ExchangeCards';
+import { Unanswered } from './Unanswered';
+import { useAsking, type ChatDraft } from './useAsking';
+import { useNewestInView } from './useNewestInView';
+
+export function Conversation({ chat, draft }: { chat: Chat; draft: ChatDraft }) {
+  const { contextType } = contextOf(chat);
+  const online = useOnline();
+  const capabilities = useStored(capabilitiesQuery).data;
+  const query = useStored(messagesQuery(chat));
+  const { items = [], nextCursor } = query.data ?? {};
+  const asking = useAsking(
+    chat,
+    draft,
+    items.map(({ replyTo }) => replyTo),
+  );
+
+  const exchanges = toExchanges(items, asking.open);
+  const newest = exchanges.at(-1);
+  const { scroller, chatProps, measure } = useNewestInView(newest?.id);
+  const questions = capabilities?.questions.filter((it) => it.contextType === contextType) ?? [];
+
+  const welcome = !newest && (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={`Ask about this ${contextType}`}
+      message="Every proposal is computed before you see it, and nothing changes until you confirm."
+    />
+  );
+
+  return (
+    <ScrollBody
+      ref={scroller}
+      footer={
+        <Composer asking={asking} hasModel={capabilities?.hasModel} problem={draft.problem} />
+      }
+    >
+      <Column gap="lg" role="log" aria-label="Messages" {...chatProps}>
+        {online ? (
+          <QueryContent query={query} what="this chat">
+            {() => welcome}
+          </QueryContent>
+        ) : (
+          welcome
+        )}
+        {nextCursor && <EarlierMessages chat={chat} cursor={nextCursor} />}
+        {exchanges.map((exchange) => (
+          <View key={exchange.id} onLayout={(event) => measure(exchange.id, event)}>
+            <ExchangeCards projectId={chat.projectId} exchange={exchange}>
+              {exchange.open && <Unanswered question={exchange.open} asking={asking} />}
+            </ExchangeCards>
+          </View>
+        ))}
+      </Column>
+      <Row wrap style={{ justifyContent: newest ? 'flex-end' : 'center' }}>
+        {questions.map(({ key, label }) => (
+          <Chip
+            key={key}
+            label={label}
+            disabled={!online || asking.isWaiting}
+            onPress={() => asking.ask({ text: label, question: key })}
+          />
+        ))}
+      </Row>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Block, Point } from '@quoin/contract/assistant';
+import { router } from 'expo-router';
+import { recordLink } from '@/assistant/links';
+import { defineStyles, SPACE } from '@/theme';
+import { Notation } from '../calculations/Notation';
+import { Card } from '../Card';
+import { Icon, TONE_ICONS } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+
+export function ReplyBlock({ projectId, block }: { projectId: string; block: Block }) {
+  const styles = useInsetStyles();
+  if (block.kind === 'point') return <PointCard projectId={projectId} point={block} />;
+  if (block.kind === 'paragraph') return <Text selectable>{block.text}</Text>;
+  return (
+    <Card style={styles.inset}>
+      <Notation>{block.text}</Notation>
+    </Card>
+  );
+}
+
+function PointCard({ projectId, point }: { projectId: string; point: Point }) {
+  const styles = useInsetStyles();
+  const { title, text, tone, link } = point;
+  return (
+    <Card
+      style={styles.inset}
+      onPress={link && (() => router.navigate(recordLink(projectId, link)))}
+    >
+      <Column gap="xs">
+        <Row>
+          {tone && <Icon name={TONE_ICONS[tone]} size={18} tone={tone} />}
+          <Column fill>
+            <Text variant="strong">{title}</Text>
+          </Column>
+          {link && <Icon name="chevron-forward" size={18} />}
+        </Row>
+        <Text variant="caption" tone="text">
+          {text}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+/** For a card inside a reply. */
+export const useInsetStyles = defineStyles((palette) => ({
+  inset: { padding: SPACE.md, backgroundColor: palette.page },
+}));

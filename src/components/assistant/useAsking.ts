@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { z } from 'zod';
+import { openQuestionSchema, type OpenQuestion } from '@/assistant/exchanges';
+import { sendQuestion, type Chat } from '@/services/assistant';
+import { useDevice, useWorkspace } from '@/services/CoreProvider';
+import { useDraft } from '@/services/useDraft';
+
+const DRAFT_PAUSE_MS = 200;
+
+const unsentSchema = z.object({ typed: z.string(), asked: z.array(openQuestionSchema) });
+
+export function useChatDraft({ projectId, calculationId }: Chat) {
+  return useDraft(`assistant/${calculationId ?? projectId}`, unsentSchema);
+}
+
+export type ChatDraft = ReturnType<typeof useChatDraft>;
+export type Asking = ReturnType<typeof useAsking>;
+
+/** What is being typed, and the questions that have no reply yet. Both outlast a restart. */
+export function useAsking(chat: Chat, draft: ChatDraft, answeredIds: (string | null)[]) {
+  const { api, cache } = useWorkspace();
+  const { ids } = useDevice();
+  const [typed, setTyped] = useState(draft.initial?.typed ?? '');
+  const [asked, setAsked] = useState(draft.initial?.asked ?? []);
+  const [attempts, setAttempts] = useState<Record<string, 'waiting' | Error>>({});
+  const open = asked.filter(({ id }) => !answeredIds.includes(id));
+
+  const keep = useDebouncedCallback(
+    () => (typed || open.length > 0 ? draft.save({ typed, asked: open }) : draft.clear()),
+    DRAFT_PAUSE_MS,
+  );
+  const openIds = open.map(({ id }) => id).join();
+  useEffect(() => void keep(), [keep, typed, openIds]);
+  // Only typing waits for a pause.
+  useEffect(() => void keep.flush(), [keep, openIds]);
+  useEffect(() => () => void keep.flush(), [keep]);
+
+  function send(question: OpenQuestion) {
+    const note = (attempt: 'waiting' | Error) =>
+      setAttempts((others) => ({ ...others, [question.id]: attempt }));
+    note('waiting');
+    sendQuestion(api, cache, chat, question).catch(note);
+  }
+
+  return {
+    typed,
+    setTyped,
+    open,
+    attempts,
+    isWaiting: open.some(({ id }) => attempts[id] === 'waiting'),
+    retry: send,
+
+    ask(content: Omit<OpenQuestion, 'id'>) {
+      const question = { id: ids.uuid(), ...content };
+      setAsked([...open, question]);
+      send(question);
+    },
+
+    /** Stops waiting for an answer. Typed text goes back to the composer. */
+    takeBack({ id, text, question }: OpenQuestion) {
+      setAsked(open.filter((other) => other.id !== id));
+      if (!question) setTyped([text, typed].filter(Boolean).join('\n'));
+    },
+  };
+}

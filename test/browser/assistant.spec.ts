@@ -1,0 +1,122 @@
+import { EventEmitter, once } from 'node:events';
+import type { Page } from '@playwright/test';
+import { DISCLAIMER } from '@quoin/contract/calculations';
+import { completion } from '../../dev/scriptedModel';
+import { addCalculation, chatAbout } from '../support/assistant';
+import { addBeam, button, noteField, shown } from './support/beam';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const composer = (page: Page) => page.getByRole('textbox', { name: 'Your question' });
+const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+const chatRoute = ({ id, projectId }: { id: string; projectId: string }) =>
+  `/projects/${projectId}/assistant?calculationId=${id}`;
+
+async function ask(page: Page, text: string) {
+  await composer(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+test('Acceptance 10: Assistant proposal', async ({ page, team, open }) => {
+  const beam = await addBeam(team);
+  await open(team.editor, beam.route);
+  await button(page, 'Ask assistant').click();
+  await ask(page, 'Change the span to 6.5');
+
+  const card = group(page, 'Proposal');
+  await expect(card).toContainText(/Effective span\s*6 m → 6.5 m/);
+  await expect(group(page, 'Reply')).toContainText(DISCLAIMER);
+  await expectAccessible(page);
+
+  await button(page, 'Apply').click();
+  await expect(page.getByRole('dialog')).toContainText('Computed on revision 1');
+  await expect(noteField(page)).toHaveValue(/^Changed effective span from 6 m to 6.5 m/);
+  await expectAccessible(page);
+  expect(await beam.history()).toEqual([6]);
+
+  await button(page, 'Confirm and save').click();
+  await expect(card).toContainText('Applied');
+  expect(await beam.history()).toEqual([6, 6.5]);
+  await button(page, 'Open calculation').click();
+  await expect(shown(page, 'Revision 2')).toBeVisible();
+});
+
+test('a proposal is computed afresh, waits in the queue and is applied once', async ({
+  page,
+  context,
+  team,
+  open,
+}) => {
+  const calculation = await addCalculation(team);
+  const chat = chatAbout(team.editor, calculation);
+  for (let times = 0; times < 3; times++) await chat.quick('make-it-pass');
+  await open(team.editor, chatRoute(calculation));
+  const cards = group(page, 'Proposal');
+  await expect(cards.last()).toBeInViewport();
+  await button(page, 'Discard').first().click();
+  await expect(cards.first()).toContainText('Discarded');
+
+  const revisions = `/calculations/${calculation.id}/revisions`;
+  await team.approver.post(revisions, { inputs: { span: 7 }, note: 'Moved', baseVersion: 1 });
+  await button(page, 'Apply').last().click();
+  await expect(page.getByRole('dialog')).toContainText(/revision 2 by Amara Okafor.*Fail/);
+
+  await context.setOffline(true);
+  await button(page, 'Confirm and save').click();
+  await expect(cards).toContainText(['Discarded', 'Out of date', 'Pending']);
+  await expect(button(page, 'Apply')).toHaveCount(0);
+
+  await context.setOffline(false);
+  await expect(cards).toContainText(['Discarded', 'Out of date', 'Applied']);
+  expect((await team.editor.get(revisions)).items).toHaveLength(3);
+});
+
+test('a failed question keeps its text through a restart, and is asked once', async ({
+  page,
+  server,
+  team,
+  open,
+}) => {
+  const calculation = await addCalculation(team);
+  const model = new EventEmitter();
+  const mayFail = once(model, 'fail');
+  server.model.script(async (_request, response) => {
+    await mayFail;
+    response.sendStatus(500);
+  }, completion('Because it buckles.'));
+  await open(team.viewer, chatRoute(calculation));
+  await button(page, 'Make it pass').click();
+  await expect(group(page, 'Proposal')).toContainText('Read-only suggestion');
+  await expect(button(page, 'Apply')).toHaveCount(0);
+
+  await ask(page, 'Why does it fail?');
+  await expect(shown(page, 'Thinking…')).toBeInViewport();
+  model.emit('fail');
+  await expect(page.getByRole('alert')).toContainText('error 500');
+  await expectAccessible(page);
+
+  server.faults.set({ kind: 'offline' });
+  await page.reload();
+  await expect(shown(page, 'The assistant needs a connection')).toBeVisible();
+  await expect(group(page, 'Proposal')).toContainText('IPE360 → IPE400');
+  await expect(group(page, 'Your question')).toHaveText(['Make it pass', 'Why does it fail?']);
+
+  server.faults.set();
+  await page.reload();
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Because it buckles.')).toBeInViewport();
+  await expect(group(page, 'Your question')).toHaveCount(2);
+  expect(await chatAbout(team.viewer, calculation).messages()).toHaveLength(4);
+});
+
+test('a project’s answer leads to the record that needs attention', async ({
+  page,
+  team,
+  open,
+}) => {
+  await addCalculation(team);
+  await open(team.viewer, `/projects/${team.project.id}`);
+  await button(page, 'Ask assistant').click();
+  await button(page, 'What needs attention?').click();
+  await group(page, 'Reply').getByRole('button', { name: 'Plant beam' }).click();
+  await expect(page.getByRole('heading', { name: 'Plant beam' })).toBeVisible();
+});
