@@ -1,4 +1,3 @@
-import { CostBook } from '@quoin/server/costs/models';
 import { onShelf } from '@quoin/server/costs/search/conditions';
 import { readQuery } from '@quoin/server/costs/search/readQuery';
 import { bookKey } from '@quoin/server/costs/search/words';
@@ -12,8 +11,8 @@ export async function rankEveryMatch(
   { q, unit = '', category = '' }: { q: string; unit?: string; category?: string },
   limit: number,
 ) {
-  const { number, shelves } = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
-  const { tiers } = await readQuery({ db }, bookId, q);
+  const { book, tiers } = await readQuery({ db }, { bookId }, q);
+  const { number, shelves } = book;
   const probes = tiers.flatMap((tier) => shelves.map((shelf) => onShelf(tier, shelf)));
   const rows = await runSql<{ code: string }>(
     { db },

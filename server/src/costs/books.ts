@@ -23,14 +23,10 @@ export async function createBook(values: NewCostBook, transaction: Transaction) 
   return present(await CostBook.create(values, { transaction }));
 }
 
-export async function findBook(id: string) {
-  const book = await CostBook.findByPk(id, { raw: true });
-  if (!book) throw notFound('That cost book does not exist.');
-  return book;
-}
-
 export async function readBook(id: string) {
-  return present(await findBook(id));
+  const book = await CostBook.findByPk(id, { attributes: SHOWN, raw: true });
+  if (!book) throw notFound('That cost book does not exist.');
+  return present(book);
 }
 
 export async function listBooks({ limit, cursor }: PageQuery, only: { currency?: string } = {}) {

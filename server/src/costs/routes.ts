@@ -16,7 +16,7 @@ import { readCostBook } from '../imports/readCostBook';
 import { member } from '../projects/access';
 import { createBook, listBooks, listBooksForProject, readBook, readProjectBook } from './books';
 import { importItems, listImports, previewImport } from './imports';
-import { searchBook, searchProjectBook } from './search/searchItems';
+import { searchItems } from './search/searchItems';
 
 export const postCostBook = route({
   method: 'post',
@@ -55,7 +55,8 @@ export const getBookItems = route({
   access: administrator,
   query: costSearchSchema,
   reply: costItemPageSchema,
-  handle: ({ services, params, query }) => searchBook(services.db, params.id, query),
+  handle: async ({ services, params, query }) =>
+    searchItems(services.db, { bookId: (await readBook(params.id)).id }, query),
 });
 
 export const postCostImport = route({
@@ -111,5 +112,6 @@ export const getCostItems = route({
   access: member('viewer'),
   query: costSearchSchema,
   reply: costItemPageSchema,
-  handle: ({ services, project, query }) => searchProjectBook(services.db, project.id, query),
+  handle: ({ services, project, query }) =>
+    searchItems(services.db, { projectId: project.id }, query),
 });

@@ -1,16 +1,16 @@
 import type { CostItem } from '@quoin/contract/costs';
 import { z } from 'zod';
-import type { CostBook } from '../models';
 import { ITEM_COLUMNS, runSql, type Connection } from '../sql';
 import { allOf, has, onShelf, type Condition } from './conditions';
 import { lexeme } from './lexemes';
+import type { SearchedBook } from './readQuery';
 import { LAST_CHARACTER } from './vocabulary';
 import { bookKey, toKey } from './words';
 
 /** The book and filters of one search. An empty filter lets everything through. */
 export interface Scope {
   connection: Connection;
-  book: Pick<CostBook, 'id' | 'number' | 'shelves'>;
+  book: SearchedBook;
   unit: string;
   category: string;
 }

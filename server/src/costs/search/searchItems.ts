@@ -1,8 +1,6 @@
 import type { CostItem, CostItemPage, CostSearch } from '@quoin/contract/costs';
 import type { Sequelize } from 'sequelize';
 import { readCursor, toPage } from '../../http/paging';
-import { findBook } from '../books';
-import { runSql, type Connection } from '../sql';
 import type { Condition } from './conditions';
 import {
   bookPlaceSchema,
@@ -15,7 +13,7 @@ import {
   type RankPlace,
   type Scope,
 } from './finders';
-import { readQuery, suggestQueries } from './readQuery';
+import { readQuery, suggestQueries, type Reading, type WhichBook } from './readQuery';
 import { clip, plainUnit, toKey } from './words';
 
 const LONGEST_QUERY = 400;
@@ -45,51 +43,50 @@ async function findByWords(
 }
 
 /** By code and then by words, or failing both, by the first mended spelling that finds anything. */
-async function findMatches(scope: Scope, query: string, count: number, cursor?: string) {
+async function findMatches(
+  scope: Scope,
+  query: string,
+  { startsCode, tiers, unknown }: Reading,
+  count: number,
+  cursor?: string,
+) {
   const { connection, book } = scope;
   const after = readCursor(cursor, codePlaceSchema.or(rankPlaceSchema));
-  const byCode = Array.isArray(after) ? [] : await findByCode(scope, query, count, after);
+  const byCode =
+    !startsCode || Array.isArray(after) ? [] : await findByCode(scope, query, count, after);
   if (byCode.length === count) return { found: byCode };
 
   const place = Array.isArray(after) ? after : undefined;
-  const { tiers, unknown } = await readQuery(connection, book.id, query);
   const asTyped = [...byCode, ...(await findByWords(scope, query, tiers, count, place))];
   if (asTyped.length > 0) return { found: asTyped };
 
   for (const correctedQuery of await suggestQueries(connection, book.id, query, unknown)) {
-    const mended = await readQuery(connection, book.id, correctedQuery);
-    const found = await findByWords(scope, query, mended.tiers, count, place);
+    const mended = await readQuery(connection, { bookId: book.id }, correctedQuery);
+    const found = await findByWords(scope, query, mended?.tiers ?? [], count, place);
     if (found.length > 0) return { found, correctedQuery };
   }
   return { found: [] };
 }
 
-async function searchIn(
-  connection: Connection,
-  book: Scope['book'],
+export async function searchItems(
+  db: Sequelize,
+  which: WhichBook,
   { q = '', unit = '', category = '', limit, cursor }: CostSearch,
 ): Promise<CostItemPage> {
-  const costBookId = book.id;
-  if (book.shelves.length === 0) return { items: [], nextCursor: null, costBookId };
-
-  const scope = { connection, book, unit: plainUnit(unit), category: category.trim() };
+  const connection = { db };
   const query = clip(q.trim(), LONGEST_QUERY);
+  const reading = await readQuery(connection, which, query);
+  const costBookId = reading?.book.id ?? null;
+  if (!reading?.book.shelves.length) return { items: [], nextCursor: null, costBookId };
+
+  const scope = {
+    connection,
+    book: reading.book,
+    unit: plainUnit(unit),
+    category: category.trim(),
+  };
   const { found, ...mending } = toKey(query)
-    ? await findMatches(scope, query, limit + 1, cursor)
+    ? await findMatches(scope, query, reading, limit + 1, cursor)
     : { found: await findInOrder(scope, limit + 1, readCursor(cursor, bookPlaceSchema)) };
   return { ...toPage(found, limit, ({ place }) => place, present), costBookId, ...mending };
-}
-
-export async function searchBook(db: Sequelize, bookId: string, search: CostSearch) {
-  return searchIn({ db }, await findBook(bookId), search);
-}
-
-export async function searchProjectBook(db: Sequelize, projectId: string, search: CostSearch) {
-  const [book] = await runSql<Scope['book']>(
-    { db },
-    `SELECT id, number, shelves FROM cost_books
-     WHERE id = (SELECT cost_book_id FROM projects WHERE id = $projectId)`,
-    { projectId },
-  );
-  return book ? searchIn({ db }, book, search) : { items: [], nextCursor: null, costBookId: null };
 }

@@ -15,23 +15,17 @@ export function isInBook(name: string, completions: Completions) {
   return name.split(' ').every((word) => isNumber(word) || completions.get(word)?.[0] === word);
 }
 
-export async function completeWords(
-  connection: Connection,
-  bookId: string,
-  words: string[],
-): Promise<Completions> {
-  if (words.length === 0) return new Map();
-  const rows = await runSql<{ typed: string; found: string[] }>(
-    connection,
-    `SELECT typed, ARRAY(
-       SELECT word FROM cost_words
-       WHERE book_id = $bookId AND word BETWEEN typed AND typed || ${LAST_CHARACTER}
-       ORDER BY word <> typed, uses DESC, word LIMIT ${FEW_COMPLETIONS + 1}
-     ) AS found FROM unnest($words::text[]) typed`,
-    { bookId, words },
-  );
-  return new Map(rows.filter(({ found }) => found.length > 0).map((row) => [row.typed, row.found]));
-}
+/** The entries of `Completions` for `$words`, as JSON, from `cost_books book`. */
+export const COMPLETIONS = `(
+  SELECT coalesce(json_agg(json_build_array(typed, found)), '[]')
+  FROM unnest($words::text[]) typed, LATERAL (
+    SELECT array_agg(word ORDER BY word <> typed, uses DESC, word) AS found FROM (
+      SELECT word, uses FROM cost_words
+      WHERE book_id = book.id AND word BETWEEN typed AND typed || ${LAST_CHARACTER}
+      ORDER BY word <> typed, uses DESC, word LIMIT ${FEW_COMPLETIONS + 1}
+    ) commonest
+  ) completed WHERE found IS NOT NULL
+)`;
 
 /** Adds to the count of each word, or takes from it, and forgets words no longer used. */
 export async function addWordUses(
