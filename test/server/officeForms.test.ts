@@ -119,6 +119,18 @@ test('a bill’s pages lead forward and back with their filters', async () => {
   assert.equal((await third.follow('Previous page')).text, second.text);
 });
 
+test('a project keeps its last approver, and a member can leave it', async () => {
+  const { open } = await newOffice();
+  const remove = async (name: string) =>
+    (await (await open('members')).follow(`Remove ${name}`)).press('Remove member');
+  await remove('Admin');
+  assert.match((await remove('Amara Okafor')).text, /A project needs an approver/);
+
+  const role = await (await open('members')).follow('Change role Vera Novak');
+  await role.press('Save role', { role: 'approver' });
+  assert.match((await remove('Amara Okafor')).text, /You have left .* not in a project yet/);
+});
+
 test('each correction asks first, and is recorded with who made it', async () => {
   const { open, read, admin, importBill, quote } = await newOffice();
   const [row] = await importBill();

@@ -65,11 +65,25 @@ test('a choice changed since the preview is shown before it is imported', async 
   assert.equal((await rows())[0].rate, '7');
 });
 
-test('a refused file shows its cause beside the row concerned', async () => {
+test('a refused file shows its cause beside its row, and can be read by another column', async () => {
   const { preview } = await newOffice();
-  const { root } = await preview('bills', [BILL_HEADER, ...BILL, 'D,Lintels,4,nr,#REF!,']);
-  assert.match(root.querySelector('[role=alert]').text, /row 5, column "Rate"/);
+  const { root, press } = await preview('bills', [
+    'Ref,Description,Quantity,Unit,Rate,Old',
+    'A,Dig,2,m3,10,7',
+    'B,Lintels,4,nr,#REF!,20',
+  ]);
+  assert.match(root.querySelector('[role=alert]').text, /row 3, column "Rate"/);
   assert.match(root.querySelector('tr.danger').text, /Lintels.*#REF!/s);
+  assert.match((await press('Continue', { 'Rate column': 'Column F' })).text, /Total £94\.00/);
+});
+
+test('a file that is no spreadsheet, or none at all, is refused with the name kept', async () => {
+  const { preview } = await newOffice();
+  const refused = await preview('quotations', ['%PDF-1.7']);
+  assert.match(refused.text, /This is a PDF/);
+  const empty = await (await refused.follow('Another file')).press('Preview');
+  assert.equal(empty.field('File').problem, 'Choose a file to upload.');
+  assert.equal(empty.field('Package').value, 'Ground');
 });
 
 test('the user ticks and names the suppliers of a tabulation, which becomes the bill', async () => {
@@ -84,8 +98,12 @@ test('the user ticks and names the suppliers of a tabulation, which becomes the 
     ticks.map((tick) => tick.hasAttribute('checked')),
     [false, true, true, true],
   );
+  const none = Object.fromEntries(ticks.map((tick) => [tick.getAttribute('name'), undefined]));
+  const refused = await page.press('Update the preview', none);
+  assert.match(refused.text, /Tick at least one supplier/);
+
   const changes = { 'supplier.3': undefined, 'named.1': 'Ash & Sons' };
-  await (await page.press('Update the preview', changes)).press('Import 2 quotations');
+  await (await refused.press('Update the preview', changes)).press('Import 2 quotations');
   const [{ quotations }] = await packages();
   assert.deepEqual(
     quotations.map(({ supplierName, total }) => `${supplierName} ${total}`),

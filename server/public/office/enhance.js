@@ -16,7 +16,8 @@ const working = Object.assign(document.createElement('p'), {
   className: 'working',
   role: 'status',
 });
-let hasUnsavedText = false;
+// A form that is shown again holds text that was never stored.
+let hasUnsavedText = Boolean(document.querySelector('[data-unsaved] ~ * input:not([type])'));
 
 addEventListener('input', ({ target }) => {
   hasUnsavedText ||= target.form?.method === 'post' && target.type === 'text';

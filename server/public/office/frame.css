@@ -233,6 +233,12 @@ h1 {
     padding: 0;
   }
 
+  /* The fading edge says that the row goes on. */
+  .project nav {
+    padding-right: 40px;
+    mask: linear-gradient(to left, transparent, #000 48px);
+  }
+
   .project p {
     display: block;
   }

@@ -67,9 +67,10 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
     await session.update({ notice: null });
 
     const frame = { user, isAdmin, project, home, mayChange, query, notice };
-    const form = { formToken, formKey: typed?.key || randomUUID(), error: refusal?.body };
+    const guard = { token: formToken, key: typed?.key || randomUUID(), isUnsaved: Boolean(typed) };
+    const form = { guard, values: typed, error: refusal?.body };
     const write = numberWriter(locale, content.currency ?? project?.currency);
-    const data = { ...frame, ...form, write, pageLinks, queryString, values: typed, ...content };
+    const data = { ...frame, ...form, write, pageLinks, queryString, ...content };
     sendPage(response, `office/${view}`, data, refusal?.status);
   }
 

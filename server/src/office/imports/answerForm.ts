@@ -26,6 +26,8 @@ interface Trial {
   reading?: ImportReading;
   candidates?: SupplierColumn[];
   question?: ImportQuestion;
+  /** The columns of a file that was refused at a row, perhaps for one taken wrongly. */
+  letters?: string[];
 }
 
 const asChoice = (value: string): Choice => [value, value];
@@ -39,13 +41,15 @@ function list(name: string, label: string, choices: Choice[], given?: string, fo
   return { name, label, options: [automatic, ...own, ...others] };
 }
 
-function readingLists(fields: readonly ImportField[], answers: Answers, reading?: ImportReading) {
-  const { sheet, decimal, dateOrder } = answers.options;
+function readingLists(fields: readonly ImportField[], answers: Answers, trial: Trial) {
+  const { reading, letters = [] } = trial;
+  const { sheet, decimal, dateOrder, supplierName } = answers.options;
   const { tables = [], sheets = [] } = reading ?? {};
   const [table] = tables;
   const sheetChoices: Choice[] = [...sheets.map(asChoice), [ALL_SHEETS, 'Every sheet']];
   const sheetRead = tables.length > 1 ? ALL_SHEETS : (table?.sheet ?? undefined);
-  const headings: Choice[] = [...(table?.headings ?? []).map(asChoice), [NO_COLUMN, 'None']];
+  const columns = table?.headings ?? letters.map((letter) => `Column ${letter}`);
+  const headings: Choice[] = [...columns.map(asChoice), [NO_COLUMN, 'None']];
 
   const columnList = (field: ImportField) => {
     const label = IMPORT_FIELD_NAMES[field].replace(/^./, (first) => first.toUpperCase());
@@ -55,9 +59,10 @@ function readingLists(fields: readonly ImportField[], answers: Answers, reading?
   // A file that was refused has no reading, but each answer given so far can be taken back.
   return [
     sheets.length > 1 || sheet ? [list('sheet', 'Sheet', sheetChoices, sheet, sheetRead)] : [],
-    fields.filter((field) => table || answers.columns[field]).map(columnList),
+    fields.filter((field) => columns.length > 0 || answers.columns[field]).map(columnList),
     table || decimal ? [list('decimal', 'Decimal mark', MARKS, decimal, reading?.decimal)] : [],
     dateOrder ? [list('dateOrder', 'Dates', DATE_ORDERS, dateOrder)] : [],
+    supplierName && !table ? [{ name: 'supplierName', label: 'Supplier' }] : [],
   ].flat();
 }
 
@@ -82,7 +87,7 @@ function questionField({ option, field, prompt, choices }: ImportQuestion) {
 /** The fields with which a user answers the importer, or overrules it, and what they hold. */
 export function answerForm(fields: readonly ImportField[], answers: Answers, trial: Trial) {
   const asked = trial.question && questionField(trial.question);
-  const lists = readingLists(fields, answers, trial.reading);
+  const lists = readingLists(fields, answers, trial);
   const ticks = supplierTicks(answers, trial);
 
   const values: Texts = { ...answers.options, previewed: fingerprint(answers) };

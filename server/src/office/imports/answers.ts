@@ -1,6 +1,7 @@
 import { IMPORT_FIELD_NAMES } from '@quoin/contract/imports';
 import { stringify } from 'safe-stable-stringify';
 import { hashSecret } from '../../auth/secrets';
+import { refused } from '../../http/errors';
 import type { Texts } from '../forms';
 
 export interface Supplier {
@@ -48,6 +49,7 @@ export function readAnswers(typed: Texts, earlier = NO_ANSWERS): Answers {
   const fields = Object.keys(IMPORT_FIELD_NAMES);
   const columns = updated(earlier.columns, fields, (field) => typed[columnField(field)]);
   const suppliers = tickedSuppliers(typed);
+  if (typed.suppliersShown && suppliers.length === 0) throw refused('Tick at least one supplier.');
   return typed.suppliersShown && typed.suppliersShown !== fingerprint(suppliers)
     ? { options: { ...options, supplierName: undefined }, columns, suppliers }
     : { options, columns, suppliers: earlier.suppliers };

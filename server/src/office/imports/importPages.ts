@@ -1,11 +1,13 @@
+import { posix } from 'node:path';
 import { importQuestionSchema, type ImportField, type ImportReport } from '@quoin/contract/imports';
 import { Router } from 'express';
 import { ApiError } from '../../http/errors';
 import type { Route } from '../../http/route';
 import { IMPORT_LIMITS, MEGABYTE } from '../../imports/limits';
 import type { Spot } from '../../imports/refusals';
-import { page, type Audience, type Outcome } from '../page';
 import type { StagedFile } from '../models';
+import { page, type Audience, type Outcome } from '../page';
+import { queryString } from '../paging';
 import type { Visit } from '../visit';
 import { answerForm } from './answerForm';
 import { fingerprint, readAnswers, toImportFields } from './answers';
@@ -52,7 +54,11 @@ export function importPages<Admitted extends Visit, Report extends ImportReport>
       const { data: question } = importQuestionSchema.safeParse(error.details.question);
       const { path } = fileOf(visit.services.settings, staged);
       const excerpt = await readExcerpt(path, error.details as Spot);
-      const form = answerForm(kind.fields, staged.answers, { question });
+      const form = answerForm(
+        kind.fields,
+        staged.answers,
+        question ? { question } : { letters: excerpt?.letters },
+      );
       // The message ends by listing the choices, for callers that have no page to show them on.
       const cause = error.message.replace(/^(.+[.?]) Choose .+$/s, '$1');
       return { ...form, excerpt, ...(question ? { question, cause } : { error: error.body }) };
@@ -82,7 +88,8 @@ export function importPages<Admitted extends Visit, Report extends ImportReport>
     async load(visit) {
       const staged = await findStagedFile(visit);
       const trial = staged.importedTo ? {} : await dryRun(visit, staged);
-      const restart = visit.address.slice(0, visit.address.lastIndexOf('/'));
+      const { name, packageName } = staged.answers.options;
+      const restart = posix.dirname(visit.address) + queryString({ name, packageName });
       return { ...(await kind.load(visit)), ...trial, staged, restart };
     },
     async submit(visit, typed) {

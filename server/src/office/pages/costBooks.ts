@@ -1,4 +1,5 @@
 import {
+  getBookItems,
   getCostBook,
   getCostBooks,
   getCostImports,
@@ -8,7 +9,6 @@ import {
   postCostImport,
 } from '../../costs/routes';
 import { administrators, members, PROJECT } from '../audiences';
-import { listBookItems } from '../bookItems';
 import { CURRENCIES } from '../currencies';
 import { importPages } from '../imports/importPages';
 import { numberWriter } from '../numbers';
@@ -48,7 +48,7 @@ export const costBook = page({
   view: 'costBook',
   load: async (visit) => ({
     ...aboutBook(visit),
-    list: await listBookItems(visit.book.id, visit.query),
+    list: await visit.call(getBookItems, visit.book.id, { query: visit.query }),
   }),
 });
 

@@ -2,7 +2,7 @@ import { idField } from '@quoin/contract/common';
 import { writeForTyping } from '@quoin/contract/decimalText';
 import { padRate } from '@quoin/contract/rates';
 import { Op } from 'sequelize';
-import { refusedField } from '../../http/errors';
+import { refused, refusedField } from '../../http/errors';
 import { getBoqRows } from '../../procurement/billRoutes';
 import { BoqRow } from '../../procurement/models';
 import { isSameName } from '../../procurement/names';
@@ -90,6 +90,7 @@ export const typedQuotation = page({
   async submit(visit, typed) {
     if (typed.cursor !== undefined) return undefined;
     const rows = await findRows(visit, pricedRowIds(typed));
+    if (rows.length === 0) throw refused('Type a rate for at least one row.');
     const gone = rows.find(({ removed }) => removed);
     if (gone) {
       throw refusedField(rateField(gone.id), `Row ${gone.ref} has left its bill. Clear its rate.`);
