@@ -26,12 +26,15 @@ export async function openSignIn(serverUrl: string, query = {}) {
     code_challenge: createHash('sha256').update(verifier).digest('base64url'),
     ...query,
   });
+  const tokenRequest = ({ headers }: { headers: Headers }, codeVerifier = verifier) => ({
+    code: new URL(headers.get('Location')).searchParams.get('code'),
+    codeVerifier,
+  });
   return {
     ...(await readPage(await fetch(`${serverUrl}/auth/sign-in?${search}`))),
+    tokenRequest,
     /** Exchanges the code in the final redirect for tokens. */
-    redeem({ headers }: { headers: Headers }, codeVerifier = verifier) {
-      const code = new URL(headers.get('Location')).searchParams.get('code');
-      return send('POST', `${serverUrl}/auth/token`, { code, codeVerifier });
-    },
+    redeem: (...redirect: Parameters<typeof tokenRequest>) =>
+      send('POST', `${serverUrl}/auth/token`, tokenRequest(...redirect)),
   };
 }

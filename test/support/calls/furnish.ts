@@ -1,0 +1,141 @@
+import type { ApiClient } from '../../../dev/apiClient';
+import type { BookRow } from '../costBooks';
+import { startEstimating } from '../estimates';
+import { photoForm, plain } from '../photos';
+import { accepting, buyingOffice, longBill } from '../procurement';
+import { unique, type TestServer } from '../testServer';
+
+/** How many of each thing a busy project has. */
+const USUAL = {
+  projects: 20,
+  members: 20,
+  calculations: 30,
+  revisions: 10,
+  costItems: 1000,
+  estimates: 15,
+  estimateLines: 40,
+  billRows: 1000,
+  packages: 8,
+  packageLines: 40,
+  budgetLines: 40,
+  orders: 40,
+  expenses: 150,
+  photos: 10,
+  questions: 10,
+};
+
+export type Counts = typeof USUAL;
+
+/** Makes an rc-beam fail in a way that more bars mend. */
+export const OVERLOADED = { gk: 24, qk: 16 };
+
+export const SMALL_JPEG = new Uint8Array(await plain(64, 48).jpeg().toBuffer());
+
+export function usualTimes(scale: number) {
+  const scaled = Object.entries(USUAL).map(([name, count]) => [name, Math.ceil(count * scale)]);
+  return Object.fromEntries(scaled) as Counts;
+}
+
+export function listOf<Item>(length: number, make: (index: number) => Item) {
+  return Array.from({ length }, (_, index) => make(index));
+}
+
+async function repeat<Item>(count: number, make: (index: number) => Promise<Item>) {
+  const made: Item[] = [];
+  while (made.length < count) made.push(await make(made.length));
+  return made;
+}
+
+export type Furnished = Awaited<ReturnType<typeof furnishProject>>;
+
+/** A project with every kind of record, and ways to add more. Its administrator is no member. */
+export async function furnishProject(server: TestServer, counts = usualTimes(0.01)) {
+  const book = listOf(counts.costItems, (n): BookRow => [`C${n}`, `Concrete kerb, type ${n}`]);
+  const team = await startEstimating(await server.newProject(), book);
+  const { admin, approver } = team;
+  const office = buyingOffice({ ...team, admin: approver });
+  const { path } = office;
+  await approver.delete(`${path}/members/${admin.user.id}`);
+  const rows = await office.importBill(longBill(counts.billRows));
+  const costCode = (n: number) => `${100 + (n % counts.budgetLines)}`;
+
+  const bodies = {
+    project: () => ({ code: unique(), name: 'Mill Lane Depot', currency: 'GBP' }),
+    calculation: () => ({ title: 'Transfer beam', type: 'rc-beam', inputs: OVERLOADED }),
+    revision: (baseVersion: number) => ({ inputs: OVERLOADED, note: 'Checked', baseVersion }),
+    estimate: () => team.request(listOf(counts.estimateLines, (n) => team.line(`C${n}`, '2.5'))),
+    quotation: (packageName = unique(), supplierName = 'Ash') => ({
+      packageName,
+      supplierName,
+      lines: listOf(counts.packageLines, (n) => ({
+        boqRef: rows[n].ref,
+        rate: `${supplierName.length + (n % 7)}.25`,
+      })),
+    }),
+    budget: () => ({
+      lines: listOf(counts.budgetLines, (n) => ({
+        costCode: costCode(n),
+        name: `Trade ${n}`,
+        budget: '90000.00',
+      })),
+    }),
+    order: (n = 0) => ({ costCode: costCode(n), supplierName: 'Ash', amount: '600.00' }),
+    expense: (n = 0) => ({ costCode: costCode(n), description: 'Skip hire', amount: '30.00' }),
+    question: (contextId: string) => ({
+      contextType: 'calculation',
+      contextId,
+      question: 'make-it-pass',
+    }),
+  };
+
+  const add = {
+    member: () => server.addMember(team.project.id, 'viewer', 'Noor Haddad'),
+    calculation: () => approver.post(`${path}/calculations`, bodies.calculation()),
+    order: (n = 0) => approver.post(`${path}/purchase-orders`, bodies.order(n)),
+    expense: (n = 0) => approver.post(`${path}/expenses`, bodies.expense(n)),
+    photo: (by: ApiClient) => by.post(`${path}/attachments`, photoForm(SMALL_JPEG)),
+    proposal: (by: ApiClient) => by.post('/assistant/messages', bodies.question(calculation.id)),
+
+    /** Gives the rows of a new bill. */
+    async bill(length = 1) {
+      const lines = listOf(length, () => `X${unique()},Site hoarding,10,m,5.00,50.00`);
+      const { body } = await office.sendBill(lines, { name: unique() });
+      return office.rows(`billId=${body.billId}`);
+    },
+
+    async package(suppliers = ['Ash', 'Birch']) {
+      const name = `Kerbs ${unique()}`;
+      const [{ packageId }] = await repeat(suppliers.length, (n) =>
+        approver.post(`${path}/quotations`, bodies.quotation(name, suppliers[n])),
+      );
+      return approver.get(`/packages/${packageId}`);
+    },
+
+    /** Gives the winning quotation of a new package. */
+    async award() {
+      const { quotations, version } = await add.package();
+      await approver.post(`/quotations/${quotations[0].id}/decision`, accepting(version));
+      return quotations[0];
+    },
+  };
+
+  const [calculation] = await repeat(counts.calculations, add.calculation);
+  const [[estimate], [offers], [photo]] = await Promise.all([
+    repeat(counts.estimates, () => approver.post('/estimates', bodies.estimate())),
+    repeat(counts.packages, () => add.package(['Ash', 'Birch', 'Chestnut'])),
+    repeat(counts.photos, () => add.photo(approver)),
+    repeat(counts.revisions, (n) =>
+      approver.post(`/calculations/${calculation.id}/revisions`, bodies.revision(n + 1)),
+    ),
+    repeat(counts.projects, () => admin.post('/projects', bodies.project())),
+    repeat(counts.members, add.member),
+    repeat(counts.orders, add.order),
+    repeat(counts.expenses, add.expense),
+    repeat(counts.questions, () => add.proposal(approver)),
+    approver.put(`${path}/budget`, bodies.budget()),
+  ]);
+
+  const project = await approver.get(path);
+  const records = { project, calculation, estimate, rows, package: offers, photo };
+  return { ...team, ...records, server, counts, bodies, add };
+}

@@ -1,0 +1,218 @@
+import { fileForm } from '../../../dev/apiClient';
+import { costBookForm } from '../costBooks';
+import { photoForm } from '../photos';
+import { acceptanceOf, accepting, BILL_HEADER } from '../procurement';
+import { openSignIn } from '../signInForms';
+import { unique } from '../testServer';
+import {
+  ADMINS,
+  ANYONE,
+  APPROVERS,
+  EDITORS,
+  MEMBERS,
+  read,
+  session,
+  SIGNED_IN,
+  write,
+  type Call,
+  type Prepare,
+} from './call';
+import { OVERLOADED, SMALL_JPEG, type Furnished } from './furnish';
+
+const inProject =
+  (body?: (site: Furnished) => unknown): Prepare =>
+  async (site) => ({ id: site.project.id, body: await body?.(site) });
+
+// The phone asks for whole lists.
+const WHOLE = { limit: '1000' };
+const list: Prepare = () => ({ query: WHOLE });
+const projectList: Prepare = ({ project }) => ({ id: project.id, query: WHOLE });
+const book: Prepare = ({ project }) => ({ id: project.costBookId });
+const revision: Prepare = ({ calculation }) => ({ id: calculation.id, number: 1 });
+const estimate: Prepare = (site) => site.estimate;
+const PREVIEW = { inputs: OVERLOADED };
+const SOLVE = { inputs: OVERLOADED, vary: 'barCount' };
+
+const newSession: Prepare = async ({ server, viewer }) => ({
+  body: { refreshToken: (await server.signIn(viewer.user.email)).tokens.refreshToken },
+});
+
+const newGrant: Prepare = async ({ server, viewer: { user } }) => {
+  const page = await openSignIn(server.url);
+  const codePage = await page.submit({ email: user.email });
+  const redirect = await codePage.submit({ code: server.mail.latestCode(user.email) });
+  return { body: page.tokenRequest(redirect) };
+};
+
+function tabulation({ bodies }: Furnished) {
+  const { lines, ...names } = bodies.quotation();
+  const rows = lines.map(({ boqRef, rate }) => `${boqRef},${rate}`);
+  return fileForm('rates.csv', ['Ref,Rate', ...rows].join('\n'), names);
+}
+
+/**
+ * Every call of the API, who may make it, and a sample of it. It is written from the product's
+ * rules and never derived from the routes, so that a route that lets in too many fails its test.
+ */
+export const CALLS: Record<string, Call> = {
+  'POST /auth/token': session(ANYONE, newGrant),
+  'POST /auth/refresh': session(ANYONE, newSession),
+  'POST /auth/sign-out': session(ANYONE, newSession),
+  'GET /me': read(SIGNED_IN),
+
+  'GET /projects': read(SIGNED_IN, list),
+  'POST /projects': write(ADMINS, ({ bodies }) => ({ body: bodies.project() })),
+  'GET /projects/:id': read(MEMBERS, inProject()),
+  'PATCH /projects/:id': write(
+    APPROVERS,
+    inProject(() => ({ name: unique() })),
+  ),
+  'GET /projects/:id/members': read(MEMBERS, projectList),
+  'PUT /projects/:id/members': write(
+    APPROVERS,
+    inProject(() => ({ email: `${unique()}@firm.test`, role: 'editor' })),
+  ),
+  'DELETE /projects/:id/members/:userId': write(APPROVERS, async ({ project, add }) => ({
+    id: project.id,
+    userId: (await add.member()).user.id,
+  })),
+
+  'GET /calculation-types': read(SIGNED_IN),
+  'POST /calculation-types/:type/preview': read(SIGNED_IN, () => ({
+    type: 'rc-beam',
+    body: PREVIEW,
+  })),
+  'POST /calculation-types/:type/solve': read(SIGNED_IN, () => ({ type: 'rc-beam', body: SOLVE })),
+  'GET /projects/:id/calculations': read(MEMBERS, projectList),
+  'POST /projects/:id/calculations': write(
+    EDITORS,
+    inProject(({ bodies }) => bodies.calculation()),
+  ),
+  'GET /calculations/:id': read(MEMBERS, revision),
+  'GET /calculations/:id/revisions': read(MEMBERS, ({ calculation: { id } }) => ({
+    id,
+    query: { limit: '20' },
+  })),
+  'GET /calculations/:id/revisions/:number': read(MEMBERS, revision),
+  'GET /calculations/:id/revisions/:number/report.pdf': read(MEMBERS, revision),
+  'POST /calculations/:id/revisions': write(EDITORS, async ({ add, bodies }) => ({
+    id: (await add.calculation()).id,
+    body: bodies.revision(1),
+  })),
+  'POST /calculations/:id/preview': read(MEMBERS, ({ calculation: { id } }) => ({
+    id,
+    body: PREVIEW,
+  })),
+  'POST /calculations/:id/solve': read(MEMBERS, ({ calculation: { id } }) => ({ id, body: SOLVE })),
+
+  'GET /cost-books': read(ADMINS, list),
+  'POST /cost-books': write(ADMINS, () => ({ body: { name: unique(), currency: 'GBP' } })),
+  'GET /cost-books/:id': read(ADMINS, book),
+  'GET /cost-books/:id/items': read(ADMINS, book),
+  'GET /cost-books/:id/imports': read(ADMINS, book),
+  'POST /cost-books/:id/imports': write(ADMINS, ({ project }) => ({
+    id: project.costBookId,
+    body: costBookForm([[`N${unique()}`, 'Granite kerb']]),
+  })),
+  'GET /projects/:id/cost-books': read(APPROVERS, projectList),
+  'GET /projects/:id/cost-book': read(MEMBERS, inProject()),
+  'GET /projects/:id/cost-items': read(MEMBERS, ({ project: { id } }) => ({
+    id,
+    query: { q: 'kerb' },
+  })),
+
+  'GET /projects/:id/estimates': read(MEMBERS, projectList),
+  'POST /estimates': write(EDITORS, ({ bodies }) => ({ body: bodies.estimate() })),
+  'POST /estimates/preview': read(MEMBERS, ({ bodies }) => ({ body: bodies.estimate() })),
+  'GET /estimates/:id': read(MEMBERS, estimate),
+  'GET /estimates/:id/export.pdf': read(MEMBERS, estimate),
+  'GET /estimates/:id/export.xlsx': read(MEMBERS, estimate),
+
+  'POST /projects/:id/boq-imports': write(
+    APPROVERS,
+    inProject(() => fileForm(`${unique()}.csv`, `${BILL_HEADER}\nX${unique()},Fencing,2,m,5,10`)),
+  ),
+  'GET /projects/:id/bills': read(MEMBERS, projectList),
+  'POST /bills/:id/withdraw': write(APPROVERS, async ({ add }) => ({
+    id: (await add.bill())[0].billId,
+  })),
+  'GET /projects/:id/boq-rows': read(MEMBERS, projectList),
+  'GET /projects/:id/boq-summary': read(MEMBERS, inProject()),
+  'POST /boq-rows/:id/decision': write(APPROVERS, async ({ add }) => {
+    const [{ id, version }] = await add.bill();
+    return { id, body: accepting(version) };
+  }),
+  'POST /projects/:id/boq-acceptances': write(
+    APPROVERS,
+    inProject(async ({ add }) => acceptanceOf(await add.bill(2))),
+  ),
+  'POST /boq-rows/:id/reopen': write(APPROVERS, async ({ add, approver }) => {
+    const [{ id, version }] = await add.bill();
+    return approver.post(`/boq-rows/${id}/decision`, accepting(version));
+  }),
+  'GET /projects/:id/corrections': read(MEMBERS, projectList),
+
+  'GET /projects/:id/packages': read(MEMBERS, projectList),
+  'GET /packages/:id': read(MEMBERS, (site) => site.package),
+  'POST /projects/:id/quotations': write(
+    APPROVERS,
+    inProject(({ bodies }) => bodies.quotation()),
+  ),
+  'POST /projects/:id/quotation-imports': write(APPROVERS, inProject(tabulation)),
+  'POST /quotations/:id/decision': write(APPROVERS, async ({ add }) => {
+    const { quotations, version } = await add.package();
+    return { id: quotations[0].id, body: accepting(version) };
+  }),
+  'POST /quotations/:id/withdraw': write(
+    APPROVERS,
+    async ({ add }) => (await add.package()).quotations[0],
+  ),
+  'POST /packages/:id/reopen': write(APPROVERS, async ({ add }) => ({
+    id: (await add.award()).packageId,
+  })),
+  'POST /packages/:id/withdraw': write(APPROVERS, ({ add }) => add.package()),
+
+  'GET /projects/:id/budget': read(MEMBERS, inProject()),
+  'PUT /projects/:id/budget': write(
+    APPROVERS,
+    inProject(({ bodies }) => bodies.budget()),
+  ),
+  'GET /projects/:id/purchase-orders': read(MEMBERS, projectList),
+  'POST /projects/:id/purchase-orders': write(
+    APPROVERS,
+    inProject(({ bodies }) => bodies.order()),
+  ),
+  'POST /quotations/:id/purchase-order': write(APPROVERS, async ({ add }) => ({
+    id: (await add.award()).id,
+    body: { costCode: '100' },
+  })),
+  'POST /purchase-orders/:id/close': write(APPROVERS, ({ add }) => add.order()),
+  'POST /purchase-orders/:id/void': write(APPROVERS, ({ add }) => add.order()),
+  'GET /projects/:id/expenses': read(MEMBERS, projectList),
+  'POST /projects/:id/expenses': write(
+    APPROVERS,
+    inProject(({ bodies }) => bodies.expense()),
+  ),
+  'POST /expenses/:id/void': write(APPROVERS, ({ add }) => add.expense()),
+
+  'GET /projects/:id/attachments': read(MEMBERS, projectList),
+  'POST /projects/:id/attachments': write(
+    EDITORS,
+    inProject(() => photoForm(SMALL_JPEG)),
+  ),
+  'GET /attachments/:id/image': read(MEMBERS, ({ photo }) => photo),
+  'DELETE /attachments/:id': write(EDITORS, ({ add }, caller) => add.photo(caller), 403),
+
+  'GET /assistant': read(SIGNED_IN),
+  'GET /assistant/messages': read(MEMBERS, ({ calculation }) => ({
+    query: { contextType: 'calculation', contextId: calculation.id },
+  })),
+  'POST /assistant/messages': write(MEMBERS, ({ bodies, calculation }) => ({
+    body: bodies.question(calculation.id),
+  })),
+  'POST /assistant/messages/:id/discard': write(
+    MEMBERS,
+    ({ add }, caller) => add.proposal(caller),
+    404,
+  ),
+};
