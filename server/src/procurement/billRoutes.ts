@@ -13,6 +13,7 @@ import { parse } from '../http/errors';
 import { route } from '../http/route';
 import { IMPORT_LIMITS } from '../imports/limits';
 import { readBill } from '../imports/readBill';
+import { importInTurn } from '../imports/turns';
 import { member } from '../projects/access';
 import { planBill, reportBill, storeBill } from './billImport';
 import { listBills, summariseBills, withdrawBill } from './bills';
@@ -78,13 +79,14 @@ export const postBoqImport = route({
   upload: { maxBytes: IMPORT_LIMITS.bytes },
   body: billImportSchema,
   reply: billImportReportSchema,
-  async handle(call) {
-    const { body, file } = call;
-    const name = body.name || parse(billImportSchema, { name: file.name }).name || 'Bill';
-    const bill = await readBill(file.path, body);
-    if (body.dryRun) return reportBill(await planBill(scopeOf(call), name, bill));
-    return storeAlone(call, async (scope) => storeBill(scope, await planBill(scope, name, bill)));
-  },
+  handle: (call) =>
+    importInTurn(call.file, async () => {
+      const { body, file } = call;
+      const name = body.name || parse(billImportSchema, { name: file.name }).name || 'Bill';
+      const bill = await readBill(file.path, body);
+      if (body.dryRun) return reportBill(await planBill(scopeOf(call), name, bill));
+      return storeAlone(call, async (scope) => storeBill(scope, await planBill(scope, name, bill)));
+    }),
 });
 
 export const getBills = route({

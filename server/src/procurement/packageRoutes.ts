@@ -9,6 +9,7 @@ import {
 } from '@quoin/contract/quotations';
 import { route } from '../http/route';
 import { IMPORT_LIMITS } from '../imports/limits';
+import { importInTurn } from '../imports/turns';
 import { member } from '../projects/access';
 import { decideQuotation, reopenPackage, withdrawPackage, withdrawQuotation } from './awards';
 import { Package, Quotation } from './models';
@@ -55,11 +56,12 @@ export const postQuotationImport = route({
   upload: { maxBytes: IMPORT_LIMITS.bytes },
   body: quotationImportSchema,
   reply: quotationImportReportSchema,
-  async handle(call) {
-    const upload = await readUpload(scopeOf(call), call.file.path, call.body);
-    if (call.body.dryRun) return (await planImport(scopeOf(call), upload)).report;
-    return storeAlone(call, (scope) => importQuotations(scope, upload));
-  },
+  handle: (call) =>
+    importInTurn(call.file, async () => {
+      const upload = await readUpload(scopeOf(call), call.file.path, call.body);
+      if (call.body.dryRun) return (await planImport(scopeOf(call), upload)).report;
+      return storeAlone(call, (scope) => importQuotations(scope, upload));
+    }),
 });
 
 export const postQuotationDecision = route({
