@@ -1,12 +1,10 @@
 import axios from 'axios';
 import assert from 'node:assert/strict';
 import { after, test, type TestContext } from 'node:test';
-import { profileText } from '@/auth/profile';
 import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
 import { withChanges } from '@/procurement/heldRows';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
 import { boqOverviewQuery, boqRowsQuery } from '@/services/boq';
-import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
 import { BILL, buyingOffice, longBill, rejecting } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 import { createFakeClock } from './support/fakeClock';
@@ -33,12 +31,7 @@ async function setUp(t: TestContext, bill = BILL) {
     },
   });
   t.after(phone.kill);
-  const { user, refreshToken } = team.approver.tokens;
-  await phone.storage.set(
-    PROFILE_KEY,
-    profileText({ user, biometricsEnabled: false, standing: 'active' }),
-  );
-  await phone.secrets.set(REFRESH_TOKEN_SECRET, refreshToken);
+  await phone.holdSession(team.approver.tokens);
   await phone.start();
 
   return {

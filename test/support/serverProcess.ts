@@ -54,6 +54,10 @@ export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 }
       return peak;
     },
 
+    /** A frozen copy keeps its connections open and silent, as one whose machine has died does. */
+    freeze: () => child.kill('SIGSTOP'),
+    thaw: () => child.kill('SIGCONT'),
+
     /** Gives the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

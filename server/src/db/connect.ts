@@ -2,12 +2,27 @@ import { Sequelize } from 'sequelize';
 import { describeError } from '../logger';
 import { SettingError, type Settings } from '../settings';
 
+/** Far longer than any write pauses between two statements. */
+const SILENCE_MS = 60_000;
+
+/** A copy whose machine dies closes no connection. These have PostgreSQL free its locks anyway. */
+const ABANDONMENT = {
+  idle_in_transaction_session_timeout: SILENCE_MS,
+  // A session that is in the middle of a statement or of its results does not count as idle.
+  options: `-c tcp_user_timeout=${SILENCE_MS} -c tcp_keepalives_idle=20 -c tcp_keepalives_interval=10`,
+};
+
 export async function connect({ databaseUrl, databasePoolSize }: Settings) {
   const db = new Sequelize(databaseUrl, {
     logging: false,
     pool: { max: databasePoolSize },
     define: { underscored: true, timestamps: false },
-    dialectOptions: { application_name: 'quoin', keepAlive: true, connectionTimeoutMillis: 10_000 },
+    dialectOptions: {
+      application_name: 'quoin',
+      keepAlive: true,
+      connectionTimeoutMillis: 10_000,
+      ...ABANDONMENT,
+    },
   });
   try {
     await db.authenticate();

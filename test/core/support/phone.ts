@@ -1,9 +1,12 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { createHash, randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import type { Tokens } from '@quoin/contract/accounts';
+import { profileText } from '@/auth/profile';
 import { systemClock, type Clock } from '@/services/clock';
 import { startCore, type Core } from '@/services/core';
 import type { BiometricResult, Device, SharedFile } from '@/services/device/device';
+import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
 import { createMemoryCamera, createMemoryDisk } from './memoryDisk';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -119,6 +122,13 @@ export function createPhone({
     },
     get items() {
       return phone.workspace.queue.store.getState().items;
+    },
+
+    /** Stores a session as signing in does, for the next start to find. */
+    async holdSession({ user, refreshToken }: Pick<Tokens, 'user' | 'refreshToken'>) {
+      const profile = profileText({ user, biometricsEnabled: false, standing: 'active' });
+      await phone.storage.set(PROFILE_KEY, profile);
+      await phone.secrets.set(REFRESH_TOKEN_SECRET, refreshToken);
     },
 
     kill() {
