@@ -63,7 +63,6 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
   }
   const note = (id: string, facts: Partial<WaitingPhoto>) =>
     change((all) => all.map((photo) => (photo.id === id ? { ...photo, ...facts } : photo)));
-  const drop = (id: string) => change((all) => all.filter((photo) => photo.id !== id));
 
   async function prepare(shot: Shot) {
     let problem = await prepareUpload(shot, folder, camera);
@@ -161,8 +160,8 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
           ? await enqueue(projectId, { id, category, caption, takenAt })
           : MESSAGES.queueFull;
       if (problem) note(id, { problem });
-      else drop(id);
     }
+    change((all) => all.filter(({ id }) => !isQueued(id)));
     return waitingIn(projectId).length;
   }
 
@@ -180,7 +179,7 @@ export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, 
       whileOpen(async () => {
         await folder.remove(uploadName(shot));
         await folder.remove(originalName(shot));
-        drop(shot.id);
+        change((all) => all.filter(({ id }) => id !== shot.id));
       }),
 
     async close() {

@@ -9,6 +9,9 @@ import { useWorkspace } from './CoreProvider';
 import { photosQuery } from './photos';
 import { useLive, useStored } from './useStored';
 
+/** Long enough for a tile to change places. A file that stays out of sight may be dropped. */
+const ADDRESS_KEPT_MS = 2000;
+
 /** A project's photos, with those still in the queue among them. */
 export function usePhotos(projectId: string) {
   const { user } = useWorkspace();
@@ -29,8 +32,8 @@ export function usePhotoImage(photo: Photo, size: ImageSize, { enabled = true } 
     (_api, signal) => images.uri(photo, size, signal),
     {
       enabled,
-      // A file that is out of sight may be dropped, so its address is not remembered.
-      gcTime: 0,
+      staleTime: Infinity,
+      gcTime: ADDRESS_KEPT_MS,
       placeholderData: (uri, earlier) => (earlier?.queryKey.includes(photo.id) ? uri : undefined),
     },
   );

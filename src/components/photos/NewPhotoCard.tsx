@@ -24,7 +24,7 @@ interface NewPhotoCardProps {
 }
 
 export function NewPhotoCard({
-  photo: { uri, problem, takenAt },
+  photo: { id, uri, problem, takenAt },
   place,
   caption,
   error,
@@ -40,7 +40,15 @@ export function NewPhotoCard({
   const time = <Text variant="caption">Taken {formatDateTime(takenAt)}</Text>;
   const picture = (
     <View style={[styles.picture, place !== undefined && styles.small]}>
-      {uri && <FileImage accessible uri={uri} alt={`New ${name}`} contentFit="contain" />}
+      {uri && (
+        <FileImage
+          accessible
+          uri={uri}
+          alt={`New ${name}`}
+          contentFit="contain"
+          recyclingKey={id}
+        />
+      )}
       {!uri && problem && <Icon name="image-outline" size={32} />}
       {!uri && !problem && (
         <ActivityIndicator aria-label={`Preparing ${name}`} color={palette.accent} />
@@ -59,6 +67,8 @@ export function NewPhotoCard({
       {largeText && time}
       {problem && <Notice tone="danger" message={problem} />}
       <TextField
+        // A recycled card must not carry the focus over to another photo.
+        key={id}
         multiline
         label={place ? `Caption ${place}` : 'Caption'}
         placeholder="What it shows, and where"
@@ -81,6 +91,5 @@ const useStyles = defineStyles((palette) => ({
     overflow: 'hidden',
     backgroundColor: palette.inset,
   },
-  // An image is decoded at the size shown, and fifty at full width would take over 100 MB.
   small: { width: '40%' },
 }));

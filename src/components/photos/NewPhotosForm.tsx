@@ -11,8 +11,8 @@ import type { useDraft } from '@/services/useDraft';
 import { Button } from '../Button';
 import { confirm } from '../dialogs/dialogs';
 import { FieldFrame } from '../FieldFrame';
+import { ListBody } from '../ListBody';
 import { Notice } from '../Notice';
-import { ScrollBody } from '../ScrollBody';
 import { Segments } from '../Segments';
 import { Text } from '../Text';
 import { toast } from '../Toast';
@@ -85,8 +85,51 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
     );
   }
 
+  function renderCard({ item: photo, index }: { item: WaitingPhoto; index: number }) {
+    return (
+      <NewPhotoCard
+        key={photo.id}
+        photo={photo}
+        place={hasSeveral ? `${index + 1} of ${photos.length}` : undefined}
+        caption={captionOf(photo.id)}
+        error={errorOf(photo.id)}
+        onCaption={(caption) => change({ captions: { ...captions, [photo.id]: caption } })}
+        onDiscard={() => discard(photo)}
+      >
+        {hasSeveral && index === 0 && (
+          <Button
+            variant="secondary"
+            label="Copy to empty captions"
+            disabled={!captionOf(photo.id) || photos.every(({ id }) => captionOf(id))}
+            onPress={() =>
+              change({ captions: captionEach((id) => captionOf(id) || captionOf(photo.id)) })
+            }
+          />
+        )}
+      </NewPhotoCard>
+    );
+  }
+
   return (
-    <ScrollBody
+    <ListBody
+      spaced
+      data={photos}
+      renderItem={renderCard}
+      keyExtractor={({ id }) => id}
+      header={
+        <>
+          {project && <Text tone="neutral">For {project.name}</Text>}
+          {draft.problem && <Notice tone="danger" message={draft.problem} />}
+          <FieldFrame label="Category">
+            <Segments
+              label="Category"
+              options={CATEGORY_OPTIONS}
+              value={category}
+              onChange={(chosen) => change({ category: chosen })}
+            />
+          </FieldFrame>
+        </>
+      }
       footer={
         <Button
           label={hasSeveral ? `Save ${photos.length} photos` : 'Save photo'}
@@ -97,39 +140,6 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
           onPress={add}
         />
       }
-    >
-      {project && <Text tone="neutral">For {project.name}</Text>}
-      {draft.problem && <Notice tone="danger" message={draft.problem} />}
-      <FieldFrame label="Category">
-        <Segments
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          value={category}
-          onChange={(chosen) => change({ category: chosen })}
-        />
-      </FieldFrame>
-      {photos.map((photo, index) => (
-        <NewPhotoCard
-          key={photo.id}
-          photo={photo}
-          place={hasSeveral ? `${index + 1} of ${photos.length}` : undefined}
-          caption={captionOf(photo.id)}
-          error={errorOf(photo.id)}
-          onCaption={(caption) => change({ captions: { ...captions, [photo.id]: caption } })}
-          onDiscard={() => discard(photo)}
-        >
-          {hasSeveral && index === 0 && (
-            <Button
-              variant="secondary"
-              label="Copy to empty captions"
-              disabled={!captionOf(photo.id) || photos.every(({ id }) => captionOf(id))}
-              onPress={() =>
-                change({ captions: captionEach((id) => captionOf(id) || captionOf(photo.id)) })
-              }
-            />
-          )}
-        </NewPhotoCard>
-      ))}
-    </ScrollBody>
+    />
   );
 }

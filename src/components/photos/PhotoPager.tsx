@@ -49,6 +49,7 @@ export function PhotoPager({ photos, index, onTurn }: PhotoPagerProps) {
   return (
     <GestureDetector gesture={gesture}>
       <View
+        testID="photo-frame"
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) =>
           setFrame({ width: layout.width, height: layout.height })

@@ -1,6 +1,6 @@
 import type { Category } from '@quoin/contract/attachments';
 import { hasRole, type Project } from '@quoin/contract/projects';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatDay } from '@/lib/dates';
@@ -34,9 +34,18 @@ function useTileLayout() {
   return { columns, width: room / columns - SPACE.md };
 }
 
+/** Under another screen the grid stands still, or saving fifty photos would lay it out fifty times. */
+function useWhileFocused<Value>(latest: Value) {
+  const isFocused = useIsFocused();
+  const [held, setHeld] = useState(latest);
+  if (isFocused && held !== latest) setHeld(latest);
+  return held;
+}
+
 export function PhotosTab({ project: { id: projectId, myRole } }: { project: Project }) {
   const { cache } = useWorkspace();
-  const { query, photos } = usePhotos(projectId);
+  const { query, photos: latest } = usePhotos(projectId);
+  const photos = useWhileFocused(latest);
   const { columns, width } = useTileLayout();
   const now = useNow();
   const [category, setCategory] = useState<Category>();
