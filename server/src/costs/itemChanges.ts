@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { CostItem } from '@quoin/contract/costs';
 import type { FileCostItem } from '../imports/types';
 import { isChanged, mergeItem } from './mergeItem';
@@ -36,6 +37,8 @@ export async function* findChanges(connection: Connection, book: CostBook, items
   let lastOrdinal: number = book.itemCount;
 
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    // A dry run into an empty book asks the database nothing, and would never give way.
+    await setImmediate();
     const batch = items.slice(start, start + BATCH_SIZE);
     const codes = batch.map(({ code }) => code);
     const known = await findByCodes(connection, book, codes);
