@@ -3,8 +3,8 @@ import type { CostImport as CostImportReply, CostImportReport } from '@quoin/con
 import { Op, type Sequelize } from 'sequelize';
 import { z } from 'zod';
 import { readCursor, toPage } from '../http/paging';
+import { PREVIEW_ROWS } from '../imports/limits';
 import type { CostBookFile } from '../imports/types';
-import { PREVIEW_ROWS } from '../procurement/billImport';
 import { findChanges, saveChanges, type ItemChange } from './itemChanges';
 import { CostBook, CostImport } from './models';
 import { openIndexWriter } from './search/indexWriter';

@@ -20,3 +20,6 @@ export const TEXT_LIMITS = {
   section: 1000,
   description: 10_000,
 } as const;
+
+/** How many of a file's first rows its report shows. */
+export const PREVIEW_ROWS = 20;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { BillImportReport } from '@quoin/contract/boq';
 import { Op } from 'sequelize';
+import { PREVIEW_ROWS } from '../imports/limits';
 import type { BillFile } from '../imports/types';
 import { reviseBill, type BillRow } from './billRevision';
 import { Bill, BoqRow } from './models';
@@ -13,7 +14,6 @@ import type { Scope, WriteScope } from './scope';
 /** Each bill has its own range of positions, wider than any file. */
 const POSITIONS_PER_BILL = 10_000_000;
 const ROWS_PER_INSERT = 5000;
-export const PREVIEW_ROWS = 20;
 const MOST_DIFFERENCES_SHOWN = 200;
 
 /** What importing this file under this name would do. It stores nothing. */

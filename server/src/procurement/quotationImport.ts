@@ -5,12 +5,13 @@ import {
   type QuotationImportReport,
 } from '@quoin/contract/quotations';
 import { ApiError, refused, refusedField } from '../http/errors';
+import { PREVIEW_ROWS } from '../imports/limits';
 import { readBill } from '../imports/readBill';
 import { readQuotations } from '../imports/readQuotations';
 import type { FileQuotationRow, QuotationFile } from '../imports/types';
 import { sumAmounts } from '../money';
 import { matchToHeldBill, matchRows } from './billChoice';
-import { planBill, PREVIEW_ROWS, storeBill } from './billImport';
+import { planBill, storeBill } from './billImport';
 import { amountAt } from './levelling';
 import { Bill } from './models';
 import { planQuotations, storeQuotations } from './quotations';
