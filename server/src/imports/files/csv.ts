@@ -1,25 +1,22 @@
-import { isAscii } from 'node:buffer';
 import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
-import { highest } from '../layout/contents';
 import { headerScore } from '../layout/headings';
 import { IMPORT_LIMITS } from '../limits';
 import { tooLarge } from '../../http/errors';
 import { unreadable } from '../refusals';
 import { type Row, rowCounter, type Sheet, textCell } from './sheet';
 
-/** A file whose only accent is the ² of m² gives little to go on, so common encodings count for more. */
-const COMMONNESS: Record<string, number> = {
-  'UTF-8': 3,
-  'windows-1252': 2,
-  'ISO-8859-1': 2,
-  'UTF-16LE': 3,
-  'UTF-16BE': 3,
+/** Windows-1250 and 1257 are left out: with them, a Western file's m³ is often taken for mł. */
+const DETECTION = {
+  maxBytes: IMPORT_LIMITS.bytes,
+  includeEncodings: `utf-8 utf-16-le utf-16-be cp1251 cp1252 cp1253 cp1254 cp1255 cp1256
+    cp874 cp932 cp949 gb18030 big5hkscs`.split(/\s+/),
 };
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Chunks are 64 kB, so a row that spans this many is a quotation mark left open. */
@@ -28,16 +25,6 @@ const MAX_CHUNKS_IN_ROW = 16;
 const MAX_LINES = 4 * IMPORT_LIMITS.rows;
 const BAD_QUOTES =
   'a quotation mark is not closed, or stands alone inside quoted text. Write " inside a cell as "".';
-
-/** The first chunk that says anything of the encoding: a large file can start as plain ASCII. */
-async function encodingSample(path: string): Promise<Buffer> {
-  let before: Buffer = Buffer.alloc(0);
-  for await (const chunk of createReadStream(path) as AsyncIterable<Buffer>) {
-    if (!isAscii(chunk)) return Buffer.concat([before.subarray(-4096), chunk]);
-    before = chunk;
-  }
-  return before.subarray(-4096);
-}
 
 async function* textChunks(path: string, encoding: string): AsyncGenerator<string> {
   const decoder = iconv.getDecoder(encoding);
@@ -70,12 +57,8 @@ function fieldCell(field: string) {
 }
 
 export async function readCsv(path: string): Promise<Sheet> {
-  const guesses = chardet.analyse(await encodingSample(path));
-  const encoding = highest(
-    guesses,
-    ({ name, confidence }) => confidence * (COMMONNESS[name] ?? 1),
-  )?.name;
-  if (!encoding || !iconv.encodingExists(encoding)) {
+  const { encoding } = chardet.detect(await readFile(path), DETECTION);
+  if (!encoding) {
     throw unreadable('This is not a spreadsheet. Send .xlsx, or CSV saved as UTF-8.');
   }
   const source = Readable.from(textChunks(path, encoding));

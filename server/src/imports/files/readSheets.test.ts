@@ -44,6 +44,20 @@ test('every separator, line ending and encoding gives the same cells', async () 
   }
 });
 
+test('a short file with one sign, or in another script, is read right', async () => {
+  for (const [cell, ...encodings] of [
+    ['m³', 'utf8', 'windows-1252'],
+    ['Rate £12', 'utf8', 'windows-1252'],
+    ['Бетон для фундаментов', 'utf8', 'windows-1251'],
+    ['现浇钢筋混凝土梁', 'utf16', 'gbk'],
+  ]) {
+    for (const encoding of encodings) {
+      const path = fileOf(iconv.encode(`Code,Description\r\nA1,${cell}\r\n`, encoding));
+      assert.deepEqual((await textOf(path))[1], ['A1', cell], encoding);
+    }
+  }
+});
+
 test('an accent that first appears late in a large file is read right', async () => {
   const text = `Code,Description,Unit,Rate\r\n${'A1,"Render to the walls",m,5\r\n'.repeat(8000)}B,Façade,m²,6`;
   for (const encoding of ['utf8', 'windows-1252']) {
