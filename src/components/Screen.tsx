@@ -51,12 +51,14 @@ export function Screen({
   const sides = { paddingHorizontal: useGutter() };
   const offset = useSharedValue(0);
   const [titleHeight, setTitleHeight] = useState<number>(SIZE.target);
+  const [headingHeight, setHeadingHeight] = useState<number>(SIZE.target);
   const [pinnedHeight, setPinnedHeight] = useState<number>(SIZE.target);
   const [isCollapsed, setCollapsed] = useState(false);
   const headerHeight = compact ? 0 : titleHeight + (pinned ? pinnedHeight + SPACE.sm : 0);
 
+  // The bar takes the title over as its last line goes, whatever else the header holds.
   useAnimatedReaction(
-    () => offset.get() > titleHeight * 0.6,
+    () => offset.get() > headingHeight - SPACE.md,
     (collapsed, before) => {
       if (collapsed !== before) scheduleOnRN(setCollapsed, collapsed);
     },
@@ -84,6 +86,7 @@ export function Screen({
                 <Text
                   role="heading"
                   aria-hidden={isCollapsed}
+                  onLayout={whenMeasured(setHeadingHeight)}
                   variant={title.length > LONG_TITLE ? 'heading' : 'title'}
                   style={styles.title}
                 >

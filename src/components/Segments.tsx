@@ -24,7 +24,7 @@ export function Segments<Value extends string>({
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
-        const tone = isChosen ? 'onFill' : 'neutral';
+        const tone = isChosen ? 'accent' : 'neutral';
         return (
           <Tappable
             key={option.value}
@@ -70,9 +70,11 @@ const useStyles = defineStyles((palette) => ({
     minHeight: SIZE.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs + 2,
-    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 2,
     borderRadius: SIZE.target / 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
   },
-  chosen: { backgroundColor: palette.accent },
+  chosen: { borderColor: palette.accent, backgroundColor: palette.wash.accent },
 }));
