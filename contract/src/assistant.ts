@@ -11,7 +11,7 @@ import { idField, pageQuerySchema, textField, timeSchema } from './common';
 export const MAX_QUESTION_LENGTH = 1000;
 
 export const NO_MODEL_MESSAGE =
-  'Typed questions need a language model, and your firm has not set one up. The quick questions work without it.';
+  'Typed questions need a language model, and your firm has not set one up.';
 
 const contextTypeField = z.enum(
   ['project', 'calculation'],

@@ -58,7 +58,7 @@ test('a proposal is computed afresh, waits in the queue and is applied once', as
   const revisions = `/calculations/${calculation.id}/revisions`;
   await team.approver.post(revisions, { inputs: { span: 7 }, note: 'Moved', baseVersion: 1 });
   await button(page, 'Apply').last().click();
-  await expect(page.getByRole('dialog')).toContainText(/revision 2 by Amara Okafor.*Fail/);
+  await expect(page.getByRole('dialog')).toContainText(/revision 2, saved by Amara Okafor.*Fail/);
 
   await context.setOffline(true);
   await button(page, 'Confirm and save').click();

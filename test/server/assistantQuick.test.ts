@@ -125,7 +125,10 @@ test('ranks quotations by levelled total, and follows each change of a package',
   await office.quote('Ash', { A: '9', B: '150' });
   const birch = await office.quote('Birch', { A: '10' });
   const birchPrice = '£7,000.00 levelled (£1,000.00 quoted, 1 line not priced)';
-  assert.equal(await lowest(), `Ash is lowest at £6,900.00, £100.00 below Birch at ${birchPrice}.`);
+  assert.equal(
+    await lowest(),
+    `Ash is lowest at £6,900.00. That is £100.00 below Birch at ${birchPrice}.`,
+  );
 
   await office.quote('Ash', { A: '8', B: '150' });
   assert.match(await lowest(), /^Ash is lowest at £6,800.00/);

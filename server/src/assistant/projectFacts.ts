@@ -93,7 +93,7 @@ function contest(bids: BidStanding[], money: Money) {
   const gap = Big(next.levelledTotal).minus(leader.levelledTotal);
   const lead = gap.eq(0) ? 'equal to' : `${money(toAmount(gap))} below`;
   const rival = `${next.supplierName} at ${bidPrice(next, money)}`;
-  return `${leader.supplierName} is lowest at ${price}, ${lead} ${rival}.${undercut}`;
+  return `${leader.supplierName} is lowest at ${price}. That is ${lead} ${rival}.${undercut}`;
 }
 
 export function undecidedFirst(standings: Standing[]) {

@@ -109,7 +109,7 @@ function FreshOutcome({
   return (
     <Card>
       <Text variant="caption">
-        {`Computed on revision ${revision.number} by ${revision.authorName}${waiting}`}
+        {`Computed on revision ${revision.number}, saved by ${revision.authorName}${waiting}`}
       </Text>
       <ProposedOutcome checks={outcome.checks} before={revision.checks} />
     </Card>

@@ -1,8 +1,10 @@
+import { View } from 'react-native';
 import { calculationLink } from '@/calculations/links';
 import type { Chat } from '@/services/assistant';
 import { calculationsQuery } from '@/services/calculations';
 import { useProject } from '@/services/projects';
 import { useStored } from '@/services/useStored';
+import { defineStyles, SPACE } from '@/theme';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { Conversation } from './Conversation';
@@ -10,6 +12,7 @@ import { useChatDraft } from './useAsking';
 
 export function AssistantScreen(chat: Chat) {
   const { projectId, calculationId } = chat;
+  const styles = useStyles();
   const project = useProject(projectId);
   const calculations = useStored(calculationsQuery(projectId));
   const draft = useChatDraft(chat);
@@ -26,9 +29,29 @@ export function AssistantScreen(chat: Chat) {
       compact
       title="Assistant"
       back={back}
-      pinned={subject && <Text variant="caption" numberOfLines={2}>{`About ${subject}`}</Text>}
+      pinned={
+        subject && (
+          <View style={styles.subject}>
+            <Text variant="caption" numberOfLines={1}>
+              {subject}
+            </Text>
+          </View>
+        )
+      }
     >
       {draft.isLoaded && <Conversation chat={chat} draft={draft} />}
     </Screen>
   );
 }
+
+const useStyles = defineStyles((palette) => ({
+  // Runs to the header's edges, where the chat slides under it.
+  subject: {
+    marginHorizontal: -SPACE.lg,
+    marginBottom: -SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+}));

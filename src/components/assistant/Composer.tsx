@@ -40,7 +40,7 @@ export function Composer({ asking, hasModel, problem }: ComposerProps) {
             <InputBox
               multiline
               label="Your question"
-              placeholder="Ask, or describe a change"
+              placeholder="Type a question"
               error={fault}
               value={typed}
               onChangeText={setTyped}

@@ -3,6 +3,7 @@ import { toExchanges } from '@/assistant/exchanges';
 import { capabilitiesQuery, contextOf, messagesQuery, type Chat } from '@/services/assistant';
 import { useOnline } from '@/services/CoreProvider';
 import { useStored } from '@/services/useStored';
+import { SPACE } from '@/theme';
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
 import { Column, Row } from '../Layout';
@@ -47,7 +48,13 @@ export function Conversation({ chat, draft }: { chat: Chat; draft: ChatDraft }) 
         <Composer asking={asking} hasModel={capabilities?.hasModel} problem={draft.problem} />
       }
     >
-      <Column gap="lg" role="log" aria-label="Messages" {...chatProps}>
+      <Column
+        gap="lg"
+        role="log"
+        aria-label="Messages"
+        style={{ marginTop: SPACE.sm }}
+        {...chatProps}
+      >
         {online ? (
           <QueryContent query={query} what="this chat">
             {() => welcome}

@@ -41,18 +41,20 @@ function Reply({ projectId, reply }: { projectId: string; reply: AssistantMessag
   const styles = useStyles();
   const { blocks, proposal, question, createdAt } = reply;
   return (
-    <Card label="Reply" style={styles.reply}>
-      <Text variant="tag" tone="neutral">
-        {`${question ? 'From the records' : 'Language model'} · ${formatDateTime(createdAt)}`}
-      </Text>
-      {blocks.map((block, index) => (
-        <ReplyBlock key={index} projectId={projectId} block={block} />
-      ))}
+    <>
+      <Card label="Reply" style={styles.reply}>
+        <Text variant="tag" tone="neutral">
+          {`${question ? 'From the records' : 'Language model'} · ${formatDateTime(createdAt)}`}
+        </Text>
+        {blocks.map((block, index) => (
+          <ReplyBlock key={index} projectId={projectId} block={block} />
+        ))}
+        <Text variant="tag" tone="neutral">
+          {DISCLAIMER}
+        </Text>
+      </Card>
       {proposal && <ProposalCard projectId={projectId} message={{ ...reply, proposal }} />}
-      <Text variant="tag" tone="neutral">
-        {DISCLAIMER}
-      </Text>
-    </Card>
+    </>
   );
 }
 

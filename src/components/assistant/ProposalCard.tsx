@@ -1,12 +1,12 @@
 import type { ProposalMessage } from '@/assistant/proposalStanding';
 import { calculationsQuery } from '@/services/calculations';
 import { useStored } from '@/services/useStored';
+import { defineStyles, RADIUS, SPACE } from '@/theme';
 import { Card } from '../Card';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 import { ProposalActions } from './ProposalActions';
 import { ProposedChanges, ProposedOutcome } from './ProposedChanges';
-import { useInsetStyles } from './ReplyBlock';
 
 export function ProposalCard({
   projectId,
@@ -15,7 +15,7 @@ export function ProposalCard({
   projectId: string;
   message: ProposalMessage;
 }) {
-  const styles = useInsetStyles();
+  const styles = useStyles();
   const { proposal, proposalState } = message;
   const calculation = useStored(calculationsQuery(projectId)).data?.find(
     ({ id }) => id === proposal.calculationId,
@@ -24,14 +24,12 @@ export function ProposalCard({
     <Card
       label="Proposal"
       tone={proposalState === 'open' ? 'accent' : undefined}
-      style={styles.inset}
+      style={styles.card}
     >
       <Column>
         <Column gap="none">
-          <Text variant="strong">Proposal</Text>
-          <Text variant="caption">
-            {`${proposal.calculationTitle}, computed on revision ${proposal.revision}`}
-          </Text>
+          <Text variant="strong">{`Proposal on revision ${proposal.revision}`}</Text>
+          <Text variant="caption">{proposal.calculationTitle}</Text>
         </Column>
         <ProposedChanges proposal={proposal} />
         {proposalState !== 'discarded' && (
@@ -42,3 +40,7 @@ export function ProposalCard({
     </Card>
   );
 }
+
+const useStyles = defineStyles((palette) => ({
+  card: { padding: SPACE.md, borderRadius: RADIUS.sheet, backgroundColor: palette.field },
+}));

@@ -9,7 +9,7 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 export function ReplyBlock({ projectId, block }: { projectId: string; block: Block }) {
-  const styles = useInsetStyles();
+  const styles = useStyles();
   if (block.kind === 'point') return <PointCard projectId={projectId} point={block} />;
   if (block.kind === 'paragraph') return <Text selectable>{block.text}</Text>;
   return (
@@ -20,7 +20,7 @@ export function ReplyBlock({ projectId, block }: { projectId: string; block: Blo
 }
 
 function PointCard({ projectId, point }: { projectId: string; point: Point }) {
-  const styles = useInsetStyles();
+  const styles = useStyles();
   const { title, text, tone, link } = point;
   return (
     <Card
@@ -43,7 +43,6 @@ function PointCard({ projectId, point }: { projectId: string; point: Point }) {
   );
 }
 
-/** For a card inside a reply. */
-export const useInsetStyles = defineStyles((palette) => ({
+const useStyles = defineStyles((palette) => ({
   inset: { padding: SPACE.md, backgroundColor: palette.page },
 }));
