@@ -85,9 +85,8 @@ test('killed at any step from the camera to the server, the app still delivers o
         resolve(false);
       };
       void site.take().then(async () => {
-        if (step >= fatalStep) return;
-        await site.save();
-        await site.drained();
+        if (step < fatalStep) await site.save();
+        if (step < fatalStep) await site.drained();
         resolve(true);
       });
     });
