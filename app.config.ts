@@ -1,6 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
+// Expo Router would bundle a 1 MB icon font on Android for native tabs, which the app does not use.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+
 /** Android's default of 6 MB would not hold the offline cache, let alone the queue beside it. */
 const ANDROID_STORAGE_MB = 256;
 

@@ -26,6 +26,7 @@ for (const platform of ['android', 'ios']) {
     files.filter((file) => /^(dev|test|bench|server)\/|\.test\.tsx?$/.test(file)),
     [],
   );
+  assert.ok(!code.includes('MaterialSymbols_'), 'An unused icon font is in the bundle.');
   assert.ok(code.includes(SERVER_URL), 'The server’s address is not in the bundle.');
   assert.ok(!/@quoin\.test|quoin-dev-/.test(code), 'A test login or dev setting is in the bundle.');
 
