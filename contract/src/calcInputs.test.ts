@@ -23,6 +23,12 @@ test('a refusal names the input and its limit', () => {
   assert.equal(inputProblem(bond, 'Good'), 'Bond must be "good" or "poor".');
 });
 
+test('a text input takes words, and no number', () => {
+  const mark = { key: 'mark', label: 'Mark', value: 'B1', unit: '', group: 'Beam' };
+  assert.equal(inputProblem(mark, 'B2, grid C'), undefined);
+  assert.equal(inputProblem(mark, 2), 'Mark can have at most 200 characters.');
+});
+
 test('a value is accepted exactly when it is a number within its limits', () => {
   const value = fc.oneof(fc.anything(), fc.integer({ min: -1, max: 22 }), fc.constant(NaN));
   const property = fc.property(value, (sent) => {

@@ -1,8 +1,9 @@
 import type { CalcInput, InputValue, InputValues } from './calculations';
-import type { FieldMessages } from './common';
+import { textField, type FieldMessages } from './common';
 
 /** A longer list would bury the message. */
 const MOST_OPTIONS_NAMED = 10;
+const TEXT_LENGTH = { min: 0, max: 200 };
 
 export function inputValues(inputs: readonly CalcInput[]): InputValues {
   return Object.fromEntries(inputs.map(({ key, value }) => [key, value]));
@@ -46,6 +47,9 @@ function optionProblem(label: string, options: string[], value: unknown) {
 export function inputProblem(input: CalcInput, value: unknown): string | undefined {
   const { label, unit, min, max, whole, options } = input;
   if (options) return optionProblem(label, options, value);
+  if (typeof input.value === 'string') {
+    return textField(label, TEXT_LENGTH).safeParse(value).error?.issues[0]?.message;
+  }
 
   const range =
     min === undefined || max === undefined ? '' : ` from ${min} to ${withUnit(max, unit)}`;

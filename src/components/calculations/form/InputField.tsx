@@ -3,6 +3,7 @@ import type { CalcInput } from '@quoin/contract/calculations';
 import { memo } from 'react';
 import { ChoiceField } from '@/components/ChoiceField';
 import { NumberField } from '@/components/NumberField';
+import { TextField } from '@/components/TextField';
 import { valueText } from '../wording';
 
 interface InputFieldProps {
@@ -22,7 +23,7 @@ export const InputField = memo(function InputField({
   error,
   onChange,
 }: InputFieldProps) {
-  const { key, label, help, unit, options } = input;
+  const { key, label, help, unit, options, min = -Infinity } = input;
   const field = {
     label,
     help,
@@ -31,13 +32,12 @@ export const InputField = memo(function InputField({
     changed: isChanged && `Was ${valueText(input)}`,
   };
   const change = (next: string) => onChange(key, next);
-  return options ? (
-    <ChoiceField
-      {...field}
-      options={options.map((value) => ({ value, label: describeValue(input, value) }))}
-      onChange={change}
-    />
-  ) : (
-    <NumberField {...field} unit={unit} selectTextOnFocus onChangeText={change} />
+  if (options) {
+    const choices = options.map((value) => ({ value, label: describeValue(input, value) }));
+    return <ChoiceField {...field} options={choices} onChange={change} />;
+  }
+  if (typeof input.value === 'string') return <TextField {...field} onChangeText={change} />;
+  return (
+    <NumberField {...field} unit={unit} signed={min < 0} selectTextOnFocus onChangeText={change} />
   );
 });
