@@ -1,7 +1,6 @@
-import { notifyManager } from '@tanstack/react-query';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { NO_PROJECT, projectsQuery } from './cache/storedQuery';
+import { projectsQuery } from './cache/storedQuery';
 import { useDevice, useOnline, useWorkspace } from './CoreProvider';
 import { useStored } from './useStored';
 
@@ -32,20 +31,4 @@ export function useOfflineState(projectId: string): 'ready' | 'storing' | 'notSt
   const isStoring = useStore(packs.running, (runs) => runs[projectId] !== undefined);
   if (isReady) return 'ready';
   return isStoring ? 'storing' : 'notStored';
-}
-
-/** When the oldest data on show was fetched, in ms: a project's, or else the project list's. */
-export function useFetchedAt(projectId = NO_PROJECT) {
-  const queries = useWorkspace().cache.client.getQueryCache();
-  const subscribe = useCallback(
-    (onChange: () => void) => queries.subscribe(notifyManager.batchCalls(onChange)),
-    [queries],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    const times = queries
-      .findAll({ queryKey: [projectId], type: 'active' })
-      .filter((query) => query.meta?.stored && query.state.data !== undefined && !query.isStatic())
-      .map((query) => query.state.dataUpdatedAt);
-    return times.length > 0 ? Math.min(...times) : undefined;
-  });
 }

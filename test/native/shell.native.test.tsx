@@ -36,6 +36,20 @@ test('pulling the project list down fetches it again, and spins until the answer
   await waitFor(() => expect(control().props.refreshing).toBe(false));
 });
 
+test('data that a failing server cannot refresh is not passed off as current', async () => {
+  renderApp(site.phone.core);
+  await screen.findByLabelText('Search projects');
+  const refresh = () => act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  site.network.link = only(/^GET \/projects/, () => refusal(500, 'Something went wrong.'));
+  await refresh();
+  await screen.findByText('Could not refresh · data from just now');
+
+  site.network.link = clear;
+  await refresh();
+  await waitFor(() => expect(screen.queryByText(/^Could not refresh/)).toBeNull());
+});
+
 test('a link that arrives while Unlock is showing waits behind it', async () => {
   await site.phone.core.session.setBiometrics(true);
   site.phone.biometricResult = 'interrupted';

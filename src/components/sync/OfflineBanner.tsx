@@ -1,7 +1,7 @@
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useOnline } from '@/services/CoreProvider';
-import { useFetchedAt } from '@/services/projects';
+import { useFetchedAt, useRefreshFailed } from '@/services/useFreshness';
 import { Notice } from '../Notice';
 
 interface OfflineBannerProps {
@@ -9,14 +9,17 @@ interface OfflineBannerProps {
   projectId?: string;
 }
 
-/** Draws nothing while the server can be reached. */
-export function OfflineBanner(props: OfflineBannerProps) {
-  return useOnline() ? null : <DataAge {...props} />;
+/** Says how old the data is whenever it cannot be brought up to date, and else draws nothing. */
+export function OfflineBanner({ projectId }: OfflineBannerProps) {
+  const online = useOnline();
+  const refreshFailed = useRefreshFailed(projectId);
+  if (online && !refreshFailed) return null;
+  return <DataAge projectId={projectId} cause={online ? 'Could not refresh' : 'Offline'} />;
 }
 
-function DataAge({ projectId }: OfflineBannerProps) {
+function DataAge({ projectId, cause }: OfflineBannerProps & { cause: string }) {
   const fetchedAt = useFetchedAt(projectId);
   const now = useNow();
   const age = fetchedAt ? ` · data from ${formatAgo(fetchedAt, now)}` : '';
-  return <Notice tone="warning" icon="cloud-offline" title={`Offline${age}`} />;
+  return <Notice tone="warning" icon="cloud-offline" title={cause + age} />;
 }
