@@ -1,11 +1,13 @@
-export const estimatesLink = (projectId: string) => `/projects/${projectId}?tab=estimates` as const;
+import { projectLink } from '@/lib/projectLink';
+
+export const estimatesLink = (projectId: string) => projectLink(projectId, 'estimates');
 
 export const estimateLink = (projectId: string, estimateId: string) =>
-  `/projects/${projectId}/estimates/${estimateId}` as const;
+  `${projectLink(projectId)}/estimates/${estimateId}`;
 
 export const conflictLink = (projectId: string, estimateId: string) =>
-  `${estimateLink(projectId, estimateId)}/conflict` as const;
+  `${estimateLink(projectId, estimateId)}/conflict`;
 
 /** Without an estimate, the first item that is added starts one. */
 export const costSearchLink = (projectId: string, estimateId?: string) =>
-  ({ pathname: '/projects/[projectId]/costs', params: { projectId, estimateId } }) as const;
+  `${projectLink(projectId)}/costs${estimateId ? `?estimateId=${estimateId}` : ''}`;

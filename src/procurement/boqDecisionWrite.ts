@@ -1,6 +1,7 @@
 import { boqRowSchema, type BoqRow } from '@quoin/contract/boq';
 import { pageSchema } from '@quoin/contract/common';
 import { z } from 'zod';
+import { projectLink } from '@/lib/projectLink';
 import { cacheRows } from '@/services/boq';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
@@ -65,5 +66,5 @@ export const boqDecisionWrite: WriteKind<RowDecision, BoqRow[], Overtaken> = {
     detail: reason ?? (rows.length > 1 ? listRefs(rows) : 'Bill of quantities'),
   }),
 
-  route: ({ projectId }) => `/projects/${projectId}?tab=boq`,
+  route: ({ projectId }) => projectLink(projectId, 'boq'),
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { cachePackage } from '@/services/packages';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
+import { packageLink } from './links';
 import { VERBS, verdictSchema } from './verdict';
 
 const quoteDecisionSchema = verdictSchema.extend({
@@ -37,5 +38,5 @@ export const quoteDecisionWrite: WriteKind<QuoteDecision, Package, Package> = {
     detail: reason ? `${packageName}: ${reason}` : packageName,
   }),
 
-  route: ({ projectId, payload }) => `/projects/${projectId}/packages/${payload.packageId}`,
+  route: ({ projectId, payload }) => packageLink(projectId, payload.packageId),
 };

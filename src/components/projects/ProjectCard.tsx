@@ -1,6 +1,7 @@
 import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { formatAgo } from '@/lib/dates';
+import { projectLink } from '@/lib/projectLink';
 import { useNow } from '@/lib/useNow';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -13,7 +14,7 @@ import { WaitingBadge } from './WaitingBadge';
 export function ProjectCard({ project }: { project: Project }) {
   const now = useNow();
   return (
-    <Card onPress={() => router.navigate(`/projects/${project.id}`)}>
+    <Card onPress={() => router.navigate(projectLink(project.id))}>
       <Row spread wrap>
         <Text variant="code" tone="accent">
           {project.code}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import { leaderOf, winnerOf, type Tender } from '@/procurement/award';
+import { packageLink } from '@/procurement/links';
 import { defineStyles, SPACE } from '@/theme';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -19,7 +20,7 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
   const incomplete = quotations.filter(({ missingRefs }) => missingRefs.length > 0).length;
   const standing = leader?.rank === 1 ? 'Lowest levelled total' : 'Lowest not rejected';
   return (
-    <Card onPress={() => router.navigate(`/projects/${projectId}/packages/${id}`)}>
+    <Card onPress={() => router.navigate(packageLink(projectId, id))}>
       <Row>
         <Column fill gap="none">
           <Text variant="heading">{name}</Text>

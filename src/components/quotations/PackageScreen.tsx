@@ -1,3 +1,4 @@
+import { projectLink } from '@/lib/projectLink';
 import { tenderOf } from '@/procurement/award';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
 import { packagesQuery } from '@/services/packages';
@@ -20,7 +21,7 @@ export function PackageScreen({ projectId, packageId }: { projectId: string; pac
   const project = projects.data?.find(({ id }) => id === projectId);
   const held = query.data?.find(({ id }) => id === packageId);
   const tender = held && tenderOf(held, queue);
-  const back: Parent = { label: 'Quotations', href: `/projects/${projectId}?tab=quotations` };
+  const back: Parent = { label: 'Quotations', href: projectLink(projectId, 'quotations') };
 
   if (project && tender && tender.status !== 'withdrawn') {
     return <Comparison project={project} tender={tender} back={back} onRefresh={query.refetch} />;

@@ -1,0 +1,5 @@
+export type ProjectTabName =
+  'calculations' | 'estimates' | 'boq' | 'quotations' | 'budget' | 'photos';
+
+export const projectLink = (projectId: string, tab?: ProjectTabName) =>
+  `/projects/${projectId}${tab ? `?tab=${tab}` : ''}`;
