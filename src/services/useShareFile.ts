@@ -4,7 +4,7 @@ import { useDevice, useWorkspace } from './CoreProvider';
 import type { Files, SharedFile } from './device/device';
 import { FILE_TYPES, fileName, type FileType } from './http/fileTypes';
 
-interface ServerFile {
+export interface ServerFile {
   path: string;
   type: FileType;
   /** Becomes the file's name. */

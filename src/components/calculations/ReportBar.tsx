@@ -1,11 +1,10 @@
 import { DISCLAIMER, type Calculation } from '@quoin/contract/calculations';
 import { Button, ButtonRow, type ButtonProps } from '@/components/Button';
-import { confirm } from '@/components/dialogs/dialogs';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
+import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
 import { Text } from '@/components/Text';
 import { useOnline } from '@/services/CoreProvider';
-import { useShareFile } from '@/services/useShareFile';
 import { useLargeText } from '@/theme';
 
 interface ReportBarProps {
@@ -17,25 +16,21 @@ interface ReportBarProps {
 
 /** The foot of a calculation: its actions, and the disclaimer that never scrolls away. */
 export function ReportBar({ calculation, number, mainAction }: ReportBarProps) {
-  const { mutate, isPending } = useShareFile();
-  const online = useOnline();
+  const sharing = useShareWithRetry(
+    useOnline() ? 'The PDF could not be made' : 'A PDF needs a connection',
+  );
   const largeText = useLargeText();
-
-  async function offerRetry({ message }: Error) {
-    const title = online ? 'The PDF could not be made' : 'A PDF needs a connection';
-    if (await confirm({ title, message, confirmLabel: 'Retry' })) sharePdf();
-  }
 
   function sharePdf() {
     const path = `/calculations/${calculation.id}/revisions/${number}/report.pdf`;
     const title = `${calculation.title} rev ${number}`;
-    mutate({ path, type: 'pdf', title }, { onError: offerRetry });
+    sharing.share({ path, type: 'pdf', title });
   }
 
   const share = {
     icon: 'share-outline',
     label: 'Share PDF',
-    busy: isPending,
+    busy: sharing.isSharing,
     disabled: number === undefined,
     onPress: sharePdf,
   } as const;

@@ -1,11 +1,10 @@
 import type { Estimate, ExportFormat } from '@quoin/contract/estimates';
 import { useState } from 'react';
-import { confirm } from '@/components/dialogs/dialogs';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SheetItem } from '@/components/sheets/SheetItem';
+import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
 import { useOnline } from '@/services/CoreProvider';
-import { useShareFile } from '@/services/useShareFile';
 import type { Editor } from './WithEstimate';
 
 const FORMATS = [
@@ -15,7 +14,7 @@ const FORMATS = [
 
 export function ShareEstimate({ project, estimate: { saved, standing } }: Editor) {
   const online = useOnline();
-  const sharing = useShareFile();
+  const sharing = useShareWithRetry('Could not share the estimate');
   const [isOpen, setOpen] = useState(false);
 
   function obstacle() {
@@ -26,12 +25,8 @@ export function ShareEstimate({ project, estimate: { saved, standing } }: Editor
 
   function share(estimate: Estimate, type: ExportFormat) {
     const title = `${project.code} ${estimate.name}`;
-    async function onError({ message }: Error) {
-      const question = { title: 'Could not share the estimate', message, confirmLabel: 'Retry' };
-      if (await confirm(question)) share(estimate, type);
-    }
     setOpen(false);
-    sharing.mutate({ path: `/estimates/${estimate.id}/export.${type}`, type, title }, { onError });
+    sharing.share({ path: `/estimates/${estimate.id}/export.${type}`, type, title });
   }
 
   return (
@@ -39,7 +34,7 @@ export function ShareEstimate({ project, estimate: { saved, standing } }: Editor
       <IconButton
         icon="share-outline"
         label="Share"
-        busy={sharing.isPending}
+        busy={sharing.isSharing}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
