@@ -1,5 +1,4 @@
-import { confirm } from '@/components/dialogs/dialogs';
-import { toast } from '@/components/Toast';
+import { discardAfterAsking } from '@/components/sync/discardAfterAsking';
 import { useWorkspace } from '@/services/CoreProvider';
 import type { OpenEstimate } from '@/services/useEstimates';
 
@@ -7,16 +6,9 @@ import type { OpenEstimate } from '@/services/useEstimates';
 export function useDiscardChanges({ estimateId, content }: OpenEstimate) {
   const { editing } = useWorkspace();
 
-  return async function discard() {
-    const isSure = await confirm({
-      title: 'Discard your changes?',
-      message: `What you have not saved of “${content.name}” cannot be brought back.`,
-      confirmLabel: 'Discard',
-      danger: true,
-    });
-    if (!isSure) return false;
-    const [{ status }] = await Promise.allSettled([editing.discard(estimateId)]);
-    if (status === 'rejected') toast('They could not be discarded. Try again.', 'danger');
-    return status === 'fulfilled';
-  };
+  const message = `What you have not saved of “${content.name}” cannot be brought back.`;
+  return () =>
+    discardAfterAsking({ title: 'Discard your changes?', message }, () =>
+      editing.discard(estimateId),
+    );
 }
