@@ -1,6 +1,5 @@
 import { inputChanges } from '@quoin/contract/calcChanges';
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { changedEntries } from '@/calculations/inputsForm';
 import { calculationLink } from '@/calculations/links';
@@ -14,7 +13,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { CHANGED_BY } from '@/components/sync/changedBy';
 import { useDiscardItem } from '@/components/sync/useDiscardItem';
 import { toast } from '@/components/Toast';
-import { goBack } from '@/components/TopBar';
+import { useLeave } from '@/components/useLeave';
 import { VersionComparison, type ComparedRow } from '@/components/VersionComparison';
 import { useWorkspace } from '@/services/CoreProvider';
 import { mergeVersions, type Side } from '@/sync/merge';
@@ -37,8 +36,7 @@ function Conflict({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
     edit: open.edits.find((one) => one.id === itemId && one.state === 'conflict'),
     revision: open.revision,
   }));
-  const leave = (nextConflict?: string) =>
-    nextConflict ? router.replace(nextConflict) : goBack(link);
+  const leave = useLeave(link);
 
   return (
     <Screen title="Conflict" subtitle={title} back={{ label: 'Back', href: link }}>

@@ -1,12 +1,12 @@
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
 import { hasRole } from '@quoin/contract/projects';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useRef, useState } from 'react';
 import { changedEntries, typedInputs } from '@/calculations/inputsForm';
 import { calculationLink } from '@/calculations/links';
 import { inputsAfter } from '@/calculations/revisionWrite';
 import { toast } from '@/components/Toast';
-import { goBack } from '@/components/TopBar';
+import { useLeave } from '@/components/useLeave';
 import { PHONE_LOCALE } from '@/lib/numbers';
 import { useWorkspace } from '@/services/CoreProvider';
 import { InputsForm } from './form/InputsForm';
@@ -51,6 +51,7 @@ function Editor({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
   // Fixed as the form opens, so that a revision which arrives meanwhile is met as a conflict.
   const [{ reopened, baseVersion, ...start }] = useState(() => startingPoint(open, itemId));
   const saveEdit = useSaveEdit(reopened);
+  const leave = useLeave(link);
   const refusedItem = useRef<string>(undefined);
 
   async function save({ inputs, note }: Entered, release: () => void) {
@@ -58,8 +59,7 @@ function Editor({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
     const payload = { calculationId: id, title, base, changes: changedEntries(base, inputs), note };
     const refusal = await saveEdit({ projectId, baseVersion, payload }, (conflictLink) => {
       release();
-      if (conflictLink) router.replace(conflictLink);
-      else goBack(link);
+      leave(conflictLink);
     });
     if (refusal?.status === 'failed' && !reopened) refusedItem.current = refusal.itemId;
     return refusal;

@@ -10,6 +10,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { SectionLabel } from '@/components/SectionLabel';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { toast } from '@/components/Toast';
+import { useLeave } from '@/components/useLeave';
 import { calculationTypesQuery } from '@/services/calculations';
 import { useOnline } from '@/services/CoreProvider';
 import { ApiError } from '@/services/http/apiError';
@@ -73,6 +74,7 @@ export function NewCalculationScreen({ projectId, type }: { projectId: string; t
 
 function FirstRevision({ projectId, chosen }: { projectId: string; chosen: CalculationType }) {
   const create = useCreateCalculation(projectId);
+  const leave = useLeave(calculationsLink(projectId));
 
   async function save(entered: Entered, release: () => void) {
     const created = await create({ ...entered, type: chosen.type }).catch((error: unknown) => {
@@ -83,7 +85,7 @@ function FirstRevision({ projectId, chosen }: { projectId: string; chosen: Calcu
 
     release();
     toast('Revision 1 saved');
-    router.replace(calculationLink(projectId, created.id));
+    leave(calculationLink(projectId, created.id));
     return undefined;
   }
 
