@@ -44,12 +44,16 @@ function startingPoint({ revision, edits }: OpenCalculation, itemId: string | un
   };
 }
 
+const pendingIds = ({ edits }: OpenCalculation) =>
+  edits.filter(({ state }) => state === 'pending').map(({ id }) => id);
+
 function Editor({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
   const { id, projectId, title } = open.calculation;
   const link = calculationLink(projectId, id);
   const { queue } = useWorkspace();
   // Fixed as the form opens, so that a revision which arrives meanwhile is met as a conflict.
   const [{ reopened, baseVersion, ...start }] = useState(() => startingPoint(open, itemId));
+  const [pendingBefore] = useState(() => pendingIds(open));
   const saveEdit = useSaveEdit(reopened);
   const leave = useLeave(link);
   const refusedItem = useRef<string>(undefined);
@@ -78,6 +82,7 @@ function Editor({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
       back={{ label: 'Calculation', href: link }}
       trial={{ projectId, path: `/calculations/${id}` }}
       savedChecks={open.revision.checks}
+      isQueued={pendingIds(open).some((one) => !pendingBefore.includes(one))}
       onSave={save}
       onDiscard={discardRefused}
     />

@@ -42,6 +42,8 @@ interface InputsFormProps {
   /** Text that the form starts with in place of those values. */
   typed?: Typed;
   refusal?: Refusal;
+  /** The queue holds what was typed, and the form is only waiting for the reply. */
+  isQueued?: boolean;
   /** Gives a refusal to show, or calls `release` and leaves once the values are safe. */
   onSave: (entered: Entered, release: () => void) => Promise<Refusal | undefined>;
   onDiscard?: () => void;
@@ -60,6 +62,7 @@ function Form({
   savedChecks = [],
   typed,
   draft,
+  isQueued,
   onSave,
   onDiscard,
   ...options
@@ -79,7 +82,7 @@ function Form({
     onSave: (entered) => onSave(entered, () => release()),
   });
   const release: () => void = useKeptTyping(
-    changedEntries(opening, formik.values),
+    isQueued ? {} : changedEntries(opening, formik.values),
     draft,
     onDiscard,
   );
@@ -141,6 +144,13 @@ function Form({
       <ScrollBody footer={footer}>
         {draft.initial && (
           <Notice tone="accent" message="Your unsaved changes have been restored." />
+        )}
+        {draft.problem && (
+          <Notice
+            tone="danger"
+            title="Your typing would not survive a restart"
+            message={draft.problem}
+          />
         )}
         {purpose === 'create' && (
           <TextField

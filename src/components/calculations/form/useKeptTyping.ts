@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import type { Typed } from '@/calculations/inputsForm';
 import { useLeaveGuard } from '@/components/dialogs/useLeaveGuard';
@@ -14,8 +14,9 @@ export type TypingDraft = ReturnType<typeof useDraft<Typed>>;
  */
 export function useKeptTyping(typing: Typed, draft: TypingDraft, onDiscard?: () => void) {
   const isDirty = Object.keys(typing).length > 0;
+  const [isDropped, setDropped] = useState(false);
   const keep = useDebouncedCallback(
-    () => (isDirty ? draft.save(typing) : draft.clear()),
+    () => (isDirty && !isDropped ? draft.save(typing) : draft.clear()),
     DRAFT_PAUSE_MS,
   );
 
@@ -23,6 +24,7 @@ export function useKeptTyping(typing: Typed, draft: TypingDraft, onDiscard?: () 
   useEffect(() => void keep(), [keep, content]);
 
   function drop() {
+    setDropped(true);
     keep.cancel();
     void draft.clear();
   }
