@@ -2,7 +2,7 @@ import type { CostItem } from '@quoin/contract/costs';
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { ProjectScreen } from '@/components/projects/ProjectScreen';
+import { MissingProject } from '@/components/projects/MissingProject';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { estimateLink, estimatesLink } from '@/estimates/links';
@@ -28,8 +28,7 @@ export function CostSearchScreen({
   estimateId?: string;
 }) {
   const project = useProject(projectId);
-  // That screen says why a project is not there.
-  if (!project) return <ProjectScreen projectId={projectId} />;
+  if (!project) return <MissingProject />;
   return <CostSearch project={project} estimateId={estimateId} />;
 }
 

@@ -1,9 +1,7 @@
 import { hasRole, type Project } from '@quoin/contract/projects';
 import type { ReactNode } from 'react';
-import { LoadingState } from '@/components/LoadingState';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { QueryContent } from '@/components/sync/QueryContent';
+import { MissingProject } from '@/components/projects/MissingProject';
+import { MissingRecord } from '@/components/sync/MissingRecord';
 import { estimatesLink } from '@/estimates/links';
 import { useProject } from '@/services/projects';
 import { useEstimate, type OpenEstimate } from '@/services/useEstimates';
@@ -30,18 +28,18 @@ export function WithEstimate({ projectId, estimateId, children }: WithEstimatePr
   const prices = usePrices(known);
   const { content, error, refetch } = known;
 
-  if (project && content) {
+  if (!project) return <MissingProject />;
+  if (content) {
     const { currency, myRole } = project;
     const estimate = { ...known, content };
     return children({ project, estimate, prices, currency, canEdit: hasRole(myRole, 'editor') });
   }
   return (
-    <Screen title="Estimate" back={{ label: 'Estimates', href: estimatesLink(projectId) }}>
-      <ScrollBody>
-        <QueryContent query={{ data: undefined, error, refetch }} what="this estimate">
-          {() => <LoadingState />}
-        </QueryContent>
-      </ScrollBody>
-    </Screen>
+    <MissingRecord
+      title="Estimate"
+      back={{ label: 'Estimates', href: estimatesLink(projectId) }}
+      query={{ data: undefined, error, refetch }}
+      what="this estimate"
+    />
   );
 }
