@@ -1,12 +1,12 @@
 import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { useKeepOffline, useProject } from '@/services/projects';
+import { AssistantButton } from '../assistant/AssistantButton';
 import { Screen } from '../Screen';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { TabStrip } from '../TabStrip';
 import { MissingProject, PROJECTS } from './MissingProject';
 import { OfflineBadge } from './OfflineBadge';
-import { PROJECT_ACTIONS } from './projectActions';
 import { PROJECT_TABS } from './projectTabs';
 import { RoleBadge } from './RoleBadge';
 import { WaitingBadge } from './WaitingBadge';
@@ -33,21 +33,17 @@ function OpenProject({ project, tab }: { project: Project; tab?: string }) {
         </>
       }
       banner={<OfflineBanner projectId={project.id} />}
-      actions={PROJECT_ACTIONS.map((Action, index) => (
-        <Action key={index} project={project} />
-      ))}
+      actions={<AssistantButton project={project} />}
       pinned={
-        open && (
-          <TabStrip
-            label="Parts of the project"
-            options={PROJECT_TABS}
-            value={open.value}
-            onChange={(value) => router.setParams({ tab: value })}
-          />
-        )
+        <TabStrip
+          label="Parts of the project"
+          options={PROJECT_TABS}
+          value={open.value}
+          onChange={(value) => router.setParams({ tab: value })}
+        />
       }
     >
-      {open && <open.Body project={project} />}
+      <open.Body project={project} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Project } from '@quoin/contract/projects';
 import type { ComponentType } from 'react';
+import type { ProjectTabName } from '@/lib/projectLink';
 import { BoqTab } from '../boq/BoqTab';
 import { BudgetTab } from '../budget/BudgetTab';
 import { CalculationsTab } from '../calculations/CalculationsTab';
@@ -8,13 +9,13 @@ import type { Option } from '../option';
 import { PhotosTab } from '../photos/PhotosTab';
 import { QuotationsTab } from '../quotations/QuotationsTab';
 
-interface ProjectTab extends Option {
+interface ProjectTab extends Option<ProjectTabName> {
   /** Draws one `ListBody` or `ScrollBody`. */
   Body: ComponentType<{ project: Project }>;
 }
 
 /** In the order shown. A tab's `value` is its `?tab=` in a link. */
-export const PROJECT_TABS: ProjectTab[] = [
+export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
   { value: 'calculations', label: 'Calculations', Body: CalculationsTab },
   { value: 'estimates', label: 'Estimates', Body: EstimatesTab },
   { value: 'boq', label: 'BOQ', Body: BoqTab },
