@@ -1,6 +1,6 @@
 import { calculationLink, queuedEditLink } from '@/calculations/links';
 import { revisionWrite, type RevisionEdit } from '@/calculations/revisionWrite';
-import { toast } from '@/components/Toast';
+import { announceSave } from '@/components/sync/announceSave';
 import type { Write } from '@/sync/queueItem';
 import { useSubmit } from '@/sync/useQueue';
 
@@ -20,11 +20,7 @@ export function useSaveEdit(reopened?: string) {
       leave(queuedEditLink(calculation, { id: result.itemId, state: 'conflict' }));
     } else {
       leave();
-      toast(
-        result.status === 'synced'
-          ? `Revision ${result.reply.number} saved`
-          : 'Saved on this phone',
-      );
+      announceSave(result, ({ number }) => `Revision ${number} saved`);
     }
     return undefined;
   };

@@ -1,16 +1,10 @@
 import type { Estimate } from '@quoin/contract/estimates';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { toast } from '@/components/Toast';
+import { announceSave } from '@/components/sync/announceSave';
 import type { Submitted } from '@/sync/queue';
 
 type Result = Submitted<Estimate>;
-
-function announce(result: Result) {
-  if (result.status === 'synced') toast('Estimate saved');
-  else if (result.status === 'queued') toast('Saved on this phone');
-  else if ('message' in result) toast(result.message, 'danger');
-}
 
 /** Follows a save and says what became of it. `next` runs only if the user is still on the screen. */
 export function useSaving() {
@@ -22,7 +16,7 @@ export function useSaving() {
     const result = await saving;
     setSaving(false);
     if (!result) return;
-    announce(result);
+    announceSave(result, () => 'Estimate saved');
     if (navigation.isFocused()) next(result);
   }
 
