@@ -10,12 +10,12 @@ export function useQueueState<Slice>(select: (state: QueueState) => Slice) {
   return useStore(useWorkspace().queue.store, useShallow(select));
 }
 
-/** How many items are waiting, of any kind and state: all, or one project's. */
+/** How many items are waiting, and how many of them are failed or in conflict. */
 export function useQueueCount(projectId?: string) {
-  return useQueueState(
-    ({ items }) =>
-      (projectId ? items.filter((item) => item.projectId === projectId) : items).length,
-  );
+  return useQueueState(({ items }) => {
+    const own = projectId ? items.filter((item) => item.projectId === projectId) : items;
+    return { count: own.length, stuck: own.filter(({ state }) => state !== 'pending').length };
+  });
 }
 
 /** The items of a kind, oldest first. */

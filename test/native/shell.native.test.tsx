@@ -81,7 +81,8 @@ test('Settings shows why items failed, discards one after asking, and retries th
   await site.edit('kept', { of: 'c2' });
   site.network.link = clear;
   renderApp(site.phone.core);
-  fireEvent.press(await screen.findByText('2 need your attention'));
+  await screen.findByText('2 could not sync');
+  fireEvent.press(screen.getByText('2 need your attention'));
 
   const first = within(await screen.findByLabelText('Revision of c1'));
   expect(first.getByText('Your role is too low.')).toBeOnTheScreen();

@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
 import { plural } from '@/lib/plural';
-import { useQueueCount, useQueueState } from '@/sync/useQueue';
+import { useQueueCount } from '@/sync/useQueue';
 import { LinkRow } from '../LinkRow';
 
 /** How much work has yet to reach the server, and the way to it. */
 export function QueueLink() {
-  const count = useQueueCount();
-  const stuck = useQueueState(
-    ({ items }) => items.filter(({ state }) => state !== 'pending').length,
-  );
+  const { count, stuck } = useQueueCount();
   if (count === 0) return null;
   return (
     <LinkRow
