@@ -9,12 +9,15 @@ import { useWorkspace } from './CoreProvider';
 import { estimateQuery, estimatesQuery } from './estimates';
 import { useStored } from './useStored';
 
+export function useEstimateDrafts() {
+  return Object.values(useStore(useWorkspace().editing.store, (state) => state.drafts));
+}
+
 /** Drafts and queued saves show even where the server's list has never been fetched. */
 export function useEstimateList(projectId: string) {
   const { data, error, refetch } = useStored(estimatesQuery(projectId));
   const saves = useQueueItems(estimateWrite, { projectId });
-  const allDrafts = useStore(useWorkspace().editing.store, (state) => state.drafts);
-  const drafts = Object.values(allDrafts).filter((draft) => draft.projectId === projectId);
+  const drafts = useEstimateDrafts().filter((draft) => draft.projectId === projectId);
   const entries = listEntries(data ?? [], saves, drafts);
   return { data: data || entries.length > 0 ? entries : undefined, error, refetch };
 }

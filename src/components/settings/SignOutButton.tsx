@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { plural } from '@/lib/plural';
 import { useCore, useWorkspace } from '@/services/CoreProvider';
+import { useEstimateDrafts } from '@/services/useEstimates';
 import { useWaitingPhotos } from '@/services/usePhotos';
 import { useQueueState } from '@/sync/useQueue';
 import { Button } from '../Button';
@@ -15,7 +16,9 @@ function useUnsent() {
   const items = useQueueState((state) => state.items);
   const unreadable = useQueueState((state) => state.unreadable);
   const photos = useWaitingPhotos().length;
-  return { items, unreadable, photos, count: items.length + unreadable + photos };
+  const drafts = useEstimateDrafts();
+  const count = items.length + unreadable + photos + drafts.length;
+  return { items, unreadable, photos, drafts, count };
 }
 
 export function SignOutButton() {
@@ -50,7 +53,7 @@ export function SignOutButton() {
 /** Follows the queue, which goes on sending while the question is open. */
 function UnsentItems() {
   const { queue } = useWorkspace();
-  const { items, unreadable, photos, count } = useUnsent();
+  const { items, unreadable, photos, drafts, count } = useUnsent();
   if (count === 0) return null;
   return (
     <>
@@ -60,6 +63,9 @@ function UnsentItems() {
       />
       <Card rows>
         {photos > 0 && <ListRow title={`${plural(photos, 'photo')} taken but not yet added`} />}
+        {drafts.map(({ payload: { estimateId, content } }) => (
+          <ListRow key={estimateId} title={content.name} subtitle="Estimate with unsaved changes" />
+        ))}
         {items.slice(0, MOST_LISTED).map((item) => {
           const { title, detail } = queue.describe(item);
           return <ListRow key={item.id} title={title} subtitle={detail} />;
