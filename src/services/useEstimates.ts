@@ -30,8 +30,8 @@ export function useEstimate(projectId: string, estimateId: string, { isNew = fal
   const unsynced = { saves, draft };
   const edit = latestEdit(unsynced);
 
-  const isListed = useStored(estimatesQuery(projectId)).data?.some(({ id }) => id === estimateId);
-  const enabled = isListed || (edit ? edit.baseVersion > 0 : !isNew);
+  const listed = useStored(estimatesQuery(projectId)).data?.find(({ id }) => id === estimateId);
+  const enabled = listed !== undefined || (edit ? edit.baseVersion > 0 : !isNew);
   const {
     data: saved,
     error,
@@ -45,6 +45,8 @@ export function useEstimate(projectId: string, estimateId: string, { isNew = fal
     projectId,
     estimateId,
     saved,
+    /** A later version that the list tells of, and that the phone has yet to fetch. */
+    newer: saved && listed && listed.serverVersion > saved.serverVersion ? listed : undefined,
     unsynced,
     standing: standingOf(unsynced),
     content: edit?.payload.content ?? savedContent,

@@ -22,7 +22,7 @@ export function EstimateNotices(editor: Editor) {
   );
 }
 
-function SaveNotice({ estimate: { standing, unsynced, saved } }: Editor) {
+function SaveNotice({ estimate: { standing, unsynced, saved, newer } }: Editor) {
   const online = useOnline();
   const reason = stuckSave(unsynced)?.lastError;
   if (standing === 'failed')
@@ -37,6 +37,15 @@ function SaveNotice({ estimate: { standing, unsynced, saved } }: Editor) {
         icon="time"
         title="Waiting to sync"
         message="It is sent as soon as the server can be reached, and the totals follow."
+      />
+    );
+  }
+  if (newer) {
+    return (
+      <Notice
+        tone="warning"
+        title={`Superseded by version ${newer.serverVersion}`}
+        message="That version has not reached this phone yet."
       />
     );
   }
