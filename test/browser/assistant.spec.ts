@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { DISCLAIMER } from '@quoin/contract/calculations';
 import { completion } from '../../dev/scriptedModel';
 import { addCalculation, chatAbout } from '../support/assistant';
-import { addBeam, button, noteField, shown } from './support/beam';
+import { addBeam, noteField } from './support/beam';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 const composer = (page: Page) => page.getByRole('textbox', { name: 'Your question' });
 const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });

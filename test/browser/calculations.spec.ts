@@ -1,6 +1,7 @@
 import { DISCLAIMER } from '@quoin/contract/calculations';
-import { addBeam, button, noteField, saveSpan, sharedPdf, shown, spanField } from './support/beam';
+import { addBeam, noteField, saveSpan, sharedPdf, spanField } from './support/beam';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 test('an engineer signs in by mailed code, revises a beam and shares its report', async ({
   page,

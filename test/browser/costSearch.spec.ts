@@ -1,7 +1,8 @@
 import type { BookRow } from '../support/costBooks';
 import { startEstimating } from '../support/estimates';
-import { addItem, button, field, line, total } from './support/estimateScreens';
+import { addItem, line, total } from './support/estimateScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field } from './support/locators';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 

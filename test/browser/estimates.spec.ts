@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page, Route } from '@playwright/test';
 import type { Estimate } from '@quoin/contract/estimates';
 import { edited, startEstimating } from '../support/estimates';
-import { addItem, button, field, line, setQuantity, total } from './support/estimateScreens';
+import { addItem, line, setQuantity, total } from './support/estimateScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field } from './support/locators';
 
 const routeOf = ({ projectId, id }: Estimate) => `/projects/${projectId}/estimates/${id}`;
 

@@ -1,5 +1,6 @@
-import { addBeam, button, noteField, saveSpan, shown, spanField } from './support/beam';
+import { addBeam, noteField, saveSpan, spanField } from './support/beam';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 const PENDING = 'Pending – results not computed';
 

@@ -1,10 +1,7 @@
-import type { Page } from '@playwright/test';
 import { buyingOffice, longBill, rejecting } from '../support/procurement';
 import type { Team } from '../support/testServer';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+import { button, group } from './support/locators';
 
 async function tender(team: Team) {
   const office = buyingOffice(team);

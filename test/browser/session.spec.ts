@@ -2,9 +2,7 @@ import type { Page } from '@playwright/test';
 import { BIOMETRICS_KEY } from '../../dev/web/settings';
 import type { TestServer } from '../support/testServer';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+import { button, heading } from './support/locators';
 
 const store = ([key, value]: string[]) => localStorage.setItem(key, value);
 

@@ -2,12 +2,7 @@ import type { Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 import { buffer } from 'node:stream/consumers';
 import type { Team } from '../../support/testServer';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+import { button } from './locators';
 
 export const spanField = (page: Page) => page.getByRole('textbox', { name: 'Effective span (m)' });
 export const noteField = (page: Page) => page.getByRole('textbox', { name: 'Revision note' });

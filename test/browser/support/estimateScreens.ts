@@ -1,9 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
-
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true });
-
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name });
+import type { Page } from '@playwright/test';
+import { button, field } from './locators';
 
 /** A line of the editor, or a row of the search. */
 export const line = (page: Page, code: string) =>
