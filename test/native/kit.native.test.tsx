@@ -1,7 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { Dimensions, Platform, TextInput } from 'react-native';
+import { InputField } from '@/components/calculations/form/InputField';
 import { NumberField } from '@/components/NumberField';
 import { Text } from '@/components/Text';
+import { useFocusInView } from '@/components/useFocusInView';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 test.each([
@@ -38,4 +40,31 @@ test.each([
   render(<NumberField signed label="Moment" value={value} onChangeText={onChangeText} />);
   fireEvent.press(screen.getByRole('button', { name: 'Change sign' }));
   expect(onChangeText).toHaveBeenCalledWith(flipped);
+});
+
+test.each([
+  [{ value: 'B1' }, undefined, false],
+  [{ value: 6, min: 0 }, 'decimal', false],
+  [{ value: 6, min: -20 }, 'decimal', true],
+])('the input %j gets a keypad that can type it', (declared, inputMode, hasSignKey) => {
+  const input = { key: 'x', label: 'X', unit: '', group: 'Beam', ...declared };
+  render(
+    <InputField input={input} text="" isChanged={false} error={undefined} onChange={() => {}} />,
+  );
+  expect(screen.getByLabelText('X').props.inputMode).toBe(inputMode);
+  expect(screen.queryByLabelText('Change sign') !== null).toBe(hasSignKey);
+});
+
+test('iOS scrolls to a focused field that the keyboard has covered, and to no other', () => {
+  const scrollTo = jest.fn();
+  const { result } = renderHook(() => useFocusInView({ current: { scrollTo } } as any));
+  result.current.content.current = {} as any;
+
+  for (const top of [100, 600]) {
+    const measureLayout = (_content, measured) => measured(0, top, 300, 70);
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout } as any);
+    for (const height of [700, 400])
+      result.current.onLayout({ nativeEvent: { layout: { height } } } as any);
+  }
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 318 }]] : []);
 });
