@@ -1,0 +1,169 @@
+// This comes first, as it mocks what the router loads.
+import {
+  act,
+  configure,
+  fireEvent,
+  getMockContext,
+  render,
+  screen,
+  waitFor,
+} from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { estimatesQuery } from '@/services/estimates';
+import { clear, noSignal, only, SAVES } from '../core/support/site';
+import { startProjectServer } from './support/projectServer';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const routes = getMockContext('src/app');
+
+// Metro gives each module's `require` a `context` method, and Jest does not.
+const everyRequire = Object.getPrototypeOf(require);
+everyRequire.context = () => routes;
+const { Root } = jest.requireActual('@/Root');
+delete everyRequire.context;
+
+const PROJECT = '/projects/[projectId]';
+const CALCULATION = `${PROJECT}/calculations/[calculationId]`;
+const ESTIMATE = `${PROJECT}/estimates/[estimateId]`;
+
+/** For each route, a text that shows it has its data, and then the same for each of its tabs. */
+const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?]> = {
+  '/': ['Canal Street Offices'],
+  '/settings': ['Everything is synced'],
+  '/+not-found': ['Nothing at this link'],
+  [PROJECT]: [
+    'Beam B1',
+    {
+      Estimates: 'Boundary wall',
+      BOQ: 'Excavate trenches',
+      Quotations: 'Substructure',
+      Budget: '£20.00 over',
+      Photos: 'Pad F3 before the pour',
+    },
+  ],
+  [CALCULATION]: [
+    'Governing check',
+    {
+      Inputs: 'Effective span',
+      Results: /kNm$/,
+      Trace: 'How each result was reached',
+      History: 'Revision 1',
+    },
+  ],
+  [`${CALCULATION}/revisions/[number]`]: ['Inputs since revision 1'],
+  [`${CALCULATION}/edit`]: [/^(Pass|Fail)$/],
+  [`${CALCULATION}/conflict`]: ['Nothing to resolve'],
+  [`${PROJECT}/calculations/new`]: ['Timber'],
+  [`${PROJECT}/calculations/new/[type]`]: [/^(Pass|Fail)$/],
+  [ESTIMATE]: ['£144.50', { 'Mark-ups (1)': '£14.45' }],
+  [`${ESTIMATE}/conflict`]: ['Nothing to resolve'],
+  [`${PROJECT}/costs`]: ['Reinforcement bar, 16 mm'],
+  [`${PROJECT}/packages/[packageId]`]: ['Not priced', { Ranking: '1 line not priced' }],
+  [`${PROJECT}/photos/[photoId]`]: ['Pad F3 before the pour'],
+  [`${PROJECT}/photos/new`]: ['Nothing left to add'],
+  [`${PROJECT}/assistant`]: ['Ask about this project'],
+};
+
+let server: Awaited<ReturnType<typeof startProjectServer>>;
+let complaints: unknown[];
+
+beforeAll(async () => {
+  server = await startProjectServer();
+});
+afterAll(() => server.stop());
+
+beforeEach(async () => {
+  complaints = [];
+  for (const level of ['error', 'warn'] as const) {
+    jest.spyOn(console, level).mockImplementation((...words) => {
+      // A real server answers when it likes, which React reports only under test.
+      if (!/not wrapped in act/.test(words[0])) complaints.push(words.join(' '));
+    });
+  }
+
+  render(<Root core={server.phone.core} />);
+  await sees('Canal Street Offices');
+});
+afterEach(() => {
+  server.network.link = clear;
+  expect(complaints).toEqual([]);
+});
+
+const sees = (text: string | RegExp) => screen.findAllByText(text);
+
+function open(route: string) {
+  const values = { ...server.ids, number: 2, type: 'steel-beam' };
+  return act(async () => router.push(route.replace(/\[(\w+)]/g, (_, name) => values[name])));
+}
+
+async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+test('every route and tab draws its data with no error or warning', async () => {
+  const files = routes.keys().filter((file) => !/_layout|native-intent/.test(file));
+  const paths = files.map((file) => file.replace(/^\.|(\/index)?(\.tsx)?$/g, '') || '/');
+  expect(Object.keys(SCREENS).sort()).toEqual(paths.sort());
+
+  for (const [route, [text, tabs = {}]] of Object.entries(SCREENS)) {
+    await open(route);
+    await sees(text);
+    for (const [tab, content] of Object.entries(tabs)) {
+      await press(tab, 'tab');
+      await sees(content);
+    }
+    await act(async () => router.back());
+  }
+}, 180_000);
+
+const type = async (label: string | RegExp, text: string) => {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+};
+
+test('leaving during a slow save asks nothing, keeps no draft and closes no other screen', async () => {
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  server.network.link = only(SAVES, (_request, deliver) => answered.then(deliver));
+  const drafts = () => server.phone.workspace.drafts.names(server.ids.projectId);
+
+  await open(`${CALCULATION}/edit`);
+  await type(/^Revision note/, 'Checked again');
+  await waitFor(() => expect(drafts()).toHaveLength(1));
+  await press('Save');
+  await waitFor(() => expect(drafts()).toEqual([]));
+  expect(server.phone.items).toHaveLength(1);
+
+  await press('Back to Calculation');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await open('/settings');
+  answer();
+  await sees('Revision 3 saved');
+  await sees('Everything is synced');
+});
+
+test('an estimate that the list knows to be out of date says so', async () => {
+  await open(ESTIMATE);
+  await sees('£144.50');
+  server.network.link = noSignal;
+  await act(() =>
+    server.phone.workspace.cache.update(estimatesQuery(server.ids.projectId), (list) =>
+      list?.map((estimate) => ({ ...estimate, serverVersion: 2 })),
+    ),
+  );
+  await sees('Superseded by version 2');
+});
+
+test('an unsaved estimate of a lost project says why it is shut, and sign-out lists it', async () => {
+  const target = { projectId: 'lost', estimateId: 'fence' };
+  await act(() => server.phone.workspace.editing.change(target, () => ({ name: 'Site fence' })));
+  await open('/projects/lost/estimates/fence');
+  await sees('Not one of your projects');
+
+  await open('/settings');
+  await press('Sign out');
+  await sees('1 item has not synced and will be lost');
+  await sees('Site fence');
+});

@@ -1,0 +1,48 @@
+import { startEstimating } from '../../support/estimates';
+import { photoForm, plain } from '../../support/photos';
+import { buyingOffice } from '../../support/procurement';
+import { startTestServer } from '../../support/testServer';
+
+// The real server cannot load under a phone's preset, so `startProjectServer` forks this file.
+const server = await startTestServer();
+process.once('disconnect', () => void server.close());
+
+const team = await server.newProject();
+const { approver, editor, project } = team;
+const office = buyingOffice(team);
+const { path } = office;
+
+const calculation = await editor.post(`${path}/calculations`, {
+  title: 'Beam B1',
+  type: 'rc-beam',
+});
+await editor.post(`/calculations/${calculation.id}/revisions`, {
+  inputs: { span: 6.5 },
+  note: 'Measured on site',
+  baseVersion: 1,
+});
+
+const { create, line } = await startEstimating(team);
+const estimate = await create([line('F10', '2.25')], {
+  markups: [{ label: 'Profit', percent: '10' }],
+});
+
+await office.importBill();
+await office.quote('Ash', { A: '9', B: '140', C: '4' });
+const { packageId } = await office.quote('Birch', { A: '10', B: '150' });
+
+await approver.put(`${path}/budget`, { lines: [{ costCode: '200', name: 'Frame', budget: '80' }] });
+await approver.post(`${path}/expenses`, { costCode: '200', description: 'Crane', amount: '100' });
+
+const jpeg = await plain(64, 48).jpeg().toBuffer();
+const photo = await approver.post(`${path}/attachments`, photoForm(jpeg));
+
+process.send!({
+  url: server.url,
+  tokens: approver.tokens,
+  projectId: project.id,
+  calculationId: calculation.id,
+  estimateId: estimate.id,
+  packageId,
+  photoId: photo.id,
+});
