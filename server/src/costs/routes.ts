@@ -13,6 +13,7 @@ import { administrator } from '../http/access';
 import { route } from '../http/route';
 import { IMPORT_LIMITS } from '../imports/limits';
 import { readCostBook } from '../imports/readCostBook';
+import { importInTurn } from '../imports/turns';
 import { member } from '../projects/access';
 import { createBook, listBooks, listBooksForProject, readBook, readProjectBook } from './books';
 import { importItems, listImports, previewImport } from './imports';
@@ -69,10 +70,12 @@ export const postCostImport = route({
   reply: costImportReportSchema,
   async handle({ services: { db }, user, params, body, file, store }) {
     const book = await readBook(params.id);
-    const read = await readCostBook(file.path, body);
-    if (body.dryRun) return previewImport(db, book.id, read);
-    const source = { bookId: book.id, fileName: file.name, importedBy: user.id };
-    return store((transaction) => importItems({ db, transaction }, source, read));
+    return importInTurn(file, async () => {
+      const read = await readCostBook(file.path, body);
+      if (body.dryRun) return previewImport(db, book.id, read);
+      const source = { bookId: book.id, fileName: file.name, importedBy: user.id };
+      return store((transaction) => importItems({ db, transaction }, source, read));
+    });
   },
 });
 
