@@ -1,13 +1,21 @@
 import { subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 export const ACCESS_TOKEN_SECONDS = 15 * 60;
 const AUDIENCE = 'quoin-api';
+const MOST_REMEMBERED = 10_000;
 
 /** Who a token speaks for. It holds no role: those are read afresh on each request. */
 export interface Identity {
   id: string;
   email: string;
+}
+
+interface Claims {
+  sub: string;
+  email: string;
+  exp: number;
 }
 
 export async function createAccessTokens(secret: string) {
@@ -16,6 +24,23 @@ export async function createAccessTokens(secret: string) {
     'sign',
     'verify',
   ]);
+
+  // A phone sends one token for a quarter of an hour, and its signature need be checked only once.
+  const verified = new LRUCache<string, Claims>({ max: MOST_REMEMBERED });
+
+  async function check(token: string) {
+    try {
+      const { payload } = await jwtVerify<Claims>(token, key, {
+        algorithms: ['HS256'],
+        audience: AUDIENCE,
+      });
+      verified.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
+  }
 
   return {
     sign({ id, email }: Identity) {
@@ -29,16 +54,9 @@ export async function createAccessTokens(secret: string) {
     },
 
     async verify(token: string): Promise<Identity | undefined> {
-      try {
-        const { payload } = await jwtVerify<{ sub: string; email: string }>(token, key, {
-          algorithms: ['HS256'],
-          audience: AUDIENCE,
-        });
-        return { id: payload.sub, email: payload.email };
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return undefined;
-        throw error;
-      }
+      const claims = verified.get(token) ?? (await check(token));
+      const isLive = claims && Date.now() < claims.exp * 1000;
+      return isLive ? { id: claims.sub, email: claims.email } : undefined;
     },
   };
 }
