@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@quoin/contract/accounts';
+import type { BoqRow } from '@quoin/contract/boq';
+import { governingCheck } from '@quoin/contract/calcChecks';
+import { inputValues } from '@quoin/contract/calcInputs';
+import type { CalcRevision } from '@quoin/contract/calculations';
+import type { CostItem } from '@quoin/contract/costs';
+import type { Estimate } from '@quoin/contract/estimates';
+import type { Role } from '@quoin/contract/projects';
+import type { Package } from '@quoin/contract/quotations';
+import { figuresOf } from '@quoin/server/budget/variance';
+import { withInputs } from '@quoin/server/calculations/engine';
+import { presentRevision } from '@quoin/server/calculations/revisions';
+import { calculate } from '@quoin/server/engineering/calculate';
+import { lineTotal, sumAmounts } from '@quoin/server/money';
+import { level } from '@quoin/server/procurement/levelling';
+import { presentItem } from '@quoin/server/procurement/rows';
+
+/** What the office has put into a project. The stand-in has no calls for the office. */
+export interface Seed {
+  calculations: { title: string; type: string; inputs: Record<string, unknown> }[];
+  costItems: Omit<CostItem, 'id'>[];
+  rows: { ref: string; description: string; quantity: string; unit: string; rate: string }[];
+  /** By package and then by supplier, a rate for each row in turn. */
+  bids: Record<string, Record<string, string[]>>;
+  budget: { costCode: string; name: string; budget: string }[];
+}
+
+const NO_REVIEW = { reason: null, reviewedBy: null, reviewedByName: null, reviewedAt: null };
+
+export const now = () => new Date().toISOString();
+
+/** Adds a calculation's next revision, and gives it. */
+export function revise(calculation, author: User, inputs: Record<string, unknown>, note: string) {
+  const revision: CalcRevision = presentRevision({
+    ...withInputs(calculation, inputs, calculate),
+    id: randomUUID(),
+    calculationId: calculation.id,
+    number: calculation.revisions.length + 1,
+    note,
+    authorId: author.id,
+    authorName: author.displayName,
+    createdAt: new Date(),
+  });
+  calculation.revisions.unshift(revision);
+  calculation.currentRevision = revision.number;
+  calculation.inputValues = inputValues(revision.inputs);
+  calculation.governing = governingCheck(revision.checks);
+  calculation.updatedAt = new Date();
+  return revision;
+}
+
+function newRow(projectId: string, billId: string, item: Seed['rows'][number]): BoqRow {
+  const amount = lineTotal(item.quantity, item.rate);
+  return {
+    id: randomUUID(),
+    projectId,
+    billId,
+    version: 1,
+    removed: false,
+    ...presentItem({ ...item, amount, kind: 'measured', section: null, flag: null }),
+    ...NO_REVIEW,
+    status: 'imported',
+  };
+}
+
+function newPackage(projectId: string, rows: BoqRow[], name: string, bids: Seed['bids'][string]) {
+  const id = randomUUID();
+  const { lines, ranked } = level(
+    rows,
+    Object.entries(bids).map(([supplierName, rates]) => ({
+      id: randomUUID(),
+      supplierName,
+      rates: new Map(rates.map((rate, index) => [rows[index].id, rate])),
+    })),
+  );
+  const shared = { projectId, packageId: id, packageName: name, receivedAt: now(), ...NO_REVIEW };
+  const quotations = ranked.map(({ bid, ...prices }) => ({
+    ...shared,
+    ...prices,
+    id: bid.id,
+    supplierName: bid.supplierName,
+    status: 'received',
+  }));
+  const state = {
+    version: 1,
+    status: 'open',
+    lastChange: 'Quotations arrived.',
+    liveOrderId: null,
+  };
+  return { id, projectId, name, ...state, lines, quotations } as Package;
+}
+
+export type ProjectRecords = ReturnType<typeof newProject>;
+
+export function newProject(seed: Seed, author: User) {
+  const id = randomUUID();
+  const billId = randomUUID();
+  const rows = seed.rows.map((item) => newRow(id, billId, item));
+  const packages = Object.entries(seed.bids).map((entry) => newPackage(id, rows, ...entry));
+
+  return {
+    project: {
+      id,
+      code: id.slice(0, 8),
+      name: 'Canal Street Offices',
+      currency: 'GBP',
+      costBookId: randomUUID(),
+      updatedAt: now(),
+    },
+    roles: new Map<string, Role>(),
+    calculations: seed.calculations.map(({ inputs, ...named }) => {
+      const calculation = { id: randomUUID(), projectId: id, ...named, revisions: [] };
+      revise(calculation, author, inputs, 'First issue.');
+      return calculation;
+    }),
+    costItems: seed.costItems.map((item) => ({ ...item, id: randomUUID() })),
+    estimates: [] as Estimate[],
+    rows,
+    packages,
+    quotations: packages.flatMap(({ quotations }) => quotations),
+    budget: {
+      lines: seed.budget.map((line) => ({
+        ...line,
+        ...figuresOf(line.budget, []),
+        projectId: id,
+        isBudgeted: true,
+      })),
+      totals: figuresOf(sumAmounts(seed.budget.map(({ budget }) => budget)), []),
+    },
+  };
+}
