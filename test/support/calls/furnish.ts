@@ -1,3 +1,4 @@
+import { Membership } from '@quoin/server/projects/models';
 import type { ApiClient } from '../../../dev/apiClient';
 import type { BookRow } from '../costBooks';
 import { startEstimating } from '../estimates';
@@ -21,7 +22,7 @@ const USUAL = {
   orders: 40,
   expenses: 150,
   photos: 10,
-  questions: 10,
+  questions: 8,
 };
 
 export type Counts = typeof USUAL;
@@ -96,6 +97,11 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     photo: (by: ApiClient) => by.post(`${path}/attachments`, photoForm(SMALL_JPEG)),
     proposal: (by: ApiClient) => by.post('/assistant/messages', bodies.question(calculation.id)),
 
+    async project() {
+      const { id } = await admin.post('/projects', bodies.project());
+      await Membership.create({ projectId: id, userId: approver.user.id, role: 'viewer' });
+    },
+
     /** Gives the rows of a new bill. */
     async bill(length = 1) {
       const lines = listOf(length, () => `X${unique()},Site hoarding,10,m,5.00,50.00`);
@@ -127,7 +133,7 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     repeat(counts.revisions, (n) =>
       approver.post(`/calculations/${calculation.id}/revisions`, bodies.revision(n + 1)),
     ),
-    repeat(counts.projects, () => admin.post('/projects', bodies.project())),
+    repeat(counts.projects, add.project),
     repeat(counts.members, add.member),
     repeat(counts.orders, add.order),
     repeat(counts.expenses, add.expense),
