@@ -3,13 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { after, test, type TestContext } from 'node:test';
 import type { Estimate } from '@quoin/contract/estimates';
 import axios from 'axios';
-import { profileText } from '@/auth/profile';
 import { contentOf } from '@/estimates/content';
 import type { QueuedSave } from '@/estimates/estimateWrite';
 import { compareEstimates, mergeEstimates } from '@/estimates/mergeEstimate';
 import { latestEdit } from '@/estimates/unsynced';
 import { estimateQuery } from '@/services/estimates';
-import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
 import { edited, startEstimating } from '../support/estimates';
 import { startTestServer } from '../support/testServer';
 import { settle } from './support/fakeClock';
@@ -24,12 +22,10 @@ const quantities = ({ lines }: Estimate) => lines.map(({ quantity }) => quantity
 
 /** The app's core on a phone in memory, showing a saved estimate of three lines of 1. */
 async function openEstimate(context: TestContext) {
-  const { user, tokens } = await server.addMember(job.project.id, 'editor', 'Ines Duarte');
+  const { tokens } = await server.addMember(job.project.id, 'editor', 'Ines Duarte');
   const network = createNetwork(axios.getAdapter('http'));
   const phone = createPhone({ serverUrl: server.url, adapter: network.adapter });
-  const profile = profileText({ user, biometricsEnabled: false, standing: 'active' });
-  await phone.storage.set(PROFILE_KEY, profile);
-  await phone.secrets.set(REFRESH_TOKEN_SECRET, tokens.refreshToken);
+  await phone.holdSession(tokens);
   await phone.start();
   context.after(phone.kill);
 

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import pg from 'pg';
+import sharp from 'sharp';
+import { KIND_NAMES } from '@/sync/queueItem';
+import { databaseUrl, ensureDatabase } from '../../dev/database';
+import { createFakeClock } from '../core/support/fakeClock';
+import { createPhone, until } from '../core/support/phone';
+import { EACH_ONCE, readOutcome } from '../support/siteWork';
+import { startTestServer, unique } from '../support/testServer';
+import { filesOf, frozenVersions, migrationDigests, shownOn } from './release';
+
+type Files = ReturnType<typeof filesOf>;
+
+const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
+
+/** A later release may add fields, so this leaves out those that `old` lacks. */
+function withFieldsOf(old, value) {
+  if (!old || !value || typeof old !== 'object') return value;
+  if (Array.isArray(value)) return value.map((item, index) => withFieldsOf(old[index], item));
+  return Object.fromEntries(
+    Object.keys(old).map((key) => [key, withFieldsOf(old[key], value[key])]),
+  );
+}
+
+function assertWhole(value: unknown, old: unknown) {
+  assert.deepEqual(withFieldsOf(old, value), old);
+}
+
+async function upgradeServer(files: Files) {
+  const database = `quoin_test_${unique()}`;
+  await ensureDatabase(database);
+  const client = new pg.Client(databaseUrl(database));
+  await client.connect();
+  await client.query(readFileSync(files.database, 'utf8')).finally(() => client.end());
+  const server = await startTestServer({ database });
+  cpSync(files.media, server.services.settings.mediaDir, { recursive: true });
+  return server;
+}
+
+async function upgradePhone(files: Files, serverUrl: string) {
+  const held: Record<string, Record<string, string>> = readJson(files.phone);
+  const phone = createPhone({ serverUrl, clock: createFakeClock() });
+  for (const store of ['storage', 'secrets']) {
+    for (const entry of Object.entries(held[store])) await phone[store].set(...entry);
+  }
+  for (const [path, base64] of Object.entries(held.files)) {
+    const [place, folder, name] = path.split('/') as ['documents' | 'cache', string, string];
+    await phone.disk.openFolder(place, folder).write(name, Buffer.from(base64, 'base64'));
+  }
+  await phone.start();
+  return phone;
+}
+
+for (const version of frozenVersions()) {
+  const files = filesOf(version);
+  const { migrations, replies, shown, marks } = readJson(files.expected);
+
+  test(`the migrations released in ${version} are unchanged, and still come first`, () => {
+    assert.deepEqual(migrationDigests().slice(0, migrations.length), migrations);
+  });
+
+  test(`what ${version} stored opens whole`, async (t) => {
+    const server = await upgradeServer(files);
+    t.after(() => server.close());
+    server.faults.set({ kind: 'offline' });
+    const phone = await upgradePhone(files, server.url);
+    t.after(phone.kill);
+    const { user, queue, packs } = phone.workspace;
+    const client = await server.signIn(user.email);
+
+    await t.test('with no signal, the phone has its queue, its draft and its project', async () => {
+      assertWhole(await shownOn(phone, marks.projectId), shown);
+      assert.deepEqual(
+        phone.items.map(({ kind }) => kind),
+        KIND_NAMES,
+      );
+      assert.ok(packs.readiness.getState()[marks.projectId]);
+    });
+
+    server.faults.set();
+
+    await t.test('the server gives every record and photo as it was', async () => {
+      for (const [path, reply] of Object.entries(replies))
+        assertWhole(await client.get(path), reply);
+      const [photo] = (await client.get(`/projects/${marks.projectId}/attachments`)).items;
+      for (const size of ['thumb', 'full']) {
+        const image = await client.get(`/attachments/${photo.id}/image?size=${size}`);
+        assert.equal((await sharp(image).metadata()).width, photo.width);
+      }
+    });
+
+    await t.test('the old queue flushes into the old database, on the old session', async () => {
+      phone.changeNetwork();
+      await until(queue.store, ({ items }) => !items[0] || items.some((item) => item.lastError));
+      assert.deepEqual(phone.items, []);
+      assert.deepEqual(await readOutcome(client, marks), EACH_ONCE);
+    });
+  });
+}
