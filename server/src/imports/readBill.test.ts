@@ -275,3 +275,85 @@ test('summaries, measurements and a blank form are passed over for the priced sh
     '1 (2)|Roof',
   ]);
 });
+
+test('any words in place of a number stay empty, and a mistyped number is refused', async () => {
+  const { show, reading } = await read(
+    csvFile(
+      HEADER,
+      'A,Doors,5,nr,Free issue,',
+      'B,Locks,To be measured,nr,4,',
+      'C,Fixings,5,nr,Deemed included,',
+      'D,Samples,5,nr,FOC,',
+      'E,Break out rock (rate only),1,m3,50,',
+    ),
+  );
+  assert.deepEqual(show('kind', 'quantity', 'rate', 'amount'), [
+    'measured|5||',
+    'measured||4|',
+    'included|5||',
+    'included|5||',
+    'rateOnly|1|50|',
+  ]);
+  assert.match(reading.notes[0], /Words in place of the rate .*row 2/);
+  for (const rate of ['12O.5', 'about 12', 'nr', '#NAME?']) {
+    const { status, row } = await refusalOf(
+      read(csvFile(HEADER, 'A,Dig,2,m,3,6', `B,Fill,2,m,${rate},`)),
+    );
+    assert.deepEqual([status, row], [422, 3], rate);
+  }
+});
+
+test('an item with its ref on the first row and its figures on the last is one item', async () => {
+  const { show } = await read(
+    csvFile(
+      HEADER,
+      ',Groundworks',
+      'A,Trenches; maximum depth',
+      ',1.00 m; from',
+      ',reduced level,10,m3,2,20',
+      'B,Hardcore bed',
+      ',150 mm thick,1,m2,2,2',
+      'C,Blinding,1,m2,2,2',
+    ),
+  );
+  assert.deepEqual(show('ref', 'section', 'description'), [
+    'A|Groundworks|Trenches; maximum depth 1.00 m; from reduced level',
+    'B|Groundworks|Hardcore bed 150 mm thick',
+    'C|Groundworks|Blinding',
+  ]);
+});
+
+test('a numbered section with one item stays a section where items have no refs', async () => {
+  const { show } = await read(
+    csvFile(
+      HEADER,
+      '1,Ground works',
+      ',Dig,2,m,1,2',
+      ',Fill,3,m,1,3',
+      '2,Roof works',
+      ',Tile,4,m,1,4',
+    ),
+  );
+  assert.deepEqual(show('section', 'description'), [
+    'Ground works|Dig',
+    'Ground works|Fill',
+    'Roof works|Tile',
+  ]);
+});
+
+test('c/f, b/f and all of an untitled summary are skipped, also where they add up wrongly', async () => {
+  const { show, total } = await read(
+    csvFile(
+      HEADER,
+      ',Ground',
+      'A,Dig,10,m3,2,20',
+      ',c/f,,,,25',
+      ',b/f,,,,25',
+      'B,Fill,5,m3,5,25',
+      ',Total carried to summary,,,,45',
+      '1,Ground,,,,45',
+      ',Contingency 10%,,,,4.5',
+    ),
+  );
+  assert.deepEqual([show('ref', 'section'), total], [['A|Ground', 'B|Ground'], '45.00']);
+});

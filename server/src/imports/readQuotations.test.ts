@@ -159,3 +159,21 @@ test('bids on rows or sheets of their own are brought side by side', async () =>
     assert.deepEqual([file.totals, file.rates], [['Acme 6.00', 'Brick 8.00'], [['3', '4']]]);
   }
 });
+
+test('no supplier is lost because a name reads like a heading', async () => {
+  for (const [headings, expected] of [
+    ['Price & Sons,Total Build Ltd,Ash,Birch', ['Price & Sons', 'Total Build Ltd', 'Ash', 'Birch']],
+    ['Rate,Amount,Total Roofing,Ash', ['Total Roofing', 'Ash']],
+    [
+      'First Rate Roofing,Ash,Fair Price Paving,Average',
+      ['First Rate Roofing', 'Ash', 'Fair Price Paving'],
+    ],
+    ['Rate Ash Ltd,Total Ash Ltd,Rate Birch,Total Birch', ['Ash Ltd', 'Birch']],
+  ]) {
+    const path = csvFile(`Ref,Description,Unit,Qty,${headings}`, 'A,Sand,t,1,2,2,3,3');
+    assert.deepEqual(
+      (await read(path)).suppliers.map(({ name }) => name),
+      expected,
+    );
+  }
+});

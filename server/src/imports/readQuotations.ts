@@ -13,7 +13,7 @@ import { eachPaced } from './pacing';
 import { quoted } from './refusals';
 import { findDecimalMark } from './rows/decimalMark';
 import { cellIn, Table } from './rows/table';
-import { type QuotedList, tabulate } from './rows/tabulate';
+import { lowestTotal, tabulate, type QuotedList } from './rows/tabulate';
 import { type Price, readWorkRows, type WorkRow } from './rows/workRows';
 import type { QuotationFile, SupplierColumn } from './types';
 
@@ -120,7 +120,7 @@ export async function readQuotations(
   for (const table of tables) lists.push(...(await readLists(table)));
   if (tables.length > 1)
     for (const row of lists.flatMap(({ rows }) => rows)) row.section ??= row.sheet;
-  const { rows, suppliers, lowestTotal } = await tabulate(lists);
+  const { rows, suppliers } = await tabulate(lists);
 
   const byColumn = new Map(
     tables.flatMap((table) => table.candidates).map((each) => [each.column, each]),
@@ -128,5 +128,10 @@ export async function readQuotations(
   const candidates = [...byColumn.values()];
   const left = candidates.filter(({ chosen }) => !chosen).map(({ column }) => quoted(column));
   if (left.length > 0) findings.note(`Columns not read as suppliers: ${left.join(', ')}`);
-  return { candidates, suppliers, rows, report: findings.report(rows.length, lowestTotal) };
+  return {
+    candidates,
+    suppliers,
+    rows,
+    report: findings.report(rows.length, lowestTotal(suppliers)),
+  };
 }

@@ -1,3 +1,4 @@
+import type { BoqItem } from '@quoin/contract/boq';
 import type { ImportReport } from '@quoin/contract/imports';
 
 /** Where a record stands in its file. Rows count from 1, as a spreadsheet shows them. */
@@ -24,7 +25,7 @@ export interface CostBookFile {
   report: ImportReport;
 }
 
-export type BillRowKind = 'measured' | 'lumpSum' | 'rateOnly' | 'included';
+export type BillRowKind = BoqItem['kind'];
 
 /** What bills and quotations both say of a piece of work. */
 export interface WorkItem {

@@ -51,6 +51,10 @@ export function isCapitals(text: string): boolean {
   return /\p{Lu}{2}/u.test(text) && !/\p{Ll}{3}/u.test(text);
 }
 
+export function startsLowerCase(text: string): boolean {
+  return /^\p{Ll}{2,}\b/u.test(text);
+}
+
 export function isErrorText(text: string): boolean {
   return /^#(N\/[ADV]|NV|[¡¿]?[\p{Lu}/0]+[!?])$|^Err:\d+$/u.test(text);
 }

@@ -1,5 +1,5 @@
 import { CURRENCY } from './numbers';
-import { anyPhrase, folded, oneOf } from './text';
+import { anyPhrase, folded, isErrorText, oneOf } from './text';
 
 const LUMP_SUM_UNITS = `item, sum, ls, l sum, lump, lump sum, ps, prov sum, provisional sum, pc sum, lot, job,
   allow, allowance, vb, verba, psch, pauschal, forfait, fft, ens, pa, a corpo, global, glb, 式`;
@@ -13,10 +13,10 @@ export const isUnit =
   unid, ud, u, st, stk, h, hr, hour, day, week, wk, month, mes, ft, lf, lft, sf, sft, sqft, cft, sy, sys, cy, cys,
   lb, gal, acre, mile, bag, roll, sheet, шт, м, м2, м3, т, кг`);
 
-export const saysIncluded = (text: string) =>
-  /^(inc|incl|incld|incls|included|inclusive|inkl|incluido|incluso|inclus|compris)( |$)/.test(
-    folded(text),
-  );
+const INCLUDED = anyPhrase(`inc, incl, incld, incls, included, inclusive, deemed, foc, f.o.c,
+  free of charge, no charge, inkl, incluido, incluso, inclus, compris`);
+
+export const saysIncluded = (text: string) => folded(text).search(INCLUDED) === 0;
 
 export const saysRateOnly = oneOf('rate only, rates only, ro, qro, nur ep, nep, pm, pour memoire');
 
@@ -30,6 +30,16 @@ const BLANK_TO_FILL = new RegExp(`^${CURRENCY}?[-\\u2010-\\u2015_.…*? ]*${CURR
 /** A dash, a line to write on, a lone currency sign, or words such as "No bid". */
 export const saysNothing = (text: string) =>
   BLANK_TO_FILL.test(text) || EXCUSE.test(text) || isNothingWord(text);
+
+const NUMBER_WORDS =
+  anyPhrase(`zero, half, one, two, three, four, five, six, seven, eight, nine, ten, eleven,
+  twelve, fifteen, twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety, hundred, thousand, dozen`);
+
+/** Words that hide no figure. A unit is none: it shows that the row has slipped sideways. */
+export function isRemark(text: string): boolean {
+  const hasFigure = /\p{Nd}/u.test(text) || NUMBER_WORDS.test(folded(text));
+  return /\p{L}{2}/u.test(text) && !hasFigure && !isUnit(text) && !isErrorText(text);
+}
 
 const TOTAL_NAMES = `total, totals, subtotal, subtotals, sub total, grand total, totale, totaal, subtotaal, sous total,
   summe, zwischensumme, gesamtsumme, titelsumme, übertrag, soma, suma, итого, всего, razem, toplam, jumlah, 合计, 小计, 合計, 小計`;

@@ -24,6 +24,24 @@ export interface Offer {
 
 export type QuotationOptions = ImportOptions & { supplierName?: string };
 
+function isBareName(column: Column): boolean {
+  const { heading, meanings } = column;
+  const isUnknown = heading !== '' && Object.keys(meanings).length === 0;
+  return isUnknown && isNumeric(column) && !namesStatistic(heading);
+}
+
+/** "Total Roofing" is a supplier, where "Total Acme" after "Rate Acme" is an amount. */
+function isFirmNamedTotal({ heading, index }: Column, { columns }: Grid): boolean {
+  const [, rest] = /^total (.+)/i.exec(heading) ?? [];
+  const rates = columns.filter(isRateColumn);
+  if (!rest || rates.some((rate) => rate.label.includes(rest))) return false;
+  if (rates.length === 0 || namesCompany(rest)) return true;
+  return (
+    !rates.some((rate) => rate.index === index - 1) &&
+    columns.some((other) => Math.abs(other.index - index) === 1 && isBareName(other))
+  );
+}
+
 function isAmount(column: Column, { grid, fields }: ColumnPicker): boolean {
   const { quantity } = fields;
   const before = grid.columns.find(({ index }) => index === column.index - 1);
@@ -31,9 +49,8 @@ function isAmount(column: Column, { grid, fields }: ColumnPicker): boolean {
     const couldBe = !!column.meanings.amount || !column.heading || isRateColumn(before);
     if (couldBe && multiplies(quantity, before, column)) return true;
   }
-  // "Total Roofing" is a supplier, unless the table heads its rates as rates.
-  const couldBeFirm = /^total /i.test(column.heading) && !grid.columns.some(isRateColumn);
-  return column.meanings.amount === NAMED || (!!column.meanings.amount && !couldBeFirm);
+  const { amount } = column.meanings;
+  return amount === NAMED || (!!amount && !isFirmNamedTotal(column, grid));
 }
 
 /** Every free column that could hold somebody's rates. */
@@ -94,7 +111,8 @@ function askSuppliers(grid: Grid, cause: string, offers: Offer[]) {
 function usualSuppliers(offers: Offer[], supplierName?: string): Offer[] {
   const bids = offers.filter(isBid);
   const unnamed = bids.filter(({ name, rate }) => name === null && rate.heading);
-  const owned = bids.filter(({ rate }) => rate.owner);
+  // "First Rate Roofing" is a bare name like any other, though it reads as a heading of rates.
+  const owned = bids.filter(({ rate }) => rate.owner && rate.owner !== rate.heading);
   const named = bids.filter(
     ({ name, rate }) => name && (owned.length < 2 || rate.owner || namesCompany(name)),
   );

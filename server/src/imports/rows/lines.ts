@@ -41,7 +41,7 @@ const marksWork = (cell: Cell) =>
   /\p{L}/u.test(cell) &&
   (saysIncluded(cell) || saysRateOnly(cell) || isLumpSumUnit(cell));
 const isWords = (text: string) =>
-  /\p{L}{2}/u.test(text) && !isNumber(text) && !saysNothing(text) && !isErrorText(text);
+  /\p{L}[./]?\p{L}/u.test(text) && !isNumber(text) && !saysNothing(text) && !isErrorText(text);
 /** Headings are often typed into the ref's column, or merged across from it. */
 const isTitle = (ref: string) => /\p{L}{4}/u.test(ref) && (ref.includes(' ') || !/\d/.test(ref));
 

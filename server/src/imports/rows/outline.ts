@@ -1,4 +1,4 @@
-import { isCapitals } from '../cells/text';
+import { isCapitals, startsLowerCase } from '../cells/text';
 import { isPreamble, isSentence, namesPart } from '../cells/words';
 import { TEXT_LIMITS } from '../limits';
 import { areAlike, follows, isSubRef, isUnder, subMark } from './refs';
@@ -24,8 +24,6 @@ interface Entry extends TextRow {
   used: boolean;
   hasChild: boolean;
 }
-
-const startsLowerCase = (text: string) => /^\p{Ll}{2,}\b/u.test(text);
 
 /** Follows the rows of text between a table's items, to give each item its place among them. */
 export class Outline {

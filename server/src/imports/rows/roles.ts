@@ -50,6 +50,8 @@ export class Roles {
       this.starts = [0, ...this.starts.slice(1).slice(-STARTS_KEPT), this.running];
     }
     if (role === 'item') this.totalAgrees = false;
+    // A closing summary need not have a title.
+    if (role === 'summary' && this.lastItem && index > this.lastMeasured) this.inSummary = true;
     if (role === 'total' && line.worth !== 0) {
       this.totalAgrees ||= isNear(this.running, line.worth);
       this.unexplained = this.totalAgrees || this.addsUp(line.worth) ? undefined : line;

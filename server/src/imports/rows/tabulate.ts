@@ -68,10 +68,13 @@ export async function tabulate(lists: QuotedList[]) {
     }
   });
   makeRefsUnique(rows);
+  return { rows, suppliers };
+}
 
-  // A supplier who leaves lines out must not look cheapest.
+/** A supplier who leaves lines out must not look cheapest. */
+export function lowestTotal(suppliers: Pick<FileSupplier, 'pricedRows' | 'total'>[]): string {
   const [lowest] = suppliers.toSorted(
     (a, b) => b.pricedRows - a.pricedRows || Big(a.total).cmp(b.total),
   );
-  return { rows, suppliers, lowestTotal: lowest?.total ?? '0.00' };
+  return lowest?.total ?? '0.00';
 }

@@ -1,7 +1,14 @@
 import { tooLarge } from '../../http/errors';
 import { toAmount } from '../../money';
-import { cellText, isErrorText } from '../cells/text';
-import { isLumpSumUnit, namesPart, saysIncluded, saysNothing, saysRateOnly } from '../cells/words';
+import { cellText, isErrorText, startsLowerCase } from '../cells/text';
+import {
+  isLumpSumUnit,
+  isRemark,
+  namesPart,
+  saysIncluded,
+  saysNothing,
+  saysRateOnly,
+} from '../cells/words';
 import { type Row, UNCALCULATED } from '../files/sheet';
 import { SKIPPED } from '../findings';
 import type { Column } from '../layout/grid';
@@ -12,6 +19,7 @@ import { type Line, type PriceColumns, readLines } from './lines';
 import { Outline } from './outline';
 import { Roles } from './roles';
 import { cellIn, type NumberField, type Table } from './table';
+import { joinWrapped } from './wrapped';
 
 export interface Price {
   kind: BillRowKind;
@@ -33,14 +41,16 @@ function figure(table: Table, row: Row, field: NumberField, column: Column | und
   if (value !== undefined) return value;
   const text = cellText(cellIn(row, column));
   if (STANDS_FOR_EMPTY.some((says) => says(text))) return null;
-  throw table.notANumber(row, column);
+  if (!isRemark(text)) throw table.notANumber(row, column);
+  table.findings.note(`Words in place of the ${field} were read as empty`, table.place(row));
+  return null;
 }
 
 function readPrice(
   table: Table,
   row: Row,
   columns: PriceColumns,
-  { unit, quantity }: WorkItem,
+  { description, unit, quantity }: WorkItem,
 ): Price {
   const rate = figure(table, row, 'rate', columns.rate);
   const amountText = cellText(cellIn(row, columns.amount));
@@ -49,9 +59,10 @@ function readPrice(
     cellText(cellIn(row, columns.rate)),
     amountText,
   ].filter((text) => text !== '' && !/^\W*\d/.test(text));
+  const isDescribedRateOnly = !amountText && /\brate only\W*$/i.test(description);
   const said = words.some(saysIncluded)
     ? 'included'
-    : words.some(saysRateOnly)
+    : words.some(saysRateOnly) || isDescribedRateOnly
       ? 'rateOnly'
       : undefined;
   // An amount's formula fails on a rate of "Incl", and says nothing that quantity and rate do not.
@@ -100,10 +111,9 @@ function readItem(
 
 /** Whether the line is the rest of a description that was typed over several rows. */
 function runsOn(line: Line, above: WorkRow | undefined, aboveEndsAt: number): above is WorkRow {
-  const isLowerCase = (text: string) => /^\p{Ll}{2,}\b/u.test(text);
   const isNext = !line.ref && line.row.number === aboveEndsAt + 1;
   return (
-    !!above && isNext && isLowerCase(line.description) && /\p{Lu}/u.test(above.item.description)
+    !!above && isNext && startsLowerCase(line.description) && /\p{Lu}/u.test(above.item.description)
   );
 }
 
@@ -125,7 +135,7 @@ export async function readWorkRows(table: Table, prices: PriceColumns[]): Promis
   if (grid.body.length > IMPORT_LIMITS.billRows) {
     throw tooLarge(`A bill can have at most ${IMPORT_LIMITS.billRows.toLocaleString('en')} rows.`);
   }
-  const lines = await readLines(table, prices);
+  const lines = joinWrapped(await readLines(table, prices));
   const roles = new Roles(lines);
   const outline = new Outline('bill', ({ row }) =>
     findings.skip({ sheet: grid.sheet.name, row }, SKIPPED.text),
