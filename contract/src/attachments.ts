@@ -40,8 +40,14 @@ export const newAttachmentSchema = z.object({
   category: categorySchema,
   caption: captionField.default(''),
   // The range is wide, because a camera's wrong clock is no reason to refuse its photo.
-  takenAt: z.iso
-    .datetime({ offset: true, error: TAKEN_AT_MESSAGE })
+  takenAt: z
+    .union(
+      [
+        z.iso.datetime({ offset: true }),
+        z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+      ],
+      TAKEN_AT_MESSAGE,
+    )
     .refine((time) => /^[12]/.test(time), TAKEN_AT_MESSAGE),
 });
 export type NewAttachment = z.infer<typeof newAttachmentSchema>;

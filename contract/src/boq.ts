@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { decimalSchema, idField, pageQuerySchema, textField, timeSchema } from './common';
+import {
+  blankable,
+  decimalSchema,
+  idField,
+  pageQuerySchema,
+  textField,
+  timeSchema,
+} from './common';
 import { baseVersionField, correctionSchema, reviewSchema } from './decisions';
 import { importOptionsSchema, importReportSchema } from './imports';
 
@@ -41,7 +48,7 @@ export const boqRowSchema = z.object({
 export type BoqRow = z.infer<typeof boqRowSchema>;
 
 export const boqQuerySchema = pageQuerySchema.extend({
-  status: boqStatusSchema.optional(),
+  status: blankable(boqStatusSchema),
   billId: idField('billId').optional(),
   q: textField('The search', { min: 0, max: 200 }).optional(),
   /** A summary's `asOf`: leaves only the rows decided or reopened since then. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decimalSchema, idField, textField, timeSchema } from './common';
+import { decimalSchema, distinct, idField, textField, timeSchema } from './common';
 import { amountField } from './decimals';
 import { correctionSchema } from './decisions';
 import { supplierNameField } from './quotations';
@@ -60,16 +60,7 @@ export const budgetRequestSchema = z.object({
       LINES_MESSAGE,
     )
     .max(MAX_BUDGET_LINES, LINES_MESSAGE)
-    .superRefine((lines, context) => {
-      const seen = new Set<string>();
-      lines.forEach(({ costCode }, index) => {
-        if (seen.has(costCode)) {
-          const message = `Cost code ${costCode} is listed twice.`;
-          context.addIssue({ code: 'custom', path: [index, 'costCode'], message });
-        }
-        seen.add(costCode);
-      });
-    }),
+    .superRefine(distinct('costCode', (code) => `Cost code ${code} is listed twice.`)),
 });
 export type BudgetRequest = z.infer<typeof budgetRequestSchema>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, textField, timeSchema } from './common';
+import { blankable, idField, textField, timeSchema } from './common';
 
 export const DISCLAIMER = 'For qualified engineers – verify before use.';
 
@@ -153,7 +153,7 @@ export const newCalculationSchema = z.object({
   title: titleField,
   type: textField('The type', { max: 60 }),
   inputs: sentInputsSchema.default({}),
-  note: noteField.optional(),
+  note: blankable(noteField),
 });
 export type NewCalculation = z.infer<typeof newCalculationSchema>;
 
@@ -163,7 +163,7 @@ export const newRevisionSchema = z.object({
   inputs: sentInputsSchema,
   note: noteField,
   baseVersion: z.int32(BASE_VERSION_MESSAGE).min(0, BASE_VERSION_MESSAGE),
-  proposalId: idField('proposalId').optional(),
+  proposalId: idField('proposalId').nullish(),
 });
 export type NewRevision = z.infer<typeof newRevisionSchema>;
 

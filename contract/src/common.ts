@@ -33,6 +33,28 @@ export function textField(label: string, { min = 1, max }: { min?: number; max: 
     .meta({ minLength: min, maxLength: max });
 }
 
+/** An optional field. A form sends one that was left alone as empty text, and a program as null. */
+export function blankable<Schema extends z.ZodType>(schema: Schema) {
+  const unlessBlank = (value: unknown) => (value === '' || value === null ? undefined : value);
+  return z.preprocess(unlessBlank, schema.optional()).optional();
+}
+
+/** Refines a list, refusing each item whose `field` an earlier item has too. */
+export function distinct<Field extends string>(
+  field: Field,
+  describe: (value: string, index: number) => string,
+) {
+  return (items: Record<Field, string>[], context: z.RefinementCtx) => {
+    const seen = new Set<string>();
+    items.forEach(({ [field]: value }, index) => {
+      if (seen.has(value)) {
+        context.addIssue({ code: 'custom', path: [index, field], message: describe(value, index) });
+      }
+      seen.add(value);
+    });
+  };
+}
+
 const PAGE_SIZE_LIMIT = `limit must be a whole number from 1 to ${MAX_PAGE_SIZE}.`;
 
 export const pageQuerySchema = z.object({

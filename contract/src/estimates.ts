@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decimalSchema, idField, textField, timeSchema } from './common';
+import { decimalSchema, distinct, idField, textField, timeSchema } from './common';
 import { decimalField, quantityField } from './decimals';
 
 export const MAX_ESTIMATE_LINES = 10_000;
@@ -40,16 +40,9 @@ export type MarkupRequest = z.infer<typeof markupRequestSchema>;
 const linesField = z
   .array(lineRequestSchema, 'lines must be a list.')
   .max(MAX_ESTIMATE_LINES, `An estimate can have at most ${MAX_ESTIMATE_LINES} lines.`)
-  .superRefine((lines, context) => {
-    const seen = new Set<string>();
-    lines.forEach(({ id }, index) => {
-      if (seen.has(id)) {
-        const message = `Line ${index + 1} has the same id as an earlier line.`;
-        context.addIssue({ code: 'custom', path: [index, 'id'], message });
-      }
-      seen.add(id);
-    });
-  });
+  .superRefine(
+    distinct('id', (_id, index) => `Line ${index + 1} has the same id as an earlier line.`),
+  );
 
 /** Holds no rate or total: any that a client sends is dropped here. */
 export const estimatePreviewSchema = z.object({

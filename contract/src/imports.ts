@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { decimalSchema, textField } from './common';
+import { blankable, decimalSchema, textField } from './common';
 
 /** As `sheet`, reads every sheet that holds a table. No sheet can have this name. */
 export const ALL_SHEETS = '*';
@@ -65,21 +65,16 @@ function parseJson(value: unknown): unknown {
   }
 }
 
-/** A form sends a field that was left alone as empty text. */
-function formField<Schema extends z.ZodType>(schema: Schema) {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-}
-
 const decimalMarkSchema = z.enum(['.', ','], 'decimal must be "." or ",".');
 export type DecimalMark = z.infer<typeof decimalMarkSchema>;
 
 /** The form fields beside `file`. */
 export const importOptionsSchema = z.object({
-  sheet: formField(z.string('sheet must be given once.').max(200)),
-  columns: formField(z.preprocess(parseJson, columnsSchema)),
-  decimal: formField(decimalMarkSchema),
-  dateOrder: formField(z.enum(['dmy', 'mdy'], 'dateOrder must be "dmy" or "mdy".')),
-  dryRun: formField(z.stringbool('dryRun must be true or false.')),
+  sheet: blankable(z.string('sheet must be given once.').max(200)),
+  columns: blankable(z.preprocess(parseJson, columnsSchema)),
+  decimal: blankable(decimalMarkSchema),
+  dateOrder: blankable(z.enum(['dmy', 'mdy'], 'dateOrder must be "dmy" or "mdy".')),
+  dryRun: blankable(z.stringbool('dryRun must be true or false.')),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 

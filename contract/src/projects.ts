@@ -20,11 +20,17 @@ export function roleRefusal(role: Role, needed: Role) {
 
 const CURRENCY_MESSAGE = 'Currency must be a three-letter ISO 4217 code such as GBP.';
 
+/** A currency cannot be changed later, so a slip such as GPB is caught. Hermes cannot run this. */
+function isCurrency(code: string) {
+  return Boolean(new Intl.DisplayNames('en', { type: 'currency', fallback: 'none' }).of(code));
+}
+
 export const currencyField = z
   .string(CURRENCY_MESSAGE)
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, CURRENCY_MESSAGE);
+  .regex(/^[A-Z]{3}$/, { error: CURRENCY_MESSAGE, abort: true })
+  .refine(isCurrency, CURRENCY_MESSAGE);
 
 export const projectSchema = z.object({
   id: z.string(),
@@ -61,6 +67,6 @@ export type Member = z.infer<typeof memberSchema>;
 export const memberRequestSchema = z.object({
   email: emailField,
   role: roleSchema,
-  displayName: textField('Name', { min: 0, max: 120 }).optional(),
+  displayName: textField('Name', { min: 0, max: 120 }).nullish(),
 });
 export type MemberRequest = z.infer<typeof memberRequestSchema>;

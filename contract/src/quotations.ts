@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { boqItemSchema } from './boq';
-import { decimalSchema, idField, textField, timeSchema } from './common';
+import { blankable, decimalSchema, idField, textField, timeSchema } from './common';
 import { rateField } from './decimals';
 import { reviewSchema } from './decisions';
 import { importOptionsSchema, importReportSchema } from './imports';
@@ -73,9 +73,7 @@ const quotedLineSchema = z.object(
   {
     boqRef: textField('A line’s ref', { max: 200 }),
     /** Blank is "not priced". */
-    rate: z
-      .preprocess((rate) => (rate === '' ? null : rate), rateField('Rate', 'any').nullish())
-      .optional(),
+    rate: blankable(rateField('Rate', 'any')),
   },
   LINES_MESSAGE,
 );

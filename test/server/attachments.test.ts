@@ -179,3 +179,9 @@ test('a crash between files and record leaves no record, and its files are swept
   assert.equal(await strayFiles(), 0);
   await editor.get(`/attachments/${kept.id}/image`);
 });
+
+test('a time may leave out its seconds', async () => {
+  const { editor, photos } = await newSite();
+  const photo = await editor.post(photos, photoForm(jpeg, { takenAt: '2026-05-11T09:30+08:00' }));
+  assert.equal(photo.takenAt, '2026-05-11T01:30:00.000Z');
+});

@@ -200,3 +200,8 @@ test('selections, single decisions and imports at one moment neither deadlock no
   const stored = (await office.rows()).filter(({ status }) => status !== 'imported');
   assert.deepEqual(new Set(stored), new Set(decided));
 });
+
+test('a blank status filter lists every row', async () => {
+  const { office, rows } = await setUp();
+  assert.deepEqual(await office.rows('status='), rows);
+});

@@ -199,3 +199,9 @@ test('pages give each calculation and each revision once', async () => {
     [5, 4, 3, 2, 1],
   );
 });
+
+test('an optional field sent blank or null counts as left out', async () => {
+  const { editor, path } = await newBeam({ note: '' });
+  const saved = await editor.post(`${path}/revisions`, { ...edit({ span: 5 }), proposalId: null });
+  assert.equal(saved.number, 2);
+});

@@ -116,3 +116,13 @@ test('an invitation made while the mail server is down is sent later, once', asy
     ['You are invited to Canal Street Offices in Quoin'],
   );
 });
+
+test('three letters that are no currency are refused', async () => {
+  const { admin } = await server.newProject();
+  const { body } = await admin.send('POST', '/projects', {
+    code: unique(),
+    name: 'Dock',
+    currency: 'GPB',
+  });
+  assert.match(body.fields.currency, /ISO 4217/);
+});

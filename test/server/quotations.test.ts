@@ -199,3 +199,10 @@ test('a priced bill’s differences are previewed, and a priced row is never dro
   const { body } = await sendFile(priced, { supplierName, skipUnmatched: 'true' });
   assert.deepEqual([body.imported, body.skipped.length], [2, 1]);
 });
+
+test('a file of refs and rates is totalled at the bill’s quantities, and a stray minus is refused', async () => {
+  const { sendFile } = await setUp();
+  const { status, body } = await sendFile(['Ref,Ash,Birch', 'A,9,8', 'B,-140,150']);
+  assert.deepEqual([status, body.row, body.column], [422, 3, 'Ash']);
+  assert.equal((await sendFile(['Ref,Ash,Birch', 'A,9,1', 'B,140,150'])).body.total, '6100.00');
+});

@@ -58,11 +58,16 @@ export function unavailable(message: string) {
 
 const MOST_FIELDS_REPORTED = 100;
 
+/** One error for many faults. Its message is the first few of theirs. */
+export function refusedFields(faults: [field: string, message: string][], fail = refused) {
+  const reported = faults.slice(0, MOST_FIELDS_REPORTED);
+  const messages = [...new Set(reported.map(([, message]) => message))];
+  return fail(messages.slice(0, 3).join(' '), Object.fromEntries(reported));
+}
+
 /** The parsed value, or the error that `fail` makes of the schema's messages. */
 export function parse<Schema extends z.ZodType>(schema: Schema, value: unknown, fail = refused) {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const faults = Object.entries(fieldMessages(result.error)).slice(0, MOST_FIELDS_REPORTED);
-  const messages = [...new Set(faults.map(([, message]) => message))];
-  throw fail(messages.slice(0, 3).join(' '), Object.fromEntries(faults));
+  throw refusedFields(Object.entries(fieldMessages(result.error)), fail);
 }

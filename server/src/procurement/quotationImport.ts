@@ -8,13 +8,15 @@ import { ApiError, refused, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
 import { readBill } from '../imports/readBill';
 import { readQuotations } from '../imports/readQuotations';
+import { unreadable } from '../imports/refusals';
+import { lowestTotal } from '../imports/rows/tabulate';
 import type { FileQuotationRow, QuotationFile } from '../imports/types';
 import { sumAmounts } from '../money';
 import { matchToHeldBill, matchRows } from './billChoice';
 import { planBill, storeBill } from './billImport';
 import { amountAt } from './levelling';
 import { Bill } from './models';
-import { planQuotations, storeQuotations } from './quotations';
+import { planQuotations, signProblem, storeQuotations } from './quotations';
 import type { Scope, WriteScope } from './scope';
 
 async function needsNewBill({ projectId, transaction }: Scope, { bill }: QuotationImport) {
@@ -66,6 +68,9 @@ export async function planImport(scope: Scope, upload: Upload) {
   const offers = file.suppliers.map(({ name, total: fileTotal }, column) => {
     const priced = match.matches.flatMap(({ fileRow, billRow }) => {
       const rate = fileRow.rates[column];
+      const problem = rate && signProblem(billRow, rate);
+      if (problem)
+        throw unreadable(problem, { sheet: fileRow.sheet, row: fileRow.row, column: name });
       return rate ? { billRow, rate } : [];
     });
     if (priced.length === 0) throw refused(`${name} prices no row of the bill.`);
@@ -78,8 +83,16 @@ export async function planImport(scope: Scope, upload: Upload) {
   });
   const plan = await planQuotations(scope, options.packageName, offers);
 
+  const suppliers = plan.quotations.map(({ supplierName, rates, total, fileTotal, revises }) => ({
+    name: supplierName,
+    pricedRows: rates.size,
+    total,
+    fileTotal,
+    revises,
+  }));
   const report: QuotationImportReport = {
     ...file.report,
+    total: lowestTotal(suppliers),
     imported: match.matches.length,
     skipped: file.report.skipped.concat(
       match.unmatched.map(({ sheet, row, ref }) => ({
@@ -92,13 +105,7 @@ export async function planImport(scope: Scope, upload: Upload) {
     billName: match.billName,
     createsBill: Boolean(newBill),
     candidates: file.candidates,
-    suppliers: plan.quotations.map(({ supplierName, rates, total, fileTotal, revises }) => ({
-      name: supplierName,
-      pricedRows: rates.size,
-      total,
-      fileTotal,
-      revises,
-    })),
+    suppliers,
     firstRows: file.rows.slice(0, PREVIEW_ROWS).map((row) => {
       const { unit, quantity, rates } = row;
       return { ...placeOf(row), unit, quantity, rates };

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { NewQuotation } from '@quoin/contract/quotations';
 import Big from 'big.js';
-import { notFound, refused, refusedField } from '../http/errors';
+import { notFound, refused, refusedField, refusedFields } from '../http/errors';
 import { toPlainDecimal } from '../money';
 import { BoqRow, Package, Quotation, QuotationLine } from './models';
 import { isSameName } from './names';
 import { findQuotations, NOT_WITHDRAWN, readPackage } from './packages';
 import type { Scope, WriteScope } from './scope';
-
-const MOST_FAULTS_REPORTED = 100;
 
 interface Offer {
   supplierName: string;
@@ -95,6 +93,12 @@ export async function storeQuotations(
   return packageId;
 }
 
+/** A stray minus would make its supplier the cheapest. */
+export function signProblem(row: Pick<BoqRow, 'ref' | 'rate'>, rate: string) {
+  if (Big(rate).gte(0) || Big(row.rate ?? 0).lte(0)) return undefined;
+  return `The rate for ${row.ref} is below 0, but the bill’s row is not a credit.`;
+}
+
 async function ratesByRow({ projectId, transaction }: Scope, lines: NewQuotation['lines']) {
   const rows = await BoqRow.findAll({
     attributes: ['id', 'ref', 'rate'],
@@ -113,19 +117,15 @@ async function ratesByRow({ projectId, transaction }: Scope, lines: NewQuotation
       faults.push([`lines.${index}.boqRef`, `No bill in this project has the ref ${boqRef}.`]);
     } else if (seen.has(boqRef)) {
       faults.push([`lines.${index}.boqRef`, `The ref ${boqRef} is listed twice.`]);
-    } else if (rate && Big(rate).lt(0) && Big(row.rate ?? 0).gt(0)) {
-      const message = `The rate for ${boqRef} is below 0, but the bill’s row is not a credit.`;
-      faults.push([`lines.${index}.rate`, message]);
     } else if (rate) {
-      rates.set(row.id, rate);
+      const problem = signProblem(row, rate);
+      if (problem) faults.push([`lines.${index}.rate`, problem]);
+      else rates.set(row.id, rate);
     }
     seen.add(boqRef);
   });
 
-  if (faults.length > 0) {
-    const messages = faults.slice(0, 3).map(([, message]) => message);
-    throw refused(messages.join(' '), Object.fromEntries(faults.slice(0, MOST_FAULTS_REPORTED)));
-  }
+  if (faults.length > 0) throw refusedFields(faults);
   if (rates.size === 0) throw refusedField('lines', 'A quotation must price at least one line.');
   return rates;
 }
