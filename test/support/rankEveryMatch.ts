@@ -1,7 +1,7 @@
 import { onShelf } from '@quoin/server/costs/search/conditions';
 import { readQuery } from '@quoin/server/costs/search/readQuery';
 import { bookKey } from '@quoin/server/costs/search/words';
-import { runSql } from '@quoin/server/costs/sql';
+import { runSql } from '@quoin/server/db/sql';
 import type { Sequelize } from 'sequelize';
 
 /** The codes that a search should give first, found the slow way: grade every match, then sort. */

@@ -7,6 +7,7 @@ import {
 import { idField, type PageQuery } from '@quoin/contract/common';
 import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
+import { withUserName } from '../auth/users';
 import { forbidden, notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { holdBlob, releaseBlob } from './blobs';
@@ -18,12 +19,6 @@ type Upload = NewAttachment &
 const DELETED_MESSAGE = 'This photo has been deleted.';
 
 const positionSchema = z.tuple([newAttachmentSchema.shape.takenAt, idField()]);
-
-const withUploader = () => ({
-  include: { association: 'uploader', attributes: ['displayName'] },
-  raw: true,
-  nest: true,
-});
 
 function present(row: Attachment): AttachmentReply {
   const { id, projectId, category, caption, blobKey, width, height, uploadedBy } = row;
@@ -53,7 +48,7 @@ function olderThan([takenAt, id]: z.infer<typeof positionSchema>) {
 export async function listAttachments(projectId: string, { limit, cursor }: PageQuery) {
   const after = readCursor(cursor, positionSchema);
   const rows = await Attachment.findAll({
-    ...withUploader(),
+    ...withUserName('uploader'),
     where: { projectId, deletedAt: null, ...(after && olderThan(after)) },
     order: [
       ['takenAt', 'DESC'],
@@ -84,7 +79,7 @@ export async function addAttachment(
     transaction,
   });
   const row = await Attachment.findByPk(id, {
-    ...withUploader(),
+    ...withUserName('uploader'),
     rejectOnEmpty: true,
     transaction,
   });

@@ -21,3 +21,8 @@ export async function findOrInviteUser(email: string, transaction?: Transaction)
 export function readUser(id: string, transaction?: Transaction): Promise<UserReply> {
   return User.findByPk(id, { raw: true, rejectOnEmpty: unauthorised(), transaction });
 }
+
+/** Options that read plain rows, each with the name of the user that `association` points to. */
+export function withUserName(association: string) {
+  return { include: { association, attributes: ['displayName'] }, raw: true, nest: true };
+}

@@ -1,12 +1,13 @@
 import type { Budget, BudgetRequest } from '@quoin/contract/budget';
+import { runSql } from '../db/sql';
 import { sumAmounts } from '../money';
-import { select, type Scope, type WriteScope } from '../procurement/scope';
+import type { Scope, WriteScope } from '../procurement/scope';
 import { BudgetLine } from './models';
 import { figuresOf, type Spending } from './variance';
 
 /** One statement, so that orders and their expenses are seen at the same moment. */
 async function readSpending(scope: Scope) {
-  const codes = await select<{ costCode: string; spending: Spending[] }>(
+  const codes = await runSql<{ costCode: string; spending: Spending[] }>(
     scope,
     `WITH invoiced AS (
        SELECT purchase_order_id, cost_code, sum(amount) AS spent FROM expenses

@@ -1,9 +1,7 @@
 import type { Expense as ExpenseReply, NewExpense } from '@quoin/contract/budget';
 import type { PageQuery } from '@quoin/contract/common';
-import { Op } from 'sequelize';
-import { z } from 'zod';
 import { refusedField } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { pageBy } from '../http/paging';
 import { toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
 import type { Scope, WriteScope } from '../procurement/scope';
@@ -34,20 +32,13 @@ async function readExpense(scope: Scope, id: string) {
   return (await expensePresenter(scope, [expense]))(expense);
 }
 
-export async function listExpenses(scope: Scope, { limit, cursor }: PageQuery) {
-  const before = readCursor(cursor, z.int());
-  const expenses = await Expense.findAll({
+export async function listExpenses(scope: Scope, query: PageQuery) {
+  const page = pageBy('position', 'DESC', query);
+  const rows = await Expense.findAll({
     ...WITH_NAMES,
-    where: { projectId: scope.projectId, ...(before && { position: { [Op.lt]: before } }) },
-    order: [['position', 'DESC']],
-    limit: limit + 1,
+    ...page.where({ projectId: scope.projectId }),
   });
-  return toPage(
-    expenses,
-    limit,
-    ({ position }) => position,
-    await expensePresenter(scope, expenses),
-  );
+  return page.of(rows, await expensePresenter(scope, rows));
 }
 
 async function requireOrder({ projectId, transaction }: WriteScope, id: string, costCode: string) {

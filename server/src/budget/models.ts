@@ -9,7 +9,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 import { User } from '../auth/models';
-import { idColumn, nowColumn } from '../db/columns';
+import { idColumn, nowColumn, serialColumn } from '../db/columns';
 
 export class BudgetLine extends Model<
   InferAttributes<BudgetLine>,
@@ -82,7 +82,7 @@ export function initModels(sequelize: Sequelize) {
   Expense.init(
     {
       ...entryColumns(),
-      position: { type: INTEGER, autoIncrement: true },
+      position: serialColumn(),
       description: TEXT,
       purchaseOrderId: UUID,
     },

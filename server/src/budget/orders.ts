@@ -1,22 +1,20 @@
 import type { NewPurchaseOrder, PurchaseOrder as OrderReply } from '@quoin/contract/budget';
 import type { PageQuery } from '@quoin/contract/common';
 import Big from 'big.js';
-import { Op } from 'sequelize';
-import { z } from 'zod';
+import { withUserName } from '../auth/users';
+import { runSql } from '../db/sql';
 import { refused, refusedField } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { pageBy } from '../http/paging';
 import { toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
 import { refuseUnderLiveOrder } from '../procurement/liveOrders';
 import { readQuotation } from '../procurement/packages';
-import { select, type Scope, type WriteScope } from '../procurement/scope';
+import type { Scope, WriteScope } from '../procurement/scope';
 import { Expense, PurchaseOrder } from './models';
-
-const WITH_CREATOR = { include: 'creator', raw: true, nest: true };
 
 async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
   const endings = await latestCorrections(scope, orders);
-  const sums = await select<{ id: string; sum: string }>(
+  const sums = await runSql<{ id: string; sum: string }>(
     scope,
     `SELECT purchase_order_id AS id, sum(amount) FROM expenses
      WHERE purchase_order_id = ANY($1) AND status <> 'void' GROUP BY 1`,
@@ -42,22 +40,20 @@ async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
 async function readOrder(scope: Scope, id: string) {
   const { transaction } = scope;
   const order = await PurchaseOrder.findByPk(id, {
-    ...WITH_CREATOR,
+    ...withUserName('creator'),
     rejectOnEmpty: true,
     transaction,
   });
   return (await orderPresenter(scope, [order]))(order);
 }
 
-export async function listOrders(scope: Scope, { limit, cursor }: PageQuery) {
-  const before = readCursor(cursor, z.int());
-  const orders = await PurchaseOrder.findAll({
-    ...WITH_CREATOR,
-    where: { projectId: scope.projectId, ...(before && { number: { [Op.lt]: before } }) },
-    order: [['number', 'DESC']],
-    limit: limit + 1,
+export async function listOrders(scope: Scope, query: PageQuery) {
+  const page = pageBy('number', 'DESC', query);
+  const rows = await PurchaseOrder.findAll({
+    ...withUserName('creator'),
+    ...page.where({ projectId: scope.projectId }),
   });
-  return toPage(orders, limit, ({ number }) => number, await orderPresenter(scope, orders));
+  return page.of(rows, await orderPresenter(scope, rows));
 }
 
 async function readOrderableQuotation(scope: Scope, id: string) {

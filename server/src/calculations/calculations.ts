@@ -1,10 +1,9 @@
 import type { Calculation as CalculationReply } from '@quoin/contract/calculations';
 import type { PageQuery } from '@quoin/contract/common';
-import { Op, type InferAttributes } from 'sequelize';
-import { z } from 'zod';
+import type { InferAttributes } from 'sequelize';
 import { calcType } from '../engineering/library';
 import { notFound } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { pageBy } from '../http/paging';
 import { Calculation } from './models';
 
 export function presentCalculation(row: InferAttributes<Calculation>): CalculationReply {
@@ -23,14 +22,10 @@ export function presentCalculation(row: InferAttributes<Calculation>): Calculati
 }
 
 /** Oldest first, an order that no save changes, so that none slips between two pages. */
-export async function listCalculations(projectId: string, { limit, cursor }: PageQuery) {
-  const rows = await Calculation.findAll({
-    where: { projectId, position: { [Op.gt]: readCursor(cursor, z.int32()) ?? 0 } },
-    order: ['position'],
-    limit: limit + 1,
-    raw: true,
-  });
-  return toPage(rows, limit, ({ position }) => position, presentCalculation);
+export async function listCalculations(projectId: string, query: PageQuery) {
+  const page = pageBy('position', 'ASC', query);
+  const rows = await Calculation.findAll(page.where({ projectId }));
+  return page.of(rows, presentCalculation);
 }
 
 export async function findCalculation(id: string) {

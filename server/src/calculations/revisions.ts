@@ -1,9 +1,8 @@
 import type { CalcRevision } from '@quoin/contract/calculations';
 import type { PageQuery } from '@quoin/contract/common';
-import { Op, type InferAttributes, type Transaction } from 'sequelize';
-import { z } from 'zod';
+import type { InferAttributes, Transaction } from 'sequelize';
 import { notFound } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { pageBy } from '../http/paging';
 import { Revision } from './models';
 
 export function presentRevision(row: InferAttributes<Revision>): CalcRevision {
@@ -20,13 +19,8 @@ export async function readRevision(
   return presentRevision(row);
 }
 
-export async function listRevisions(calculationId: string, { limit, cursor }: PageQuery) {
-  const before = readCursor(cursor, z.int32());
-  const rows = await Revision.findAll({
-    where: { calculationId, ...(before !== undefined && { number: { [Op.lt]: before } }) },
-    order: [['number', 'DESC']],
-    limit: limit + 1,
-    raw: true,
-  });
-  return toPage(rows, limit, ({ number }) => number, presentRevision);
+export async function listRevisions(calculationId: string, query: PageQuery) {
+  const page = pageBy('number', 'DESC', query);
+  const rows = await Revision.findAll(page.where({ calculationId }));
+  return page.of(rows, presentRevision);
 }

@@ -1,14 +1,14 @@
 import type { PageQuery } from '@quoin/contract/common';
 import type { CostImport as CostImportReply, CostImportReport } from '@quoin/contract/costs';
-import { Op, type Sequelize } from 'sequelize';
-import { z } from 'zod';
-import { readCursor, toPage } from '../http/paging';
+import type { Sequelize } from 'sequelize';
+import { withUserName } from '../auth/users';
+import { runSql, type Connection } from '../db/sql';
+import { pageBy } from '../http/paging';
 import { PREVIEW_ROWS } from '../imports/limits';
 import type { CostBookFile } from '../imports/types';
 import { findChanges, saveChanges, type ItemChange } from './itemChanges';
 import { CostBook, CostImport } from './models';
 import { openIndexWriter } from './search/indexWriter';
-import { runSql, type Connection } from './sql';
 
 const MOST_CHOICES = 5000;
 
@@ -96,15 +96,8 @@ function present(row: CostImport): CostImportReply {
   return { id, fileName, imported, added, updated, skipped, ...who, importedAt };
 }
 
-export async function listImports(bookId: string, { limit, cursor }: PageQuery) {
-  const before = readCursor(cursor, z.int32().positive());
-  const rows = await CostImport.findAll({
-    where: { bookId, ...(before && { number: { [Op.lt]: before } }) },
-    include: { association: 'importer', attributes: ['displayName'] },
-    order: [['number', 'DESC']],
-    limit: limit + 1,
-    raw: true,
-    nest: true,
-  });
-  return toPage(rows, limit, ({ number }) => number, present);
+export async function listImports(bookId: string, query: PageQuery) {
+  const page = pageBy('number', 'DESC', query);
+  const rows = await CostImport.findAll({ ...withUserName('importer'), ...page.where({ bookId }) });
+  return page.of(rows, present);
 }

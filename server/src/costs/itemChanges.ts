@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { CostItem } from '@quoin/contract/costs';
+import { runSql, toColumns, type Connection } from '../db/sql';
 import type { FileCostItem } from '../imports/types';
 import { isChanged, mergeItem } from './mergeItem';
-import type { CostBook } from './models';
+import { ITEM_COLUMNS, type CostBook } from './models';
 import { bookKey, plainUnit } from './search/words';
-import { ITEM_COLUMNS, runSql, toColumns, type Connection } from './sql';
 
 /** Small enough that other requests get their turn, and that a batch is soon garbage collected. */
 const BATCH_SIZE = 250;

@@ -8,7 +8,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 import { User } from '../auth/models';
-import { idColumn } from '../db/columns';
+import { idColumn, serialColumn } from '../db/columns';
 
 export class CostBook extends Model<InferAttributes<CostBook>, InferCreationAttributes<CostBook>> {
   declare id: CreationOptional<string>;
@@ -42,6 +42,10 @@ export class CostItem extends Model<InferAttributes<CostItem>, InferCreationAttr
   declare categoryKey: string;
 }
 
+/** An item as the API gives it, from `cost_items item`. */
+export const ITEM_COLUMNS = `item.id, item.code, item.description, item.unit, item.category,
+  item.rate, item.rate_date AS "rateDate"`;
+
 export class CostImport extends Model<
   InferAttributes<CostImport>,
   InferCreationAttributes<CostImport>
@@ -61,12 +65,11 @@ export class CostImport extends Model<
 
 export function initModels(sequelize: Sequelize) {
   const { ARRAY, DATE, DATEONLY, DECIMAL, INTEGER, TEXT, UUID } = DataTypes;
-  const serial = () => ({ type: INTEGER, autoIncrement: true });
   const list = () => ({ type: ARRAY(TEXT), defaultValue: [] });
   CostBook.init(
     {
       id: idColumn(),
-      number: serial(),
+      number: serialColumn(),
       name: TEXT,
       currency: TEXT,
       itemCount: { type: INTEGER, defaultValue: 0 },
@@ -97,7 +100,7 @@ export function initModels(sequelize: Sequelize) {
   CostImport.init(
     {
       id: idColumn(),
-      number: serial(),
+      number: serialColumn(),
       bookId: UUID,
       fileName: TEXT,
       imported: INTEGER,

@@ -10,3 +10,7 @@ export function idColumn() {
 export function nowColumn() {
   return { type: DataTypes.DATE, defaultValue: DataTypes.NOW };
 }
+
+export function serialColumn() {
+  return { type: DataTypes.INTEGER, autoIncrement: true };
+}

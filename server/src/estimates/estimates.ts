@@ -1,17 +1,11 @@
 import type { PageQuery } from '@quoin/contract/common';
 import type { Estimate as EstimateReply, EstimateSummary } from '@quoin/contract/estimates';
-import { Op, Transaction, type Sequelize } from 'sequelize';
-import { z } from 'zod';
+import { Transaction, type Sequelize } from 'sequelize';
+import { withUserName } from '../auth/users';
 import { notFound } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { pageBy } from '../http/paging';
 import { priceFromBook, readLines } from './lines';
 import { Estimate } from './models';
-
-const withUpdater = () => ({
-  include: { association: 'updater', attributes: ['displayName'] },
-  raw: true,
-  nest: true,
-});
 
 function summarise(row: Estimate): EstimateSummary {
   const { id, projectId, name, lineCount, subtotal, markups, total, serverVersion } = row;
@@ -31,19 +25,14 @@ function summarise(row: Estimate): EstimateSummary {
 }
 
 /** Newest first by creation, which never changes, so that no estimate slips between two pages. */
-export async function listEstimates(projectId: string, { limit, cursor }: PageQuery) {
-  const before = readCursor(cursor, z.int32().positive());
-  const rows = await Estimate.findAll({
-    ...withUpdater(),
-    where: { projectId, ...(before && { number: { [Op.lt]: before } }) },
-    order: [['number', 'DESC']],
-    limit: limit + 1,
-  });
-  return toPage(rows, limit, (row) => row.number, summarise);
+export async function listEstimates(projectId: string, query: PageQuery) {
+  const page = pageBy('number', 'DESC', query);
+  const rows = await Estimate.findAll({ ...withUserName('updater'), ...page.where({ projectId }) });
+  return page.of(rows, summarise);
 }
 
 export function findEstimate(id: string, transaction?: Transaction) {
-  return Estimate.findByPk(id, { ...withUpdater(), transaction });
+  return Estimate.findByPk(id, { ...withUserName('updater'), transaction });
 }
 
 export async function withLines(row: Estimate, transaction: Transaction): Promise<EstimateReply> {

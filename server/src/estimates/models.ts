@@ -9,7 +9,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 import { User } from '../auth/models';
-import { idColumn } from '../db/columns';
+import { idColumn, serialColumn } from '../db/columns';
 
 export class Estimate extends Model<InferAttributes<Estimate>, InferCreationAttributes<Estimate>> {
   declare id: string;
@@ -51,7 +51,7 @@ export function initModels(sequelize: Sequelize) {
     {
       id: idColumn(),
       projectId: UUID,
-      number: { type: INTEGER, autoIncrement: true },
+      number: serialColumn(),
       name: TEXT,
       lineCount: INTEGER,
       subtotal: DECIMAL,

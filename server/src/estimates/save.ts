@@ -5,6 +5,7 @@ import type {
 } from '@quoin/contract/estimates';
 import type { Sequelize, Transaction } from 'sequelize';
 import { readUser } from '../auth/users';
+import { lockName } from '../db/sql';
 import { conflict, notFound } from '../http/errors';
 import { findEstimate, withLines } from './estimates';
 import { priceFromBook, readLines, replaceLines } from './lines';
@@ -49,10 +50,7 @@ export async function saveEstimate(
   transaction: Transaction,
 ): Promise<EstimateReply> {
   // A row lock could not make two creates of one id take turns: there is no row yet.
-  await db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', {
-    bind: [`estimate ${request.id}`],
-    transaction,
-  });
+  await lockName({ db, transaction }, `estimate ${request.id}`);
   const stored = await findInProject(request, transaction);
   if (!stored && request.baseVersion > 0) throw notFound();
   if (stored && stored.serverVersion !== request.baseVersion) {

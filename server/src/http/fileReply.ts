@@ -5,8 +5,6 @@ type Content = { bytes: Buffer } | { path: string };
 export type FileReply = Content & {
   /** Offers it as a download under this name, which may be a user's text. */
   name?: string;
-  /** For content that never changes. The caller's own device may then keep it. */
-  immutable?: boolean;
 };
 
 const MAX_NAME_LENGTH = 120;
@@ -18,10 +16,7 @@ function safeFileName(name: string) {
 }
 
 export async function sendFile(response: Response, contentType: string, file: FileReply) {
-  const headers = {
-    'Content-Type': contentType,
-    ...(file.immutable && { 'Cache-Control': 'private, max-age=31536000, immutable' }),
-  };
+  const headers = { 'Content-Type': contentType };
   if (file.name) response.attachment(safeFileName(file.name));
   if ('bytes' in file) {
     response.set(headers).send(file.bytes);

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { configure } from 'safe-stable-stringify';
-import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import type { Sequelize, Transaction } from 'sequelize';
+import { runSql } from '../db/sql';
 import type { Feature } from '../feature';
 import { ApiError, malformed } from './errors';
 
@@ -34,7 +35,7 @@ export async function runOnce<Reply>(
   }
   const fingerprint = createHash('sha256').update(canonicalJson(content)).digest('base64url');
   const query = <Row extends object>(sql: string, ...values: (string | null)[]) =>
-    db.query<Row>(sql, { bind: [userId, key, ...values], type: QueryTypes.SELECT, transaction });
+    runSql<Row>({ db, transaction }, sql, [userId, key, ...values]);
 
   const [claimed] = await query(
     `INSERT INTO idempotency_keys (user_id, key, fingerprint) VALUES ($1, $2, $3)

@@ -1,5 +1,6 @@
-import type { Page } from '@quoin/contract/common';
-import type { z } from 'zod';
+import type { Page, PageQuery } from '@quoin/contract/common';
+import { Op, type Order } from 'sequelize';
+import { z } from 'zod';
 import { malformed } from './errors';
 
 /** The position that `toPage` put in a cursor, or undefined for the first page. */
@@ -24,5 +25,30 @@ export function toPage<Row, Item>(
   return {
     items: rows.slice(0, limit).map((row) => present(row)),
     nextCursor: last ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') : null,
+  };
+}
+
+/** Pages by a whole-number column that no two of the listed rows share. */
+export function pageBy<Column extends string>(
+  column: Column,
+  direction: 'ASC' | 'DESC',
+  { limit, cursor }: PageQuery,
+) {
+  const last = readCursor(cursor, z.int());
+  const beyond =
+    last === undefined ? {} : { [column]: { [direction === 'ASC' ? Op.gt : Op.lt]: last } };
+  const order: Order = [[column, direction]];
+  return {
+    /** The options for `findAll`. */
+    where: (where: object) => ({
+      where: { ...where, ...beyond },
+      order,
+      limit: limit + 1,
+      raw: true,
+    }),
+    of: <Row extends Record<Column, number | string>, Item>(
+      rows: Row[],
+      present: (row: Row) => Item,
+    ) => toPage(rows, limit, (row) => Number(row[column]), present),
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { BoqItem } from '@quoin/contract/boq';
 import Big from 'big.js';
-import { withoutRepeatMark } from '../imports/rows/refs';
+import { withoutRepeatMark, withRepeatMark } from '../imports/rows/refs';
 import type { FileBillRow } from '../imports/types';
 import { toAmount, toPlainDecimal } from '../money';
 import { flagOf } from './rowFlags';
@@ -80,7 +80,7 @@ function refIssuer(taken: Set<string>) {
     while (taken.has(ref)) {
       const number = (lastNumbers.get(stem) ?? 1) + 1;
       lastNumbers.set(stem, number);
-      ref = `${stem} (${number})`;
+      ref = withRepeatMark(stem, number);
     }
     taken.add(ref);
     return ref;

@@ -1,21 +1,19 @@
 import type { Bill as BillReply, BoqStatus, BoqSummary, BoqTallies } from '@quoin/contract/boq';
 import type { PageQuery } from '@quoin/contract/common';
 import { subMinutes } from 'date-fns';
-import { Op } from 'sequelize';
-import { z } from 'zod';
+import { withUserName } from '../auth/users';
+import { runSql } from '../db/sql';
 import { refused } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { pageBy } from '../http/paging';
 import { sumAmounts } from '../money';
 import { latestCorrections, recordCorrection } from './corrections';
 import { Bill, BoqRow } from './models';
 import { findPackagesPricing } from './packageVersions';
 import { NEXT_VERSION } from './reviews';
-import { select, type Scope, type WriteScope } from './scope';
+import type { Scope, WriteScope } from './scope';
 
 /** Covers decisions that are stamped but not yet committed, and clocks that disagree. */
 const OVERLAP_MINUTES = 5;
-
-const WITH_IMPORTER = { include: 'importer', raw: true, nest: true };
 
 interface Group {
   billId: string;
@@ -26,7 +24,7 @@ interface Group {
 }
 
 function readGroups(scope: Scope) {
-  return select<Group>(
+  return runSql<Group>(
     scope,
     `SELECT bill_id AS "billId", status, flag IS NOT NULL AS "isFlagged",
        count(*)::integer AS count, coalesce(sum(amount), 0) AS amount
@@ -79,14 +77,13 @@ async function billPresenter(scope: Scope, bills: Bill[]) {
   });
 }
 
-export async function listBills(scope: Scope, { limit, cursor }: PageQuery) {
-  const bills = await Bill.findAll({
-    ...WITH_IMPORTER,
-    where: { projectId: scope.projectId, number: { [Op.gt]: readCursor(cursor, z.int()) ?? 0 } },
-    order: ['number'],
-    limit: limit + 1,
+export async function listBills(scope: Scope, query: PageQuery) {
+  const page = pageBy('number', 'ASC', query);
+  const rows = await Bill.findAll({
+    ...withUserName('importer'),
+    ...page.where({ projectId: scope.projectId }),
   });
-  return toPage(bills, limit, ({ number }) => number, await billPresenter(scope, bills));
+  return page.of(rows, await billPresenter(scope, rows));
 }
 
 async function requireUnused(scope: WriteScope, { id, name }: Bill) {
@@ -116,7 +113,11 @@ async function requireUnused(scope: WriteScope, { id, name }: Bill) {
 
 export async function withdrawBill(scope: WriteScope, id: string) {
   const { transaction } = scope;
-  const bill = await Bill.findByPk(id, { ...WITH_IMPORTER, rejectOnEmpty: true, transaction });
+  const bill = await Bill.findByPk(id, {
+    ...withUserName('importer'),
+    rejectOnEmpty: true,
+    transaction,
+  });
   if (!bill.withdrawn) {
     await requireUnused(scope, bill);
     const version = NEXT_VERSION;

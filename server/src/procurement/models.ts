@@ -14,7 +14,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 import { User } from '../auth/models';
-import { idColumn, nowColumn } from '../db/columns';
+import { idColumn, nowColumn, serialColumn } from '../db/columns';
 
 export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<Bill>> {
   declare id: string;
@@ -175,7 +175,7 @@ export function initModels(sequelize: Sequelize) {
   );
   Correction.init(
     {
-      id: { type: INTEGER, primaryKey: true, autoIncrement: true },
+      id: { ...serialColumn(), primaryKey: true },
       projectId: UUID,
       recordId: UUID,
       action: TEXT,

@@ -1,9 +1,10 @@
+import { runSql } from '../db/sql';
 import { Package } from './models';
 import { NEXT_VERSION } from './reviews';
-import { select, type Scope, type WriteScope } from './scope';
+import type { Scope, WriteScope } from './scope';
 
 export function findPackagesPricing(scope: Scope, rowIds: string[]) {
-  return select<Pick<Package, 'id' | 'name' | 'status'>>(
+  return runSql<Pick<Package, 'id' | 'name' | 'status'>>(
     scope,
     `SELECT id, name, status FROM packages WHERE id IN (
        SELECT package_id FROM quotations JOIN quotation_lines ON quotation_id = id

@@ -1,12 +1,13 @@
 import type { PageQuery } from '@quoin/contract/common';
 import { newQuotationSchema, type Package as PackageReply } from '@quoin/contract/quotations';
 import { Op } from 'sequelize';
+import { runSql } from '../db/sql';
 import { readCursor, toPage } from '../http/paging';
 import { level, type PricedRow } from './levelling';
 import { findLiveOrders } from './liveOrders';
 import { Package, Quotation } from './models';
 import { reviewPresenter } from './reviews';
-import { select, type Scope } from './scope';
+import type { Scope } from './scope';
 
 export const NOT_WITHDRAWN = { status: { [Op.ne]: 'withdrawn' } };
 
@@ -20,7 +21,7 @@ export function findQuotations({ transaction }: Scope, packages: { id: string }[
 }
 
 async function readRates(scope: Scope, quotationIds: string[]) {
-  const quoted = await select<{ id: string; rates: [rowId: string, rate: string][] }>(
+  const quoted = await runSql<{ id: string; rates: [rowId: string, rate: string][] }>(
     scope,
     `SELECT quotation_id AS id, json_agg(ARRAY[row_id::text, rate::text]) AS rates
      FROM quotation_lines WHERE quotation_id = ANY($1) GROUP BY 1`,
@@ -30,7 +31,7 @@ async function readRates(scope: Scope, quotationIds: string[]) {
 }
 
 function readPricedRows(scope: Scope, quotationIds: string[]) {
-  return select<PricedRow & { packageId: string }>(
+  return runSql<PricedRow & { packageId: string }>(
     scope,
     `SELECT package_id AS "packageId", id, ref, section, description, kind, quantity, unit, rate
      FROM boq_rows JOIN (

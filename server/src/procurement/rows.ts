@@ -1,7 +1,6 @@
 import type { BoqItem, BoqQuery, BoqRow as BoqRowReply } from '@quoin/contract/boq';
 import { Op } from 'sequelize';
-import { z } from 'zod';
-import { readCursor, toPage } from '../http/paging';
+import { pageBy } from '../http/paging';
 import { lineTotal } from '../money';
 import { BoqRow } from './models';
 import { reviewPresenter } from './reviews';
@@ -33,21 +32,17 @@ function holding(text: string) {
 }
 
 export async function listRows(scope: Scope, query: BoqQuery) {
-  const { limit, cursor, status, billId, q, changedSince } = query;
-  const after = readCursor(cursor, z.int());
-  const rows = await BoqRow.findAll({
-    where: {
+  const { status, billId, q, changedSince } = query;
+  const page = pageBy('position', 'ASC', query);
+  const rows = await BoqRow.findAll(
+    page.where({
       projectId: scope.projectId,
       removed: false,
-      ...(after && { position: { [Op.gt]: after } }),
       ...(status && { status }),
       ...(billId && { billId }),
       ...(q && holding(q)),
       ...(changedSince && { statusChangedAt: { [Op.gte]: changedSince } }),
-    },
-    order: ['position'],
-    limit: limit + 1,
-    raw: true,
-  });
-  return toPage(rows, limit, ({ position }) => Number(position), await rowPresenter(scope, rows));
+    }),
+  );
+  return page.of(rows, await rowPresenter(scope, rows));
 }

@@ -1,6 +1,7 @@
 import type { CostItem } from '@quoin/contract/costs';
 import { z } from 'zod';
-import { ITEM_COLUMNS, runSql, type Connection } from '../sql';
+import { runSql, type Connection } from '../../db/sql';
+import { ITEM_COLUMNS } from '../models';
 import { allOf, has, onShelf, type Condition } from './conditions';
 import { lexeme } from './lexemes';
 import type { SearchedBook } from './readQuery';

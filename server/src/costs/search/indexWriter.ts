@@ -1,7 +1,7 @@
+import { runSql, toColumns, type Connection } from '../../db/sql';
 import type { ItemChange } from '../itemChanges';
 import { isReworded } from '../mergeItem';
 import type { CostBook } from '../models';
-import { runSql, toColumns, type Connection } from '../sql';
 import { toEntry } from './lexemes';
 import { addWordUses } from './vocabulary';
 

@@ -1,5 +1,5 @@
+import { runSql, type Connection } from '../../db/sql';
 import type { CostBook } from '../models';
-import { runSql, type Connection } from '../sql';
 import { canBeMended, respell, suggestWords } from './spelling';
 import { namesFor } from './synonyms';
 import { toTerms, type Term } from './terms';

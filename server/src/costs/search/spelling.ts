@@ -1,4 +1,4 @@
-import { runSql, type Connection } from '../sql';
+import { runSql, type Connection } from '../../db/sql';
 import { neighbours } from './neighbours';
 import { ONE_WORD_NAMES } from './synonyms';
 import { LAST_CHARACTER } from './vocabulary';

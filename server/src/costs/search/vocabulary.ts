@@ -1,4 +1,4 @@
-import { runSql, type Connection } from '../sql';
+import { runSql, type Connection } from '../../db/sql';
 import { isNumber } from './wordKinds';
 
 /** The book's words that start with a typed one: itself first, then the commonest. */

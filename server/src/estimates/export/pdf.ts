@@ -1,4 +1,6 @@
+import { writeDecimal } from '@quoin/contract/decimalText';
 import type { Estimate } from '@quoin/contract/estimates';
+import { numberLocale } from '@quoin/contract/numberLocale';
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
 import { renderPdf, type Pages } from '../../pdf/pages';
@@ -14,8 +16,9 @@ const CELL_MARGIN = 10;
 /** Anything longer would leave the descriptions no room. */
 const LONGEST_FIGURE = 21;
 
-const grouped = (decimal: string) =>
-  decimal.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+const LOCALE = numberLocale('en-GB');
+
+const grouped = (decimal: string) => writeDecimal(decimal, LOCALE);
 
 const figure = (text: string): Span => ({ text, font: 'mono' });
 
