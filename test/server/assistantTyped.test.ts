@@ -206,4 +206,5 @@ test('fits every input and check of each type, and the reply, in 4,000 tokens', 
 
   const { proposal } = await chatAbout(editor, team.project).type('Set the timber joist span to 3');
   assert.equal(proposal.calculationTitle, 'timber-joist');
+  assert.match(model.requests.at(-1).messages[0].content, /- depth: Depth = 200 mm \[design\]/);
 });

@@ -19,14 +19,14 @@ function optionsText(options: string[], value: string) {
   return `${options.slice(first, first + MOST_OPTIONS).join(', ')} and others`;
 }
 
-export function inputLine({ key, label, value, unit }: CalcInput) {
-  return `${key}: ${label} = ${withUnit(value, unit)}`;
+export function inputLine({ key, label, value, unit, design }: CalcInput) {
+  return `${key}: ${label} = ${withUnit(value, unit)}${design ? ' [design]' : ''}`;
 }
 
 function inputLineWithLimits(input: CalcInput) {
-  const { options, value, min, max, design } = input;
+  const { options, value, min, max } = input;
   const allowed = options ? optionsText(options, String(value)) : `${min} to ${max}`;
-  return `${inputLine(input)} (${allowed})${design ? ' design' : ''}`;
+  return `${inputLine(input)} (${allowed})`;
 }
 
 function checkLine({ label, utilisation, pass, formula, source }: CalcCheck) {

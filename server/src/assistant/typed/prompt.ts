@@ -21,6 +21,7 @@ function rules(topic: string, canPropose: boolean) {
     `You help a construction professional with ${topic}.`,
     'Answer in a few sentences of plain text, from the data below alone. Say so if it lacks the answer.',
     'Never invent or work out a figure. A check passes at a utilisation of 1.00 or less.',
+    'Unless the user names the input to change, suggest only inputs marked [design].',
     canPropose
       ? `To suggest a new input value, call ${TOOL_NAME}. The app computes the outcome and the user decides, so never say that a change passes or has been made.`
       : 'You cannot change anything. The user can change a calculation with Edit inputs.',
