@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { blankable, decimalSchema, textField } from './common';
+import { parseJson } from './parseJson';
 
 /** As `sheet`, reads every sheet that holds a table. No sheet can have this name. */
 export const ALL_SHEETS = '*';
@@ -55,15 +56,6 @@ const columnsSchema = z.strictObject(
   `columns must be JSON from our field to the file's heading, such as {"rate": "Net price"}. ` +
     `The fields are ${IMPORT_FIELDS.join(', ')} and suppliers.`,
 );
-
-/** Text that is not JSON stays text, which the schema then refuses in its own words. */
-function parseJson(value: unknown): unknown {
-  try {
-    return typeof value === 'string' ? JSON.parse(value) : value;
-  } catch {
-    return value;
-  }
-}
 
 const decimalMarkSchema = z.enum(['.', ','], 'decimal must be "." or ",".');
 export type DecimalMark = z.infer<typeof decimalMarkSchema>;

@@ -1,3 +1,4 @@
+import { parseJson } from '@quoin/contract/parseJson';
 import { z } from 'zod';
 
 const callSchema = z.object({ name: z.unknown(), arguments: z.unknown() }).partial();
@@ -22,16 +23,6 @@ const THOUGHTS = [/<think>.*?(<\/think>|$)/gis, /^.*<\/think>/is];
 /** How a call looks when the server has not picked it out of the model's words. */
 const WRITTEN_CALL = /<tool_call>(.*?)(?:<\/tool_call>|$)|^\s*(?:```\w*\s*)?(\{.*\})[\s`]*$/gs;
 
-/** JSON text as its value, and undefined where it is broken. Anything else is a value already. */
-export function fromJsonText(sent: unknown): unknown {
-  if (typeof sent !== 'string') return sent;
-  try {
-    return JSON.parse(sent);
-  } catch {
-    return undefined;
-  }
-}
-
 /** The phone shows plain text, and models write Markdown whatever they are told. */
 function plainWords(text: string) {
   return text
@@ -44,12 +35,12 @@ function plainWords(text: string) {
 
 /** What a chat-completions body says, without its reasoning. Undefined if it is no such body. */
 export function readCompletion(body: string) {
-  const [choice] = completionSchema.safeParse(fromJsonText(body)).data?.choices ?? [];
+  const [choice] = completionSchema.safeParse(parseJson(body)).data?.choices ?? [];
   if (!choice) return undefined;
   const { content, tool_calls: toolCalls } = choice.message;
   const said = THOUGHTS.reduce((text, thought) => text.replace(thought, ''), content ?? '');
   const writtenCalls = [...said.matchAll(WRITTEN_CALL)].map(
-    ([, tagged, bare]) => callSchema.safeParse(fromJsonText(tagged ?? bare)).data ?? {},
+    ([, tagged, bare]) => callSchema.safeParse(parseJson(tagged ?? bare)).data ?? {},
   );
   return {
     words: plainWords(said.replace(WRITTEN_CALL, '')),

@@ -1,7 +1,7 @@
 import type { ChatContext } from '@quoin/contract/assistant';
 import type { CalcInput } from '@quoin/contract/calculations';
+import { parseJson } from '@quoin/contract/parseJson';
 import { z } from 'zod';
-import { fromJsonText } from './completion';
 
 export const TOOL_NAME = 'propose_change';
 
@@ -37,7 +37,7 @@ const changeSchema = z.union([
 const changesSchema = z.union([
   changeSchema.transform((change) => [change]),
   z
-    .object({ changes: z.preprocess(fromJsonText, z.array(changeSchema).min(1)) })
+    .object({ changes: z.preprocess(parseJson, z.array(changeSchema).min(1)) })
     .transform(({ changes }) => changes),
 ]);
 
@@ -54,7 +54,7 @@ export interface Suggestion {
 export function readSuggestions(calls: { name?: unknown; arguments?: unknown }[]) {
   const suggestions: Suggestion[] = [];
   for (const call of calls) {
-    const sent = fromJsonText(call.arguments);
+    const sent = parseJson(call.arguments);
     const target = targetSchema.safeParse(sent).data;
     const changes = changesSchema.safeParse(sent).data;
     if (call.name !== TOOL_NAME || !target || !changes) return undefined;
