@@ -43,9 +43,7 @@ export async function startLocalServer(options: LocalServerOptions) {
     ...options.env,
     ...(options.env.ASSISTANT_URL === undefined && model.env),
     PUBLIC_URL: options.env.PUBLIC_URL ?? url,
-    EXTRA_REDIRECT_URIS: [appUrl && `${appUrl}/auth`, options.env.EXTRA_REDIRECT_URIS]
-      .filter(Boolean)
-      .join(),
+    EXTRA_REDIRECT_URIS: appUrl && `${appUrl}/auth`,
   };
   const server = await openServer(readSettings(env), options.logger);
   const { services } = server;

@@ -12,7 +12,7 @@ import { fromRoot } from './paths';
 import { addSampleFirm } from './sample';
 import { LOGINS } from './sample/logins';
 
-const { PORT, APP_PORT, PUBLIC_URL, EXTRA_REDIRECT_URIS } = process.env;
+const { PORT, APP_PORT, PUBLIC_URL } = process.env;
 
 /** A developer's own model, where ASSISTANT_URL is set, takes the scripted one's place. */
 const ownModel = Object.entries(process.env).filter(([name]) => name.startsWith('ASSISTANT_'));
@@ -28,7 +28,6 @@ async function startServer(appUrl: string) {
     env: {
       ...Object.fromEntries(ownModel),
       PUBLIC_URL,
-      EXTRA_REDIRECT_URIS,
       TOKEN_SECRET: randomBytes(32).toString('hex'),
       MEDIA_DIR: fromRoot('.cache/media', database),
       ADMIN_EMAILS: LOGINS.admin.email,
