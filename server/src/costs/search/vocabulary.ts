@@ -8,7 +8,7 @@ export type Completions = Map<string, string[]>;
 export const FEW_COMPLETIONS = 5;
 
 /** Sorts after every letter, so `start` to `start || this` spans all that begins with `start`. */
-export const LAST_CHARACTER = 'chr(1114111)';
+export const LAST_CHARACTER = "'\u{10FFFF}'";
 
 /** Whether the book uses each word of a name. It keeps no list of its numbers. */
 export function isInBook(name: string, completions: Completions) {
