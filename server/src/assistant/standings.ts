@@ -1,6 +1,7 @@
-import { QueryTypes, type Sequelize } from 'sequelize';
+import type { Sequelize } from 'sequelize';
+import { runSql } from '../db/sql';
 import { readPackage } from '../procurement/packages';
-import { select, type Scope } from '../procurement/scope';
+import type { Scope } from '../procurement/scope';
 import { PackageStanding, type BidStanding } from './models';
 
 const REFRESHED_AT_ONCE = 20;
@@ -29,7 +30,7 @@ async function levelAndKeep(scope: Scope, packageId: string) {
 
 /** Levelling reads every quoted line, so its totals are kept until the package's version moves. */
 export async function readStandings(scope: Scope) {
-  const packages = await select<Omit<Standing, 'bids'> & { bids: BidStanding[] | null }>(
+  const packages = await runSql<Omit<Standing, 'bids'> & { bids: BidStanding[] | null }>(
     scope,
     `SELECT id, name, bids FROM ${PACKAGES_WITH_STANDINGS} AND project_id = $1 ORDER BY name`,
     [scope.projectId],
@@ -43,9 +44,10 @@ export async function readStandings(scope: Scope) {
 
 /** Levels changed packages ahead of time, so that a question seldom has to. */
 export async function refreshStandings(db: Sequelize) {
-  const changed = await db.query<{ id: string; projectId: string }>(
+  const changed = await runSql<{ id: string; projectId: string }>(
+    { db },
     `SELECT id, project_id AS "projectId" FROM ${PACKAGES_WITH_STANDINGS} AND bids IS NULL LIMIT $1`,
-    { bind: [REFRESHED_AT_ONCE], type: QueryTypes.SELECT },
+    [REFRESHED_AT_ONCE],
   );
   for (const { id, projectId } of changed) await levelAndKeep({ db, projectId }, id);
 }

@@ -40,5 +40,3 @@ export const storeAlone = storeUnder('alone');
 
 /** For a decision or an expense. These run side by side, and each locks the records it changes. */
 export const storeAlongside = storeUnder('shared');
-
-export { runSql as select } from '../db/sql';
