@@ -5,6 +5,10 @@ import { promisify } from 'node:util';
 import { apiClient, type ApiClient } from '../../dev/apiClient';
 import { freePort } from '../../dev/freePort';
 import { fromRoot } from '../../dev/paths';
+import manifest from '../../package.json';
+
+/** The real start command, so that its memory settings and its way with signals are what is tried. */
+const START_ANY_ENTRY = manifest.scripts['start:server'].replace('server/dist/main.js', '"$@"');
 
 export const FROM_SOURCE = ['--import=tsx', fromRoot('server/src/main.ts')];
 export const AS_BUILT = [fromRoot('server/dist/main.js')];
@@ -13,12 +17,10 @@ export const AS_BUILT = [fromRoot('server/dist/main.js')];
 export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 } = {}) {
   port ||= await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, entry, {
+  const child = spawn('sh', ['-c', START_ANY_ENTRY, 'sh', ...entry], {
     env: {
       PATH: process.env.PATH,
       NODE_ENV: 'production',
-      // As `npm run start:server` sets it.
-      MALLOC_MMAP_THRESHOLD_: '1048576',
       ...env,
       PORT: `${port}`,
       PUBLIC_URL: url,
