@@ -58,6 +58,16 @@ export function apiClient(serverUrl: string, tokens: Tokens) {
 
 export type ApiClient = ReturnType<typeof apiClient>;
 
+export async function readAllPages(client: ApiClient, path: string) {
+  const items = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await client.get(`${path}?limit=1000&cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
+
 export function fileForm(
   name: string,
   content: string | Uint8Array,

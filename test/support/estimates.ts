@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CostItem } from '@quoin/contract/costs';
 import type { Estimate } from '@quoin/contract/estimates';
+import { readAllPages } from '../../dev/apiClient';
 import { costBookForm, giveCostBook, type BookRow } from './costBooks';
 import type { Team } from './testServer';
 
@@ -14,13 +15,11 @@ export const BOOK: BookRow[] = [
 /** Gives a team's project a cost book, and ways to write estimates from it. */
 export async function startEstimating(team: Team, rows = BOOK) {
   const book = await giveCostBook(team, rows);
-  const ids = new Map<string, string>();
-  for (let cursor: string | null = ''; cursor !== null;) {
-    const path = `/projects/${team.project.id}/cost-items?limit=1000&cursor=${cursor}`;
-    const page: { items: CostItem[]; nextCursor: string | null } = await team.editor.get(path);
-    for (const { code, id } of page.items) ids.set(code, id);
-    cursor = page.nextCursor;
-  }
+  const items: CostItem[] = await readAllPages(
+    team.editor,
+    `/projects/${team.project.id}/cost-items`,
+  );
+  const ids = new Map(items.map(({ code, id }) => [code, id]));
 
   const line = (code: string, quantity = '1', note?: string) => ({
     id: randomUUID(),
