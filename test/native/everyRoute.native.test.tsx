@@ -65,6 +65,20 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${PROJECT}/assistant`]: ['Ask about this project'],
 };
 
+/** A route, the buttons that open a sheet there, and a text in it. */
+const SHEETS: [string, (string | RegExp)[], string][] = [
+  [`${CALCULATION}/edit`, [/^Preview/], 'Nothing is saved yet'],
+  [`${CALCULATION}/edit`, ['Find a value that passes'], 'Design choices'],
+  [`${PROJECT}/calculations/new/[type]`, [/^Section: /], 'IPE100'],
+  [ESTIMATE, [/Facing brick/], 'Update line'],
+  [ESTIMATE, ['More', 'Rename'], 'Estimate name'],
+  [ESTIMATE, ['Share'], 'Spreadsheet'],
+  [`${PROJECT}/costs`, [/Wall tie/], 'Note (optional)'],
+  [`${PROJECT}?tab=boq`, ['Reject row A'], 'Reason'],
+  [`${PROJECT}?tab=budget`, [/Project variance/], 'Less commitments'],
+  [`${PROJECT}?tab=photos`, ['Add photo'], 'Take photo'],
+];
+
 let server: Awaited<ReturnType<typeof startProjectServer>>;
 let complaints: unknown[];
 
@@ -82,8 +96,7 @@ beforeEach(async () => {
     });
   }
 
-  render(<Root core={server.phone.core} />);
-  await sees('Canal Street Offices');
+  await launch();
 });
 afterEach(() => {
   server.network.link = clear;
@@ -91,6 +104,11 @@ afterEach(() => {
 });
 
 const sees = (text: string | RegExp) => screen.findAllByText(text);
+
+async function launch() {
+  render(<Root core={server.phone.core} />);
+  await sees('Canal Street Offices');
+}
 
 function open(route: string) {
   const values = { ...server.ids, number: 2, type: 'steel-beam' };
@@ -115,6 +133,20 @@ test('every route and tab draws its data with no error or warning', async () => 
       await sees(content);
     }
     await act(async () => router.back());
+  }
+}, 180_000);
+
+test('every kind of sheet draws with no error or warning', async () => {
+  // Reanimated's mock gives no shared value here, and the sheet needs one.
+  const reanimated = jest.requireMock('react-native-reanimated');
+  reanimated.makeMutable = reanimated.useSharedValue;
+
+  for (const [route, buttons, text] of SHEETS) {
+    await open(route);
+    for (const button of buttons) await press(button);
+    await sees(text);
+    screen.unmount();
+    await launch();
   }
 }, 180_000);
 
