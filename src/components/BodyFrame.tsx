@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, SIZE, SPACE, usePalette } from '@/theme';
 import { FloatingAction, type FloatingActionProps } from './FloatingAction';
 import { useGutter, useScreenScroll } from './screenScroll';
+import { useFocusInView } from './useFocusInView';
 
 export interface BodyProps {
   /** A bar that stays at the foot of the screen, above the keyboard. */
@@ -53,17 +54,19 @@ export function useBodyScroller({ footer, floatingAction, onRefresh }: BodyProps
   } as const;
 }
 
-export function BodyFrame({
-  footer,
-  floatingAction,
-  children,
-}: Omit<BodyProps, 'onRefresh'> & { children: ReactNode }) {
+interface BodyFrameProps extends Omit<BodyProps, 'onRefresh'> {
+  scrollTo?: (offset: number) => void;
+  children: ReactNode;
+}
+
+export function BodyFrame({ footer, floatingAction, scrollTo, children }: BodyFrameProps) {
+  const { frame, onLayout } = useFocusInView(scrollTo);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
   return (
     <InsideBodyContext value>
-      <View style={styles.body}>
+      <View ref={frame} onLayout={onLayout} style={styles.body}>
         {children}
         {floatingAction && (
           <View

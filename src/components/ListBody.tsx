@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { SPACE } from '@/theme';
@@ -15,7 +15,7 @@ interface ListBodyProps<Item> extends BodyProps, Omit<FlashListProps<Item>, Owne
   empty?: ReactElement;
   /** Leaves a gap between items, as cards need. */
   spaced?: boolean;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 // Wrapping a component loses its type parameter.
@@ -29,12 +29,20 @@ export function ListBody<Item>({
   footer,
   floatingAction,
   onRefresh,
+  ref,
   ...list
 }: ListBodyProps<Item>) {
   const scroller = useBodyScroller({ footer, floatingAction, onRefresh });
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const view = ref ?? ownRef;
   return (
-    <BodyFrame footer={footer} floatingAction={floatingAction}>
+    <BodyFrame
+      footer={footer}
+      floatingAction={floatingAction}
+      scrollTo={(offset) => view.current?.scrollToOffset({ offset, animated: true })}
+    >
       <FollowedList
+        ref={view}
         {...scroller}
         // Otherwise a record added at the top would arrive out of sight.
         maintainVisibleContentPosition={{ disabled: true }}

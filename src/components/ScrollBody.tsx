@@ -1,9 +1,7 @@
 import { useRef, type ReactNode, type RefObject } from 'react';
-import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { SPACE } from '@/theme';
 import { BodyFrame, useBodyScroller, type BodyProps } from './BodyFrame';
-import { useFocusInView } from './useFocusInView';
+import { Column } from './Layout';
 
 interface ScrollBodyProps extends BodyProps {
   ref?: RefObject<Animated.ScrollView | null>;
@@ -14,13 +12,11 @@ interface ScrollBodyProps extends BodyProps {
 export function ScrollBody({ ref, children, ...body }: ScrollBodyProps) {
   const scroller = useBodyScroller(body);
   const ownRef = useRef<Animated.ScrollView>(null);
-  const { content, onLayout } = useFocusInView(ref ?? ownRef);
+  const view = ref ?? ownRef;
   return (
-    <BodyFrame {...body}>
-      <Animated.ScrollView ref={ref ?? ownRef} onLayout={onLayout} {...scroller}>
-        <View ref={content} style={{ gap: SPACE.md }}>
-          {children}
-        </View>
+    <BodyFrame {...body} scrollTo={(y) => view.current?.scrollTo({ y })}>
+      <Animated.ScrollView ref={view} {...scroller}>
+        <Column>{children}</Column>
       </Animated.ScrollView>
     </BodyFrame>
   );

@@ -57,8 +57,8 @@ test.each([
 
 test('iOS scrolls to a focused field that the keyboard has covered, and to no other', () => {
   const scrollTo = jest.fn();
-  const { result } = renderHook(() => useFocusInView({ current: { scrollTo } } as any));
-  result.current.content.current = {} as any;
+  const { result } = renderHook(() => useFocusInView(scrollTo));
+  result.current.frame.current = {} as any;
 
   for (const top of [100, 600]) {
     const measureLayout = (_content, measured) => measured(0, top, 300, 70);
