@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { photosPath, photosQuery } from '@/services/photos';
 import type { WriteKind } from '@/sync/writeKind';
 import { CATEGORY_LABELS } from './categories';
+import { photoLink } from './links';
 import { unsentFolder, uploadName } from './photoFiles';
 
 const newPhotoSchema = z.object({
@@ -47,5 +48,5 @@ export const photoWrite: WriteKind<NewPhoto, Attachment> = {
     detail: caption || 'No caption',
   }),
 
-  route: ({ projectId, payload }) => `/projects/${projectId}/photos/${payload.id}`,
+  route: ({ projectId, payload }) => photoLink(projectId, payload.id),
 };

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { calculationLink } from '@/calculations/links';
+import { projectLink } from '@/lib/projectLink';
 import type { Chat } from '@/services/assistant';
 import { calculationsQuery } from '@/services/calculations';
 import { useProject } from '@/services/projects';
@@ -22,7 +23,7 @@ export function AssistantScreen(chat: Chat) {
     : project?.name;
   const back = calculationId
     ? { label: 'Calculation', href: calculationLink(projectId, calculationId) }
-    : { label: 'Project', href: `/projects/${projectId}` };
+    : { label: 'Project', href: projectLink(projectId) };
 
   return (
     <Screen

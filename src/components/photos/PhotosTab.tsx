@@ -8,6 +8,7 @@ import { plural } from '@/lib/plural';
 import { useNow } from '@/lib/useNow';
 import { CATEGORY_OPTIONS } from '@/photos/categories';
 import { gridRows, inCategory, type GridRow, type Photo } from '@/photos/gallery';
+import { photoLink } from '@/photos/links';
 import { useWorkspace } from '@/services/CoreProvider';
 import { usePhotos } from '@/services/usePhotos';
 import { SPACE, useTextScale } from '@/theme';
@@ -57,7 +58,7 @@ export function PhotosTab({ project: { id: projectId, myRole } }: { project: Pro
   );
 
   function open({ id }: Photo) {
-    router.navigate(`/projects/${projectId}/photos/${id}?category=${category ?? 'all'}`);
+    router.navigate(`${photoLink(projectId, id)}?category=${category ?? 'all'}`);
   }
 
   function startAdding() {

@@ -2,11 +2,12 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { plural } from '@/lib/plural';
+import { newPhotosLink } from '@/photos/links';
 import { projectsQuery } from '@/services/cache/storedQuery';
 import { useWorkspace } from '@/services/CoreProvider';
 import { useWaitingPhotos } from '@/services/usePhotos';
 import { confirm } from '../dialogs/dialogs';
-import { newPhotosPath, openNewPhotos, photosTab } from './photoRoutes';
+import { openNewPhotos, photosTab } from './photoRoutes';
 
 /** Offers photos that were taken before the app was closed or killed, wherever the app reopens. */
 export function WaitingPhotosPrompt() {
@@ -17,7 +18,7 @@ export function WaitingPhotosPrompt() {
 
   const offer = useEffectEvent(async (projectId: string) => {
     intake.markOffered();
-    if (count === 0 || path === newPhotosPath(projectId)) return;
+    if (count === 0 || path === newPhotosLink(projectId)) return;
     const project = (await cache.peek(projectsQuery))?.find(({ id }) => id === projectId);
     const wantsTo = await confirm({
       title: `Finish adding ${plural(count, 'photo')}?`,

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
+import { projectLink } from '@/lib/projectLink';
+import { newPhotosLink } from '@/photos/links';
 import type { Parent } from '../TopBar';
 
 export function photosTab(projectId: string): Parent {
-  return { label: 'Photos', href: `/projects/${projectId}?tab=photos` };
+  return { label: 'Photos', href: projectLink(projectId, 'photos') };
 }
 
-export const newPhotosPath = (projectId: string) => `/projects/${projectId}/photos/new` as const;
-
 export function openNewPhotos(projectId: string) {
-  router.navigate(newPhotosPath(projectId));
+  router.navigate(newPhotosLink(projectId));
 }
