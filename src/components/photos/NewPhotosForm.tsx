@@ -1,5 +1,4 @@
 import { captionField, categorySchema } from '@quoin/contract/attachments';
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
 import { plural } from '@/lib/plural';
@@ -9,14 +8,14 @@ import { useWorkspace } from '@/services/CoreProvider';
 import { useProject } from '@/services/projects';
 import type { useDraft } from '@/services/useDraft';
 import { Button } from '../Button';
-import { confirm } from '../dialogs/dialogs';
 import { FieldFrame } from '../FieldFrame';
 import { ListBody } from '../ListBody';
 import { Notice } from '../Notice';
 import { Segments } from '../Segments';
+import { discardAfterAsking } from '../sync/discardAfterAsking';
 import { Text } from '../Text';
 import { toast } from '../Toast';
-import { goBack } from '../TopBar';
+import { useLeave } from '../useLeave';
 import { NewPhotoCard } from './NewPhotoCard';
 import { photosTab } from './photoRoutes';
 
@@ -38,7 +37,7 @@ interface NewPhotosFormProps {
 export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) {
   const { intake } = useWorkspace();
   const project = useProject(projectId);
-  const navigation = useNavigation();
+  const leave = useLeave(photosTab(projectId).href);
   const [details, setDetails] = useState(draft.initial ?? BLANK);
   const [isAdding, setAdding] = useState(false);
   const { category, captions } = details;
@@ -56,7 +55,7 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
 
   function finish() {
     void draft.clear();
-    if (navigation.isFocused()) goBack(photosTab(projectId).href);
+    leave();
   }
 
   async function add() {
@@ -72,17 +71,12 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
   }
 
   async function discard(photo: WaitingPhoto) {
-    const isSure = await confirm({
+    const question = {
       title: 'Discard this photo?',
       message: 'It has not been added to the project. One taken in Quoin is kept nowhere else.',
-      confirmLabel: 'Discard',
-      danger: true,
-    });
-    if (!isSure) return;
-    await intake.discard(photo).then(
-      () => hasSeveral || finish(),
-      () => toast('It could not be discarded. Try again.', 'danger'),
-    );
+    };
+    const isGone = await discardAfterAsking(question, () => intake.discard(photo));
+    if (isGone && !hasSeveral) finish();
   }
 
   function renderCard({ item: photo, index }: { item: WaitingPhoto; index: number }) {

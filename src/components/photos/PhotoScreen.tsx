@@ -6,11 +6,9 @@ import { useWorkspace } from '@/services/CoreProvider';
 import { useProject } from '@/services/projects';
 import { usePhotos } from '@/services/usePhotos';
 import { BodyFrame } from '../BodyFrame';
-import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
-import { ScrollBody } from '../ScrollBody';
-import { QueryContent } from '../sync/QueryContent';
+import { MissingRecord } from '../sync/MissingRecord';
 import { toast } from '../Toast';
 import { goBack } from '../TopBar';
 import { PhotoDetails } from './PhotoDetails';
@@ -43,19 +41,18 @@ export function PhotoScreen({ projectId, photoId, category }: PhotoScreenProps) 
 
   if (!photo) {
     return (
-      <Screen compact title="Photo" back={back}>
-        <ScrollBody>
-          <QueryContent query={query} what="this photo">
-            {() => (
-              <EmptyState
-                icon="image-outline"
-                title="This photo is no longer here"
-                action={{ label: 'See the photos', onPress: () => goBack(back.href) }}
-              />
-            )}
-          </QueryContent>
-        </ScrollBody>
-      </Screen>
+      <MissingRecord
+        compact
+        title="Photo"
+        back={back}
+        query={query}
+        what="this photo"
+        absent={{
+          icon: 'image-outline',
+          title: 'This photo is no longer here',
+          action: { label: 'See the photos', onPress: () => goBack(back.href) },
+        }}
+      />
     );
   }
 
