@@ -5,10 +5,9 @@ import { completion } from '../../dev/scriptedModel';
 import { addCalculation, chatAbout } from '../support/assistant';
 import { addBeam, noteField } from './support/beam';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, shown } from './support/locators';
+import { button, group, shown } from './support/locators';
 
 const composer = (page: Page) => page.getByRole('textbox', { name: 'Your question' });
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const chatRoute = ({ id, projectId }: { id: string; projectId: string }) =>
   `/projects/${projectId}/assistant?calculationId=${id}`;
 

@@ -5,11 +5,10 @@ import { CAMERA_DENIED_KEY } from '../../dev/web/settings';
 import { photoForm, plain } from '../support/photos';
 import type { Team } from '../support/testServer';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const tabOf = ({ project }: Team) => `/projects/${project.id}?tab=photos`;
 const photosOf = ({ project }: Team) => `/projects/${project.id}/attachments`;
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const smallJpeg = () => plain(640, 480).jpeg().toBuffer();
 
 async function addPhotos(page: Page, source: string, ...files: Buffer[]) {
