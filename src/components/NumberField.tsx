@@ -10,7 +10,7 @@ interface NumberFieldProps extends Omit<InputBoxProps, 'mono' | 'leading'> {
   signed?: boolean;
 }
 
-/** Holds the text as typed; `parseNumber` reads it. */
+/** Holds the text as typed; `readTypedNumber` reads it. */
 export function NumberField({ unit, signed, trailing, ...props }: NumberFieldProps) {
   const styles = useStyles();
   const { label, value, onChangeText } = props;

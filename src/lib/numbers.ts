@@ -7,15 +7,10 @@ import {
   type Decimal,
 } from '@quoin/contract/decimalText';
 import { numberLocale } from '@quoin/contract/numberLocale';
-import { readTypedNumber } from '@quoin/contract/typedNumber';
 
 const [preferred] = getLocales();
 
 export const PHONE_LOCALE = numberLocale(preferred.languageTag, preferred);
-
-export function parseNumber(typed: string) {
-  return readTypedNumber(typed, PHONE_LOCALE);
-}
 
 export function formatDecimal(value: Decimal) {
   return writeDecimal(value, PHONE_LOCALE);
@@ -29,7 +24,7 @@ export function formatRate(rate: string, currency: string) {
   return formatMoney(padRate(rate, currency), currency);
 }
 
-/** A stored value as the first text of a number field, which `parseNumber` reads back. */
+/** A stored value as the first text of a number field, which `readTypedNumber` reads back. */
 export function formatForTyping(value: Decimal) {
   return writeForTyping(value, PHONE_LOCALE);
 }

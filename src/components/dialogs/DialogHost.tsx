@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { defineStyles, DURATION_MS, RADIUS, SPACE } from '@/theme';
 import { Appear } from '../Appear';
@@ -21,14 +21,11 @@ export function DialogHost() {
 
   if (!dialog && !pausing) return null;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, dialog && styles.scrim]}
-    >
+    <View style={[StyleSheet.absoluteFill, dialog && styles.scrim]}>
       <SafeAreaView style={styles.centre}>
         {dialog && !pausing && <Dialog {...dialog} />}
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -45,7 +42,7 @@ function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
     >
       <ScrollView
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+
         alwaysBounceVertical={false}
         contentContainerStyle={styles.words}
       >
@@ -55,15 +52,14 @@ function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
         {message ? <Text tone="neutral">{message}</Text> : null}
         {content}
       </ScrollView>
-      {buttons.length > 0 && (
-        <View style={styles.buttons}>
-          <ButtonRow compact>
-            {buttons.map((button) => (
-              <Button key={button.label} {...button} />
-            ))}
-          </ButtonRow>
-        </View>
-      )}
+
+      <View style={styles.buttons}>
+        <ButtonRow compact>
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} />
+          ))}
+        </ButtonRow>
+      </View>
     </Appear>
   );
 }

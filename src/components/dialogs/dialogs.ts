@@ -5,17 +5,16 @@ import type { ButtonVariant } from '../Button';
 interface DialogWords {
   title: string;
   message?: string;
+  /** Shown under the message. */
+  content?: ReactNode;
 }
 
 interface DialogRequest<Answer> extends DialogWords {
-  /** Shown under the message. As a function, it can draw its own buttons and answer with them. */
-  content?: ReactNode | ((answer: (value?: Answer) => void) => ReactNode);
   /** In reading order, with the way out first. */
-  actions?: { label: string; value?: Answer; variant?: ButtonVariant }[];
+  actions: { label: string; value?: Answer; variant?: ButtonVariant }[];
 }
 
 export interface OpenDialog extends DialogWords {
-  content: ReactNode;
   buttons: { label: string; variant: ButtonVariant; onPress: () => void }[];
   dismiss: () => void;
 }
@@ -37,7 +36,7 @@ export function endDialogPause() {
  * Shows a dialog once those before it are answered. Gives `undefined` when it is dismissed, or
  * when the same question is already waiting, as after a double tap on the button that asks it.
  */
-export function ask<Answer>({ title, message, content, actions = [] }: DialogRequest<Answer>) {
+function ask<Answer>({ title, message, content, actions }: DialogRequest<Answer>) {
   return new Promise<Answer | undefined>((resolve) => {
     const earlier = useDialogLine.getState().waiting;
     if (earlier.some((other) => other.title === title && other.message === message)) {
@@ -58,7 +57,7 @@ export function ask<Answer>({ title, message, content, actions = [] }: DialogReq
     const dialog: OpenDialog = {
       title,
       message,
-      content: typeof content === 'function' ? content(answer) : content,
+      content,
       buttons: actions.map(({ label, value, variant = 'secondary' }) => ({
         label,
         variant,
@@ -71,7 +70,6 @@ export function ask<Answer>({ title, message, content, actions = [] }: DialogReq
 }
 
 interface Confirmation extends DialogWords {
-  content?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   /** Something is lost by saying yes. */

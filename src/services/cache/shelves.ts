@@ -163,8 +163,6 @@ export async function openShelves(documents: Documents, userId: string, budgetBy
       }).catch(ignore);
     },
 
-    remove: ({ projectId, name }: Place) => inTurn(() => remove(projectId, [name])).catch(ignore),
-
     /** Says whether it could be noted. */
     setReadyAt: (projectId: string, readyAt: number | null) =>
       inTurn(async () => {
