@@ -66,5 +66,5 @@ test('iOS scrolls to a focused field that the keyboard has covered, and to no ot
     for (const height of [700, 400])
       result.current.onLayout({ nativeEvent: { layout: { height } } } as any);
   }
-  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 318 }]] : []);
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[318]] : []);
 });
