@@ -7,10 +7,18 @@ import { latestCorrections, recordCorrection } from '../procurement/corrections'
 import type { Scope, WriteScope } from '../procurement/scope';
 import { Expense, PurchaseOrder } from './models';
 
-const WITH_NAMES = { include: ['creator', 'purchaseOrder'], raw: true, nest: true };
+const WITH_NAMES = {
+  include: [
+    { association: 'creator', attributes: ['displayName'] },
+    { association: 'purchaseOrder', attributes: ['number'] },
+  ],
+  raw: true,
+  nest: true,
+};
 
 async function expensePresenter(scope: Scope, expenses: Expense[]) {
-  const endings = await latestCorrections(scope, expenses);
+  const voided = expenses.filter(({ status }) => status === 'void');
+  const endings = await latestCorrections(scope, voided);
   return (expense: Expense): ExpenseReply => ({
     id: expense.id,
     projectId: expense.projectId,

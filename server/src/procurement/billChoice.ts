@@ -1,7 +1,7 @@
 import { refusedField } from '../http/errors';
 import { matchToBill } from '../imports/matchToBill';
 import type { BillMatch, FileQuotationRow } from '../imports/types';
-import type { BillRow } from './billRevision';
+import { BILL_ROW_FIELDS, type BillRow } from './billRevision';
 import { Bill, BoqRow } from './models';
 import type { Scope } from './scope';
 
@@ -43,6 +43,7 @@ export async function matchToHeldBill(
   const where = { projectId, withdrawn: false, ...(billId && { id: billId }) };
   const bills = await Bill.findAll({ where, order: ['number'], raw: true, transaction });
   const rows = await BoqRow.findAll({
+    attributes: ['billId', ...BILL_ROW_FIELDS],
     where: { billId: bills.map(({ id }) => id), removed: false },
     order: ['position'],
     raw: true,
@@ -54,7 +55,8 @@ export async function matchToHeldBill(
     .sort(byFit);
   if (!first) throw refusedField('bill', 'This project has no such bill.');
 
-  const across = second && matchRows(fileRows, null, rows);
+  const isPerfect = countExact(first) === fileRows.length;
+  const across = second && !isPerfect && matchRows(fileRows, null, rows);
   const best = across && byFit(across, first) < 0 ? across : first;
   const fits = billId
     ? best.matches.length > 0

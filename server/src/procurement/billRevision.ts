@@ -15,6 +15,7 @@ type Content = Omit<BillRow, 'id' | 'ref'>;
 
 const WORDS = ['section', 'description', 'unit'] as const;
 const CONTENT = [...WORDS, 'kind', 'quantity', 'rate', 'amount'] as const;
+export const BILL_ROW_FIELDS = [...CONTENT, 'id', 'ref', 'fileRef', 'flag'] as const;
 
 /**
  * What shows that a file's row is one that the bill already has, surest first. A ref alone does

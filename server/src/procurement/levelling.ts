@@ -4,6 +4,8 @@ import Big from 'big.js';
 import { isLumpSumUnit } from '../imports/cells/words';
 import { lineTotal, sumAmounts, toAmount } from '../money';
 
+const ZERO = Big(0);
+
 type Measure = Pick<BoqItem, 'kind' | 'quantity' | 'unit'>;
 
 export interface PricedRow extends Omit<BoqItem, 'amount' | 'flag' | 'expectedAmount'> {
@@ -30,16 +32,17 @@ export function amountAt(row: Measure, rate: string) {
 
 function compareRates(row: PricedRow, bids: Bid[]) {
   const offers = bids
-    .flatMap(({ id, rates }) => {
+    .map(({ id, rates }) => {
       const rate = rates.get(row.id);
-      return rate === undefined ? [] : { id, rate, value: Big(rate) };
+      return rate === undefined ? undefined : { id, rate, value: Big(rate) };
     })
+    .filter((offer) => offer !== undefined)
     .sort((a, b) => a.value.cmp(b.value));
   // On an omission, whose quantity is below 0, the highest rate would be the kindest.
   const dearest = offers.at(row.quantity?.startsWith('-') ? 0 : -1);
   if (!dearest) return [];
 
-  const lowest = offers.find(({ value }) => !value.eq(0));
+  const lowest = offers.find(({ value }) => !value.eq(ZERO));
   const line: PackageLine = {
     boqRef: row.ref,
     section: row.section,

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { PageQuery } from '@quoin/contract/common';
 import { newQuotationSchema, type Package as PackageReply } from '@quoin/contract/quotations';
 import { Op } from 'sequelize';
@@ -30,8 +31,9 @@ async function readRates(scope: Scope, quotationIds: string[]) {
   return new Map(quoted.map(({ id, rates }) => [id, new Map(rates)]));
 }
 
-function readPricedRows(scope: Scope, quotationIds: string[]) {
-  return runSql<PricedRow & { packageId: string }>(
+/** By package. */
+async function readPricedRows(scope: Scope, quotationIds: string[]) {
+  const rows = await runSql<PricedRow & { packageId: string }>(
     scope,
     `SELECT package_id AS "packageId", id, ref, section, description, kind, quantity, unit, rate
      FROM boq_rows JOIN (
@@ -41,6 +43,9 @@ function readPricedRows(scope: Scope, quotationIds: string[]) {
      WHERE NOT removed ORDER BY position`,
     [quotationIds],
   );
+  const byPackage: Record<string, PricedRow[]> = {};
+  for (const row of rows) (byPackage[row.packageId] ??= []).push(row);
+  return byPackage;
 }
 
 /**
@@ -56,13 +61,13 @@ async function packagePresenter(scope: Scope, packages: Package[]) {
   const presentReview = await reviewPresenter(scope, quotations);
 
   return ({ id, projectId, name, version, lastChange, status }: Package): PackageReply => {
-    const isOwn = ({ packageId }: { packageId: string }) => packageId === id;
-    const bids = quotations.filter(isOwn).map((quotation) => ({
+    const own = quotations.filter(({ packageId }) => packageId === id);
+    const bids = own.map((quotation) => ({
       id: quotation.id,
       rates: rates.get(quotation.id) ?? new Map<string, string>(),
       quotation,
     }));
-    const { lines, ranked } = level(rows.filter(isOwn), bids);
+    const { lines, ranked } = level(rows[id] ?? [], bids);
     const order = orders.find(({ quotationId }) => bids.some((bid) => bid.id === quotationId));
     return {
       id,
@@ -100,8 +105,20 @@ export async function listPackages(scope: Scope, { limit, cursor }: PageQuery) {
     limit: limit + 1,
     raw: true,
   });
-  const present = await packagePresenter(scope, packages.slice(0, limit));
-  return toPage(packages, limit, ({ name }) => name, present);
+  const page = toPage(
+    packages,
+    limit,
+    ({ name }) => name,
+    (found) => found,
+  );
+  const present = await packagePresenter(scope, page.items);
+  const items: PackageReply[] = [];
+  for (const found of page.items) {
+    items.push(present(found));
+    // Levelling many long packages in one go would hold up every other request.
+    await setImmediate();
+  }
+  return { ...page, items };
 }
 
 export async function readPackage(scope: Scope, id: string) {

@@ -26,7 +26,7 @@ export function reviewOf(
 /** Looks up the reviewers of all these records at once, and gives a function that presents each. */
 export async function reviewPresenter({ transaction }: Scope, records: Reviewed[]) {
   const id = [...new Set(records.flatMap(({ reviewedBy }) => reviewedBy ?? []))];
-  const users = await User.findAll({ where: { id }, raw: true, transaction });
+  const users = id.length > 0 ? await User.findAll({ where: { id }, raw: true, transaction }) : [];
   const names = new Map(users.map((user) => [user.id, user.displayName]));
   return ({ reason, reviewedBy, reviewedAt }: Reviewed): Review => ({
     reason,

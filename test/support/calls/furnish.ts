@@ -65,10 +65,10 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     calculation: () => ({ title: 'Transfer beam', type: 'rc-beam', inputs: OVERLOADED }),
     revision: (baseVersion: number) => ({ inputs: OVERLOADED, note: 'Checked', baseVersion }),
     estimate: () => team.request(listOf(counts.estimateLines, (n) => team.line(`C${n}`, '2.5'))),
-    quotation: (packageName = unique(), supplierName = 'Ash') => ({
+    quotation: (packageName = unique(), supplierName = 'Ash', length = counts.packageLines) => ({
       packageName,
       supplierName,
-      lines: listOf(counts.packageLines, (n) => ({
+      lines: listOf(length, (n) => ({
         boqRef: rows[n].ref,
         rate: `${supplierName.length + (n % 7)}.25`,
       })),
@@ -109,10 +109,10 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
       return office.rows(`billId=${body.billId}`);
     },
 
-    async package(suppliers = ['Ash', 'Birch']) {
+    async package(suppliers = ['Ash', 'Birch'], length = counts.packageLines) {
       const name = `Kerbs ${unique()}`;
       const [{ packageId }] = await repeat(suppliers.length, (n) =>
-        approver.post(`${path}/quotations`, bodies.quotation(name, suppliers[n])),
+        approver.post(`${path}/quotations`, bodies.quotation(name, suppliers[n], length)),
       );
       return approver.get(`/packages/${packageId}`);
     },
@@ -125,10 +125,13 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     },
   };
 
+  // Only the first package grows: ten times as many, each ten times as long, is a hundredfold.
+  const packageLength = (n: number) =>
+    Math.min(counts.packageLines, n ? USUAL.packageLines : Infinity);
   const [calculation] = await repeat(counts.calculations, add.calculation);
   const [[estimate], [offers], [photo]] = await Promise.all([
     repeat(counts.estimates, () => approver.post('/estimates', bodies.estimate())),
-    repeat(counts.packages, () => add.package(['Ash', 'Birch', 'Chestnut'])),
+    repeat(counts.packages, (n) => add.package(['Ash', 'Birch', 'Chestnut'], packageLength(n))),
     repeat(counts.photos, () => add.photo(approver)),
     repeat(counts.revisions, (n) =>
       approver.post(`/calculations/${calculation.id}/revisions`, bodies.revision(n + 1)),
