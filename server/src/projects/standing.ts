@@ -1,6 +1,7 @@
 import type { Role } from '@quoin/contract/projects';
 import DataLoader from 'dataloader';
-import { QueryTypes, type Model, type ModelStatic } from 'sequelize';
+import type { Model, ModelStatic } from 'sequelize';
+import { runSql, toColumns } from '../db/sql';
 import { Project } from './models';
 
 /** A project, or any record that belongs to one. */
@@ -23,17 +24,16 @@ async function readStandings(model: Scoped, enquiries: readonly Enquiry[]) {
     model === Project
       ? 'asked.record_id'
       : `(SELECT project_id FROM ${model.tableName} WHERE id = asked.record_id)`;
-  const rows = await model.sequelize!.query<{ standing: Standing | null }>(
+  const rows = await runSql<{ standing: Standing | null }>(
+    { db: model.sequelize! },
     `SELECT (
        SELECT json_build_object('id', project_id, 'role', role) FROM memberships
        WHERE user_id = asked.user_id AND project_id = ${projectId}
      ) AS standing
-     FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS asked (user_id, record_id, place)
+     FROM unnest($userId::uuid[], $recordId::uuid[])
+       WITH ORDINALITY AS asked (user_id, record_id, place)
      ORDER BY place`,
-    {
-      bind: [enquiries.map(({ userId }) => userId), enquiries.map(({ recordId }) => recordId)],
-      type: QueryTypes.SELECT,
-    },
+    toColumns([...enquiries]),
   );
   return rows.map(({ standing }) => standing);
 }

@@ -1,5 +1,3 @@
-import { profileText } from '@/auth/profile';
-import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
 import { grain } from '../../support/photos';
 import type { TestServer } from '../../support/testServer';
 import { createFakeClock } from './fakeClock';
@@ -11,11 +9,8 @@ export const JPEG = new Uint8Array(await grain(64, 48).jpeg().toBuffer());
 export async function newPhotographer(server: TestServer) {
   server.faults.set();
   const team = await server.newProject();
-  const { user, refreshToken } = team.editor.tokens;
   const phone = createPhone({ serverUrl: server.url, clock: createFakeClock() });
-  const profile = profileText({ user, biometricsEnabled: false, standing: 'active' });
-  await phone.storage.set(PROFILE_KEY, profile);
-  await phone.secrets.set(REFRESH_TOKEN_SECRET, refreshToken);
+  await phone.holdSession(team.editor.tokens);
 
   const site = {
     ...team,
