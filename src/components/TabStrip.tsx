@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { feel } from '@/lib/haptics';
 import { defineStyles, SIZE, SPACE } from '@/theme';
 import { MoreCue } from './MoreCue';
@@ -33,6 +33,10 @@ export function TabStrip<Value extends string>({
     if (middle && width) scroller.current?.scrollTo({ x: Math.max(0, middle - width / 2) });
   }, [middle, width]);
 
+  function follow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (nativeEvent.layoutMeasurement.width > 0) setOffset(nativeEvent.contentOffset.x);
+  }
+
   return (
     <View style={styles.strip}>
       <ScrollView
@@ -42,8 +46,8 @@ export function TabStrip<Value extends string>({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onContentSizeChange={(contentWidth) => setFullWidth(contentWidth)}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
-        onMomentumScrollEnd={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
+        onScroll={follow}
+        onMomentumScrollEnd={follow}
       >
         <View role="tablist" aria-label={label} style={styles.tabs}>
           {options.map((option) => {

@@ -20,7 +20,8 @@ export function useScreenScroll() {
   // A new body, such as another tab's, starts at its top.
   useEffect(() => offset?.set(withTiming(0, QUICK_TIMING)), [offset]);
   const onScroll = useAnimatedScrollHandler((event) => {
-    offset?.set(event.contentOffset.y);
+    // A body that another screen has just covered may report that it is nothing high, at its top.
+    if (event.layoutMeasurement.height > 0) offset?.set(event.contentOffset.y);
   });
   return { onScroll, headerHeight };
 }
