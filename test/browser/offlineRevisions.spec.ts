@@ -108,6 +108,34 @@ test('typing outlasts a full phone, a restart and a refusal, and is saved once',
   expect(await beam.history()).toEqual([6, 6.3]);
 });
 
+test('a refused edit is discarded, or sent again, from the calculation itself', async ({
+  page,
+  context,
+  server,
+  team,
+  open,
+}) => {
+  const beam = await addBeam(team);
+  await open(team.editor, beam.route);
+  async function saveRefused(span: string) {
+    await expect(button(page, 'Share PDF')).toBeEnabled();
+    await context.setOffline(true);
+    await saveSpan(page, span);
+    await expect(shown(page, PENDING)).toBeVisible();
+    server.faults.set({ kind: 'forbidden', method: 'POST', path: 'revisions$', times: 1 });
+    await context.setOffline(false);
+    await expect(shown(page, 'Failed to sync')).toBeVisible();
+  }
+
+  await saveRefused('6.2');
+  await button(page, 'Discard').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await saveRefused('6.3');
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Revision 2')).toBeVisible();
+  expect(await beam.history()).toEqual([6, 6.3]);
+});
+
 test('a revision saved while the form is open is met as a conflict, each time', async ({
   page,
   team,

@@ -2,14 +2,20 @@ import { inputChanges } from '@quoin/contract/calcChanges';
 import { withValues } from '@quoin/contract/calcInputs';
 import { Fragment } from 'react';
 import type { QueuedEdit } from '@/calculations/revisionWrite';
+import { Button, ButtonRow } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
+import { useDiscardItem } from '@/components/sync/useDiscardItem';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
+import { useWorkspace } from '@/services/CoreProvider';
 import { InputChanges } from './Changes';
 import type { OpenCalculation } from './WithCalculation';
 
-function Standing({ edit: { state, lastError } }: { edit: QueuedEdit }) {
+function Standing({ edit }: { edit: QueuedEdit }) {
+  const { id, state, lastError } = edit;
+  const { queue } = useWorkspace();
+  const discard = useDiscardItem();
   if (state === 'pending') {
     return (
       <Notice
@@ -20,9 +26,17 @@ function Standing({ edit: { state, lastError } }: { edit: QueuedEdit }) {
       />
     );
   }
-  const title =
-    state === 'conflict' ? 'A newer revision was saved first' : 'The server did not take it';
-  return <Notice tone="danger" title={title} message={lastError} />;
+  if (state === 'conflict') {
+    return <Notice tone="danger" title="A newer revision was saved first" message={lastError} />;
+  }
+  return (
+    <Notice tone="danger" title="The server did not take it" message={lastError}>
+      <ButtonRow compact>
+        <Button variant="secondary" label="Discard" onPress={() => discard(edit)} />
+        <Button variant="secondary" label="Retry" onPress={() => queue.retry(id)} />
+      </ButtonRow>
+    </Notice>
+  );
 }
 
 /** The user's edits that have not synced, newest first, each with what it changes. */
