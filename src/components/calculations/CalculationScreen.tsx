@@ -1,4 +1,4 @@
-import { roleRefusal } from '@quoin/contract/projects';
+import { hasRole } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { calculationLink, calculationsLink, revisionLink } from '@/calculations/links';
@@ -34,7 +34,7 @@ function Detail(open: OpenCalculation) {
   const { cache } = useWorkspace();
   const [tab, setTab] = useState('checks');
   const [edit] = edits;
-  const refusal = edit ? undefined : roleRefusal(role, 'editor');
+  const isReadOnly = !edit && !hasRole(role, 'editor');
 
   const summary = edit ? (
     <EditBadge edit={edit} />
@@ -46,15 +46,15 @@ function Detail(open: OpenCalculation) {
   );
   const footer = (
     <>
-      {refusal && (
+      {isReadOnly && (
         <Text variant="caption" align="center">
-          {refusal}
+          Viewers cannot edit inputs.
         </Text>
       )}
       <ReportBar
         calculation={calculation}
         number={edit ? undefined : revision.number}
-        mainAction={{ ...nextStep(open), disabled: Boolean(refusal) }}
+        mainAction={{ ...nextStep(open), disabled: isReadOnly }}
       />
     </>
   );

@@ -1,11 +1,12 @@
 import { DISCLAIMER, type Calculation } from '@quoin/contract/calculations';
+import { useWindowDimensions } from 'react-native';
 import { Button, ButtonRow, type ButtonProps } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
 import { Text } from '@/components/Text';
 import { useOnline } from '@/services/CoreProvider';
-import { useLargeText } from '@/theme';
+import { useLargeText, useTextScale } from '@/theme';
 
 interface ReportBarProps {
   calculation: Calculation;
@@ -14,12 +15,17 @@ interface ReportBarProps {
   mainAction?: ButtonProps;
 }
 
+/** What two labelled buttons need to share a line. Stacked, they would fill a small phone. */
+const FRAMES_WIDTH = 170;
+const LABELS_WIDTH = 180;
+
 /** The foot of a calculation: its actions, and the disclaimer that never scrolls away. */
 export function ReportBar({ calculation, number, mainAction }: ReportBarProps) {
   const sharing = useShareWithRetry(
     useOnline() ? 'The PDF could not be made' : 'A PDF needs a connection',
   );
   const largeText = useLargeText();
+  const isNarrow = useWindowDimensions().width < FRAMES_WIDTH + LABELS_WIDTH * useTextScale();
 
   function sharePdf() {
     const path = `/calculations/${calculation.id}/revisions/${number}/report.pdf`;
@@ -37,7 +43,7 @@ export function ReportBar({ calculation, number, mainAction }: ReportBarProps) {
 
   return (
     <Column gap="sm">
-      {largeText && mainAction ? (
+      {(largeText || isNarrow) && mainAction ? (
         <Row>
           <IconButton {...share} />
           <Column fill>
