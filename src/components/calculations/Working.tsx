@@ -16,7 +16,7 @@ export function Working({ symbol, derivation, value }: WorkingProps) {
   const result = <Text variant="strong">{`= ${value}`}</Text>;
   return (
     <Column gap="xs">
-      {derivation.condition ? <Notation>{`Since ${derivation.condition}:`}</Notation> : null}
+      {derivation.condition ? <Notation>{`Given ${derivation.condition}`}</Notation> : null}
       {formula ? (
         <Column gap="none">
           <Notation>{`${symbol} = ${formula}`}</Notation>

@@ -1,6 +1,7 @@
 import { inputGroups, withValues } from '@quoin/contract/calcInputs';
 import type { CalcCheck, CalcInput, CalcScope } from '@quoin/contract/calculations';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import {
   changedEntries,
   typedInputs,
@@ -69,6 +70,7 @@ function Form({
 }: InputsFormProps & { draft: TypingDraft }) {
   const { purpose, trial, inputs } = options;
   const largeText = useLargeText();
+  const noteField = useRef<TextInput>(null);
   const [isSolving, setSolving] = useState(false);
   const [opening] = useState<Typed>({
     ...typedInputs(inputs, PHONE_LOCALE),
@@ -95,7 +97,12 @@ function Form({
     onChangeText: (text: string) => void setFieldValue(name, text),
   });
   const note = (
-    <TextField label="Revision note (required)" placeholder="Why it changed" {...words('note')} />
+    <TextField
+      ref={noteField}
+      label="Revision note (required)"
+      placeholder="Why it changed"
+      {...words('note')}
+    />
   );
   const save = (
     <Button
@@ -104,6 +111,9 @@ function Form({
       disabled={!canSave}
       onPress={formik.handleSubmit}
     />
+  );
+  const toNote = (
+    <Button variant="secondary" label="Add a note" onPress={() => noteField.current?.focus()} />
   );
   const strip = (
     <PreviewStrip
@@ -117,13 +127,13 @@ function Form({
     <Notice tone="danger" title="Not saved" message={refusal.message} />
   );
 
-  // Large text would leave no room to type above a full bar, so there most of it scrolls.
+  // Large text would leave no room to type above a full bar, so there most of it scrolls, and
+  // the bar leads to the note that Save is waiting for.
   const footer = (
     <>
       {refusalNotice || (!largeText && strip)}
-      {largeText ? (
-        save
-      ) : (
+      {largeText && (formik.values.note ? save : toNote)}
+      {!largeText && (
         <Row align="flex-end">
           <Column fill>{note}</Column>
           {save}

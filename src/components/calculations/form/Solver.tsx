@@ -4,6 +4,7 @@ import type { CalcInput, Solution } from '@quoin/contract/calculations';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
@@ -51,6 +52,7 @@ export function Solver({ trial, inputs, onUse, onClose }: SolverProps) {
             {members.map((input) => (
               <ListRow
                 key={input.key}
+                leading={<Icon name="ellipse-outline" />}
                 title={input.label}
                 figure={valueText({ ...input, unit: '' })}
                 unit={input.unit}
