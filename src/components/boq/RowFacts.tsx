@@ -33,12 +33,15 @@ export function RowFacts({ row, currency, actions }: RowFactsProps) {
       {row.flag && <Badge tone="warning" icon="flag" label={flagText(row, currency)} />}
       <Row wrap>
         <View style={[styles.measure, { flexBasis }]}>
-          <Text variant="code">{measureText(row, currency)}</Text>
+          <Text variant="code">{measure}</Text>
         </View>
-        <Column>{actions}</Column>
+        <Column style={styles.actions}>{actions}</Column>
       </Row>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ measure: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  measure: { flexGrow: 1, flexShrink: 1 },
+  actions: { marginLeft: 'auto' },
+});

@@ -40,6 +40,7 @@ export function Cells({ table, spoken, toneOf, children }: CellsProps) {
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', gap: COLUMN_GAP },
-  controls: { paddingRight: CELL_PADDING },
+  // A lone Accept stays level with the others, and never takes the place of Reject.
+  controls: { justifyContent: 'flex-end', paddingRight: 2 * CELL_PADDING },
   words: { padding: CELL_PADDING, borderRadius: RADIUS.badge },
 });
