@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { defineStyles, DURATION_MS, RADIUS, SPACE } from '@/theme';
@@ -31,6 +31,8 @@ export function DialogHost() {
 
 function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
   const styles = useStyles();
+  const [shownHeight, setShownHeight] = useState(Infinity);
+  const [fullHeight, setFullHeight] = useState(0);
   useOverlay(dismiss);
   return (
     <Appear
@@ -42,8 +44,9 @@ function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
     >
       <ScrollView
         tabIndex={0}
-
         alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setFullHeight(height)}
         contentContainerStyle={styles.words}
       >
         <Text role="heading" aria-level={2} variant="heading">
@@ -53,7 +56,7 @@ function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
         {content}
       </ScrollView>
 
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, fullHeight - shownHeight > PADDING && styles.ruled]}>
         <ButtonRow compact>
           {buttons.map((button) => (
             <Button key={button.label} {...button} />
@@ -81,4 +84,6 @@ const useStyles = defineStyles((palette) => ({
   },
   words: { gap: SPACE.md, padding: PADDING },
   buttons: { padding: PADDING, paddingTop: SPACE.xs },
+  // Shows that the words go on under the buttons.
+  ruled: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: palette.outline },
 }));

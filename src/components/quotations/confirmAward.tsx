@@ -16,6 +16,7 @@ export function confirmAward(tender: Tender, bid: Bid, currency: string) {
   const aside = cheaper?.status === 'rejected' ? ', already rejected,' : '';
   return confirm({
     title: `Accept ${bid.supplierName}?`,
+    message: 'An award can be reopened only on the web.',
     confirmLabel: 'Accept quotation',
     content: (
       <>
@@ -55,7 +56,6 @@ export function confirmAward(tender: Tender, bid: Bid, currency: string) {
             ))}
           </Column>
         )}
-        <Text variant="caption">An award can be reopened only on the web.</Text>
       </>
     ),
   });
