@@ -27,9 +27,6 @@ export function SettingsScreen() {
 
   const header = (
     <>
-      <SectionLabel>Account</SectionLabel>
-      <AccountCard />
-      <BiometricsCard />
       <SectionLabel trailing={<Text variant="caption">{plural(items.length, 'item')}</Text>}>
         Sync queue
       </SectionLabel>
@@ -48,7 +45,12 @@ export function SettingsScreen() {
 
   const ending = (
     <Column gap="xxl" style={styles.ending}>
-      <SignOutButton />
+      <Column>
+        <SectionLabel>Account</SectionLabel>
+        <AccountCard />
+        <BiometricsCard />
+        <SignOutButton />
+      </Column>
       <Column gap="xs" align="center">
         <QuoinMark size={40} />
         <Text variant="label">Quoin {Constants.expoConfig?.version}</Text>
@@ -83,4 +85,4 @@ export function SettingsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ ending: { paddingTop: SPACE.xxl } });
+const styles = StyleSheet.create({ ending: { paddingTop: SPACE.md } });
