@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { feel } from '@/lib/haptics';
-import { defineStyles, SIZE, SPACE } from '@/theme';
+import { defineStyles, SIZE, SPACE, useLargeText } from '@/theme';
 import type { Option } from './option';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -20,6 +20,7 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>) {
   const styles = useStyles();
+  const inPairs = useLargeText() && options.length === 4;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -34,7 +35,7 @@ export function Segments<Value extends string>({
               feel('chosen');
               onChange(option.value);
             }}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, inPairs && styles.half, isChosen && styles.chosen]}
           >
             <Text variant="label" tone={tone} align="center">
               {option.label}
@@ -76,5 +77,6 @@ const useStyles = defineStyles((palette) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  half: { minWidth: '45%' },
   chosen: { borderColor: palette.accent, backgroundColor: palette.wash.accent },
 }));

@@ -1,7 +1,7 @@
 import type { BudgetFigures } from '@quoin/contract/budget';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '@/lib/numbers';
-import { usePalette } from '@/theme';
+import { SPACE, usePalette } from '@/theme';
 import { Figure } from '../Figure';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -14,7 +14,7 @@ export function SeriesFigures({ figures, currency }: { figures: BudgetFigures; c
     <Column gap="xs">
       {SERIES.map(({ key, label, ink }) => (
         <Row key={key} wrap gap="none">
-          <Row>
+          <Row style={styles.key}>
             <View style={[styles.swatch, { backgroundColor: palette[ink] }]} />
             <Text variant="caption">{label}</Text>
           </Row>
@@ -28,6 +28,7 @@ export function SeriesFigures({ figures, currency }: { figures: BudgetFigures; c
 }
 
 const styles = StyleSheet.create({
+  key: { marginRight: SPACE.sm },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   sum: { marginLeft: 'auto' },
 });

@@ -5,7 +5,7 @@ import { projectLink } from '@/lib/projectLink';
 import { useNow } from '@/lib/useNow';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { Row } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { OfflineBadge } from './OfflineBadge';
 import { RoleBadge } from './RoleBadge';
@@ -21,8 +21,10 @@ export function ProjectCard({ project }: { project: Project }) {
         </Text>
         <Text variant="caption">Updated {formatAgo(project.updatedAt, now)}</Text>
       </Row>
-      <Row spread>
-        <Text variant="heading">{project.name}</Text>
+      <Row>
+        <Column fill>
+          <Text variant="heading">{project.name}</Text>
+        </Column>
         <Icon name="chevron-forward" />
       </Row>
       <Row wrap>
