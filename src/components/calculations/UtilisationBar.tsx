@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { useLargeText } from '@/theme';
+import { useTextScale } from '@/theme';
 import { VerdictBadge } from './badges';
 import { utilisationShift, utilisationText, verdictTone } from './wording';
 
@@ -16,12 +16,15 @@ interface UtilisationBarProps {
   trailing?: ReactNode;
 }
 
+/** A reading that would leave the label less than this moves under it. */
+const LEAST_LABEL_WIDTH = 96;
+
 export function UtilisationBar({ check, before, trailing }: UtilisationBarProps) {
-  const largeText = useLargeText();
+  const flexBasis = LEAST_LABEL_WIDTH * useTextScale();
   return (
     <Column gap="sm">
-      <Row spread wrap={largeText}>
-        <Text>{check.label}</Text>
+      <Row wrap>
+        <Text style={{ flexBasis, flexGrow: 1 }}>{check.label}</Text>
         <Row wrap>
           <Text variant="figure">{utilisationShift(before, check)}</Text>
           <VerdictBadge pass={check.pass} />
