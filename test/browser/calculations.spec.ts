@@ -112,6 +112,32 @@ test('a new steel beam is made to pass by the solver, and exists only once saved
   await expect(button(page, /Canopy beam/)).toBeVisible();
 });
 
+test('the title stays in the bar of a scrolled list that a screen has covered', async ({
+  page,
+  team,
+  open,
+}) => {
+  for (let number = 1; number <= 4; number++) await addBeam(team, { title: `Beam B${number}` });
+  await page.setViewportSize({ width: 320, height: 480 });
+  await page.clock.install();
+  await open(team.viewer, `/projects/${team.project.id}`);
+  await expect(shown(page, 'Ready offline')).toBeVisible();
+
+  // The end of a scroll is reported late, so after a quick tap it comes from a hidden list.
+  await button(page, /Beam B2/).evaluate((card: HTMLElement) => {
+    document.addEventListener('scroll', () => setTimeout(() => card.click()), {
+      capture: true,
+      once: true,
+    });
+    card.scrollIntoView({ block: 'center' });
+  });
+  await expect(shown(page, 'Revision 1')).toBeVisible();
+  await page.clock.runFor(500);
+  await button(page, 'Back to Calculations').click();
+  await page.clock.runFor(500);
+  await expect(button(page, 'Back to Projects')).not.toContainText('Projects');
+});
+
 test('an earlier revision shows what it changed, and its report says it is superseded', async ({
   page,
   team,
