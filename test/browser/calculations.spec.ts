@@ -48,15 +48,13 @@ test('Acceptance 5: Out-of-range input', async ({ page, team, open }) => {
 });
 
 test('Acceptance 11: Share PDF', async ({ page, server, team, open }) => {
-  await page.clock.install();
   await open(team.viewer, (await addBeam(team)).route);
   await expect(shown(page, DISCLAIMER)).toBeInViewport();
   await expect(button(page, 'Edit inputs')).toBeDisabled();
   await expectAccessible(page);
 
-  await page.route(`${server.url}/**/report.pdf`, () => {}, { times: 1 });
-  await Promise.all([page.waitForRequest(/report\.pdf/), button(page, 'Share PDF').click()]);
-  await page.clock.fastForward(30_000);
+  server.faults.set({ kind: 'serverError', path: 'report', times: 1 });
+  await button(page, 'Share PDF').click();
   expect(await sharedPdf(page, 'Retry')).toContain(DISCLAIMER);
 });
 
