@@ -63,6 +63,7 @@ export function createFaults() {
       if (fault.kind === 'offline') return cutOff(response);
       if (fault.kind === 'wifiLogin') return response.send('<h1>Sign in to the site Wi-Fi</h1>');
       if (fault.kind === 'delay') await setTimeout(fault.ms ?? DEFAULT_DELAY_MS);
+      if (request.socket.destroyed) return;
       if (fault.kind === 'lostReply') {
         response.write = () => true;
         response.end = () => cutOff(response);

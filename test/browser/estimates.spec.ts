@@ -109,7 +109,7 @@ test('a draft survives a restart, and is repriced, saved and shared', async ({
   );
   await button(page, 'Reprice at today’s rates').click();
   await button(page, 'Save').click();
-  await expect(page.getByText(/^v2 ·/)).toBeVisible();
+  await expect(page.getByText(/^Version 2 ·/)).toBeVisible();
   await expect(total(page)).toHaveText('Total£891.00');
 
   for (const [format, start] of Object.entries({ PDF: '%P', Spreadsheet: 'PK' })) {
@@ -166,7 +166,7 @@ test('a refused save reopens in the editor', async ({ page, server, team, open }
   await expect(line(page, 'F10')).toContainText('2 m2');
   await setQuantity(page, 'F10', '100');
   await button(page, 'Save').click();
-  await expect(page.getByText(/^v2 ·/)).toBeVisible();
+  await expect(page.getByText(/^Version 2 ·/)).toBeVisible();
   await expect(total(page)).toHaveText('Total£6,422.00');
 });
 

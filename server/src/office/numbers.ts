@@ -1,6 +1,7 @@
 import { writeDecimal, writeMoney, type Decimal } from '@quoin/contract/decimalText';
 import { numberLocale, type NumberLocale } from '@quoin/contract/numberLocale';
 import { padRate } from '@quoin/contract/rates';
+import { writeCalendarDate } from '../calendarDate';
 
 const LANGUAGE_TAG = /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?$/i;
 
@@ -20,6 +21,7 @@ export function numberWriter(locale: NumberLocale, currency = 'XXX') {
     decimal,
     money,
     rate: (rate: string | null) => money(rate && padRate(rate, currency)),
+    date: (date: string | null) => (date ? writeCalendarDate(date) : ''),
     measure: ({ quantity, unit }: { quantity: string | null; unit: string }) =>
       `${decimal(quantity)} ${unit}`.trim(),
     count: (count: number, noun: string) => `${decimal(count)} ${noun}${count === 1 ? '' : 's'}`,

@@ -43,7 +43,7 @@ function OpenEditor(editor: Editor) {
           {!editor.canEdit && <Badge icon="eye" label="Read-only for viewers" />}
           {saved && standing === 'synced' && (
             <Text variant="caption">
-              {`v${saved.serverVersion} · ${saved.updatedByName} · ${formatAgo(saved.updatedAt, now)}`}
+              {`Version ${saved.serverVersion} · ${saved.updatedByName} · ${formatAgo(saved.updatedAt, now)}`}
             </Text>
           )}
         </>

@@ -3,13 +3,12 @@ import type { Estimate } from '@quoin/contract/estimates';
 import { numberLocale } from '@quoin/contract/numberLocale';
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
+import { writeCalendarDate } from '../../calendarDate';
 import { renderPdf, type Pages } from '../../pdf/pages';
 import { COLOURS, SIZES, SMALL, small } from '../../pdf/style';
 import { drawLongTable, drawTable } from '../../pdf/table';
 import { drawTitleBlock, writeTime } from '../../pdf/titleBlock';
 import type { Span } from '../../pdf/typesetter';
-
-const RATE_DATE = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 
 const DIGIT_WIDTH = 0.6 * SIZES.body;
 const CELL_MARGIN = 10;
@@ -87,7 +86,7 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
           ],
           figure(row.quantity),
           row.unit,
-          [figure(`${row.rate}\n`), small(RATE_DATE.format(new Date(row.rateDate)))],
+          [figure(`${row.rate}\n`), small(writeCalendarDate(row.rateDate))],
           figure(row.amount),
         ],
       })),
