@@ -7,4 +7,9 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 60_000,
+  // By default one core is left idle, which on two would compile the platforms one after the other.
+  maxWorkers: 2,
+};
