@@ -148,7 +148,7 @@ test('an offline save that meets a colleague’s is merged by line', async ({
   await expectAccessible(page);
   await button(page, 'Resubmit').click();
 
-  await expect(page.getByText(/^v3 ·/)).toBeVisible();
+  await expect(page.getByText(/^Version 3 ·/)).toBeVisible();
   const merged: Estimate = await job.viewer.get(`/estimates/${estimate.id}`);
   expect(merged.lines.map(({ quantity }) => quantity)).toEqual(['30', '2', '5']);
 });
