@@ -79,6 +79,9 @@ for (const version of frozenVersions()) {
       assert.ok(packs.readiness.getState()[marks.projectId]);
     });
 
+    // A send that fails just as the outage ends counts as an attempt, so let the phone settle first.
+    await until(phone.core.connection.store, ({ online }) => !online);
+    await until(queue.store, ({ sending }) => !sending);
     server.faults.set();
 
     await t.test('the server gives every record and photo as it was', async () => {
