@@ -1,12 +1,10 @@
 import type { ImportOptions } from '@quoin/contract/imports';
 
 import { lineTotal, sumAmounts, toPlainDecimal } from '../money';
-import { roughNumber } from './cells/numbers';
 import { saysSummary } from './cells/words';
 import { Findings } from './findings';
 import { billColumns } from './layout/billColumns';
 import { chooseGrids, columnsFor, narrowed } from './layout/chooseGrids';
-
 import type { Grid } from './layout/grid';
 import { eachPaced } from './pacing';
 import { findDecimalMark } from './rows/decimalMark';
@@ -16,7 +14,7 @@ import { readWorkRows, type WorkRow } from './rows/workRows';
 import type { BillFile, FileBillRow } from './types';
 
 const priceCount = (grid: Grid) =>
-  columnsFor(grid, 'rate', 'amount').flatMap(({ sample }) => sample.filter(roughNumber)).length;
+  columnsFor(grid, 'rate', 'amount').flatMap(({ figures }) => figures.filter(Boolean)).length;
 const descriptions = (grid: Grid) =>
   columnsFor(grid, 'description').flatMap(({ sample }) => sample.filter(Boolean));
 

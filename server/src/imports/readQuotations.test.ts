@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { NO_COLUMN } from '@quoin/contract/imports';
+import fc from 'fast-check';
 
 import { csvFile, refusalOf, xlsxFile } from '../../../test/support/tableFiles';
 import { readBill } from './readBill';
@@ -165,7 +166,7 @@ test('no supplier is lost because a name reads like a heading', async () => {
     ['Price & Sons,Total Build Ltd,Ash,Birch', ['Price & Sons', 'Total Build Ltd', 'Ash', 'Birch']],
     ['Rate,Amount,Total Roofing,Ash', ['Total Roofing', 'Ash']],
     [
-      'First Rate Roofing,Ash,Fair Price Paving,Average',
+      'First Rate Roofing,Ash,Fair Price Paving,Highest',
       ['First Rate Roofing', 'Ash', 'Fair Price Paving'],
     ],
     ['Rate Ash Ltd,Total Ash Ltd,Rate Birch,Total Birch', ['Ash Ltd', 'Birch']],
@@ -176,4 +177,126 @@ test('no supplier is lost because a name reads like a heading', async () => {
       expected,
     );
   }
+});
+
+/** A tabulation of as many rows as its first column has rates. */
+function tabulation(columns: Record<string, unknown[]>) {
+  const all = Object.values(columns);
+  return csvFile(
+    `Ref,Description,Unit,Qty,${Object.keys(columns)}`,
+    ...all[0].map((_, row) => `${row + 1},Sand,m3,${row + 2},${all.map((rates) => rates[row])}`),
+  );
+}
+
+const TWO_BIDS = { Ash: [10, 52, 300], Birch: [12, 48, 340] };
+
+test('a column that could be a bid is asked about, and is read once it is chosen', async () => {
+  for (const name of ['Max', 'Low', 'Page', 'Code Red', 'Date Palm', 'Value', 'Art']) {
+    const path = tabulation({ ...TWO_BIDS, [name]: [11, 45, 360] });
+    const { message, choices } = await refusalOf(read(path));
+    assert.match(message, new RegExp(`not clear whether "${name}" holds`));
+    const columns = { suppliers: choices.map((column) => ({ column })) };
+    const { totals } = await read(path, { columns });
+    assert.deepEqual(totals, ['Ash 1376.00', 'Birch 1528.00', `${name} 1597.00`]);
+  }
+});
+
+test('a bidder over a pair of columns is asked about when the name reads as a heading', async () => {
+  for (const name of ['Max', 'Code']) {
+    const path = csvFile(
+      `,,,,Ash,,Birch,,${name},`,
+      `Ref,Description,Unit,Qty,${PAIR},${PAIR},${PAIR}`,
+      '1,Sand,t,2,3,6,5,10,4,8',
+    );
+    assert.equal((await refusalOf(read(path))).choices.length, 3, name);
+  }
+});
+
+test('a bare name beside bidders with pairs of columns is read if it is a firm, or asked about', async () => {
+  const paired = { 'Ash rate': [3], 'Ash total': [6], 'Birch rate': [5], 'Birch total': [10] };
+  assert.equal(
+    (await read(tabulation({ ...paired, 'Cedar Ltd': [4] }))).totals[2],
+    'Cedar Ltd 8.00',
+  );
+  assert.equal((await refusalOf(read(tabulation({ ...paired, Cedar: [4] })))).choices[2], 'Cedar');
+});
+
+test('a supplier is not taken for the ref, in the quotations or in their bill', async () => {
+  const path = csvFile('Description,Unit,Qty,Ash,Code Red', 'Sand,t,2,3,4');
+  const suppliers = (await refusalOf(read(path))).choices.map((column) => ({ column }));
+  const { totals, rows } = await read(path, { columns: { suppliers } });
+  const bill = await readBill(path, { columns: { suppliers } });
+  assert.deepEqual(
+    [totals, rows[0].ref, bill.rows[0].ref],
+    [['Ash 6.00', 'Code Red 8.00'], '1', '1'],
+  );
+});
+
+test('a supplier whose every rate is mistyped is asked about, then refused at the cell', async () => {
+  const path = tabulation({ ...TWO_BIDS, Cedar: ['1O.5', '49..0', '£310/m3'] });
+  const suppliers = (await refusalOf(read(path))).choices.map((column) => ({ column }));
+  const { row, column } = await refusalOf(read(path, { columns: { suppliers } }));
+  assert.deepEqual([row, column], [2, 'Cedar']);
+});
+
+test('what sums up the bids, or is nothing like them, is left out with a note', async () => {
+  const others = {
+    Low: [10, 48, 300],
+    Max: [12, 52, 340],
+    Média: [11, 50, 320],
+    Best: [20, 144, 1200],
+    'Variance to lowest': [2, 0, 40],
+    'Cost code': [4100, 4100, 4200],
+    'Lead time': ['6 weeks', '2 weeks', '2 weeks'],
+    Cedar: ['No bid', '#REF!', ''],
+  };
+  const { totals, report } = await read(tabulation({ ...TWO_BIDS, ...others }));
+  assert.deepEqual(totals, ['Ash 1376.00', 'Birch 1528.00']);
+  assert.deepEqual(report.reading.notes, [
+    `Columns not read as suppliers: "${Object.keys(others).join('", "')}".`,
+  ]);
+  const { message } = await refusalOf(read(tabulation({ ...TWO_BIDS, L1: others.Low })));
+  assert.match(message, /not clear whether "L1" holds/);
+});
+
+test('a supplier who prices one row of a long bill is found', async () => {
+  const Ash = Array(1000).fill(5);
+  for (const blank of ['', 'No bid']) {
+    const { suppliers } = await read(tabulation({ Ash, Birch: Ash.map(() => blank).with(701, 4) }));
+    assert.deepEqual([suppliers[1].name, suppliers[1].total], ['Birch', '2812.00']);
+  }
+});
+
+test('whatever a supplier is called, its rates are read or offered to be chosen', async () => {
+  const names = `Ash,Birch Ltd,Max,Low,Best,Mean,Page,Weeks,Code Red,Date Palm,Reference Build,
+    Value,Sum,Extension Masters,Total Roofing,Price & Sons,First Rate Roofing,Group Five,Element,
+    Unit Four,Art,Key,Count`.split(/,\s*/);
+  const pounds = fc.noBias(fc.integer({ min: 1000, max: 2500 })).map((pence) => `${pence / 100}`);
+  const bid = fc.record({
+    name: fc.constantFrom(...names),
+    rates: fc.tuple(pounds, pounds, pounds, pounds),
+    slip: fc.constantFrom('', '', '', '', '', '/m', '..'),
+  });
+  const bids = fc.uniqueArray(bid, { minLength: 2, maxLength: 5, selector: ({ name }) => name });
+  await fc.assert(
+    fc.asyncProperty(bids, async (all) => {
+      const typed = all.map(({ name, rates, slip }) => [name, rates.map((rate) => rate + slip)]);
+      const path = tabulation(Object.fromEntries(typed));
+      const found = await read(path).then(
+        ({ suppliers }) => suppliers.map(({ column }) => column),
+        async () => (await refusalOf(read(path))).choices,
+      );
+      assert.deepEqual(
+        found,
+        all.map(({ name }) => name),
+      );
+
+      const chosen = read(path, { columns: { suppliers: found.map((column) => ({ column })) } });
+      const mistyped = all.find(({ slip }) => slip);
+      if (mistyped) return assert.equal((await refusalOf(chosen)).column, mistyped.name);
+      const rows = all[0].rates.map((_, row) => all.map(({ rates }) => rates[row]));
+      assert.deepEqual((await chosen).rates, rows);
+    }),
+    { seed: 7, numRuns: 150 },
+  );
 });

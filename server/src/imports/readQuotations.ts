@@ -7,7 +7,8 @@ import { chooseGrids, columnsFor, narrowed } from './layout/chooseGrids';
 import { ColumnPicker } from './layout/columnPicker';
 import { hasFigures, isEmpty, isNumeric } from './layout/contents';
 import type { Grid } from './layout/grid';
-import { chooseSuppliers, findOffers, type QuotationOptions } from './layout/supplierColumns';
+import { findOffers } from './layout/offers';
+import { chooseSuppliers, type QuotationOptions } from './layout/supplierColumns';
 import { SUPPLIER_HEADINGS } from './layout/vocabulary';
 import { eachPaced } from './pacing';
 import { quoted } from './refusals';
@@ -29,8 +30,8 @@ function quotationGrids(grids: Grid[]) {
 }
 
 function openTable(grid: Grid, options: QuotationOptions, findings: Findings) {
-  const picker = new ColumnPicker(grid, []);
-  picker.obey(options.columns, WORK_FIELDS);
+  const picker = new ColumnPicker(grid, options.columns, []);
+  picker.obey(WORK_FIELDS);
   pickWork(picker);
   const { fields } = picker;
   if (!fields.ref && !fields.description) {
@@ -46,7 +47,7 @@ function openTable(grid: Grid, options: QuotationOptions, findings: Findings) {
           .find(
             (column) => headsSuppliers(column.heading) && !isNumeric(column) && !isEmpty(column),
           );
-  const chosen = chooseSuppliers(grid, offers, {
+  const chosen = chooseSuppliers(picker, offers, {
     ...options,
     supplierName: options.supplierName ?? names?.label,
   });
@@ -54,12 +55,20 @@ function openTable(grid: Grid, options: QuotationOptions, findings: Findings) {
     const supplier = chosen.find((offer) => offer.rate === rate);
     return { column: rate.label, name: supplier?.name ?? name, isEstimate, chosen: !!supplier };
   });
+  const bidders = chosen.length === 1 && !options.supplierName ? names : undefined;
+  const accountedFor = [
+    ...Object.values(fields),
+    ...chosen.flatMap(({ rate, amount }) => [rate, amount]),
+    ...offers.filter(({ rate }) => rate.owner).map(({ amount }) => amount),
+    bidders,
+  ];
   return {
     grid,
     table: new Table(grid, fields, findings),
     chosen,
     candidates,
-    names: chosen.length === 1 && !options.supplierName ? names : undefined,
+    unread: grid.columns.filter((column) => !accountedFor.includes(column)),
+    names: bidders,
     numbers: [fields.quantity, ...chosen.flatMap(({ rate, amount }) => [rate, amount])],
   };
 }
@@ -125,11 +134,10 @@ export async function readQuotations(
   const byColumn = new Map(
     tables.flatMap((table) => table.candidates).map((each) => [each.column, each]),
   );
-  const candidates = [...byColumn.values()];
-  const left = candidates.filter(({ chosen }) => !chosen).map(({ column }) => quoted(column));
-  if (left.length > 0) findings.note(`Columns not read as suppliers: ${left.join(', ')}`);
+  const left = new Set(tables.flatMap(({ unread }) => unread.map(({ label }) => quoted(label))));
+  if (left.size > 0) findings.note(`Columns not read as suppliers: ${[...left].join(', ')}`);
   return {
-    candidates,
+    candidates: [...byColumn.values()],
     suppliers,
     rows,
     report: findings.report(rows.length, lowestTotal(suppliers)),

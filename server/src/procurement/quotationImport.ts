@@ -28,8 +28,7 @@ async function needsNewBill({ projectId, transaction }: Scope, { bill }: Quotati
 function readAsBill(path: string, options: QuotationImport, { candidates }: QuotationFile) {
   const estimate = candidates.find(({ isEstimate, chosen }) => isEstimate && !chosen);
   const prices = estimate ? { rate: estimate.column } : { rate: NO_COLUMN, amount: NO_COLUMN };
-  const columns = { ...options.columns, suppliers: undefined, ...prices };
-  return readBill(path, { ...options, columns });
+  return readBill(path, { ...options, columns: { ...options.columns, ...prices } });
 }
 
 /** Reading is slow, so it is all done before the transaction begins. */

@@ -79,3 +79,13 @@ export function roughNumber(cell: Cell): number | undefined {
 export function isNumber(cell: Cell): boolean {
   return roughNumber(cell) !== undefined;
 }
+
+const LIKE_A_FIGURE = new RegExp(`^${CURRENCY}?[\\P{L}OolI]{0,6}[1-9][^%]{0,20}$`, 'u');
+
+/** As `roughNumber`, but also for a slip such as 12O.5, 12..5 or £12/m. Text for 0 gives none. */
+export function figureMeant(cell: Cell): number | undefined {
+  if (typeof cell !== 'string') return roughNumber(cell);
+  if (!LIKE_A_FIGURE.test(cell)) return undefined;
+  const digits = cell.replace(/o/gi, '0').replace(/[lI](?=[\d.,])/g, '1');
+  return roughNumber(cell) ?? roughNumber(/\d+([.,]\d+)?/.exec(digits)?.[0]);
+}

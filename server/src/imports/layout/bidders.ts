@@ -9,12 +9,14 @@ import {
   ESTIMATE_NAMES,
   ESTIMATE_WORDS,
   FILLER_WORDS,
-  STATISTIC_NAMES,
+  SIDE_FIGURES,
+  STATISTIC_WORDS,
 } from './vocabulary';
 
 const COMPANY = anyPhrase(COMPANY_WORDS);
 const ESTIMATE = anyPhrase(ESTIMATE_WORDS);
 const ESTIMATE_NAME = anyPhrase(ESTIMATE_NAMES);
+const STATISTIC_NAMES = [...Object.values(STATISTIC_WORDS), SIDE_FIGURES].join();
 const STATISTIC = anyPhrase(STATISTIC_NAMES);
 const NOBODYS_NAME = new RegExp(
   anyPhrase([ESTIMATE_NAMES, STATISTIC_NAMES, FILLER_WORDS].join()),

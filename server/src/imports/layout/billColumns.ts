@@ -4,10 +4,19 @@ import { oneOf } from '../cells/text';
 import { unreadable } from '../refusals';
 import { namesCompany } from './bidders';
 import { ColumnPicker, type Fields } from './columnPicker';
-import { hasFigures, highest, isEmpty, isNumeric, multiplies, wordiness } from './contents';
+import {
+  hasFigures,
+  haveSameCells,
+  highest,
+  isEmpty,
+  isLikePrices,
+  isNumeric,
+  multiplies,
+  wordiness,
+} from './contents';
 import type { Column, Grid } from './grid';
 import { DOUBTFUL, WORDED } from './headings';
-import { offeredColumns } from './supplierColumns';
+import { offeredColumns } from './offers';
 import { pickDescription, pickIdentifier, pickUnit } from './textColumns';
 
 const isPence = oneOf('p, c, ct, cts, cents, ps, paise, fils');
@@ -20,9 +29,7 @@ function quantityColumn(picker: ColumnPicker) {
     headed.length > 0 ? headed.filter(hasFigures) : picker.surest('quantity', isNumeric);
   const [first = headed[0], ...others] = filled;
   // A tabulation may repeat the same quantities for each bidder.
-  const differs = (column: Column) =>
-    JSON.stringify(column.sample) !== JSON.stringify(first?.sample);
-  if (!others.some(differs)) return first;
+  if (!first || others.every((column) => haveSameCells(column, first))) return first;
   const [rate] = picker.surest('rate', hasFigures);
   const [amount, ...otherAmounts] = picker.meaning('amount').filter(hasFigures);
   const proven =
@@ -39,12 +46,12 @@ export const WORK_FIELDS = ['ref', 'code', 'section', 'description', 'unit', 'qu
 export function pickWork(picker: ColumnPicker): void {
   pickDescription(picker);
   pickIdentifier(picker, 'ref');
-  picker.pick('code', () => picker.meaning('code', WORDED)[0]);
   pickUnit(picker);
   picker.pick('quantity', () => quantityColumn(picker));
-  // Figures after the quantity are prices, even under a name such as Element.
+  // Figures after the quantity are prices, even under a name such as Element or Code Red.
   const isNoPrice = (column: Column) =>
-    column.index < (picker.fields.quantity?.index ?? 0) || !isNumeric(column);
+    column.index < (picker.fields.quantity?.index ?? 0) || !isLikePrices(column);
+  picker.pick('code', () => picker.meaning('code', WORDED).find(isNoPrice));
   picker.pick('section', () => highest(picker.surest('section', isNoPrice), wordiness));
 }
 
@@ -122,10 +129,10 @@ function refuseSplitMoney(grid: Grid, { rate, amount }: Fields) {
 }
 
 export function billColumns(grid: Grid, given: ImportOptions['columns']): Fields {
-  const picker = new ColumnPicker(grid, ['description']);
-  picker.obey(given, WORK_FIELDS);
+  const picker = new ColumnPicker(grid, given, ['description']);
+  picker.obey(WORK_FIELDS);
   // A heading that every bidder has means the first bidder who gave prices.
-  picker.obey(given, ['rate', 'amount'], (field: ImportField, columns) => {
+  picker.obey(['rate', 'amount'], (field: ImportField, columns) => {
     const start = field === 'amount' ? (picker.fields.rate?.index ?? 0) : 0;
     return columns.find((column) => column.index >= start && hasFigures(column));
   });

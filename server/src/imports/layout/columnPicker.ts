@@ -36,21 +36,25 @@ export function columnChoice({ label, sample }: Column) {
 /** Gives each of a table's columns to at most one field. The user's word comes first. */
 export class ColumnPicker {
   readonly fields: Fields = {};
+  /** The columns that the user named as suppliers, which no field can take. */
+  readonly suppliers: Column[];
   private readonly settled = new Set<ImportField>();
 
   constructor(
     readonly grid: Grid,
+    private readonly given: ImportOptions['columns'],
     private readonly required: readonly ImportField[],
-  ) {}
+  ) {
+    this.suppliers = given?.suppliers?.flatMap(({ column }) => columnsCalled(grid, column)) ?? [];
+  }
 
   /** Takes the user's columns. `among` chooses where several have the heading given. */
   obey(
-    given: ImportOptions['columns'],
     fields: readonly ImportField[],
     among?: (field: ImportField, columns: Column[]) => Column | undefined,
   ): void {
     for (const field of fields) {
-      const name = given?.[field];
+      const name = this.given?.[field];
       if (name === undefined) continue;
       this.settled.add(field);
       if (name === NO_COLUMN) continue;
@@ -73,7 +77,7 @@ export class ColumnPicker {
   }
 
   free(): Column[] {
-    const taken = Object.values(this.fields);
+    const taken = [...Object.values(this.fields), ...this.suppliers];
     return this.grid.columns.filter((column) => !taken.includes(column));
   }
 

@@ -27,8 +27,8 @@ function rateColumn(picker: ColumnPicker) {
 }
 
 export function costColumns(grid: Grid, given: ImportOptions['columns']): Fields {
-  const picker = new ColumnPicker(grid, ['description', 'rate', 'code']);
-  picker.obey(given, ['code', 'description', 'unit', 'category', 'rate', 'rateDate']);
+  const picker = new ColumnPicker(grid, given, ['description', 'rate', 'code']);
+  picker.obey(['code', 'description', 'unit', 'category', 'rate', 'rateDate']);
   pickDescription(picker);
   pickIdentifier(picker, 'code');
   pickUnit(picker);

@@ -14,6 +14,8 @@ export interface Column {
   meanings: Meanings;
   /** Its cells in the grid's sample rows, empty ones too. */
   sample: Cell[];
+  /** The rough number in each of those cells. */
+  figures: (number | undefined)[];
 }
 
 /** A sheet whose header has been found. */

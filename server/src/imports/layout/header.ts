@@ -1,7 +1,8 @@
-import { isNumber } from '../cells/numbers';
+import { figureMeant, isNumber, roughNumber } from '../cells/numbers';
 import { cellText, folded } from '../cells/text';
 import { saysNothing } from '../cells/words';
 import type { Row, Sheet } from '../files/sheet';
+import { IMPORT_LIMITS } from '../limits';
 import { nameOwners } from './bidders';
 import { type Column, columnLetter, type Grid } from './grid';
 import { headerScore, type Meanings, meaningsOf, NAMED } from './headings';
@@ -92,11 +93,23 @@ function meaningsOfParts([top = '', bottom]: string[]): Meanings {
   return Object.keys(joined).length > 0 ? joined : above;
 }
 
-/** The opening rows and a spread of the rest. */
+/** Where each column has its first figure. A specialist may price three rows of a long bill. */
+function firstFigures(body: Row[]): Set<number> {
+  const firsts: number[] = [];
+  body.slice(0, IMPORT_LIMITS.billRows).forEach(({ cells }, index) => {
+    cells.forEach((cell, column) => {
+      if (firsts[column] === undefined && figureMeant(cell)) firsts[column] = index;
+    });
+  });
+  return new Set(firsts);
+}
+
+/** The opening rows, a spread of the rest, and a figure from every column that has one. */
 function sampleOf(body: Row[]): Row[] {
   const step = Math.ceil(body.length / SAMPLE_ROWS);
+  const firsts = firstFigures(body);
   return body
-    .filter((_, index) => index < SAMPLE_ROWS / 3 || index % step === 0)
+    .filter((_, index) => index < SAMPLE_ROWS / 3 || index % step === 0 || firsts.has(index))
     .filter((row) => hasNumbers(row) || !isHeaderRow(row));
 }
 
@@ -155,6 +168,7 @@ export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefine
       label: '',
       meanings: meaningsOfParts(parts),
       sample: sample.map(({ cells }) => cells[index]),
+      figures: sample.map(({ cells }) => roughNumber(cells[index])),
     };
   }).filter((column) => column.heading || column.sample.some((cell) => cell !== undefined));
 

@@ -88,9 +88,16 @@ export const ESTIMATE_WORDS = `estimate, estimates, estimated, engineer's, eng e
 export const ESTIMATE_NAMES = `est, engineer, engr, ee, qs, pte, budget, boq, bill, benchmark, target, client, owner,
   orçamento, presupuesto, estimation, schätzung`;
 
-/** Figures that stand beside bids and are nobody's offer. */
-export const STATISTIC_NAMES = `average, avg, mean, median, low, lowest, high, highest, min, minimum, max, maximum,
-  best, cheapest, variance, difference, diff, deviation, saving, savings, spread, rank, %, percent,
+/** Figures that can be checked against the bids that they sum up. */
+export const STATISTIC_WORDS = {
+  lowest: 'low, lowest, min, minimum, best, cheapest, mínimo',
+  highest: 'high, highest, max, maximum, máximo, massimo',
+  mean: 'average, avg, mean, média, promedio, moyenne, mittelwert, durchschnitt',
+  median: 'median, mediana, médiane',
+};
+
+/** Other figures that stand beside bids and are nobody's offer. */
+export const SIDE_FIGURES = `variance, difference, diff, deviation, saving, savings, spread, rank, %, percent,
   vat, tax, gst, discount, markup, margin, waste, weight, page, year, note, notes, remark, remarks,
   comment, comments, spec, length, width, breadth, height, depth, lead time, days, weeks, hours`;
 
