@@ -2,6 +2,7 @@ import express, { Router, type RequestHandler } from 'express';
 import type { Services } from '../services';
 import { malformed, unauthorised } from './errors';
 import { sendFile, type FileReply } from './fileReply';
+import { sendJson } from './jsonReply';
 import type { Route } from './route';
 import { discardUpload, receiveUpload } from './upload';
 
@@ -37,7 +38,7 @@ function answer(services: Services, route: Route): RequestHandler {
 
     response.status(route.status);
     if (typeof route.reply === 'string') await sendFile(response, route.reply, reply as FileReply);
-    else if (route.reply) response.json(reply);
+    else if (route.reply) sendJson(response, reply);
     else response.end();
   };
 }

@@ -10,6 +10,7 @@ import type { Settings } from '../settings';
 import { apiRouter } from './apiRouter';
 import { errorHandler } from './errorHandler';
 import { notFound } from './errors';
+import { SHORTEST_COMPRESSED } from './jsonReply';
 import { describeApi } from './openApi';
 
 function securityHeaders({ publicUrl, redirectUris }: Settings) {
@@ -49,8 +50,7 @@ export function createApp(services: Services, features: Feature[]) {
   app.set('trust proxy', services.settings.trustedProxies);
   app.set('etag', false);
   app.use(requestLog(services), securityHeaders(services.settings));
-  // A shorter reply crosses in one round trip as it is, and compressing it would only delay it.
-  app.use(compression({ threshold: '5kb' }));
+  app.use(compression({ threshold: SHORTEST_COMPRESSED }));
   app.use('/assets', assets());
 
   // The phone keeps its own copy and clears it on sign-out. No other cache may hold a firm's data.
