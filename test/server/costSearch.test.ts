@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { fileForm } from '../../dev/apiClient';
 import { inventItems, toCsv } from '../../dev/sample/rates/items';
-import { giveCostBook, type BookRow } from '../support/costBooks';
+import { costBookForm, giveCostBook, type BookRow } from '../support/costBooks';
 import { rankEveryMatch } from '../support/rankEveryMatch';
 import { startTestServer } from '../support/testServer';
 
@@ -90,6 +90,7 @@ test('each kind of match comes before the next, whatever the order of the book',
       'Reinforced in-situ concrete',
       'Repairs to reinforced concrete',
     ],
+    'universal beam': ['Universal beam, grade S355, primed', 'UB'],
     'gypsum board': ['Boarding of gypsum'],
   };
   const descriptions = Object.values(bestFirst).flat().reverse();
@@ -180,6 +181,18 @@ test('a slip is mended to the word that makes sense beside the others', async ()
   assert.equal((await sample.search({ q: 'screeed' })).correctedQuery, 'screed');
 });
 
+test('the words of an import are completed and mended by the very next search', async () => {
+  const { admin, book, search } = await openBook([['K1', 'Granite kerb']]);
+  const found = async (q: string) => (await search({ q })).codes.join();
+  assert.deepEqual([await found('granit'), await found('sandst')], ['K1', '']);
+
+  await admin.post(`/cost-books/${book.id}/imports`, costBookForm([['K1', 'Sandstone kerb']]));
+  assert.deepEqual(
+    [await found('granit'), await found('sandst'), await found('sandstoen')],
+    ['', 'K1', 'K1'],
+  );
+});
+
 test('numbers, abbreviations and far-off words are never mended', () =>
   assertFinds({ 'bar 17mm': '', '07322': '', bur: '', zeppelin: '', 'coper wall': '' }));
 
@@ -206,6 +219,7 @@ test('any text is a safe search', async () => {
       examples: [
         ['pipe\0', 'q'],
         ['\0', 'unit'],
+        ['m\x01', 'unit'],
         ['ﷺ'.repeat(1000), 'category'],
         ['rebar c '.repeat(1000), 'q'],
         ['a'.repeat(9000), 'q'],
@@ -246,4 +260,28 @@ test('browsing pages through the whole book, and a cursor of another list is ref
   );
   assert.equal(second.nextCursor, null);
   assert.equal((await small.send({ q: 'pipe', cursor: first.nextCursor })).status, 400);
+});
+
+test('a page of any length arrives whole, and compressed where that pays and is asked for', async () => {
+  const path = `/projects/${sample.project.id}/cost-items`;
+  for (const [limit, encoding] of [
+    [5, null],
+    [50, 'gzip'],
+    [1000, 'gzip'],
+  ]) {
+    const [plain, packed] = await Promise.all(
+      ['identity', 'gzip'].map((accepted) =>
+        sample.viewer.send('GET', `${path}?limit=${limit}`, undefined, {
+          headers: { 'Accept-Encoding': accepted },
+        }),
+      ),
+    );
+    assert.equal(plain.body.items.length, limit);
+    assert.deepEqual(packed.body, plain.body);
+    assert.deepEqual(
+      [plain, packed].map(({ headers }) => headers.get('Content-Encoding')),
+      [null, encoding],
+    );
+    assert.equal(packed.headers.get('Content-Type'), 'application/json; charset=utf-8');
+  }
 });

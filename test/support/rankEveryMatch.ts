@@ -1,5 +1,7 @@
-import { onShelf } from '@quoin/server/costs/search/conditions';
-import { readQuery } from '@quoin/server/costs/search/readQuery';
+import { CostBook } from '@quoin/server/costs/models';
+import { vocabularyOf } from '@quoin/server/costs/search/bookWords';
+import { SHELF_GAP } from '@quoin/server/costs/search/conditions';
+import { toTiers } from '@quoin/server/costs/search/tiers';
 import { bookKey } from '@quoin/server/costs/search/words';
 import { runSql } from '@quoin/server/db/sql';
 import type { Sequelize } from 'sequelize';
@@ -11,9 +13,10 @@ export async function rankEveryMatch(
   { q, unit = '', category = '' }: { q: string; unit?: string; category?: string },
   limit: number,
 ) {
-  const { book, tiers } = await readQuery({ db }, { bookId }, q);
+  const book = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
+  const tiers = toTiers(q, await vocabularyOf({ db }, book));
   const { number, shelves } = book;
-  const probes = tiers.flatMap((tier) => shelves.map((shelf) => onShelf(tier, shelf)));
+  const probes = tiers.flatMap((tier) => shelves.map((shelf) => tier.replaceAll(SHELF_GAP, shelf)));
   const rows = await runSql<{ code: string }>(
     { db },
     `WITH graded AS (

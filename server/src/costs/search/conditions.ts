@@ -5,7 +5,7 @@ export type Condition = string;
 export const NEVER: Condition = '()';
 
 /** No word or key holds a control character. */
-const SHELF_GAP = '\0';
+export const SHELF_GAP = '\x01';
 
 export function has(lexeme: string): Condition {
   return `'${SHELF_GAP}${lexeme.replace(/['\\]/g, '$&$&')}'`;
@@ -27,8 +27,4 @@ export function allOf(conditions: Condition[]): Condition {
 export function anyOf(conditions: Condition[]): Condition {
   const possible = conditions.filter((condition) => condition !== NEVER);
   return possible.length === 0 ? NEVER : join(possible, '|');
-}
-
-export function onShelf(condition: Condition, shelf: string) {
-  return condition.replaceAll(SHELF_GAP, shelf);
 }

@@ -2,10 +2,9 @@ import type { CostItem } from '@quoin/contract/costs';
 import { z } from 'zod';
 import { runSql, type Connection } from '../../db/sql';
 import { ITEM_COLUMNS } from '../models';
-import { allOf, has, onShelf, type Condition } from './conditions';
+import { allOf, has, SHELF_GAP, type Condition } from './conditions';
 import { lexeme } from './lexemes';
-import type { SearchedBook } from './readQuery';
-import { LAST_CHARACTER } from './vocabulary';
+import { LAST_CHARACTER, type SearchedBook } from './openBook';
 import { bookKey, toKey } from './words';
 
 /** The book and filters of one search. An empty filter lets everything through. */
@@ -66,17 +65,13 @@ export function findByRank(
     ...(unit ? [has(lexeme.unit(toKey(unit)))] : []),
     ...(category ? [has(lexeme.category(toKey(category)))] : []),
   ];
-  const probes = tiers
-    .map((condition) => allOf([condition, ...filters]))
-    .map((condition) => shelves.map((name) => onShelf(condition, name)));
+  const probes = tiers.map((condition) => allOf([condition, ...filters]));
 
   return runSql<CostItem & { place: RankPlace }>(
     connection,
-    `SELECT ${ITEM_COLUMNS}, json_build_array(tier, shelf, word_count, entry.ordinal) AS place
-     FROM first_cost_entries($probes, $count, $tier, $shelf, $wordCount, $ordinal) entry, LATERAL (
-       SELECT * FROM cost_items WHERE book_id = $bookId AND ordinal = entry.ordinal LIMIT 1
-     ) item
-     ORDER BY tier, word_count, entry.ordinal`,
-    { bookId, probes, count, tier, shelf, wordCount, ordinal },
+    `SELECT ${ITEM_COLUMNS}, place FROM ranked_cost_items(
+       $bookId, $probes, $gap, $shelves, $count, $tier, $shelf, $wordCount, $ordinal
+     ) item`,
+    { bookId, probes, gap: SHELF_GAP, shelves, count, tier, shelf, wordCount, ordinal },
   );
 }

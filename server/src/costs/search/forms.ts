@@ -1,5 +1,5 @@
 import type { Term } from './terms';
-import { FEW_COMPLETIONS, isInBook, type Completions } from './vocabulary';
+import { FEW_COMPLETIONS, type Vocabulary } from './vocabulary';
 import { isFiller, isNumber, isUnit } from './wordKinds';
 
 /** One way to write a term. An open one need only be the start of a word. */
@@ -31,15 +31,14 @@ function numberForms({ typed, isJoined }: Term, isLast: boolean) {
 }
 
 /** An unfinished word is taken for its commonest completions, and only then for any other. */
-function wordForms({ typed }: Term, isSize: boolean, completions: Completions) {
-  const words = completions.get(typed) ?? [];
-  const likely = words
+function wordForms({ typed, completions }: Term, isSize: boolean, vocabulary: Vocabulary) {
+  const likely = completions
     .slice(0, FEW_COMPLETIONS)
     .map((name) => ({ ...closed(name), completes: typed }));
-  const isFinished = isInBook(typed, completions) && (isSize || !isFiller(typed));
+  const isFinished = vocabulary.has(typed) && (isSize || !isFiller(typed));
   return {
     own: isFinished ? [closed(typed)] : likely,
-    longer: words.length > FEW_COMPLETIONS ? [open(typed)] : likely,
+    longer: completions.length > FEW_COMPLETIONS ? [open(typed)] : likely,
   };
 }
 
@@ -56,7 +55,7 @@ function rearrange({ typed, others }: Term) {
 }
 
 /** The terms as typed, in any of their forms, with their words apart, and as starts of words. */
-export function widen(terms: Term[], completions: Completions) {
+export function widen(terms: Term[], vocabulary: Vocabulary) {
   const widths = terms.map((term, at) => {
     const { typed, others, isJoined } = term;
     const next = terms[at + 1];
@@ -66,9 +65,9 @@ export function widen(terms: Term[], completions: Completions) {
 
     const { own, longer } = isNumber(typed)
       ? numberForms(term, !next)
-      : wordForms(term, isSize, completions);
+      : wordForms(term, isSize, vocabulary);
     const { reversed, scattered, started } = rearrange(term);
-    const isUsed = ({ name }: Form) => isInBook(name, completions);
+    const isUsed = ({ name }: Form) => vocabulary.has(name);
     const alike = [...own, ...[...others.map(closed), ...reversed].filter(isUsed)];
     const spread = [...alike, ...scattered.filter(isUsed)];
     return {

@@ -2,8 +2,8 @@ import { runSql, toColumns, type Connection } from '../../db/sql';
 import type { ItemChange } from '../itemChanges';
 import { isReworded } from '../mergeItem';
 import type { CostBook } from '../models';
+import { addWordUses } from './bookWords';
 import { toEntry } from './lexemes';
-import { addWordUses } from './vocabulary';
 
 /** Keeps a book's search entries and vocabulary in step with the changes of one import. */
 export async function openIndexWriter(connection: Connection, book: CostBook) {

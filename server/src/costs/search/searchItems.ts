@@ -1,6 +1,7 @@
 import type { CostItem, CostItemPage, CostSearch } from '@quoin/contract/costs';
 import type { Sequelize } from 'sequelize';
 import { readCursor, toPage } from '../../http/paging';
+import { vocabularyOf } from './bookWords';
 import type { Condition } from './conditions';
 import {
   bookPlaceSchema,
@@ -13,10 +14,14 @@ import {
   type RankPlace,
   type Scope,
 } from './finders';
-import { readQuery, suggestQueries, type Reading, type WhichBook } from './readQuery';
+import { openBook, type WhichBook } from './openBook';
+import { suggestQueries } from './spelling';
+import { toTiers } from './tiers';
 import { clip, plainUnit, toKey } from './words';
 
 const LONGEST_QUERY = 400;
+
+const matchPlaceSchema = codePlaceSchema.or(rankPlaceSchema);
 
 function present({ id, code, description, unit, category, rate, rateDate }: Found): CostItem {
   return { id, code, description, unit, category, rate, rateDate };
@@ -43,26 +48,23 @@ async function findByWords(
 }
 
 /** By code and then by words, or failing both, by the first mended spelling that finds anything. */
-async function findMatches(
-  scope: Scope,
-  query: string,
-  { startsCode, tiers, unknown }: Reading,
-  count: number,
-  cursor?: string,
-) {
+async function findMatches(scope: Scope, query: string, count: number, cursor?: string) {
   const { connection, book } = scope;
-  const after = readCursor(cursor, codePlaceSchema.or(rankPlaceSchema));
+  const after = readCursor(cursor, matchPlaceSchema);
   const byCode =
-    !startsCode || Array.isArray(after) ? [] : await findByCode(scope, query, count, after);
+    !book.hasCode || Array.isArray(after) ? [] : await findByCode(scope, query, count, after);
   if (byCode.length === count) return { found: byCode };
 
+  const vocabulary = await vocabularyOf(connection, book);
   const place = Array.isArray(after) ? after : undefined;
-  const asTyped = [...byCode, ...(await findByWords(scope, query, tiers, count, place))];
+  const findAs = (text: string) =>
+    findByWords(scope, query, toTiers(text, vocabulary), count, place);
+
+  const asTyped = [...byCode, ...(await findAs(query))];
   if (asTyped.length > 0) return { found: asTyped };
 
-  for (const correctedQuery of await suggestQueries(connection, book.id, query, unknown)) {
-    const mended = await readQuery(connection, { bookId: book.id }, correctedQuery);
-    const found = await findByWords(scope, query, mended?.tiers ?? [], count, place);
+  for (const correctedQuery of suggestQueries(query, vocabulary)) {
+    const found = await findAs(correctedQuery);
     if (found.length > 0) return { found, correctedQuery };
   }
   return { found: [] };
@@ -75,18 +77,13 @@ export async function searchItems(
 ): Promise<CostItemPage> {
   const connection = { db };
   const query = clip(q.trim(), LONGEST_QUERY);
-  const reading = await readQuery(connection, which, query);
-  const costBookId = reading?.book.id ?? null;
-  if (!reading?.book.shelves.length) return { items: [], nextCursor: null, costBookId };
+  const book = await openBook(connection, which, query);
+  const costBookId = book?.id ?? null;
+  if (!book?.shelves.length) return { items: [], nextCursor: null, costBookId };
 
-  const scope = {
-    connection,
-    book: reading.book,
-    unit: plainUnit(unit),
-    category: category.trim(),
-  };
+  const scope = { connection, book, unit: plainUnit(unit), category: category.trim() };
   const { found, ...mending } = toKey(query)
-    ? await findMatches(scope, query, reading, limit + 1, cursor)
+    ? await findMatches(scope, query, limit + 1, cursor)
     : { found: await findInOrder(scope, limit + 1, readCursor(cursor, bookPlaceSchema)) };
   return { ...toPage(found, limit, ({ place }) => place, present), costBookId, ...mending };
 }

@@ -1,76 +1,95 @@
-import { runSql, type Connection } from '../../db/sql';
+import leven from 'leven';
 import { neighbours } from './neighbours';
-import { ONE_WORD_NAMES } from './synonyms';
-import { LAST_CHARACTER } from './vocabulary';
+import { namesFor, ONE_WORD_NAMES } from './synonyms';
+import { toTerms } from './terms';
+import type { Vocabulary } from './vocabulary';
 import { toKey } from './words';
 
 const SHORTEST_MENDED = 3;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_HALF = 3;
 const MOST_SUGGESTIONS = 3;
+const MOST_READINGS = 4;
 
-export function canBeMended(word: string) {
+/** With more unknown words than this, the text is not about this book at all. */
+const MOST_MENDED = 4;
+
+/** How far each kind of error counts as being from what was meant, in slips of one letter. */
+const DISTANCE = { commonSlip: 0.5, missingSpace: 1.5, slipInStart: 3 };
+
+function canBeMended(word: string) {
   return /^[\p{L}\p{M}]+$/u.test(word) && [...word].length >= SHORTEST_MENDED;
 }
 
+function unknownWords(query: string, vocabulary: Vocabulary) {
+  const isKnown = (name: string) => vocabulary.has(name) || namesFor(name).length > 0;
+  const words = toTerms(query, vocabulary)
+    .filter(({ completions, others }) => completions.length === 0 && !others.some(isKnown))
+    .map(({ typed }) => typed);
+  return [...new Set(words)].filter(canBeMended);
+}
+
 /** The word with two neighbouring letters swapped, or made one where they are the same. */
-function undoCommonSlips(letters: string[]) {
+function undoCommonSlips([...letters]: string) {
   return neighbours(letters).map(([a, b], at) =>
     letters.toSpliced(at, 2, a === b ? a : b + a).join(''),
   );
 }
 
+/** Three letters may be an abbreviation, so only a missing one or a swap counts as a slip there. */
+function distanceFrom(typed: string) {
+  const likeliest = new Set(undoCommonSlips(typed));
+  const mostSlips = typed.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
+  const slipsTo = (word: string) => leven(typed, word, { maxDistance: mostSlips + 1 });
+
+  return (word: string) => {
+    if (likeliest.has(word)) return DISTANCE.commonSlip;
+    if (typed.length === SHORTEST_MENDED && word.length <= typed.length) return Infinity;
+    const slips = slipsTo(word);
+    if (slips <= mostSlips) return slips;
+    if (mostSlips === 1) return Infinity;
+    const start = word.slice(0, typed.length);
+    return likeliest.has(start) || slipsTo(start) === 1 ? DISTANCE.slipInStart : Infinity;
+  };
+}
+
+function halves([...letters]: string) {
+  return letters
+    .map((_, cut) => letters.toSpliced(cut, 0, ' ').join(''))
+    .slice(SHORTEST_HALF, 1 - SHORTEST_HALF);
+}
+
 /**
  * What may have been meant by a word that the book lacks, likeliest first: one of its words or a
- * trade name, two words run together, or a longer word with a slip in its start. Only words that
- * share the first letter or the last two are compared. Three letters may be an abbreviation, so
- * they are mended only where one is missing or two are swapped.
+ * trade name, two words run together, or a longer word with a slip in its start.
  */
-export async function suggestWords(connection: Connection, bookId: string, typed: string) {
-  const letters = [...typed];
-  const [first = ''] = letters;
-  const rows = await runSql<{ word: string }>(
-    connection,
-    `WITH candidate AS (
-       SELECT word, uses FROM cost_words
-       WHERE book_id = $bookId AND word BETWEEN $first AND $first || ${LAST_CHARACTER}
-       UNION ALL
-       SELECT word, uses FROM cost_words
-       WHERE book_id = $bookId AND right(word, 2) = right($typed, 2)
-       UNION ALL
-       SELECT unnest($names::text[]), 0
-     ), scored AS (
-       SELECT word, uses, CASE
-         WHEN word = ANY ($likeliest::text[]) THEN 0.5
-         WHEN length($typed) = ${SHORTEST_MENDED} AND length(word) <= length($typed) THEN NULL
-         WHEN levenshtein_less_equal(word, $typed, $slips) <= $slips THEN levenshtein(word, $typed)
-         WHEN $slips = 1 THEN NULL
-         WHEN left(word, length($typed)) = ANY ($likeliest::text[]) THEN 3
-         WHEN levenshtein_less_equal(left(word, length($typed)), $typed, 1) = 1 THEN 3
-       END AS distance FROM candidate
-       UNION ALL
-       SELECT left($typed, cut) || ' ' || substr($typed, cut + 1), 0, 1.5
-       FROM generate_series(${SHORTEST_HALF}, length($typed) - ${SHORTEST_HALF}) cut
-       WHERE 2 = (
-         SELECT count(*) FROM cost_words
-         WHERE book_id = $bookId AND word IN (left($typed, cut), substr($typed, cut + 1))
-       )
-     )
-     SELECT word FROM scored WHERE distance IS NOT NULL
-     GROUP BY word ORDER BY min(distance), max(uses) DESC, word LIMIT ${MOST_SUGGESTIONS}`,
-    {
-      bookId,
-      typed,
-      first,
-      likeliest: undoCommonSlips(letters),
-      names: ONE_WORD_NAMES.filter((name) => name.startsWith(first)),
-      slips: letters.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2,
-    },
+function suggestWords(typed: string, vocabulary: Vocabulary) {
+  const names = ONE_WORD_NAMES.filter((name) => name[0] === typed[0]);
+  const distanceTo = distanceFrom(typed);
+  const near = [...vocabulary.resemble(typed), ...names].filter(
+    (word) => distanceTo(word) < Infinity,
   );
-  return rows.map(({ word }) => word);
+  const distance = (meant: string) =>
+    meant.includes(' ') ? DISTANCE.missingSpace : distanceTo(meant);
+
+  return [...new Set(near), ...halves(typed).filter(vocabulary.has)]
+    .sort((a, b) => distance(a) - distance(b) || vocabulary.rarity(a) - vocabulary.rarity(b))
+    .slice(0, MOST_SUGGESTIONS);
 }
 
 /** The query with one word replaced, and all else just as it was typed. */
-export function respell(query: string, word: string, meant: string) {
+function respell(query: string, word: string, meant: string) {
   return query.replace(/[\p{L}\p{M}]+/gu, (typed) => (toKey(typed) === word ? meant : typed));
+}
+
+/** The query with all its unknown words mended, likeliest first. */
+export function suggestQueries(query: string, vocabulary: Vocabulary) {
+  const unknown = unknownWords(query, vocabulary);
+  if (unknown.length > MOST_MENDED) return [];
+  let queries = [query];
+  for (const word of unknown) {
+    const suggestions = suggestWords(word, vocabulary);
+    queries = queries.flatMap((text) => suggestions.map((meant) => respell(text, word, meant)));
+  }
+  return queries.filter((text) => text !== query).slice(0, MOST_READINGS);
 }

@@ -1,5 +1,5 @@
 import { LONGEST_NAME, namesFor, ONE_WORD_NAMES } from './synonyms';
-import type { Completions } from './vocabulary';
+import type { Vocabulary } from './vocabulary';
 import { isFiller, isNumber, isTelling } from './wordKinds';
 import { toTypedWords } from './words';
 
@@ -10,6 +10,8 @@ const SHORTEST_START_OF_NAME = 4;
 export interface Term {
   /** One word, or the several of a trade name such as "gypsum board". */
   typed: string;
+  /** The book's words that start with it. Without any, it may be the start of a trade name. */
+  completions: string[];
   /** Other ways to write it: its singular or plural, and its synonyms. */
   others: string[];
   /** It must come straight after the term before, as the 30 of "C30" must. */
@@ -47,16 +49,16 @@ function tellingWords(query: string) {
   });
 }
 
-/** A word with no `completions` in the book may be the start of a trade name. */
-export function toTerms(query: string, completions: Completions = new Map()) {
+export function toTerms(query: string, vocabulary: Vocabulary) {
   const words = tellingWords(query).slice(0, MOST_WORDS);
   const terms: Term[] = [];
   while (words[0]) {
     const name = words.slice(0, LONGEST_NAME).map(({ text }) => text);
     while (name.length > 1 && synonymsOf(name.join(' ')).length === 0) name.pop();
     const typed = name.join(' ');
-    const others = otherForms(typed, completions.has(typed));
-    terms.push({ typed, others, isJoined: words[0].isJoined });
+    const completions = vocabulary.complete(typed);
+    const others = otherForms(typed, completions.length > 0);
+    terms.push({ typed, completions, others, isJoined: words[0].isJoined });
     words.splice(0, name.length);
   }
   return terms;

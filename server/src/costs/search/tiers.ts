@@ -2,8 +2,8 @@ import { allOf, anyOf, has, hasStart, NEVER, type Condition } from './conditions
 import { widen, type Form, type Sought } from './forms';
 import { lexeme } from './lexemes';
 import { neighbours } from './neighbours';
-import type { Term } from './terms';
-import type { Completions } from './vocabulary';
+import { toTerms } from './terms';
+import type { Vocabulary } from './vocabulary';
 import { canBeSubject } from './wordKinds';
 
 const firstWord = ({ name }: Form) => name.replace(/ .*/, '');
@@ -77,10 +77,11 @@ function hasAnywhere(terms: Sought[]) {
 }
 
 /** What makes a match, best first. The last tier takes in every match. */
-export function toTiers(terms: Term[], completions: Completions): Condition[] {
-  const { exact, alike, spread, loose } = widen(terms, completions);
+export function toTiers(query: string, vocabulary: Vocabulary): Condition[] {
+  const terms = toTerms(query, vocabulary);
   if (terms.length === 0) return [];
 
+  const { exact, alike, spread, loose } = widen(terms, vocabulary);
   const together = hasTerms(alike, adjoins);
   const apart = hasTerms(spread, (first, second) => second.isBound && follows(first, second));
   const tiers = [
