@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { OfficeSession, StagedFile } from '@quoin/server/office/models';
 import { giveCostBook } from '../support/costBooks';
-import { officeBrowser, type OfficePage } from '../support/officeBrowser';
-import { accepting, BILL, buyingOffice, rejecting } from '../support/procurement';
-import { startTestServer, type Team } from '../support/testServer';
+import { officeBrowser, valuesOf, type OfficePage } from '../support/officeBrowser';
+import { accepting, BILL, BILL_HEADER, buyingOffice, rejecting } from '../support/procurement';
+import { startTestServer, unique, type Team } from '../support/testServer';
 
 const server = await startTestServer({ env: { PUBLIC_URL: 'https://quoin.firm.test' } });
 after(() => server.close());
@@ -114,6 +115,103 @@ test('a post from another site, or without its token, stores nothing', async () 
   const signIn = await officeBrowser(server).open('/');
   const asked = await signIn.press('Send code', invitation, { 'Sec-Fetch-Site': 'cross-site' });
   assert.equal(asked.status, 403);
+});
+
+const endSessions = () => OfficeSession.destroy({ where: {} });
+const SKIPS = { Description: 'Skips', 'Cost code': '100', amount: '35' };
+
+test('every form sent after its session has ended comes back as it was left, unsaved', async () => {
+  const { email } = team.admin.tokens.user;
+  const browser = await signedIn(team.admin);
+  const file = new File([[BILL_HEADER, ...BILL].join('\n')], 'bill.csv');
+  const preview = await (await browser.open(`${home}/bills/import`)).press('Preview', { file });
+  const formOf = ({ root }: OfficePage) => root.querySelector('main [method=post]');
+  const pages = [preview, ...(await crawl(browser, '/office'))].filter(formOf);
+  assert.ok(pages.length > 25);
+  const countWrites = () => server.services.db.query('SELECT count(*) FROM idempotency_keys');
+  const [writes] = await countWrites();
+
+  for (const page of pages) {
+    const form = formOf(page);
+    const texts = form.querySelectorAll('input:not([type])');
+    const typed = Object.fromEntries(
+      texts.map(({ attributes }) => [attributes.name, `梁 ${MARKUP}`]),
+    );
+    const hasFile = form.hasAttribute('enctype');
+    const button = (
+      form.querySelector('.bar .primary') ?? form.querySelector('button:not([value=sign-out])')
+    ).text;
+
+    await endSessions();
+    const signIn = await page.press(button, { ...typed, ...(hasFile && { file }) });
+    assert.match(signIn.text, /your form is not saved yet/);
+    const back = await browser.signIn(email, signIn);
+    assert.equal(back.url.pathname + back.url.search, page.url.pathname + page.url.search);
+    assert.match(back.text, /nothing was done yet/);
+    assert.deepEqual(
+      { ...valuesOf(formOf(back)), token: '' },
+      { ...valuesOf(form), ...typed, token: '' },
+    );
+    if (hasFile) assert.equal(back.field('File').problem, 'Choose the file again.');
+  }
+  assert.deepEqual((await countWrites())[0], writes);
+  assert.equal(await StagedFile.count(), 1);
+});
+
+test('a long form outlasts a wrong code and a new one, and is saved once it is sent again', async () => {
+  const other = await server.newProject();
+  const { email } = other.approver.tokens.user;
+  const budget = `/projects/${other.project.id}/budget`;
+  const lines = Array.from({ length: 600 }, () => ({
+    costCode: unique(),
+    name: randomUUID(),
+    budget: '1',
+  }));
+  await other.admin.put(budget, { lines });
+  const { page, signIn } = await signedIn(other.approver, `${homeOf(other)}/budget/edit`);
+
+  await endSessions();
+  const ended = await page.press('Save budget', { 'budget.599': '401' });
+  const wrong = await (await ended.press('Send code', { email })).press('Sign in', { code: '1' });
+  const back = await signIn(email, await wrong.press('Ask for a new code'));
+  assert.equal((await other.admin.get(budget)).totals.budget, '600.00');
+  await back.press('Save budget');
+  assert.equal((await other.admin.get(budget)).totals.budget, '1000.00');
+});
+
+test('whoever else signs in on that browser neither sees the form nor sends it', async () => {
+  const other = await server.newProject();
+  const { page, signIn } = await signedIn(other.approver, `${homeOf(other)}/expenses/new`);
+
+  await endSessions();
+  const ended = await page.press('Enter expense', SKIPS);
+  assert.doesNotMatch(ended.root.outerHTML, /Skips/);
+  for (const shown of [
+    await signIn(other.admin.tokens.user.email, ended),
+    await page.press('Enter expense', SKIPS),
+    await page.press('Enter expense', { ...SKIPS, held: 'not sealed here' }),
+  ]) {
+    assert.match(shown.text, /not filled in under your account/);
+    assert.doesNotMatch(shown.root.outerHTML, /Skips/);
+  }
+  assert.deepEqual((await other.admin.get(`/projects/${other.project.id}/expenses`)).items, []);
+});
+
+test('large forms from people who are not signed in are limited', async () => {
+  const send = async (length: number) => {
+    const body = new URLSearchParams({ name: 'x'.repeat(length) });
+    return (await officeBrowser(server).open(`${home}/settings`, { method: 'POST', body })).status;
+  };
+  assert.equal(await send(20_000), 200);
+  await server.services.db.query(`UPDATE rate_limits SET points = 100 WHERE key LIKE 'large-%'`);
+  assert.deepEqual([await send(20_000), await send(2_000)], [429, 200]);
+});
+
+test('signing out of a session that has ended holds no form', async () => {
+  const { page, signIn } = await signedIn(team.viewer);
+  await endSessions();
+  const back = await signIn(team.viewer.tokens.user.email, await page.press('Sign out'));
+  assert.deepEqual([back.status, back.url.pathname], [200, '/office']);
 });
 
 test('markup in a name stays text on every page', async () => {

@@ -99,10 +99,13 @@ test('the user ticks and names the suppliers of a tabulation, which becomes the 
     [false, true, true, true],
   );
   const none = Object.fromEntries(ticks.map((tick) => [tick.getAttribute('name'), undefined]));
-  const refused = await page.press('Update the preview', none);
+  const refused = await page.press('Update the preview', { ...none, 'named.1': 'Ash & Sons' });
   assert.match(refused.text, /Tick at least one supplier/);
 
-  const changes = { 'supplier.3': undefined, 'named.1': 'Ash & Sons' };
+  const changes = {
+    'supplier.1': ticks[1].attributes.value,
+    'supplier.2': ticks[2].attributes.value,
+  };
   await (await refused.press('Update the preview', changes)).press('Import 2 quotations');
   const [{ quotations }] = await packages();
   assert.deepEqual(

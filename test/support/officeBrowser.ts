@@ -7,7 +7,7 @@ type Typed = Record<string, string | File | undefined>;
 
 const wordsOf = (element?: HTMLElement) => element?.structuredText.replace(/\s+/g, ' ').trim();
 
-function valuesOf(form: HTMLElement): Typed {
+export function valuesOf(form: HTMLElement): Typed {
   const sent = form
     .querySelectorAll('input, select')
     .filter(({ attributes }) => !/radio|checkbox/.test(attributes.type) || 'checked' in attributes);
@@ -31,11 +31,14 @@ export function officeBrowser(server: Pick<TestServer, 'url' | 'mail'>, language
     const html = await response.text();
     jar.setCookie = response.headers.get('Set-Cookie') ?? jar.setCookie;
     const location = response.headers.get('Location');
-    return location ? open(location) : readPage(url, response.status, html, open);
+    if (!location) return readPage(url, response.status, html, open);
+    return open(location, response.status === 307 ? init : {});
   }
 
-  async function signIn(email: string, address = '/') {
-    const asked = await (await open(address)).press('Send code', { email });
+  /** From an address, or from a sign-in page that is already open. */
+  async function signIn(email: string, from: string | OfficePage = '/') {
+    const page = typeof from === 'string' ? await open(from) : from;
+    const asked = await page.press('Send code', { email });
     return asked.press('Sign in', { code: server.mail.latestCode(email) });
   }
 

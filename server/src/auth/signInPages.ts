@@ -1,6 +1,7 @@
+import { promisify } from 'node:util';
 import { emailField } from '@quoin/contract/accounts';
 import { idField } from '@quoin/contract/common';
-import express, { Router, type ErrorRequestHandler, type Response } from 'express';
+import express, { Router, type ErrorRequestHandler, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { explain } from '../http/errorHandler';
 import { malformed, parse, type ApiError } from '../http/errors';
@@ -11,11 +12,16 @@ import type { User } from './models';
 
 type Carried = Record<string, string>;
 
-interface SignInFlow<Values extends Carried> {
+interface SignInPlace {
   path: string;
   heading: string;
+}
+
+interface SignInFlow<Values extends Carried> extends SignInPlace {
   /** What the first request's query must hold. It travels on in hidden fields. */
   carried: z.ZodType<Values>;
+  /** For a flow that carries more than a few kilobytes. */
+  readForm?: typeof readSmallForm;
   finish(user: User, carried: Values, response: Response): Promise<void>;
 }
 
@@ -23,6 +29,8 @@ const typedSchema = z.object({
   email: z.string().catch(''),
   attempt: idField().optional().catch(undefined),
 });
+type Typed = z.infer<typeof typedSchema>;
+
 const emailSchema = z.object({ email: emailField });
 
 const CODE_MESSAGE = 'The code has six digits.';
@@ -33,21 +41,27 @@ const codeSchema = z.object({
     .regex(/^\d{6}$/, CODE_MESSAGE),
 });
 
+const readSmallBody = promisify(express.urlencoded({ limit: '16kb' }));
+
+async function readSmallForm(request: Request, response: Response): Promise<object> {
+  await readSmallBody(request, response);
+  return request.body ?? {};
+}
+
+export function showSignIn(
+  { path, heading }: SignInPlace,
+  response: Response,
+  carried: Carried,
+  typed: Typed = { email: '' },
+  error?: ApiError,
+) {
+  const page = { path, heading, carried, minutes: CODE_MINUTES, error: error?.body, ...typed };
+  sendPage(response, typed.attempt ? 'auth/code' : 'auth/email', page, error?.status);
+}
+
 /** The two plain forms, address and then mailed code, that every sign-in goes through. */
 export function signInPages<Values extends Carried>(services: Services, flow: SignInFlow<Values>) {
-  const { path, heading } = flow;
-
-  function show(
-    response: Response,
-    carried: Carried,
-    typed: z.infer<typeof typedSchema>,
-    error?: ApiError,
-  ) {
-    const restart = `${path}?${new URLSearchParams({ ...carried, email: typed.email })}`;
-    const page = { path, heading, carried, restart, minutes: CODE_MINUTES, error: error?.body };
-    const view = typed.attempt ? 'auth/code' : 'auth/email';
-    sendPage(response, view, { ...page, ...typed }, error?.status);
-  }
+  const { path, readForm = readSmallForm } = flow;
 
   const showBrokenLink: ErrorRequestHandler = (cause, _request, response, _next) => {
     const { body, status } = explain(cause, services.logger);
@@ -57,24 +71,26 @@ export function signInPages<Values extends Carried>(services: Services, flow: Si
   return Router()
     .get(path, (request, response) => {
       const { email } = typedSchema.parse(request.query);
-      show(response, parse(flow.carried, request.query, malformed), { email });
+      showSignIn(flow, response, parse(flow.carried, request.query, malformed), { email });
     })
-    .post(path, express.urlencoded({ limit: '16kb' }), async (request, response) => {
-      const form: unknown = request.body ?? {};
+    .post(path, async (request, response) => {
+      const form = await readForm(request, response);
       const carried = parse(flow.carried, form, malformed);
       const typed = typedSchema.parse(form);
       try {
-        if (typed.attempt) {
+        if ('restart' in form) {
+          showSignIn(flow, response, carried, { email: typed.email });
+        } else if (typed.attempt) {
           const user = await checkCode(services, typed.attempt, parse(codeSchema, form).code);
           await flow.finish(user, carried, response);
         } else {
           const { email } = parse(emailSchema, form);
           const attempt = await sendCode(services, email, request.ip ?? '');
-          show(response, carried, { email, attempt });
+          showSignIn(flow, response, carried, { email, attempt });
         }
       } catch (cause) {
         const attempt = cause instanceof CodeSpentError ? undefined : typed.attempt;
-        show(response, carried, { ...typed, attempt }, explain(cause, services.logger));
+        showSignIn(flow, response, carried, { ...typed, attempt }, explain(cause, services.logger));
       }
     })
     .use(path, showBrokenLink);

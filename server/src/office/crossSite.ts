@@ -20,7 +20,6 @@ export function refuseCrossSitePosts({ publicUrl }: Settings): RequestHandler {
 }
 
 /** The second guard, which holds where a browser or a proxy drops those headers. */
-export function requireFormToken(expected: string, sent = '') {
-  if (hashSecret(sent) === hashSecret(expected)) return;
-  throw forbidden('This form is from an earlier sign-in. Check it, then send it again.');
+export function isFormToken(expected: string, sent = '') {
+  return hashSecret(sent) === hashSecret(expected);
 }

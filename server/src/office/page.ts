@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
-import express, { Router, type Request, type Response } from 'express';
+import { Router, type Request, type Response } from 'express';
 import { explain } from '../http/errorHandler';
-import { refused, type ApiError } from '../http/errors';
+import { ApiError, forbidden, refused } from '../http/errors';
 import { KEY_REUSED } from '../http/idempotency';
 import { discardUpload, receiveUpload, type UploadedFile } from '../http/upload';
 import { sendPage } from '../pages/render';
 import type { ProjectVisit } from './audiences';
-import { requireFormToken } from './crossSite';
+import { isFormToken } from './crossSite';
+import { readForm } from './formBodies';
 import { textsOf, type Texts } from './forms';
+import { unsealForm } from './heldForms';
 import { numberWriter } from './numbers';
 import { pageLinks, queryString } from './paging';
 import type { Visit } from './visit';
@@ -18,6 +19,13 @@ export interface Outcome {
   to: string;
   notice?: string;
 }
+
+interface ShownAgain {
+  typed?: Texts;
+  refusal?: ApiError;
+}
+
+type Answer = Outcome | ShownAgain;
 
 /** What a template reads, beside what every page is given. */
 interface Content {
@@ -45,11 +53,13 @@ interface Page<Admitted extends Visit> {
   };
 }
 
-// Room for the longest budget, at four fields a line.
-const readForm = promisify(express.urlencoded({ limit: '5mb', parameterLimit: 25_000 }));
-
 const ALREADY_STORED =
   'This form was already saved once, with other values. Send it again to save these as well.';
+const EARLIER_SESSION =
+  'This form is from an earlier sign-in, so nothing was done yet. Check it, then send it again.';
+const ANOTHER_AUTHOR =
+  'That form was not filled in under your account, so nothing was done and its text is not shown.';
+const FILE_NOT_KEPT = { file: 'Choose the file again.' };
 
 /** Declares a page once. Its guards, its redirect and what a refusal keeps all follow from it. */
 export function page<Admitted extends Visit>(declared: Page<Admitted>) {
@@ -59,7 +69,7 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
     return audience({ ...response.locals.visit, params: textsOf(request.params) });
   }
 
-  async function show(visit: Admitted, typed?: Texts, refusal?: ApiError) {
+  async function show(visit: Admitted, { typed, refusal }: ShownAgain = {}) {
     const { user, isAdmin, project, home, mayChange, query }: Partial<ProjectVisit> = visit;
     const { session, formToken, locale, response } = visit;
     const content = await load(visit, typed);
@@ -74,12 +84,31 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
     sendPage(response, `office/${view}`, data, refusal?.status);
   }
 
-  async function receive(visit: Admitted, request: Request, response: Response) {
+  /** A form from another session is only ever shown again, and only to the person who filled it. */
+  function handBack(visit: Admitted, typed: Texts): Answer {
+    if (typed.author !== visit.user.id) return { refusal: forbidden(ANOTHER_AUTHOR) };
+    const details = { fields: upload && FILE_NOT_KEPT };
+    return { typed, refusal: new ApiError(403, 'forbidden', EARLIER_SESSION, details) };
+  }
+
+  async function receive(visit: Admitted, request: Request, response: Response): Promise<Answer> {
+    await readForm(request, response);
+    const { held } = textsOf(request.body);
+    if (held) return handBack(visit, await unsealForm(visit.services.settings, held));
+
     const file = upload && (await receiveUpload(request, response, upload.maxBytes)).file;
-    if (!file) await readForm(request, response);
     const typed = (request.body = textsOf(request.body));
-    requireFormToken(visit.formToken, typed.token);
-    return file ? upload.submit(visit, typed, file) : submit?.(visit, typed);
+    if (!isFormToken(visit.formToken, typed.token)) return handBack(visit, typed);
+    return (await (file ? upload.submit(visit, typed, file) : submit?.(visit, typed))) ?? { typed };
+  }
+
+  function refuse(visit: Admitted, typed: Texts, cause: unknown): Answer {
+    const refusal = explain(cause, visit.services.logger);
+    // A file can be refused before the form's token has been looked at.
+    if (typed.token && !isFormToken(visit.formToken, typed.token)) return handBack(visit, typed);
+    return refusal.code === KEY_REUSED
+      ? { typed: { ...typed, key: undefined }, refusal: refused(ALREADY_STORED) }
+      : { typed, refusal };
   }
 
   const router = Router().get(path, async (request, response) => {
@@ -89,23 +118,12 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
 
   return router.post(path, async (request, response) => {
     const visit = await admit(request, response);
-    let outcome: Outcome | undefined;
-    let refusal: ApiError | undefined;
-    try {
-      outcome = await receive(visit, request, response);
-    } catch (cause) {
-      refusal = explain(cause, visit.services.logger);
-    } finally {
-      await discardUpload(request);
-    }
+    const answer = await receive(visit, request, response)
+      .catch((cause: unknown) => refuse(visit, textsOf(request.body), cause))
+      .finally(() => discardUpload(request));
+    if (!('to' in answer)) return show(visit, answer);
 
-    if (outcome) {
-      if (outcome.notice) await visit.session.update({ notice: outcome.notice });
-      response.redirect(303, outcome.to);
-    } else if (refusal?.code === KEY_REUSED) {
-      await show(visit, { ...textsOf(request.body), key: undefined }, refused(ALREADY_STORED));
-    } else {
-      await show(visit, textsOf(request.body), refusal);
-    }
+    if (answer.notice) await visit.session.update({ notice: answer.notice });
+    response.redirect(303, answer.to);
   });
 }

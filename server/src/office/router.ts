@@ -1,7 +1,5 @@
 import cookieParser from 'cookie-parser';
-import { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
-import { z } from 'zod';
-import { signInPages } from '../auth/signInPages';
+import { Router, type ErrorRequestHandler } from 'express';
 import { explain } from '../http/errorHandler';
 import { notFound } from '../http/errors';
 import { sendPage } from '../pages/render';
@@ -16,10 +14,8 @@ import * as packages from './pages/packages';
 import * as projects from './pages/projects';
 import * as spending from './pages/spending';
 import * as typedQuotation from './pages/typedQuotation';
-import { openSession, resumeSession } from './sessions';
-import { OFFICE, startVisit } from './visit';
-
-const SIGN_IN = `${OFFICE}/sign-in`;
+import { officeSignIn, requireSession } from './signIn';
+import { OFFICE } from './visit';
 
 const PAGES = [
   projects,
@@ -33,32 +29,6 @@ const PAGES = [
   account,
 ].flatMap((area) => Object.values<Router>(area));
 
-function signIn(services: Services) {
-  const ownAddress = z.string().regex(new RegExp(`^${OFFICE}[\\w/-]{0,200}$`));
-  return signInPages(services, {
-    path: SIGN_IN,
-    heading: 'Sign in to the office',
-    carried: z.object({ next: ownAddress.catch(OFFICE) }),
-    async finish(user, { next }, response) {
-      await openSession(services.settings, user.id, response);
-      response.redirect(303, next);
-    },
-  });
-}
-
-function requireSession(services: Services): RequestHandler {
-  return async (request, response, next) => {
-    const resumed = await resumeSession(services.settings, request, response);
-    if (resumed) {
-      response.locals.visit = startVisit(services, request, response, resumed);
-      next();
-    } else {
-      const query = new URLSearchParams({ next: request.baseUrl + request.path });
-      response.redirect(303, `${SIGN_IN}?${query}`);
-    }
-  };
-}
-
 function showError({ logger }: Services): ErrorRequestHandler {
   return (cause, _request, response, _next) => {
     const { status, message } = explain(cause, logger);
@@ -70,7 +40,7 @@ export function officeRouter(services: Services) {
   return Router()
     .get('/', (_request, response) => response.redirect(OFFICE))
     .use(OFFICE, refuseCrossSitePosts(services.settings), cookieParser())
-    .use(signIn(services))
+    .use(officeSignIn(services))
     .use(OFFICE, requireSession(services), ...PAGES, () => {
       throw notFound('There is no page at this address.');
     })

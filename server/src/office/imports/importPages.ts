@@ -85,12 +85,18 @@ export function importPages<Admitted extends Visit, Report extends ImportReport>
   const preview = page({
     ...shared,
     path: `${kind.path}/:fileId`,
-    async load(visit) {
+    async load(visit, typed) {
       const staged = await findStagedFile(visit);
       const trial = staged.importedTo ? {} : await dryRun(visit, staged);
       const { name, packageName } = staged.answers.options;
       const restart = posix.dirname(visit.address) + queryString({ name, packageName });
-      return { ...(await kind.load(visit)), ...trial, staged, restart };
+      return {
+        ...(await kind.load(visit)),
+        ...trial,
+        ...(typed && { values: typed }),
+        staged,
+        restart,
+      };
     },
     async submit(visit, typed) {
       const staged = await findStagedFile(visit);
