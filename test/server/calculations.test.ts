@@ -128,9 +128,19 @@ test('bad input is refused at its own field, and stores nothing', async () => {
 
 test('a mistyped id or revision number is not found', async () => {
   const { editor, path } = await newBeam();
-  const wrong = ['2', '0', '1.5', 'abc', '99999999999', '2/report.pdf'].map(
-    (end) => `${path}/revisions/${end}`,
-  );
+  const wrong = [
+    '2',
+    '0',
+    '1.5',
+    '1e0',
+    '0x1',
+    '1.0',
+    '01',
+    '%201',
+    'abc',
+    '99999999999',
+    '2/report.pdf',
+  ].map((end) => `${path}/revisions/${end}`);
   for (const address of [...wrong, '/calculations/b1', `/calculations/${randomUUID()}`]) {
     assert.equal((await editor.send('GET', address)).status, 404, address);
   }

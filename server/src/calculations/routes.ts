@@ -28,7 +28,10 @@ import { createCalculation, saveRevision } from './save';
 const NUMBER_MESSAGE = 'The revision must be a whole number from 1.';
 
 const revisionParams = idParams.extend({
-  number: z.coerce.number(NUMBER_MESSAGE).pipe(z.int32(NUMBER_MESSAGE).min(1, NUMBER_MESSAGE)),
+  number: z
+    .string()
+    .regex(/^[1-9]\d{0,8}$/, NUMBER_MESSAGE)
+    .transform(Number),
 });
 
 const typeParams = z.object({
