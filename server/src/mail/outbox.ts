@@ -31,13 +31,17 @@ export async function queueMail(message: Mail, transaction: Transaction) {
   await OutgoingMail.create({ message }, { transaction });
 }
 
-export async function sendQueuedMail({ mailer, logger }: Services) {
-  // Moving the time on is the claim: no other copy of the server finds these rows due.
+/** Moving the time on is the claim: no other copy of the server finds these rows due. */
+async function claimDueMail() {
   const now = new Date();
   const [, due] = await OutgoingMail.update(
     { dueAt: addMinutes(now, RETRY_MINUTES) },
     { where: { dueAt: { [Op.lte]: now } }, returning: true },
   );
+  return due;
+}
+
+async function deliver({ mailer, logger }: Services, due: OutgoingMail[]) {
   for (const mail of due) {
     try {
       await mailer.send(mail.message);
@@ -46,6 +50,11 @@ export async function sendQueuedMail({ mailer, logger }: Services) {
       logger.warn({ err }, 'a mail was not sent, and will be tried again');
     }
   }
+}
+
+/** Starts sending and does not wait for the mail server. Upkeep retries what does not go. */
+export async function sendQueuedMail(services: Services) {
+  void deliver(services, await claimDueMail());
 }
 
 export const outbox: Feature = {
@@ -58,6 +67,6 @@ export const outbox: Feature = {
   async upkeep(services) {
     const tooOld = { [Op.lt]: subDays(new Date(), GIVE_UP_DAYS) };
     await OutgoingMail.destroy({ where: { createdAt: tooOld } });
-    await sendQueuedMail(services);
+    await deliver(services, await claimDueMail());
   },
 };
