@@ -109,6 +109,30 @@ test('a quotation is typed across a long bill, and is never replaced unseen', as
   assert.equal(await rates(), 'R1 9');
 });
 
+test('a long quotation is revised a page at a time, and a fault shows from any page', async () => {
+  const { open, importBill, quote, packages } = await newOffice();
+  const rows = await importBill(longBill(250));
+  const { id, packageId } = await quote(
+    'Ash',
+    Object.fromEntries(rows.map(({ ref }) => [ref, '2'])),
+  );
+
+  const first = await open(`quotations/type?package=${packageId}&quotation=${id}`);
+  assert.equal(first.root.querySelectorAll('[inputmode=decimal]').length, 100);
+  assert.match(first.text, /also keeps 150 rates/);
+  const second = await first.press('Next rows', { 'Rate for R1': '3', 'Rate for R2': 'four' });
+  assert.equal((await second.press('Previous rows')).field('Rate for R1').value, '3');
+  const last = await second.press('Next rows', { 'Rate for R200': '' });
+  const refused = await last.press('Save quotation', { 'Rate for R250': '5' });
+  assert.equal(refused.field('Rate for R2').value, 'four');
+  await refused.press('Save quotation', { 'Rate for R2': '4' });
+
+  const { lines } = (await packages())[0].quotations[0];
+  const changed = lines.filter(({ rate }) => rate !== '2');
+  assert.equal(lines.length, 249);
+  assert.equal(changed.map(({ boqRef, rate }) => `${boqRef} ${rate}`).join(), 'R1 3,R2 4,R250 5');
+});
+
 test('a bill’s pages lead forward and back with their filters', async () => {
   const { open, importBill } = await newOffice();
   await importBill(longBill(130));

@@ -42,8 +42,8 @@ interface Page<Admitted extends Visit> {
   path: string;
   audience: Audience<Admitted>;
   view: string;
-  /** `typed` is given where the form is being shown again. */
-  load(visit: Admitted, typed?: Texts): Content | Promise<Content>;
+  /** A form that is being shown again has `typed`, and a message in `faults` for each bad field. */
+  load(visit: Admitted, typed?: Texts, faults?: Texts): Content | Promise<Content>;
   /** A refusal, or no outcome, shows the form again with `typed`, whose hidden fields it may set. */
   submit?(visit: Admitted, typed: Texts): Promise<Outcome | undefined>;
   /** In place of `submit`, for a form with a file. */
@@ -72,7 +72,7 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
   async function show(visit: Admitted, { typed, refusal }: ShownAgain = {}) {
     const { user, isAdmin, project, home, mayChange, query }: Partial<ProjectVisit> = visit;
     const { session, formToken, locale, response } = visit;
-    const content = await load(visit, typed);
+    const content = await load(visit, typed, refusal?.details.fields);
     const { notice } = session;
     await session.update({ notice: null });
 

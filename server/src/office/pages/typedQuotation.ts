@@ -1,10 +1,6 @@
-import { idField } from '@quoin/contract/common';
 import { writeForTyping } from '@quoin/contract/decimalText';
 import { padRate } from '@quoin/contract/rates';
-import { Op } from 'sequelize';
 import { refused, refusedField } from '../../http/errors';
-import { getBoqRows } from '../../procurement/billRoutes';
-import { BoqRow } from '../../procurement/models';
 import { isSameName } from '../../procurement/names';
 import { postQuotation } from '../../procurement/packageRoutes';
 import { approvers, PROJECT, type ProjectVisit } from '../audiences';
@@ -12,24 +8,18 @@ import { billChoices, openPackageChoices } from '../choices';
 import { blameRows, readNumbers, type Texts } from '../forms';
 import { numberWriter } from '../numbers';
 import { page } from '../page';
-import { filtersOf } from '../paging';
 import { readProjectPackage } from '../procurement';
+import {
+  findRows,
+  FOUND_ROWS,
+  foundPage,
+  OWN_ROWS,
+  ownPage,
+  rateField,
+  rowIdsOf,
+} from '../quotationRows';
 
-const ROWS_AT_A_TIME = 100;
-const rowId = idField();
-
-const rateField = (id: string) => `rate.${id}`;
-
-function pricedRowIds(typed: Texts = {}) {
-  return Object.keys(typed)
-    .map((name) => name.slice(rateField('').length))
-    .filter((id) => typed[rateField(id)]?.trim() && rowId.safeParse(id).success);
-}
-
-function findRows({ project }: ProjectVisit, ids: string[], refs: string[] = []) {
-  const where = { projectId: project.id, [Op.or]: [{ id: ids }, { ref: refs, removed: false }] };
-  return BoqRow.findAll({ where, order: ['position'], raw: true });
-}
+const MOST_FAULTS_SHOWN = 100;
 
 /** Saving under a name that has quoted replaces those prices, so the form must have shown them. */
 async function requireSeen(
@@ -58,20 +48,12 @@ export const typedQuotation = page({
   path: `${PROJECT}/quotations/type`,
   audience: approvers,
   view: 'typedQuotation',
-  async load(visit, typed) {
-    const { call, project, query, locale } = visit;
+  async load(visit, typed, faults) {
+    const { project, query, locale } = visit;
     const pack = query.package ? await readProjectPackage(visit, query.package) : undefined;
     const revised = pack?.quotations.find(({ id }) => id === query.quotation);
-
-    // A package starts with its own lines. A search adds to them, and to the rows priced so far.
-    const isSearch = !pack || Boolean(typed?.q || typed?.billId) || typed?.cursor !== undefined;
-    const search = filtersOf({ q: typed?.q, billId: typed?.billId, cursor: typed?.cursor });
-    const found = isSearch
-      ? await call(getBoqRows, project.id, { query: { ...search, limit: ROWS_AT_A_TIME } })
-      : undefined;
-    const ids = [...pricedRowIds(typed), ...(found?.items ?? []).map(({ id }) => id)];
     const refs = pack?.lines.map(({ boqRef }) => boqRef);
-    const rows = await findRows(visit, ids, refs);
+    const own = await findRows(visit, rowIdsOf(typed), refs);
 
     const rates = new Map(
       revised?.lines.map(({ boqRef, rate }) => [boqRef, padRate(rate, project.currency)]),
@@ -81,15 +63,32 @@ export const typedQuotation = page({
       supplierName: revised?.supplierName,
       seen: revised?.receivedAt,
       ...Object.fromEntries(
-        rows.map(({ id, ref }) => [rateField(id), writeForTyping(rates.get(ref) ?? '', locale)]),
+        own.map(({ id, ref }) => [rateField(id), writeForTyping(rates.get(ref) ?? '', locale)]),
       ),
     };
-    const choices = { bills: await billChoices(visit), packages: await openPackageChoices(visit) };
-    return { pack, revised, rows, found, values, ...choices };
+
+    const place = values.goTo ?? values.place ?? (pack ? OWN_ROWS : FOUND_ROWS);
+    const isSearch = place.startsWith(FOUND_ROWS);
+    const { ids, previous, next } = isSearch
+      ? await foundPage(visit, values, place)
+      : ownPage(own, place);
+    const shown = [...ids, ...rowIdsOf(faults).slice(0, MOST_FAULTS_SHOWN)];
+    return {
+      pack,
+      revised,
+      values: { ...values, place },
+      rows: await findRows(visit, shown),
+      ratesElsewhere: rowIdsOf(values)
+        .filter((id) => !shown.includes(id))
+        .map(rateField),
+      places: { previous, next, found: FOUND_ROWS, own: isSearch && own.length > 0 && OWN_ROWS },
+      bills: await billChoices(visit),
+      packages: await openPackageChoices(visit),
+    };
   },
   async submit(visit, typed) {
-    if (typed.cursor !== undefined) return undefined;
-    const rows = await findRows(visit, pricedRowIds(typed));
+    if (typed.goTo) return undefined;
+    const rows = await findRows(visit, rowIdsOf(typed));
     if (rows.length === 0) throw refused('Type a rate for at least one row.');
     const gone = rows.find(({ removed }) => removed);
     if (gone) {
