@@ -50,8 +50,17 @@ export class Findings {
       ),
       headings: columns.map(({ label }) => label),
     });
-    for (const row of sheet.hiddenRows.filter((number) => number > header.number)) {
-      this.note('Hidden rows were read like the others', { sheet: sheet.name, row });
+    const { name, hiddenRows = [], garbledRows = [], codePage } = sheet;
+    for (const row of hiddenRows.filter((number) => number > header.number)) {
+      this.note('Hidden rows were read like the others', { sheet: name, row });
+    }
+    if (codePage) {
+      this.note(
+        `The text was read as ${codePage}. If a letter or sign looks wrong, save the file as .xlsx or "CSV UTF-8"`,
+      );
+    }
+    for (const row of garbledRows) {
+      this.note('A character that could not be read is shown as \ufffd', { sheet: name, row });
     }
   }
 

@@ -1,23 +1,14 @@
-import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
+import { tooLarge } from '../../http/errors';
 import { headerScore } from '../layout/headings';
 import { IMPORT_LIMITS } from '../limits';
-import { tooLarge } from '../../http/errors';
 import { unreadable } from '../refusals';
 import { type Row, rowCounter, type Sheet, textCell } from './sheet';
+import { encodingOf, textChunks } from './textFile';
 
-/** Windows-1250 and 1257 are left out: with them, a Western file's m³ is often taken for mł. */
-const DETECTION = {
-  maxBytes: IMPORT_LIMITS.bytes,
-  includeEncodings: `utf-8 utf-16-le utf-16-be cp1251 cp1252 cp1253 cp1254 cp1255 cp1256
-    cp874 cp932 cp949 gb18030 big5hkscs`.split(/\s+/),
-};
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Chunks are 64 kB, so a row that spans this many is a quotation mark left open. */
 const MAX_CHUNKS_IN_ROW = 16;
@@ -25,18 +16,6 @@ const MAX_CHUNKS_IN_ROW = 16;
 const MAX_LINES = 4 * IMPORT_LIMITS.rows;
 const BAD_QUOTES =
   'a quotation mark is not closed, or stands alone inside quoted text. Write " inside a cell as "".';
-
-async function* textChunks(path: string, encoding: string): AsyncGenerator<string> {
-  const decoder = iconv.getDecoder(encoding);
-  let afterReturn = false;
-  for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
-    const text = decoder.write(bytes);
-    // Lines of one file can end in different ways, and the parser takes only one.
-    yield (afterReturn ? text.replace(/^\n/, '') : text).replace(/\r\r\n|\r\n?/g, '\n');
-    afterReturn = text.endsWith('\r');
-  }
-  yield `${decoder.end() ?? ''}\n`;
-}
 
 /** The separator that makes a header of some row. Counting alone is misled by decimal commas. */
 function separatorOf(opening: string): string {
@@ -57,12 +36,11 @@ function fieldCell(field: string) {
 }
 
 export async function readCsv(path: string): Promise<Sheet> {
-  const { encoding } = chardet.detect(await readFile(path), DETECTION);
-  if (!encoding) {
-    throw unreadable('This is not a spreadsheet. Send .xlsx, or CSV saved as UTF-8.');
-  }
+  const encoding = await encodingOf(path);
+  if (!encoding) throw unreadable('This is not a spreadsheet. Send .xlsx, or CSV saved as UTF-8.');
   const source = Readable.from(textChunks(path, encoding));
   const rows: Row[] = [];
+  const garbledRows: number[] = [];
   const count = rowCounter();
   let lines = 0;
   let chunksInRow = 0;
@@ -81,6 +59,7 @@ export async function readCsv(path: string): Promise<Sheet> {
       if (cells.length === 0) continue;
       count(cells.length);
       rows.push({ number: lines, cells, fields: fields.length });
+      if (fields.some((field) => field.includes('\ufffd'))) garbledRows.push(lines);
     }
   }
 
@@ -97,5 +76,6 @@ export async function readCsv(path: string): Promise<Sheet> {
   } finally {
     source.destroy();
   }
-  return { name: null, rows, hiddenRows: [] };
+  const codePage = /^(ascii|utf)/i.test(encoding) ? undefined : encoding;
+  return { name: null, rows, garbledRows, codePage };
 }

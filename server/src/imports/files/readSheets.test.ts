@@ -48,7 +48,14 @@ test('a short file with one sign, or in another script, is read right', async ()
   for (const [cell, ...encodings] of [
     ['m³', 'utf8', 'windows-1252'],
     ['Rate £12', 'utf8', 'windows-1252'],
-    ['Бетон для фундаментов', 'utf8', 'windows-1251'],
+    ['Ściany z bloczków', 'windows-1250'],
+    ['Vnitřní omítka štuková', 'windows-1250'],
+    ['Belső vakolat készítése', 'windows-1250'],
+    ['Grunto kasimas rankiniu būdu', 'windows-1257'],
+    ['Pamatu betonēšana', 'windows-1257'],
+    ['Makine ile kazı yapılması', 'windows-1254'],
+    ['Επιστρώσεις δαπέδων', 'utf16', 'windows-1253'],
+    ['Бетон для фундаментов', 'utf8', 'utf16', 'windows-1251'],
     ['现浇钢筋混凝土梁', 'utf16', 'gbk'],
   ]) {
     for (const encoding of encodings) {
@@ -67,6 +74,25 @@ test('an accent that first appears late in a large file is read right', async ()
       cells: ['B', 'Façade', 'm²', '6'],
       fields: 4,
     });
+  }
+});
+
+test('the encoding is told from the first accents, however late they come', async () => {
+  const text = `Code,Description\r\n${'A1,Render\r\n'.repeat(30_000)}${'B,Разработка грунта вручную\r\n'.repeat(30)}`;
+  for (const encoding of ['windows-1251', 'utf16']) {
+    const rows = await textOf(fileOf(iconv.encode(text, encoding)));
+    assert.deepEqual(rows.at(-1), ['B', 'Разработка грунта вручную']);
+  }
+});
+
+test('UTF-16 is read by its mark, whatever the script', async () => {
+  const rows = [
+    ['Κωδικός', 'Περιγραφή', 'Τιμή'],
+    ...Array(20).fill(['A100', 'Χρωματισμοί τοίχων', '394.91']),
+  ];
+  for (const encoding of ['utf16le', 'utf16be']) {
+    const path = fileOf(iconv.encode(rows.join('\r\n'), encoding, { addBOM: true }));
+    assert.deepEqual(await textOf(path), rows);
   }
 });
 

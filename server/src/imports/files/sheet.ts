@@ -24,7 +24,11 @@ export interface Sheet {
   name: string | null;
   /** Only the rows that hold something. */
   rows: Row[];
-  hiddenRows: number[];
+  hiddenRows?: number[];
+  /** Rows with bytes that stand for no character. */
+  garbledRows?: number[];
+  /** The encoding of a CSV file that is not Unicode, which its bytes can only suggest. */
+  codePage?: string;
 }
 
 export interface SheetsOfFile {

@@ -52,7 +52,7 @@ function spreadDown(range: string, rowsByNumber: (Row | undefined)[]): number {
 }
 
 export async function readWorksheet(book: Workbook, name: string, part: string): Promise<Sheet> {
-  const sheet: Sheet = { name, rows: [], hiddenRows: [] };
+  const sheet = { name, rows: [] as Row[], hiddenRows: [] as number[] };
   const rowsByNumber: (Row | undefined)[] = [];
   let row: Attributes = {};
   let cell: Attributes = {};
