@@ -2,7 +2,7 @@ import type { DecimalMark, ImportReading, ImportReport, SkippedRow } from '@quoi
 
 import type { Fields } from './layout/columnPicker';
 import type { Grid } from './layout/grid';
-import { quoted, spotName, unreadable } from './refusals';
+import { quotedList, spotName, unreadable } from './refusals';
 import type { Place } from './types';
 
 export const SKIPPED = {
@@ -38,7 +38,7 @@ export class Findings {
   sheetsRead(names: string[], grids: Grid[]): void {
     this.sheets = names;
     const unread = names.filter((name) => !grids.some(({ sheet }) => sheet.name === name));
-    if (unread.length > 0) this.note(`Sheets not read: ${unread.map(quoted).join(', ')}`);
+    if (unread.length > 0) this.note(`Sheets not read: ${quotedList(unread)}`);
   }
 
   tableRead({ sheet, header, columns }: Grid, fields: Fields): void {

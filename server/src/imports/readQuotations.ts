@@ -3,15 +3,15 @@ import Big from 'big.js';
 import { cellText, oneOf } from './cells/text';
 import { Findings } from './findings';
 import { pickWork, WORK_FIELDS } from './layout/billColumns';
-import { chooseGrids, columnsFor, narrowed } from './layout/chooseGrids';
+import { chooseGrids, narrowed } from './layout/chooseGrids';
 import { ColumnPicker } from './layout/columnPicker';
 import { hasFigures, isEmpty, isNumeric } from './layout/contents';
-import type { Grid } from './layout/grid';
+import { columnsFor, type Grid } from './layout/grid';
 import { findOffers } from './layout/offers';
 import { chooseSuppliers, type QuotationOptions } from './layout/supplierColumns';
 import { SUPPLIER_HEADINGS } from './layout/vocabulary';
 import { eachPaced } from './pacing';
-import { quoted } from './refusals';
+import { quotedList } from './refusals';
 import { findDecimalMark } from './rows/decimalMark';
 import { cellIn, Table } from './rows/table';
 import { lowestTotal, tabulate, type QuotedList } from './rows/tabulate';
@@ -134,8 +134,8 @@ export async function readQuotations(
   const byColumn = new Map(
     tables.flatMap((table) => table.candidates).map((each) => [each.column, each]),
   );
-  const left = new Set(tables.flatMap(({ unread }) => unread.map(({ label }) => quoted(label))));
-  if (left.size > 0) findings.note(`Columns not read as suppliers: ${[...left].join(', ')}`);
+  const left = new Set(tables.flatMap(({ unread }) => unread.map(({ label }) => label)));
+  if (left.size > 0) findings.note(`Columns not read as suppliers: ${quotedList([...left])}`);
   return {
     candidates: [...byColumn.values()],
     suppliers,

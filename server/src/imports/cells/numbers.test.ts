@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import Big from 'big.js';
 import fc from 'fast-check';
 
-import { textCell } from '../files/sheet';
+import { textCell } from '../files/textCell';
 import { markShown, parseNumber } from './numbers';
 import { plainNumber } from './text';
 

@@ -28,6 +28,8 @@ const BARE = {
   ',': /^(0|[1-9]\d{0,30})(?:,(\d{1,30}))?$/,
 };
 
+const couldBeNumber = (text: string) => text.length <= MAX_LENGTH && /\p{Nd}/u.test(text);
+
 function withoutDressing(text: string): string {
   return text
     .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
@@ -45,7 +47,7 @@ export function parseNumber(text: string, mark: DecimalMark): string | undefined
     const fraction = bare[2]?.replace(/0+$/, '');
     return fraction ? `${bare[1]}.${fraction}` : bare[1];
   }
-  if (text.length > MAX_LENGTH || !/\p{Nd}/u.test(text)) return undefined;
+  if (!couldBeNumber(text)) return undefined;
 
   const [, before, body = '', exponent = '', percent, after] =
     SHAPE.exec(withoutDressing(text)) ?? [];
@@ -85,7 +87,7 @@ const LIKE_A_FIGURE = new RegExp(`^${CURRENCY}?[\\P{L}OolI]{0,6}[1-9][^%]{0,20}$
 /** As `roughNumber`, but also for a slip such as 12O.5, 12..5 or £12/m. Text for 0 gives none. */
 export function figureMeant(cell: Cell): number | undefined {
   if (typeof cell !== 'string') return roughNumber(cell);
-  if (!LIKE_A_FIGURE.test(cell)) return undefined;
+  if (!couldBeNumber(cell) || !LIKE_A_FIGURE.test(cell)) return undefined;
   const digits = cell.replace(/o/gi, '0').replace(/[lI](?=[\d.,])/g, '1');
   return roughNumber(cell) ?? roughNumber(/\d+([.,]\d+)?/.exec(digits)?.[0]);
 }

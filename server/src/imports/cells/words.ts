@@ -31,6 +31,10 @@ const BLANK_TO_FILL = new RegExp(`^${CURRENCY}?[-\\u2010-\\u2015_.…*? ]*${CURR
 export const saysNothing = (text: string) =>
   BLANK_TO_FILL.test(text) || EXCUSE.test(text) || isNothingWord(text);
 
+/** What people write where a quantity or price is rightly left empty. */
+export const standsForEmpty = (text: string) =>
+  saysNothing(text) || saysIncluded(text) || saysRateOnly(text) || isLumpSumUnit(text);
+
 const NUMBER_WORDS =
   anyPhrase(`zero, half, one, two, three, four, five, six, seven, eight, nine, ten, eleven,
   twelve, fifteen, twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety, hundred, thousand, dozen`);

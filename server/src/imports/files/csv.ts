@@ -5,8 +5,10 @@ import Papa from 'papaparse';
 import { tooLarge } from '../../http/errors';
 import { headerScore } from '../layout/headings';
 import { IMPORT_LIMITS } from '../limits';
-import { unreadable } from '../refusals';
-import { type Row, rowCounter, type Sheet, textCell } from './sheet';
+import { NOT_A_SPREADSHEET, unreadable } from '../refusals';
+import { rowCounter } from './rowCounter';
+import type { Row, Sheet } from './sheet';
+import { textCell } from './textCell';
 import { encodingOf, textChunks } from './textFile';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -37,7 +39,7 @@ function fieldCell(field: string) {
 
 export async function readCsv(path: string): Promise<Sheet> {
   const encoding = await encodingOf(path);
-  if (!encoding) throw unreadable('This is not a spreadsheet. Send .xlsx, or CSV saved as UTF-8.');
+  if (!encoding) throw unreadable(NOT_A_SPREADSHEET);
   const source = Readable.from(textChunks(path, encoding));
   const rows: Row[] = [];
   const garbledRows: number[] = [];

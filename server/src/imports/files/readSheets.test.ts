@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { truncateSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import writeExcelFile from 'write-excel-file/node';
 
@@ -128,6 +129,15 @@ test('a workbook that counts days from 1904 gives the same dates', async () => {
     { date1904: true },
   );
   assert.deepEqual(await textOf(fileOf(bytes)), [['2026-05-11', 'Sand']]);
+});
+
+test('text in several runs is joined, without its phonetic guide', async () => {
+  const parts = unzipSync(workbookBytes([{ rows: [['型', { inline: '型' }]] }]));
+  const runs = '<r><t>型</t></r><r><t>枠</t></r><rPh><t>カタワク</t></rPh>';
+  for (const name of Object.keys(parts)) {
+    parts[name] = strToU8(strFromU8(parts[name]).replace('<t>型</t>', runs));
+  }
+  assert.deepEqual(await textOf(fileOf(zipSync(parts))), [['型枠', '型枠']]);
 });
 
 test('a hidden sheet is read only when it is named', async () => {

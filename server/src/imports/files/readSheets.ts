@@ -4,10 +4,10 @@ import { buffer } from 'node:stream/consumers';
 
 import { tooLarge } from '../../http/errors';
 import { IMPORT_LIMITS, MEGABYTE } from '../limits';
-import { unreadable } from '../refusals';
+import { NOT_A_SPREADSHEET, unreadable } from '../refusals';
 import { readCsv } from './csv';
 import type { SheetsOfFile } from './sheet';
-import { readWorkbook } from './workbook';
+import { readWorkbook } from './xlsx/workbook';
 
 const OTHER_FILES: [RegExp, string][] = [
   [
@@ -19,7 +19,7 @@ const OTHER_FILES: [RegExp, string][] = [
     /^(\xef\xbb\xbf)?\s*<(\?xml|!doctype|html|table)/i,
     'This is a web page or an XML file. Open it in a spreadsheet program and save it as .xlsx.',
   ],
-  [/^(\x89PNG|\xff\xd8\xff|GIF8|\x1f\x8b|Rar!)/, 'This is not a spreadsheet. Send .xlsx or CSV.'],
+  [/^(\x89PNG|\xff\xd8\xff|GIF8|\x1f\x8b|Rar!)/, NOT_A_SPREADSHEET],
 ];
 
 /** Reads the named sheet, or else the visible ones. A file's bytes tell its kind, not its name. */

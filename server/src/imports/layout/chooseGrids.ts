@@ -1,16 +1,11 @@
-import { ALL_SHEETS, type ImportField, type ImportOptions } from '@quoin/contract/imports';
+import { ALL_SHEETS, type ImportOptions } from '@quoin/contract/imports';
 import { setImmediate } from 'node:timers/promises';
 
 import { readSheets } from '../files/readSheets';
 import type { Findings } from '../findings';
-import { quoted, unreadable } from '../refusals';
-import type { Column, Grid } from './grid';
+import { askSheet, quoted, quotedList, unreadable } from '../refusals';
+import type { Grid } from './grid';
 import { findGrid } from './header';
-
-/** The columns whose headings could mean any of these fields. */
-export function columnsFor({ columns }: Grid, ...fields: ImportField[]): Column[] {
-  return columns.filter(({ meanings }) => fields.some((field) => meanings[field]));
-}
 
 /** Applies each test in turn, unless it would leave nothing. */
 export function narrowed(
@@ -23,19 +18,12 @@ export function narrowed(
   }, grids);
 }
 
-function askSheet(grids: Grid[]) {
+function askWhichTable(grids: Grid[]) {
   const names = grids.map(({ sheet }) => sheet.name ?? '');
-  return unreadable(
-    `More than one sheet holds a table. Choose a sheet from ${names.map(quoted).join(', ')}, or ${ALL_SHEETS} for all of them.`,
-    {},
-    {
-      option: 'sheet',
-      prompt: 'Which sheet should be read?',
-      choices: [
-        ...names.map((name) => ({ value: name, label: name })),
-        { value: ALL_SHEETS, label: `All ${names.length} of these sheets` },
-      ],
-    },
+  return askSheet(
+    `More than one sheet holds a table. Choose a sheet from ${quotedList(names)}, or ${ALL_SHEETS} for all of them.`,
+    names,
+    { value: ALL_SHEETS, label: `All ${names.length} of these sheets` },
   );
 }
 
@@ -71,7 +59,7 @@ export async function chooseGrids(
 
   const grids =
     found.length > 1 ? likeliest(narrowed(found, ({ body }) => body.length > 0)) : found;
-  if (grids.length > 1 && options.sheet === undefined) throw askSheet(grids);
+  if (grids.length > 1 && options.sheet === undefined) throw askWhichTable(grids);
   findings.sheetsRead(names, grids);
   return grids;
 }

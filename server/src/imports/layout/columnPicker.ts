@@ -6,7 +6,7 @@ import {
 } from '@quoin/contract/imports';
 
 import { cellText, folded } from '../cells/text';
-import { quoted, unreadable } from '../refusals';
+import { quoted, quotedList, unreadable } from '../refusals';
 import { type Column, columnLetter, type Grid } from './grid';
 import { LOOSE } from './headings';
 
@@ -106,7 +106,7 @@ export class ColumnPicker {
     const choices = columns.map(columnChoice);
     if (!this.required.includes(field)) choices.push({ value: NO_COLUMN, label: `No ${name}` });
     return unreadable(
-      `${cause} Choose the ${name} column from ${labels.map(quoted).join(', ')}.`,
+      `${cause} Choose the ${name} column from ${quotedList(labels)}.`,
       { sheet: this.grid.sheet.name, row: this.grid.header.number },
       { option: 'columns', field, prompt: `Which column holds the ${name}?`, choices },
     );

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { figureMeant, isNumber } from '../cells/numbers';
 import { cellText, isErrorText } from '../cells/text';
-import { isLumpSumUnit, isUnit, saysIncluded, saysNothing, saysRateOnly } from '../cells/words';
+import { isUnit, standsForEmpty } from '../cells/words';
 import type { Cell } from '../files/sheet';
 import type { Column } from './grid';
 
@@ -29,12 +29,12 @@ export function hasFiguresOrSlips(column: Column): boolean {
   return column.sample.some(figureMeant);
 }
 
-const IN_PLACE_OF_NUMBER = [saysNothing, saysIncluded, saysRateOnly, isLumpSumUnit, isErrorText];
+const isStandIn = (text: string) => standsForEmpty(text) || isErrorText(text);
 
 /** Whether most cells pass, leaving aside what people write in place of a number. */
 function isMostly(column: Column, test: (cell: Cell) => boolean): boolean {
   const passed = share(column, test);
-  const standIns = share(column, (cell) => IN_PLACE_OF_NUMBER.some((says) => says(cellText(cell))));
+  const standIns = share(column, (cell) => isStandIn(cellText(cell)));
   return passed > 0 && passed >= (1 - standIns) / 2;
 }
 

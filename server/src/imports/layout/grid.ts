@@ -1,3 +1,5 @@
+import type { ImportField } from '@quoin/contract/imports';
+
 import type { Cell, Row, Sheet } from '../files/sheet';
 import type { Meanings } from './headings';
 
@@ -27,6 +29,13 @@ export interface Grid {
   columns: Column[];
   body: Row[];
 }
+
+/** The columns whose headings could mean any of these fields. */
+export function columnsFor({ columns }: Grid, ...fields: ImportField[]): Column[] {
+  return columns.filter(({ meanings }) => fields.some((field) => meanings[field]));
+}
+
+export const isUnknown = ({ meanings }: Column) => Object.keys(meanings).length === 0;
 
 /** A for 0, AB for 27. */
 export function columnLetter(index: number): string {

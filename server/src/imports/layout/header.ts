@@ -95,8 +95,9 @@ function meaningsOfParts([top = '', bottom]: string[]): Meanings {
 
 /** Where each column has its first figure. A specialist may price three rows of a long bill. */
 function firstFigures(body: Row[]): Set<number> {
+  if (body.length > IMPORT_LIMITS.billRows) return new Set();
   const firsts: number[] = [];
-  body.slice(0, IMPORT_LIMITS.billRows).forEach(({ cells }, index) => {
+  body.forEach(({ cells }, index) => {
     cells.forEach((cell, column) => {
       if (firsts[column] === undefined && figureMeant(cell)) firsts[column] = index;
     });

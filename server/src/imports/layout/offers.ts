@@ -15,7 +15,7 @@ import {
   isOutOfScale,
   multiplies,
 } from './contents';
-import type { Column, Grid } from './grid';
+import { type Column, type Grid, isUnknown } from './grid';
 import { NAMED } from './headings';
 
 /** A column of rates, and whose they are. */
@@ -29,9 +29,8 @@ export interface Offer {
 }
 
 function isBareName(column: Column): boolean {
-  const { heading, meanings } = column;
-  const isUnknown = heading !== '' && Object.keys(meanings).length === 0;
-  return isUnknown && isNumeric(column) && !namesStatistic(heading);
+  const { heading } = column;
+  return heading !== '' && isUnknown(column) && isNumeric(column) && !namesStatistic(heading);
 }
 
 /** "Total Roofing" is a supplier, where "Total Acme" after "Rate Acme" is an amount. */

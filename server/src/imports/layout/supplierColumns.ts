@@ -1,7 +1,7 @@
 import { type ImportOptions, MAX_FILE_SUPPLIERS, NO_COLUMN } from '@quoin/contract/imports';
 
 import { folded } from '../cells/text';
-import { quoted, unreadable } from '../refusals';
+import { quoted, quotedList, unreadable } from '../refusals';
 import { namesCompany } from './bidders';
 import { columnChoice, type ColumnPicker, columnsCalled } from './columnPicker';
 import { doubtfulColumns } from './doubts';
@@ -15,7 +15,7 @@ function askSuppliers(grid: Grid, cause: string, offers: Offer[], others: Column
   const columns = grid.columns.filter((column) => likely.length === 0 || likely.includes(column));
   const labels = columns.map(({ label }) => label);
   return unreadable(
-    `${cause} Choose the suppliers' columns from ${labels.map(quoted).join(', ')}.`,
+    `${cause} Choose the suppliers' columns from ${quotedList(labels)}.`,
     { sheet: grid.sheet.name, row: grid.header.number },
     {
       option: 'columns',

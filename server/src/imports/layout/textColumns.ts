@@ -1,11 +1,9 @@
 import type { ColumnPicker } from './columnPicker';
 import { highest, isEmpty, isNumeric, unitShare, variety, wordiness } from './contents';
-import type { Column } from './grid';
+import { type Column, isUnknown } from './grid';
 import { LOOSE, WORDED } from './headings';
 
 const LETTERS_IN_A_DESCRIPTION = 6;
-
-const isUnknown = ({ meanings }: Column) => Object.keys(meanings).length === 0;
 
 export function pickDescription(picker: ColumnPicker): void {
   picker.pick('description', () => {

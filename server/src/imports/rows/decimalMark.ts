@@ -1,8 +1,7 @@
 import type { DecimalMark } from '@quoin/contract/imports';
 
 import { markShown, parseNumber } from '../cells/numbers';
-import { columnsFor } from '../layout/chooseGrids';
-import type { Column, Grid } from '../layout/grid';
+import { type Column, columnsFor, type Grid } from '../layout/grid';
 import { eachPaced } from '../pacing';
 import { quoted, type Spot, unreadable } from '../refusals';
 

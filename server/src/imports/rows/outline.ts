@@ -13,7 +13,7 @@ const LONGEST_HEADING = 200;
 const LONGEST_NUMBERED_HEADING = 70;
 const DEEPEST = 8;
 
-export interface TextRow {
+interface TextRow {
   row: number;
   ref: string;
   text: string;

@@ -10,7 +10,7 @@ import { eachPaced } from '../pacing';
 import type { FileQuotationRow, FileSupplier, Place, WorkItem } from '../types';
 import { makeRefsUnique } from './refs';
 
-export interface QuotedRow extends WorkItem, Place {
+interface QuotedRow extends WorkItem, Place {
   /** By supplier's name. */
   rates: Map<string, string | null>;
   /** False for a rate that no quantity goes with. */

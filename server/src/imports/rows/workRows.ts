@@ -6,8 +6,8 @@ import {
   isRemark,
   namesPart,
   saysIncluded,
-  saysNothing,
   saysRateOnly,
+  standsForEmpty,
 } from '../cells/words';
 import { type Row, UNCALCULATED } from '../files/sheet';
 import { SKIPPED } from '../findings';
@@ -34,13 +34,11 @@ export interface WorkRow {
   prices: Price[];
 }
 
-const STANDS_FOR_EMPTY = [saysNothing, saysIncluded, saysRateOnly, isLumpSumUnit];
-
 function figure(table: Table, row: Row, field: NumberField, column: Column | undefined) {
   const value = table.number(row, field, column);
   if (value !== undefined) return value;
   const text = cellText(cellIn(row, column));
-  if (STANDS_FOR_EMPTY.some((says) => says(text))) return null;
+  if (standsForEmpty(text)) return null;
   if (!isRemark(text)) throw table.notANumber(row, column);
   table.findings.note(`Words in place of the ${field} were read as empty`, table.place(row));
   return null;

@@ -1,7 +1,11 @@
-import type { Attributes, ReadPart } from './archive';
-import { type Cell, type Row, type Sheet, UNCALCULATED } from './sheet';
-import { type NumberFormats, workbookText } from './workbookParts';
-import { IMPORT_LIMITS } from '../limits';
+import { IMPORT_LIMITS } from '../../limits';
+import { type Cell, type Row, type Sheet, UNCALCULATED } from '../sheet';
+import { columnIndex } from './addresses';
+import type { ReadPart } from './archive';
+import { mergeSpreader } from './mergedCells';
+import type { NumberFormats } from './numberFormats';
+import { ValueText, workbookText } from './strings';
+import { type Attributes, isTrue } from './xml';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 
@@ -11,15 +15,6 @@ export interface Workbook {
   formats: NumberFormats;
   startsIn1904: boolean;
   count: (width: number) => void;
-}
-
-/** 0 for A7, 27 for AB7. */
-function columnIndex(address: string): number {
-  let index = 0;
-  for (let at = 0; at < 3 && address.charCodeAt(at) > 64; at++) {
-    index = index * 26 + address.charCodeAt(at) - 64;
-  }
-  return index - 1;
 }
 
 function cellValue(raw: string, { t: type, s: style }: Attributes, book: Workbook): Cell {
@@ -33,38 +28,20 @@ function cellValue(raw: string, { t: type, s: style }: Attributes, book: Workboo
   return { value: value + shift, format };
 }
 
-/**
- * Text merged down over several priced rows, such as a category, belongs to each of them. A row
- * with no figure of its own is only the second line of a tall item, and gets nothing.
- */
-function spreadDown(range: string, rowsByNumber: (Row | undefined)[]): number {
-  const [, top, bottom] = /^[A-Z]+(\d+):[A-Z]+(\d+)$/.exec(range) ?? [];
-  const column = columnIndex(range);
-  const text = rowsByNumber[Number(top)]?.cells[column];
-  if (typeof text !== 'string') return 0;
-  const covered = rowsByNumber.slice(Number(top) + 1, Number(bottom) + 1);
-  for (const row of covered) {
-    if (row?.cells.some((cell) => cell !== undefined && typeof cell !== 'string')) {
-      row.cells[column] = text;
-    }
-  }
-  return covered.length;
-}
-
 export async function readWorksheet(book: Workbook, name: string, part: string): Promise<Sheet> {
-  const sheet = { name, rows: [] as Row[], hiddenRows: [] as number[] };
-  const rowsByNumber: (Row | undefined)[] = [];
+  const rows: Row[] = [];
+  const hiddenRows: number[] = [];
+  const valueText = new ValueText();
   let row: Attributes = {};
   let cell: Attributes = {};
   let cells: Cell[] = [];
   let number = 0;
   let column = -1;
-  let raw = '';
-  let inValue = false;
   let hasFormula = false;
-  let mergedCells = 0;
+  let spreadMerge: ReturnType<typeof mergeSpreader> | undefined;
 
   function endCell() {
+    const raw = valueText.take();
     // A formula whose result is empty text is typed as text; one never worked out is not.
     const blank = hasFormula && cell.t !== 'str' ? UNCALCULATED : undefined;
     const value = raw === '' ? blank : cellValue(raw, cell, book);
@@ -75,18 +52,17 @@ export async function readWorksheet(book: Workbook, name: string, part: string):
     if (cells.length === 0) return;
     book.count(cells.length);
     // The copy has none of the spare room that a growing array keeps.
-    sheet.rows.push((rowsByNumber[number] = { number, cells: cells.slice() }));
-    if (row.hidden === '1' || row.hidden === 'true') sheet.hiddenRows.push(number);
+    rows.push({ number, cells: cells.slice() });
+    if (isTrue(row.hidden)) hiddenRows.push(number);
     cells = [];
   }
 
   await book.readPart(part, {
     open(element, attributes) {
-      inValue = element === 'v' || element === 't';
+      valueText.open(element);
       if (element === 'c') {
         cell = attributes();
         column = cell.r ? columnIndex(cell.r) : column + 1;
-        raw = '';
         hasFormula = false;
       } else if (element === 'f') {
         hasFormula = true;
@@ -96,18 +72,17 @@ export async function readWorksheet(book: Workbook, name: string, part: string):
         column = -1;
         if (number > IMPORT_LIMITS.cells) throw new Error('A row lies past the end of any sheet.');
       } else if (element === 'mergeCell') {
-        mergedCells += spreadDown(attributes().ref ?? '', rowsByNumber);
-        if (mergedCells > IMPORT_LIMITS.cells) throw new Error('Merged cells overlap.');
+        // A sheet lists its merged cells after all its rows.
+        spreadMerge ??= mergeSpreader(rows);
+        spreadMerge(attributes().ref ?? '');
       }
     },
-    text(text) {
-      if (inValue) raw += text;
-    },
+    text: (text) => valueText.text(text),
     close(element) {
-      inValue = false;
+      valueText.close(element);
       if (element === 'c') endCell();
       else if (element === 'row') endRow();
     },
   });
-  return sheet;
+  return { name, rows, hiddenRows };
 }
