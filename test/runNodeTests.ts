@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { compile } from './support/compile';
 
 // Node 20's runner takes no patterns, so this finds every *.test.ts under the given folders.
 const files = process.argv.slice(2).flatMap((folder) =>
@@ -11,5 +12,9 @@ const files = process.argv.slice(2).flatMap((folder) =>
 );
 
 const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism()}`];
-const run = spawnSync(process.execPath, ['--import=tsx', ...flags, ...files], { stdio: 'inherit' });
+const run = spawnSync(
+  process.execPath,
+  ['--enable-source-maps', ...flags, ...(await compile(files))],
+  { stdio: 'inherit' },
+);
 process.exit(run.status ?? 1);

@@ -6,16 +6,21 @@ import { apiClient, type ApiClient } from '../../dev/apiClient';
 import { freePort } from '../../dev/freePort';
 import { fromRoot } from '../../dev/paths';
 import manifest from '../../package.json';
+import { compile } from './compile';
 
 /** The real start command, so that its memory settings and its way with signals are what is tried. */
 const START_ANY_ENTRY = manifest.scripts['start:server'].replace('server/dist/main.js', '"$@"');
 
-export const FROM_SOURCE = ['--import=tsx', fromRoot('server/src/main.ts')];
+export const FROM_SOURCE = await compile(['server/src/main.ts']);
 export const AS_BUILT = [fromRoot('server/dist/main.js')];
+
+// The system may give a port of its own choosing to anyone while a copy starts. These lie below
+// the range that it chooses from, and each test process counts from a place of its own.
+let nextPort = 10_000 + (process.pid % 1000) * 20;
 
 /** A copy of the server in a process of its own. Give it a test server's `env` to share its data. */
 export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 } = {}) {
-  port ||= await freePort();
+  port ||= await freePort(nextPort++);
   const url = `http://127.0.0.1:${port}`;
   const child = spawn('sh', ['-c', START_ANY_ENTRY, 'sh', ...entry], {
     env: {
@@ -28,7 +33,9 @@ export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 }
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exited = once(child, 'exit');
+  // A copy that a failed test leaves behind ends with this process, and does not keep it alive.
   process.once('exit', () => child.kill('SIGKILL'));
+  child.unref();
 
   while (!(await fetch(`${url}/health`).catch(() => undefined))?.ok) {
     if (child.exitCode !== null) throw new Error('The server stopped as it started.');
@@ -62,6 +69,7 @@ export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 }
 
     /** Gives the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.ref();
       child.kill(signal);
       return (await exited)[0];
     },
