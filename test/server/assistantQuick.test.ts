@@ -6,7 +6,7 @@ import { DISCLAIMER } from '@quoin/contract/calculations';
 import { CALC_TYPES } from '@quoin/server/engineering/library';
 import { FAILING } from '../engineering/failingDesigns';
 import { addCalculation, chatAbout } from '../support/assistant';
-import { accepting, buyingOffice } from '../support/procurement';
+import { accepting, BILL, buyingOffice } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer({ env: { ASSISTANT_URL: '' } });
@@ -139,6 +139,29 @@ test('ranks quotations by levelled total, and follows each change of a package',
     await lowest(),
     `Awarded to Birch at ${birchPrice}. Ash at £6,800.00 was lower, but was rejected.`,
   );
+});
+
+test('stores totals with each quotation, and renews all that a new bill changes', async () => {
+  const team = await server.newProject();
+  const office = buyingOffice(team);
+  await office.importBill();
+  await office.quote('Ash', { A: '9' }, 'Digging');
+  const { packageId } = await office.quote('Birch', { A: '10', B: '150' }, 'Footings');
+  const sql = 'SELECT bids FROM package_standings WHERE package_id = $1';
+  const keptTotal = async () =>
+    (await server.services.db.query(sql, { bind: [packageId], plain: true })).bids[0].total;
+  assert.equal(await keptTotal(), '7000.00');
+
+  await office.importBill(BILL.with(0, 'A,Excavate trenches,200,m3,10.00,2000.00'));
+  const { blocks } = await chatAbout(team.viewer, team.project).quick('lowest-quotations');
+  assert.deepEqual(
+    blocks.slice(1).map(({ text }) => text),
+    [
+      'Ash has the only open quotation, at £1,800.00.',
+      'Birch has the only open quotation, at £8,000.00.',
+    ],
+  );
+  assert.equal(await keptTotal(), '8000.00');
 });
 
 test('applies a proposal once, only as its owner and only as it was made', async () => {

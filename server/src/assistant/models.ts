@@ -1,5 +1,4 @@
 import type { AssistantMessage, Block, ChatContext, Proposal } from '@quoin/contract/assistant';
-import type { Quotation } from '@quoin/contract/quotations';
 import {
   DataTypes,
   Model,
@@ -29,20 +28,6 @@ export class Message extends Model<InferAttributes<Message>, InferCreationAttrib
 }
 export type MessageRow = InferAttributes<Message>;
 
-export interface BidStanding extends Pick<
-  Quotation,
-  'supplierName' | 'status' | 'total' | 'levelledTotal'
-> {
-  missingLines: number;
-}
-
-/** A package's bids by rank, as levelled at one version. It can always be worked out again. */
-export class PackageStanding extends Model<InferAttributes<PackageStanding>> {
-  declare packageId: string;
-  declare version: number;
-  declare bids: BidStanding[];
-}
-
 export function initModels(sequelize: Sequelize) {
   const { DATE, INTEGER, JSON, TEXT, UUID } = DataTypes;
   Message.init(
@@ -62,9 +47,5 @@ export function initModels(sequelize: Sequelize) {
       createdAt: nowColumn(),
     },
     { sequelize, tableName: 'assistant_messages' },
-  );
-  PackageStanding.init(
-    { packageId: { type: UUID, primaryKey: true }, version: INTEGER, bids: JSON },
-    { sequelize, tableName: 'package_standings' },
   );
 }

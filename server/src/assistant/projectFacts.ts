@@ -4,10 +4,9 @@ import Big from 'big.js';
 import { Calculation } from '../calculations/models';
 import { toAmount } from '../money';
 import type { Scope } from '../procurement/scope';
+import { awaitsDecision, type BidStanding, type Standing } from '../procurement/standings';
 import { Project } from '../projects/models';
 import { point } from './answer';
-import type { BidStanding } from './models';
-import { awaitsDecision, type Standing } from './standings';
 import { checkAt, counted, moneyIn, type Money } from './wording';
 
 // A project's records in words. Quick answers show these to the user, and prompts to the model.

@@ -1,5 +1,5 @@
 import type { BoqItem } from '@quoin/contract/boq';
-import type { PackageLine } from '@quoin/contract/quotations';
+import type { PackageLine, Quotation } from '@quoin/contract/quotations';
 import Big from 'big.js';
 import { isLumpSumUnit } from '../imports/cells/words';
 import { lineTotal, sumAmounts, toAmount } from '../money';
@@ -26,21 +26,23 @@ function basisOf({ kind, quantity, unit }: Measure): PackageLine['basis'] {
 }
 
 /** What a row costs at this rate, or null for a row that is shown and not summed. */
-export function amountAt(row: Measure, rate: string) {
+export function amountAt(row: Measure, rate: Big.BigSource) {
   return basisOf(row) === 'rateOnly' ? null : lineTotal(row.quantity ?? 1, rate);
 }
 
+function offerOn(row: PricedRow, { id, rates }: Bid) {
+  const rate = rates.get(row.id);
+  if (rate === undefined) return undefined;
+  const value = Big(rate);
+  return { id, rate, value, amount: amountAt(row, value) };
+}
+
 function compareRates(row: PricedRow, bids: Bid[]) {
-  const offers = bids
-    .map(({ id, rates }) => {
-      const rate = rates.get(row.id);
-      return rate === undefined ? undefined : { id, rate, value: Big(rate) };
-    })
-    .filter((offer) => offer !== undefined)
-    .sort((a, b) => a.value.cmp(b.value));
+  const byBid = bids.map((bid) => offerOn(row, bid));
+  const offers = byBid.filter((offer) => offer !== undefined).sort((a, b) => a.value.cmp(b.value));
   // On an omission, whose quantity is below 0, the highest rate would be the kindest.
   const dearest = offers.at(row.quantity?.startsWith('-') ? 0 : -1);
-  if (!dearest) return [];
+  if (!dearest) return undefined;
 
   const lowest = offers.find(({ value }) => !value.eq(ZERO));
   const line: PackageLine = {
@@ -54,22 +56,24 @@ function compareRates(row: PricedRow, bids: Bid[]) {
     levellingRate: dearest.rate,
     lowestQuotationIds: offers.filter(({ value }) => lowest?.value.eq(value)).map(({ id }) => id),
   };
-  return { row, line };
+  return { line, byBid, dearest };
 }
 
-function price({ rates }: Bid, compared: { row: PricedRow; line: PackageLine }[]) {
-  const lines = compared.flatMap(({ row }) => {
-    const rate = rates.get(row.id);
-    return rate === undefined ? [] : { boqRef: row.ref, rate, amount: amountAt(row, rate) };
-  });
-  const missing = compared.filter(({ row }) => !rates.has(row.id));
+type Compared = NonNullable<ReturnType<typeof compareRates>>;
+
+function price(compared: Compared[], place: number) {
+  const lines: Quotation['lines'] = [];
+  const missing: Compared[] = [];
+  for (const row of compared) {
+    const offer = row.byBid[place];
+    if (offer) lines.push({ boqRef: row.line.boqRef, rate: offer.rate, amount: offer.amount });
+    else missing.push(row);
+  }
   const total = sumAmounts(lines.map(({ amount }) => amount ?? 0));
-  const allowance = sumAmounts(
-    missing.map(({ row, line }) => amountAt(row, line.levellingRate) ?? 0),
-  );
+  const allowance = sumAmounts(missing.map(({ dearest }) => dearest.amount ?? 0));
   return {
     lines,
-    missingRefs: missing.map(({ row }) => row.ref),
+    missingRefs: missing.map(({ line }) => line.boqRef),
     total,
     allowance,
     levelledTotal: sumAmounts([total, allowance]),
@@ -88,8 +92,8 @@ function byStanding(a: Prices, b: Prices) {
  * a bid that leaves one out is charged its dearest rival's rate for it. Bids come back by rank.
  */
 export function level<Offer extends Bid>(rows: PricedRow[], bids: Offer[]) {
-  const compared = rows.flatMap((row) => compareRates(row, bids));
-  const priced = bids.map((bid) => ({ bid, ...price(bid, compared) })).sort(byStanding);
+  const compared = rows.flatMap((row) => compareRates(row, bids) ?? []);
+  const priced = bids.map((bid, place) => ({ bid, ...price(compared, place) })).sort(byStanding);
   const lowestTotal = priced[0]?.levelledTotal ?? 0;
   return {
     lines: compared.map(({ line }) => line),

@@ -93,6 +93,17 @@ async function packagePresenter(scope: Scope, packages: Package[]) {
   };
 }
 
+export async function levelPackages(scope: Scope, packages: Package[]) {
+  const present = await packagePresenter(scope, packages);
+  const levelled: PackageReply[] = [];
+  for (const found of packages) {
+    levelled.push(present(found));
+    // Levelling many long packages in one go would hold up every other request.
+    await setImmediate();
+  }
+  return levelled;
+}
+
 export async function listPackages(scope: Scope, { limit, cursor }: PageQuery) {
   const after = readCursor(cursor, newQuotationSchema.shape.packageName);
   const packages = await Package.findAll({
@@ -111,14 +122,7 @@ export async function listPackages(scope: Scope, { limit, cursor }: PageQuery) {
     ({ name }) => name,
     (found) => found,
   );
-  const present = await packagePresenter(scope, page.items);
-  const items: PackageReply[] = [];
-  for (const found of page.items) {
-    items.push(present(found));
-    // Levelling many long packages in one go would hold up every other request.
-    await setImmediate();
-  }
-  return { ...page, items };
+  return { ...page, items: await levelPackages(scope, page.items) };
 }
 
 export async function readPackage(scope: Scope, id: string) {

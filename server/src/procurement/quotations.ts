@@ -7,6 +7,7 @@ import { BoqRow, Package, Quotation, QuotationLine } from './models';
 import { isSameName } from './names';
 import { findQuotations, NOT_WITHDRAWN, readPackage } from './packages';
 import type { Scope, WriteScope } from './scope';
+import { keepStanding } from './standings';
 
 interface Offer {
   supplierName: string;
@@ -53,11 +54,8 @@ function describeArrival([first, ...others]: QuotationPlan['quotations']) {
   return `${first.supplierName} ${first.revises ? 'revised its' : 'sent a new'} quotation.`;
 }
 
-/** Gives the package's id. */
-export async function storeQuotations(
-  { db, projectId, transaction }: WriteScope,
-  { held, name, quotations }: QuotationPlan,
-) {
+async function storeAndLevel(scope: WriteScope, { held, name, quotations }: QuotationPlan) {
+  const { db, projectId, transaction } = scope;
   const { id: packageId, version } = held ?? { id: randomUUID(), version: 0 };
   const lastChange = describeArrival(quotations);
   await Package.upsert(
@@ -90,7 +88,14 @@ export async function storeQuotations(
       transaction,
     },
   );
-  return packageId;
+  const levelled = await readPackage(scope, packageId);
+  await keepStanding(scope, levelled);
+  return levelled;
+}
+
+/** Gives the package's id. */
+export async function storeQuotations(scope: WriteScope, plan: QuotationPlan) {
+  return (await storeAndLevel(scope, plan)).id;
 }
 
 /** A stray minus would make its supplier the cheapest. */
@@ -135,8 +140,8 @@ export async function receiveQuotation(
   { packageName, supplierName, lines }: NewQuotation,
 ) {
   const offer = { supplierName, rates: await ratesByRow(scope, lines) };
-  const packageId = await storeQuotations(scope, await planQuotations(scope, packageName, [offer]));
-  const { quotations } = await readPackage(scope, packageId);
+  const plan = await planQuotations(scope, packageName, [offer]);
+  const { quotations } = await storeAndLevel(scope, plan);
   const stored = quotations.find((quotation) => isSameName(quotation.supplierName, supplierName));
   if (!stored) throw notFound();
   return stored;

@@ -1,6 +1,7 @@
 import type { Point, RecordLink } from '@quoin/contract/assistant';
 import { readBudget } from '../../budget/budget';
 import { summariseBills } from '../../procurement/bills';
+import { awaitsDecision, readStandings } from '../../procurement/standings';
 import { paragraph, point, type Answer, type Subject } from '../answer';
 import {
   budgetPoint,
@@ -15,7 +16,6 @@ import {
   reviewPoint,
   undecidedFirst,
 } from '../projectFacts';
-import { awaitsDecision, readStandings } from '../standings';
 import { counted, listed } from '../wording';
 
 const MOST_POINTS = 8;

@@ -7,6 +7,7 @@ import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '../../engineering/library';
 import { Estimate } from '../../estimates/models';
 import { summariseBills } from '../../procurement/bills';
+import { readStandings, type Standing } from '../../procurement/standings';
 import type { Subject } from '../answer';
 import {
   bidPrice,
@@ -19,7 +20,6 @@ import {
   readProject,
   undecidedFirst,
 } from '../projectFacts';
-import { readStandings, type Standing } from '../standings';
 import type { Money } from '../wording';
 import { quoted, type Briefing, type NamedCalculation } from './briefing';
 import { inputLine } from './calculationBriefing';
