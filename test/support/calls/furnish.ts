@@ -27,6 +27,8 @@ const USUAL = {
 
 export type Counts = typeof USUAL;
 
+const SUPPLIERS = ['Ash', 'Birch', 'Chestnut'];
+
 /** Makes an rc-beam fail in a way that more bars mend. */
 export const OVERLOADED = { gk: 24, qk: 16 };
 
@@ -49,7 +51,10 @@ async function repeat<Item>(count: number, make: (index: number) => Promise<Item
 
 export type Furnished = Awaited<ReturnType<typeof furnishProject>>;
 
-/** A project with every kind of record, and ways to add more. Its administrator is no member. */
+/**
+ * A project with every kind of record, and ways to add more. Its administrator is no member. The
+ * project, calculation, estimate and package that it gives each come first in their lists.
+ */
 export async function furnishProject(server: TestServer, counts = usualTimes(0.01)) {
   const book = listOf(counts.costItems, (n): BookRow => [`C${n}`, `Concrete kerb, type ${n}`]);
   const team = await startEstimating(await server.newProject(), book);
@@ -61,10 +66,11 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
   const costCode = (n: number) => `${100 + (n % counts.budgetLines)}`;
 
   const bodies = {
-    project: () => ({ code: unique(), name: 'Mill Lane Depot', currency: 'GBP' }),
+    project: () => ({ code: `X-${unique()}`, name: 'Mill Lane Depot', currency: 'GBP' }),
     calculation: () => ({ title: 'Transfer beam', type: 'rc-beam', inputs: OVERLOADED }),
     revision: (baseVersion: number) => ({ inputs: OVERLOADED, note: 'Checked', baseVersion }),
-    estimate: () => team.request(listOf(counts.estimateLines, (n) => team.line(`C${n}`, '2.5'))),
+    estimate: (length = counts.estimateLines) =>
+      team.request(listOf(length, (n) => team.line(`C${n}`, '2.5'))),
     quotation: (packageName = unique(), supplierName = 'Ash', length = counts.packageLines) => ({
       packageName,
       supplierName,
@@ -109,8 +115,8 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
       return office.rows(`billId=${body.billId}`);
     },
 
-    async package(suppliers = ['Ash', 'Birch'], length = counts.packageLines) {
-      const name = `Kerbs ${unique()}`;
+    async package(suppliers = ['Ash', 'Birch'], length = counts.packageLines, trade = 'Kerbs') {
+      const name = `${trade} ${unique()}`;
       const [{ packageId }] = await repeat(suppliers.length, (n) =>
         approver.post(`${path}/quotations`, bodies.quotation(name, suppliers[n], length)),
       );
@@ -125,13 +131,19 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     },
   };
 
-  // Only the first package grows: ten times as many, each ten times as long, is a hundredfold.
-  const packageLength = (n: number) =>
-    Math.min(counts.packageLines, n ? USUAL.packageLines : Infinity);
+  // Only one of each grows longer: ten times as many, each ten times as long, is a hundredfold.
+  function addEstimate(n: number) {
+    const longest = n === counts.estimates - 1 ? Infinity : USUAL.estimateLines;
+    return approver.post('/estimates', bodies.estimate(Math.min(counts.estimateLines, longest)));
+  }
+  function addPackage(n: number) {
+    if (n === 0) return add.package(SUPPLIERS, counts.packageLines, 'Drainage');
+    return add.package(SUPPLIERS, Math.min(counts.packageLines, USUAL.packageLines));
+  }
   const [calculation] = await repeat(counts.calculations, add.calculation);
-  const [[estimate], [offers], [photo]] = await Promise.all([
-    repeat(counts.estimates, () => approver.post('/estimates', bodies.estimate())),
-    repeat(counts.packages, (n) => add.package(['Ash', 'Birch', 'Chestnut'], packageLength(n))),
+  const [estimates, [offers], [photo]] = await Promise.all([
+    repeat(counts.estimates, addEstimate),
+    repeat(counts.packages, addPackage),
     repeat(counts.photos, () => add.photo(approver)),
     repeat(counts.revisions, (n) =>
       approver.post(`/calculations/${calculation.id}/revisions`, bodies.revision(n + 1)),
@@ -145,6 +157,7 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
   ]);
 
   const project = await approver.get(path);
+  const estimate = estimates.at(-1);
   const records = { project, calculation, estimate, rows, package: offers, photo };
   return { ...team, ...records, server, counts, bodies, add };
 }
