@@ -22,7 +22,10 @@ async function create(values) {
 async function report(revisions, number = 1) {
   const { body, headers } = await editor.send('GET', `${revisions}/${number}/report.pdf`);
   const { text: pages } = await extractText(new Uint8Array(body));
-  return { headers, pages, text: pages.join('\n') };
+  const names = Buffer.from(body)
+    .toString('latin1')
+    .match(/(?<=\/FontName \/\w+\+)\S+/g);
+  return { headers, pages, fonts: names.sort(), text: pages.join('\n') };
 }
 
 /** Lines wrap, and a subscript loses its underscore. */
@@ -87,9 +90,19 @@ test('Greek, Cyrillic, accents and signs print as they were typed', async () => 
   assertPrints((await report(await create({ title, note }))).text, [title, note]);
 });
 
+test('other scripts print as they were typed, and only their reports embed fonts for them', async () => {
+  const words = ['鉄筋コンクリート㎡', '钢筋', '철근', 'خرسانة', 'בטון', 'नींव', 'คาน'];
+  const typed = words.join(' ');
+  const { text, fonts } = await report(await create({ title: typed, note: words.join('\n') }));
+  assertPrints(text, words);
+  assert.doesNotMatch(text, /U\+|Unicode/);
+  assert.equal(fonts.filter((name) => name.includes('arabic')).length, 2, 'regular and bold');
+  assert.deepEqual((await report(await create({}))).fonts, ['Inter-Regular', 'Inter-SemiBold']);
+});
+
 test('a character that the fonts lack is given by its number, with a note that says so', async () => {
-  const { pages } = await report(await create({ title: '梁 B1' }));
-  assertPrints(pages[0], ['[U+6881] B1', 'given by its Unicode number']);
+  const { pages } = await report(await create({ title: '🏗 B1' }));
+  assertPrints(pages[0], ['[U+1F3D7] B1', 'given by its Unicode number']);
 });
 
 test('a title stays text in the file’s name', async () => {

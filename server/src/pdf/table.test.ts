@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { extractText } from 'unpdf';
-import { renderPdf } from './pages';
+import { renderPdf } from './renderPdf';
 import { drawTable } from './table';
 
 async function pagesOf(rows) {
-  const frame = { title: 'Test', header: ['Left', 'Right'], footer: 'Footer' };
+  const project = { code: 'P1', name: 'Dock', currency: 'GBP' };
+  const frame = { title: 'Test', project, header: 'Header', footer: 'Footer' };
   const columns = [{ title: 'Item' }, { title: 'Total', width: 90, align: 'right' }];
   const bytes = await renderPdf(frame, (pages) => drawTable(pages, columns, rows));
   return (await extractText(new Uint8Array(bytes))).text;

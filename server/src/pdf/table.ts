@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Pages } from './pages';
 import { COLOURS, SMALL } from './style';
-import { heightOf, type Align, type Line, type Text } from './typesetter';
+import { heightOf, type Align, type Box, type Line, type Text } from './typesetter';
 
 export interface Column {
   title?: string;
@@ -15,26 +15,24 @@ export interface CellRow {
   /** A background colour. */
   band?: string;
   /** Draws over the row, given the top left of each cell's text. */
-  decorate?: (cells: { x: number; y: number; width: number }[]) => void;
+  decorate?: (doc: PDFKit.PDFDocument, cells: Box[]) => void;
 }
 
 /** A heading spans the table, and stays on the same page as the row after it. */
 export type Row = CellRow | { heading: string };
 
-interface Box {
-  x: number;
-  width: number;
+interface ColumnBox extends Omit<Box, 'y'> {
   align?: Align;
 }
 
 interface SetRow extends Omit<CellRow, 'cells'> {
-  cells: (Box & { lines: Line[] })[];
+  cells: (ColumnBox & { lines: Line[] })[];
   keepWithNext?: boolean;
 }
 
 const PADDING = { x: 4, y: 3 };
 
-function columnBoxes({ left, width }: Pages, columns: Column[]): Box[] {
+function columnBoxes({ left, width }: Pages, columns: Column[]): ColumnBox[] {
   const fixed = columns.reduce((sum, column) => sum + (column.width ?? 0), 0);
   const share = (width - fixed) / columns.filter((column) => !column.width).length;
   let right = left;
@@ -44,14 +42,14 @@ function columnBoxes({ left, width }: Pages, columns: Column[]): Box[] {
   });
 }
 
-function setCells({ typesetter }: Pages, boxes: Box[], cells: Text[]) {
+function setCells({ typesetter }: Pages, boxes: ColumnBox[], cells: Text[]) {
   return boxes.map((box, index) => ({
     ...box,
     lines: typesetter.lines(cells[index] ?? '', box.width),
   }));
 }
 
-function setRow(pages: Pages, boxes: Box[], row: Row): SetRow {
+function setRow(pages: Pages, boxes: ColumnBox[], row: Row): SetRow {
   if ('cells' in row) return { ...row, cells: setCells(pages, boxes, row.cells) };
   const cells = setCells(pages, columnBoxes(pages, [{}]), [
     { text: row.heading, font: 'semibold' },
@@ -77,8 +75,9 @@ function drawRow(pages: Pages, row: SetRow, ruleColour?: string) {
   const height = rowHeight(row);
   const cells = row.cells.map((cell) => ({ ...cell, y: pages.y + PADDING.y }));
   if (row.band) pages.band(height, row.band);
-  for (const cell of cells) pages.typesetter.draw(cell.lines, cell, cell.align);
-  row.decorate?.(cells);
+  for (const cell of cells) pages.place(cell.lines, cell, cell.align);
+  const { decorate } = row;
+  if (decorate) pages.paint((doc) => decorate(doc, cells));
   pages.space(height);
   pages.rule(ruleColour);
 }

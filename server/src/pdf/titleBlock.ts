@@ -1,13 +1,15 @@
+import type { Project } from '@quoin/contract/projects';
 import type { Pages } from './pages';
 import { COLOURS } from './style';
 import { drawTable } from './table';
+import type { Text } from './typesetter';
 
 interface TitleBlock {
   /** What sort of document it is, above the title. */
   kind: string;
   title: string;
   subtitle?: string;
-  facts: Record<string, string>;
+  facts: Record<string, Text>;
 }
 
 const TIME = new Intl.DateTimeFormat('en-GB', {
@@ -17,6 +19,8 @@ const TIME = new Intl.DateTimeFormat('en-GB', {
 });
 
 export const writeTime = (time: string) => `${TIME.format(new Date(time))} UTC`;
+
+export const projectTitle = ({ code, name }: Project) => [code, ' · ', name];
 
 export function drawTitleBlock(pages: Pages, { kind, title, subtitle, facts }: TitleBlock) {
   pages.paragraph({ text: kind, font: 'semibold', colour: COLOURS.accent });

@@ -1,6 +1,10 @@
-import { drawable, type FontName } from './fonts';
+import { leftToRight } from './direction';
+import { FONTS, type FontName } from './fonts';
+import { canJoin, lettersOf, runsOf, type Run } from './runs';
+import type { HanFamily } from './scriptFonts';
 import { COLOURS, SIZES } from './style';
 
+/** Each span finds its own direction, so give what a person typed a span to itself. */
 export interface Span {
   text: string;
   font?: FontName;
@@ -9,123 +13,189 @@ export interface Span {
   subscript?: boolean;
 }
 
-/** A line feed starts a new line. */
+/** Spans follow each other from left to right. A line feed starts a new line. */
 export type Text = string | Span | (string | Span)[];
 
 export type Align = 'left' | 'right';
 
+/** One object is shared by all the pieces of a span. */
 interface Style {
-  font: FontName;
   size: number;
   colour: string;
   /** How far below the line it sits. */
   drop: number;
+  isRightToLeft: boolean;
 }
 
 interface Piece {
-  text: string;
+  run: Run;
   style: Style;
   width: number;
+  /** Cut from a word, so its shape and width may change beside its neighbours. */
+  isLetter?: boolean;
 }
 
 export interface Line {
+  /** From left to right. */
   pieces: Piece[];
   width: number;
   height: number;
+  /** In place of its column's. */
+  align?: Align;
+}
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
 }
 
 const LEADING = 1.4;
 const SUBSCRIPT_SCALE = 0.74;
 
-/** A line may end after a space or a line feed, or after a formula's multiplication dot. */
-const BREAK = /(?<=[ \n·])/;
-const ENDS_WORD = /[ \n·]$/;
-const LETTERS = /\[U\+\w+\]|\P{M}\p{M}*|\p{M}+/gu;
-
 const widthOf = (pieces: Piece[]) => pieces.reduce((sum, { width }) => sum + width, 0);
+
+const spansOf = (content: Text) =>
+  [content].flat().map((part): Span => (typeof part === 'string' ? { text: part } : part));
+
+function groupNeighbours(pieces: Piece[], belong: (first: Piece, second: Piece) => boolean) {
+  const groups: [Piece, ...Piece[]][] = [];
+  for (const piece of pieces) {
+    const group = groups.at(-1);
+    if (group && belong(group[0], piece)) group.push(piece);
+    else groups.push([piece]);
+  }
+  return groups;
+}
 
 /** Breaks text of mixed styles into lines, and draws them. PDFKit's own wrapping takes one style. */
 export class Typesetter {
   /** Whether any character so far has had to be given by its number. */
   substituted = false;
 
-  constructor(private readonly doc: PDFKit.PDFDocument) {}
+  constructor(
+    private readonly doc: PDFKit.PDFDocument,
+    private readonly hanFamily: HanFamily,
+  ) {}
 
-  private measure(text: string, style: Style): Piece {
-    const width = this.doc.font(style.font, style.size).widthOfString(text.replace('\n', ''));
-    return { text, style, width };
+  private select({ font }: Run, { size }: Style) {
+    // PDFKit takes a parsed font, which its separately published types do not know.
+    return this.doc.font(font as unknown as PDFKit.Mixins.PDFFontSource, size);
+  }
+
+  private measure(run: Run, style: Style): Piece {
+    return { run, style, width: this.select(run, style).widthOfString(run.text.replace('\n', '')) };
   }
 
   /** Each word is the pieces that stay together, such as a symbol and its subscript. */
-  private words(content: Text) {
+  private words(spans: Span[]) {
     const words: Piece[][] = [[]];
-    for (const part of [content].flat()) {
-      const span: Span = typeof part === 'string' ? { text: part } : part;
-      const { size = SIZES.body, colour = COLOURS.ink } = span;
-      const { text, font, substituted } = drawable(span.text, span.font ?? 'regular');
-      this.substituted ||= substituted;
-      const style = span.subscript
-        ? { font, colour, size: size * SUBSCRIPT_SCALE, drop: size * 0.18 }
-        : { font, colour, size, drop: 0 };
-      for (const fragment of text.split(BREAK).filter(Boolean)) {
-        words.at(-1)!.push(this.measure(fragment, style));
-        if (ENDS_WORD.test(fragment)) words.push([]);
+    for (const {
+      text,
+      font = 'regular',
+      size = SIZES.body,
+      colour = COLOURS.ink,
+      subscript,
+    } of spans) {
+      const runs = runsOf(text, font, this.hanFamily);
+      const isRightToLeft = runs.every(({ level }) => level > 0);
+      const style = subscript
+        ? { colour, isRightToLeft, size: size * SUBSCRIPT_SCALE, drop: size * 0.18 }
+        : { colour, isRightToLeft, size, drop: 0 };
+      for (const run of runs) {
+        if (run.isSubstitute) this.substituted = true;
+        words.at(-1)!.push(this.measure(run, style));
+        if (run.endsWord) words.push([]);
       }
     }
-    return words;
+    return words.filter((pieces) => pieces.length > 0);
   }
 
   private letters(word: Piece[]) {
-    return word.flatMap(({ text, style }) =>
-      (text.match(LETTERS) ?? []).map((letter) => [this.measure(letter, style)]),
+    return word.flatMap(({ run, style }) =>
+      lettersOf(run).map((text) => [{ ...this.measure({ ...run, text }, style), isLetter: true }]),
     );
+  }
+
+  /** Each line's pieces, in the order in which they are read. */
+  private wrap(spans: Span[], width: number) {
+    const words = this.words(spans).flatMap((word) =>
+      widthOf(word) > width ? this.letters(word) : [word],
+    );
+    const lines: Piece[][] = [];
+    for (const word of words) {
+      const line = lines.at(-1);
+      const isOpen = line && !line.at(-1)!.run.text.endsWith('\n');
+      if (isOpen && widthOf(line) + widthOf(word) <= width) line.push(...word);
+      else lines.push([...word]);
+    }
+    return lines;
+  }
+
+  private join(group: [Piece, ...Piece[]]): Piece {
+    const { style } = group[0];
+    const text = group.map(({ run }) => run.text.replace('\n', '')).join('');
+    const run = { ...group[0].run, text };
+    return group.some(({ isLetter }) => isLetter)
+      ? this.measure(run, style)
+      : { run, style, width: widthOf(group) };
+  }
+
+  private arrange(inReadingOrder: Piece[], align?: Align): Line {
+    const pieces = groupNeighbours(inReadingOrder, (a, b) => a.style === b.style).flatMap(
+      (span) => {
+        const groups = groupNeighbours(span, (a, b) => canJoin(a.run, b.run));
+        return leftToRight(groups.map(([{ run }]) => run.level)).map((at) =>
+          this.join(groups[at]!),
+        );
+      },
+    );
+    const height = LEADING * Math.max(...pieces.map(({ style }) => style.size));
+    return { pieces, width: widthOf(pieces), height, align };
   }
 
   /** Nothing is cut: a word wider than `width` continues on the next line. */
   lines(content: Text, width: number): Line[] {
-    const words = this.words(content).flatMap((word) =>
-      widthOf(word) > width ? this.letters(word) : [word],
-    );
-    const lines: Piece[][] = [];
-    for (const word of words.filter((pieces) => pieces.length > 0)) {
-      const line = lines.at(-1);
-      const isOpen = line && !line.at(-1)!.text.endsWith('\n');
-      if (isOpen && widthOf(line) + widthOf(word) <= width) line.push(...word);
-      else lines.push([...word]);
-    }
-    return lines.map((pieces) => ({
-      pieces,
-      width: widthOf(pieces),
-      height: LEADING * Math.max(...pieces.map(({ style }) => style.size)),
+    const lines = this.wrap(spansOf(content), width);
+    return lines.map((line, index) => {
+      const { style } = line[0]!;
+      const runsOn = [index - 1, index + 1].some((at) => lines[at]?.[0]!.style === style);
+      return this.arrange(line, style.isRightToLeft && runsOn ? 'right' : undefined);
+    });
+  }
+
+  /** One line in one style, which ends in an ellipsis if the text is longer. */
+  shortened(content: Text, look: Omit<Span, 'text'>, width: number): Line[] {
+    const spans = spansOf(content).map(({ text }) => ({
+      ...look,
+      text: text.replace(/\s+/g, ' '),
     }));
+    const [first, ...rest] = this.wrap(spans, width - (look.size ?? SIZES.body));
+    if (!first) return [];
+    if (rest.length > 0) {
+      const { run, style } = first.pop()!;
+      first.push(this.measure({ ...run, text: run.text.trimEnd() }, style));
+      // At the span's outermost level, the ellipsis falls where reading stops.
+      const levels = first.filter((piece) => piece.style === style).map((piece) => piece.run.level);
+      const font = FONTS[look.font ?? 'regular'];
+      first.push(
+        this.measure({ text: '…', font, level: Math.min(...levels), endsWord: true }, style),
+      );
+    }
+    return [this.arrange(first)];
   }
 
-  /** One line, which ends in an ellipsis if the text is longer. */
-  shortened(span: Span, width: number): Line[] {
-    const whole = { ...span, text: span.text.replace(/\s+/g, ' ') };
-    const [first, ...rest] = this.lines(whole, width - (span.size ?? SIZES.body));
-    const kept = first?.pieces.map(({ text }) => text).join('') ?? '';
-    return this.lines({ ...span, text: rest.length > 0 ? `${kept.trimEnd()}…` : kept }, Infinity);
-  }
-
-  draw(lines: Line[], box: { x: number; y: number; width: number }, align: Align = 'left') {
+  draw(lines: Line[], box: Box, align: Align = 'left') {
     let top = box.y;
-    for (const { pieces, width, height } of lines) {
-      let x = align === 'right' ? box.x + box.width - width : box.x;
-      const run: Piece[] = [];
-      for (const [index, piece] of pieces.entries()) {
-        run.push(piece);
-        if (pieces[index + 1]?.style === piece.style) continue;
-        const { font, size, colour, drop } = piece.style;
-        const text = run.map((each) => each.text.replace('\n', '')).join('');
-        this.doc.font(font, size).fillColor(colour);
-        this.doc.text(text, x, top + 0.75 * height + drop, {
-          lineBreak: false,
-          baseline: 'alphabetic',
-        });
-        x += widthOf(run.splice(0));
+    for (const line of lines) {
+      let x = (line.align ?? align) === 'right' ? box.x + box.width - line.width : box.x;
+      for (const { run, style, width } of line.pieces) {
+        const y = top + 0.75 * line.height + style.drop;
+        this.select(run, style).fillColor(style.colour);
+        this.doc.text(run.text, x, y, { lineBreak: false, baseline: 'alphabetic' });
+        x += width;
       }
-      top += height;
+      top += line.height;
     }
   }
 }

@@ -3,7 +3,7 @@ import type { CalcCheck, CalcRevision } from '@quoin/contract/calculations';
 import type { Project } from '@quoin/contract/projects';
 import type { Pages } from '../../pdf/pages';
 import { SIZES, small } from '../../pdf/style';
-import { drawTitleBlock, writeTime } from '../../pdf/titleBlock';
+import { drawTitleBlock, projectTitle, writeTime } from '../../pdf/titleBlock';
 import { verdictStyle } from './spans';
 
 const ROOM_TO_SIGN = '\n\n';
@@ -15,7 +15,7 @@ export function drawTitle(pages: Pages, title: string, project: Project, revisio
     title,
     subtitle: `${scope.name} · ${scope.standard}`,
     facts: {
-      Project: `${project.code} · ${project.name}`,
+      Project: projectTitle(project),
       Revision: String(number),
       Author: authorName,
       Date: writeTime(createdAt),
@@ -42,9 +42,9 @@ export function drawVerdict(pages: Pages, checks: CalcCheck[]) {
     { text: word, font: 'semibold', size: SIZES.heading, colour },
     width,
   );
-  typesetter.draw(verdict, { x: left + 18, y: y + 11.5, width });
+  pages.place(verdict, { x: left + 18, y: y + 11.5, width });
   const summary = typesetter.lines([{ text: `${count}\n`, font: 'semibold' }, governs], width);
-  typesetter.draw(summary, { x: left + 74, y: y + 7, width });
+  pages.place(summary, { x: left + 74, y: y + 7, width });
   pages.space(VERDICT_HEIGHT);
 }
 

@@ -1,7 +1,7 @@
 import { DISCLAIMER } from '@quoin/contract/calculations';
 import type { Role } from '@quoin/contract/projects';
 import type { FileReply } from '../../http/fileReply';
-import { renderPdf } from '../../pdf/pages';
+import { renderPdf } from '../../pdf/renderPdf';
 import { readProject } from '../../projects/projects';
 import { findCalculation } from '../calculations';
 import { readRevision } from '../revisions';
@@ -23,7 +23,8 @@ export async function revisionReport(
   const bytes = await renderPdf(
     {
       title: `${title}, revision ${number}`,
-      header: [`${project.code} · ${project.name}`, `Revision ${number} · ${title}`],
+      project,
+      header: [`Revision ${number} · `, title],
       footer: DISCLAIMER,
       notice:
         number < currentRevision

@@ -82,7 +82,7 @@ export function drawWorking(pages: Pages, revision: CalcRevision) {
   );
 }
 
-function checkRow({ doc }: Pages, check: CalcCheck): Row {
+function checkRow(check: CalcCheck): Row {
   const { word, colour, band } = verdictStyle(check.pass);
   const working = intermediateForms(check)
     .map((form) => `${form}\n`)
@@ -95,7 +95,7 @@ function checkRow({ doc }: Pages, check: CalcCheck): Row {
       { text: word, font: 'semibold', colour },
     ],
     band: check.pass ? undefined : band,
-    decorate(cells) {
+    decorate(doc, cells) {
       const { x, y, width } = cells[2]!;
       doc.rect(x, y + 16, width, 3).fill(COLOURS.rule);
       doc.rect(x, y + 16, width * Math.min(1, check.utilisation), 3).fill(colour);
@@ -118,6 +118,6 @@ export function drawChecks(pages: Pages, checks: CalcCheck[]) {
       { title: 'Utilisation', width: 66, align: 'right' },
       { title: 'Result', width: 42, align: 'right' },
     ],
-    governingFirst(checks).map((check) => checkRow(pages, check)),
+    governingFirst(checks).map(checkRow),
   );
 }

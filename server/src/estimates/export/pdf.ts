@@ -4,16 +4,18 @@ import { numberLocale } from '@quoin/contract/numberLocale';
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
 import { writeCalendarDate } from '../../calendarDate';
-import { renderPdf, type Pages } from '../../pdf/pages';
+import type { Pages } from '../../pdf/pages';
+import { renderPdf } from '../../pdf/renderPdf';
 import { COLOURS, SIZES, SMALL, small } from '../../pdf/style';
 import { drawLongTable, drawTable } from '../../pdf/table';
-import { drawTitleBlock, writeTime } from '../../pdf/titleBlock';
+import { drawTitleBlock, projectTitle, writeTime } from '../../pdf/titleBlock';
 import type { Span } from '../../pdf/typesetter';
 
 const DIGIT_WIDTH = 0.6 * SIZES.body;
 const CELL_MARGIN = 10;
 /** Anything longer would leave the descriptions no room. */
 const LONGEST_FIGURE = 21;
+const UNIT_WIDTH = { least: 40, most: 56 };
 
 const LOCALE = numberLocale('en-GB');
 
@@ -28,6 +30,12 @@ function figureColumn(title: string, figures: string[], leastWidth: number) {
   return { title, width, align: 'right' } as const;
 }
 
+function unitColumn({ typesetter }: Pages, units: string[]) {
+  const lines = [...new Set(units)].flatMap((unit) => typesetter.lines(unit, Infinity));
+  const widest = Math.max(UNIT_WIDTH.least, ...lines.map(({ width }) => width + CELL_MARGIN));
+  return { title: 'Unit', width: Math.min(widest, UNIT_WIDTH.most) };
+}
+
 function drawSummary(pages: Pages, { subtotal, markups, total }: Estimate, currency: string) {
   const strong = { font: 'semibold', size: SIZES.heading } as const;
   pages.heading('Summary');
@@ -37,7 +45,7 @@ function drawSummary(pages: Pages, { subtotal, markups, total }: Estimate, curre
     [
       { cells: ['Subtotal', figure(grouped(subtotal))] },
       ...markups.map(({ label, percent, amount }) => ({
-        cells: [`${label} (${percent}%)`, figure(grouped(amount))],
+        cells: [[label, ` (${percent}%)`], figure(grouped(amount))],
       })),
       {
         cells: [
@@ -62,7 +70,7 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
     rate: grouped(padRate(line.rate, currency)),
     amount: grouped(line.lineTotal),
   }));
-  const all = (field: 'quantity' | 'rate' | 'amount') => rows.map((row) => row[field]);
+  const all = (field: 'quantity' | 'unit' | 'rate' | 'amount') => rows.map((row) => row[field]);
 
   pages.heading('Lines');
   return drawLongTable(
@@ -71,7 +79,7 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
       figureColumn('No.', [String(lines.length)], 24),
       { title: 'Item' },
       figureColumn('Quantity', all('quantity'), 48),
-      { title: 'Unit', width: 40 },
+      unitColumn(pages, all('unit')),
       figureColumn(`Rate (${currency})`, all('rate'), 62),
       figureColumn(`Amount (${currency})`, [...all('amount'), grouped(subtotal)], 72),
     ],
@@ -82,7 +90,7 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
           [
             `${row.description}\n`,
             { ...figure(row.code), ...SMALL },
-            small(row.note ? ` · ${row.note}` : ''),
+            ...(row.note ? [small(' · '), small(row.note)] : []),
           ],
           figure(row.quantity),
           row.unit,
@@ -100,11 +108,11 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
 
 export function writePdf(estimate: Estimate, project: Project) {
   const { name, serverVersion, updatedAt, updatedByName } = estimate;
-  const projectTitle = `${project.code} · ${project.name}`;
   return renderPdf(
     {
       title: `${name}, version ${serverVersion}`,
-      header: [projectTitle, `Version ${serverVersion} · ${name}`],
+      project,
+      header: [`Version ${serverVersion} · `, name],
       footer: `Amounts are in ${project.currency}. Each rate is as at the date below it.`,
     },
     async (pages) => {
@@ -112,7 +120,7 @@ export function writePdf(estimate: Estimate, project: Project) {
         kind: 'Cost estimate',
         title: name,
         facts: {
-          Project: projectTitle,
+          Project: projectTitle(project),
           Version: String(serverVersion),
           'Saved by': updatedByName,
           Date: writeTime(updatedAt),

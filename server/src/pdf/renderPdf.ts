@@ -1,0 +1,80 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import type { Project } from '@quoin/contract/projects';
+import PDFDocument from 'pdfkit';
+import { Pages } from './pages';
+import { SUBSTITUTION_NOTE } from './runs';
+import { hanFamilyOf } from './scriptFonts';
+import { COLOURS, SIZES, SMALL } from './style';
+import { projectTitle } from './titleBlock';
+import { Typesetter, type Align, type Span, type Text } from './typesetter';
+
+/** What every page carries. */
+interface Frame {
+  /** The document's title, as a PDF reader shows it. */
+  title: string;
+  /** Named at the top left. */
+  project: Project;
+  /** At the top right, shortened to one line. */
+  header: Text;
+  /** At the bottom, beside the page number. */
+  footer: string;
+  /** A warning in a band under the header. */
+  notice?: string;
+}
+
+const NOTICE_HEIGHT = 22;
+
+type Label = Omit<Span, 'text'> & { text: Text };
+
+function drawFrame(pages: Pages, { project, header, footer, notice }: Frame, pageNumber: string) {
+  const { left, width, typesetter } = pages;
+
+  function write({ text, ...look }: Label, y: number, share: number, align?: Align, x = left) {
+    const lines = typesetter.shortened(text, { ...SMALL, ...look }, share * width);
+    pages.place(lines, { x, y, width }, align);
+  }
+
+  write({ text: projectTitle(project) }, 36, 0.44);
+  write({ text: header }, 36, 0.54, 'right');
+  pages.rule(COLOURS.accent, 51);
+
+  if (notice) {
+    pages.band(NOTICE_HEIGHT, COLOURS.warningBand, 57);
+    const warning = { font: 'semibold', size: SIZES.body, colour: COLOURS.warning } as const;
+    write({ text: notice, ...warning }, 61.5, 0.97, 'left', left + 8);
+  }
+
+  const foot = pages.bottom + 12;
+  pages.rule(COLOURS.rule, foot);
+  write({ text: footer, font: 'semibold', colour: COLOURS.ink }, foot + 5, 0.8);
+  write({ text: pageNumber }, foot + 5, 0.2, 'right');
+  if (typesetter.substituted) write({ text: SUBSTITUTION_NOTE }, foot + 16, 1);
+}
+
+/** Makes a PDF of what `write` puts on the pages, and frames and numbers each of them. */
+export async function renderPdf(
+  frame: Frame,
+  write: (pages: Pages) => void | Promise<void>,
+): Promise<Buffer> {
+  const doc = new PDFDocument({
+    size: 'A4',
+    margin: 0,
+    autoFirstPage: false,
+    lang: 'en-GB',
+    displayTitle: true,
+    info: { Title: frame.title, Creator: 'Quoin' },
+  });
+  const typesetter = new Typesetter(doc, hanFamilyOf(frame.project.currency));
+  const pages = new Pages(typesetter, frame.notice ? NOTICE_HEIGHT : 0);
+  await write(pages);
+  pages.revisit((number, count) => drawFrame(pages, frame, `Page ${number} of ${count}`));
+
+  for (const sheet of pages.sheets) {
+    doc.addPage();
+    for (const stroke of sheet.splice(0)) stroke(doc);
+    await setImmediate();
+  }
+  doc.end();
+  return buffer(doc);
+}
