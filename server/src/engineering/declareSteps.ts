@@ -6,7 +6,7 @@
  * The first case whose condition holds is used. A step with no such case is left out.
  */
 
-export interface CaseDeclaration {
+interface CaseDeclaration {
   formula: string;
   condition?: string;
   remark?: string;

@@ -1,6 +1,7 @@
 import { hasRole, roleRefusal } from '@quoin/contract/projects';
 import { forbidden } from '../http/errors';
 import { getProject } from '../projects/routes';
+import { numberWriter } from './numbers';
 import { OFFICE, type Visit } from './visit';
 
 // These decide who is shown a page. What a form may store is decided again by the route it calls.
@@ -24,7 +25,8 @@ export function administrators(visit: Visit) {
 export async function members(visit: Visit) {
   const project = await visit.call(getProject, visit.params.projectId);
   const mayChange = hasRole(project.myRole, 'approver');
-  return { ...visit, project, mayChange, home: projectAddress(project.id) };
+  const write = numberWriter(visit.locale, project.currency);
+  return { ...visit, project, mayChange, write, home: projectAddress(project.id) };
 }
 
 export type ProjectVisit = Awaited<ReturnType<typeof members>>;

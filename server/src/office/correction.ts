@@ -2,7 +2,6 @@ import type { Model, ModelStatic } from 'sequelize';
 import { notFound, parse } from '../http/errors';
 import { idParams, type Route } from '../http/route';
 import { approvers, PROJECT, type ProjectVisit } from './audiences';
-import { numberWriter } from './numbers';
 import { page } from './page';
 import { queryString } from './paging';
 
@@ -22,7 +21,7 @@ interface Correction<Record extends Model> {
   path: string;
   model: ModelStatic<Record>;
   route: Route;
-  words(record: Record, write: ReturnType<typeof numberWriter>): Wording;
+  words(record: Record, write: ProjectVisit['write']): Wording;
 }
 
 /** A page that asks before it reopens, withdraws, closes or voids a record. */
@@ -32,10 +31,10 @@ export function correction<Record extends Model & { projectId: string }>({
   route,
   words,
 }: Correction<Record>) {
-  async function load({ params, project, locale, home, query }: ProjectVisit) {
+  async function load({ params, project, write, home, query }: ProjectVisit) {
     const record = await model.findByPk(parse(idParams, params, notFound).id);
     if (record?.projectId !== project.id) throw notFound();
-    const confirm = words(record, numberWriter(locale, project.currency));
+    const confirm = words(record, write);
     // The query is the list's own, so that the way back keeps its filters and its page.
     return { confirm, back: `${home}/${confirm.from}${queryString(query)}` };
   }

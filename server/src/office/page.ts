@@ -10,7 +10,6 @@ import { isFormToken } from './crossSite';
 import { readForm } from './formBodies';
 import { textsOf, type Texts } from './forms';
 import { unsealForm } from './heldForms';
-import { numberWriter } from './numbers';
 import { pageLinks, queryString } from './paging';
 import type { Visit } from './visit';
 
@@ -31,8 +30,6 @@ type Answer = Outcome | ShownAgain;
 interface Content {
   /** What the fields hold. Left out, they hold what was typed. */
   values?: Texts;
-  /** The project's, unless it is given. */
-  currency?: string;
   [name: string]: unknown;
 }
 
@@ -71,7 +68,7 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
 
   async function show(visit: Admitted, { typed, refusal }: ShownAgain = {}) {
     const { user, isAdmin, project, home, mayChange, query }: Partial<ProjectVisit> = visit;
-    const { session, formToken, locale, response } = visit;
+    const { session, formToken, write, response } = visit;
     const content = await load(visit, typed, refusal?.details.fields);
     const { notice } = session;
     await session.update({ notice: null });
@@ -79,7 +76,6 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
     const frame = { user, isAdmin, project, home, mayChange, query, notice };
     const guard = { token: formToken, key: typed?.key || randomUUID(), isUnsaved: Boolean(typed) };
     const form = { guard, values: typed, error: refusal?.body };
-    const write = numberWriter(locale, content.currency ?? project?.currency);
     const data = { ...frame, ...form, write, pageLinks, queryString, ...content };
     sendPage(response, `office/${view}`, data, refusal?.status);
   }

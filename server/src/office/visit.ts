@@ -5,7 +5,7 @@ import type { Route, RouteRequest } from '../http/route';
 import type { Services } from '../services';
 import { textsOf, type Texts } from './forms';
 import type { OfficeSession } from './models';
-import { localeOf } from './numbers';
+import { localeOf, numberWriter } from './numbers';
 
 export const OFFICE = '/office';
 
@@ -17,6 +17,7 @@ export function startVisit(
   { session, formToken }: { session: OfficeSession; formToken: string },
 ) {
   const { user } = session;
+  const locale = localeOf(request.acceptsLanguages());
 
   /** `id` is the route's `:id`. The key in a posted form makes sending it twice store it once. */
   function call<Reply>(route: Route<Reply>, id?: string, sent: RouteRequest = {}) {
@@ -42,7 +43,9 @@ export function startVisit(
     formToken,
     user,
     isAdmin: isAdministrator(services.settings, user),
-    locale: localeOf(request.acceptsLanguages()),
+    locale,
+    /** An audience that has a currency replaces it with one that writes money in that. */
+    write: numberWriter(locale),
     address: (request.baseUrl + request.path).replace(/\/$/, ''),
     query: textsOf(request.query),
     call,

@@ -3,14 +3,14 @@ import type { Pages } from './pages';
 import { COLOURS, SMALL } from './style';
 import { heightOf, type Align, type Box, type Line, type Text } from './typesetter';
 
-export interface Column {
+interface Column {
   title?: string;
   /** In points. Columns without one share what is left. */
   width?: number;
   align?: Align;
 }
 
-export interface CellRow {
+interface CellRow {
   cells: Text[];
   /** A background colour. */
   band?: string;

@@ -5,8 +5,9 @@ import { renderPdf } from '../../pdf/renderPdf';
 import { readProject } from '../../projects/projects';
 import { findCalculation } from '../calculations';
 import { readRevision } from '../revisions';
-import { drawScope, drawTitle, drawVerdict } from './frontMatter';
+import { drawScope, drawTitle } from './frontMatter';
 import { drawChecks, drawInputs, drawWorking } from './tables';
+import { drawVerdict } from './verdict';
 
 export async function revisionReport(
   membership: { id: string; role: Role },

@@ -6,7 +6,8 @@ import type { CalcCheck, CalcInput, CalcRevision, Derivation } from '@quoin/cont
 import type { Pages } from '../../pdf/pages';
 import { COLOURS, small, SMALL } from '../../pdf/style';
 import { drawTable, type Row } from '../../pdf/table';
-import { notation, signed, verdictStyle } from './spans';
+import { notation, signed } from './notation';
+import { verdictStyle } from './verdict';
 
 const DESCRIPTION_WIDTH = 160;
 const USUAL_CHECK_HEIGHT = 36;

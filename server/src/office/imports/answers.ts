@@ -17,7 +17,7 @@ export interface Answers {
   suppliers?: Supplier[];
 }
 
-export const NO_ANSWERS: Answers = { options: {}, columns: {} };
+const NO_ANSWERS: Answers = { options: {}, columns: {} };
 
 const OPTIONS = ['name', 'packageName', 'supplierName', 'bill', 'sheet', 'decimal', 'dateOrder'];
 

@@ -11,7 +11,6 @@ import { approvers, members, PROJECT } from '../audiences';
 import { billChoices } from '../choices';
 import { correction } from '../correction';
 import { importPages } from '../imports/importPages';
-import { numberWriter } from '../numbers';
 import { page } from '../page';
 import { filtersOf } from '../paging';
 
@@ -36,8 +35,7 @@ export const importBill = importPages({
   fields: [...WORK_FIELDS, 'rate', 'amount'],
   target: ({ project }) => project.id,
   load: async (visit) => ({ bills: await billChoices(visit) }),
-  outcome({ home, locale, project }, { name, imported, total }) {
-    const { count, money } = numberWriter(locale, project.currency);
+  outcome({ home, write: { count, money } }, { name, imported, total }) {
     const notice = `${name} is imported: ${count(imported, 'row')}, ${money(total)}.`;
     return { to: `${home}/bills`, notice };
   },

@@ -6,7 +6,6 @@ import { approvers, members, PROJECT, type ProjectVisit } from '../audiences';
 import { changeBudgetLines, removeBudgetLine } from '../budgetChanges';
 import { markOf, type mergeBudget } from '../budgetMerge';
 import { blameRows, readNumbers, type Texts } from '../forms';
-import { numberWriter } from '../numbers';
 import { page } from '../page';
 
 const SPARE_ROWS = 5;
@@ -39,10 +38,9 @@ async function storedValues({ call, project, locale }: ProjectVisit) {
 }
 
 /** Says at each clashing row what the other person saved, and marks that as now seen. */
-function showClashes({ locale, project }: ProjectVisit, typed: Texts, rows: number[]) {
+function showClashes({ write: { money } }: ProjectVisit, typed: Texts, rows: number[]) {
   return (error: unknown): never => {
     if (!(error instanceof ApiError && error.details.clashes)) throw error;
-    const { money } = numberWriter(locale, project.currency);
     const clashes = error.details.clashes as ReturnType<typeof mergeBudget>['clashes'];
     error.details.fields = {};
     for (const { index, theirs } of clashes) {
@@ -90,13 +88,13 @@ export const removeLine = page({
   path: `${PROJECT}/budget/remove`,
   audience: approvers,
   view: 'confirm',
-  async load({ call, project, query, home, locale }) {
+  async load({ call, project, query, home, write }) {
     const { lines } = await call(getBudget, project.id);
     const line = lines.find(
       ({ costCode, isBudgeted }) => isBudgeted && costCode === query.costCode,
     );
     if (!line) throw notFound('The budget has no such line.');
-    const amount = numberWriter(locale, project.currency).money(line.budget);
+    const amount = write.money(line.budget);
     const confirm = {
       question: `Remove budget line ${line.costCode}?`,
       consequence: `Its ${amount} leaves the budget. Orders and expenses under this cost code stay, and show as having no budget.`,

@@ -17,11 +17,12 @@ import { OFFICE, type Visit } from '../visit';
 
 async function inBook(visit: Visit) {
   const book = await visit.call(getCostBook, visit.params.bookId);
-  return { ...visit, book, bookAddress: `${OFFICE}/cost-books/${book.id}` };
+  const write = numberWriter(visit.locale, book.currency);
+  return { ...visit, book, write, bookAddress: `${OFFICE}/cost-books/${book.id}` };
 }
 
 function aboutBook({ book, bookAddress }: Awaited<ReturnType<typeof inBook>>) {
-  return { book, bookAddress, currency: book.currency };
+  return { book, bookAddress };
 }
 
 export const costBooks = page({
@@ -70,8 +71,7 @@ export const importRates = importPages({
   fields: ['code', 'description', 'unit', 'category', 'rate', 'rateDate'],
   target: ({ book }) => book.id,
   load: aboutBook,
-  outcome({ bookAddress, locale }, { imported, added, updated }) {
-    const { count, decimal } = numberWriter(locale);
+  outcome({ bookAddress, write: { count, decimal } }, { imported, added, updated }) {
     const notice = `${count(imported, 'item')} imported: ${decimal(added)} new, ${decimal(updated)} changed.`;
     return { to: bookAddress, notice };
   },

@@ -14,9 +14,9 @@ import { approvers, members, PROJECT } from '../audiences';
 import { billChoices, costCodeChoices, openPackageChoices } from '../choices';
 import { correction } from '../correction';
 import { importPages } from '../imports/importPages';
-import { numberWriter } from '../numbers';
+import { orderIssued } from '../orderIssued';
 import { page } from '../page';
-import { orderIssued, readProjectPackage } from '../procurement';
+import { readProjectPackage } from '../projectPackage';
 
 const LINES_A_PAGE = 100;
 
@@ -65,9 +65,9 @@ export const importQuotations = importPages({
     packages: await openPackageChoices(visit),
     newBill: NEW_BILL,
   }),
-  outcome: ({ home, locale }, { packageId, suppliers }) => ({
+  outcome: ({ home, write }, { packageId, suppliers }) => ({
     to: `${home}/quotations/packages/${packageId}`,
-    notice: `${numberWriter(locale).count(suppliers.length, 'quotation')} imported.`,
+    notice: `${write.count(suppliers.length, 'quotation')} imported.`,
   }),
 });
 

@@ -12,9 +12,8 @@ import { approvers, members, PROJECT } from '../audiences';
 import { costCodeChoices } from '../choices';
 import { correction } from '../correction';
 import { readNumbers } from '../forms';
-import { numberWriter } from '../numbers';
+import { orderIssued } from '../orderIssued';
 import { page } from '../page';
-import { orderIssued } from '../procurement';
 
 export const orders = page({
   path: `${PROJECT}/orders`,
@@ -84,14 +83,13 @@ export const newExpense = page({
       values: typed ?? { purchaseOrderId: order?.id, costCode: order?.costCode },
     };
   },
-  async submit({ call, listAll, project, home, locale }, typed) {
+  async submit({ call, listAll, project, home, locale, write }, typed) {
     const purchaseOrderId = typed.purchaseOrderId || null;
     const all = purchaseOrderId ? await listAll(getOrders, project.id) : [];
     const costCode = typed.costCode || all.find(({ id }) => id === purchaseOrderId)?.costCode;
     const body = { ...typed, ...readNumbers(typed, ['amount'], locale), purchaseOrderId, costCode };
     const { amount } = await call(postExpense, project.id, { body });
-    const sum = numberWriter(locale, project.currency).money(amount);
-    return { to: `${home}/expenses`, notice: `An expense of ${sum} is entered.` };
+    return { to: `${home}/expenses`, notice: `An expense of ${write.money(amount)} is entered.` };
   },
 });
 

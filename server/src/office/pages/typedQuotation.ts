@@ -6,9 +6,8 @@ import { postQuotation } from '../../procurement/packageRoutes';
 import { approvers, PROJECT, type ProjectVisit } from '../audiences';
 import { billChoices, openPackageChoices } from '../choices';
 import { blameRows, readNumbers, type Texts } from '../forms';
-import { numberWriter } from '../numbers';
 import { page } from '../page';
-import { readProjectPackage } from '../procurement';
+import { readProjectPackage } from '../projectPackage';
 import {
   findRows,
   FOUND_ROWS,
@@ -37,7 +36,7 @@ async function requireSeen(
   const pricesOf = (of: typeof lines) => JSON.stringify(of, ['boqRef', 'rate']);
   if (pricesOf(earlier.lines) === pricesOf(lines)) return;
   typed.seen = earlier.receivedAt;
-  const total = numberWriter(visit.locale, visit.project.currency).money(earlier.total);
+  const total = visit.write.money(earlier.total);
   throw refusedField(
     'supplierName',
     `${earlier.supplierName} already has a quotation of ${total} in this package. Save again to replace it.`,

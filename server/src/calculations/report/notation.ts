@@ -1,5 +1,4 @@
 import { splitSubscripts } from '@quoin/contract/calcTrace';
-import { COLOURS } from '../../pdf/style';
 import type { Span } from '../../pdf/typesetter';
 
 /** Without it, a multiplication dot is lost against a subscript. */
@@ -13,9 +12,3 @@ export function notation(text: string, style?: Omit<Span, 'text'>): Span[] {
 
 /** A figure with a true minus sign. */
 export const signed = (figure: string) => figure.replace(/^-/, '−');
-
-export function verdictStyle(pass: boolean) {
-  return pass
-    ? { word: 'PASS', colour: COLOURS.pass, band: COLOURS.passBand }
-    : { word: 'FAIL', colour: COLOURS.fail, band: COLOURS.failBand };
-}

@@ -1,0 +1,33 @@
+import { formatUtilisation, governingCheck } from '@quoin/contract/calcChecks';
+import type { CalcCheck } from '@quoin/contract/calculations';
+import type { Pages } from '../../pdf/pages';
+import { COLOURS, SIZES } from '../../pdf/style';
+
+const VERDICT_HEIGHT = 40;
+
+export function verdictStyle(pass: boolean) {
+  return pass
+    ? { word: 'PASS', colour: COLOURS.pass, band: COLOURS.passBand }
+    : { word: 'FAIL', colour: COLOURS.fail, band: COLOURS.failBand };
+}
+
+export function drawVerdict(pages: Pages, checks: CalcCheck[]) {
+  const { label, utilisation, pass } = governingCheck(checks);
+  const { word, colour, band } = verdictStyle(pass);
+  const failing = checks.filter((check) => !check.pass).length;
+  const count = pass ? 'Every check passes.' : `Failing checks: ${failing} of ${checks.length}.`;
+  const governs = `Governing check: ${label}, at a utilisation of ${formatUtilisation(utilisation)}.`;
+
+  pages.space(12);
+  pages.reserve(VERDICT_HEIGHT);
+  pages.band(VERDICT_HEIGHT, band);
+  const { typesetter, left, width, y } = pages;
+  const verdict = typesetter.lines(
+    { text: word, font: 'semibold', size: SIZES.heading, colour },
+    width,
+  );
+  pages.place(verdict, { x: left + 18, y: y + 11.5, width });
+  const summary = typesetter.lines([{ text: `${count}\n`, font: 'semibold' }, governs], width);
+  pages.place(summary, { x: left + 74, y: y + 7, width });
+  pages.space(VERDICT_HEIGHT);
+}

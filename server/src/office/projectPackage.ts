@@ -1,0 +1,10 @@
+import { notFound } from '../http/errors';
+import { getPackage } from '../procurement/packageRoutes';
+import type { ProjectVisit } from './audiences';
+
+/** Under another project's address, a package would be shown in the wrong currency. */
+export async function readProjectPackage({ call, project }: ProjectVisit, id?: string) {
+  const pack = await call(getPackage, id);
+  if (pack.projectId !== project.id) throw notFound();
+  return pack;
+}
