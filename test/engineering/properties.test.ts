@@ -5,7 +5,8 @@ import { inputProblems, inputValues } from '@quoin/contract/calcInputs';
 import { calculationSheet, SUBSCRIPT } from '@quoin/contract/calcTrace';
 import { calculate } from '@quoin/server/engineering/calculate';
 import { CALC_TYPES } from '@quoin/server/engineering/library';
-import { canDraw } from '@quoin/server/pdf/fonts';
+import { FONTS } from '@quoin/server/pdf/fonts';
+import { canDraw } from '@quoin/server/pdf/openFont';
 import fc from 'fast-check';
 import { anyInputs, nearDefaults, verdictOn } from './arbitraryInputs';
 import { calculator } from './calculator';
@@ -85,7 +86,7 @@ for (const type of CALC_TYPES) {
       const everyCase = JSON.stringify(type);
       const signs = new Set(`${everyCase}${JSON.stringify(calculate(type, {}))}≤≥<>`);
       const missing = [...signs].filter(
-        (sign) => !canDraw('regular', sign) || !canDraw('semibold', sign),
+        (sign) => !canDraw(FONTS.regular, sign) || !canDraw(FONTS.semibold, sign),
       );
       assert.deepEqual(missing, []);
     });

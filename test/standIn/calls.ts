@@ -15,7 +15,7 @@ import { drawChecks } from '@quoin/server/calculations/report/tables';
 import { passingChanges } from '@quoin/server/engineering/solve';
 import { price } from '@quoin/server/estimates/pricing';
 import { conflict, notFound, parse, refused } from '@quoin/server/http/errors';
-import { renderPdf } from '@quoin/server/pdf/pages';
+import { renderPdf } from '@quoin/server/pdf/renderPdf';
 import { now, revise, type ProjectRecords } from './records';
 
 export type Kind = 'project' | 'calculations' | 'estimates' | 'rows' | 'quotations';
@@ -92,9 +92,10 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
   },
 
   'GET /calculations/:id/revisions/:number/report.pdf'(visit) {
+    const { project } = visit.find('calculations');
     const { scope, number, checks } = findRevision(visit);
     return renderPdf(
-      { title: scope.name, header: [scope.name, `Revision ${number}`], footer: DISCLAIMER },
+      { title: scope.name, project, header: `Revision ${number}`, footer: DISCLAIMER },
       (pages) => drawChecks(pages, checks),
     );
   },
