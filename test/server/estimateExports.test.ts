@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { extractText } from 'unpdf';
 import { BOOK, startEstimating } from '../support/estimates';
@@ -43,6 +44,17 @@ test('the workbook holds figures as numbers, and any text as text', async () => 
       ['Total', 1465.2],
     ],
   );
+});
+
+test('the workbook prints one page wide, and a row is as tall as its longest text', async () => {
+  const note = 'Measured between gridlines A and F, less the openings to the plant room';
+  const { id } = await create([line('F10', '1'), line('F10', '2', note)]);
+  const parts = unzipSync(await viewer.get(`/estimates/${id}/export.xlsx`));
+  const sheet = strFromU8(parts['xl/worksheets/sheet1.xml']);
+
+  assert.match(sheet, /<pageSetUpPr fitToPage="1"\/>.*<pageSetup [^>]*fitToHeight="0"/);
+  assert.match(strFromU8(parts['xl/workbook.xml']), /Print_Titles[^>]*>'Estimate'!\$4:\$4</);
+  assert.match(sheet, /<row r="5">.*<row r="6" ht="39"/);
 });
 
 test('a figure too long for a spreadsheet keeps its digits as text', async () => {
