@@ -259,6 +259,11 @@ test('what sums up the bids, or is nothing like them, is left out with a note', 
   assert.match(message, /not clear whether "L1" holds/);
 });
 
+test('a mean is known for one among decimal commas and grouping points', async () => {
+  const path = csvFile('Ref;Description;Ash;Birch;Mean', 'A;Sand;1.138;900,50;1.019,25');
+  assert.deepEqual((await read(path)).rates, [['1138', '900.5']]);
+});
+
 test('a supplier who prices one row of a long bill is found', async () => {
   const Ash = Array(1000).fill(5);
   for (const blank of ['', 'No bid']) {

@@ -71,12 +71,14 @@ export function markShown(text: string): DecimalMark | 'either' | undefined {
 }
 
 /** A cell's size under either mark, for telling what a column holds. Never for money. */
-export function roughNumber(cell: Cell): number | undefined {
+export function roughNumberWith(likelier: DecimalMark, cell: Cell): number | undefined {
   if (typeof cell === 'object') return cell.format.isDate ? undefined : cell.value;
   if (typeof cell !== 'string') return cell;
-  const plain = parseNumber(cell, '.') ?? parseNumber(cell, ',');
+  const plain = parseNumber(cell, likelier) ?? parseNumber(cell, likelier === '.' ? ',' : '.');
   return plain === undefined ? undefined : Number(plain);
 }
+
+export const roughNumber = (cell: Cell) => roughNumberWith('.', cell);
 
 export function isNumber(cell: Cell): boolean {
   return roughNumber(cell) !== undefined;

@@ -1,14 +1,13 @@
-import { figureMeant, isNumber, roughNumber } from '../cells/numbers';
+import { isNumber, roughNumberWith } from '../cells/numbers';
 import { cellText, folded } from '../cells/text';
 import { saysNothing } from '../cells/words';
 import type { Row, Sheet } from '../files/sheet';
-import { IMPORT_LIMITS } from '../limits';
 import { nameOwners } from './bidders';
 import { type Column, columnLetter, type Grid } from './grid';
 import { headerScore, type Meanings, meaningsOf, NAMED } from './headings';
+import { likelyMark, sampleOf } from './sample';
 
 const ROWS_SEARCHED = 300;
-const SAMPLE_ROWS = 150;
 
 const isNamed = (meanings: Meanings) => Object.values(meanings).includes(NAMED);
 const hasNumbers = (row: Row) => row.cells.some(isNumber);
@@ -93,27 +92,6 @@ function meaningsOfParts([top = '', bottom]: string[]): Meanings {
   return Object.keys(joined).length > 0 ? joined : above;
 }
 
-/** Where each column has its first figure. A specialist may price three rows of a long bill. */
-function firstFigures(body: Row[]): Set<number> {
-  if (body.length > IMPORT_LIMITS.billRows) return new Set();
-  const firsts: number[] = [];
-  body.forEach(({ cells }, index) => {
-    cells.forEach((cell, column) => {
-      if (firsts[column] === undefined && figureMeant(cell)) firsts[column] = index;
-    });
-  });
-  return new Set(firsts);
-}
-
-/** The opening rows, a spread of the rest, and a figure from every column that has one. */
-function sampleOf(body: Row[]): Row[] {
-  const step = Math.ceil(body.length / SAMPLE_ROWS);
-  const firsts = firstFigures(body);
-  return body
-    .filter((_, index) => index < SAMPLE_ROWS / 3 || index % step === 0 || firsts.has(index))
-    .filter((row) => hasNumbers(row) || !isHeaderRow(row));
-}
-
 /** Forms number their columns under the header: 1, 2, 3, 4 or (1), (2), (3), (4). */
 function numbersColumns(row: Row | undefined): boolean {
   const numbers = row ? texts(row).map((text) => /^[(-]?(\d+)\)?( ?=.*)?$/.exec(text)?.[1]) : [];
@@ -143,7 +121,8 @@ export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefine
   const second = continuesHeader(header, below) ? below : undefined;
   const end = at + (second ? 2 : 1);
   const body = rows.slice(numbersColumns(rows[end]) ? end + 1 : end);
-  const sample = sampleOf(body);
+  const sample = sampleOf(body).filter((row) => hasNumbers(row) || !isHeaderRow(row));
+  const mark = likelyMark(sample);
 
   function partsAt(top: Row, index: number): string[] {
     if (second) return stacked(top, second, index);
@@ -169,7 +148,7 @@ export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefine
       label: '',
       meanings: meaningsOfParts(parts),
       sample: sample.map(({ cells }) => cells[index]),
-      figures: sample.map(({ cells }) => roughNumber(cells[index])),
+      figures: sample.map(({ cells }) => roughNumberWith(mark, cells[index])),
     };
   }).filter((column) => column.heading || column.sample.some((cell) => cell !== undefined));
 
