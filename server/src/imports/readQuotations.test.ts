@@ -131,6 +131,15 @@ test("one supplier's priced bill needs the supplier's name", async () => {
   assert.deepEqual((await read(path, { supplierName: 'Acme' })).totals, ['Acme 410.00']);
 });
 
+test("a remark beside a section's total is no part of the section's name", async () => {
+  const path = csvFile(
+    'Section,Ref,Description,Unit,Qty,Acme,Remarks',
+    'Paving,,,,,6,checked',
+    ',1,Sand,t,2,3,checked',
+  );
+  assert.equal((await read(path)).rows[0].section, 'Paving');
+});
+
 test('refs and rates alone are enough', async () => {
   assert.deepEqual((await read(csvFile('Ref,Acme,Brick', '1,5,6', '1.1,5,', '2,0,0'))).rates, [
     ['5', '6'],

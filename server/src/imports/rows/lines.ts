@@ -45,6 +45,13 @@ const isWords = (text: string) =>
 /** Headings are often typed into the ref's column, or merged across from it. */
 const isTitle = (ref: string) => /\p{L}{4}/u.test(ref) && (ref.includes(' ') || !/\d/.test(ref));
 
+/** A row's words, less any remark that stands to the right of the table's own columns. */
+function withoutRemarks(words: string[], { fields }: Table, row: Row): string[] {
+  const end = Math.max(...Object.values(fields).map(({ index }) => index));
+  const own = words.filter((text) => row.cells.indexOf(text) <= end);
+  return own.length > 0 ? own : words;
+}
+
 function readLine(table: Table, row: Row, prices: PriceColumns[]): Line {
   const description = table.text(row, 'description');
   const unit = table.text(row, 'unit');
@@ -77,7 +84,10 @@ function readLine(table: Table, row: Row, prices: PriceColumns[]): Line {
     return words.some((text) => saysTotal(text) && (text === description || !marksWork(text)));
   };
   const hasTitleAsRef = !isWork && isTitle(written) && (!description || !hasFigure);
-  const label = description && !hasTitleAsRef ? description : [...new Set(words)].join(' ');
+  const label =
+    description && !hasTitleAsRef
+      ? description
+      : withoutRemarks([...new Set(words)], table, row).join(' ');
   return {
     row,
     ref: hasTitleAsRef ? '' : written,
