@@ -9,6 +9,8 @@ export interface InputBoxProps extends FieldProps, Omit<TextInputProps, 'style' 
   value: string;
   onChangeText: (text: string) => void;
   mono?: boolean;
+  /** A multiline box keeps to one line until there is text in it. */
+  startsSmall?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -25,6 +27,7 @@ export function InputBox({
   onFocus,
   onBlur,
   mono,
+  startsSmall,
   leading,
   trailing,
   ...props
@@ -35,6 +38,7 @@ export function InputBox({
   const box = useFieldBox({ focused, error, changed });
   const sheetKeyboard = useSheetKeyboard();
   const [text, showAtOnce] = useTypedText(value);
+  const minHeight = (startsSmall ? 1 : 2) * lineHeight + 2 * SPACE.md;
 
   return (
     <View style={box}>
@@ -67,8 +71,8 @@ export function InputBox({
           { color: palette.text },
           props.multiline && {
             lineHeight,
-            minHeight: 2 * (lineHeight + SPACE.md),
-            maxHeight: 6 * lineHeight,
+            minHeight,
+            maxHeight: startsSmall && !text ? minHeight : 6 * lineHeight,
             textAlignVertical: 'top',
           },
         ]}

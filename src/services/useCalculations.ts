@@ -8,7 +8,12 @@ import {
 } from '@quoin/contract/calculations';
 import { useRef, useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { cacheNewCalculation, newestHeldRevision, revisionQuery } from './calculations';
+import {
+  cacheNewCalculation,
+  calculationsQuery,
+  newestHeldRevision,
+  revisionQuery,
+} from './calculations';
 import { useDevice, useOnline, useWorkspace } from './CoreProvider';
 import { useLive, useStored } from './useStored';
 
@@ -18,6 +23,12 @@ const TYPING_PAUSE_MS = 250;
 export interface Trial {
   projectId: string;
   path: `/calculations/${string}` | `/calculation-types/${string}`;
+}
+
+/** One calculation, and the project's list that it is read from. */
+export function useCalculation(projectId: string, calculationId: string | undefined) {
+  const list = useStored(calculationsQuery(projectId));
+  return { list, calculation: list.data?.find(({ id }) => id === calculationId) };
 }
 
 export function useCurrentRevision(calculation: Calculation) {

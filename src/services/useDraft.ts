@@ -3,6 +3,9 @@ import type { z } from 'zod';
 import { useWorkspace } from './CoreProvider';
 import { STORAGE_FULL_MESSAGE } from './storage/precious';
 
+/** How long typing must pause before it is kept. */
+export const DRAFT_PAUSE_MS = 200;
+
 /** Keeps a form's unsaved values across restarts. `schema` must be the same object on each render. */
 export function useDraft<Value>(name: string, schema: z.ZodType<Value>) {
   const { drafts } = useWorkspace();

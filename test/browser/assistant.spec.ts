@@ -23,7 +23,7 @@ test('Acceptance 10: Assistant proposal', async ({ page, team, open }) => {
   await ask(page, 'Change the span to 6.5');
 
   const card = group(page, 'Proposal');
-  await expect(card).toContainText(/Effective span\s*6 m → 6.5 m/);
+  await expect(card).toContainText(/Effective span\s*6 → 6.5\sm/);
   await expect(group(page, 'Reply')).toContainText(DISCLAIMER);
   await expectAccessible(page);
 
@@ -63,6 +63,7 @@ test('a proposal is computed afresh, waits in the queue and is applied once', as
   await context.setOffline(true);
   await button(page, 'Confirm and save').click();
   await expect(cards).toContainText(['Discarded', 'Out of date', 'Pending']);
+  await expect(cards.nth(1)).not.toContainText('Pass');
   await expect(button(page, 'Apply')).toHaveCount(0);
 
   await context.setOffline(false);

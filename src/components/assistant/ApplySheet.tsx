@@ -3,13 +3,11 @@ import { inputValues } from '@quoin/contract/calcInputs';
 import { noteField, type InputValues } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { proposalStanding, type ProposalMessage } from '@/assistant/proposalStanding';
+import type { ProposalMessage, ProposalStanding } from '@/assistant/proposalStanding';
 import { inputsAfter } from '@/calculations/revisionWrite';
-import { calculationsQuery } from '@/services/calculations';
 import { useOnline, useWorkspace } from '@/services/CoreProvider';
 import { ignore } from '@/services/tasks';
-import { usePreview } from '@/services/useCalculations';
-import { useStored } from '@/services/useStored';
+import { useCalculation, usePreview } from '@/services/useCalculations';
 import { Button } from '../Button';
 import { NoPreview } from '../calculations/form/PreviewStrip';
 import { useSaveEdit } from '../calculations/useSaveEdit';
@@ -19,14 +17,19 @@ import { Notice } from '../Notice';
 import { Sheet } from '../sheets/Sheet';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
-import { ProposedChanges, ProposedOutcome } from './ProposedChanges';
+import { OutOfDate, ProposedChanges, ProposedOutcome } from './ProposedChanges';
 
-interface ApplySheetProps extends OpenCalculation {
+export interface OpenProposal extends OpenCalculation {
   message: ProposalMessage;
-  onClose: () => void;
+  standing: ProposalStanding;
 }
 
-export function ApplySheet({ message, onClose, ...open }: ApplySheetProps) {
+export function ApplySheet({
+  message,
+  standing,
+  onClose,
+  ...open
+}: OpenProposal & { onClose: () => void }) {
   const { calculation, revision, edits } = open;
   const { id: calculationId, projectId, title } = calculation;
   const { proposal } = message;
@@ -37,12 +40,11 @@ export function ApplySheet({ message, onClose, ...open }: ApplySheetProps) {
   const [isSaving, setSaving] = useState(false);
 
   // A colleague may have saved since the phone last looked.
-  const { refetch } = useStored(calculationsQuery(projectId));
+  const { refetch } = useCalculation(projectId, calculationId).list;
   useEffect(() => void refetch(), [refetch]);
 
   const base = inputValues(inputsAfter(revision, edits));
   const changes = proposedValues(proposal);
-  const standing = proposalStanding(message, open);
   const { data: note, error } = noteField.safeParse(typed);
 
   async function save() {
@@ -69,9 +71,7 @@ export function ApplySheet({ message, onClose, ...open }: ApplySheetProps) {
       dirty={typed !== proposal.note && !isSaving}
       onClose={onClose}
     >
-      <Card>
-        <ProposedChanges proposal={proposal} />
-      </Card>
+      <ProposedChanges proposal={proposal} />
       {standing.is === 'outOfDate' ? (
         <OutOfDate />
       ) : (
@@ -113,15 +113,5 @@ function FreshOutcome({
       </Text>
       <ProposedOutcome checks={outcome.checks} before={revision.checks} />
     </Card>
-  );
-}
-
-export function OutOfDate() {
-  return (
-    <Notice
-      tone="warning"
-      title="Out of date"
-      message="A value that it starts from has changed. Ask again for a new proposal."
-    />
   );
 }

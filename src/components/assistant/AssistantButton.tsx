@@ -1,19 +1,14 @@
-import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { assistantLink } from '@/assistant/links';
+import type { Chat } from '@/services/assistant';
 import { IconButton } from '../IconButton';
 
-interface AssistantButtonProps {
-  project: Pick<Project, 'id'>;
-  calculationId?: string;
-}
-
-export function AssistantButton({ project, calculationId }: AssistantButtonProps) {
+export function AssistantButton({ projectId, calculationId }: Chat) {
   return (
     <IconButton
       icon="chatbubbles-outline"
       label="Ask assistant"
-      onPress={() => router.navigate(assistantLink(project.id, calculationId))}
+      onPress={() => router.navigate(assistantLink(projectId, calculationId))}
     />
   );
 }

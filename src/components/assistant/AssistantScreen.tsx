@@ -2,9 +2,8 @@ import { View } from 'react-native';
 import { calculationLink } from '@/calculations/links';
 import { projectLink } from '@/lib/projectLink';
 import type { Chat } from '@/services/assistant';
-import { calculationsQuery } from '@/services/calculations';
 import { useProject } from '@/services/projects';
-import { useStored } from '@/services/useStored';
+import { useCalculation } from '@/services/useCalculations';
 import { defineStyles, SPACE } from '@/theme';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
@@ -15,12 +14,10 @@ export function AssistantScreen(chat: Chat) {
   const { projectId, calculationId } = chat;
   const styles = useStyles();
   const project = useProject(projectId);
-  const calculations = useStored(calculationsQuery(projectId));
+  const { calculation } = useCalculation(projectId, calculationId);
   const draft = useChatDraft(chat);
 
-  const subject = calculationId
-    ? calculations.data?.find(({ id }) => id === calculationId)?.title
-    : project?.name;
+  const subject = calculationId ? calculation?.title : project?.name;
   const back = calculationId
     ? { label: 'Calculation', href: calculationLink(projectId, calculationId) }
     : { label: 'Project', href: projectLink(projectId) };

@@ -1,5 +1,6 @@
 import { NO_MODEL_MESSAGE, questionTextField } from '@quoin/contract/assistant';
 import { useOnline } from '@/services/CoreProvider';
+import { useLargeText } from '@/theme';
 import { IconButton } from '../IconButton';
 import { InputBox } from '../InputBox';
 import { Column, Row } from '../Layout';
@@ -16,6 +17,7 @@ interface ComposerProps {
 
 export function Composer({ asking, hasModel, problem }: ComposerProps) {
   const online = useOnline();
+  const largeText = useLargeText();
   const { typed, setTyped, isWaiting } = asking;
   const { data: text, error } = questionTextField.safeParse(typed);
   const fault = (typed.trim() && error?.issues[0]?.message) || problem;
@@ -39,8 +41,9 @@ export function Composer({ asking, hasModel, problem }: ComposerProps) {
           <Column fill>
             <InputBox
               multiline
+              startsSmall
               label="Your question"
-              placeholder="Type a question"
+              placeholder={largeText ? 'Ask' : 'Type a question'}
               error={fault}
               value={typed}
               onChangeText={setTyped}

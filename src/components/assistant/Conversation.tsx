@@ -71,16 +71,18 @@ export function Conversation({ chat, draft }: { chat: Chat; draft: ChatDraft }) 
           </View>
         ))}
       </Column>
-      <Row wrap style={{ justifyContent: newest ? 'flex-end' : 'center' }}>
-        {questions.map(({ key, label }) => (
-          <Chip
-            key={key}
-            label={label}
-            disabled={!online || asking.isWaiting}
-            onPress={() => asking.ask({ text: label, question: key })}
-          />
-        ))}
-      </Row>
+      {!asking.isWaiting && (
+        <Row wrap style={{ justifyContent: newest ? 'flex-end' : 'center' }}>
+          {questions.map(({ key, label }) => (
+            <Chip
+              key={key}
+              label={label}
+              disabled={!online}
+              onPress={() => asking.ask({ text: label, question: key })}
+            />
+          ))}
+        </Row>
+      )}
     </ScrollBody>
   );
 }

@@ -3,45 +3,25 @@ import { roleRefusal } from '@quoin/contract/projects';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import {
-  proposalStanding,
-  type ProposalMessage,
-  type ProposalStanding,
-} from '@/assistant/proposalStanding';
 import { calculationLink } from '@/calculations/links';
-import { revisionWrite } from '@/calculations/revisionWrite';
+import type { QueuedEdit } from '@/calculations/revisionWrite';
 import { discardProposal } from '@/services/assistant';
 import { useOnline, useWorkspace } from '@/services/CoreProvider';
-import { useProject } from '@/services/projects';
-import { useCurrentRevision } from '@/services/useCalculations';
-import { useQueueItems } from '@/sync/useQueue';
 import { Badge } from '../Badge';
 import { Button, ButtonRow } from '../Button';
 import { EditBadge } from '../calculations/badges';
 import { Row } from '../Layout';
 import { Notice } from '../Notice';
 import { toast } from '../Toast';
-import { ApplySheet, OutOfDate } from './ApplySheet';
+import { ApplySheet, type OpenProposal } from './ApplySheet';
+import { OutOfDate } from './ProposedChanges';
 
-interface ProposalProps {
-  message: ProposalMessage;
-  calculation: Calculation;
-}
-
-export function ProposalActions({ message, calculation }: ProposalProps) {
-  const revision = useCurrentRevision(calculation).data;
-  const edits = useQueueItems(revisionWrite, { record: calculation.id });
-  const role = useProject(calculation.projectId)?.myRole;
+export function ProposalActions(open: OpenProposal) {
+  const { calculation, role, standing } = open;
   const [isConfirming, setConfirming] = useState(false);
-  if (!revision || !role) return null;
-
-  const open = { calculation, revision, edits, role };
-  const standing = proposalStanding(message, open);
   return (
     <>
-      {standing.is === 'open' && (
-        <Choice message={message} calculation={calculation} onApply={() => setConfirming(true)} />
-      )}
+      {standing.is === 'open' && <Choice {...open} onApply={() => setConfirming(true)} />}
       {standing.is === 'outOfDate' && <OutOfDate />}
       {standing.is === 'readOnly' && (
         <Notice
@@ -50,22 +30,15 @@ export function ProposalActions({ message, calculation }: ProposalProps) {
           message={roleRefusal(role, 'editor')}
         />
       )}
-      {standing.is === 'discarded' && (
-        <Row>
-          <Badge icon="close-circle-outline" label="Discarded" />
-        </Row>
-      )}
-      {(standing.is === 'applied' || standing.is === 'queued') && (
-        <Taken standing={standing} calculation={calculation} />
-      )}
-      {isConfirming && (
-        <ApplySheet {...open} message={message} onClose={() => setConfirming(false)} />
-      )}
+      {standing.is === 'discarded' && <Badge icon="close-circle-outline" label="Discarded" />}
+      {standing.is === 'queued' && <Taken calculation={calculation} edit={standing.edit} />}
+      {standing.is === 'applied' && <Taken calculation={calculation} />}
+      {isConfirming && <ApplySheet {...open} onClose={() => setConfirming(false)} />}
     </>
   );
 }
 
-function Choice({ message, calculation, onApply }: ProposalProps & { onApply: () => void }) {
+function Choice({ message, calculation, onApply }: OpenProposal & { onApply: () => void }) {
   const { api, cache } = useWorkspace();
   const online = useOnline();
   const { id: calculationId, projectId } = calculation;
@@ -90,17 +63,11 @@ function Choice({ message, calculation, onApply }: ProposalProps & { onApply: ()
   );
 }
 
-function Taken({
-  standing,
-  calculation,
-}: {
-  standing: ProposalStanding;
-  calculation: Calculation;
-}) {
+function Taken({ calculation, edit }: { calculation: Calculation; edit?: QueuedEdit }) {
   return (
     <Row spread wrap>
-      {standing.is === 'queued' ? (
-        <EditBadge edit={standing.edit} />
+      {edit ? (
+        <EditBadge edit={edit} />
       ) : (
         <Badge tone="accent" icon="checkmark-done" label="Applied" />
       )}

@@ -1,6 +1,14 @@
-import type { ProposalMessage } from '@/assistant/proposalStanding';
-import { calculationsQuery } from '@/services/calculations';
-import { useStored } from '@/services/useStored';
+import type { Calculation } from '@quoin/contract/calculations';
+import type { ReactNode } from 'react';
+import {
+  proposalStanding,
+  type ProposalMessage,
+  type ProposalStanding,
+} from '@/assistant/proposalStanding';
+import { revisionWrite } from '@/calculations/revisionWrite';
+import { useProject } from '@/services/projects';
+import { useCalculation, useCurrentRevision } from '@/services/useCalculations';
+import { useQueueItems } from '@/sync/useQueue';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 import { Card } from '../Card';
 import { Column } from '../Layout';
@@ -8,39 +16,60 @@ import { Text } from '../Text';
 import { ProposalActions } from './ProposalActions';
 import { ProposedChanges, ProposedOutcome } from './ProposedChanges';
 
-export function ProposalCard({
-  projectId,
-  message,
-}: {
-  projectId: string;
+interface MessageProps {
   message: ProposalMessage;
-}) {
-  const styles = useStyles();
-  const { proposal, proposalState } = message;
-  const calculation = useStored(calculationsQuery(projectId)).data?.find(
-    ({ id }) => id === proposal.calculationId,
-  );
+}
+
+export function ProposalCard({ projectId, message }: MessageProps & { projectId: string }) {
+  const { calculation } = useCalculation(projectId, message.proposal.calculationId);
+  if (!calculation) return <Summary message={message} />;
+  return <WithActions message={message} calculation={calculation} />;
+}
+
+function WithActions({ message, calculation }: MessageProps & { calculation: Calculation }) {
+  const revision = useCurrentRevision(calculation).data;
+  const edits = useQueueItems(revisionWrite, { record: calculation.id });
+  const role = useProject(calculation.projectId)?.myRole;
+  if (!revision || !role) return <Summary message={message} />;
+
+  const open = { calculation, revision, edits, role };
+  const standing = proposalStanding(message, open);
   return (
-    <Card
-      label="Proposal"
-      tone={proposalState === 'open' ? 'accent' : undefined}
-      style={styles.card}
-    >
-      <Column>
-        <Column gap="none">
-          <Text variant="strong">{`Proposal on revision ${proposal.revision}`}</Text>
-          <Text variant="caption">{proposal.calculationTitle}</Text>
-        </Column>
-        <ProposedChanges proposal={proposal} />
-        {proposalState !== 'discarded' && (
-          <ProposedOutcome checks={proposal.checks} before={proposal.checksBefore} />
-        )}
-        {calculation && <ProposalActions message={message} calculation={calculation} />}
+    <Summary message={message} standing={standing}>
+      <ProposalActions {...open} message={message} standing={standing} />
+    </Summary>
+  );
+}
+
+interface SummaryProps extends MessageProps {
+  /** Unknown until the phone has the calculation. */
+  standing?: ProposalStanding;
+  children?: ReactNode;
+}
+
+function Summary({ message: { proposal, proposalState }, standing, children }: SummaryProps) {
+  const styles = useStyles();
+  const state = standing?.is ?? proposalState;
+  return (
+    <Card label="Proposal" tone={state === 'open' ? 'accent' : undefined} style={styles.card}>
+      <Column gap="none">
+        <Text variant="strong">{`Proposal on revision ${proposal.revision}`}</Text>
+        <Text variant="caption">{proposal.calculationTitle}</Text>
       </Column>
+      <ProposedChanges proposal={proposal} />
+      {state !== 'discarded' && state !== 'outOfDate' && (
+        <ProposedOutcome checks={proposal.checks} before={proposal.checksBefore} />
+      )}
+      {children}
     </Card>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  card: { padding: SPACE.md, borderRadius: RADIUS.sheet, backgroundColor: palette.field },
+  card: {
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.field,
+  },
 }));

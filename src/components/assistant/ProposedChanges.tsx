@@ -1,20 +1,17 @@
-import { proposedValues, type Proposal } from '@quoin/contract/assistant';
+import type { Proposal } from '@quoin/contract/assistant';
 import { governingFirst } from '@quoin/contract/calcChecks';
+import { InputChanges } from '../calculations/Changes';
 import { UtilisationBar } from '../calculations/UtilisationBar';
-import { valueText } from '../calculations/wording';
-import { Row } from '../Layout';
-import { Text } from '../Text';
+import { Notice } from '../Notice';
 
 type Checks = Proposal['checksBefore'];
 
 export function ProposedChanges({ proposal }: { proposal: Proposal }) {
-  const proposed = proposedValues(proposal);
-  return proposal.inputs.map((input) => (
-    <Row key={input.key} spread wrap>
-      <Text>{input.label}</Text>
-      <Text variant="figure">{`${valueText(input)} → ${valueText(input, proposed[input.key])}`}</Text>
-    </Row>
-  ));
+  const changes = proposal.changes.flatMap(({ key, from, to }) => {
+    const input = proposal.inputs.find((one) => one.key === key);
+    return input ? { input, from, to } : [];
+  });
+  return <InputChanges changes={changes} />;
 }
 
 /** The governing check, and any other that fails or used to. */
@@ -24,4 +21,14 @@ export function ProposedOutcome({ checks, before }: { checks: Checks; before: Ch
     const matters = index === 0 || !check.pass || was?.pass === false;
     return matters && <UtilisationBar key={check.key} check={check} before={was} />;
   });
+}
+
+export function OutOfDate() {
+  return (
+    <Notice
+      tone="warning"
+      title="Out of date"
+      message="A value that it starts from has changed. Ask again for a new proposal."
+    />
+  );
 }

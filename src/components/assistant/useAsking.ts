@@ -4,9 +4,7 @@ import { z } from 'zod';
 import { openQuestionSchema, type OpenQuestion } from '@/assistant/exchanges';
 import { sendQuestion, type Chat } from '@/services/assistant';
 import { useDevice, useWorkspace } from '@/services/CoreProvider';
-import { useDraft } from '@/services/useDraft';
-
-const DRAFT_PAUSE_MS = 200;
+import { DRAFT_PAUSE_MS, useDraft } from '@/services/useDraft';
 
 const unsentSchema = z.object({ typed: z.string(), asked: z.array(openQuestionSchema) });
 

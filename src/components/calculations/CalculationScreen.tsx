@@ -66,7 +66,7 @@ function Detail(open: OpenCalculation) {
       summary={summary}
       banner={<OfflineBanner projectId={projectId} />}
       back={{ label: 'Calculations', href: calculationsLink(projectId) }}
-      actions={<AssistantButton project={{ id: projectId }} calculationId={calculation.id} />}
+      actions={<AssistantButton projectId={projectId} calculationId={calculation.id} />}
       pinned={
         <TabStrip label="Parts of the calculation" options={TABS} value={tab} onChange={setTab} />
       }

@@ -5,10 +5,8 @@ import { calculationsLink } from '@/calculations/links';
 import { revisionWrite, type QueuedEdit } from '@/calculations/revisionWrite';
 import { MissingProject } from '@/components/projects/MissingProject';
 import { MissingRecord } from '@/components/sync/MissingRecord';
-import { calculationsQuery } from '@/services/calculations';
 import { useProject } from '@/services/projects';
-import { useCurrentRevision } from '@/services/useCalculations';
-import { useStored } from '@/services/useStored';
+import { useCalculation, useCurrentRevision } from '@/services/useCalculations';
 import { useQueueItems } from '@/sync/useQueue';
 
 export type CalculationParams = { projectId: string; calculationId: string };
@@ -34,8 +32,7 @@ const parentOf = (projectId: string) => ({
 /** Finds what every calculation screen needs, and stands in for that screen until it is there. */
 export function WithCalculation({ projectId, calculationId, children }: WithCalculationProps) {
   const role = useProject(projectId)?.myRole;
-  const list = useStored(calculationsQuery(projectId));
-  const calculation = list.data?.find(({ id }) => id === calculationId);
+  const { list, calculation } = useCalculation(projectId, calculationId);
   if (!role) return <MissingProject />;
   if (calculation) {
     return (

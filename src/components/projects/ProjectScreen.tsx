@@ -33,7 +33,7 @@ function OpenProject({ project, tab }: { project: Project; tab?: string }) {
         </>
       }
       banner={<OfflineBanner projectId={project.id} />}
-      actions={<AssistantButton project={project} />}
+      actions={<AssistantButton projectId={project.id} />}
       pinned={
         <TabStrip
           label="Parts of the project"

@@ -2,9 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import type { Typed } from '@/calculations/inputsForm';
 import { useLeaveGuard } from '@/components/dialogs/useLeaveGuard';
-import type { useDraft } from '@/services/useDraft';
-
-const DRAFT_PAUSE_MS = 200;
+import { DRAFT_PAUSE_MS, type useDraft } from '@/services/useDraft';
 
 export type TypingDraft = ReturnType<typeof useDraft<Typed>>;
 
