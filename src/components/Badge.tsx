@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, usePalette, type Tone } from '@/theme';
-import { Icon, TONE_ICONS, type IconName } from './Icon';
+import { Icon, TONE_ICONS, useIconSize, type IconName } from './Icon';
+import { Narrower } from './Room';
 import { Text } from './Text';
 
 export interface BadgeProps {
@@ -10,16 +11,21 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
+const ICON_SIZE = 15;
+
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const palette = usePalette();
   const shape = icon ?? (tone === 'neutral' || tone === 'accent' ? undefined : TONE_ICONS[tone]);
+  const frameWidth = useIconSize(ICON_SIZE) + SPACE.xs + 2 * SPACE.sm;
   return (
     <View style={styles.hug}>
       <View style={[styles.badge, { backgroundColor: palette.wash[tone] }]}>
-        {shape && <Icon name={shape} size={15} tone={tone} />}
-        <Text variant="tag" tone={tone}>
-          {label}
-        </Text>
+        {shape && <Icon name={shape} size={ICON_SIZE} tone={tone} />}
+        <Narrower by={frameWidth}>
+          <Text variant="tag" tone={tone}>
+            {label}
+          </Text>
+        </Narrower>
       </View>
     </View>
   );

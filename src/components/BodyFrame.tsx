@@ -1,9 +1,10 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles, SIZE, SPACE, usePalette } from '@/theme';
+import { defineStyles, LAYER, SIZE, SPACE, usePalette } from '@/theme';
 import { FloatingAction, type FloatingActionProps } from './FloatingAction';
-import { useGutter, useScreenScroll } from './screenScroll';
+import { useGutter } from './pageSize';
+import { ScreenScrollContext, useScreenScroll } from './screenScroll';
 import { useFocusInView } from './useFocusInView';
 
 export interface BodyProps {
@@ -64,25 +65,28 @@ export function BodyFrame({ footer, floatingAction, scrollTo, children }: BodyFr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+
+  const { footHeight } = useContext(ScreenScrollContext);
+  const [barHeight, setBarHeight] = useState(0);
+  const floor = footer ? barHeight : insets.bottom;
+  const reach = floor + (floatingAction ? SPACE.lg + SIZE.mainTarget : 0);
+  useEffect(() => footHeight?.set(reach), [footHeight, reach]);
+
   return (
     <InsideBodyContext value>
       <View ref={frame} onLayout={onLayout} style={styles.body}>
         {children}
-        {floatingAction && (
-          <View
-            style={[
-              styles.floating,
-              { right: gutter, bottom: SPACE.lg + (footer ? 0 : insets.bottom) },
-            ]}
-          >
-            <FloatingAction {...floatingAction} />
-          </View>
-        )}
       </View>
+      {floatingAction && (
+        <View style={[styles.floating, { right: gutter, bottom: floor + SPACE.lg }]}>
+          <FloatingAction {...floatingAction} />
+        </View>
+      )}
       {footer ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
           style={styles.footer}
           contentContainerStyle={[
             styles.footerContent,
@@ -98,9 +102,10 @@ export function BodyFrame({ footer, floatingAction, scrollTo, children }: BodyFr
 
 const useStyles = defineStyles((palette) => ({
   body: { flex: 1 },
-  floating: { position: 'absolute' },
+  floating: { position: 'absolute', zIndex: LAYER.foot },
   // With large text and the keyboard open, the bar scrolls rather than squeeze the body out.
   footer: {
+    zIndex: LAYER.foot,
     flexGrow: 0,
     flexShrink: 0,
     maxHeight: '50%',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { defineStyles, RADIUS, SPACE, usePalette, type Tone } from '@/theme';
+import { Narrower } from './Room';
 import { Tappable } from './Tappable';
 
 interface CardProps {
@@ -19,7 +20,11 @@ export function Card({ tone, rows, onPress, label, style, children }: CardProps)
   const styles = useStyles();
   const palette = usePalette();
   const look = [styles.card, rows && styles.ofRows, tone && { borderColor: palette[tone] }, style];
-  const content = rows ? <View style={styles.lastDividerHidden}>{children}</View> : children;
+  const content = (
+    <Narrower by={2 * (SPACE.lg + 1)}>
+      {rows ? <View style={styles.lastDividerHidden}>{children}</View> : children}
+    </Narrower>
+  );
   return onPress ? (
     <Tappable aria-label={label} onPress={() => onPress()} style={look}>
       {content}

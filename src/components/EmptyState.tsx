@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { SPACE, useTextScale, type Tone } from '@/theme';
+import { SPACE, useLargeText, useTextScale, type Tone } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
+import { useShortScreen } from './pageSize';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -19,9 +19,11 @@ const WORDS_WIDTH = 300;
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
   const width = WORDS_WIDTH * useTextScale();
+  const largeText = useLargeText();
+  const paddingVertical = SPACE.lg + (useShortScreen() ? 0 : SPACE.xxl);
   return (
-    <Column gap="lg" align="center" style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={72} />
+    <Column gap="lg" align="center" style={{ paddingVertical }}>
+      {!largeText && <IconTile icon={icon} tone={tone} size={72} />}
       <Column gap="sm" style={{ width }}>
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {title}
@@ -36,5 +38,3 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ state: { paddingVertical: SPACE.xxl + SPACE.lg } });

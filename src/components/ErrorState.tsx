@@ -5,10 +5,9 @@ interface ErrorStateProps {
   title: string;
   message: string;
   onRetry: () => void;
-  retrying?: boolean;
 }
 
-export function ErrorState({ title, message, onRetry, retrying }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
   return (
     <View role="alert">
       <EmptyState
@@ -16,7 +15,7 @@ export function ErrorState({ title, message, onRetry, retrying }: ErrorStateProp
         tone="danger"
         title={title}
         message={message}
-        action={{ label: 'Retry', icon: 'refresh', onPress: onRetry, busy: retrying }}
+        action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
       />
     </View>
   );

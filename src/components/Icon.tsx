@@ -15,6 +15,10 @@ export const TONE_ICONS: Record<Tone, IconName> = {
 
 const LARGEST_ICON_SCALE = 1.4;
 
+export function useIconSize(size = 20) {
+  return Math.round(size * Math.min(useTextScale(), LARGEST_ICON_SCALE));
+}
+
 interface IconProps {
   name: IconName;
   size?: number;
@@ -22,8 +26,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the words beside an icon, or its button's label, speak for it. */
-export function Icon({ name, size = 20, tone = 'neutral' }: IconProps) {
+export function Icon({ name, size, tone = 'neutral' }: IconProps) {
   const palette = usePalette();
-  const scale = Math.min(useTextScale(), LARGEST_ICON_SCALE);
-  return <Ionicons aria-hidden name={name} size={Math.round(size * scale)} color={palette[tone]} />;
+  return <Ionicons aria-hidden name={name} size={useIconSize(size)} color={palette[tone]} />;
 }

@@ -5,21 +5,26 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { defineStyles } from '@/theme';
 import { DialogHost } from './dialogs/DialogHost';
 import { useIsPageCovered } from './overlays';
+import { RoomContext } from './Room';
+import { usePageWidth } from './pageSize';
 import { ToastHost } from './Toast';
 
 /** The page, then sheets, dialogs and toasts, each over the one before. */
 export function Layers({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isCovered = useIsPageCovered();
+  const pageWidth = usePageWidth();
   return (
     <GestureHandlerRootView style={styles.layer}>
-      <BottomSheetModalProvider>
-        <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
-          {children}
-        </View>
-      </BottomSheetModalProvider>
-      <DialogHost />
-      <ToastHost />
+      <RoomContext value={pageWidth}>
+        <BottomSheetModalProvider>
+          <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+            {children}
+          </View>
+        </BottomSheetModalProvider>
+        <DialogHost />
+        <ToastHost />
+      </RoomContext>
     </GestureHandlerRootView>
   );
 }

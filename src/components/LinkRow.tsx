@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useLargeText, type Tone } from '@/theme';
+import type { Tone } from '@/theme';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { Column, Row } from './Layout';
+import { CardHead } from './CardHead';
+import type { IconName } from './Icon';
 import { Text } from './Text';
 
 interface LinkRowProps {
@@ -18,20 +17,13 @@ interface LinkRowProps {
 
 /** A card that leads to another screen. */
 export function LinkRow({ title, subtitle, icon, tone, onPress, children }: LinkRowProps) {
-  const largeText = useLargeText();
   return (
     <Card onPress={onPress}>
-      <Row gap="md">
-        {icon && !largeText && <IconTile icon={icon} tone={tone} />}
-        <Column fill gap="sm">
-          <Column gap="none">
-            <Text variant="strong">{title}</Text>
-            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-          </Column>
-          {children}
-        </Column>
-        <Icon name="chevron-forward" />
-      </Row>
+      <CardHead icon={icon} tone={tone}>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </CardHead>
+      {children}{' '}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { defineStyles, SPACE } from '@/theme';
+import { defineStyles, SPACE, useLargeText } from '@/theme';
 import { WallPattern } from './brand/WallPattern';
 import { Column } from './Layout';
+import { useShortScreen } from './pageSize';
 import { Text } from './Text';
 
 export const PICTURE_SIZE = 96;
@@ -19,12 +20,14 @@ interface MessageScreenProps {
 /** A whole screen that says one thing and asks for one step. */
 export function MessageScreen({ picture, title, message, children }: MessageScreenProps) {
   const styles = useStyles();
+  const largeText = useLargeText();
+  const isShort = useShortScreen();
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <WallPattern />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
         <Column gap="xl" align="center" style={styles.middle}>
-          {picture}
+          {!(largeText && isShort) && picture}
           <Column gap="sm">
             <Text role="heading" variant="title" align="center">
               {title}

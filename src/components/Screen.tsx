@@ -8,10 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { defineStyles, SIZE, SPACE } from '@/theme';
+import { defineStyles, LAYER, SIZE, SPACE } from '@/theme';
 import { Row } from './Layout';
-import { ScreenScrollContext, useGutter } from './screenScroll';
+import { useGutter } from './pageSize';
+import { ScreenScrollContext } from './screenScroll';
 import { Text } from './Text';
+import { ScreenToast } from './Toast';
 import { TopBar, type Parent } from './TopBar';
 
 interface ScreenProps {
@@ -50,6 +52,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: useGutter() };
   const offset = useSharedValue(0);
+  const footHeight = useSharedValue(0);
   const [titleHeight, setTitleHeight] = useState<number>(SIZE.target);
   const [headingHeight, setHeadingHeight] = useState<number>(SIZE.target);
   const [pinnedHeight, setPinnedHeight] = useState<number>(SIZE.target);
@@ -108,7 +111,10 @@ export function Screen({
             </View>
           ) : null}
         </Animated.View>
-        <ScreenScrollContext value={{ offset, headerHeight }}>{children}</ScreenScrollContext>
+        <ScreenScrollContext value={{ offset, headerHeight, footHeight }}>
+          {children}
+        </ScreenScrollContext>
+        <ScreenToast clearance={footHeight} />
       </View>
     </KeyboardAvoidingView>
   );
@@ -125,7 +131,7 @@ const useStyles = defineStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
   stage: { flex: 1, overflow: 'hidden', borderTopWidth: 1, borderColor: palette.page },
   ruled: { borderColor: palette.hairline },
-  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: LAYER.header },
   // A drag that starts on the title reaches the list beneath it.
   untouchable: { pointerEvents: 'none' },
   titles: { gap: SPACE.sm, paddingBottom: SPACE.md },

@@ -1,17 +1,25 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { feel } from '@/lib/haptics';
-import { defineStyles, SIZE, SPACE, usePalette, type Tone } from '@/theme';
+import { defineStyles, LAYER, SIZE, SPACE, usePalette, type Tone } from '@/theme';
 import { Appear } from './Appear';
 import { Icon, TONE_ICONS } from './Icon';
+import { useIsPageCovered } from './overlays';
 import { Text } from './Text';
 
 const LEAST_MS = 2500;
 const MS_PER_CHARACTER = 50;
 
-const useToast = create<{ shown?: { message: string; tone: Tone } }>(() => ({}));
+interface Shown {
+  message: string;
+  tone: Tone;
+}
+
+const useToast = create<{ shown?: Shown }>(() => ({}));
 
 /** A passing word on what just happened. What the user must act on belongs in a `Notice`. */
 export function toast(message: string, tone: Tone = 'success') {
@@ -20,12 +28,25 @@ export function toast(message: string, tone: Tone = 'success') {
   feel(tone === 'danger' ? 'refused' : 'saved');
 }
 
-/** At the top, where neither a fixed bar nor the keyboard can cover it. Taps pass through. */
+/** At the foot of the open screen, `clearance` up: clear of its fixed bar and floating button. */
+export function ScreenToast({ clearance }: { clearance: SharedValue<number> }) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { shown, isRaised } = useShown();
+  const foot = useAnimatedStyle(() => ({ bottom: clearance.get() + SPACE.md }));
+  if (!shown || isRaised || !isFocused) return null;
+  return (
+    <Animated.View style={[styles.place, foot]}>
+      <Pill {...shown} />
+    </Animated.View>
+  );
+}
+
+/** Ends each toast, and shows a failure over the sheet or dialog that would hide it. */
 export function ToastHost() {
   const styles = useStyles();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const shown = useToast((state) => state.shown);
+  const { shown, isRaised } = useShown();
 
   useEffect(() => {
     if (!shown) return;
@@ -36,26 +57,36 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  if (!shown) return null;
+  if (!shown || !isRaised) return null;
   return (
     <View style={[styles.place, { top: insets.top + SPACE.sm }]}>
-      <Appear
-        key={shown.message}
-        role="status"
-        style={[styles.toast, { backgroundColor: palette[shown.tone] }]}
-      >
-        <Icon name={TONE_ICONS[shown.tone]} tone="onFill" />
-        <Text variant="label" tone="onFill">
-          {shown.message}
-        </Text>
-      </Appear>
+      <Pill {...shown} />
     </View>
+  );
+}
+
+function useShown() {
+  const shown = useToast((state) => state.shown);
+  return { shown, isRaised: useIsPageCovered() && shown?.tone === 'danger' };
+}
+
+function Pill({ message, tone }: Shown) {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Appear key={message} role="status" style={[styles.toast, { backgroundColor: palette[tone] }]}>
+      <Icon name={TONE_ICONS[tone]} tone="onFill" />
+      <Text variant="label" tone="onFill">
+        {message}
+      </Text>
+    </Appear>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
   place: {
     position: 'absolute',
+    zIndex: LAYER.foot,
     left: SPACE.lg,
     right: SPACE.lg,
     alignItems: 'center',

@@ -2,12 +2,12 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE, SPACE } from '@/theme';
+import { SIZE, SPACE, TextScaleContext, useTextScale } from '@/theme';
 import { Appear } from './Appear';
 import { QuoinMark } from './brand/QuoinMark';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { useGutter } from './screenScroll';
+import { useGutter } from './pageSize';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -29,36 +29,42 @@ export function goBack(fallback: Href) {
   else router.replace(fallback);
 }
 
+/** The bar has one line, which larger text would only cut shorter. */
+const LARGEST_BAR_SCALE = 1.5;
+
 export function TopBar({ title, back, actions }: TopBarProps) {
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+  const textScale = Math.min(useTextScale(), LARGEST_BAR_SCALE);
   return (
     <View style={{ paddingTop: insets.top, paddingHorizontal: gutter }}>
       <Row style={styles.bar}>
-        <Row fill gap="none">
-          {back && (
-            <Tappable
-              aria-label={`Back to ${back.label}`}
-              onPress={() => goBack(back.href)}
-              style={styles.back}
-            >
-              <Icon name="chevron-back" size={26} tone="accent" />
-              {title === undefined && (
-                <Text variant="strong" tone="accent" numberOfLines={1}>
-                  {back.label}
+        <TextScaleContext value={textScale}>
+          <Row fill gap="none">
+            {back && (
+              <Tappable
+                aria-label={`Back to ${back.label}`}
+                onPress={() => goBack(back.href)}
+                style={styles.back}
+              >
+                <Icon name="chevron-back" size={26} tone="accent" />
+                {title === undefined && (
+                  <Text variant="strong" tone="accent" numberOfLines={1}>
+                    {back.label}
+                  </Text>
+                )}
+              </Tappable>
+            )}
+            {!back && title === undefined && <QuoinMark size={36} />}
+            {title !== undefined && (
+              <Appear style={styles.title}>
+                <Text role="heading" variant="heading" numberOfLines={1}>
+                  {title}
                 </Text>
-              )}
-            </Tappable>
-          )}
-          {!back && title === undefined && <QuoinMark size={36} />}
-          {title !== undefined && (
-            <Appear style={styles.title}>
-              <Text role="heading" variant="heading" numberOfLines={1}>
-                {title}
-              </Text>
-            </Appear>
-          )}
-        </Row>
+              </Appear>
+            )}
+          </Row>
+        </TextScaleContext>
         {actions}
       </Row>
     </View>

@@ -1,11 +1,13 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { formatDateTime, type Moment } from '@/lib/dates';
 import { feel } from '@/lib/haptics';
 import { defineStyles, RADIUS, SIZE, SPACE, useLargeText } from '@/theme';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { Icon, useIconSize } from './Icon';
 import { Column, Row } from './Layout';
+import { RoomContext } from './Room';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -119,9 +121,11 @@ function Value({ owner, value, note, isKept, onPick }: ValueProps) {
     onPick && styles.pickable,
     isKept && styles.kept,
   ];
+  const share = useContext(RoomContext) / (largeText ? 1 : 2);
+  const room = share - 2 * (SPACE.md + SPACE.xs + 1) - useIconSize();
   const spoken = `${owner}: ${[value, note].filter(Boolean).join(', ')}`;
   const content = (
-    <>
+    <RoomContext value={room}>
       <Column fill gap="none">
         {largeText && <Text variant="caption">{owner}</Text>}
         {value ? <Text variant="figure">{value}</Text> : null}
@@ -129,7 +133,7 @@ function Value({ owner, value, note, isKept, onPick }: ValueProps) {
       </Column>
       {isKept && <Icon name={onPick ? 'checkmark-circle' : 'checkmark'} tone="accent" />}
       {!isKept && onPick && <Icon name="ellipse-outline" />}
-    </>
+    </RoomContext>
   );
   if (!onPick) {
     return (

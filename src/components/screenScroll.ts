@@ -1,8 +1,5 @@
 import { createContext, useContext, useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useAnimatedScrollHandler, withTiming, type SharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE, SPACE } from '@/theme';
 import { QUICK_TIMING } from '@/theme/easing';
 
 interface ScreenScroll {
@@ -10,6 +7,8 @@ interface ScreenScroll {
   offset?: SharedValue<number>;
   /** The header lies over the body, which starts this far down. */
   headerHeight: number;
+  /** How far up the body's fixed bar and floating button reach. */
+  footHeight?: SharedValue<number>;
 }
 
 export const ScreenScrollContext = createContext<ScreenScroll>({ headerHeight: 0 });
@@ -24,11 +23,4 @@ export function useScreenScroll() {
     if (event.layoutMeasurement.height > 0) offset?.set(event.contentOffset.y);
   });
   return { onScroll, headerHeight };
-}
-
-/** The margin at each side of the page. On a tablet it grows, to keep content in the middle. */
-export function useGutter() {
-  const { width } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
-  return Math.max(left, right, (width - SIZE.content) / 2) + SPACE.lg;
 }

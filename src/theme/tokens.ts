@@ -11,4 +11,7 @@ export const SIZE = {
   content: 720,
 } as const;
 
+/** A tall header slides over the body, and under what is fixed at its foot. */
+export const LAYER = { header: 1, foot: 2 } as const;
+
 export const DURATION_MS = { quick: 160, sheet: 220 } as const;

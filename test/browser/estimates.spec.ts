@@ -4,7 +4,8 @@ import type { Estimate } from '@quoin/contract/estimates';
 import { edited, startEstimating } from '../support/estimates';
 import { addItem, line, setQuantity, total } from './support/estimateScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, field } from './support/locators';
+import { crampScreen, expectWholeSums } from './support/largeText';
+import { button, field, nextToastBox } from './support/locators';
 
 const routeOf = ({ projectId, id }: Estimate) => `/projects/${projectId}/estimates/${id}`;
 
@@ -176,4 +177,32 @@ test('a viewer can read an estimate and not change it', async ({ page, team, ope
   await expect(page.getByText('Read-only for viewers')).toBeVisible();
   await expect(total(page)).toHaveText('Total£6,422.00');
   await expect(page.getByRole('button', { name: /F10|Save|Add items|More/ })).toHaveCount(0);
+});
+
+test('with large text, sums stay whole and neither title nor toast covers a bar', async ({
+  page,
+  team,
+  open,
+}) => {
+  const job = await startEstimating(team, [['T1', 'Boring machine', 'nr', '1234567890.12']]);
+  const name = 'Variation 17: twin-bore tunnel under the estuary, with cross-passages';
+  await crampScreen(page);
+  await open(job.editor, routeOf(await job.create([job.line('T1', '2')], { name })));
+  await expect(total(page)).toHaveText('Total£2,469,135,780.24');
+  await expectWholeSums(page);
+
+  // The header is so tall here that its tabs start behind the bar.
+  const isOnTop = await page.getByRole('tablist').evaluate((tabs) => {
+    const { y, height } = tabs.getBoundingClientRect();
+    return document.elementFromPoint(100, y + height / 2)!.closest('[role=tablist]') === tabs;
+  });
+  expect(isOnTop).toBe(false);
+
+  await button(page, 'Add items').click();
+  const [toast] = await Promise.all([nextToastBox(page), addItem(page, 'T1', '1')]);
+  const back = await button(page, 'Back to Estimate').boundingBox();
+  const bar = await page.getByText('Total of 2 lines').boundingBox();
+  expect(toast.y).toBeGreaterThan(back.y + back.height);
+  expect(toast.bottom).toBeLessThan(bar.y);
+  await expectWholeSums(page);
 });

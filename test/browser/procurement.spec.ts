@@ -1,7 +1,9 @@
+import { STORAGE_FULL_KEY } from '../../dev/web/settings';
 import { buyingOffice, longBill, rejecting } from '../support/procurement';
 import type { Team } from '../support/testServer';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, group } from './support/locators';
+import { crampScreen, expectWholeSums } from './support/largeText';
+import { button, field, group, nextToastBox } from './support/locators';
 
 async function tender(team: Team) {
   const office = buyingOffice(team);
@@ -134,4 +136,34 @@ test('an overrun stands out, and a tap shows how its variance is made up', async
   await expect(page.getByRole('dialog')).toContainText(
     /£100.00.*£80.00.*£35.00.*Variance.*-£15.00/,
   );
+});
+
+test('ten-digit rates stay whole and in view on a small phone with large text', async ({
+  page,
+  team,
+  open,
+}) => {
+  const office = buyingOffice(team);
+  await office.importBill(['A,Boring machine,2,nr,1234567890.12,']);
+  await office.quote('Ash', { A: '1000000000.25' });
+  const { packageId } = await office.quote('Birch', { A: '2000000000' });
+  await crampScreen(page);
+  await open(team.approver, `${office.path}/packages/${packageId}`);
+
+  const head = group(page, /^Ash, rank 1/);
+  await expect(head).toContainText('Lowest');
+  await expect(head).toBeInViewport({ ratio: 1 });
+  await button(page, 'Accept Birch').click();
+  await expect(page.getByRole('dialog')).toContainText('against £4,000,000,000.00');
+  await expectWholeSums(page);
+});
+
+test('a rejection that cannot be stored says so over its sheet', async ({ page, team, open }) => {
+  await open(team.approver, (await tender(team)).route);
+  await button(page, 'Reject Ash').click();
+  await field(page, 'Reason').fill('Too dear');
+  await page.evaluate((key) => localStorage.setItem(key, 'full'), STORAGE_FULL_KEY);
+  const [toast] = await Promise.all([nextToastBox(page), button(page, 'Reject quotation').click()]);
+  expect(toast.bottom).toBeLessThan((await page.getByRole('dialog').boundingBox()).y);
+  await expect(field(page, 'Reason')).toHaveValue('Too dear');
 });

@@ -2,7 +2,6 @@ import type { BoqTallies } from '@quoin/contract/boq';
 import { formatDecimal, formatMoney } from '@/lib/numbers';
 import type { RowFilter } from '@/procurement/billReview';
 import { Chip } from '../Chip';
-import { Figure } from '../Figure';
 import { Column, Row } from '../Layout';
 import { SearchField } from '../SearchField';
 import { Segments } from '../Segments';
@@ -70,7 +69,7 @@ export function BillFilters({
       <Column gap="none">
         <Row spread wrap>
           <Text variant="strong">{STATUSES.find(({ value }) => value === status)?.sum}</Text>
-          <Figure>{formatMoney(tallies[status].amount, currency)}</Figure>
+          <Text variant="figure">{formatMoney(tallies[status].amount, currency)}</Text>
         </Row>
         <Text variant="caption">{note}</Text>
       </Column>

@@ -8,8 +8,9 @@ import { defineStyles, SPACE } from '@/theme';
 import { Button } from '../Button';
 import { DecisionButtons } from '../decisions/DecisionButtons';
 import { DecisionStatus } from '../decisions/DecisionStatus';
-import { Icon } from '../Icon';
+import { Icon, useIconSize } from '../Icon';
 import { Column } from '../Layout';
+import { Narrower } from '../Room';
 import { SyncBadge } from '../sync/SyncBadge';
 import { Tappable } from '../Tappable';
 import { RowFacts } from './RowFacts';
@@ -26,6 +27,8 @@ interface BillRowProps {
   onResolve: (itemId: string) => void;
 }
 
+const TICK_SIZE = 26;
+
 export function BillRow({
   project,
   row,
@@ -37,6 +40,7 @@ export function BillRow({
   onResolve,
 }: BillRowProps) {
   const styles = useStyles();
+  const tickWidth = useIconSize(TICK_SIZE) + SPACE.md;
   const choices = choicesFor(row, queued);
   const isSelecting = isSelected !== undefined;
   const stuck = queued?.state === 'pending' ? undefined : queued;
@@ -59,7 +63,9 @@ export function BillRow({
   );
   const content = (
     <Column fill gap="sm">
-      <RowFacts row={row} currency={project.currency} actions={!isSelecting && actions} />
+      <Narrower by={isSelecting ? tickWidth : 0}>
+        <RowFacts row={row} currency={project.currency} actions={!isSelecting && actions} />
+      </Narrower>
       <DecisionStatus
         record={queued && !stuck ? asDecided(row, queued) : { ...row, isPending: false }}
       />
@@ -76,14 +82,14 @@ export function BillRow({
     >
       <Icon
         name={isSelected ? 'checkbox' : 'square-outline'}
-        size={26}
+        size={TICK_SIZE}
         tone={isSelected ? 'accent' : 'neutral'}
       />
       {content}
     </Tappable>
   ) : (
     <View role="group" aria-label={`Row ${row.ref}`} style={styles.row}>
-      {isSelecting && <Icon name="remove" size={26} />}
+      {isSelecting && <Icon name="remove" size={TICK_SIZE} />}
       {content}
     </View>
   );

@@ -1,9 +1,8 @@
 import type { BoqRow } from '@quoin/contract/boq';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '@/theme';
+import { figureWidth, typeStyle, useTextScale } from '@/theme';
 import { Badge } from '../Badge';
-import { Figure, figureWidth } from '../Figure';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { amountText, flagText, measureText } from './rowText';
@@ -20,14 +19,18 @@ export function RowFacts({ row, currency, actions }: RowFactsProps) {
   const measure = measureText(row, currency);
   // The buttons move to a line of their own before a number would have to break.
   const longestPart = Math.max(...measure.split(' ').map((part) => part.length));
-  const flexBasis = figureWidth(longestPart, 'code', useTextScale());
+  const flexBasis = figureWidth(longestPart, typeStyle('code', useTextScale()).fontSize);
   return (
     <Column gap="xs">
       <Row spread wrap>
         <Text variant="code" tone="accent">
           {row.ref}
         </Text>
-        {row.amount ? <Figure>{amount}</Figure> : <Text variant="caption">{amount}</Text>}
+        {row.amount ? (
+          <Text variant="figure">{amount}</Text>
+        ) : (
+          <Text variant="caption">{amount}</Text>
+        )}
       </Row>
       <Text>{row.description}</Text>
       {row.flag && <Badge tone="warning" icon="flag" label={flagText(row, currency)} />}

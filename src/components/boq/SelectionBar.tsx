@@ -1,7 +1,10 @@
 import { MAX_ACCEPTED_ROWS, type BoqRow } from '@quoin/contract/boq';
 import { formatDecimal } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
+import { useLargeText } from '@/theme';
 import { Button, ButtonRow } from '../Button';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
 import type { RowSelection } from './useRowSelection';
 
 interface SelectionBarProps {
@@ -14,6 +17,8 @@ interface SelectionBarProps {
 }
 
 export function SelectionBar({ selection, open, undecided, onAccept }: SelectionBarProps) {
+  const largeText = useLargeText();
+  const cancel = { label: 'Cancel', onPress: selection.stop };
   const chosen = open.filter(selection.has);
   // Overruling a rejection takes a tick of its own.
   const hasAll = chosen.length > 0 && undecided.every(selection.has);
@@ -26,7 +31,13 @@ export function SelectionBar({ selection, open, undecided, onAccept }: Selection
   return (
     <>
       <ButtonRow compact>
-        <Button variant="secondary" label="Cancel" onPress={selection.stop} />
+        {largeText ? (
+          <Row>
+            <IconButton icon="close" {...cancel} />
+          </Row>
+        ) : (
+          <Button variant="secondary" {...cancel} />
+        )}
         <Button
           variant="secondary"
           label={hasAll ? 'Select none' : `Select all ${undecided.length}`}

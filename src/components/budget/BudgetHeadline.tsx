@@ -4,7 +4,6 @@ import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -34,9 +33,9 @@ export function BudgetHeadline({
           </Text>
           <Icon name="chevron-forward" />
         </Row>
-        <Figure variant="figureLarge" tone={tone}>
+        <Text variant="figureLarge" tone={tone}>
           {formatMoney(totals.variance, currency)}
-        </Figure>
+        </Text>
       </Column>
       <Row wrap>
         <Badge tone={tone} label={isOver ? 'Over budget' : 'Within budget'} />

@@ -2,7 +2,6 @@ import type { BudgetFigures } from '@quoin/contract/budget';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '@/lib/numbers';
 import { SPACE, usePalette } from '@/theme';
-import { Figure } from '../Figure';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { SERIES } from './series';
@@ -18,9 +17,9 @@ export function SeriesFigures({ figures, currency }: { figures: BudgetFigures; c
             <View style={[styles.swatch, { backgroundColor: palette[ink] }]} />
             <Text variant="caption">{label}</Text>
           </Row>
-          <Figure variant="code" tone="text" style={styles.sum}>
+          <Text variant="code" tone="text" style={styles.sum}>
             {formatMoney(figures[key], currency)}
-          </Figure>
+          </Text>
         </Row>
       ))}
     </Column>

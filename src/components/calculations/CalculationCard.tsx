@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { calculationLink } from '@/calculations/links';
 import { revisionWrite } from '@/calculations/revisionWrite';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Layout';
+import { CardHead } from '@/components/CardHead';
 import { Text } from '@/components/Text';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
@@ -18,15 +17,12 @@ export function CalculationCard({ calculation }: { calculation: Calculation }) {
   const now = useNow();
   return (
     <Card onPress={() => router.navigate(calculationLink(projectId, id))}>
-      <Row>
-        <Column fill gap="none">
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption">
-            {`${typeName} · Rev\u00a0${currentRevision} · ${formatAgo(updatedAt, now)}`}
-          </Text>
-        </Column>
-        <Icon name="chevron-forward" />
-      </Row>
+      <CardHead>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption">
+          {`${typeName} · Rev\u00a0${currentRevision} · ${formatAgo(updatedAt, now)}`}
+        </Text>
+      </CardHead>
       {edit ? <EditBadge edit={edit} /> : <UtilisationBar check={governing} />}
     </Card>
   );

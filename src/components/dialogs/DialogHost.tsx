@@ -5,6 +5,8 @@ import { defineStyles, DURATION_MS, RADIUS, SPACE } from '@/theme';
 import { Appear } from '../Appear';
 import { Button, ButtonRow } from '../Button';
 import { useOverlay } from '../overlays';
+import { RoomContext } from '../Room';
+import { usePageWidth } from '../pageSize';
 import { Text } from '../Text';
 import { endDialogPause, useDialogLine, type OpenDialog } from './dialogs';
 
@@ -33,6 +35,7 @@ function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
   const styles = useStyles();
   const [shownHeight, setShownHeight] = useState(Infinity);
   const [fullHeight, setFullHeight] = useState(0);
+  const room = Math.min(usePageWidth(), WIDEST) - 2 * (PADDING + 1);
   useOverlay(dismiss);
   return (
     <Appear
@@ -49,11 +52,13 @@ function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
         onContentSizeChange={(_width, height) => setFullHeight(height)}
         contentContainerStyle={styles.words}
       >
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
-        {message ? <Text tone="neutral">{message}</Text> : null}
-        {content}
+        <RoomContext value={room}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {message ? <Text tone="neutral">{message}</Text> : null}
+          {content}
+        </RoomContext>
       </ScrollView>
 
       <View style={[styles.buttons, fullHeight - shownHeight > PADDING && styles.ruled]}>
@@ -67,6 +72,7 @@ function Dialog({ title, message, content, buttons, dismiss }: OpenDialog) {
   );
 }
 
+const WIDEST = 400;
 const PADDING = SPACE.lg + SPACE.xs;
 
 const useStyles = defineStyles((palette) => ({
@@ -74,7 +80,7 @@ const useStyles = defineStyles((palette) => ({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   dialog: {
     width: '100%',
-    maxWidth: 400,
+    maxWidth: WIDEST,
     flexShrink: 1,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,

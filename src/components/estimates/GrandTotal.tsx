@@ -2,9 +2,6 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { totalText } from './wording';
 
-/** On a small phone, a longer total in large figures would break in two. */
-const LONGEST_LARGE = 17;
-
 export function GrandTotal({ total, currency }: { total: string | undefined; currency: string }) {
   const text = totalText(total, currency);
   return (
@@ -18,10 +15,7 @@ export function GrandTotal({ total, currency }: { total: string | undefined; cur
       gap="xs"
     >
       <Text variant="strong">Total</Text>
-      <Text
-        variant={text.length > LONGEST_LARGE ? 'figure' : 'figureLarge'}
-        tone={total ? undefined : 'neutral'}
-      >
+      <Text variant="figureLarge" tone={total ? undefined : 'neutral'}>
         {text}
       </Text>
     </Row>

@@ -11,7 +11,8 @@ import { useSaving } from './useSaving';
 import type { Editor } from './WithEstimate';
 
 export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
-  const { projectId, estimateId, standing } = estimate;
+  const { projectId, estimateId, standing, content } = estimate;
+  const isEmpty = content.lines.length === 0;
   const { editing } = useWorkspace();
   const largeText = useLargeText();
   const { isSaving, follow } = useSaving();
@@ -20,6 +21,7 @@ export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
     follow(editing.save(estimateId), ({ status }) => status === 'conflict' && compare());
 
   const add = {
+    variant: isEmpty ? 'primary' : 'secondary',
     icon: 'add',
     label: 'Add items',
     onPress: () => router.navigate(costSearchLink(projectId, estimateId)),
@@ -35,12 +37,18 @@ export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
               <IconButton {...add} />
             </Row>
           ) : (
-            <Button variant="secondary" {...add} />
+            <Button {...add} />
           )}
           {standing === 'conflict' ? (
             <Button label="Resolve" onPress={compare} />
           ) : (
-            <Button label="Save" busy={isSaving} disabled={!isUnsaved(standing)} onPress={save} />
+            <Button
+              variant={isEmpty ? 'secondary' : 'primary'}
+              label="Save"
+              busy={isSaving}
+              disabled={!isUnsaved(standing)}
+              onPress={save}
+            />
           )}
         </ButtonRow>
       )}

@@ -8,7 +8,8 @@ import { usePhotoImage } from '@/services/usePhotos';
 import { SPACE } from '@/theme';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
-import { Notice } from '../Notice';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Layout';
 import { FileImage } from './FileImage';
 
 interface PhotoPageProps {
@@ -57,15 +58,19 @@ export function PhotoPage({ photo, place, width, position, zoom, onSize }: Photo
       {isCurrent && !full.data && (
         <View style={styles.status}>
           {full.error ? (
-            <Notice
-              tone="warning"
-              message={
-                isApiError(full.error, 'unreachable')
-                  ? 'The full photo is not on this phone yet. It will load when you are online.'
-                  : full.error.message
-              }
-              action={{ label: 'Retry', onPress: () => full.refetch() }}
-            />
+            <Row>
+              <Column fill>
+                <Badge
+                  tone="warning"
+                  label={
+                    isApiError(full.error, 'unreachable')
+                      ? 'The full photo needs a connection'
+                      : full.error.message
+                  }
+                />
+              </Column>
+              <IconButton icon="refresh" label="Retry" onPress={() => full.refetch()} />
+            </Row>
           ) : (
             <Badge icon="cloud-download-outline" label="Loading the full photo" />
           )}

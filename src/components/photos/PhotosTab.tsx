@@ -15,7 +15,7 @@ import { SPACE, useTextScale } from '@/theme';
 import { EmptyState } from '../EmptyState';
 import { Row } from '../Layout';
 import { ListBody } from '../ListBody';
-import { useGutter } from '../screenScroll';
+import { useGutter } from '../pageSize';
 import { SectionLabel } from '../SectionLabel';
 import { Segments } from '../Segments';
 import { QueryContent } from '../sync/QueryContent';

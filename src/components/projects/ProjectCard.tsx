@@ -4,8 +4,8 @@ import { formatAgo } from '@/lib/dates';
 import { projectLink } from '@/lib/projectLink';
 import { useNow } from '@/lib/useNow';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
+import { CardHead } from '../CardHead';
+import { Row } from '../Layout';
 import { Text } from '../Text';
 import { OfflineBadge } from './OfflineBadge';
 import { RoleBadge } from './RoleBadge';
@@ -21,12 +21,9 @@ export function ProjectCard({ project }: { project: Project }) {
         </Text>
         <Text variant="caption">Updated {formatAgo(project.updatedAt, now)}</Text>
       </Row>
-      <Row>
-        <Column fill>
-          <Text variant="heading">{project.name}</Text>
-        </Column>
-        <Icon name="chevron-forward" />
-      </Row>
+      <CardHead>
+        <Text variant="heading">{project.name}</Text>
+      </CardHead>
       <Row wrap>
         <RoleBadge role={project.myRole} />
         <OfflineBadge projectId={project.id} onlyWhenReady />

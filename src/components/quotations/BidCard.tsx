@@ -6,7 +6,6 @@ import type { Bid } from '@/procurement/award';
 import { defineStyles, RADIUS, SPACE, useLargeText } from '@/theme';
 import { Card } from '../Card';
 import { DecisionStatus } from '../decisions/DecisionStatus';
-import { Figure } from '../Figure';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -43,7 +42,7 @@ export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
         </Column>
       </Row>
       <Row spread wrap>
-        <Figure variant="figureLarge">{money(bid.levelledTotal)}</Figure>
+        <Text variant="figureLarge">{money(bid.levelledTotal)}</Text>
         <Standing bid={bid} currency={project.currency} />
       </Row>
       <View style={styles.track}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Bid } from '@/procurement/award';
 import { RADIUS, usePalette, type Tone } from '@/theme';
+import { RoomContext } from '../Room';
 import { CELL_PADDING, COLUMN_GAP, type Table } from './useTable';
 
 interface CellsProps {
@@ -30,7 +31,7 @@ export function Cells({ table, spoken, toneOf, children }: CellsProps) {
               { width: table.columnWidth, backgroundColor: tone && wash[tone] },
             ]}
           >
-            {children(bid)}
+            <RoomContext value={table.columnWidth - 2 * CELL_PADDING}>{children(bid)}</RoomContext>
           </View>
         );
       })}

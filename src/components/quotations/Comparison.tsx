@@ -1,7 +1,9 @@
 import type { Project } from '@quoin/contract/projects';
 import { useState } from 'react';
 import type { Tender } from '@/procurement/award';
+import { SPACE } from '@/theme';
 import { RoleNotice } from '../decisions/RoleNotice';
+import { Column } from '../Layout';
 import { ListBody } from '../ListBody';
 import { Screen } from '../Screen';
 import { OfflineBanner } from '../sync/OfflineBanner';
@@ -54,13 +56,13 @@ export function Comparison({ project, tender, back, onRefresh }: ComparisonProps
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <BidCard bid={item} {...comparing} />}
           header={
-            <>
+            <Column style={{ marginTop: SPACE.sm }}>
               {notices}
               <Text variant="caption">
                 Ranked by levelled total: a line that a supplier left out counts at the highest
                 rival rate.
               </Text>
-            </>
+            </Column>
           }
           onRefresh={onRefresh}
         />

@@ -5,14 +5,17 @@ import { formatMoney, formatRate } from '@/lib/numbers';
 import type { Bid } from '@/procurement/award';
 import { defineStyles, SPACE } from '@/theme';
 import { quantityText } from '../boq/rowText';
-import { Icon } from '../Icon';
+import { Icon, useIconSize } from '../Icon';
 import { Column, Row } from '../Layout';
+import { Narrower } from '../Room';
 import { Text } from '../Text';
 import { Cells } from './Cells';
 import { Pinned } from './Pinned';
 import type { Table } from './useTable';
 
 type Price = Quotation['lines'][number];
+
+const MARK_SIZE = 15;
 
 function basisText(line: PackageLine) {
   if (line.basis === 'quantity') return quantityText(line);
@@ -29,6 +32,7 @@ function wordsFor(line: PackageLine, price: Price | undefined, currency: string)
 
 export function LineRates({ table, line }: { table: Table; line: PackageLine }) {
   const styles = useStyles();
+  const markWidth = useIconSize(MARK_SIZE);
   const { bids, currency } = table;
   const prices = new Map(
     bids.map((bid) => [bid, bid.lines.find(({ boqRef }) => boqRef === line.boqRef)]),
@@ -72,10 +76,12 @@ export function LineRates({ table, line }: { table: Table; line: PackageLine }) 
           return (
             <>
               <Row spread gap="none">
-                <Text variant={price && signOf(price.rate) ? 'figure' : 'body'} tone={tone}>
-                  {rate}
-                </Text>
-                {isLowest(bid) && <Icon name="arrow-down-circle" size={15} tone="success" />}
+                <Narrower by={markWidth}>
+                  <Text variant={price && signOf(price.rate) ? 'figure' : 'body'} tone={tone}>
+                    {rate}
+                  </Text>
+                </Narrower>
+                {isLowest(bid) && <Icon name="arrow-down-circle" size={MARK_SIZE} tone="success" />}
               </Row>
               {amount ? (
                 <Text variant="code" tone={tone}>

@@ -6,8 +6,7 @@ import { packageLink } from '@/procurement/links';
 import { defineStyles, SPACE } from '@/theme';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { Figure } from '../Figure';
-import { Icon } from '../Icon';
+import { CardHead } from '../CardHead';
 import { Column, Row } from '../Layout';
 import { SyncBadge } from '../sync/SyncBadge';
 import { Text } from '../Text';
@@ -21,13 +20,10 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
   const standing = leader?.rank === 1 ? 'Lowest levelled total' : 'Lowest not rejected';
   return (
     <Card onPress={() => router.navigate(packageLink(projectId, id))}>
-      <Row>
-        <Column fill gap="none">
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption">{`${plural(quotations.length, 'supplier')} · ${plural(lines.length, 'line')}`}</Text>
-        </Column>
-        <Icon name="chevron-forward" />
-      </Row>
+      <CardHead>
+        <Text variant="heading">{name}</Text>
+        <Text variant="caption">{`${plural(quotations.length, 'supplier')} · ${plural(lines.length, 'line')}`}</Text>
+      </CardHead>
       <Row wrap>
         <StateBadge tender={tender} />
         {!winner && incomplete > 0 && <Badge tone="warning" label={`${incomplete} incomplete`} />}
@@ -36,7 +32,9 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
         <Column gap="none" style={styles.leader}>
           <Text variant="caption">{winner ? 'Accepted quotation' : standing}</Text>
           <Text variant="strong">{leader.supplierName}</Text>
-          <Figure>{formatMoney(winner?.total ?? leader.levelledTotal, currency)}</Figure>
+          <Text variant="figure">
+            {formatMoney(winner?.total ?? leader.levelledTotal, currency)}
+          </Text>
         </Column>
       )}
     </Card>

@@ -12,6 +12,7 @@ import type { Table } from './useTable';
 export function SupplierHeads({ table }: { table: Table }) {
   const styles = useStyles();
   const largeText = useLargeText();
+  const largeNameLines = (bid: Bid) => (bid.missingRefs.length > 0 ? 1 : 2);
   const totalOf = (bid: Bid) => formatMoney(bid.levelledTotal, table.currency);
   return (
     <View style={[styles.heads, { paddingHorizontal: table.gutter }]}>
@@ -25,7 +26,7 @@ export function SupplierHeads({ table }: { table: Table }) {
         {(bid) => (
           <>
             <View style={styles.name}>
-              <Text variant="label" numberOfLines={largeText ? 2 : 3}>
+              <Text variant="label" numberOfLines={largeText ? largeNameLines(bid) : 3}>
                 {bid.supplierName}
               </Text>
             </View>
@@ -37,7 +38,7 @@ export function SupplierHeads({ table }: { table: Table }) {
             <Text variant="code" tone="text">
               {totalOf(bid)}
             </Text>
-            {!largeText && <Standing bid={bid} currency={table.currency} />}
+            <Standing bid={bid} currency={table.currency} />
           </>
         )}
       </Cells>

@@ -3,7 +3,6 @@ import { plural } from '@/lib/plural';
 import { weighAward, type Bid, type Tender } from '@/procurement/award';
 import { listRefs } from '@/procurement/boqDecisionWrite';
 import { confirm } from '../dialogs/dialogs';
-import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
@@ -22,7 +21,7 @@ export function confirmAward(tender: Tender, bid: Bid, currency: string) {
       <>
         <Column gap="none">
           <Text variant="caption">{`Quoted for ${tender.name}`}</Text>
-          <Figure variant="figureLarge">{money(bid.total)}</Figure>
+          <Text variant="figureLarge">{money(bid.total)}</Text>
         </Column>
         {missing.length > 0 && (
           <Notice

@@ -1,10 +1,8 @@
-import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { formatMoney, formatRate } from '@/lib/numbers';
 import type { Bid } from '@/procurement/award';
-import { SPACE, useTextScale } from '@/theme';
-import { figureWidth } from '../Figure';
-import { useGutter } from '../screenScroll';
+import { figureWidth, SPACE, typeStyle, useTextScale } from '@/theme';
+import { useGutter, usePageWidth } from '../pageSize';
 
 const LEAST_CHARACTERS = 12;
 export const CELL_PADDING = 6;
@@ -16,12 +14,12 @@ function widest(decimals: string[]) {
   return decimals.reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a), '0');
 }
 
-/** Sizes the columns to share the screen, but never so narrow that a figure would break. */
+/** Columns share the screen, and grow to hold their figures until one fills it. */
 export function useTable(bids: Bid[], currency: string) {
   const scrolled = useSharedValue(0);
   const scale = useTextScale();
   const gutter = useGutter();
-  const visibleWidth = useWindowDimensions().width - 2 * gutter;
+  const visibleWidth = usePageWidth();
 
   const prices = bids.flatMap(({ lines }) => lines);
   const totals = bids.flatMap((bid) => [bid.total, bid.levelledTotal]);
@@ -29,16 +27,17 @@ export function useTable(bids: Bid[], currency: string) {
   const addition = widest(bids.flatMap((bid) => [bid.aboveLowest, bid.allowance]));
   const rate = widest(prices.map((price) => price.rate));
   const widthOf = (characters: number, variant: 'code' | 'figure') =>
-    figureWidth(characters, variant, scale) + 2 * CELL_PADDING;
+    figureWidth(characters, typeStyle(variant, scale).fontSize) + 2 * CELL_PADDING;
 
   const gaps = COLUMN_GAP * (bids.length - 1);
-  const columnWidth = Math.max(
+  const wanted = Math.max(
     Math.floor((visibleWidth - gaps) / bids.length),
     widthOf(Math.max(formatMoney(sum, currency).length, LEAST_CHARACTERS), 'code'),
     widthOf(`+${formatMoney(addition, currency)}`.length, 'code'),
     // Two more leave room for the mark of the lowest rate.
     widthOf(formatRate(rate, currency).length + 2, 'figure'),
   );
+  const columnWidth = Math.min(wanted, visibleWidth);
   const width = Math.max(columnWidth * bids.length + gaps, visibleWidth);
   const overflows = width > visibleWidth + gutter;
   return { bids, currency, scrolled, gutter, visibleWidth, columnWidth, width, overflows };

@@ -14,3 +14,11 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 /** Screens lower in the stack stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Where the next toast is drawn, read in its first frame since it soon goes. */
+export async function nextToastBox(page: Page): Promise<DOMRect> {
+  const box = await page.waitForFunction(() =>
+    document.querySelector('[role=status]')?.getBoundingClientRect().toJSON(),
+  );
+  return box.jsonValue();
+}
