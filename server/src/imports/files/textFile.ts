@@ -1,30 +1,22 @@
-import { isAscii } from 'node:buffer';
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
+import { Piscina } from 'piscina';
 
-/** What spreadsheet programs save. Plain utf-16 is the detector's name for one with a mark. */
-const ENCODINGS = `ascii utf-8 utf-16 utf-16-le utf-16-be cp1250 cp1251 cp1252 cp1253 cp1254 cp1255
-  cp1256 cp1257 cp874 cp932 cp949 gb18030 big5hkscs`.split(/\s+/);
-const BLOCK = 1024;
+import { serverFolder } from '../../paths';
 
-/** The detector reads only so far, and a large file's first accent may come much later. */
-function withoutPlainStretch(bytes: Buffer): Buffer {
-  let end = 0;
-  while (end < bytes.length && isAscii(bytes.subarray(end, end + BLOCK))) end += BLOCK;
-  return Buffer.concat([
-    bytes.subarray(0, Math.min(end, BLOCK)),
-    // The extra byte tells it that the last character may have been cut.
-    bytes.subarray(end, end + chardet.DEFAULT_MAX_BYTES + 1),
-  ]);
-}
+/** A large file takes the detector seconds, so it has a thread of its own while files come in. */
+const detector = new Piscina<string, string | null>({
+  filename: join(serverFolder('workers'), 'detectEncoding.js'),
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 10_000,
+});
 
 /** Null for a file that is not text. */
-export async function encodingOf(path: string): Promise<string | null> {
-  const bytes = withoutPlainStretch(await readFile(path));
-  return chardet.detect(bytes, { includeEncodings: ENCODINGS }).encoding;
+export function encodingOf(path: string) {
+  return detector.run(path);
 }
 
 export async function* textChunks(path: string, encoding: string): AsyncGenerator<string> {
