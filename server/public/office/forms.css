@@ -151,11 +151,17 @@ legend {
 }
 
 .bar {
-  position: sticky;
-  bottom: 0;
   padding: 12px 0;
   border-top: 1px solid var(--hairline);
   background: var(--page);
+}
+
+/* In a short or zoomed window, the bar would hide the very thing that it asks about. */
+@media (height >= 32rem) {
+  .bar {
+    position: sticky;
+    bottom: 0;
+  }
 }
 
 .working {
