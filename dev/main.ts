@@ -51,7 +51,7 @@ async function untilAnswering(url: string) {
 function printWelcome(appUrl: string, serverUrl: string) {
   const logins = Object.values(LOGINS).map((it) => `    ${it.email.padEnd(22)}${it.displayName}`);
   console.log(`
-Quoin is running. The app's first load takes a minute while it is bundled.
+Quoin is running. The app's first load can take a few minutes while it is bundled.
 
   App      ${appUrl}/?server=${serverUrl}
   Office   ${serverUrl}/office
