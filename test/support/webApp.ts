@@ -19,8 +19,10 @@ export function chromiumOptions() {
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }
 
-export function exportWebApp() {
-  return runExpo(fromRoot('dev/web'), ['export', '--platform', 'web', '--output-dir', EXPORTED]);
+/** Minifying takes a quarter of a cold export's time, so it is left to whoever times the app. */
+export function exportWebApp({ minify = false } = {}) {
+  const flags = ['--platform', 'web', '--output-dir', EXPORTED, ...(minify ? [] : ['--no-minify'])];
+  return runExpo(fromRoot('dev/web'), ['export', ...flags]);
 }
 
 export async function serveWebApp() {
