@@ -15,8 +15,9 @@ export const FROM_SOURCE = await compile(['server/src/main.ts']);
 export const AS_BUILT = [fromRoot('server/dist/main.js')];
 
 // The system may give a port of its own choosing to anyone while a copy starts. These lie below
-// the range that it chooses from, and each test process counts from a place of its own.
-let nextPort = 10_000 + (process.pid % 1000) * 20;
+// the range that it chooses from and above those that fetch refuses, and each test process counts
+// from a place of its own.
+let nextPort = 11_000 + (process.pid % 1000) * 20;
 
 /** A copy of the server in a process of its own. Give it a test server's `env` to share its data. */
 export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 } = {}) {
