@@ -193,6 +193,24 @@ test('the words of an import are completed and mended by the very next search', 
   );
 });
 
+test('the very next search follows a change of book, and the removal of a member', async () => {
+  const team = await openBook([['K1', 'Granite kerb']]);
+  const { admin, project, viewer, search, send } = team;
+  assert.deepEqual((await search({ q: 'kerb' })).codes, ['K1']);
+
+  const other = await giveCostBook(team, [['L1', 'Concrete kerb']]);
+  const { codes, costBookId } = await search({ q: 'kerb' });
+  assert.deepEqual([codes, costBookId], [['L1'], other.id]);
+
+  await admin.patch(`/projects/${project.id}`, { costBookId: null });
+  assert.equal((await search({ q: 'kerb' })).costBookId, null);
+  await admin.patch(`/projects/${project.id}`, { costBookId: team.book.id });
+  assert.deepEqual((await search({ q: 'kerb' })).codes, ['K1']);
+
+  await admin.delete(`/projects/${project.id}/members/${viewer.user.id}`);
+  for (const q of ['kerb', 'kerb', '']) assert.equal((await send({ q })).status, 404);
+});
+
 test('numbers, abbreviations and far-off words are never mended', () =>
   assertFinds({ 'bar 17mm': '', '07322': '', bur: '', zeppelin: '', 'coper wall': '' }));
 
@@ -233,6 +251,7 @@ test('pages follow the ranking of every match, with no repeat and no gap', async
     { q: 'concrete' },
     { q: 'steel galv' },
     { q: 'c2' },
+    { q: 'p', unit: 'm' },
     { q: 'pipr 150' },
     { q: 'g', unit: 't' },
   ]) {

@@ -1,6 +1,7 @@
 import { CostBook } from '@quoin/server/costs/models';
 import { vocabularyOf } from '@quoin/server/costs/search/bookWords';
 import { SHELF_GAP } from '@quoin/server/costs/search/conditions';
+import { openBook } from '@quoin/server/costs/search/openBook';
 import { toTiers } from '@quoin/server/costs/search/tiers';
 import { bookKey } from '@quoin/server/costs/search/words';
 import { runSql } from '@quoin/server/db/sql';
@@ -13,9 +14,8 @@ export async function rankEveryMatch(
   { q, unit = '', category = '' }: { q: string; unit?: string; category?: string },
   limit: number,
 ) {
-  const book = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
-  const tiers = toTiers(q, await vocabularyOf({ db }, book));
-  const { number, shelves } = book;
+  const { number, shelves } = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
+  const tiers = toTiers(q, await vocabularyOf({ db }, await openBook({ db }, { bookId })));
   const probes = tiers.flatMap((tier) => shelves.map((shelf) => tier.replaceAll(SHELF_GAP, shelf)));
   const rows = await runSql<{ code: string }>(
     { db },

@@ -9,7 +9,7 @@ import {
   projectCostBookSchema,
 } from '@quoin/contract/costs';
 import { importOptionsSchema } from '@quoin/contract/imports';
-import { administrator } from '../http/access';
+import { administrator, signedIn } from '../http/access';
 import { route } from '../http/route';
 import { IMPORT_LIMITS } from '../imports/limits';
 import { readCostBook } from '../imports/readCostBook';
@@ -112,9 +112,10 @@ export const getCostItems = route({
   method: 'get',
   path: '/projects/:id/cost-items',
   summary: 'Search a project’s cost book, best match first',
-  access: member('viewer'),
+  // The search checks membership in its own statement, to save a round trip on every keystroke.
+  access: { ...signedIn, needs: 'viewer' },
   query: costSearchSchema,
   reply: costItemPageSchema,
-  handle: ({ services, project, query }) =>
-    searchItems(services.db, { projectId: project.id }, query),
+  handle: ({ services, params, user, query }) =>
+    searchItems(services.db, { projectId: params.id, userId: user.id }, query),
 });

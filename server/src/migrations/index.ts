@@ -8,7 +8,7 @@ import * as budget from './007-budget';
 import * as attachments from './008-attachments';
 import * as assistant from './009-assistant';
 import * as office from './010-office';
-import * as rankedCostItems from './011-ranked-cost-items';
+import * as costSearch from './011-cost-search';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -22,5 +22,5 @@ export const migrations: { name: string; sql: string }[] = [
   attachments,
   assistant,
   office,
-  rankedCostItems,
+  costSearch,
 ];

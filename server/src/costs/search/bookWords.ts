@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { runSql, type Connection } from '../../db/sql';
-import type { CostBook } from '../models';
+import type { OpenBook } from './openBook';
 import { toVocabulary, type Vocabulary } from './vocabulary';
 
 /** Across all books. One book with more than this is held alone. */
@@ -41,11 +41,8 @@ const held = new LRUCache<string, Vocabulary, () => Promise<Vocabulary>>({
 });
 
 /** Only an import changes a book's words, so they are read once for each, whichever copy made it. */
-export function vocabularyOf(
-  connection: Connection,
-  { id, importedAt }: Pick<CostBook, 'id' | 'importedAt'>,
-) {
-  return held.forceFetch(`${id} ${importedAt?.getTime()}`, {
+export function vocabularyOf(connection: Connection, { id, importedAt }: OpenBook) {
+  return held.forceFetch(`${id} ${importedAt}`, {
     context: () => readVocabulary(connection, id),
   });
 }

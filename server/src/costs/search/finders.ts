@@ -1,77 +1,90 @@
 import type { CostItem } from '@quoin/contract/costs';
 import { z } from 'zod';
 import { runSql, type Connection } from '../../db/sql';
+import { readCursor } from '../../http/paging';
 import { ITEM_COLUMNS } from '../models';
 import { allOf, has, SHELF_GAP, type Condition } from './conditions';
 import { lexeme } from './lexemes';
-import { LAST_CHARACTER, type SearchedBook } from './openBook';
+import type { OpenBook } from './openBook';
 import { bookKey, toKey } from './words';
 
-/** The book and filters of one search. An empty filter lets everything through. */
-export interface Scope {
-  connection: Connection;
-  book: SearchedBook;
+/** One page's worth of a search. An empty filter lets everything through. */
+export interface Search {
+  query: string;
   unit: string;
   category: string;
+  count: number;
+  cursor?: string;
 }
 
 /** `place` is where the next page would start after this item. */
 export type Found = CostItem & { place: unknown };
 
-export const bookPlaceSchema = z.int32();
-export const codePlaceSchema = z.string().refine((code) => !code.includes('\0'));
-export const rankPlaceSchema = z.tuple([z.int32(), z.int32(), z.int32(), z.int32()]);
-export type RankPlace = z.infer<typeof rankPlaceSchema>;
+const bookPlaceSchema = z.int32();
+const matchPlaceSchema = z.union([
+  z.string().refine((code) => !code.includes('\0')),
+  z.tuple([z.int32().positive(), z.int32(), z.int32(), z.int32()]),
+]);
 
-const PASSES_FILTERS = `($unitKey::text IS NULL OR unit_key = $unitKey)
-  AND ($categoryKey::text IS NULL OR category_key = $categoryKey)`;
-
-function filterKeys({ book, unit, category }: Scope) {
-  const keyOf = (filter: string) => (filter ? bookKey(book.number, filter) : null);
+function filterKeys({ number }: OpenBook, { unit, category }: Search) {
+  const keyOf = (filter: string) => (filter ? bookKey(number, filter) : null);
   return { unitKey: keyOf(unit), categoryKey: keyOf(category) };
 }
 
-export function findInOrder(scope: Scope, count: number, after = 0) {
+export function findInOrder(connection: Connection, book: OpenBook, search: Search) {
+  const after = readCursor(search.cursor, bookPlaceSchema) ?? 0;
   return runSql<Found>(
-    scope.connection,
+    connection,
     `SELECT ${ITEM_COLUMNS}, ordinal AS place FROM cost_items item
-     WHERE book_id = $bookId AND ordinal > $after AND ${PASSES_FILTERS}
+     WHERE book_id = $bookId AND ordinal > $after
+       AND ($unitKey::text IS NULL OR unit_key = $unitKey)
+       AND ($categoryKey::text IS NULL OR category_key = $categoryKey)
      ORDER BY ordinal LIMIT $count`,
-    { ...filterKeys(scope), bookId: scope.book.id, count, after },
+    { ...filterKeys(book, search), bookId: book.id, count: search.count, after },
   );
 }
 
-/** Items whose code starts with `start`. A code that is just that sorts first. */
-export function findByCode(scope: Scope, start: string, count: number, after = '') {
-  const [key, afterKey] = [start, after].map((code) => bookKey(scope.book.number, code));
-  return runSql<Found>(
-    scope.connection,
-    `SELECT ${ITEM_COLUMNS}, code AS place FROM cost_items item
-     WHERE code_key BETWEEN $key AND $key || ${LAST_CHARACTER} AND ${PASSES_FILTERS}
-       AND code_key >= $afterKey AND (code_key > $afterKey OR code > $after)
-     ORDER BY code_key, code LIMIT $count`,
-    { ...filterKeys(scope), key, count, afterKey, after },
-  );
-}
-
-/** Items by tier, then by length, then in the book's order. */
-export function findByRank(
-  { connection, book: { id: bookId, shelves }, unit, category }: Scope,
+/**
+ * Items whose code starts with the query, then others by tier, by length and in the book's order.
+ * It is one statement, since a round trip costs about as much as the index does. Gives null where
+ * the book must be opened again.
+ */
+export async function findMatches(
+  connection: Connection,
+  book: OpenBook,
+  search: Search,
   tiers: Condition[],
-  count: number,
-  [tier, shelf, wordCount, ordinal]: RankPlace = [0, 0, 0, 0],
 ) {
+  const { query, unit, category, count, cursor } = search;
+  const after = readCursor(cursor, matchPlaceSchema) ?? '';
+  const code = typeof after === 'string' ? after : '';
+  const [tier, shelf, wordCount, ordinal] = typeof after === 'string' ? [0, 0, 0, 0] : after;
   const filters = [
     ...(unit ? [has(lexeme.unit(toKey(unit)))] : []),
     ...(category ? [has(lexeme.category(toKey(category)))] : []),
   ];
-  const probes = tiers.map((condition) => allOf([condition, ...filters]));
 
-  return runSql<CostItem & { place: RankPlace }>(
+  const [row] = await runSql<{ found: Found[] | null }>(
     connection,
-    `SELECT ${ITEM_COLUMNS}, place FROM ranked_cost_items(
-       $bookId, $probes, $gap, $shelves, $count, $tier, $shelf, $wordCount, $ordinal
-     ) item`,
-    { bookId, probes, gap: SHELF_GAP, shelves, count, tier, shelf, wordCount, ordinal },
+    `SELECT search_cost_items(
+       $userId, $projectId, $id, $importedAt, $count,
+       $start, $unitKey, $categoryKey, $codeKey, $code,
+       $tiers, $gap, $tier, $shelf, $wordCount, $ordinal
+     ) AS found`,
+    {
+      ...book,
+      ...filterKeys(book, search),
+      count,
+      start: bookKey(book.number, query),
+      codeKey: bookKey(book.number, code),
+      code,
+      tiers: tiers.map((condition) => allOf([condition, ...filters])),
+      gap: SHELF_GAP,
+      tier,
+      shelf,
+      wordCount,
+      ordinal,
+    },
   );
+  return row?.found;
 }
