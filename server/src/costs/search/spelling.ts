@@ -40,7 +40,10 @@ function undoCommonSlips([...letters]: string) {
 function distanceFrom(typed: string) {
   const likeliest = new Set(undoCommonSlips(typed));
   const mostSlips = typed.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
-  const slipsTo = (word: string) => leven(typed, word, { maxDistance: mostSlips + 1 });
+  const slipsTo = (word: string) =>
+    Math.abs(word.length - typed.length) > mostSlips
+      ? Infinity
+      : leven(typed, word, { maxDistance: mostSlips + 1 });
 
   return (word: string) => {
     if (likeliest.has(word)) return DISTANCE.commonSlip;
