@@ -10,7 +10,9 @@ test('search works in SQL_ASCII, which initdb picks on a machine with no locale'
   const client = new pg.Client(databaseUrl('postgres'));
   await client.connect();
   await client
-    .query(`CREATE DATABASE ${database} TEMPLATE template0 ENCODING 'SQL_ASCII' LOCALE 'C'`)
+    .query(
+      `CREATE DATABASE ${database} TEMPLATE template0 ENCODING 'SQL_ASCII' LOCALE 'C' LOCALE_PROVIDER libc`,
+    )
     .finally(() => client.end());
   const server = await startTestServer({ database });
   t.after(() => server.close());
