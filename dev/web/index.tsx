@@ -7,6 +7,7 @@ import { createBrowserDevice } from './browserDevice';
 import { handLinkToRunningApp } from './browserSignIn';
 import { Workbench } from './panel/Workbench';
 import { NETWORK_EVENT, SERVER_KEY } from './settings';
+import './coveredScreens.css';
 
 const WIDE_ENOUGH_FOR_PANEL = 920;
 

@@ -170,3 +170,17 @@ test('a photo zooms, swipes within the filter, and is deleted only by its author
   const { items } = await team.viewer.get(photosOf(team));
   expect(items).toMatchObject([{ caption: 'Steel price' }, { caption: 'Slab' }]);
 });
+
+test('a grid under an open photo keeps to the tiles that it had', async ({ page, open, team }) => {
+  const jpeg = await plain(16, 16).jpeg().toBuffer();
+  const add = () => team.editor.post(photosOf(team), photoForm(jpeg, { caption: 'Slab' }));
+  await Promise.all(Array.from({ length: 40 }, add));
+  await open(team.editor, tabOf(team));
+  await button(page, /^Slab/).first().click();
+  await button(page, 'Next photo').click();
+  await expect(page.getByText('2 of 40').first()).toBeVisible();
+
+  const tiles = await page.getByRole('button', { name: /^Slab/, includeHidden: true }).count();
+  expect(tiles).toBeGreaterThan(0);
+  expect(tiles).toBeLessThan(30);
+});
