@@ -11,6 +11,8 @@ import { NEXT_VERSION, NO_REVIEW } from './reviews';
 import { presentItem } from './rows';
 import type { Scope, WriteScope } from './scope';
 
+const LONG_BILL_ROWS = 2000;
+
 /** Each bill has its own range of positions, wider than any file. */
 const POSITIONS_PER_BILL = 10_000_000;
 const ROWS_PER_INSERT = 5000;
@@ -98,6 +100,12 @@ async function writeRows(
          unit = excluded.unit, rate = excluded.rate, amount = excluded.amount, flag = excluded.flag`,
       { bind: [projectId, billId, batch], transaction },
     );
+  }
+  // Until autovacuum came round, each page of a long bill would be found by sorting all of it.
+  if (rows.length >= LONG_BILL_ROWS) {
+    await db.query('ANALYZE (SKIP_LOCKED) boq_rows (project_id, bill_id, removed, status)', {
+      transaction,
+    });
   }
 }
 
