@@ -4,6 +4,12 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 
 const TOOLING = ['./dev', './test', './bench'];
 
+const TAKES_TEXT = 'JSXElement[openingElement.name.name=/(Text|SectionLabel|Notation)$/]';
+const BARE_TEXT = [
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
+];
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results', 'playwright-report']),
   expo,
@@ -22,6 +28,18 @@ export default defineConfig([
     // These guard how Metro inlines settings, and Node code is not bundled by Metro.
     files: ['{server,test,bench}/**/*.ts', 'dev/*.ts'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...BARE_TEXT.map((text) => ({
+          selector: `JSXElement:not(${TAKES_TEXT}) > ${text}`,
+          message: 'Text outside <Text>, even a space, passes in a browser and fails on a phone.',
+        })),
+      ],
+    },
   },
   {
     files: ['**/*.cjs'],

@@ -23,7 +23,7 @@ export function LinkRow({ title, subtitle, icon, tone, onPress, children }: Link
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </CardHead>
-      {children}{' '}
+      {children}
     </Card>
   );
 }
