@@ -60,11 +60,14 @@ test('photos outlast restarts with no signal: seen, uncaptioned and queued', asy
   await expect(page.getByRole('dialog')).toContainText(team.project.name);
   await button(page, 'Finish adding').click();
   await page.getByLabel('Caption').fill('Drain run');
+  const form = page.url();
   await button(page, 'Save photo').click();
   const tile = button(page, /^Drain run/);
   await expect(tile).toContainText('Queued');
 
-  await page.reload();
+  // The browser's history follows the app a moment later, by way of the page before.
+  await expect(page).not.toHaveURL(form);
+  await page.goto(tabOf(team));
   await expect(tile).toContainText('Queued');
   await expect(tile.locator('img')).toHaveJSProperty('naturalWidth', 640);
   await expect(seen).toHaveJSProperty('naturalWidth', 480);
