@@ -46,7 +46,7 @@ export default defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['index.ts', '{src,server,contract}/**/*.{ts,tsx}'],
+    files: ['index.ts', '{src,server,engine,contract}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -57,10 +57,11 @@ export default defineConfig([
           zones: [
             { target: ['./index.ts', './src'], from: ['./server', ...TOOLING] },
             { target: './server', from: ['./src', ...TOOLING] },
-            { target: './contract', from: ['./src', './server', ...TOOLING] },
+            { target: './engine', from: ['./src', './server', ...TOOLING] },
+            { target: './contract', from: ['./src', './server', './engine', ...TOOLING] },
           ].map((zone) => ({
             ...zone,
-            message: 'Imports run one way: dev, test, bench → src or server → contract.',
+            message: 'Imports run one way: dev, test, bench → src or server → engine → contract.',
           })),
         },
       ],

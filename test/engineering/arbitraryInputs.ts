@@ -1,6 +1,6 @@
 import { inputValues } from '@quoin/contract/calcInputs';
-import { outcomeOf } from '@quoin/server/engineering/calculate';
-import { RefusedInputs } from '@quoin/server/engineering/evaluate';
+import { outcomeOf } from '@quoin/engine/calculate';
+import { RefusedInputs } from '@quoin/engine/evaluate';
 import fc from 'fast-check';
 
 const share = fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((part) => part / 1e6);

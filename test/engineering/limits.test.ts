@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { calculationSheet } from '@quoin/contract/calcTrace';
-import { calculate } from '@quoin/server/engineering/calculate';
-import { STEEL_SECTIONS } from '@quoin/server/engineering/clauses/steelSections';
-import { resolveInputs } from '@quoin/server/engineering/evaluate';
-import { calcType } from '@quoin/server/engineering/library';
+import { calculate } from '@quoin/engine/calculate';
+import { STEEL_SECTIONS } from '@quoin/engine/clauses/steelSections';
+import { resolveInputs } from '@quoin/engine/evaluate';
+import { calcType } from '@quoin/engine/library';
 import fc from 'fast-check';
 import { anyInputs } from './arbitraryInputs';
 

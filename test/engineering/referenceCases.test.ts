@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { outcomeOf } from '@quoin/server/engineering/calculate';
-import { resolveInputs } from '@quoin/server/engineering/evaluate';
-import { CALC_TYPES } from '@quoin/server/engineering/library';
+import { outcomeOf } from '@quoin/engine/calculate';
+import { resolveInputs } from '@quoin/engine/evaluate';
+import { CALC_TYPES } from '@quoin/engine/library';
 import cases from './referenceCases.json';
 
 // Each case's `source` credits the library or published example that its values came from.

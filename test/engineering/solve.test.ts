@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { inputProblem } from '@quoin/contract/calcInputs';
-import { outcomeOf } from '@quoin/server/engineering/calculate';
-import { resolveInputs } from '@quoin/server/engineering/evaluate';
-import { CALC_TYPES, calcType } from '@quoin/server/engineering/library';
-import { passingChanges, solve } from '@quoin/server/engineering/solve';
+import { outcomeOf } from '@quoin/engine/calculate';
+import { resolveInputs } from '@quoin/engine/evaluate';
+import { CALC_TYPES, calcType } from '@quoin/engine/library';
+import { passingChanges, solve } from '@quoin/engine/solve';
 import fc from 'fast-check';
 import { anyInputs, nearDefaults, verdictOn } from './arbitraryInputs';
 import { FAILING } from './failingDesigns';

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { proposedValues } from '@quoin/contract/assistant';
 import { formatUtilisation } from '@quoin/contract/calcChecks';
 import { DISCLAIMER } from '@quoin/contract/calculations';
-import { CALC_TYPES } from '@quoin/server/engineering/library';
+import { CALC_TYPES } from '@quoin/engine/library';
 import { FAILING } from '../engineering/failingDesigns';
 import { addCalculation, chatAbout } from '../support/assistant';
 import { accepting, BILL, buyingOffice } from '../support/procurement';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { after, test } from 'node:test';
-import { CALC_TYPES } from '@quoin/server/engineering/library';
+import { CALC_TYPES } from '@quoin/engine/library';
 import { completion } from '../../dev/scriptedModel';
 import { addCalculation, chatAbout, promptTokens } from '../support/assistant';
 import { buyingOffice } from '../support/procurement';

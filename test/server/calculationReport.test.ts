@@ -4,7 +4,7 @@ import { formatUtilisation } from '@quoin/contract/calcChecks';
 import { describeValue } from '@quoin/contract/calcInputs';
 import { calculationSheet, intermediateForms } from '@quoin/contract/calcTrace';
 import { DISCLAIMER } from '@quoin/contract/calculations';
-import { CALC_TYPES } from '@quoin/server/engineering/library';
+import { CALC_TYPES } from '@quoin/engine/library';
 import { extractText } from 'unpdf';
 import { startTestServer } from '../support/testServer';
 

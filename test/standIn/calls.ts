@@ -12,7 +12,7 @@ import { preparePhoto } from '@quoin/server/attachments/images';
 import { presentCalculation } from '@quoin/server/calculations/calculations';
 import { withInputs } from '@quoin/server/calculations/engine';
 import { drawChecks } from '@quoin/server/calculations/report/tables';
-import { passingChanges } from '@quoin/server/engineering/solve';
+import { passingChanges } from '@quoin/engine/solve';
 import { price } from '@quoin/server/estimates/pricing';
 import { conflict, notFound, parse, refused } from '@quoin/server/http/errors';
 import { renderPdf } from '@quoin/server/pdf/renderPdf';

@@ -11,7 +11,7 @@ import type { Package } from '@quoin/contract/quotations';
 import { figuresOf } from '@quoin/server/budget/variance';
 import { withInputs } from '@quoin/server/calculations/engine';
 import { presentRevision } from '@quoin/server/calculations/revisions';
-import { calculate } from '@quoin/server/engineering/calculate';
+import { calculate } from '@quoin/engine/calculate';
 import { lineTotal, sumAmounts } from '@quoin/server/money';
 import { level } from '@quoin/server/procurement/levelling';
 import { presentItem } from '@quoin/server/procurement/rows';

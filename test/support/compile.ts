@@ -44,7 +44,11 @@ export async function compile(files: string[]) {
     target: 'node20',
     format: 'esm',
     packages: 'external',
-    alias: { '@quoin/contract': './contract/src', '@quoin/server': './server/src' },
+    alias: {
+      '@quoin/contract': './contract/src',
+      '@quoin/engine': './engine/src',
+      '@quoin/server': './server/src',
+    },
     sourcemap: true,
     sourcesContent: false,
     plugins: [keepLocations],

@@ -5,7 +5,7 @@ import { MAX_NOTE_LENGTH } from '@quoin/contract/calculations';
 import type { Transaction } from 'sequelize';
 import { withInputs } from '../calculations/engine';
 import type { Calculation } from '../calculations/models';
-import { outcomeOf } from '../engineering/calculate';
+import { outcomeOf } from '@quoin/engine/calculate';
 import { notFound, refused, refusedField } from '../http/errors';
 import { presentMessage } from './messages';
 import { Message } from './models';

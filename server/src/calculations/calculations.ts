@@ -1,7 +1,7 @@
 import type { Calculation as CalculationReply } from '@quoin/contract/calculations';
 import type { PageQuery } from '@quoin/contract/common';
 import type { InferAttributes } from 'sequelize';
-import { calcType } from '../engineering/library';
+import { calcType } from '@quoin/engine/library';
 import { notFound } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { Calculation } from './models';

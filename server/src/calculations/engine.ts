@@ -1,7 +1,7 @@
 import type { InputValues } from '@quoin/contract/calculations';
-import type { CalcType } from '../engineering/defineType';
-import { RefusedInputs, resolveInputs } from '../engineering/evaluate';
-import { calcType } from '../engineering/library';
+import type { CalcType } from '@quoin/engine/defineType';
+import { RefusedInputs, resolveInputs } from '@quoin/engine/evaluate';
+import { calcType } from '@quoin/engine/library';
 import { refused } from '../http/errors';
 
 /**

@@ -11,9 +11,9 @@ import {
 } from '@quoin/contract/calculations';
 import { pageQuerySchema, pageSchema } from '@quoin/contract/common';
 import { z } from 'zod';
-import { outcomeOf } from '../engineering/calculate';
-import { CALC_TYPES, describeType } from '../engineering/library';
-import { solve } from '../engineering/solve';
+import { outcomeOf } from '@quoin/engine/calculate';
+import { CALC_TYPES, describeType } from '@quoin/engine/library';
+import { solve } from '@quoin/engine/solve';
 import { signedIn } from '../http/access';
 import { readCursor, toPage } from '../http/paging';
 import { idParams, route } from '../http/route';

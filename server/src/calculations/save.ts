@@ -4,7 +4,7 @@ import type { CurrentRevision, NewCalculation, NewRevision } from '@quoin/contra
 import type { Transaction } from 'sequelize';
 import { markApplied } from '../assistant/proposals';
 import { readUser } from '../auth/users';
-import { calculate, type Calculated } from '../engineering/calculate';
+import { calculate, type Calculated } from '@quoin/engine/calculate';
 import { conflict } from '../http/errors';
 import { presentCalculation } from './calculations';
 import { withInputs } from './engine';

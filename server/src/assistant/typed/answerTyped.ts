@@ -1,5 +1,5 @@
 import { findCalculation } from '../../calculations/calculations';
-import { calcType } from '../../engineering/library';
+import { calcType } from '@quoin/engine/library';
 import { ApiError, refused } from '../../http/errors';
 import type { Services } from '../../services';
 import { paragraph, plainText, type Answer, type Subject } from '../answer';

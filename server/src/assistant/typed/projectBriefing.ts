@@ -4,7 +4,7 @@ import type { BudgetFigures } from '@quoin/contract/budget';
 import { withValues } from '@quoin/contract/calcInputs';
 import { readBudget } from '../../budget/budget';
 import { findCalculation } from '../../calculations/calculations';
-import { calcType } from '../../engineering/library';
+import { calcType } from '@quoin/engine/library';
 import { Estimate } from '../../estimates/models';
 import { summariseBills } from '../../procurement/bills';
 import { readStandings, type Standing } from '../../procurement/standings';

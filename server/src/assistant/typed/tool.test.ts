@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeValue } from '@quoin/contract/calcInputs';
-import { CALC_TYPES, calcType } from '../../engineering/library';
+import { CALC_TYPES, calcType } from '@quoin/engine/library';
 import { readSuggestions, toInputEntry, TOOL_NAME } from './tool';
 
 const read = (sent: unknown, name = TOOL_NAME) => readSuggestions([{ name, arguments: sent }]);

@@ -1,5 +1,5 @@
 import { passes } from '@quoin/contract/calcChecks';
-import type { InputValue, InputValues, Outcome, Solution } from '@quoin/contract/calculations';
+import type { InputValue, InputValues, Outcome, Solution } from '@quoin/contract/calcTypes';
 import { outcomeOf } from './calculate';
 import type { CalcType, Case } from './defineType';
 import {

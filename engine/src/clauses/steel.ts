@@ -1,4 +1,4 @@
-import type { InputValue } from '@quoin/contract/calculations';
+import type { InputValue } from '@quoin/contract/calcTypes';
 import { choice, type InputDeclaration, named, quantity } from '../declareInputs';
 import { clausesOf, result, step, tabulated } from '../declareSteps';
 import { compileExpression } from '../notation/expression';

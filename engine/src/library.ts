@@ -1,4 +1,4 @@
-import type { CalculationType } from '@quoin/contract/calculations';
+import type { CalculationType } from '@quoin/contract/calcTypes';
 import type { CalcType } from './defineType';
 import { RefusedInputs } from './evaluate';
 import { cableVoltageDrop } from './types/cableVoltageDrop';

@@ -1,5 +1,5 @@
 import { inputProblems } from '@quoin/contract/calcInputs';
-import type { CalcInput, InputValue, InputValues } from '@quoin/contract/calculations';
+import type { CalcInput, InputValue, InputValues } from '@quoin/contract/calcTypes';
 import type { FieldMessages } from '@quoin/contract/common';
 import type { CalcType, Case, Check, Step } from './defineType';
 import { findRoot } from './findRoot';

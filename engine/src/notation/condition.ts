@@ -1,5 +1,5 @@
 import { describeValue } from '@quoin/contract/calcInputs';
-import type { CalcInput } from '@quoin/contract/calculations';
+import type { CalcInput } from '@quoin/contract/calcTypes';
 import { compileExpression, type Values, type Variables } from './expression';
 import { figuresFor } from './substitution';
 

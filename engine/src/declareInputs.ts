@@ -1,4 +1,4 @@
-import type { CalcInput, InputValue } from '@quoin/contract/calculations';
+import type { CalcInput, InputValue } from '@quoin/contract/calcTypes';
 
 export interface InputDeclaration extends Omit<CalcInput, 'key' | 'group' | 'design'> {
   /** The values that the solver may offer in place of `given`, best first. */
@@ -25,7 +25,7 @@ function multiples([min, max]: Range, step: number) {
 
 /** Walks outwards from `given`. Of two equally near, the smaller comes first. */
 function* nearestFirst(ascending: readonly number[], given: number) {
-  let below = ascending.findLastIndex((value) => value <= given);
+  let below = ascending.filter((value) => value <= given).length - 1;
   let above = below + 1;
   while (below >= 0 || above < ascending.length) {
     const lower = ascending[below] ?? -Infinity;

@@ -1,14 +1,14 @@
+import type { CalcRevision } from '@quoin/contract/calculations';
 import { formatUtilisation, passes } from '@quoin/contract/calcChecks';
 import { withValues } from '@quoin/contract/calcInputs';
 import type {
   CalcCheck,
-  CalcRevision,
   Derivation,
   InputValues,
   Outcome,
   TraceLine,
   WorkedStep,
-} from '@quoin/contract/calculations';
+} from '@quoin/contract/calcTypes';
 import type { CalcType, Case, Check } from './defineType';
 import { caseOfStep, caseThatApplies, evaluate, refuseImpossible } from './evaluate';
 import type { Values } from './notation/expression';

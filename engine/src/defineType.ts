@@ -1,4 +1,4 @@
-import type { CalcInput, CalcScope } from '@quoin/contract/calculations';
+import type { CalcInput, CalcScope } from '@quoin/contract/calcTypes';
 import type { InputDeclaration } from './declareInputs';
 import type { CheckDeclaration, StepDeclaration } from './declareSteps';
 import { compileCondition, type Condition, type Vocabulary } from './notation/condition';
