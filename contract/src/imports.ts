@@ -9,6 +9,8 @@ export const ALL_SHEETS = '*';
 /** As a field's column, says that the file has none. */
 export const NO_COLUMN = '(none)';
 
+export const MAX_IMPORT_BYTES = 120 * 2 ** 20;
+
 export const MAX_FILE_SUPPLIERS = 100;
 
 export const IMPORT_FIELD_NAMES = {

@@ -1,12 +1,5 @@
-import {
-  capabilitiesSchema,
-  contextSchema,
-  messageSchema,
-  messagesQuerySchema,
-  newQuestionSchema,
-  type ChatContext,
-} from '@quoin/contract/assistant';
-import { pageSchema } from '@quoin/contract/common';
+import * as endpoints from '@quoin/contract/endpoints/assistant';
+import { contextSchema, type ChatContext } from '@quoin/contract/assistant';
 import { Calculation } from '../calculations/models';
 import { signedIn } from '../http/access';
 import { malformed, parse } from '../http/errors';
@@ -24,36 +17,21 @@ function recordOf({ contextType, contextId }: ChatContext) {
   return { model: contextType === 'project' ? Project : Calculation, id: contextId };
 }
 
-export const getAssistant = route({
-  method: 'get',
-  path: '/assistant',
-  summary: 'List the quick questions, and say whether a language model is set up',
+export const getAssistant = route(endpoints.getAssistant, {
   access: signedIn,
-  reply: capabilitiesSchema,
   handle: ({ services }) => ({
     hasModel: services.settings.assistant !== undefined,
     questions: QUICK_QUESTIONS.map(({ contextType, key, label }) => ({ contextType, key, label })),
   }),
 });
 
-export const getMessages = route({
-  method: 'get',
-  path: '/assistant/messages',
-  summary: 'List your own chat about a project or a calculation, newest first',
+export const getMessages = route(endpoints.getMessages, {
   access: memberBy('viewer', ({ query }) => recordOf(parse(contextSchema, query, malformed))),
-  query: messagesQuerySchema,
-  reply: pageSchema(messageSchema),
   handle: ({ user, query }) => listMessages({ ...query, userId: user.id }, query),
 });
 
-export const postMessage = route({
-  method: 'post',
-  path: '/assistant/messages',
-  summary: 'Ask a typed or a quick question, and get the reply',
+export const postMessage = route(endpoints.postMessage, {
   access: memberBy('viewer', ({ body }) => recordOf(parse(contextSchema, body))),
-  body: newQuestionSchema,
-  status: 201,
-  reply: messageSchema,
   async handle({ services, user, project, body, store }) {
     const [count] = await Promise.allSettled([countQuestion(services.db, user.id, body)]);
     const questionId = await store((transaction) => {
@@ -66,12 +44,8 @@ export const postMessage = route({
   },
 });
 
-export const postDiscard = route({
-  method: 'post',
-  path: '/assistant/messages/:id/discard',
-  summary: 'Close a proposal without applying it',
+export const postDiscard = route(endpoints.postDiscard, {
   access: member('viewer', Message),
-  reply: messageSchema,
   handle: ({ user, params, store }) =>
     store((transaction) => discardProposal({ id: params.id, userId: user.id }, transaction)),
 });

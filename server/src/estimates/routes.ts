@@ -1,12 +1,5 @@
-import { pageQuerySchema, pageSchema } from '@quoin/contract/common';
-import {
-  estimatePreviewSchema,
-  estimateRequestSchema,
-  estimateSchema,
-  estimateSummarySchema,
-  EXPORT_TYPES,
-  type ExportFormat,
-} from '@quoin/contract/estimates';
+import * as endpoints from '@quoin/contract/endpoints/estimates';
+import { estimatePreviewSchema, type ExportFormat } from '@quoin/contract/estimates';
 import type { Role } from '@quoin/contract/projects';
 import { parse } from '../http/errors';
 import { route } from '../http/route';
@@ -28,53 +21,30 @@ function memberOfNamedProject(needed: Role) {
   }));
 }
 
-export const getEstimates = route({
-  method: 'get',
-  path: '/projects/:id/estimates',
-  summary: 'List a project’s estimates without their lines, newest first',
+export const getEstimates = route(endpoints.getEstimates, {
   access: member('viewer'),
-  query: pageQuerySchema,
-  reply: pageSchema(estimateSummarySchema),
   handle: ({ project, query }) => listEstimates(project.id, query),
 });
 
-export const getEstimate = route({
-  method: 'get',
-  path: '/estimates/:id',
-  summary: 'Read an estimate, and where the cost book has moved since its lines were priced',
+export const getEstimate = route(endpoints.getEstimate, {
   access: member('viewer', Estimate),
-  reply: estimateSchema,
   handle: ({ services, params }) => readEstimate(services.db, params.id),
 });
 
-export const postEstimate = route({
-  method: 'post',
-  path: '/estimates',
-  summary: 'Price and save a whole estimate; baseVersion 0 creates it',
+export const postEstimate = route(endpoints.postEstimate, {
   access: memberOfNamedProject('editor'),
-  body: estimateRequestSchema,
-  reply: estimateSchema,
   handle: ({ services, user, body, store }) =>
     store((transaction) => saveEstimate(services.db, user.id, body, transaction)),
 });
 
-export const postEstimatePreview = route({
-  method: 'post',
-  path: '/estimates/preview',
-  summary: 'Price an estimate as a save would, and store nothing',
+export const postEstimatePreview = route(endpoints.postEstimatePreview, {
   access: memberOfNamedProject('viewer'),
-  body: estimatePreviewSchema,
-  reply: estimateSchema,
   handle: ({ user, body }) => previewEstimate(user.id, body),
 });
 
 function exportRoute(format: ExportFormat, write: typeof writePdf) {
-  return route({
-    method: 'get',
-    path: `/estimates/:id/export.${format}`,
-    summary: `Download an estimate as ${format.toUpperCase()}`,
+  return route(endpoints.getEstimateExport[format], {
     access: member('viewer', Estimate),
-    reply: EXPORT_TYPES[format],
     async handle({ services, params, project: membership }) {
       const project = await readProject(membership);
       const estimate = await readEstimate(services.db, params.id);

@@ -1,7 +1,9 @@
+import { MAX_IMPORT_BYTES } from '@quoin/contract/imports';
+
 export const MEGABYTE = 1024 * 1024;
 
 export const IMPORT_LIMITS = {
-  bytes: 120 * MEGABYTE,
+  bytes: MAX_IMPORT_BYTES,
   unpackedBytes: 600 * MEGABYTE,
   rows: 600_000,
   columns: 500,

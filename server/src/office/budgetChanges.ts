@@ -1,4 +1,5 @@
 import { budgetRequestSchema } from '@quoin/contract/budget';
+import { endpoint } from '@quoin/contract/endpoint';
 import { z } from 'zod';
 import { readBudget, setBudget } from '../budget/budget';
 import { ApiError, parse } from '../http/errors';
@@ -14,12 +15,15 @@ async function budgetedLines(scope: Scope) {
   return (await readBudget(scope)).lines.filter(({ isBudgeted }) => isBudgeted);
 }
 
-export const changeBudgetLines = route({
+const patchBudget = endpoint({
   method: 'patch',
   path: '/projects/:id/budget',
   summary: 'Add or change budget lines, unless someone else has changed the same ones',
-  access: member('approver'),
   body: budgetRequestSchema.extend({ marks: z.array(z.string()) }),
+});
+
+export const changeBudgetLines = route(patchBudget, {
+  access: member('approver'),
   handle: (call) =>
     storeAlone(call, async (scope) => {
       const current = await budgetedLines(scope);
@@ -34,12 +38,15 @@ export const changeBudgetLines = route({
     }),
 });
 
-export const removeBudgetLine = route({
+const deleteBudgetLine = endpoint({
   method: 'delete',
   path: '/projects/:id/budget',
   summary: 'Remove one budget line',
-  access: member('approver'),
   body: z.object({ costCode: z.string() }),
+});
+
+export const removeBudgetLine = route(deleteBudgetLine, {
+  access: member('approver'),
   handle: (call) =>
     storeAlone(call, async (scope) => {
       const current = await budgetedLines(scope);

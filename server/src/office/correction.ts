@@ -1,6 +1,7 @@
+import { idParams } from '@quoin/contract/endpoint';
 import type { Model, ModelStatic } from 'sequelize';
 import { notFound, parse } from '../http/errors';
-import { idParams, type Route } from '../http/route';
+import type { Route } from '../http/route';
 import { approvers, PROJECT, type ProjectVisit } from './audiences';
 import { page } from './page';
 import { queryString } from './paging';

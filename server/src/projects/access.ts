@@ -1,7 +1,7 @@
+import { idParams } from '@quoin/contract/endpoint';
 import { roleRefusal, type Role } from '@quoin/contract/projects';
 import { requireUser, type Access, type Applicant, type Caller } from '../http/access';
 import { forbidden, notFound } from '../http/errors';
-import { idParams } from '../http/route';
 import { Project } from './models';
 import { findStanding, type Scoped } from './standing';
 

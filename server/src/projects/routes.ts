@@ -1,77 +1,40 @@
-import { idField, pageQuerySchema, pageSchema } from '@quoin/contract/common';
-import {
-  memberRequestSchema,
-  memberSchema,
-  newProjectSchema,
-  projectChangeSchema,
-  projectSchema,
-} from '@quoin/contract/projects';
+import * as endpoints from '@quoin/contract/endpoints/projects';
 import { administrator, signedIn } from '../http/access';
-import { idParams, route } from '../http/route';
+import { route } from '../http/route';
 import { sendQueuedMail } from '../mail/outbox';
 import { member } from './access';
 import { listMembers, removeMember, setMember } from './members';
 import { changeProject, createProject, listProjects, readProject } from './projects';
 
-export const getProjects = route({
-  method: 'get',
-  path: '/projects',
-  summary: 'List the user’s projects, by code',
+export const getProjects = route(endpoints.getProjects, {
   access: signedIn,
-  query: pageQuerySchema,
-  reply: pageSchema(projectSchema),
   handle: ({ user, query }) => listProjects(user.id, query),
 });
 
-export const getProject = route({
-  method: 'get',
-  path: '/projects/:id',
-  summary: 'Read a project',
+export const getProject = route(endpoints.getProject, {
   access: member('viewer'),
-  reply: projectSchema,
   handle: ({ project }) => readProject(project),
 });
 
-export const postProject = route({
-  method: 'post',
-  path: '/projects',
-  summary: 'Create a project, with the caller as its approver',
+export const postProject = route(endpoints.postProject, {
   access: administrator,
-  body: newProjectSchema,
-  status: 201,
-  reply: projectSchema,
   handle: ({ user, body, store }) =>
     store((transaction) => createProject(user.id, body, transaction)),
 });
 
-export const patchProject = route({
-  method: 'patch',
-  path: '/projects/:id',
-  summary: 'Rename a project or choose its cost book',
+export const patchProject = route(endpoints.patchProject, {
   access: member('approver'),
-  body: projectChangeSchema,
-  reply: projectSchema,
   handle: ({ project, body, store }) =>
     store((transaction) => changeProject(project.id, body, transaction)),
 });
 
-export const getMembers = route({
-  method: 'get',
-  path: '/projects/:id/members',
-  summary: 'List a project’s members, by address',
+export const getMembers = route(endpoints.getMembers, {
   access: member('viewer'),
-  query: pageQuerySchema,
-  reply: pageSchema(memberSchema),
   handle: ({ project, query }) => listMembers(project.id, query),
 });
 
-export const putMember = route({
-  method: 'put',
-  path: '/projects/:id/members',
-  summary: 'Invite a member, or change a member’s role',
+export const putMember = route(endpoints.putMember, {
   access: member('approver'),
-  body: memberRequestSchema,
-  reply: memberSchema,
   async handle({ services, user, project, body, store }) {
     const invitation = { settings: services.settings, inviter: user, projectId: project.id };
     const reply = await store((transaction) => setMember(invitation, body, transaction));
@@ -80,12 +43,8 @@ export const putMember = route({
   },
 });
 
-export const deleteMember = route({
-  method: 'delete',
-  path: '/projects/:id/members/:userId',
-  summary: 'Remove a member',
+export const deleteMember = route(endpoints.deleteMember, {
   access: member('approver'),
-  params: idParams.extend({ userId: idField('The user id') }),
   handle: ({ project, params, store }) =>
     store((transaction) => removeMember(project.id, params.userId, transaction)),
 });

@@ -1,0 +1,32 @@
+import { refreshRequestSchema, tokenRequestSchema, tokensSchema, userSchema } from '../accounts';
+import { endpoint } from '../endpoint';
+
+export const postToken = endpoint({
+  method: 'post',
+  path: '/auth/token',
+  summary: 'Exchange the code from the sign-in page for tokens',
+  body: tokenRequestSchema,
+  reply: tokensSchema,
+});
+
+export const postRefresh = endpoint({
+  method: 'post',
+  path: '/auth/refresh',
+  summary: 'Exchange a refresh token for new tokens',
+  body: refreshRequestSchema,
+  reply: tokensSchema,
+});
+
+export const postSignOut = endpoint({
+  method: 'post',
+  path: '/auth/sign-out',
+  summary: 'End the session that a refresh token belongs to',
+  body: refreshRequestSchema,
+});
+
+export const getMe = endpoint({
+  method: 'get',
+  path: '/me',
+  summary: 'Read the signed-in user',
+  reply: userSchema,
+});

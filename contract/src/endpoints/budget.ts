@@ -1,0 +1,90 @@
+import {
+  budgetRequestSchema,
+  budgetSchema,
+  expenseSchema,
+  newExpenseSchema,
+  newPurchaseOrderSchema,
+  purchaseOrderSchema,
+  quotationOrderSchema,
+} from '../budget';
+import { pageQuerySchema, pageSchema } from '../common';
+import { endpoint } from '../endpoint';
+
+export const getBudget = endpoint({
+  method: 'get',
+  path: '/projects/:id/budget',
+  summary: 'Read the budget, commitments, actuals and variance of each cost code',
+  reply: budgetSchema,
+});
+
+export const putBudget = endpoint({
+  method: 'put',
+  path: '/projects/:id/budget',
+  summary: 'Replace a project’s budget lines',
+  body: budgetRequestSchema,
+  reply: budgetSchema,
+});
+
+export const getOrders = endpoint({
+  method: 'get',
+  path: '/projects/:id/purchase-orders',
+  summary: 'List a project’s purchase orders, newest first',
+  query: pageQuerySchema,
+  reply: pageSchema(purchaseOrderSchema),
+});
+
+export const postOrder = endpoint({
+  method: 'post',
+  path: '/projects/:id/purchase-orders',
+  summary: 'Issue a purchase order',
+  body: newPurchaseOrderSchema,
+  status: 201,
+  reply: purchaseOrderSchema,
+});
+
+export const postQuotationOrder = endpoint({
+  method: 'post',
+  path: '/quotations/:id/purchase-order',
+  summary: 'Issue a purchase order for an accepted quotation’s total',
+  body: quotationOrderSchema,
+  status: 201,
+  reply: purchaseOrderSchema,
+});
+
+export const postOrderClose = endpoint({
+  method: 'post',
+  path: '/purchase-orders/:id/close',
+  summary: 'Close a purchase order, releasing what is not invoiced',
+  reply: purchaseOrderSchema,
+});
+
+export const postOrderVoid = endpoint({
+  method: 'post',
+  path: '/purchase-orders/:id/void',
+  summary: 'Void a purchase order that has no expenses',
+  reply: purchaseOrderSchema,
+});
+
+export const getExpenses = endpoint({
+  method: 'get',
+  path: '/projects/:id/expenses',
+  summary: 'List a project’s expenses, newest first',
+  query: pageQuerySchema,
+  reply: pageSchema(expenseSchema),
+});
+
+export const postExpense = endpoint({
+  method: 'post',
+  path: '/projects/:id/expenses',
+  summary: 'Enter an expense or a credit note',
+  body: newExpenseSchema,
+  status: 201,
+  reply: expenseSchema,
+});
+
+export const postExpenseVoid = endpoint({
+  method: 'post',
+  path: '/expenses/:id/void',
+  summary: 'Void an expense',
+  reply: expenseSchema,
+});

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import {
+  calculationSchema,
+  calculationTypeSchema,
+  newCalculationSchema,
+  newRevisionSchema,
+  outcomeSchema,
+  previewRequestSchema,
+  revisionSchema,
+  solutionSchema,
+  solveRequestSchema,
+} from '../calculations';
+import { pageQuerySchema, pageSchema } from '../common';
+import { endpoint, idParams } from '../endpoint';
+
+const NUMBER_MESSAGE = 'The revision must be a whole number from 1.';
+
+const revisionParams = idParams.extend({
+  number: z
+    .string()
+    .regex(/^[1-9]\d{0,8}$/, NUMBER_MESSAGE)
+    .transform(Number),
+});
+
+const typeParams = z.object({ type: z.string() });
+
+export const getCalculationTypes = endpoint({
+  method: 'get',
+  path: '/calculation-types',
+  summary: 'List the calculation types, with their inputs at their defaults',
+  query: pageQuerySchema,
+  reply: pageSchema(calculationTypeSchema),
+});
+
+export const postTypePreview = endpoint({
+  method: 'post',
+  path: '/calculation-types/:type/preview',
+  summary: 'Work out a calculation that has not been created yet',
+  params: typeParams,
+  body: previewRequestSchema,
+  reply: outcomeSchema,
+});
+
+export const postTypeSolve = endpoint({
+  method: 'post',
+  path: '/calculation-types/:type/solve',
+  summary: 'Find a passing value for a calculation that has not been created yet',
+  params: typeParams,
+  body: solveRequestSchema,
+  reply: solutionSchema,
+});
+
+export const getCalculations = endpoint({
+  method: 'get',
+  path: '/projects/:id/calculations',
+  summary: 'List a project’s calculations, oldest first',
+  query: pageQuerySchema,
+  reply: pageSchema(calculationSchema),
+});
+
+export const postCalculation = endpoint({
+  method: 'post',
+  path: '/projects/:id/calculations',
+  summary: 'Create a calculation at revision 1',
+  body: newCalculationSchema,
+  status: 201,
+  reply: calculationSchema,
+});
+
+export const getCalculation = endpoint({
+  method: 'get',
+  path: '/calculations/:id',
+  summary: 'Read a calculation',
+  reply: calculationSchema,
+});
+
+export const getRevisions = endpoint({
+  method: 'get',
+  path: '/calculations/:id/revisions',
+  summary: 'List a calculation’s revisions, newest first',
+  query: pageQuerySchema,
+  reply: pageSchema(revisionSchema),
+});
+
+export const getRevision = endpoint({
+  method: 'get',
+  path: '/calculations/:id/revisions/:number',
+  summary: 'Read a revision',
+  params: revisionParams,
+  reply: revisionSchema,
+});
+
+export const postRevision = endpoint({
+  method: 'post',
+  path: '/calculations/:id/revisions',
+  summary: 'Save changed inputs as the next revision',
+  body: newRevisionSchema,
+  status: 201,
+  reply: revisionSchema,
+});
+
+export const postPreview = endpoint({
+  method: 'post',
+  path: '/calculations/:id/preview',
+  summary: 'Work out changed inputs without saving them',
+  body: previewRequestSchema,
+  reply: outcomeSchema,
+});
+
+export const postSolve = endpoint({
+  method: 'post',
+  path: '/calculations/:id/solve',
+  summary: 'Find the nearest buildable value of one input at which every check passes',
+  body: solveRequestSchema,
+  reply: solutionSchema,
+});
+
+export const getReport = endpoint({
+  method: 'get',
+  path: '/calculations/:id/revisions/:number/report.pdf',
+  summary: 'Download a revision’s report',
+  params: revisionParams,
+  reply: 'application/pdf',
+});

@@ -1,0 +1,64 @@
+import { idField, pageQuerySchema, pageSchema } from '../common';
+import { endpoint, idParams } from '../endpoint';
+import {
+  memberRequestSchema,
+  memberSchema,
+  newProjectSchema,
+  projectChangeSchema,
+  projectSchema,
+} from '../projects';
+
+export const getProjects = endpoint({
+  method: 'get',
+  path: '/projects',
+  summary: 'List the user’s projects, by code',
+  query: pageQuerySchema,
+  reply: pageSchema(projectSchema),
+});
+
+export const getProject = endpoint({
+  method: 'get',
+  path: '/projects/:id',
+  summary: 'Read a project',
+  reply: projectSchema,
+});
+
+export const postProject = endpoint({
+  method: 'post',
+  path: '/projects',
+  summary: 'Create a project, with the caller as its approver',
+  body: newProjectSchema,
+  status: 201,
+  reply: projectSchema,
+});
+
+export const patchProject = endpoint({
+  method: 'patch',
+  path: '/projects/:id',
+  summary: 'Rename a project or choose its cost book',
+  body: projectChangeSchema,
+  reply: projectSchema,
+});
+
+export const getMembers = endpoint({
+  method: 'get',
+  path: '/projects/:id/members',
+  summary: 'List a project’s members, by address',
+  query: pageQuerySchema,
+  reply: pageSchema(memberSchema),
+});
+
+export const putMember = endpoint({
+  method: 'put',
+  path: '/projects/:id/members',
+  summary: 'Invite a member, or change a member’s role',
+  body: memberRequestSchema,
+  reply: memberSchema,
+});
+
+export const deleteMember = endpoint({
+  method: 'delete',
+  path: '/projects/:id/members/:userId',
+  summary: 'Remove a member',
+  params: idParams.extend({ userId: idField('The user id') }),
+});

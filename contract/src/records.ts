@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+import { attachmentSchema } from './attachments';
+import { boqRowSchema, boqSummarySchema } from './boq';
+import { budgetSchema } from './budget';
+import { calculationSchema, revisionSchema } from './calculations';
+import { estimateSchema, estimateSummarySchema } from './estimates';
+import { projectSchema } from './projects';
+import { packageSchema } from './quotations';
+
+/** A kind of record that a project's feed carries. */
+export interface RecordKind<Shape = unknown> {
+  /** Its name in a change. */
+  type: string;
+  /** Raise it when a record written by the release before must be fetched again. */
+  format: number;
+  schema: z.ZodType<Shape>;
+}
+
+export type RecordOf<Kind> = Kind extends RecordKind<infer Shape> ? Shape : never;
+
+function recordKind<Shape>(
+  type: string,
+  format: number,
+  schema: z.ZodType<Shape>,
+): RecordKind<Shape> {
+  return { type, format, schema };
+}
+
+export const projectKind = recordKind('project', 1, projectSchema);
+
+export const calculationKind = recordKind('calculation', 1, calculationSchema);
+
+/** A calculation's newest revision, under the calculation's id. */
+export const currentRevisionKind = recordKind('currentRevision', 1, revisionSchema);
+
+export const estimateSummaryKind = recordKind('estimateSummary', 1, estimateSummarySchema);
+
+export const estimateKind = recordKind('estimate', 1, estimateSchema);
+
+/** One for the project, under its id. */
+export const boqSummaryKind = recordKind(
+  'boqSummary',
+  1,
+  boqSummarySchema.pick({ bills: true, tallies: true }),
+);
+
+export const boqRowKind = recordKind('boqRow', 1, boqRowSchema);
+
+export const packageKind = recordKind('package', 1, packageSchema);
+
+/** Under its cost code. */
+export const budgetLineKind = recordKind('budgetLine', 1, budgetSchema.shape.lines.element);
+
+/** One for the project, under its id. */
+export const budgetTotalsKind = recordKind('budgetTotals', 1, budgetSchema.shape.totals);
+
+export const attachmentKind = recordKind('attachment', 1, attachmentSchema);
