@@ -62,12 +62,36 @@ const columnsSchema = z.strictObject(
 const decimalMarkSchema = z.enum(['.', ','], 'decimal must be "." or ",".');
 export type DecimalMark = z.infer<typeof decimalMarkSchema>;
 
+/** A row's number, or `Sheet!12` where several sheets are read. */
+export type RowKey = number | string;
+
+const ROWS_RULE = 'rows must be JSON such as {"keep": [12], "skip": [40, "Sheet 2!7"]}.';
+const rowKeysSchema = z
+  .array(z.union([z.int().positive(), z.string().regex(/^(.{1,200}!)?\d{1,9}$/s)], ROWS_RULE))
+  .optional();
+const rowsSchema = z.strictObject({ keep: rowKeysSchema, skip: rowKeysSchema }, ROWS_RULE);
+
+const acceptanceSchema = z.union(
+  [decimalSchema, z.stringbool()],
+  'acceptDifference must be the difference that was reported, or true.',
+);
+
 /** The form fields beside `file`. */
 export const importOptionsSchema = z.object({
   sheet: blankable(z.string('sheet must be given once.').max(200)),
   columns: blankable(z.preprocess(parseJson, columnsSchema)),
   decimal: blankable(decimalMarkSchema),
   dateOrder: blankable(z.enum(['dmy', 'mdy'], 'dateOrder must be "dmy" or "mdy".')),
+  encoding: blankable(z.string('encoding must be given once.').max(40)),
+  /** Rows to count, or to leave out, whatever the importer makes of them. */
+  rows: blankable(z.preprocess(parseJson, rowsSchema)),
+  acceptDifference: blankable(acceptanceSchema),
+  /** From a dry run. With it, the import stops if its effect has changed since. */
+  confirm: blankable(z.string('confirm must be given once.').max(200)),
+  /** For a cost book: the file holds every item, so those that it lacks are dropped. */
+  wholeEdition: blankable(z.stringbool('wholeEdition must be true or false.')),
+  /** For a cost book: whether a code such as 10 is the book's 0010. */
+  alikeCodes: blankable(z.enum(['same', 'new'], 'alikeCodes must be "same" or "new".')),
   dryRun: blankable(z.stringbool('dryRun must be true or false.')),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
@@ -77,6 +101,9 @@ export const skippedRowSchema = z.object({
   sheet: z.string().nullable(),
   row: z.int(),
   reason: z.string(),
+  description: z.string(),
+  /** What the row comes to in the file; in a cost book, its rate. */
+  amount: decimalSchema.nullable(),
 });
 export type SkippedRow = z.infer<typeof skippedRowSchema>;
 
@@ -103,6 +130,14 @@ export type ImportReading = z.infer<typeof importReadingSchema>;
 export const importReportSchema = z.object({
   imported: z.int(),
   total: decimalSchema,
+  /** The file's own total, before tax. */
+  statedTotal: decimalSchema.nullable(),
+  /** The stated total less what is counted. Of several suppliers' differences, the largest. */
+  difference: decimalSchema.nullable(),
+  /** Says so, where the difference is more than rounding and has to be accepted. */
+  mismatch: z.string().nullable(),
+  /** In a dry run, a token for the import's effect. */
+  confirm: z.string().optional(),
   skipped: z.array(skippedRowSchema),
   reading: importReadingSchema,
 });
@@ -110,7 +145,17 @@ export type ImportReport = z.infer<typeof importReportSchema>;
 
 /** In a 422, what to send with the file so that it can be read. */
 export const importQuestionSchema = z.object({
-  option: z.enum(['sheet', 'columns', 'decimal', 'dateOrder', 'supplierName']),
+  option: z.enum([
+    'sheet',
+    'columns',
+    'decimal',
+    'dateOrder',
+    'supplierName',
+    'encoding',
+    'rows',
+    'acceptDifference',
+    'alikeCodes',
+  ]),
   /** For `columns`, the key to set. */
   field: z.enum([...IMPORT_FIELDS, 'suppliers']).optional(),
   prompt: z.string(),

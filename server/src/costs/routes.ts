@@ -34,7 +34,7 @@ export const postCostImport = route(endpoints.postCostImport, {
   async handle({ services: { db }, user, params, body, file, store }) {
     const book = await readBook(params.id);
     return importInTurn(file, async () => {
-      const read = await readCostBook(file.path, body);
+      const read = await readCostBook(file.path, { ...body, currency: book.currency });
       if (body.dryRun) return previewImport(db, book.id, read);
       const source = { bookId: book.id, fileName: file.name, importedBy: user.id };
       return store((transaction) => importItems({ db, transaction }, source, read));

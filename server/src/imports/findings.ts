@@ -26,7 +26,7 @@ export class Findings {
   private readonly notes = new Map<string, { first?: Place; count: number }>();
 
   skip({ sheet, row }: Place, reason: string): void {
-    this.skipped.push({ sheet, row, reason });
+    this.skipped.push({ sheet, row, reason, description: '', amount: null });
   }
 
   /** The same note on many rows is given once, with the first of them. */
@@ -80,6 +80,14 @@ export class Findings {
       const others = count > 1 ? `, and ${(count - 1).toLocaleString('en')} more` : '';
       return first ? `${text} (${spotName(first)}${others}).` : `${text}.`;
     });
-    return { imported, total, skipped, reading: { tables, sheets, decimal, notes } };
+    return {
+      imported,
+      total,
+      statedTotal: null,
+      difference: null,
+      mismatch: null,
+      skipped,
+      reading: { tables, sheets, decimal, notes },
+    };
   }
 }

@@ -1,7 +1,6 @@
-import type { ImportOptions } from '@quoin/contract/imports';
-
 import { lineTotal, sumAmounts, toPlainDecimal } from '../money';
 import { saysSummary } from './cells/words';
+import { refuseUnacceptedDifference } from './difference';
 import { Findings } from './findings';
 import { billColumns } from './layout/billColumns';
 import { chooseGrids, narrowed } from './layout/chooseGrids';
@@ -11,7 +10,7 @@ import { findDecimalMark } from './rows/decimalMark';
 import { makeRefsUnique } from './rows/refs';
 import { Table } from './rows/table';
 import { readWorkRows, type WorkRow } from './rows/workRows';
-import type { BillFile, FileBillRow } from './types';
+import type { BillFile, FileBillRow, ReadOptions } from './types';
 
 const priceCount = (grid: Grid) =>
   columnsFor(grid, 'rate', 'amount').flatMap(({ figures }) => figures.filter(Boolean)).length;
@@ -54,7 +53,7 @@ function billRows(table: Table, { source, item, prices }: WorkRow): FileBillRow[
   });
 }
 
-export async function readBill(path: string, options: ImportOptions): Promise<BillFile> {
+export async function readBill(path: string, options: ReadOptions): Promise<BillFile> {
   const findings = new Findings();
   const grids = await chooseGrids(path, options, findings, billGrids);
   const tables = grids.map((grid) => new Table(grid, billColumns(grid, options.columns), findings));
@@ -76,8 +75,7 @@ export async function readBill(path: string, options: ImportOptions): Promise<Bi
   }
   if (tables.length > 1) for (const row of rows) row.section ??= row.sheet;
   makeRefsUnique(rows);
-  return {
-    rows,
-    report: findings.report(rows.length, sumAmounts(rows.map(({ amount }) => amount ?? 0))),
-  };
+  const report = findings.report(rows.length, sumAmounts(rows.map(({ amount }) => amount ?? 0)));
+  refuseUnacceptedDifference(report, options);
+  return { rows, report };
 }

@@ -46,6 +46,9 @@ test('a clean file reads with no options, and the report says how', async () => 
   assert.deepEqual(report, {
     imported: 2,
     total: '147.01',
+    statedTotal: null,
+    difference: null,
+    mismatch: null,
     skipped: [],
     reading: {
       tables: [{ sheet: null, headerRow: 1, columns, headings }],

@@ -1,4 +1,3 @@
-import type { ImportOptions } from '@quoin/contract/imports';
 import Big from 'big.js';
 
 import { toAmount } from '../money';
@@ -18,7 +17,7 @@ import { Outline } from './rows/outline';
 import { RateDates } from './rows/rateDates';
 import { withRepeatMark } from './rows/refs';
 import { cellIn, Table } from './rows/table';
-import type { CostBookFile, FileCostItem } from './types';
+import type { CostBookFile, FileCostItem, ReadOptions } from './types';
 
 function costBookGrids(grids: Grid[]) {
   return narrowed(grids, (grid) => columnsFor(grid, 'rate').some(hasFigures));
@@ -34,7 +33,12 @@ function whyNoRate(table: Table, row: Row): string {
   return `It has no rate: the cell holds ${quoted(text)}.`;
 }
 
-async function readItems(table: Table, dates: RateDates, add: (item: FileCostItem) => void) {
+async function readItems(
+  table: Table,
+  dates: RateDates,
+  add: (item: FileCostItem) => void,
+  unpriced: CostBookFile['unpriced'],
+) {
   const { findings, fields, grid } = table;
   const sheet = grid.sheet.name;
   const skip = (row: number, reason: string) => findings.skip({ sheet, row }, reason);
@@ -73,6 +77,7 @@ async function readItems(table: Table, dates: RateDates, add: (item: FileCostIte
       }
     }
     const placed = outline.addItem(code, text);
+    if (rate === undefined && code) unpriced.push({ code, description: placed.description, unit });
     if (rate === undefined) return skip(row.number, whyNoRate(table, row));
     if (!placed.ref) return skip(row.number, SKIPPED.noCode);
     if (!placed.description) return skip(row.number, SKIPPED.noDescription);
@@ -90,7 +95,7 @@ async function readItems(table: Table, dates: RateDates, add: (item: FileCostIte
   outline.end();
 }
 
-export async function readCostBook(path: string, options: ImportOptions): Promise<CostBookFile> {
+export async function readCostBook(path: string, options: ReadOptions): Promise<CostBookFile> {
   const findings = new Findings();
   const grids = await chooseGrids(path, options, findings, costBookGrids);
   const tables = grids.map((grid) => new Table(grid, costColumns(grid, options.columns), findings));
@@ -99,17 +104,23 @@ export async function readCostBook(path: string, options: ImportOptions): Promis
     (await findDecimalMark(tables.map(({ grid, fields }) => ({ grid, numbers: [fields.rate] }))));
 
   const dates = new RateDates();
+  const unpriced: CostBookFile['unpriced'] = [];
   const byCode = new Map<string, FileCostItem>();
   for (const table of tables) {
-    await readItems(table, dates, (item) => {
-      const first = byCode.get(item.code);
-      if (first)
-        findings.skip(
-          item,
-          `Its code ${quoted(item.code)} repeats that of ${spotName(first)}, which was kept.`,
-        );
-      else byCode.set(item.code, item);
-    });
+    await readItems(
+      table,
+      dates,
+      (item) => {
+        const first = byCode.get(item.code);
+        if (first)
+          findings.skip(
+            item,
+            `Its code ${quoted(item.code)} repeats that of ${spotName(first)}, which was kept.`,
+          );
+        else byCode.set(item.code, item);
+      },
+      unpriced,
+    );
   }
 
   const items = [...byCode.values()];
@@ -120,5 +131,10 @@ export async function readCostBook(path: string, options: ImportOptions): Promis
     if (tables.length > 1) item.category ??= item.sheet;
     total = total.plus(item.rate);
   });
-  return { items, report: findings.report(items.length, toAmount(total)) };
+  return {
+    items,
+    unpriced: unpriced.filter(({ code }) => !byCode.has(code)),
+    otherCodes: [],
+    report: findings.report(items.length, toAmount(total)),
+  };
 }

@@ -1,3 +1,4 @@
+import { NO_COLUMN } from '@quoin/contract/imports';
 import Big from 'big.js';
 
 import { cellText, oneOf } from './cells/text';
@@ -8,15 +9,16 @@ import { ColumnPicker } from './layout/columnPicker';
 import { hasFigures, isEmpty, isNumeric } from './layout/contents';
 import { columnsFor, type Grid } from './layout/grid';
 import { findOffers } from './layout/offers';
-import { chooseSuppliers, type QuotationOptions } from './layout/supplierColumns';
+import { chooseSuppliers } from './layout/supplierColumns';
 import { SUPPLIER_HEADINGS } from './layout/vocabulary';
 import { eachPaced } from './pacing';
+import { readBill } from './readBill';
 import { quotedList } from './refusals';
 import { findDecimalMark } from './rows/decimalMark';
 import { cellIn, Table } from './rows/table';
 import { lowestTotal, tabulate, type QuotedList } from './rows/tabulate';
 import { type Price, readWorkRows, type WorkRow } from './rows/workRows';
-import type { QuotationFile, SupplierColumn } from './types';
+import type { QuotationFile, QuotationOptions, SupplierColumn } from './types';
 
 const headsSuppliers = oneOf(SUPPLIER_HEADINGS);
 
@@ -136,8 +138,14 @@ export async function readQuotations(
   );
   const left = new Set(tables.flatMap(({ unread }) => unread.map(({ label }) => label)));
   if (left.size > 0) findings.note(`Columns not read as suppliers: ${quotedList([...left])}`);
+  const candidates = [...byColumn.values()];
+  const estimate = candidates.find(({ isEstimate, chosen }) => isEstimate && !chosen);
+  const prices = estimate ? { rate: estimate.column } : { rate: NO_COLUMN, amount: NO_COLUMN };
+  const columns = { ...options.columns, ...prices };
   return {
-    candidates: [...byColumn.values()],
+    candidates,
+    alternates: [],
+    asBill: options.withBill ? await readBill(path, { ...options, columns }) : null,
     suppliers,
     rows,
     report: findings.report(rows.length, lowestTotal(suppliers)),

@@ -1,5 +1,14 @@
 import type { BoqItem } from '@quoin/contract/boq';
-import type { ImportReport } from '@quoin/contract/imports';
+import type { ImportOptions, ImportReport } from '@quoin/contract/imports';
+
+/** What the user said of a file, and the currency that its prices must be in. */
+export type ReadOptions = ImportOptions & { currency: string };
+
+export type QuotationOptions = ReadOptions & {
+  supplierName?: string;
+  /** Asks for the file's rows as a bill too. */
+  withBill?: boolean;
+};
 
 /** Where a record stands in its file. Rows count from 1, as a spreadsheet shows them. */
 export interface Place {
@@ -21,6 +30,10 @@ export interface FileCostItem extends Place {
 
 export interface CostBookFile {
   items: FileCostItem[];
+  /** Rows with a code, and with words such as "POA" or nothing for a rate. None is in `items`. */
+  unpriced: Pick<FileCostItem, 'code' | 'description' | 'unit'>[];
+  /** The codes of rows that were left out for any other cause. */
+  otherCodes: string[];
   /** Its total is the sum of the rates. */
   report: ImportReport;
 }
@@ -59,17 +72,28 @@ export interface SupplierColumn {
   chosen: boolean;
 }
 
+/** A sum beside the measured work: preliminaries, delivery or, below zero, a discount. */
+export interface FileAdjustment {
+  label: string;
+  amount: string;
+}
+
 export interface FileSupplier {
   column: string;
   name: string;
   pricedRows: number;
-  /** The sum of its rounded lines, at the file's quantities. */
+  adjustments: FileAdjustment[];
+  /** The sum of its lines, at the file's quantities, and of its adjustments. */
   total: string;
+  /** The total that the file gives it, before tax. */
+  statedTotal: string | null;
 }
 
 export interface FileQuotationRow extends WorkItem, Place {
   /** One for each supplier, in their order. Null is not priced; "0" is included. */
   rates: (string | null)[];
+  /** Each supplier's own amount for the file's quantity, where the file gives one. */
+  amounts: (string | null)[];
 }
 
 export interface QuotationFile {
@@ -77,6 +101,10 @@ export interface QuotationFile {
   candidates: SupplierColumn[];
   suppliers: FileSupplier[];
   rows: FileQuotationRow[];
+  /** Options and alternates: priced, and in no total. */
+  alternates: FileQuotationRow[];
+  /** With `withBill`: the rows as a bill, at the engineer's estimate and never at a bid. */
+  asBill: BillFile | null;
   /** It counts the rows; its total is the lowest among the suppliers who priced most of them. */
   report: ImportReport;
 }

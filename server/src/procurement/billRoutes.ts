@@ -8,6 +8,7 @@ import { member } from '../projects/access';
 import { planBill, reportBill, storeBill } from './billImport';
 import { listBills, summariseBills, withdrawBill } from './bills';
 import { listCorrections } from './corrections';
+import { currencyOf } from './currency';
 import { Bill, BoqRow } from './models';
 import { acceptRows, decideRow, reopenRow } from './rowDecisions';
 import { listRows } from './rows';
@@ -44,7 +45,10 @@ export const postBoqImport = route(endpoints.postBoqImport, {
     importInTurn(call.file, async () => {
       const { body, file } = call;
       const name = body.name || parse(billImportSchema, { name: file.name }).name || 'Bill';
-      const bill = await readBill(file.path, body);
+      const bill = await readBill(file.path, {
+        ...body,
+        currency: await currencyOf(scopeOf(call)),
+      });
       if (body.dryRun) return reportBill(await planBill(scopeOf(call), name, bill));
       return storeAlone(call, async (scope) => storeBill(scope, await planBill(scope, name, bill)));
     }),

@@ -1,4 +1,3 @@
-import { NO_COLUMN } from '@quoin/contract/imports';
 import {
   NEW_BILL,
   type QuotationImport,
@@ -6,14 +5,14 @@ import {
 } from '@quoin/contract/quotations';
 import { ApiError, refused, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
-import { readBill } from '../imports/readBill';
 import { readQuotations } from '../imports/readQuotations';
 import { unreadable } from '../imports/refusals';
 import { lowestTotal } from '../imports/rows/tabulate';
-import type { FileQuotationRow, QuotationFile } from '../imports/types';
+import type { FileQuotationRow } from '../imports/types';
 import { sumAmounts } from '../money';
 import { matchToHeldBill, matchRows } from './billChoice';
 import { planBill, storeBill } from './billImport';
+import { currencyOf } from './currency';
 import { amountAt } from './levelling';
 import { Bill } from './models';
 import { planQuotations, signProblem, storeQuotations } from './quotations';
@@ -24,19 +23,13 @@ async function needsNewBill({ projectId, transaction }: Scope, { bill }: Quotati
   return (await Bill.count({ where: { projectId, withdrawn: false }, transaction })) === 0;
 }
 
-/** The bill takes the engineer's estimate as its rates, and never one of the bids. */
-function readAsBill(path: string, options: QuotationImport, { candidates }: QuotationFile) {
-  const estimate = candidates.find(({ isEstimate, chosen }) => isEstimate && !chosen);
-  const prices = estimate ? { rate: estimate.column } : { rate: NO_COLUMN, amount: NO_COLUMN };
-  return readBill(path, { ...options, columns: { ...options.columns, ...prices } });
-}
-
 /** Reading is slow, so it is all done before the transaction begins. */
 export async function readUpload(scope: Scope, path: string, options: QuotationImport) {
   const supplierName = options.supplierName || undefined;
-  const file = await readQuotations(path, { ...options, supplierName });
-  const asBill = (await needsNewBill(scope, options)) && (await readAsBill(path, options, file));
-  return { options, file, asBill };
+  const currency = await currencyOf(scope);
+  const withBill = await needsNewBill(scope, options);
+  const file = await readQuotations(path, { ...options, currency, supplierName, withBill });
+  return { options, file, asBill: file.asBill };
 }
 
 type Upload = Awaited<ReturnType<typeof readUpload>>;
@@ -94,9 +87,11 @@ export async function planImport(scope: Scope, upload: Upload) {
     total: lowestTotal(suppliers),
     imported: match.matches.length,
     skipped: file.report.skipped.concat(
-      match.unmatched.map(({ sheet, row, ref }) => ({
+      match.unmatched.map(({ sheet, row, ref, description }) => ({
         sheet,
         row,
+        description,
+        amount: null,
         reason: `The bill has no row that matches ${ref}.`,
       })),
     ),

@@ -1,14 +1,13 @@
-import { type ImportOptions, MAX_FILE_SUPPLIERS, NO_COLUMN } from '@quoin/contract/imports';
+import { MAX_FILE_SUPPLIERS, NO_COLUMN } from '@quoin/contract/imports';
 
 import { folded } from '../cells/text';
 import { quoted, quotedList, unreadable } from '../refusals';
+import type { QuotationOptions } from '../types';
 import { namesCompany } from './bidders';
 import { columnChoice, type ColumnPicker, columnsCalled } from './columnPicker';
 import { doubtfulColumns } from './doubts';
 import type { Column, Grid } from './grid';
 import { type Offer, unlikelyOffer } from './offers';
-
-export type QuotationOptions = ImportOptions & { supplierName?: string };
 
 function askSuppliers(grid: Grid, cause: string, offers: Offer[], others: Column[] = []) {
   const likely = [...offers.map(({ rate }) => rate), ...others];

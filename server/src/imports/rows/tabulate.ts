@@ -54,11 +54,17 @@ export async function tabulate(lists: QuotedList[]) {
     column,
     name,
     pricedRows: 0,
+    adjustments: [],
     total: '0.00',
+    statedTotal: null,
   }));
   const rows: FileQuotationRow[] = [];
   await eachPaced(all.rows, ({ rates, isSummed, ...item }) => {
-    rows.push({ rates: suppliers.map(({ name }) => rates.get(name) ?? null), ...item });
+    rows.push({
+      rates: suppliers.map(({ name }) => rates.get(name) ?? null),
+      amounts: suppliers.map(() => null),
+      ...item,
+    });
     for (const supplier of suppliers) {
       const rate = rates.get(supplier.name);
       if (!rate) continue;

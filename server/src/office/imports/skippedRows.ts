@@ -17,7 +17,7 @@ function citeRows(rows: number[]) {
 
 /** One line for each reason in each sheet, so that a thousand subtotals do not hide one item. */
 export function groupSkipped(skipped: SkippedRow[]) {
-  const groups = new Map<string, Omit<SkippedRow, 'row'> & { rows: number[] }>();
+  const groups = new Map<string, Pick<SkippedRow, 'sheet' | 'reason'> & { rows: number[] }>();
   for (const { sheet, reason, row } of skipped) {
     const key = JSON.stringify([sheet, reason]);
     const group = groups.get(key) ?? { sheet, reason, rows: [] };
