@@ -7,6 +7,7 @@ import cors from 'cors';
 import express, { Router } from 'express';
 import type { Logger } from 'pino';
 import { apiClient } from './apiClient';
+import { compileServer } from './compile';
 import { databaseUrl, ensureDatabase } from './database';
 import { createFaults } from './faults';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
@@ -45,7 +46,8 @@ export async function startLocalServer(options: LocalServerOptions) {
     PUBLIC_URL: options.env.PUBLIC_URL ?? url,
     EXTRA_REDIRECT_URIS: appUrl && `${appUrl}/auth`,
   };
-  const server = await openServer(readSettings(env), options.logger);
+  const findWorker = async () => (await compileServer()).worker;
+  const server = await openServer(readSettings(env), findWorker, options.logger);
   const { services } = server;
 
   const faults = createFaults();

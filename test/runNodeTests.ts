@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { compile } from './support/compile';
+import { compile } from '../dev/compile';
 
 // Node 20's runner takes no patterns, so this finds every *.test.ts under the given folders.
 const files = process.argv.slice(2).flatMap((folder) =>

@@ -2,9 +2,12 @@ import { listen } from './http/listen';
 import { openServer } from './server';
 import { readSettings, SettingError } from './settings';
 
+/** The build puts it beside this file. */
+const findWorker = () => new URL('worker.js', import.meta.url).href;
+
 try {
   const settings = readSettings(process.env);
-  const server = await openServer(settings);
+  const server = await openServer(settings, findWorker);
   const listener = await listen(server.app, settings.port);
   const { logger } = server.services;
   const stopRequested = new Promise((resolve) => {

@@ -11,6 +11,7 @@ import { createMailer } from './mail/mailer';
 import type { Services } from './services';
 import { SettingError, type Settings } from './settings';
 import { scheduleUpkeep } from './upkeep';
+import { createWorkers, type FindWorker } from './workers/pool';
 
 async function prepareMediaFolder(folder: string) {
   try {
@@ -24,6 +25,7 @@ async function prepareMediaFolder(folder: string) {
 /** Connects, migrates and builds the app. Models bind to one database, so open one a process. */
 export async function openServer(
   settings: Settings,
+  findWorker: FindWorker,
   logger: Logger = createLogger(settings.logLevel),
 ) {
   await prepareMediaFolder(settings.mediaDir);
@@ -37,6 +39,7 @@ export async function openServer(
     logger,
     db,
     mailer: createMailer(settings),
+    workers: createWorkers(settings.workers, logger, findWorker),
     accessTokens: await createAccessTokens(settings.tokenSecret),
   };
   const stopUpkeep = scheduleUpkeep(services);
@@ -46,6 +49,7 @@ export async function openServer(
     services,
     async close() {
       await stopUpkeep();
+      await services.workers.close();
       await db.close();
     },
   };

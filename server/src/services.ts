@@ -3,6 +3,7 @@ import type { Sequelize } from 'sequelize';
 import type { AccessTokens } from './auth/accessTokens';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
+import type { Workers } from './workers/pool';
 
 /** What a running server shares between its features. */
 export interface Services {
@@ -10,5 +11,6 @@ export interface Services {
   logger: Logger;
   db: Sequelize;
   mailer: Mailer;
+  workers: Workers;
   accessTokens: AccessTokens;
 }

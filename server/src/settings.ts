@@ -45,6 +45,8 @@ const environmentSchema = z
     ),
     TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
     DATABASE_POOL_SIZE: wholeNumber(2, 500).default(10),
+    WORKER_THREADS: wholeNumber(2, 64).default(3),
+    WORKER_MEMORY_MB: wholeNumber(64, 16_384).default(384),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
       .default('info'),
@@ -64,6 +66,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
   return {
     databaseUrl: env.DATABASE_URL,
     databasePoolSize: env.DATABASE_POOL_SIZE,
+    workers: { threads: env.WORKER_THREADS, memoryMb: env.WORKER_MEMORY_MB },
     port: env.PORT,
     publicUrl: env.PUBLIC_URL,
     smtpUrl: env.SMTP_URL,

@@ -3,15 +3,15 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { apiClient, type ApiClient } from '../../dev/apiClient';
+import { compileServer } from '../../dev/compile';
 import { freePort } from '../../dev/freePort';
 import { fromRoot } from '../../dev/paths';
 import manifest from '../../package.json';
-import { compile } from './compile';
 
 /** The real start command, so that its memory settings and its way with signals are what is tried. */
 const START_ANY_ENTRY = manifest.scripts['start:server'].replace('server/dist/main.js', '"$@"');
 
-export const FROM_SOURCE = await compile(['server/src/main.ts']);
+export const FROM_SOURCE = [(await compileServer()).main];
 export const AS_BUILT = [fromRoot('server/dist/main.js')];
 
 // The system may give a port of its own choosing to anyone while a copy starts. These lie below

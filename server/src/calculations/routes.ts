@@ -91,5 +91,5 @@ export const postSolve = route(endpoints.postSolve, {
 
 export const getReport = route(endpoints.getReport, {
   access: member('viewer', Calculation),
-  handle: ({ project, params }) => revisionReport(project, params.id, params.number),
+  handle: ({ services, project, params, signal }) => revisionReport(services, project, params.id, params.number, signal),
 });

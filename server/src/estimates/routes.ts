@@ -7,8 +7,7 @@ import { member, memberBy } from '../projects/access';
 import { Project } from '../projects/models';
 import { readProject } from '../projects/projects';
 import { listEstimates, readEstimate } from './estimates';
-import { writePdf } from './export/pdf';
-import { writeWorkbook } from './export/workbook';
+import { estimatePdf, estimateWorkbook } from './export/tasks';
 import { Estimate } from './models';
 import { previewEstimate, saveEstimate } from './save';
 
@@ -42,17 +41,22 @@ export const postEstimatePreview = route(endpoints.postEstimatePreview, {
   handle: ({ user, body }) => previewEstimate(user.id, body),
 });
 
-function exportRoute(format: ExportFormat, write: typeof writePdf) {
+function exportRoute(format: ExportFormat, task: typeof estimatePdf) {
   return route(endpoints.getEstimateExport[format], {
     access: member('viewer', Estimate),
-    async handle({ services, params, project: membership }) {
+    async handle({ services, params, signal, project: membership }) {
       const project = await readProject(membership);
-      const estimate = await readEstimate(services.db, params.id);
-      const name = `${project.code} v${estimate.serverVersion} ${estimate.name}.${format}`;
-      return { bytes: await write(estimate, project), name };
+      let name = '';
+      const read = async () => {
+        const estimate = await readEstimate(services.db, params.id);
+        name = `${project.code} v${estimate.serverVersion} ${estimate.name}.${format}`;
+        return { estimate, project };
+      };
+      const bytes = await services.workers.run(task, read, signal);
+      return { bytes, name };
     },
   });
 }
 
-export const getEstimatePdf = exportRoute('pdf', writePdf);
-export const getEstimateWorkbook = exportRoute('xlsx', writeWorkbook);
+export const getEstimatePdf = exportRoute('pdf', estimatePdf);
+export const getEstimateWorkbook = exportRoute('xlsx', estimateWorkbook);

@@ -1,5 +1,6 @@
 import express, { Router, type RequestHandler } from 'express';
 import type { Services } from '../services';
+import { whenCallerLeaves } from './callerLeft';
 import { malformed, unauthorised } from './errors';
 import { sendFile, type FileReply } from './fileReply';
 import { sendJson } from './jsonReply';
@@ -32,6 +33,7 @@ function answer(services: Services, route: Route): RequestHandler {
         query: request.query,
         body: request.body,
         idempotencyKey: request.get('Idempotency-Key'),
+        signal: whenCallerLeaves(response),
         receive: upload && (() => receiveUpload(request, response, upload.maxBytes)),
       })
       .finally(() => discardUpload(request));

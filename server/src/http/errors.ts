@@ -56,6 +56,10 @@ export function unavailable(message: string) {
   return new ApiError(503, 'unavailable', message);
 }
 
+export function busy(message = 'The server is busy. Try again in a moment.') {
+  return new ApiError(503, 'busy', message, { retryAfter: 5 });
+}
+
 const MOST_FIELDS_REPORTED = 100;
 
 /** One error for many faults. Its message is the first few of theirs. */

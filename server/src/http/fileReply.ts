@@ -1,6 +1,6 @@
 import type { Response } from 'express';
 
-type Content = { bytes: Buffer } | { path: string };
+type Content = { bytes: Uint8Array } | { path: string };
 
 export type FileReply = Content & {
   /** Offers it as a download under this name, which may be a user's text. */

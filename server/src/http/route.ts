@@ -17,6 +17,7 @@ export interface RouteRequest {
   query?: unknown;
   body?: unknown;
   idempotencyKey?: string;
+  signal?: AbortSignal;
   /** Reads a multipart body. It is called only once the caller has been admitted. */
   receive?: () => Promise<Upload>;
 }
@@ -27,6 +28,8 @@ interface Call<Declared extends Endpoint> {
   query: Parsed<Declared, 'query'>;
   body: Parsed<Declared, 'body'>;
   file: Declared extends { upload: object } ? UploadedFile : undefined;
+  /** Aborts when the caller leaves. */
+  signal: AbortSignal | undefined;
   /**
    * Runs a write in a transaction, once for each Idempotency-Key. A repeat skips `work` and gets
    * its first result, so that must be plain JSON. Call it at most once, and pass `transaction` to
@@ -79,7 +82,7 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
     ...declared,
     access,
 
-    async perform(services, { user, idempotencyKey, receive, ...sent }) {
+    async perform(services, { user, idempotencyKey, receive, signal, ...sent }) {
       const params = declared.params && parse(declared.params, sent.params, notFound);
       const applicant = { user, params, query: sent.query ?? {}, body: sent.body ?? {} };
       const caller = await access.admit(services, applicant);
@@ -93,7 +96,7 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
       // What a viewer may store, such as a question to the assistant, is no change to the project.
       const project = access.needs === 'viewer' ? undefined : caller.project;
       const store = storeFor(services, { user, project }, idempotencyKey, content);
-      const call = { ...caller, services, params, query, body, file, store };
+      const call = { ...caller, services, params, query, body, file, signal, store };
       return handle(call as Parameters<typeof handle>[0]);
     },
   };

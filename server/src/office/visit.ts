@@ -1,6 +1,7 @@
 import { MAX_PAGE_SIZE, type Page } from '@quoin/contract/common';
 import type { Request, Response } from 'express';
 import { isAdministrator } from '../http/access';
+import { whenCallerLeaves } from '../http/callerLeft';
 import type { Route, RouteRequest } from '../http/route';
 import type { Services } from '../services';
 import { textsOf, type Texts } from './forms';
@@ -17,12 +18,13 @@ export function startVisit(
   { session, formToken }: { session: OfficeSession; formToken: string },
 ) {
   const { user } = session;
+  const signal = whenCallerLeaves(response);
   const locale = localeOf(request.acceptsLanguages());
 
   /** `id` is the route's `:id`. The key in a posted form makes sending it twice store it once. */
   function call<Reply>(route: Route<Reply>, id?: string, sent: RouteRequest = {}) {
     const idempotencyKey = (request.body as Texts | undefined)?.key;
-    return route.perform(services, { user, params: { id }, idempotencyKey, ...sent });
+    return route.perform(services, { user, params: { id }, idempotencyKey, signal, ...sent });
   }
 
   async function listAll<Item>(route: Route<Page<Item>>, id?: string) {
@@ -39,6 +41,7 @@ export function startVisit(
   return {
     services,
     response,
+    signal,
     session,
     formToken,
     user,

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
 import type { Project } from '@quoin/contract/projects';
 import PDFDocument from 'pdfkit';
 import { Pages } from './pages';
@@ -53,10 +52,7 @@ function drawFrame(pages: Pages, { project, header, footer, notice }: Frame, pag
 }
 
 /** Makes a PDF of what `write` puts on the pages, and frames and numbers each of them. */
-export async function renderPdf(
-  frame: Frame,
-  write: (pages: Pages) => void | Promise<void>,
-): Promise<Buffer> {
+export async function renderPdf(frame: Frame, write: (pages: Pages) => void): Promise<Uint8Array> {
   const doc = new PDFDocument({
     size: 'A4',
     margin: 0,
@@ -67,13 +63,12 @@ export async function renderPdf(
   });
   const typesetter = new Typesetter(doc, hanFamilyOf(frame.project.currency));
   const pages = new Pages(typesetter, frame.notice ? NOTICE_HEIGHT : 0);
-  await write(pages);
+  write(pages);
   pages.revisit((number, count) => drawFrame(pages, frame, `Page ${number} of ${count}`));
 
   for (const sheet of pages.sheets) {
     doc.addPage();
     for (const stroke of sheet.splice(0)) stroke(doc);
-    await setImmediate();
   }
   doc.end();
   return buffer(doc);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Pages } from './pages';
 import { COLOURS, SMALL } from './style';
 import { heightOf, type Align, type Box, type Line, type Text } from './typesetter';
@@ -82,8 +81,11 @@ function drawRow(pages: Pages, row: SetRow, ruleColour?: string) {
   pages.rule(ruleColour);
 }
 
-/** Gives a function that draws the table's next rows. */
-function startTable(pages: Pages, columns: Column[]) {
+/**
+ * Draws a table over as many pages as it needs, with its titles at the top of each. A row is
+ * split between pages only if it is taller than a third of one.
+ */
+export function drawTable(pages: Pages, columns: Column[], rows: Row[]) {
   const boxes = columnBoxes(pages, columns);
   const titleStyle = { font: 'semibold', ...SMALL } as const;
   const titles = columns.some(({ title }) => title)
@@ -98,41 +100,23 @@ function startTable(pages: Pages, columns: Column[]) {
     if (titles) drawRow(pages, titles, COLOURS.ink);
   }
 
-  return (rows: Row[]) => {
-    const set = rows.map((row) => setRow(pages, boxes, row));
-    for (const [index, row] of set.entries()) {
-      const together = rowHeight(row) + (row.keepWithNext ? rowHeight(set[index + 1]) : 0);
-      const needed = Math.min(together, tallestUnsplit) + (isFirst ? rowHeight(titles) : 0);
-      const isFull = pages.y + needed > pages.bottom;
-      if (isFull) pages.turn();
-      if (isFull || isFirst) drawTitles();
-      isFirst = false;
+  const setAt = (index: number) => rows[index] && setRow(pages, boxes, rows[index]);
 
-      while (pages.y + rowHeight(row) > pages.bottom) {
-        drawRow(pages, takeWhatFits(row, pages.bottom - pages.y));
-        pages.turn();
-        drawTitles();
-      }
-      drawRow(pages, row);
+  for (let index = 0, next = setAt(0); next;) {
+    const row = next;
+    next = setAt(++index);
+    const together = rowHeight(row) + (row.keepWithNext ? rowHeight(next) : 0);
+    const needed = Math.min(together, tallestUnsplit) + (isFirst ? rowHeight(titles) : 0);
+    const isFull = pages.y + needed > pages.bottom;
+    if (isFull) pages.turn();
+    if (isFull || isFirst) drawTitles();
+    isFirst = false;
+
+    while (pages.y + rowHeight(row) > pages.bottom) {
+      drawRow(pages, takeWhatFits(row, pages.bottom - pages.y));
+      pages.turn();
+      drawTitles();
     }
-  };
-}
-
-/**
- * Draws a table over as many pages as it needs, with its titles at the top of each. A row is
- * split between pages only if it is taller than a third of one.
- */
-export function drawTable(pages: Pages, columns: Column[], rows: Row[]) {
-  startTable(pages, columns)(rows);
-}
-
-const ROWS_AT_A_TIME = 10;
-
-/** As `drawTable`, for thousands of rows: other requests are answered while it draws. */
-export async function drawLongTable(pages: Pages, columns: Column[], rows: CellRow[]) {
-  const draw = startTable(pages, columns);
-  for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
-    draw(rows.slice(start, start + ROWS_AT_A_TIME));
-    await setImmediate();
+    drawRow(pages, row);
   }
 }

@@ -1,18 +1,17 @@
-import { DISCLAIMER } from '@quoin/contract/calculations';
 import type { Role } from '@quoin/contract/projects';
 import type { FileReply } from '../../http/fileReply';
-import { renderPdf } from '../../pdf/renderPdf';
 import { readProject } from '../../projects/projects';
+import type { Services } from '../../services';
 import { findCalculation } from '../calculations';
 import { readRevision } from '../revisions';
-import { drawScope, drawTitle } from './frontMatter';
-import { drawChecks, drawInputs, drawWorking } from './tables';
-import { drawVerdict } from './verdict';
+import { reportPdf } from '../tasks';
 
 export async function revisionReport(
+  { workers }: Services,
   membership: { id: string; role: Role },
   calculationId: string,
   number: number,
+  signal?: AbortSignal,
 ): Promise<FileReply> {
   const [project, { title, currentRevision }, revision] = await Promise.all([
     readProject(membership),
@@ -21,26 +20,8 @@ export async function revisionReport(
   ]);
   const previous = number > 1 ? await readRevision(calculationId, number - 1) : undefined;
 
-  const bytes = await renderPdf(
-    {
-      title: `${title}, revision ${number}`,
-      project,
-      header: [`Revision ${number} · `, title],
-      footer: DISCLAIMER,
-      notice:
-        number < currentRevision
-          ? `Superseded by revision ${currentRevision}. This is revision ${number}, kept for the record.`
-          : undefined,
-    },
-    (pages) => {
-      drawTitle(pages, title, project, revision);
-      drawVerdict(pages, revision.checks);
-      drawScope(pages, revision);
-      drawInputs(pages, revision, previous);
-      drawWorking(pages, revision);
-      drawChecks(pages, revision.checks);
-    },
-  );
+  const report = { project, title, currentRevision, revision, previous };
+  const bytes = await workers.run(reportPdf, report, signal);
   // The revision comes before the title, so that shortening a long name never loses it.
   return { bytes, name: `${project.code} rev ${number} ${title}.pdf` };
 }

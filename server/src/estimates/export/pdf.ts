@@ -7,7 +7,7 @@ import { writeCalendarDate } from '../../calendarDate';
 import type { Pages } from '../../pdf/pages';
 import { renderPdf } from '../../pdf/renderPdf';
 import { COLOURS, SIZES, SMALL, small } from '../../pdf/style';
-import { drawLongTable, drawTable } from '../../pdf/table';
+import { drawTable } from '../../pdf/table';
 import { drawTitleBlock, projectTitle, writeTime } from '../../pdf/titleBlock';
 import type { Span } from '../../pdf/typesetter';
 
@@ -73,7 +73,7 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
   const all = (field: 'quantity' | 'unit' | 'rate' | 'amount') => rows.map((row) => row[field]);
 
   pages.heading('Lines');
-  return drawLongTable(
+  drawTable(
     pages,
     [
       figureColumn('No.', [String(lines.length)], 24),
@@ -106,7 +106,7 @@ function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string
   );
 }
 
-export function writePdf(estimate: Estimate, project: Project) {
+export function writePdf({ estimate, project }: { estimate: Estimate; project: Project }) {
   const { name, serverVersion, updatedAt, updatedByName } = estimate;
   return renderPdf(
     {
@@ -115,7 +115,7 @@ export function writePdf(estimate: Estimate, project: Project) {
       header: [`Version ${serverVersion} · `, name],
       footer: `Amounts are in ${project.currency}. Each rate is as at the date below it.`,
     },
-    async (pages) => {
+    (pages) => {
       drawTitleBlock(pages, {
         kind: 'Cost estimate',
         title: name,
@@ -127,7 +127,7 @@ export function writePdf(estimate: Estimate, project: Project) {
         },
       });
       drawSummary(pages, estimate, project.currency);
-      await drawLines(pages, estimate, project.currency);
+      drawLines(pages, estimate, project.currency);
     },
   );
 }

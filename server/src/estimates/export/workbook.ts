@@ -72,7 +72,14 @@ function sumRow(label: string, amount: string, percent?: string): Row {
   return [null, text(label, style), null, null, rate, number(amount, style)];
 }
 
-export function writeWorkbook(estimate: Estimate, { code, name, currency }: Project) {
+export function writeWorkbook({
+  estimate,
+  project,
+}: {
+  estimate: Estimate;
+  project: Project;
+}): Promise<Uint8Array> {
+  const { code, name, currency } = project;
   const columns = [
     { title: 'Code', width: 16, align: 'left' },
     { title: 'Description', width: DESCRIPTION_WIDTH, align: 'left' },

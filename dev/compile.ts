@@ -4,7 +4,10 @@ import { readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { build, transform, type Plugin } from 'esbuild';
-import { fromRoot } from '../../dev/paths';
+import { fromRoot } from './paths';
+
+/** It looks for the worker beside its own bundle. */
+const SERVER_ENTRY = fromRoot('server/src/main.ts');
 
 /** In a bundle, `import.meta` would tell of the bundle and not of the source file. */
 const keepLocations: Plugin = {
@@ -12,7 +15,7 @@ const keepLocations: Plugin = {
   setup: ({ onLoad }) =>
     onLoad({ filter: /\.ts$/ }, async ({ path }) => {
       const source = await readFile(path, 'utf8');
-      if (!source.includes('import.meta')) return undefined;
+      if (path === SERVER_ENTRY || !source.includes('import.meta')) return undefined;
       const { code } = await transform(source, {
         loader: 'ts',
         sourcefile: path,
@@ -30,7 +33,7 @@ const keepLocations: Plugin = {
  * Compiles each file as the release build does the server, and gives the results, which last until
  * this process ends. The server starts from one in under half the time that it takes through tsx.
  */
-export async function compile(files: string[]) {
+export async function compile(files: string[], { splitting = false } = {}) {
   // From here both the server's packages and the root's can be imported.
   const outdir = fromRoot('server/dist', `test-${randomUUID()}`);
   process.once('exit', () => rmSync(outdir, { recursive: true, force: true }));
@@ -40,6 +43,7 @@ export async function compile(files: string[]) {
     outbase: '.',
     outdir,
     bundle: true,
+    splitting,
     platform: 'node',
     target: 'node20',
     format: 'esm',
@@ -54,4 +58,11 @@ export async function compile(files: string[]) {
     plugins: [keepLocations],
   });
   return files.map((file) => join(outdir, file.replace(/\.ts$/, '.js')));
+}
+
+export async function compileServer() {
+  const [main, worker] = await compile(['server/src/main.ts', 'server/src/worker.ts'], {
+    splitting: true,
+  });
+  return { main: main!, worker: worker! };
 }

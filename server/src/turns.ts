@@ -1,0 +1,42 @@
+/** Lets `size` pieces of work run at once, and the others wait in the order they came. */
+export function createTurns(size: number) {
+  const waiting = new Set<() => void>();
+  let running = 0;
+
+  function wait(signal: AbortSignal) {
+    return new Promise<void>((resolve, reject) => {
+      const leave = () => {
+        waiting.delete(start);
+        reject(signal.reason);
+      };
+      const start = () => {
+        waiting.delete(start);
+        signal.removeEventListener('abort', leave);
+        resolve();
+      };
+      waiting.add(start);
+      signal.addEventListener('abort', leave, { once: true });
+    });
+  }
+
+  return {
+    /** The pieces that are running or waiting. */
+    get load() {
+      return running + waiting.size;
+    },
+
+    /** `signal` ends the wait, with its reason. Work that has started is left to finish. */
+    async take<Result>(signal: AbortSignal, work: () => Promise<Result>) {
+      signal.throwIfAborted();
+      if (running < size) running++;
+      else await wait(signal);
+      try {
+        return await work();
+      } finally {
+        const [next] = waiting;
+        if (next) next();
+        else running--;
+      }
+    },
+  };
+}
