@@ -91,5 +91,6 @@ export const postSolve = route(endpoints.postSolve, {
 
 export const getReport = route(endpoints.getReport, {
   access: member('viewer', Calculation),
-  handle: ({ services, project, params, signal }) => revisionReport(services, project, params.id, params.number, signal),
+  handle: ({ services, project, params, signal }) =>
+    revisionReport(services, project, params.id, params.number, signal),
 });
