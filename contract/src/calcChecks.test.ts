@@ -29,3 +29,11 @@ test('the highest utilisation governs, and the first of equals', () => {
   );
   assert.equal(governingCheck(checks).key, 1);
 });
+
+test('detailing is the headline only when it fails', () => {
+  const bending = { kind: 'strength', utilisation: 0.4, pass: true };
+  const barFit = { kind: 'detailing', utilisation: 0.97, pass: true };
+  const crowded = { kind: 'detailing', utilisation: 1.02, pass: false };
+  assert.equal(governingCheck([barFit, bending]), bending);
+  assert.equal(governingCheck([bending, crowded]), crowded);
+});

@@ -1,6 +1,6 @@
-import type { CalcCheck } from './calculations';
+import type { CalcCheck } from './calcTypes';
 
-type Verdict = Pick<CalcCheck, 'utilisation' | 'pass'>;
+type Verdict = Pick<CalcCheck, 'kind' | 'utilisation' | 'pass'>;
 
 /** Arithmetic that should give exactly 1 may land a hair above it. */
 const ARITHMETIC_NOISE = 1e-9;
@@ -17,12 +17,15 @@ export function formatUtilisation(utilisation: number) {
   return (shown / 100).toFixed(2);
 }
 
-/** Highest utilisation first. Equal checks keep their order. */
+/** A detailing rule that is met says nothing of how hard the member works. */
+const matters = ({ kind, pass }: Verdict) => Number(kind !== 'detailing' || !pass);
+
+/** Highest utilisation first, but detailing that passes last. Equal checks keep their order. */
 export function governingFirst<Check extends Verdict>(checks: readonly Check[]): Check[] {
-  return [...checks].sort((a, b) => b.utilisation - a.utilisation);
+  return [...checks].sort((a, b) => matters(b) - matters(a) || b.utilisation - a.utilisation);
 }
 
-/** Every type has at least one check. */
-export function governingCheck<Check extends Verdict>(checks: readonly Check[]): Check {
-  return checks.reduce((worst, check) => (check.utilisation > worst.utilisation ? check : worst));
+/** Undefined for a type that checks nothing, such as a load take-down. */
+export function governingCheck<Check extends Verdict>(checks: readonly Check[]): Check | undefined {
+  return governingFirst(checks)[0];
 }

@@ -1,13 +1,29 @@
 import { z } from 'zod';
+import { figureSchema } from './calcFigure';
 
 export const inputValueSchema = z.union([z.number(), z.string()], 'Give a number or an option.');
 export type InputValue = z.infer<typeof inputValueSchema>;
 
-/** Inputs as a request carries them. A key left out keeps the value that it had. */
-export type InputValues = Record<string, InputValue>;
+/** A table's row: its cells by column, and an id that stays with it wherever it moves. */
+export const tableRowSchema = z.object({ id: z.string() }).catchall(inputValueSchema);
+export type TableRow = z.infer<typeof tableRowSchema>;
 
-/** An input's definition together with its value, so that a revision can draw its own form. */
-export const calcInputSchema = z.object({
+/** Inputs as a request carries them. A key left out keeps the value that it had. */
+export const inputValuesSchema = z.record(
+  z.string(),
+  z.union([inputValueSchema, z.array(tableRowSchema)]),
+);
+export type InputValues = z.infer<typeof inputValuesSchema>;
+
+/** Unfactored permanent or variable load, or a factored one. A link joins like to like. */
+export const loadKindSchema = z.enum(['permanent', 'variable', 'design']);
+export type LoadKind = z.infer<typeof loadKindSchema>;
+
+export const nationalChoicesSchema = z.enum(['recommended', 'UK']);
+export type NationalChoices = z.infer<typeof nationalChoicesSchema>;
+
+/** What holds one value: a plain input, or a table's column with the value of a new row. */
+export const calcFieldSchema = z.object({
   key: z.string(),
   label: z.string(),
   value: inputValueSchema,
@@ -20,8 +36,41 @@ export const calcInputSchema = z.object({
   optionLabels: z.record(z.string(), z.string()).optional(),
   /** How formulas write it. See `splitSubscripts` for the notation. */
   symbol: z.string().optional(),
-  group: z.string(),
   help: z.string().optional(),
+  load: loadKindSchema.optional(),
+  /** It counts only while another input, or another cell of its row, is one of these options. */
+  shownIf: z.object({ key: z.string(), is: z.array(z.string()) }).optional(),
+});
+export type CalcField = z.infer<typeof calcFieldSchema>;
+
+/** Starting values for a row, with where they come from. */
+const rowPresetSchema = z.object({
+  group: z.string(),
+  label: z.string(),
+  source: z.string(),
+  cells: z.record(z.string(), inputValueSchema),
+});
+export type RowPreset = z.infer<typeof rowPresetSchema>;
+
+const calcTableSchema = z.object({
+  /** What one row is called: `Load`. */
+  rowName: z.string(),
+  /** A column whose unit turns on the row's kind is listed once for each, with its `shownIf`. */
+  columns: z.array(calcFieldSchema),
+  minRows: z.number(),
+  maxRows: z.number(),
+  presets: z.array(rowPresetSchema).optional(),
+});
+export type CalcTable = z.infer<typeof calcTableSchema>;
+
+/** An input's definition together with its value, so that a revision can draw its own form. */
+export const calcInputSchema = calcFieldSchema.extend({
+  group: z.string(),
+  /** Where a new calculation starts, by its project's national choices. */
+  national: z.record(nationalChoicesSchema, inputValueSchema).optional(),
+  /** A table has both, and its `value` only sums the rows up. */
+  table: calcTableSchema.optional(),
+  rows: z.array(tableRowSchema).optional(),
   /** A choice of the designer's, as opposed to a fact or an assumption. */
   design: z.boolean().optional(),
 });
@@ -35,6 +84,8 @@ export const calcResultSchema = z.object({
   /** The value rounded for reading, with a decimal point and no grouping. */
   display: z.string(),
   unit: z.string(),
+  /** Marks a load that the member hands down to whatever carries it. Negative is uplift. */
+  load: loadKindSchema.optional(),
 });
 export type CalcResult = z.infer<typeof calcResultSchema>;
 
@@ -48,12 +99,19 @@ const derivationSchema = z.object({
   condition: z.string().optional(),
   /** The clause, and any remark on it. */
   source: z.string(),
+  /** Found by analysis: `formula` then names the method, and `substitution` the governing case. */
+  numerical: z.boolean().optional(),
 });
 export type Derivation = z.infer<typeof derivationSchema>;
+
+const checkKindSchema = z.enum(['strength', 'service', 'detailing']);
+export type CheckKind = z.infer<typeof checkKindSchema>;
 
 export const calcCheckSchema = derivationSchema.extend({
   key: z.string(),
   label: z.string(),
+  /** Revisions saved before checks had kinds have none. */
+  kind: checkKindSchema.optional(),
   utilisation: z.number(),
   pass: z.boolean(),
 });
@@ -85,6 +143,9 @@ export type CalcScope = z.infer<typeof calcScopeSchema>;
 
 export const calculationTypeSchema = calcScopeSchema.extend({
   type: z.string(),
+  version: z.number(),
+  /** Whether any of its loads may be negative. */
+  takesUplift: z.boolean(),
   discipline: z.string(),
   summary: z.string(),
   inputs: z.array(calcInputSchema),
@@ -97,6 +158,29 @@ export const outcomeSchema = z.object({
 });
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-/** Where `value` is null, the results and checks are empty. */
-export const solutionSchema = outcomeSchema.extend({ value: inputValueSchema.nullable() });
+export const previewSchema = outcomeSchema.extend({ figures: z.array(figureSchema) });
+export type Preview = z.infer<typeof previewSchema>;
+
+/** Changes that together make every check pass, and the outcome with them made. */
+export const remedySchema = outcomeSchema.extend({
+  changes: z.array(z.object({ key: z.string(), from: inputValueSchema, to: inputValueSchema })),
+});
+export type Remedy = z.infer<typeof remedySchema>;
+
+/** Where `value` is null, the results and checks are empty, and two inputs may do it `together`. */
+export const solutionSchema = outcomeSchema.extend({
+  value: inputValueSchema.nullable(),
+  together: remedySchema.optional(),
+});
 export type Solution = z.infer<typeof solutionSchema>;
+
+export const sectionChoiceSchema = z.object({
+  section: z.string(),
+  /** In kg/m. */
+  weight: z.number(),
+  /** The label of the check that governs. */
+  check: z.string(),
+  utilisation: z.number(),
+  pass: z.boolean(),
+});
+export type SectionChoice = z.infer<typeof sectionChoiceSchema>;

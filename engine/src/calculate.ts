@@ -1,19 +1,23 @@
-import type { CalcRevision } from '@quoin/contract/calculations';
 import { formatUtilisation, passes } from '@quoin/contract/calcChecks';
+import { roundedUp, toDigits } from '@quoin/contract/calcDigits';
 import { withValues } from '@quoin/contract/calcInputs';
 import type {
   CalcCheck,
+  CalcInput,
+  CalcScope,
   Derivation,
   InputValues,
   Outcome,
+  Preview,
   TraceLine,
   WorkedStep,
 } from '@quoin/contract/calcTypes';
 import type { CalcType, Case, Check } from './defineType';
-import { caseOfStep, caseThatApplies, evaluate, refuseImpossible } from './evaluate';
+import { evaluate } from './evaluate';
 import type { Values } from './notation/expression';
-import { figure, figureRoundedUp } from './notation/figures';
 import { figuresFor } from './notation/substitution';
+import { caseOf, type Sheet } from './sheet';
+import { finish, type Work } from './work';
 
 /** How closely a line's printed figures must give its value on a calculator. */
 const REPRODUCED_WITHIN = 3e-4;
@@ -44,56 +48,73 @@ function finite(value: number, label: string) {
   return value;
 }
 
-function judge({ key, label, cases }: Check, values: Values): CalcCheck {
-  const used = caseThatApplies(cases, values);
+function judge(check: Check, values: Values): CalcCheck {
+  const { key, label, kind } = check;
+  const used = caseOf(check, values);
   if (!used) throw new Error(`No case of the check ${key} applies`);
   const utilisation = finite(used.formula.evaluate(values), label);
   const derivation = derive(used, values, readsTheSame);
-  return { key, label, utilisation, pass: passes(utilisation), ...derivation };
+  return { key, label, kind, utilisation, pass: passes(utilisation), ...derivation };
 }
 
-function work(type: CalcType, inputs: InputValues) {
-  const values = evaluate(type, inputs);
-  refuseImpossible(type.refusals, values);
-
-  const lines = type.steps.flatMap((step) => {
-    const used = caseOfStep(step, values);
-    if (!used) return [];
+/** The steps that were not left out. */
+function linesOf({ type, values, findings }: Sheet) {
+  return type.steps.flatMap((step) => {
+    const used = caseOf(step, values);
+    const finding = findings.get(step);
+    if (!used && !finding) return [];
     const value = finite(values[step.variable.slot]!, step.label);
-    const { roundUp } = step;
-    const display = roundUp === undefined ? figure(value) : figureRoundedUp(value, roundUp);
-    return [{ step, used, value, display }];
+    const { roundUp, source } = step;
+    const display = roundUp === undefined ? toDigits(value) : roundedUp(value, roundUp);
+    const explain = () => (used ? derive(used, values) : { ...finding!.derive(), source });
+    return [{ step, value, display, explain }];
   });
-  const outcome: Outcome = {
-    results: lines.flatMap(({ step: { key, label, symbol, unit }, value, display }) =>
-      key ? [{ key, label, symbol, value, display, unit }] : [],
+}
+
+export function outcomeOn(sheet: Sheet, lines = linesOf(sheet)): Outcome {
+  return {
+    results: lines.flatMap(({ step: { key, label, symbol, unit, load }, value, display }) =>
+      key ? [{ key, label, symbol, value, display, unit, ...(load && { load }) }] : [],
     ),
-    checks: type.checks.map((check) => judge(check, values)),
+    checks: sheet.checks().map((check) => judge(check, sheet.values)),
   };
-  return { values, lines, outcome };
 }
 
 /** Results and checks alone. Throws `RefusedInputs` where inputs are impossible together. */
 export function outcomeOf(type: CalcType, inputs: InputValues): Outcome {
-  return work(type, inputs).outcome;
+  return outcomeOn(finish(evaluate(type, inputs)));
 }
 
-export type Calculated = Pick<
-  CalcRevision,
-  'typeVersion' | 'scope' | 'inputs' | 'results' | 'checks' | 'trace'
->;
+/** What a form shows as it is filled in. Throws as `outcomeOf` does. */
+export function* previewOf(type: CalcType, inputs: InputValues): Work<Preview> {
+  const sheet = yield* evaluate(type, inputs);
+  return { ...outcomeOn(sheet), figures: type.figures?.(sheet) ?? [] };
+}
 
-/** All that a revision keeps. Throws `RefusedInputs` where inputs are impossible together. */
+export interface Calculated extends Preview {
+  typeVersion: number;
+  scope: CalcScope;
+  inputs: CalcInput[];
+  trace: TraceLine[];
+}
+
+/** All that a revision keeps. Throws as `outcomeOf` does. */
 export function calculate(type: CalcType, inputs: InputValues): Calculated {
-  const { values, lines, outcome } = work(type, inputs);
+  const sheet = finish(evaluate(type, inputs));
+  const lines = linesOf(sheet);
   const trace: TraceLine[] = [];
   const working: WorkedStep[] = [];
-  for (const { step, used, display } of lines) {
+  for (const { step, display, explain } of lines) {
     const { key, section, label, symbol, unit } = step;
-    const derivation = derive(used, values);
-    if (key) trace.push({ resultKey: key, section, ...derivation, working: working.splice(0) });
-    else working.push({ section, label, symbol, ...derivation, display, unit });
+    if (key) trace.push({ resultKey: key, section, ...explain(), working: working.splice(0) });
+    else working.push({ section, label, symbol, ...explain(), display, unit });
   }
-  const { version: typeVersion, scope } = type;
-  return { typeVersion, scope, inputs: withValues(type.inputs, inputs), ...outcome, trace };
+  return {
+    typeVersion: type.version,
+    scope: type.scope,
+    inputs: withValues(type.inputs, inputs),
+    ...outcomeOn(sheet, lines),
+    trace,
+    figures: type.figures?.(sheet) ?? [],
+  };
 }

@@ -1,8 +1,9 @@
-import type { CalcInput, InputValue } from '@quoin/contract/calcTypes';
+import { summariseRows } from '@quoin/contract/calcTables';
+import type { CalcInput, InputValue, RowPreset, TableRow } from '@quoin/contract/calcTypes';
 
 export interface InputDeclaration extends Omit<CalcInput, 'key' | 'group' | 'design'> {
   /** The values that the solver may offer in place of `given`, best first. */
-  candidates: (given: InputValue) => Iterable<InputValue>;
+  candidates?: (given: InputValue) => Iterable<InputValue>;
 }
 
 type Range = readonly [min: number, max: number];
@@ -82,3 +83,52 @@ export function named(options: readonly string[]) {
 }
 
 export const YES_OR_NO = { yes: 'Yes', no: 'No' };
+
+export function text(label: string): InputDeclaration {
+  return { label, value: '', unit: '' };
+}
+
+interface TableRule {
+  rowName: string;
+  /** How many rows it may have. */
+  range: Range;
+  columns: [key: string, column: InputDeclaration][];
+  /** Its default. */
+  rows?: TableRow[];
+  presets?: RowPreset[];
+  help?: string;
+}
+
+export function table(label: string, rule: TableRule): InputDeclaration {
+  const {
+    rowName,
+    range: [minRows, maxRows],
+    rows = [],
+    presets,
+    help,
+  } = rule;
+  const columns = rule.columns.map(([key, { candidates: _, ...column }]) => ({ key, ...column }));
+  const definition = { rowName, columns, minRows, maxRows, presets };
+  return { label, value: summariseRows(definition, rows), unit: '', help, table: definition, rows };
+}
+
+/** An input whose starting value follows the project's national choices. */
+export function national(
+  input: InputDeclaration,
+  recommended: InputValue,
+  UK: InputValue,
+): InputDeclaration {
+  return { ...input, national: { recommended, UK } };
+}
+
+/** An input or column that counts only while the choice `key` is `option`. */
+export function shownIf(key: string, option: string, input: InputDeclaration): InputDeclaration {
+  return { ...input, shownIf: { key, is: [option] } };
+}
+
+/** The same for several inputs. */
+export function allShownIf(key: string, option: string, inputs: Record<string, InputDeclaration>) {
+  return Object.fromEntries(
+    Object.entries(inputs).map(([name, input]) => [name, shownIf(key, option, input)]),
+  );
+}

@@ -6,6 +6,13 @@
  * The first case whose condition holds is used. A step with no such case is left out.
  */
 
+import type { CheckKind, Derivation, LoadKind } from '@quoin/contract/calcTypes';
+import { asGiven } from '@quoin/contract/calcDigits';
+import type { InputDeclaration } from './declareInputs';
+import { compileExpression } from './notation/expression';
+import type { Analysis, Sheet } from './sheet';
+import type { Work } from './work';
+
 interface CaseDeclaration {
   formula: string;
   condition?: string;
@@ -17,6 +24,14 @@ interface StepOptions {
   between?: readonly [number, number];
   /** Shows the value rounded up, to this many decimals. */
   roundUp?: number;
+  /** Marks a result as a load to hand down. */
+  load?: LoadKind;
+}
+
+/** A value that no single formula gives. Its words are put together only for a trace. */
+export interface Finding {
+  value: number;
+  derive: () => Omit<Derivation, 'source'>;
 }
 
 export interface StepDeclaration extends StepOptions {
@@ -28,11 +43,15 @@ export interface StepDeclaration extends StepOptions {
   source: string;
   cases: CaseDeclaration[];
   onlyIf?: string;
+  /** Used where no case holds. If it finds nothing, the step is left out. */
+  find?: (sheet: Sheet) => Work<Finding | undefined>;
 }
 
 export interface CheckDeclaration {
   key: string;
   label: string;
+  kind: CheckKind;
+  onlyIf?: string;
   source: string;
   cases: CaseDeclaration[];
 }
@@ -73,12 +92,72 @@ export function result(key: string, ...description: Parameters<typeof step>) {
   });
 }
 
-/** A utilisation. Its cases have no symbol. */
-export function check(key: string, label: string, source: string) {
-  return (...template: Template): CheckDeclaration => {
-    return { key, label, source, cases: readCases(...template).cases };
+/** What an analysis found for one step, with the governing case in a checker's words. */
+export type Reading = { value: number; says: () => string } | undefined;
+
+/** A step's `find`: reads the outcome of an analysis, and names the method in the trace. */
+export function foundBy<Result>(
+  method: string,
+  analysis: Analysis<Result>,
+  read: (result: Result) => Reading,
+): StepDeclaration['find'] {
+  return function* find(sheet) {
+    const reading = read(yield* sheet.run(analysis));
+    if (!reading) return undefined;
+    const derive = () => ({ formula: method, substitution: reading.says(), numerical: true });
+    return { value: reading.value, derive };
   };
 }
+
+/** A step that has no formula, and is always found. */
+export function found(
+  label: string,
+  symbol: string,
+  unit: string,
+  source: string,
+  find: StepDeclaration['find'],
+): StepDeclaration {
+  return { label, symbol, unit, source, cases: [], find };
+}
+
+/** The sum of `term` over the rows of the table `key`. The term is written in its columns' symbols. */
+export function summedOver(
+  key: string,
+  { table }: InputDeclaration,
+  term: string,
+): StepDeclaration['find'] {
+  const columns = table!.columns.filter(({ symbol }) => symbol);
+  const variables = columns.map(
+    ({ symbol, unit }, slot) => [symbol!, { slot, unit, given: true }] as const,
+  );
+  const { evaluate, substitute } = compileExpression(term, new Map(variables));
+  return function* find(sheet) {
+    const rows = sheet.rows(key).map((row) => columns.map((column) => Number(row[column.key])));
+    return {
+      value: rows.reduce((sum, cells) => sum + evaluate(cells), 0),
+      derive: () => ({
+        formula: `Σ(${term})`,
+        substitution: rows
+          .map((cells) => substitute(({ slot }) => asGiven(cells[slot]!)))
+          .join(' + '),
+      }),
+    };
+  };
+}
+
+function checkOfKind(kind: CheckKind) {
+  return (key: string, label: string, source: string) =>
+    (...template: Template): CheckDeclaration => {
+      return { key, label, kind, source, cases: readCases(...template).cases };
+    };
+}
+
+/** A utilisation in strength or stability. Its cases have no symbol. */
+export const check = checkOfKind('strength');
+/** A limit in use, such as on deflection. */
+export const serviceCheck = checkOfKind('service');
+/** A rule of proportion or layout. It is the headline only when it fails. */
+export const detailingCheck = checkOfKind('detailing');
 
 /** The cases of a table that has one row for each option of the input `key`. */
 export function tabulated<Column extends string>(
@@ -91,9 +170,17 @@ export function tabulated<Column extends string>(
     .join('\n');
 }
 
-/** Steps that are left out together unless `condition` holds. */
-export function onlyIf(condition: string, steps: StepDeclaration[]) {
-  return steps.map((each): StepDeclaration => ({ ...each, onlyIf: condition }));
+/** Steps or checks that are left out together unless `condition` holds. */
+export function onlyIf<Part extends { onlyIf?: string }>(condition: string, parts: Part[]) {
+  return parts.map((each): Part => ({
+    ...each,
+    onlyIf: each.onlyIf ? `${condition} and ${each.onlyIf}` : condition,
+  }));
+}
+
+/** The cases of `demand/resistance`, where no resistance fails even under no load. */
+export function against(demand: string, resistance: string) {
+  return `99 if ${resistance} ≤ 0 ; There is no resistance\n${demand}/${resistance}`;
 }
 
 /** Holds each utilisation to 99, for types whose resistance can dwindle to nothing. */

@@ -1,6 +1,7 @@
-import type { CalculationType } from '@quoin/contract/calcTypes';
+import type { CalculationType, InputValues } from '@quoin/contract/calcTypes';
 import type { CalcType } from './defineType';
 import { RefusedInputs } from './evaluate';
+import { Sheet } from './sheet';
 import { cableVoltageDrop } from './types/cableVoltageDrop';
 import { concreteEarlyStrength } from './types/concreteEarlyStrength';
 import { gravityDrain } from './types/gravityDrain';
@@ -39,10 +40,19 @@ export function calcType(key: string): CalcType {
 
 export function describeType({
   type,
+  version,
   discipline,
   summary,
   scope,
   inputs,
 }: CalcType): CalculationType {
-  return { type, ...scope, discipline, summary, inputs };
+  const takesUplift = inputs
+    .flatMap((input) => input.table?.columns ?? input)
+    .some(({ load, min = 0 }) => load && min < 0);
+  return { type, version, ...scope, discipline, summary, takesUplift, inputs };
+}
+
+/** Names a calculation's member for a list: `IPE360, 6 m span`. No step is worked. */
+export function memberOf(type: CalcType, inputs: InputValues) {
+  return type.member(new Sheet(type, inputs));
 }

@@ -1,6 +1,6 @@
 import { withValues } from '@quoin/contract/calcInputs';
 import {
-  inputValueSchema,
+  inputValuesSchema,
   revisionSchema,
   type CalcRevision,
   type NewRevision,
@@ -13,15 +13,13 @@ import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
 import { calculationLink, queuedEditLink } from './links';
 
-const valuesSchema = z.record(z.string(), inputValueSchema);
-
 const revisionEditSchema = z.object({
   calculationId: z.string(),
   title: z.string(),
   /** Every input as the form first showed it, earlier queued edits included. */
-  base: valuesSchema,
+  base: inputValuesSchema,
   /** Only what the user changed. The server keeps the other inputs as they are. */
-  changes: valuesSchema,
+  changes: inputValuesSchema,
   note: z.string(),
   proposalId: z.string().optional(),
 });

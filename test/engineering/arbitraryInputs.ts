@@ -6,7 +6,9 @@ import fc from 'fast-check';
 const share = fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((part) => part / 1e6);
 
 /** The limits, and values spread both evenly and by order of magnitude. */
-function anyValue({ options, min, max, whole }) {
+function anyValue({ options, min, max, whole, table, value }) {
+  if (table) return anyRows(table);
+  if (value === '') return fc.constantFrom('', 'Wall above');
   if (options) return fc.noBias(fc.constantFrom(...options));
   if (whole) return fc.integer({ min, max });
   const least = min || max / 1e4;
@@ -17,6 +19,15 @@ function anyValue({ options, min, max, whole }) {
       share.map((part) => least * (max / least) ** part),
     )
     .map((value) => Number(value.toPrecision(5)));
+}
+
+function anyRows({ columns, minRows, maxRows }) {
+  const row = fc.record(
+    Object.fromEntries(columns.map((column) => [column.key, anyValue(column)])),
+  );
+  return fc
+    .array(row, { minLength: minRows, maxLength: maxRows })
+    .map((rows) => rows.map((cells, index) => ({ id: `row${index}`, ...cells })));
 }
 
 /** Undefined where the inputs are impossible together. */

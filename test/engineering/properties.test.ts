@@ -12,7 +12,7 @@ import { anyInputs, nearDefaults, verdictOn } from './arbitraryInputs';
 import { calculator } from './calculator';
 
 const SYMBOL = new RegExp(`\\p{L}+′?(?:${SUBSCRIPT.source})?`, 'gu');
-const BUILT_IN = ['π', 'min', 'max', 'exp', 'ln', 'log', 'sin', 'cos', 'tan', 'atan'];
+const BUILT_IN = ['π', 'Σ', 'min', 'max', 'exp', 'ln', 'log', 'sin', 'cos', 'tan', 'atan'];
 
 for (const type of CALC_TYPES) {
   function always(numRuns, holds) {
@@ -32,7 +32,11 @@ for (const type of CALC_TYPES) {
 
     test('names only its own inputs as design inputs and in refusals', () => {
       const keys = type.inputs.map(({ key }) => key);
-      const named = [...type.design, ...type.refusals.flatMap(({ fields }) => fields)];
+      const named = [
+        ...type.design,
+        ...type.pairs.flat(),
+        ...type.refusals.flatMap(({ fields }) => fields),
+      ];
       assert.deepEqual(
         named.filter((key) => !keys.includes(key)),
         [],
@@ -58,6 +62,7 @@ for (const type of CALC_TYPES) {
     test('prints lines that a calculator reproduces', () => {
       always(100, (revision) => {
         for (const step of calculationSheet(revision).flatMap(({ steps }) => steps)) {
+          if (step.numerical) continue;
           const result = revision.results.find(({ key }) => key === step.resultKey);
           const value = result?.value ?? Number(step.display);
           const error = Math.abs(
@@ -73,7 +78,8 @@ for (const type of CALC_TYPES) {
 
     test('defines every symbol before it is used', () => {
       always(100, (revision) => {
-        const known = new Set([...BUILT_IN, ...revision.inputs.map(({ symbol }) => symbol)]);
+        const fields = revision.inputs.flatMap((input) => input.table?.columns ?? input);
+        const known = new Set([...BUILT_IN, ...fields.map(({ symbol }) => symbol)]);
         const steps = calculationSheet(revision).flatMap((section) => section.steps);
         for (const { symbol, formula } of [...steps, ...revision.checks]) {
           known.add(symbol);

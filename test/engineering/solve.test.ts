@@ -1,13 +1,19 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { valuesOf } from '@quoin/contract/calcChanges';
 import { inputProblem } from '@quoin/contract/calcInputs';
 import { outcomeOf } from '@quoin/engine/calculate';
 import { resolveInputs } from '@quoin/engine/evaluate';
 import { CALC_TYPES, calcType } from '@quoin/engine/library';
-import { passingChanges, solve } from '@quoin/engine/solve';
+import { sectionChoices } from '@quoin/engine/sectionChoices';
+import * as solver from '@quoin/engine/solve';
+import { finish } from '@quoin/engine/work';
 import fc from 'fast-check';
 import { anyInputs, nearDefaults, verdictOn } from './arbitraryInputs';
 import { FAILING } from './failingDesigns';
+
+const solve = (...given) => finish(solver.solve(...given));
+const passingChanges = (...given) => finish(solver.passingChanges(...given));
 
 function answer(key, sent, vary) {
   const type = calcType(key);
@@ -67,9 +73,33 @@ test('refuses an impossibility that the varied input cannot mend, and an unknown
   assert.throws(() => answer('rc-beam', {}, 'constructor'), /vary must be one of/);
 });
 
-for (const type of CALC_TYPES) {
+test('changes two inputs where neither will do alone', () => {
+  const type = calcType('rc-beam');
+  const inputs = resolveInputs(type, { gk: 24, qk: 16, barCount: 2, barDia: 12 });
+  const { value, together } = solve(type, inputs, 'barCount');
+  assert.equal(value, null);
+  assert.deepEqual(Object.keys(valuesOf(together)), ['barCount', 'barDia']);
+  assert.equal(verdictOn(type, { ...inputs, ...valuesOf(together) }), true);
+});
+
+test('lists every section with its weight and utilisation, the lightest that passes first', () => {
+  const type = calcType('steel-beam');
+  const inputs = resolveInputs(type, {});
+  const choices = finish(sectionChoices(type, inputs));
+  const order = choices.map(({ pass, weight }) => (pass ? 0 : 1000) + weight);
+  assert.equal(choices.length, 211);
+  assert.deepEqual(
+    order,
+    order.toSorted((a, b) => a - b),
+  );
+  assert.equal(choices.find(({ section }) => section === 'IPE360').weight, 57.1);
+  for (const { section, pass } of choices)
+    assert.equal(verdictOn(type, { ...inputs, section }), pass);
+});
+
+for (const type of CALC_TYPES.filter(({ checks }) => checks.length > 0)) {
   describe(type.type, () => {
-    const anyInput = fc.noBias(fc.constantFrom(...type.inputs));
+    const anyInput = fc.noBias(fc.constantFrom(...type.inputs.filter(({ table }) => !table)));
 
     test('gives only answers that are in range and pass', () => {
       const start = fc.oneof(anyInputs(type), nearDefaults(type));
@@ -102,7 +132,7 @@ for (const type of CALC_TYPES) {
     test('mends a failing design by design inputs alone, the usual remedy first', () => {
       const [sent, remedy] = FAILING[type.type];
       const inputs = resolveInputs(type, sent);
-      const changes = passingChanges(type, inputs);
+      const changes = passingChanges(type, inputs).flatMap((each) => each.changes);
       assert.equal(changes[0].key, remedy);
       for (const { key, from, to } of changes) {
         assert.ok(type.inputs.find((input) => input.key === key).design, key);

@@ -13,6 +13,8 @@ import { presentCalculation } from '@quoin/server/calculations/calculations';
 import { withInputs } from '@quoin/server/calculations/engine';
 import { drawChecks } from '@quoin/server/calculations/report/tables';
 import { passingChanges } from '@quoin/engine/solve';
+import { finish } from '@quoin/engine/work';
+import { valuesOf } from '@quoin/contract/calcChanges';
 import { price } from '@quoin/server/estimates/pricing';
 import { conflict, notFound, parse, refused } from '@quoin/server/http/errors';
 import { renderPdf } from '@quoin/server/pdf/renderPdf';
@@ -153,9 +155,9 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
     const { id = randomUUID(), contextType, contextId, question } = parse(newQuestionSchema, body);
     const isProject = contextType === 'project';
     const { record } = find(isProject ? 'project' : 'calculations', 'viewer', contextId);
-    const [remedy] = isProject ? [] : withInputs(record, {}, passingChanges);
+    const [remedy] = isProject ? [] : finish(withInputs(record, {}, passingChanges));
     const { summary: text = 'Nothing needs changing.', proposal = null } = remedy
-      ? propose(record, { [remedy.key]: remedy.to })
+      ? propose(record, valuesOf(remedy))
       : {};
     return {
       id: randomUUID(),

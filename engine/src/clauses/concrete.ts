@@ -1,4 +1,4 @@
-import { quantity } from '../declareInputs';
+import { national, quantity } from '../declareInputs';
 import { clausesOf, step } from '../declareSteps';
 
 export const EN_1992 = 'EN 1992-1-1:2004';
@@ -18,11 +18,15 @@ export const fyk = quantity('Steel yield strength', 'f_yk', 500, 'MPa', {
   help: '500 for B500 bars.',
 });
 
-export const alphaCc = quantity('Long-term strength factor', 'α_cc', 1, '', {
-  range: [0.8, 1],
-  step: 0.01,
-  help: '1 is recommended; 0.85 in the UK and Germany.',
-});
+export const alphaCc = national(
+  quantity('Long-term strength factor', 'α_cc', 1, '', {
+    range: [0.8, 1],
+    step: 0.01,
+    help: '1 is recommended; 0.85 in the UK and Germany.',
+  }),
+  1,
+  0.85,
+);
 
 export const designCompressiveStrength = step('Design compressive strength', 'MPa', ec2('(3.15)'))`
   f_cd = α_cc·f_ck/1.5`;

@@ -1,5 +1,5 @@
 import type { InputValue } from '@quoin/contract/calcTypes';
-import { choice, type InputDeclaration, named, quantity } from '../declareInputs';
+import { choice, type InputDeclaration, named, national, quantity } from '../declareInputs';
 import { clausesOf, result, step, tabulated } from '../declareSteps';
 import { compileExpression } from '../notation/expression';
 import { STEEL_SECTIONS } from './steelSections';
@@ -16,6 +16,8 @@ const DIMENSIONS = [
   ['r', 'Root radius'],
 ] as const;
 
+const KG_PER_M_MM2 = 7850 / 1e6;
+
 function sectionsByWeight() {
   const { evaluate } = compileExpression(
     AREA,
@@ -24,10 +26,12 @@ function sectionsByWeight() {
   return Object.entries(STEEL_SECTIONS)
     .map(([name, row]) => ({ name, area: evaluate(DIMENSIONS.map(([symbol]) => row[symbol])) }))
     .sort((a, b) => a.area - b.area)
-    .map(({ name }) => name);
+    .map(({ name, area }) => ({ section: name, weight: Number((area * KG_PER_M_MM2).toFixed(1)) }));
 }
 
-const LIGHTEST_FIRST = sectionsByWeight();
+/** With each one's weight in kg/m. */
+export const SECTIONS_BY_WEIGHT = sectionsByWeight();
+const LIGHTEST_FIRST = SECTIONS_BY_WEIGHT.map((each) => each.section);
 const familyOf = (name: InputValue) => String(name).replace(/\d.*/, '');
 
 export function section(value: string): InputDeclaration {
@@ -44,11 +48,15 @@ export function section(value: string): InputDeclaration {
 export const grade = choice('Steel grade', 'S355', named(['S235', 'S275', 'S355']));
 
 export const steelFactors = {
-  fyRule: choice(
-    'Yield strength from',
+  fyRule: national(
+    choice(
+      'Yield strength from',
+      'EN1993',
+      { EN1993: 'Table 3.1', EN10025: 'EN 10025' },
+      'The UK uses the product standard, EN 10025.',
+    ),
     'EN1993',
-    { EN1993: 'Table 3.1', EN10025: 'EN 10025' },
-    'The UK uses the product standard, EN 10025.',
+    'EN10025',
   ),
   gammaM0: quantity('Partial factor for sections', 'γ_M0', 1, '', { range: [1, 1.2], step: 0.01 }),
   gammaM1: quantity('Partial factor for buckling', 'γ_M1', 1, '', { range: [1, 1.2], step: 0.01 }),

@@ -7,6 +7,8 @@ import { figuresFor } from './substitution';
 export interface Vocabulary {
   inputs: readonly CalcInput[];
   variables: Variables;
+  /** Conditions that go by a name, which is also how they are printed. */
+  situations: Record<string, string>;
 }
 
 export interface Condition {
@@ -47,6 +49,13 @@ function compileOptionTest(text: string, { inputs }: Vocabulary): Condition {
   const [key, names = ''] = text.split(' is ');
   const slot = inputs.findIndex((candidate) => candidate.key === key);
   const input = inputs[slot];
+  if (input?.table && names === 'empty') {
+    return {
+      slots: [slot],
+      holds: (values) => values[slot] === 0,
+      explain: () => `${input.label}: None`,
+    };
+  }
   const options = input?.options ?? [];
   const accepted = names.split(' or ').map((name) => options.indexOf(name));
   if (!input || accepted.includes(-1)) throw new Error(`Cannot read the condition ${text}`);
@@ -57,13 +66,23 @@ function compileOptionTest(text: string, { inputs }: Vocabulary): Condition {
   };
 }
 
-/** Reads `f_ck ≤ 50` or `serviceClass is 1 or 2`, or several such tests joined by `and`. */
+function compileTest(text: string, vocabulary: Vocabulary): Condition {
+  const name = text.replace(/^not /, '');
+  const situation = vocabulary.situations[name];
+  if (!situation)
+    return (text.includes(' is ') ? compileOptionTest : compileComparison)(text, vocabulary);
+  const { slots, holds } = compileCondition(situation, vocabulary);
+  return { slots, holds: name === text ? holds : (values) => !holds(values), explain: () => text };
+}
+
+/**
+ * Reads `f_ck ≤ 50`, `serviceClass is 1 or 2`, `loads is empty`, a situation's name with or without
+ * `not`, or several such tests joined by `and`.
+ */
 export function compileCondition(text: string, vocabulary: Vocabulary): Condition {
   return text
     .split(' and ')
-    .map((test) =>
-      (test.includes(' is ') ? compileOptionTest : compileComparison)(test, vocabulary),
-    )
+    .map((test) => compileTest(test, vocabulary))
     .reduce((first, second) => ({
       slots: [...first.slots, ...second.slots],
       holds: (values) => first.holds(values) && second.holds(values),

@@ -6,7 +6,7 @@ export type Values = number[];
 export interface Variable {
   slot: number;
   unit: string;
-  /** An input, which is never rounded. */
+  /** An input, which is printed as it was typed. */
   given: boolean;
 }
 

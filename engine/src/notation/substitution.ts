@@ -1,5 +1,5 @@
+import { asGiven, EXACT_DIGITS, READING_DIGITS, toDigits } from '@quoin/contract/calcDigits';
 import type { Values, Variable } from './expression';
-import { EXACT_DIGITS, figure, READING_DIGITS } from './figures';
 
 /**
  * The figures to print for `uses`, with the fewest digits at which the line still `holds` when it
@@ -10,7 +10,7 @@ export function figuresFor(uses: Variable[], values: Values, holds: (rounded: Va
   const figures = new Map<Variable, string>();
   for (let digits = READING_DIGITS; digits <= EXACT_DIGITS; digits += 1) {
     for (const variable of uses) {
-      const text = figure(values[variable.slot]!, variable.given ? EXACT_DIGITS : digits);
+      const text = (variable.given ? asGiven : toDigits)(values[variable.slot]!, digits);
       figures.set(variable, text);
       rounded[variable.slot] = Number(text);
     }

@@ -1,5 +1,5 @@
 import { choice, quantity } from '../declareInputs';
-import { cappedAt99, check, clausesOf, result, step } from '../declareSteps';
+import { cappedAt99, clausesOf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const iec = clausesOf('IEC 60364-5-52');
@@ -66,6 +66,7 @@ export const cableVoltageDrop = defineType({
     },
   },
   design: ['crossSection', 'material'],
+  member: (sheet) => sheet.text('{S} mm² {material}, {L} m long'),
 
   steps: {
     Conductor: [
@@ -105,5 +106,5 @@ export const cableVoltageDrop = defineType({
     ],
   },
 
-  checks: cappedAt99([check('voltageDrop', 'Voltage drop', iec('525'))`Δu_tot/Δu_lim`]),
+  checks: cappedAt99([serviceCheck('voltageDrop', 'Voltage drop', iec('525'))`Δu_tot/Δu_lim`]),
 });

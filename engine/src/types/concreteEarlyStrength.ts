@@ -1,6 +1,6 @@
 import * as concrete from '../clauses/concrete';
 import { choice, quantity } from '../declareInputs';
-import { check, result, step } from '../declareSteps';
+import { check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const { ec2 } = concrete;
@@ -51,6 +51,7 @@ export const concreteEarlyStrength = defineType({
     },
   },
   design: ['age', 'fck', 'cementClass'],
+  member: (sheet) => sheet.text('C{f_ck} at {t} days and {T} °C'),
   refuse: [
     {
       when: 'f_req > f_ck',
@@ -95,7 +96,7 @@ export const concreteEarlyStrength = defineType({
 
   checks: [
     check('strength', 'Strength to strike', ec2('3.1.2(5)'))`f_req/max(f_ck,t, 0.1)`,
-    check('minAge', 'Minimum age', ec2('3.1.2(5)'))`
+    detailingCheck('minAge', 'Minimum age', ec2('3.1.2(5)'))`
       3/min(t, t_T)   ; Quoin’s choice: under 3 days it is too young to estimate, so test it`,
   ],
 });

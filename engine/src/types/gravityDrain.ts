@@ -1,5 +1,5 @@
 import { quantity } from '../declareInputs';
-import { cappedAt99, check, result, step } from '../declareSteps';
+import { cappedAt99, check, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const DRAIN_SIZES = [
@@ -56,6 +56,8 @@ export const gravityDrain = defineType({
     },
   },
   design: ['innerDiameter', 'gradient'],
+  pairs: [['innerDiameter', 'gradient']],
+  member: (sheet) => sheet.text('{D} mm at 1 in {G}'),
 
   steps: {
     'Full bore': [
@@ -87,7 +89,7 @@ export const gravityDrain = defineType({
 
   checks: cappedAt99([
     check('capacity', 'Capacity', 'Full-bore flow')`Q/Q_f`,
-    check('depth', 'Depth of flow', 'The limit entered')`r/r_lim`,
-    check('selfCleansing', 'Self-cleansing', 'The limit entered')`v_min/v`,
+    serviceCheck('depth', 'Depth of flow', 'The limit entered')`r/r_lim`,
+    serviceCheck('selfCleansing', 'Self-cleansing', 'The limit entered')`v_min/v`,
   ]),
 });

@@ -41,8 +41,11 @@ export const padFooting = defineType({
       thickness: quantity('Pad thickness', 't', 0.5, 'm', { range: [0.2, 3], step: 0.05 }),
     },
     Loads: {
-      permanentLoad: quantity('Permanent load, without the pad', 'G_k', 600, 'kN', LOAD),
-      variableLoad: quantity('Variable load', 'Q_k', 300, 'kN', LOAD),
+      permanentLoad: {
+        load: 'permanent',
+        ...quantity('Permanent load, without the pad', 'G_k', 600, 'kN', LOAD),
+      },
+      variableLoad: { load: 'variable', ...quantity('Variable load', 'Q_k', 300, 'kN', LOAD) },
       permanentMoment: quantity('Permanent moment', 'M_G', 0, 'kNm', MOMENT),
       variableMoment: quantity('Variable moment', 'M_Q', 0, 'kNm', MOMENT),
     },
@@ -70,6 +73,8 @@ export const padFooting = defineType({
     },
   },
   design: ['width', 'length', 'depth', 'thickness'],
+  pairs: [['width', 'length']],
+  member: (sheet) => sheet.text('{B} × {L} m pad, {t} m thick'),
   refuse: [
     {
       when: 't > D',

@@ -1,5 +1,5 @@
 import { quantity } from '../declareInputs';
-import { cappedAt99, check, result, step } from '../declareSteps';
+import { cappedAt99, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const NOMINAL_BORES = [
@@ -56,6 +56,7 @@ export const pipePressureLoss = defineType({
     },
   },
   design: ['innerDiameter'],
+  member: (sheet) => sheet.text('{D} mm bore, {L} m long'),
   refuse: [
     {
       when: 'k > 0.05·D',
@@ -97,7 +98,7 @@ export const pipePressureLoss = defineType({
   },
 
   checks: cappedAt99([
-    check('velocity', 'Velocity', 'The limit entered')`v/v_lim`,
-    check('pressureLoss', 'Pressure loss', 'The limit entered')`Δp/Δp_lim`,
+    serviceCheck('velocity', 'Velocity', 'The limit entered')`v/v_lim`,
+    serviceCheck('pressureLoss', 'Pressure loss', 'The limit entered')`Δp/Δp_lim`,
   ]),
 });

@@ -1,19 +1,20 @@
 import {
-  lineLoads,
+  handedDown,
   LOAD_COMBINATION,
+  loads,
   RECOMMENDED_VALUES,
   simpleSpanActions,
 } from '../clauses/actions';
 import * as concrete from '../clauses/concrete';
 import { choice, quantity, YES_OR_NO } from '../declareInputs';
-import { check, result, step } from '../declareSteps';
+import { check, detailingCheck, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const { ec2, BAR_SIZES } = concrete;
 
 export const rcBeam = defineType({
   type: 'rc-beam',
-  version: 1,
+  version: 2,
   name: 'Reinforced concrete beam',
   discipline: 'Concrete',
   summary: 'Bending, shear, detailing and span/depth of a simply supported beam.',
@@ -44,7 +45,7 @@ export const rcBeam = defineType({
         step: 0.05,
         help: 'Usually between the centres of the supports.',
       }),
-      ...lineLoads({ gk: 15, qk: 10 }),
+      ...loads('kN/m', 500, 15, 10),
     },
     Section: {
       b: quantity('Width', 'b', 300, 'mm', { range: [150, 1500], step: 25 }),
@@ -85,6 +86,12 @@ export const rcBeam = defineType({
     },
   },
   design: ['barCount', 'barDia', 'linkSpacing', 'linkDia', 'linkLegs', 'h', 'b', 'fck', 'fyk'],
+  pairs: [
+    ['barCount', 'barDia'],
+    ['h', 'barDia'],
+    ['barDia', 'linkSpacing'],
+  ],
+  member: (sheet) => sheet.text('{b} × {h}, {n} bars of {φ} mm, {L} m span'),
   refuse: [
     {
       when: 'L < 3·h/10³',
@@ -105,6 +112,7 @@ export const rcBeam = defineType({
       step('Self-weight', 'kN/m', 'Concrete at 25 kN/m³')`
         g_sw = 25·b·h/10⁶`,
       ...simpleSpanActions,
+      ...handedDown('on each support', 'kN', '(g_k + g_sw)·L/2', 'q_k·L/2'),
     ],
     Section: [
       result('d', 'Effective depth', 'mm', 'Geometry')`
@@ -191,16 +199,20 @@ export const rcBeam = defineType({
 
   checks: [
     check('bending', 'Bending', ec2('6.1'))`M_Ed/M_Rd`,
-    check('ductility', 'Ductility', `Quoin’s choice: the limit of ${ec2('5.6.3(2)')}`)`
+    detailingCheck('ductility', 'Ductility', `Quoin’s choice: the limit of ${ec2('5.6.3(2)')}`)`
       (x/d)/0.45   if f_ck ≤ 50
       (x/d)/0.35   if f_ck > 50`,
     check('shear', 'Shear', ec2('6.2'))`V_Ed/V_Rd`,
-    check('minSteel', 'Minimum steel', ec2('9.2.1.1(1)'))`A_s,min/A_s`,
-    check('maxSteel', 'Maximum steel', ec2('9.2.1.1(3)'))`A_s/(0.04·b·h)`,
-    check('minLinks', 'Minimum links', ec2('(9.4), (9.5N)'))`(0.08·√f_ck/f_yk)/(A_sw/(s·b))`,
-    check('maxLinkSpacing', 'Link spacing', ec2('(9.6N)'))`s/(0.75·d)`,
-    check('barFit', 'Bar fit', ec2('8.2(2)'))`
+    detailingCheck('minSteel', 'Minimum steel', ec2('9.2.1.1(1)'))`A_s,min/A_s`,
+    detailingCheck('maxSteel', 'Maximum steel', ec2('9.2.1.1(3)'))`A_s/(0.04·b·h)`,
+    detailingCheck(
+      'minLinks',
+      'Minimum links',
+      ec2('(9.4), (9.5N)'),
+    )`(0.08·√f_ck/f_yk)/(A_sw/(s·b))`,
+    detailingCheck('maxLinkSpacing', 'Link spacing', ec2('(9.6N)'))`s/(0.75·d)`,
+    detailingCheck('barFit', 'Bar fit', ec2('8.2(2)'))`
       (2·(c + φ_w) + n·φ + (n − 1)·max(φ, 25))/b   ; Assumes 20 mm aggregate`,
-    check('spanDepth', 'Span/depth', ec2('7.4.2'))`(L·10³/d)/N_lim`,
+    serviceCheck('spanDepth', 'Span/depth', ec2('7.4.2'))`(L·10³/d)/N_lim`,
   ],
 });

@@ -1,5 +1,5 @@
 import * as concrete from '../clauses/concrete';
-import { quantity } from '../declareInputs';
+import { national, quantity } from '../declareInputs';
 import { check, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
@@ -37,11 +37,14 @@ export const rcPunching = defineType({
 
   inputs: {
     Load: {
-      vEd: quantity('Design shear from slab to column', 'V_Ed', 500, 'kN', {
-        range: [1, 20000],
-        step: 1,
-        help: 'Already factored.',
-      }),
+      vEd: {
+        load: 'design',
+        ...quantity('Design shear from slab to column', 'V_Ed', 500, 'kN', {
+          range: [1, 20000],
+          step: 1,
+          help: 'Already factored.',
+        }),
+      },
       beta: quantity('Eccentricity factor', 'β', 1.15, '', {
         range: [1, 2],
         step: 0.01,
@@ -61,14 +64,23 @@ export const rcPunching = defineType({
     'Concrete and factors': {
       fck: concrete.fck,
       alphaCc: concrete.alphaCc,
-      vRdMaxFactor: quantity('Face limit factor', 'k_max', 0.4, '', {
-        range: [0.4, 0.5],
-        step: 0.01,
-        help: '0.4 as amended; 0.5 in the 2004 text and the UK.',
-      }),
+      vRdMaxFactor: national(
+        quantity('Face limit factor', 'k_max', 0.4, '', {
+          range: [0.4, 0.5],
+          step: 0.01,
+          help: '0.4 as amended; 0.5 in the 2004 text and the UK.',
+        }),
+        0.4,
+        0.5,
+      ),
     },
   },
   design: ['asy', 'asz', 'fck', 'c1', 'c2', 'dy', 'dz'],
+  pairs: [
+    ['asy', 'asz'],
+    ['dy', 'dz'],
+  ],
+  member: (sheet) => sheet.text('Slab at a {c_1} × {c_2} column'),
 
   steps: {
     Perimeters: [

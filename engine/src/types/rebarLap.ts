@@ -1,7 +1,7 @@
 import { RECOMMENDED_VALUES } from '../clauses/actions';
 import * as concrete from '../clauses/concrete';
 import { choice, quantity } from '../declareInputs';
-import { check, result, step } from '../declareSteps';
+import { check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const { ec2, BAR_SIZES } = concrete;
@@ -75,6 +75,7 @@ export const rebarLap = defineType({
   },
   // A weaker steel shortens the lap only by carrying less, so its grade is no remedy.
   design: ['lapProvided', 'fck', 'barDia'],
+  member: (sheet) => sheet.text('{φ} mm bars, {l_prov} mm lap'),
 
   steps: {
     Bond: [
@@ -120,7 +121,7 @@ export const rebarLap = defineType({
 
   checks: [
     check('lap', 'Lap length', ec2('8.7.3'))`l_0/l_prov`,
-    check('largeBar', 'Lapping a large bar', ec2('8.8(4)'))`
+    detailingCheck('largeBar', 'Lapping a large bar', ec2('8.8(4)'))`
       r_σ/0.8   if φ > 32 and h_min < 1000
       0         if φ ≤ 32
       0         if h_min ≥ 1000`,

@@ -1,5 +1,5 @@
 import { quantity } from '../declareInputs';
-import { cappedAt99, check, onlyIf, result, step } from '../declareSteps';
+import { cappedAt99, check, onlyIf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const FACTOR = { range: [1, 5], step: 0.05 } as const;
@@ -89,6 +89,8 @@ export const retainingWall = defineType({
     },
   },
   design: ['heelLength', 'toeLength', 'baseThickness', 'stemThickness'],
+  pairs: [['heelLength', 'toeLength']],
+  member: (sheet) => sheet.text('{h_s} m stem, {t_s} m thick'),
 
   steps: {
     'Earth pressure': [
@@ -148,6 +150,6 @@ export const retainingWall = defineType({
     check('bearing', 'Bearing', 'Allowable pressure')`
       99   if ${LARGER_ECCENTRICITY} ≥ B/2   ; The load falls outside the base: the wall has toppled
       p_max/p_a`,
-    check('middleThird', 'Middle third', RIGID_BASE)`${LARGER_ECCENTRICITY}/(B/6)`,
+    serviceCheck('middleThird', 'Middle third', RIGID_BASE)`${LARGER_ECCENTRICITY}/(B/6)`,
   ]),
 });

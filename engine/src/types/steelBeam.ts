@@ -1,12 +1,7 @@
-import {
-  lineLoads,
-  LOAD_COMBINATION,
-  RECOMMENDED_VALUES,
-  simpleSpanActions,
-} from '../clauses/actions';
+import { loads, LOAD_COMBINATION, RECOMMENDED_VALUES, simpleSpanActions } from '../clauses/actions';
 import * as steel from '../clauses/steel';
-import { choice, quantity } from '../declareInputs';
-import { check, onlyIf, result, step } from '../declareSteps';
+import { choice, national, quantity } from '../declareInputs';
+import { check, detailingCheck, onlyIf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const { ec3 } = steel;
@@ -33,7 +28,7 @@ export const steelBeam = defineType({
     Beam: { section: steel.section('IPE360'), grade: steel.grade },
     'Span and loads': {
       span: quantity('Span', 'L', 6, 'm', { range: [1, 25], step: 0.05 }),
-      ...lineLoads({ gk: 8, qk: 8 }),
+      ...loads('kN/m', 500, 8, 8),
     },
     Buckling: {
       restraint: choice(
@@ -59,14 +54,19 @@ export const steelBeam = defineType({
     },
     'National choices': {
       ...steel.steelFactors,
-      eta: quantity('Shear factor', 'η', 1.2, '', {
-        range: [1, 1.2],
-        step: 0.01,
-        help: '1.2 is recommended; 1 in the UK.',
-      }),
+      eta: national(
+        quantity('Shear factor', 'η', 1.2, '', {
+          range: [1, 1.2],
+          step: 0.01,
+          help: '1.2 is recommended; 1 in the UK.',
+        }),
+        1.2,
+        1,
+      ),
     },
   },
   design: ['section', 'grade'],
+  member: (sheet) => sheet.text('{section}, {L} m span'),
   refuse: [
     {
       when: 'Class > 3',
@@ -150,10 +150,10 @@ export const steelBeam = defineType({
   checks: [
     check('bending', 'Bending', ec3('(6.12)'))`M_Ed/M_c,Rd`,
     check('shear', 'Shear', ec3('(6.17)'))`V_Ed/V_pl,Rd`,
-    check('webSlenderness', 'Web slenderness', ec3('(6.22)'))`
+    detailingCheck('webSlenderness', 'Web slenderness', ec3('(6.22)'))`
       (h_w/t_w)/(72·ε/η)   ; Above 1, the web needs a shear buckling check to EN 1993-1-5`,
     check('ltb', 'Lateral-torsional buckling', ec3('(6.54)'))`M_Ed/M_b,Rd`,
-    check('variableDeflection', 'Variable-load deflection', ec3('7.2.1'))`δ_Q/(L·10³/n_Q)`,
-    check('totalDeflection', 'Total deflection', ec3('7.2.1'))`δ_tot/(L·10³/n_tot)`,
+    serviceCheck('variableDeflection', 'Variable-load deflection', ec3('7.2.1'))`δ_Q/(L·10³/n_Q)`,
+    serviceCheck('totalDeflection', 'Total deflection', ec3('7.2.1'))`δ_tot/(L·10³/n_tot)`,
   ],
 });

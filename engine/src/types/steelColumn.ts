@@ -57,17 +57,21 @@ export const steelColumn = defineType({
   inputs: {
     Column: { section: steel.section('HEB200'), grade: steel.grade },
     'Load and lengths': {
-      nEd: quantity('Design axial force', 'N_Ed', 1000, 'kN', {
-        range: [1, 50000],
-        step: 1,
-        help: 'Already factored, and including self-weight.',
-      }),
+      nEd: {
+        load: 'design',
+        ...quantity('Design axial force', 'N_Ed', 1000, 'kN', {
+          range: [1, 50000],
+          step: 1,
+          help: 'Already factored, and including self-weight.',
+        }),
+      },
       lcrY: quantity('Buckling length, major axis', 'L_cr,y', 4, 'm', BUCKLING_LENGTH),
       lcrZ: quantity('Buckling length, minor axis', 'L_cr,z', 4, 'm', BUCKLING_LENGTH),
     },
     'National choices': steel.steelFactors,
   },
   design: ['section', 'grade'],
+  member: (sheet) => sheet.text('{section}, {L_cr,y} m buckling length'),
   refuse: [
     {
       when: 'Class_f > 3',

@@ -1,6 +1,14 @@
 import { en1990, RECOMMENDED_VALUES } from '../clauses/actions';
 import { choice, named, quantity, YES_OR_NO } from '../declareInputs';
-import { cappedAt99, check, clausesOf, result, step, tabulated } from '../declareSteps';
+import {
+  cappedAt99,
+  check,
+  clausesOf,
+  result,
+  serviceCheck,
+  step,
+  tabulated,
+} from '../declareSteps';
 import { defineType } from '../defineType';
 
 const ec5 = clausesOf('EN 1995-1-1');
@@ -109,6 +117,8 @@ export const timberJoist = defineType({
     },
   },
   design: ['depth', 'width', 'strengthClass', 'spacing'],
+  pairs: [['depth', 'width']],
+  member: (sheet) => sheet.text('{b} × {h} {strengthClass} at {s} mm, {L} m span'),
 
   steps: {
     Actions: [
@@ -195,6 +205,6 @@ export const timberJoist = defineType({
   checks: cappedAt99([
     check('bending', 'Bending', ec5('6.1.6'))`σ_md/f_md`,
     check('shear', 'Shear', ec5('6.1.7'))`τ_d/f_vd`,
-    check('deflection', 'Deflection', ec5('7.2'))`u_fin/u_lim`,
+    serviceCheck('deflection', 'Deflection', ec5('7.2'))`u_fin/u_lim`,
   ]),
 });

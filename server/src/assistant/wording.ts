@@ -43,10 +43,12 @@ export function checkAt({ label, utilisation }: Check) {
 
 /** Completes "It …". */
 export function verdictOn(checks: Check[]) {
+  const governing = governingCheck(checks);
+  if (!governing) return 'has no checks';
   const failing = governingFirst(checks).filter(({ pass }) => !pass);
   return failing.length > 0
     ? `fails on ${listed(failing.map(checkAt))}`
-    : `passes every check, governed by ${checkAt(governingCheck(checks))}`;
+    : `passes every check, governed by ${checkAt(governing)}`;
 }
 
 /** `6 m to 7 m` */

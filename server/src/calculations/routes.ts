@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { outcomeOf } from '@quoin/engine/calculate';
 import { CALC_TYPES, describeType } from '@quoin/engine/library';
 import { solve } from '@quoin/engine/solve';
+import { finish } from '@quoin/engine/work';
 import { signedIn } from '../http/access';
 import { notFound } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
@@ -36,7 +37,9 @@ export const postTypePreview = route(endpoints.postTypePreview, {
 export const postTypeSolve = route(endpoints.postTypeSolve, {
   access: signedIn,
   handle: ({ params, body }) =>
-    withInputs(knownType(params), body.inputs, (type, inputs) => solve(type, inputs, body.vary)),
+    withInputs(knownType(params), body.inputs, (type, inputs) =>
+      finish(solve(type, inputs, body.vary)),
+    ),
 });
 
 export const getCalculations = route(endpoints.getCalculations, {
@@ -85,7 +88,9 @@ export const postSolve = route(endpoints.postSolve, {
   access: member('viewer', Calculation),
   async handle({ params, body }) {
     const calculation = await findCalculation(params.id);
-    return withInputs(calculation, body.inputs, (type, inputs) => solve(type, inputs, body.vary));
+    return withInputs(calculation, body.inputs, (type, inputs) =>
+      finish(solve(type, inputs, body.vary)),
+    );
   },
 });
 

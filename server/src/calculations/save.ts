@@ -15,7 +15,7 @@ const FIRST_NOTE = 'First issue.';
 
 /** What a calculation's own row repeats of its current revision. */
 function stateAt(currentRevision: number, { inputs, checks }: Calculated) {
-  const { key, label, utilisation, pass } = governingCheck(checks);
+  const { key, label, utilisation, pass } = governingCheck(checks)!;
   return {
     currentRevision,
     inputValues: inputValues(inputs),

@@ -76,7 +76,10 @@ function Resolution({ edit, revision, leave }: ResolutionProps) {
   const rows = latest.inputs.flatMap((input): ComparedRow[] => {
     const row = compared.find(({ key }) => key === input.key);
     if (!row || row.change === 'none') return [];
-    const [mine, theirs] = [valueText(input, row.mine), valueText(input)];
+    const [mine, theirs] = [
+      valueText(withValues([input], { [input.key]: row.mine ?? input.value })[0]!),
+      valueText(input),
+    ];
     return [{ key: row.key, label: input.label, mine, theirs, changedBy: CHANGED_BY[row.change] }];
   });
 

@@ -64,7 +64,7 @@ export function History({ projectId, newest, cursor }: HistoryProps) {
 }
 
 function HistoryRow({ revision, onPress }: { revision: CalcRevision; onPress: () => void }) {
-  const governing = governingCheck(revision.checks);
+  const governing = governingCheck(revision.checks)!;
   return (
     <LinkRow
       title={`Revision ${revision.number}`}

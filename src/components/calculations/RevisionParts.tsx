@@ -81,7 +81,7 @@ export function Inputs({
       <Card rows>
         {inputs.map((input) => {
           const was = saved[input.key];
-          const isEdited = was !== input.value;
+          const isEdited = !Array.isArray(was) && was !== input.value;
           return (
             <ListRow
               key={input.key}

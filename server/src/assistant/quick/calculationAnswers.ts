@@ -1,16 +1,22 @@
 import type { Block } from '@quoin/contract/assistant';
-import { checkChanges, inputChanges, type CheckChange } from '@quoin/contract/calcChanges';
+import {
+  checkChanges,
+  inputChanges,
+  valuesOf,
+  type CheckChange,
+} from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingCheck, governingFirst } from '@quoin/contract/calcChecks';
 import { describeValue } from '@quoin/contract/calcInputs';
 import { intermediateForms } from '@quoin/contract/calcTrace';
-import type { CalcRevision } from '@quoin/contract/calculations';
+import type { CalcRevision, Remedy } from '@quoin/contract/calculations';
 import { findCalculation } from '../../calculations/calculations';
 import { withInputs } from '../../calculations/engine';
 import { readRevision } from '../../calculations/revisions';
 import { outcomeOf } from '@quoin/engine/calculate';
 import type { CalcType } from '@quoin/engine/defineType';
 import { calcType } from '@quoin/engine/library';
-import { passingChanges, type PassingChange } from '@quoin/engine/solve';
+import { passingChanges } from '@quoin/engine/solve';
+import { finish } from '@quoin/engine/work';
 import { paragraph, point, type Answer, type Subject } from '../answer';
 import { propose } from '../proposals';
 import { changesText, checkAt, listed, midSentence, verdictOn } from '../wording';
@@ -25,6 +31,7 @@ async function currentRevision({ contextId }: Subject) {
 export async function whatGoverns(subject: Subject): Promise<Answer> {
   const { number, checks, scope } = await currentRevision(subject);
   const governing = governingCheck(checks);
+  if (!governing) return { blocks: [paragraph('Nothing does: this calculation has no checks.')] };
   const display = formatUtilisation(governing.utilisation);
   const others = governingFirst(checks).filter((check) => check !== governing);
   const alsoFailing = others.filter(({ pass }) => !pass).map(checkAt);
@@ -59,15 +66,16 @@ function noRemedy(type: CalcType) {
   );
 }
 
-function otherRemedies(type: CalcType, remedies: PassingChange[]): Block[] {
+function otherRemedies(type: CalcType, remedies: Remedy[]): Block[] {
   if (remedies.length === 0) {
     return type.design.length > 1 ? [paragraph('No other design input does it alone.')] : [];
   }
-  const lines = remedies.flatMap(({ key, to, checks }) => {
-    const utilisation = formatUtilisation(governingCheck(checks).utilisation);
-    return inputsNamed(type, [key]).map(
-      (input) => `• ${input.label} ${describeValue(input, to)} (passes at ${utilisation})`,
+  const lines = remedies.map(({ changes, checks }) => {
+    const utilisation = formatUtilisation(governingCheck(checks)?.utilisation ?? 0);
+    const values = changes.flatMap(({ key, to }) =>
+      inputsNamed(type, [key]).map((input) => `${input.label} ${describeValue(input, to)}`),
     );
+    return `• ${listed(values)} (passes at ${utilisation})`;
   });
   const lead = `${lines.length === 1 ? 'This' : 'Any one of these'} would do instead:`;
   return [paragraph([lead, ...lines].join('\n'))];
@@ -82,10 +90,10 @@ export async function makeItPass({ contextId }: Subject): Promise<Answer> {
   }
 
   const type = calcType(calculation.type);
-  const [usual, ...others] = withInputs(calculation, {}, passingChanges);
+  const [usual, ...others] = finish(withInputs(calculation, {}, passingChanges));
   if (!usual) return { blocks: [paragraph(standing), noRemedy(type)] };
 
-  const { summary, proposal } = propose(calculation, { [usual.key]: usual.to });
+  const { summary, proposal } = propose(calculation, valuesOf(usual));
   return {
     blocks: [paragraph(standing, summary), ...otherRemedies(type, others)],
     proposal,

@@ -12,7 +12,9 @@ export function verdictStyle(pass: boolean) {
 }
 
 export function drawVerdict(pages: Pages, checks: CalcCheck[]) {
-  const { label, utilisation, pass } = governingCheck(checks);
+  const governing = governingCheck(checks);
+  if (!governing) return;
+  const { label, utilisation, pass } = governing;
   const { word, colour, band } = verdictStyle(pass);
   const failing = checks.filter((check) => !check.pass).length;
   const count = pass ? 'Every check passes.' : `Failing checks: ${failing} of ${checks.length}.`;

@@ -101,7 +101,7 @@ function Answer({
     <>
       <InputChanges changes={[{ input: varied, from: varied.value, to: value }]} />
       <Card>
-        <UtilisationBar check={governingCheck(checks)} />
+        <UtilisationBar check={governingCheck(checks)!} />
       </Card>
       <Button
         label={`Use ${valueText(varied, value)}`}

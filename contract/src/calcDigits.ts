@@ -6,7 +6,7 @@ export const EXACT_DIGITS = 15;
 const MOST_DECIMALS = 15;
 
 /** Rounds to significant digits, but keeps every digit before the point. Never an exponent. */
-export function figure(value: number, digits = READING_DIGITS) {
+export function toDigits(value: number, digits = READING_DIGITS) {
   if (Number.isInteger(value)) return String(value);
   const wanted = digits - 1 - Math.floor(Math.log10(Math.abs(value)));
   const decimals = Math.min(Math.max(wanted, 0), MOST_DECIMALS);
@@ -16,7 +16,16 @@ export function figure(value: number, digits = READING_DIGITS) {
 }
 
 /** For a value that is needed, such as a lap: rounding it down would ask for too little. */
-export function figureRoundedUp(value: number, decimals: number) {
+export function roundedUp(value: number, decimals: number) {
   const scale = 10 ** decimals;
   return String(Math.ceil(value * scale - 1e-9) / scale);
+}
+
+/** More than anyone types. A value with more has come from another calculation. */
+const TYPED_DIGITS = 8;
+
+/** An input's number: just as it was typed, or rounded where a link brought it. */
+export function asGiven(value: number, digits = READING_DIGITS) {
+  const isTyped = Number(value.toPrecision(TYPED_DIGITS)) === value;
+  return toDigits(value, isTyped ? EXACT_DIGITS : digits);
 }
