@@ -1,6 +1,6 @@
 import type { NumberLocale } from '@quoin/contract/numberLocale';
-import { readTypedNumber } from '@quoin/contract/typedNumber';
 import { ApiError, refused } from '../http/errors';
+import { readTypedMoney } from './typedMoney';
 
 /** A form's fields, or an address's parameters, by name. */
 export type Texts = Record<string, string | undefined>;
@@ -15,11 +15,16 @@ export function textsOf(values: object = {}): Texts {
 }
 
 /** The named fields as exact decimals, or a refusal at each one that is not a number. */
-export function readNumbers(typed: Texts, names: string[], locale: NumberLocale) {
+export function readNumbers(
+  typed: Texts,
+  names: string[],
+  locale: NumberLocale,
+  currency?: string,
+) {
   const numbers: Texts = {};
   const faults: Record<string, string> = {};
   for (const name of names) {
-    const { value, error } = readTypedNumber(typed[name] ?? '', locale);
+    const { value, error } = readTypedMoney(typed[name] ?? '', locale, currency);
     if (error) faults[name] = error;
     numbers[name] = value;
   }

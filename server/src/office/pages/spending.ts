@@ -30,7 +30,10 @@ export const newOrder = page({
   view: 'newOrder',
   load: async (visit) => ({ costCodes: await costCodeChoices(visit) }),
   async submit(visit, typed) {
-    const body = { ...typed, ...readNumbers(typed, ['amount'], visit.locale) };
+    const body = {
+      ...typed,
+      ...readNumbers(typed, ['amount'], visit.locale, visit.project.currency),
+    };
     return orderIssued(visit, await visit.call(postOrder, visit.project.id, { body }));
   },
 });
@@ -87,7 +90,12 @@ export const newExpense = page({
     const purchaseOrderId = typed.purchaseOrderId || null;
     const all = purchaseOrderId ? await listAll(getOrders, project.id) : [];
     const costCode = typed.costCode || all.find(({ id }) => id === purchaseOrderId)?.costCode;
-    const body = { ...typed, ...readNumbers(typed, ['amount'], locale), purchaseOrderId, costCode };
+    const body = {
+      ...typed,
+      ...readNumbers(typed, ['amount'], locale, project.currency),
+      purchaseOrderId,
+      costCode,
+    };
     const { amount } = await call(postExpense, project.id, { body });
     return { to: `${home}/expenses`, notice: `An expense of ${write.money(amount)} is entered.` };
   },

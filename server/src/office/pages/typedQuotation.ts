@@ -94,7 +94,7 @@ export const typedQuotation = page({
       throw refusedField(rateField(gone.id), `Row ${gone.ref} has left its bill. Clear its rate.`);
     }
     const ids = rows.map(({ id }) => id);
-    const rates = readNumbers(typed, ids.map(rateField), visit.locale);
+    const rates = readNumbers(typed, ids.map(rateField), visit.locale, visit.project.currency);
     const lines = rows.map(({ id, ref }) => ({ boqRef: ref, rate: rates[rateField(id)] }));
     await requireSeen(visit, typed, lines);
 
