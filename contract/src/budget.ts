@@ -15,7 +15,7 @@ const budgetFiguresSchema = z.object({
   committedActuals: decimalSchema,
   /** Expenses with no order. */
   directActuals: decimalSchema,
-  /** What expenses exceed their orders by. */
+  /** What expenses exceed their orders by, less any credit left on a closed order. */
   excessActuals: decimalSchema,
   /** Direct plus excess. */
   uncommittedActuals: decimalSchema,
@@ -42,7 +42,7 @@ export const budgetSchema = z.object({
 });
 export type Budget = z.infer<typeof budgetSchema>;
 
-const costCodeField = textField('Cost code', { max: 100 });
+export const costCodeField = textField('Cost code', { max: 100 });
 
 const LINES_MESSAGE = `lines must list at most ${MAX_BUDGET_LINES} lines, each as {costCode, name, budget}.`;
 
@@ -63,6 +63,9 @@ export const budgetRequestSchema = z.object({
     .superRefine(distinct('costCode', (code) => `Cost code ${code} is listed twice.`)),
 });
 export type BudgetRequest = z.infer<typeof budgetRequestSchema>;
+
+export const costCodeMergeSchema = z.object({ from: costCodeField, into: costCodeField });
+export type CostCodeMerge = z.infer<typeof costCodeMergeSchema>;
 
 const entrySchema = z.object({
   id: z.string(),

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { acceptanceOf, accepting, buyingOffice, longBill } from '../support/procurement';
+import {
+  acceptanceOf,
+  accepting,
+  buyingOffice,
+  longBill,
+  storeBudgetLines,
+} from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -74,6 +80,54 @@ test('credit notes and a cost code with no budget are ordinary', async () => {
     [lines[1].costCode, lines[1].budget, lines[1].variance, totals.variance],
     ['Sundries', '0.00', '-17.75', '82.25'],
   );
+});
+
+test('a credit note against an order goes back to the budget once the order is closed', async () => {
+  const { order, spend, standing, approver } = await setUp('5000');
+  await spend('800');
+  const { id } = (await order('1000')).body;
+  await spend('-300', { purchaseOrderId: id });
+  await approver.post(`/purchase-orders/${id}/close`);
+  assert.deepEqual(await standing(), ['0.00', '500.00', '4500.00']);
+});
+
+test('a cost code in other letter case is the same code, in the budget’s spelling', async () => {
+  const { order, spend, approver, office } = await setUp();
+  const setCodes = (...codes: string[]) =>
+    approver.send('PUT', `${office.path}/budget`, {
+      lines: codes.map((costCode) => ({ costCode, budget: '50' })),
+    });
+  await setCodes('G10');
+  await spend('1', { costCode: 'g10' });
+  const { id } = (await order('5', { costCode: 'g10' })).body;
+  await spend('2', { costCode: 'g10', purchaseOrderId: id });
+  await Promise.all(['mx 1', 'Mx 1', 'mX  1'].map((costCode) => spend('1', { costCode })));
+  assert.equal((await approver.get(`${office.path}/budget`)).lines.length, 2);
+
+  assert.match((await setCodes('G10', 'g10')).body.message, /listed twice/);
+  const { lines } = (await setCodes('G10', 'MX 1')).body;
+  assert.deepEqual(
+    lines.map(({ costCode, used }) => [costCode, used]),
+    [
+      ['G10', '6.00'],
+      ['MX 1', '3.00'],
+    ],
+  );
+});
+
+test('twin cost codes that are stored already stay until the office merges them', async () => {
+  const { spend, approver, office, project } = await setUp();
+  await storeBudgetLines(server, project.id, ['G10', 'g10']);
+  await spend('4', { costCode: 'g10' });
+  const budget = await approver.get(`${office.path}/budget`);
+  assert.equal((await approver.put(`${office.path}/budget`, budget)).lines.length, 3);
+
+  const merge = (into: string) =>
+    approver.send('POST', `${office.path}/cost-code-merges`, { from: 'g10', into });
+  assert.deepEqual([(await merge('010')).status, (await merge('G10')).status], [422, 204]);
+  const [, merged, gone] = (await approver.get(`${office.path}/budget`)).lines;
+  assert.deepEqual([merged.costCode, merged.variance, gone], ['G10', '16.00', undefined]);
+  assert.equal((await approver.get(`${office.path}/corrections`)).items[0].action, 'merged');
 });
 
 test('an expense cannot go against another project’s order, or under another cost code', async () => {

@@ -1,7 +1,7 @@
 import type { BoqRow } from '@quoin/contract/boq';
 import type { Package, Quotation } from '@quoin/contract/quotations';
 import { fileForm } from '../../dev/apiClient';
-import type { Team } from './testServer';
+import type { Team, TestServer } from './testServer';
 
 export const BILL_HEADER = 'Ref,Description,Quantity,Unit,Rate,Amount';
 
@@ -71,3 +71,12 @@ export const rejecting = (baseVersion: number, reason = 'Too dear') => ({
 export const acceptanceOf = (rows: BoqRow[]) => ({
   rows: rows.map(({ id, version }) => ({ id, baseVersion: version })),
 });
+
+/** Budget lines of 10 each, put straight in the database: twins can no longer be made otherwise. */
+export function storeBudgetLines({ services }: TestServer, projectId: string, codes: string[]) {
+  return services.db.query(
+    `INSERT INTO budget_lines (project_id, cost_code, position, name, budget)
+     SELECT $1, code, 100 + place, '', 10 FROM unnest($2::text[]) WITH ORDINALITY AS t (code, place)`,
+    { bind: [projectId, codes] },
+  );
+}

@@ -1,6 +1,7 @@
 import {
   budgetRequestSchema,
   budgetSchema,
+  costCodeMergeSchema,
   expenseSchema,
   newExpenseSchema,
   newPurchaseOrderSchema,
@@ -23,6 +24,13 @@ export const putBudget = endpoint({
   summary: 'Replace a project’s budget lines',
   body: budgetRequestSchema,
   reply: budgetSchema,
+});
+
+export const postCostCodeMerge = endpoint({
+  method: 'post',
+  path: '/projects/:id/cost-code-merges',
+  summary: 'Make two spellings of a cost code one, adding their budgets together',
+  body: costCodeMergeSchema,
 });
 
 export const getOrders = endpoint({

@@ -2,6 +2,7 @@ import type { Budget, BudgetRequest } from '@quoin/contract/budget';
 import { runSql } from '../db/sql';
 import { sumAmounts } from '../money';
 import type { Scope, WriteScope } from '../procurement/scope';
+import { adoptSpellings } from './costCodes';
 import { BudgetLine } from './models';
 import { figuresOf, type Spending } from './variance';
 
@@ -42,6 +43,7 @@ export async function readBudget(scope: Scope): Promise<Budget> {
 
 export async function setBudget(scope: WriteScope, { lines }: BudgetRequest) {
   const { projectId, transaction } = scope;
+  await adoptSpellings(scope, lines);
   await BudgetLine.destroy({ where: { projectId }, transaction });
   await BudgetLine.bulkCreate(
     lines.map((line, position) => ({ ...line, projectId, position })),

@@ -4,7 +4,9 @@ import { refusedField } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
+import { isSameName } from '../procurement/names';
 import type { Scope, WriteScope } from '../procurement/scope';
+import { spellCostCode } from './costCodes';
 import { Expense, PurchaseOrder } from './models';
 
 const WITH_NAMES = {
@@ -49,7 +51,7 @@ export async function listExpenses(scope: Scope, query: PageQuery) {
   return page.of(rows, await expensePresenter(scope, rows));
 }
 
-async function requireOrder({ projectId, transaction }: WriteScope, id: string, costCode: string) {
+async function codeOfOrder({ projectId, transaction }: WriteScope, id: string, costCode: string) {
   const order = await PurchaseOrder.findOne({ where: { id, projectId }, raw: true, transaction });
   if (!order) throw refusedField('purchaseOrderId', `This project has no purchase order ${id}.`);
   if (order.status === 'void') {
@@ -57,17 +59,21 @@ async function requireOrder({ projectId, transaction }: WriteScope, id: string, 
     throw refusedField('purchaseOrderId', message);
   }
   // Under two codes, the same money would be a commitment of one and an actual of the other.
-  if (order.costCode !== costCode) {
+  if (!isSameName(order.costCode, costCode)) {
     const message = `Purchase order ${order.number} has the cost code ${order.costCode}, and its expenses must too.`;
     throw refusedField('costCode', message);
   }
+  return order.costCode;
 }
 
 export async function enterExpense(scope: WriteScope, values: NewExpense) {
   const { projectId, userId, transaction } = scope;
-  if (values.purchaseOrderId) await requireOrder(scope, values.purchaseOrderId, values.costCode);
+  const costCode = values.purchaseOrderId
+    ? await codeOfOrder(scope, values.purchaseOrderId, values.costCode)
+    : await spellCostCode(scope, values.costCode);
+  const amount = toAmount(values.amount);
   const { id } = await Expense.create(
-    { ...values, projectId, amount: toAmount(values.amount), status: 'entered', createdBy: userId },
+    { ...values, projectId, costCode, amount, status: 'entered', createdBy: userId },
     { transaction },
   );
   return readExpense(scope, id);

@@ -10,6 +10,7 @@ import { latestCorrections, recordCorrection } from '../procurement/corrections'
 import { refuseUnderLiveOrder } from '../procurement/liveOrders';
 import { readQuotation } from '../procurement/packages';
 import type { Scope, WriteScope } from '../procurement/scope';
+import { spellCostCode } from './costCodes';
 import { Expense, PurchaseOrder } from './models';
 
 async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
@@ -71,8 +72,9 @@ async function createOrder(scope: WriteScope, values: NewPurchaseOrder) {
   const { projectId, userId, transaction } = scope;
   const number = (await PurchaseOrder.count({ where: { projectId }, transaction })) + 1;
   const amount = toAmount(values.amount);
+  const costCode = await spellCostCode(scope, values.costCode);
   const { id } = await PurchaseOrder.create(
-    { ...values, projectId, number, amount, status: 'open', createdBy: userId },
+    { ...values, projectId, number, costCode, amount, status: 'open', createdBy: userId },
     { transaction },
   );
   return readOrder(scope, id);

@@ -4,6 +4,7 @@ import { Quotation } from '../procurement/models';
 import { scopeOf, storeAlone, storeAlongside } from '../procurement/scope';
 import { member } from '../projects/access';
 import { readBudget, setBudget } from './budget';
+import { mergeCostCodes } from './costCodes';
 import { enterExpense, listExpenses, voidExpense } from './expenses';
 import { Expense, PurchaseOrder } from './models';
 import { closeOrder, issueOrder, listOrders, orderQuotation, voidOrder } from './orders';
@@ -16,6 +17,11 @@ export const getBudget = route(endpoints.getBudget, {
 export const putBudget = route(endpoints.putBudget, {
   access: member('approver'),
   handle: (call) => storeAlone(call, (scope) => setBudget(scope, call.body)),
+});
+
+export const postCostCodeMerge = route(endpoints.postCostCodeMerge, {
+  access: member('approver'),
+  handle: (call) => storeAlone(call, (scope) => mergeCostCodes(scope, call.body)),
 });
 
 export const getOrders = route(endpoints.getOrders, {

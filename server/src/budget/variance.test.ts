@@ -23,7 +23,7 @@ test('an open order costs the greater of its amount and its invoices, and a clos
   fc.assert(
     fc.property(fc.nat(50_000), fc.array(anySpending), (budget, spending) => {
       const costs = spending.map(({ kind, ordered, spent }) =>
-        kind === 'direct' ? spent : Math.max(kind === 'open' ? ordered : 0, spent),
+        kind === 'open' ? Math.max(ordered, spent) : spent,
       );
       const figures = figuresOf(
         pounds(budget),

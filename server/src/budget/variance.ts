@@ -10,10 +10,11 @@ function partsOf(spending: Spending) {
   const spent = Big(spending.spent);
   if (spending.kind === 'direct') return { commitment: 0, covered: 0, excess: 0, direct: spent };
 
-  const covered = spent.gt(spending.ordered) ? Big(spending.ordered) : spent;
-  const keptOnClosing = covered.gt(0) ? covered : 0;
+  const invoiced = spent.gt(spending.ordered) ? Big(spending.ordered) : spent;
+  // A closed order commits nothing more, so a credit that is left on it goes back to the budget.
+  const covered = spending.kind === 'closed' && invoiced.lt(0) ? Big(0) : invoiced;
   return {
-    commitment: spending.kind === 'open' ? spending.ordered : keptOnClosing,
+    commitment: spending.kind === 'open' ? spending.ordered : covered,
     covered,
     excess: spent.minus(covered),
     direct: 0,

@@ -9,6 +9,7 @@ import * as attachments from './008-attachments';
 import * as assistant from './009-assistant';
 import * as office from './010-office';
 import * as costSearch from './011-cost-search';
+import * as corrections from './012-corrections';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -23,4 +24,5 @@ export const migrations: { name: string; sql: string }[] = [
   assistant,
   office,
   costSearch,
+  corrections,
 ];

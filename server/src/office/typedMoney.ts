@@ -15,7 +15,9 @@ function symbolsOf(currency: string, { tag }: NumberLocale) {
     knownSymbols.get(tag + currency) ??
     (['code', 'symbol', 'narrowSymbol'] as const)
       .flatMap((currencyDisplay) =>
-        new Intl.NumberFormat(tag, { style: 'currency', currency, currencyDisplay }).formatToParts(1),
+        new Intl.NumberFormat(tag, { style: 'currency', currency, currencyDisplay }).formatToParts(
+          1,
+        ),
       )
       .flatMap(({ type, value }) => (type === 'currency' ? value.toLowerCase() : []));
   knownSymbols.set(tag + currency, symbols);

@@ -1,8 +1,8 @@
-function fold(name: string) {
+export function foldName(name: string) {
   return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
 }
 
 /** A name typed again in other letter case or spacing is the same bill, package or supplier. */
 export function isSameName(one: string, other: string) {
-  return fold(one) === fold(other);
+  return foldName(one) === foldName(other);
 }

@@ -1,7 +1,7 @@
 import { fileForm } from '../../../dev/apiClient';
 import { costBookForm } from '../costBooks';
 import { photoForm } from '../photos';
-import { acceptanceOf, accepting, BILL_HEADER } from '../procurement';
+import { acceptanceOf, accepting, BILL_HEADER, storeBudgetLines } from '../procurement';
 import { openSignIn } from '../signInForms';
 import { unique } from '../testServer';
 import {
@@ -176,6 +176,14 @@ export const CALLS: Record<string, Call> = {
   'PUT /projects/:id/budget': write(
     APPROVERS,
     inProject(({ bodies }) => bodies.budget()),
+  ),
+  'POST /projects/:id/cost-code-merges': write(
+    APPROVERS,
+    inProject(async ({ server, project }) => {
+      const from = `g${unique()}`;
+      await storeBudgetLines(server, project.id, [from.toUpperCase(), from]);
+      return { from, into: from.toUpperCase() };
+    }),
   ),
   'GET /projects/:id/purchase-orders': read(MEMBERS, projectList),
   'POST /projects/:id/purchase-orders': write(

@@ -1,7 +1,8 @@
 import { MAX_BUDGET_LINES } from '@quoin/contract/budget';
 import { writeForTyping } from '@quoin/contract/decimalText';
-import { getBudget } from '../../budget/routes';
+import { getBudget, postCostCodeMerge } from '../../budget/routes';
 import { ApiError, notFound } from '../../http/errors';
+import { foldName } from '../../procurement/names';
 import { approvers, members, PROJECT, type ProjectVisit } from '../audiences';
 import { changeBudgetLines, removeBudgetLine } from '../budgetChanges';
 import { markOf, type mergeBudget } from '../budgetMerge';
@@ -10,11 +11,26 @@ import { page } from '../page';
 
 const SPARE_ROWS = 5;
 
+/** For each cost code that an earlier line spells in another way, that line's code. */
+function twinsAmong(lines: { costCode: string }[]) {
+  const firsts = new Map<string, string>();
+  const twins = new Map<string, string>();
+  for (const { costCode } of lines) {
+    const first = firsts.get(foldName(costCode));
+    if (first) twins.set(costCode, first);
+    else firsts.set(foldName(costCode), costCode);
+  }
+  return twins;
+}
+
 export const budget = page({
   path: `${PROJECT}/budget`,
   audience: members,
   view: 'budget',
-  load: async ({ call, project }) => ({ budget: await call(getBudget, project.id) }),
+  async load({ call, project }) {
+    const held = await call(getBudget, project.id);
+    return { budget: held, twins: twinsAmong(held.lines) };
+  },
 });
 
 /** The numbers of a form's rows, in order. */
@@ -69,7 +85,7 @@ export const editBudget = page({
       ['costCode', 'name', 'budget'].some((field) => typed[`${field}.${row}`]?.trim()),
     );
     const amountFields = rows.map((row) => `budget.${row}`);
-    const amounts = readNumbers(typed, amountFields, visit.locale);
+    const amounts = readNumbers(typed, amountFields, visit.locale, visit.project.currency);
     const lines = rows.map((row) => ({
       costCode: typed[`costCode.${row}`],
       name: typed[`name.${row}`],
@@ -106,5 +122,26 @@ export const removeLine = page({
   async submit({ call, project, query, home }) {
     await call(removeBudgetLine, project.id, { body: query });
     return { to: `${home}/budget`, notice: 'The budget line is removed.' };
+  },
+});
+
+export const mergeCodes = page({
+  path: `${PROJECT}/budget/merge`,
+  audience: approvers,
+  view: 'confirm',
+  async load({ call, project, query: { from = '', into }, home }) {
+    const { lines } = await call(getBudget, project.id);
+    if (!into || twinsAmong(lines).get(from) !== into) throw notFound('There is nothing to merge.');
+    const confirm = {
+      question: `Merge ${from} into ${into}?`,
+      consequence: `All that is under ${from} moves to ${into}, and their budgets are added together. This cannot be undone.`,
+      button: 'Merge cost codes',
+      from: 'budget',
+    };
+    return { confirm, back: `${home}/budget` };
+  },
+  async submit({ call, project, query, home }) {
+    await call(postCostCodeMerge, project.id, { body: query });
+    return { to: `${home}/budget`, notice: 'The cost codes are merged.' };
   },
 });

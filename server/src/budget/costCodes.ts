@@ -1,0 +1,93 @@
+import type { BudgetRequest, CostCodeMerge } from '@quoin/contract/budget';
+import { lockName, runSql } from '../db/sql';
+import { refusedField } from '../http/errors';
+import { sumAmounts } from '../money';
+import { recordCorrection } from '../procurement/corrections';
+import { foldName, isSameName } from '../procurement/names';
+import type { Scope, WriteScope } from '../procurement/scope';
+import { BudgetLine, Expense, PurchaseOrder } from './models';
+
+// A cost code in other letter case or spacing is the same code. It is stored in one spelling, so
+// that everything else can compare codes exactly.
+
+/** The budget's own come first. */
+async function readCostCodes(scope: Scope) {
+  const rows = await runSql<{ code: string }>(
+    scope,
+    `SELECT cost_code AS code FROM (
+       SELECT cost_code, position FROM budget_lines WHERE project_id = $1
+       UNION ALL SELECT cost_code, NULL FROM purchase_orders WHERE project_id = $1
+       UNION ALL SELECT cost_code, NULL FROM expenses WHERE project_id = $1
+     ) named GROUP BY 1 ORDER BY min(position), 1`,
+    [scope.projectId],
+  );
+  return rows.map(({ code }) => code);
+}
+
+/** The spelling that the project already has for this code, or else the one given. */
+export async function spellCostCode(scope: WriteScope, costCode: string) {
+  const { projectId, transaction } = scope;
+  if (await BudgetLine.count({ where: { projectId, costCode }, transaction })) return costCode;
+  await lockName(scope, `cost code ${projectId} ${foldName(costCode)}`);
+  return (await readCostCodes(scope)).find((code) => isSameName(code, costCode)) ?? costCode;
+}
+
+async function recode({ projectId, transaction }: WriteScope, from: string[], costCode: string) {
+  const options = { where: { projectId, costCode: from }, transaction };
+  await PurchaseOrder.update({ costCode }, options);
+  await Expense.update({ costCode }, options);
+}
+
+/** Gives what is already under each of these lines' codes the budget's spelling of it. */
+export async function adoptSpellings(scope: WriteScope, lines: BudgetRequest['lines']) {
+  const held = new Map<string, string[]>();
+  for (const code of await readCostCodes(scope)) {
+    held.set(foldName(code), [...(held.get(foldName(code)) ?? []), code]);
+  }
+  const listed = new Map<string, string>();
+  for (const [index, { costCode }] of lines.entries()) {
+    const spellings = held.get(foldName(costCode)) ?? [];
+    const twin = listed.get(foldName(costCode));
+    // Twins that are stored already stay until they are merged.
+    if (twin && ![twin, costCode].every((code) => spellings.includes(code))) {
+      const message = `Cost code ${costCode} is listed twice, once as ${twin}.`;
+      throw refusedField(`lines.${index}.costCode`, message);
+    }
+    listed.set(foldName(costCode), costCode);
+    if (spellings.length > 0 && !spellings.includes(costCode)) {
+      await recode(scope, spellings, costCode);
+    }
+  }
+}
+
+async function mergeLines({ projectId, transaction }: WriteScope, { from, into }: CostCodeMerge) {
+  const find = (costCode: string) =>
+    BudgetLine.findOne({ where: { projectId, costCode }, raw: true, transaction });
+  const [going, staying] = [await find(from), await find(into)];
+  if (!going) return;
+  await BudgetLine.destroy({ where: { projectId, costCode: [from, into] }, transaction });
+  await BudgetLine.create(
+    {
+      ...(staying ?? going),
+      costCode: into,
+      name: staying?.name || going.name,
+      budget: sumAmounts([going.budget, staying?.budget ?? 0]),
+    },
+    { transaction },
+  );
+}
+
+export async function mergeCostCodes(scope: WriteScope, merge: CostCodeMerge) {
+  const { from, into } = merge;
+  const codes = await readCostCodes(scope);
+  for (const [field, code] of Object.entries(merge)) {
+    if (!codes.includes(code)) throw refusedField(field, `This project has no cost code ${code}.`);
+  }
+  if (from === into || !isSameName(from, into)) {
+    throw refusedField('into', 'Only two spellings of one cost code can be merged.');
+  }
+  await recode(scope, [from], into);
+  await mergeLines(scope, merge);
+  const subject = `Cost code ${from}, into ${into}`;
+  await recordCorrection(scope, { recordId: scope.projectId, action: 'merged', subject });
+}
