@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { startCore } from '@/core';
 import { Root } from '@/Root';
-import { startCore } from '@/services/core';
 import { createExpoDevice } from '@/services/device/expoDevice';
 import { serverAddress } from '@/services/serverAddress';
 

@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { Core } from '@/services/core';
-import { CoreProvider } from '@/services/CoreProvider';
+import type { Core } from '@/core';
+import { CoreProvider } from '@/CoreProvider';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 void preventAutoHideAsync();

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Root } from '@/Root';
-import { startCore } from '@/services/core';
+import { startCore } from '@/core';
 import { serverAddress } from '@/services/serverAddress';
 import { createBrowserDevice } from './browserDevice';
 import { handLinkToRunningApp } from './browserSignIn';

@@ -2,10 +2,10 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useSession } from '@/auth/useSession';
 import { SessionGate } from '@/components/auth/SessionGate';
-import { Layers } from '@/components/Layers';
 import { WaitingPhotosPrompt } from '@/components/photos/WaitingPhotosPrompt';
-import { useSession } from '@/services/CoreProvider';
+import { Layers } from '@/components/shell/Layers';
 import { usePalette } from '@/theme';
 import { FONT_FILES } from '@/theme/fontFiles';
 

@@ -1,10 +1,13 @@
 import type { RecordLink } from '@quoin/contract/assistant';
+import type { Href } from 'expo-router';
 import { calculationLink, revisionLink } from '@/calculations/links';
-import { projectLink } from '@/lib/projectLink';
 import { packageLink } from '@/procurement/links';
+import { projectLink } from '@/projects/links';
 
-export const assistantLink = (projectId: string, calculationId?: string) =>
-  `${projectLink(projectId)}/assistant${calculationId ? `?calculationId=${calculationId}` : ''}`;
+export const assistantLink = (projectId: string, calculationId?: string): Href => ({
+  pathname: '/projects/[projectId]/assistant',
+  params: { projectId, calculationId },
+});
 
 export function recordLink(projectId: string, link: RecordLink) {
   if (link.to === 'package') return packageLink(projectId, link.id);

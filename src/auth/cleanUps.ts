@@ -1,4 +1,3 @@
-import { clearPhotoFiles } from '@/photos/photoFiles';
 import type { Device } from '@/services/device/device';
 import {
   cachePrefix,
@@ -16,5 +15,4 @@ export const SIGN_OUT_CLEAN_UPS: CleanUp[] = [
   ({ storage }, id) =>
     removeKeysUnder(storage, [queuePrefix(id), draftPrefix(id), cachePrefix(id)]),
   ({ files }) => files.clearDownloads(),
-  clearPhotoFiles,
 ];

@@ -1,22 +1,18 @@
 import { tokensSchema, type Tokens } from '@quoin/contract/accounts';
+import { ignore, singleFlight } from '@/lib/tasks';
+import type { Access } from '@/services/http/api';
 import { ApiError, isApiError } from '@/services/http/apiError';
 import { json, noContent } from '@/services/http/http';
+import type { Services } from '@/services/services';
 import { REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
-import { ignore, singleFlight } from '@/services/tasks';
-import type { Surroundings } from '@/services/workspace';
 
 /** Renewing a little early saves sending a whole photo only to be told 401. */
 const USABLE_SHARE_OF_LIFE = 0.9;
 
-interface Access {
-  token: string;
-  renewAt: number;
-}
-
 export type Credentials = ReturnType<typeof createCredentials>;
 
 /** The tokens of one session. The access token never leaves memory. */
-export function createCredentials({ device, http, clock }: Surroundings, onExpired: () => void) {
+export function createCredentials({ device, http, clock }: Services, onExpired: () => void) {
   let access: Access | undefined;
   let refreshToken: string | null = null;
   let storing = Promise.resolve();

@@ -1,12 +1,13 @@
 import type { Tokens } from '@quoin/contract/accounts';
+import { createTurns, ignore, singleFlight } from '@/lib/tasks';
 import { ApiError, isApiError } from '@/services/http/apiError';
+import type { Services } from '@/services/services';
 import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
-import { createTurns, ignore, singleFlight } from '@/services/tasks';
-import { openWorkspace, type Surroundings } from '@/services/workspace';
-import { createSessionStore, NO_SESSION, type SessionState } from '@/stores/sessionStore';
+import { openWorkspace, type Area } from '@/sync/workspace';
 import { SIGN_OUT_CLEAN_UPS } from './cleanUps';
 import { createCredentials, type Credentials } from './credentials';
 import { readProfile, writeProfile, type Profile } from './profile';
+import { createSessionStore, NO_SESSION, type SessionState } from './sessionStore';
 import { createSignInFlow } from './signInFlow';
 import { afterSetback } from './unlockRules';
 
@@ -18,12 +19,14 @@ const NOTICES = {
   unreadable: 'Quoin could not read its storage. Close the app and open it again, or sign in.',
 };
 
+export type Session = ReturnType<typeof createSession>;
+
 /** Who is using the app. Only a 401 from refresh, or the user's own choice, ends a session. */
-export function createSession(serverUrl: string, surroundings: Surroundings) {
-  const { device, http } = surroundings;
+export function createSession(services: Services, areas: Area[]) {
+  const { device, http } = services;
   const { storage, secrets, biometrics } = device;
   const store = createSessionStore();
-  const flow = createSignInFlow(serverUrl, surroundings);
+  const flow = createSignInFlow(services);
   const inTurn = createTurns();
   let profile: Profile | undefined;
   let credentials: Credentials | undefined;
@@ -43,13 +46,13 @@ export function createSession(serverUrl: string, surroundings: Surroundings) {
   }
 
   function newCredentials() {
-    const created = createCredentials(surroundings, () => void inTurn(() => expire(created)));
+    const created = createCredentials(services, () => void inTurn(() => expire(created)));
     credentials = created;
     return created;
   }
 
   async function enter({ user }: Profile, held = newCredentials(), offerBiometrics = false) {
-    const workspace = await openWorkspace(user, held, surroundings).catch(ignore);
+    const workspace = await openWorkspace(user, held, services, areas).catch(ignore);
     failures = 0;
     if (workspace) show('signedIn', { workspace, offerBiometrics });
     else show('signedOut', { notice: NOTICES.unreadable });
@@ -77,8 +80,9 @@ export function createSession(serverUrl: string, surroundings: Surroundings) {
   }
 
   async function erase({ user }: Profile) {
+    const cleanUps = [...SIGN_OUT_CLEAN_UPS, ...areas.flatMap((area) => area.onSignOut ?? [])];
     const results = await Promise.allSettled(
-      SIGN_OUT_CLEAN_UPS.map(async (cleanUp) => cleanUp(device, user.id)),
+      cleanUps.map(async (cleanUp) => cleanUp(device, user.id)),
     );
     const isClean = results.every(({ status }) => status === 'fulfilled');
     if (isClean) await storage.remove([PROFILE_KEY]).catch(ignore);

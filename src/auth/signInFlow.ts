@@ -1,9 +1,9 @@
 import { tokensSchema } from '@quoin/contract/accounts';
 import { z } from 'zod';
+import { ignore } from '@/lib/tasks';
 import { json } from '@/services/http/http';
+import type { Services } from '@/services/services';
 import { SIGN_IN_SECRET } from '@/services/storage/keys';
-import { ignore } from '@/services/tasks';
-import type { Surroundings } from '@/services/workspace';
 
 const ATTEMPT_LIFE_MS = 60 * 60_000;
 
@@ -17,7 +17,7 @@ export function isLinkTo(address: string, url: string) {
  * Sign-in on the server's own page, with PKCE. The attempt is stored, because the user leaves for
  * the mail app and the system may kill this one meanwhile.
  */
-export function createSignInFlow(serverUrl: string, { device, http, clock }: Surroundings) {
+export function createSignInFlow({ serverUrl, device, http, clock }: Services) {
   const { secrets, ids, signInBrowser } = device;
 
   async function storedAttempt() {

@@ -6,12 +6,11 @@ import {
   type NewRevision,
 } from '@quoin/contract/calculations';
 import { z } from 'zod';
-import { cacheProposalState } from '@/services/assistant';
-import { cacheRevision } from '@/services/calculations';
 import { compareVersions } from '@/sync/merge';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
-import { calculationLink, queuedEditLink } from './links';
+import { queuedEditLink } from './links';
+import { cacheRevision } from './records';
 
 const revisionEditSchema = z.object({
   calculationId: z.string(),
@@ -61,14 +60,9 @@ export const revisionWrite: WriteKind<RevisionEdit, CalcRevision, CalcRevision> 
     return overrulesColleague ? undefined : { ...later, baseVersion: revision.number };
   },
 
-  async accept(revision, { projectId, payload: { calculationId, proposalId: id } }, { cache }) {
-    const chat = { projectId, calculationId };
-    if (id) await cacheProposalState(cache, chat, { id, proposalState: 'applied' });
-    await cacheRevision(cache, projectId, revision);
-  },
+  accept: (revision, { projectId }, { cache }) => cacheRevision(cache, projectId, revision),
 
   describe: ({ title, note }) => ({ title: `Revision of ${title}`, detail: note }),
 
-  route: (item) =>
-    queuedEditLink(calculationLink(item.projectId, item.payload.calculationId), item),
+  route: (item) => queuedEditLink(item.projectId, item.payload.calculationId, item),
 };

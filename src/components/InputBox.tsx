@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { SIZE, SPACE, typeStyle, usePalette, useTextScale } from '@/theme';
 import { useFieldBox, type FieldProps } from './FieldFrame';
-import { useSheetKeyboard } from './sheets/useSheetKeyboard';
+import { useSheetKeyboard } from './useSheetKeyboard';
 import { useTypedText } from './useTypedText';
 
 export interface InputBoxProps extends FieldProps, Omit<TextInputProps, 'style' | 'children'> {

@@ -1,16 +1,14 @@
 import type { Estimate } from '@quoin/contract/estimates';
 import { createStore } from 'zustand/vanilla';
-import type { Cache } from '@/services/cache/cache';
-import type { Clock } from '@/services/clock';
-import { estimateQuery } from '@/services/estimates';
-import type { Drafts } from '@/services/storage/drafts';
-import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
-import { createTurns } from '@/services/tasks';
-import type { Queue, Submitted } from '@/sync/queue';
+import { createTurns } from '@/lib/tasks';
+import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
+import type { Submitted } from '@/sync/queue';
 import type { Write } from '@/sync/queueItem';
+import type { Workspace } from '@/sync/workspace';
 import { isOfKind } from '@/sync/writeKind';
 import { choicesOf, contentOf, NO_CONTENT, sameChoices, type Content } from './content';
 import { estimateWrite, movedOnTo, type EstimateEdit } from './estimateWrite';
+import { estimateQuery } from './records';
 import { draftSchema, latestEdit, stuckSave, type Draft, type Unsynced } from './unsynced';
 
 const DRAFT_PREFIX = 'estimate/';
@@ -36,7 +34,7 @@ function editOf({ projectId, estimateId, saved }: Target, content: Content): Wri
 }
 
 /** One user's draft estimates, which every screen shares, and their way into the queue. */
-export async function openEditing(disk: Drafts, queue: Queue, cache: Cache, clock: Clock) {
+export async function openEditing({ drafts: disk, queue, cache, clock }: Workspace) {
   const store = createStore<EditingState>(() => ({ drafts: {}, isStorageFull: false }));
   const inTurn = createTurns();
 

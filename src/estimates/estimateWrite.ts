@@ -1,11 +1,11 @@
 import { estimateSchema, type Estimate } from '@quoin/contract/estimates';
 import { z } from 'zod';
 import { plural } from '@/lib/plural';
-import { cacheEstimate } from '@/services/estimates';
 import type { QueueItem, Write } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
 import { choicesSchema, contentSchema, sameChoices, toRequest } from './content';
 import { conflictLink, estimateLink } from './links';
+import { cacheEstimate } from './records';
 
 export const estimateEditSchema = z.object({
   estimateId: z.string(),

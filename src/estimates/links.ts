@@ -1,13 +1,20 @@
-import { projectLink } from '@/lib/projectLink';
+import type { Href } from 'expo-router';
+import { projectLink } from '@/projects/links';
 
 export const estimatesLink = (projectId: string) => projectLink(projectId, 'estimates');
 
-export const estimateLink = (projectId: string, estimateId: string) =>
-  `${projectLink(projectId)}/estimates/${estimateId}`;
+export const estimateLink = (projectId: string, estimateId: string): Href => ({
+  pathname: '/projects/[projectId]/estimates/[estimateId]',
+  params: { projectId, estimateId },
+});
 
-export const conflictLink = (projectId: string, estimateId: string) =>
-  `${estimateLink(projectId, estimateId)}/conflict`;
+export const conflictLink = (projectId: string, estimateId: string): Href => ({
+  pathname: '/projects/[projectId]/estimates/[estimateId]/conflict',
+  params: { projectId, estimateId },
+});
 
 /** Without an estimate, the first item that is added starts one. */
-export const costSearchLink = (projectId: string, estimateId?: string) =>
-  `${projectLink(projectId)}/costs${estimateId ? `?estimateId=${estimateId}` : ''}`;
+export const costSearchLink = (projectId: string, estimateId?: string): Href => ({
+  pathname: '/projects/[projectId]/costs',
+  params: { projectId, estimateId },
+});

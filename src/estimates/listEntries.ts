@@ -1,12 +1,12 @@
 import type { EstimateSummary } from '@quoin/contract/estimates';
 import type { QueuedSave } from './estimateWrite';
-import { lastEditedAt, latestEdit, standingOf, type Draft, type Standing } from './unsynced';
+import { lastEditedAt, latestEdit, saveStateOf, type Draft, type SaveState } from './unsynced';
 
 export interface ListEntry extends Pick<
   EstimateSummary,
   'id' | 'name' | 'lineCount' | 'updatedAt'
 > {
-  standing: Standing;
+  saveState: SaveState;
   /** Only where the server's version is the latest. */
   saved?: EstimateSummary;
 }
@@ -14,14 +14,14 @@ export interface ListEntry extends Pick<
 /** A project's estimates with this phone's own work laid over them, last changed first. */
 export function listEntries(summaries: EstimateSummary[], saves: QueuedSave[], drafts: Draft[]) {
   const entries = new Map<string, ListEntry>(
-    summaries.map((saved) => [saved.id, { ...saved, standing: 'synced', saved }]),
+    summaries.map((saved) => [saved.id, { ...saved, saveState: 'synced', saved }]),
   );
   for (const id of new Set([...saves, ...drafts].map(({ payload }) => payload.estimateId))) {
     const isOfEstimate = ({ payload }: Draft | QueuedSave) => payload.estimateId === id;
     const work = { saves: saves.filter(isOfEstimate), draft: drafts.find(isOfEstimate) };
     const { name, lines } = latestEdit(work)!.payload.content;
     const updatedAt = lastEditedAt(work)!;
-    entries.set(id, { id, name, lineCount: lines.length, updatedAt, standing: standingOf(work) });
+    entries.set(id, { id, name, lineCount: lines.length, updatedAt, saveState: saveStateOf(work) });
   }
   return [...entries.values()].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
 }

@@ -18,13 +18,13 @@ export interface Unsynced {
   draft: Draft | undefined;
 }
 
-export type Standing = QueuedSave['state'] | 'draft' | 'synced';
+export type SaveState = QueuedSave['state'] | 'draft' | 'synced';
 
 export function stuckSave({ saves }: Pick<Unsynced, 'saves'>) {
   return saves.find(({ state }) => state !== 'pending');
 }
 
-export function standingOf({ saves, draft }: Unsynced): Standing {
+export function saveStateOf({ saves, draft }: Unsynced): SaveState {
   return stuckSave({ saves })?.state ?? (draft ? 'draft' : (saves[0]?.state ?? 'synced'));
 }
 
@@ -43,8 +43,8 @@ export function latestEdit(unsynced: Unsynced): Write<EstimateEdit> | undefined 
 }
 
 /** Whether there is work that will not reach the server unless the user acts. */
-export function isUnsaved(standing: Standing) {
-  return standing !== 'synced' && standing !== 'pending';
+export function isUnsaved(saveState: SaveState) {
+  return saveState !== 'synced' && saveState !== 'pending';
 }
 
 /** Whether someone has saved over the version that the draft started from. */

@@ -1,5 +1,5 @@
+import { createTurns, ignore } from '@/lib/tasks';
 import type { Folder } from '@/services/device/folder';
-import { createTurns, ignore } from '@/services/tasks';
 
 /** A folder that stays within a budget by dropping the files that were used longest ago. */
 export function boundedFolder(folder: Folder, budgetBytes: number) {

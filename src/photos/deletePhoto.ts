@@ -1,10 +1,11 @@
+import { ignore } from '@/lib/tasks';
 import { isApiError } from '@/services/http/apiError';
-import { photosQuery } from '@/services/photos';
-import { ignore } from '@/services/tasks';
-import type { Workspace } from '@/services/workspace';
+import type { Workspace } from '@/sync/workspace';
 import type { Photo } from './gallery';
+import { openImages } from './imageCache';
+import { photosQuery } from './records';
 
-async function deleteFromServer({ api, cache, images }: Workspace, photo: Photo) {
+async function deleteFromServer({ api, cache, part }: Workspace, photo: Photo) {
   await api.delete(`/attachments/${photo.id}`).catch((error: unknown) => {
     const isGone = isApiError(error, 'refused') && error.status === 404;
     if (!isGone) throw error;
@@ -12,7 +13,7 @@ async function deleteFromServer({ api, cache, images }: Workspace, photo: Photo)
   await cache.update(photosQuery(photo.projectId), (photos) =>
     photos?.filter(({ id }) => id !== photo.id),
   );
-  await images.forget(photo);
+  await part(openImages).forget(photo);
 }
 
 async function cancelUpload({ queue }: Workspace, { id }: Photo) {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { fitted, keptInFrame, MAX_SCALE, UNZOOMED, uploadSize, zoomAbout } from './geometry';
+import { uploadSize } from '@/services/device/camera';
+import { fitted, keptInFrame, MAX_SCALE, UNZOOMED, scaledAround } from './geometry';
 
 const side = fc.integer({ min: 1, max: 20_000 });
 const offset = fc.integer({ min: -400, max: 400 });
@@ -23,7 +24,7 @@ test('a photo shrinks to a long edge of 2048 px, keeps its shape and is never en
 test('zooming keeps what is under the fingers there, within the limits of scale', () => {
   const zooms = fc.record({ scale: fc.integer({ min: 1, max: MAX_SCALE }), x: offset, y: offset });
   const holds = fc.property(zooms, offset, offset, fc.nat(20), (before, x, y, wanted) => {
-    const after = zoomAbout(before, { x, y }, wanted);
+    const after = scaledAround(before, { x, y }, wanted);
     assert.ok(after.scale >= 1 && after.scale <= MAX_SCALE);
     assert.ok(Math.abs((x - after.x) / after.scale - (x - before.x) / before.scale) < 1e-6);
     assert.ok(Math.abs((y - after.y) / after.scale - (y - before.y) / before.scale) < 1e-6);

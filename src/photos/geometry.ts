@@ -1,5 +1,3 @@
-import { PHOTO_LONG_EDGE_PX } from '@quoin/contract/attachments';
-
 export interface Size {
   width: number;
   height: number;
@@ -19,13 +17,6 @@ export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
 /** Enough for small print: one of a photo's pixels then covers about a point of the screen. */
 export const MAX_SCALE = 6;
 
-/** The size to shrink an image to, or undefined if it is small enough. */
-export function uploadSize({ width, height }: Size): Size | undefined {
-  const ratio = PHOTO_LONG_EDGE_PX / Math.max(width, height);
-  const shrink = (side: number) => Math.max(1, Math.round(side * ratio));
-  return ratio < 1 ? { width: shrink(width), height: shrink(height) } : undefined;
-}
-
 /** The size at which a whole photo fits a frame. */
 export function fitted(photo: Size, frame: Size): Size {
   const ratio = Math.min(frame.width / photo.width, frame.height / photo.height);
@@ -33,7 +24,7 @@ export function fitted(photo: Size, frame: Size): Size {
 }
 
 /** Changes the scale so that what lies under `focus` stays there. */
-export function zoomAbout(zoom: Zoom, focus: Point, wanted: number): Zoom {
+export function scaledAround(zoom: Zoom, focus: Point, wanted: number): Zoom {
   'worklet';
   const scale = Math.min(Math.max(wanted, 1), MAX_SCALE);
   const growth = scale / zoom.scale;

@@ -1,37 +1,29 @@
 import type { ImageSize } from '@quoin/contract/attachments';
 import { hashKey } from '@tanstack/react-query';
-import type { Cache } from '@/services/cache/cache';
-import { projectsQuery } from '@/services/cache/storedQuery';
-import type { Device } from '@/services/device/device';
-import type { Api } from '@/services/http/api';
+import { ignore } from '@/lib/tasks';
 import { ApiError } from '@/services/http/apiError';
-import type { Connection } from '@/services/http/connection';
-import { ignore } from '@/services/tasks';
+import { projectsQuery } from '@/sync/storedQuery';
+import type { Workspace } from '@/sync/workspace';
 import { boundedFolder } from './boundedFolder';
 import { imageFolder, unsentFolder, uploadName, type Shot } from './photoFiles';
+import { photoWrite } from './photoWrite';
 
 /** Kept apart, so that viewing photos never costs the grid its thumbnails. */
 const BUDGET_MB: Record<ImageSize, number> = { thumb: 100, full: 200 };
 
 const NO_ROOM_MESSAGE = 'The phone’s storage is full. Free some space to see this photo.';
 
-interface ImageCacheParts {
-  device: Device;
-  userId: string;
-  api: Api;
-  connection: Connection;
-  cache: Cache;
-}
-
 const nameOf = ({ projectId, id }: Shot) => `${projectId}_${id}.jpg`;
 
-export type ImageCache = ReturnType<typeof createImageCache>;
+export type ImageCache = ReturnType<typeof openImages>;
 
 /**
  * Gives each photo as a file on the phone. Downloads go through the API client, which renews the
  * token, and showing a file needs no token at all.
  */
-export function createImageCache({ device, userId, api, connection, cache }: ImageCacheParts) {
+export function openImages({ device, user, api, http, cache, queue }: Workspace) {
+  const { connection } = http;
+  const userId = user.id;
   const unsent = unsentFolder(device, userId);
   const open = (size: ImageSize) =>
     boundedFolder(imageFolder(device, userId, size), BUDGET_MB[size] * 2 ** 20);
@@ -46,6 +38,12 @@ export function createImageCache({ device, userId, api, connection, cache }: Ima
     if (event.query.queryHash !== hashKey(projectsKey)) return;
     const listed = new Set<unknown>(cache.client.getQueryData(projectsKey)?.map(({ id }) => id));
     void removeWhere((name) => !listed.has(name.split('_')[0]));
+  });
+
+  // Saves downloading what this phone has just sent.
+  queue.onAccepted(photoWrite, async ({ projectId, payload }) => {
+    const shot = { ...payload, projectId };
+    await held.full.write(nameOf(shot), await unsent.read(uploadName(shot)));
   });
 
   async function download({ id }: Shot, size: ImageSize, signal?: AbortSignal) {
@@ -76,13 +74,6 @@ export function createImageCache({ device, userId, api, connection, cache }: Ima
         .read(uploadName(shot))
         .catch(() => held.full.read(nameOf(shot)))
         .catch(() => download(shot, 'full')),
-
-    /** Saves downloading what this phone has just sent. */
-    keepUploaded: (shot: Shot) =>
-      unsent
-        .read(uploadName(shot))
-        .then((bytes) => held.full.write(nameOf(shot), bytes))
-        .catch(ignore),
 
     forget: (shot: Shot) => removeWhere((name) => name === nameOf(shot)),
 

@@ -1,16 +1,15 @@
 import type { Category } from '@quoin/contract/attachments';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Clock } from '@/services/clock';
+import { createTurns, ignore, singleFlight } from '@/lib/tasks';
 import type { PhotoSource, PickedImage } from '@/services/device/camera';
-import { photosQuery } from '@/services/photos';
-import type { Drafts } from '@/services/storage/drafts';
-import { createTurns, ignore, singleFlight } from '@/services/tasks';
-import type { Queue } from '@/sync/queue';
-import { isOfKind, type WriteContext } from '@/sync/writeKind';
+import type { Workspace } from '@/sync/workspace';
+import { isOfKind } from '@/sync/writeKind';
+import { openImages } from './imageCache';
 import { originalName, shotOfName, unsentFolder, uploadName, type Shot } from './photoFiles';
 import { photoWrite, type NewPhoto } from './photoWrite';
 import { PREPARATION_PROBLEMS, prepareUpload } from './prepareUpload';
+import { photosQuery } from './records';
 import { takenAtOf } from './takenAt';
 
 const MAX_QUEUED_PHOTOS = 200;
@@ -43,10 +42,11 @@ type Picked = 'kept' | 'cancelled' | 'denied' | { problem: string };
 export type Intake = ReturnType<typeof openIntake>;
 
 /** Carries photos from the camera to the queue. Any unsent file that is not queued is waiting. */
-export function openIntake(context: WriteContext, queue: Queue, drafts: Drafts, clock: Clock) {
-  const { device, userId, cache, images } = context;
+export function openIntake(workspace: Workspace) {
+  const { device, user, cache, queue, drafts, clock } = workspace;
+  const images = workspace.part(openImages);
   const { camera } = device;
-  const folder = unsentFolder(device, userId);
+  const folder = unsentFolder(device, user.id);
   const store = createStore<IntakeState>(() => ({ waiting: [] }));
   const inTurn = createTurns();
   let closed = false;

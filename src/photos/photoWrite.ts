@@ -1,10 +1,10 @@
 import { attachmentSchema, categorySchema, type Attachment } from '@quoin/contract/attachments';
 import { z } from 'zod';
-import { photosPath, photosQuery } from '@/services/photos';
 import type { WriteKind } from '@/sync/writeKind';
 import { CATEGORY_LABELS } from './categories';
 import { photoLink } from './links';
 import { unsentFolder, uploadName } from './photoFiles';
+import { photosPath, photosQuery } from './records';
 
 const newPhotoSchema = z.object({
   id: z.string(),
@@ -31,8 +31,7 @@ export const photoWrite: WriteKind<NewPhoto, Attachment> = {
     return upload(photosPath(projectId), attachmentSchema, form);
   },
 
-  async accept(photo, { projectId, payload }, { cache, images }) {
-    await images.keepUploaded({ ...payload, projectId });
+  async accept(photo, { projectId }, { cache }) {
     // With no list yet, one of this photo alone stops its tile from vanishing until the next fetch.
     await cache.update(photosQuery(projectId), (photos = []) => [
       photo,

@@ -1,10 +1,10 @@
 import { boqRowSchema, type BoqRow } from '@quoin/contract/boq';
 import { pageSchema } from '@quoin/contract/common';
 import { z } from 'zod';
-import { projectLink } from '@/lib/projectLink';
-import { cacheRows } from '@/services/boq';
+import { projectLink } from '@/projects/links';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
+import { cacheRows } from './boqRecords';
 import { VERBS, verdictSchema } from './verdict';
 
 const MOST_REFS_NAMED = 6;

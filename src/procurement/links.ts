@@ -1,4 +1,6 @@
-import { projectLink } from '@/lib/projectLink';
+import type { Href } from 'expo-router';
 
-export const packageLink = (projectId: string, packageId: string) =>
-  `${projectLink(projectId)}/packages/${packageId}`;
+export const packageLink = (projectId: string, packageId: string): Href => ({
+  pathname: '/projects/[projectId]/packages/[packageId]',
+  params: { projectId, packageId },
+});

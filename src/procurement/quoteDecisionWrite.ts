@@ -1,9 +1,9 @@
 import { packageSchema, type Package } from '@quoin/contract/quotations';
 import { z } from 'zod';
-import { cachePackage } from '@/services/packages';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
 import { packageLink } from './links';
+import { cachePackage } from './records';
 import { VERBS, verdictSchema } from './verdict';
 
 const quoteDecisionSchema = verdictSchema.extend({

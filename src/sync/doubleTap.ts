@@ -1,4 +1,4 @@
-import type { Clock } from '@/services/clock';
+import type { Clock } from '@/lib/clock';
 
 const DOUBLE_TAP_MS = 1500;
 

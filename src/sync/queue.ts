@@ -1,13 +1,13 @@
-import { NO_PROJECT } from '@/services/cache/storedQuery';
+import { createTurns, ignore } from '@/lib/tasks';
 import type { Documents } from '@/services/storage/documents';
-import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
-import { createTurns, ignore } from '@/services/tasks';
+import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
 import { createDoubleTapGuard } from './doubleTap';
-import { openLedger } from './ledger';
+import { createOutcomes, type Submitted } from './outcomes';
 import type { QueueItem, Write } from './queueItem';
 import { afterFailure, resubmitted, sharesRecordWith, UNTRIED } from './queueRules';
 import { createSender, type SenderParts } from './sender';
-import { createVerdicts, type Submitted } from './verdicts';
+import { NO_PROJECT } from './storedQuery';
+import { openStoredQueue } from './storedQueue';
 import type { WriteKind } from './writeKind';
 
 const REMEMBERED_REPLIES = 20;
@@ -20,19 +20,25 @@ interface QueueParts extends SenderParts {
   documents: Documents;
 }
 
+type AcceptedListener<Payload = unknown, Reply = unknown> = (
+  write: Write<Payload>,
+  reply: Reply,
+) => Promise<unknown>;
+
 export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
 /** The one path of every write: stored on the phone, then sent, then removed. */
 export async function openQueue(parts: QueueParts) {
   const { connection, clock, context } = parts;
   const { cache, device } = context;
-  const ledger = await openLedger(parts.documents, context.userId, parts.kinds);
-  const { store, kindOf } = ledger;
+  const stored = await openStoredQueue(parts.documents, context.userId, parts.kinds);
+  const { store, kindOf } = stored;
   const inTurn = createTurns();
-  const verdicts = createVerdicts(ledger, parts);
+  const outcomes = createOutcomes(stored, parts);
   const doubleTap = createDoubleTapGuard(clock);
   /** A form that was opened before one of these was accepted still names the version before it. */
   let lately: { item: QueueItem; reply: unknown }[] = [];
+  const listeners: { kind: string; listener: AcceptedListener }[] = [];
   let closed = false;
 
   const release = (item: QueueItem) => kindOf(item).release?.(item, context).catch(ignore);
@@ -40,7 +46,7 @@ export async function openQueue(parts: QueueParts) {
   const whileOpen = (task: () => Promise<void>) =>
     inTurn(async () => (closed ? undefined : task()));
 
-  const sender = createSender(ledger, parts, {
+  const sender = createSender(stored, parts, {
     settled,
     accepted: (item, reply) => whileOpen(() => finish(item, reply)),
     failed: (item, error) => whileOpen(() => noteFailure(item, error)),
@@ -51,23 +57,26 @@ export async function openQueue(parts: QueueParts) {
     const kind = kindOf(item);
     if (kind.advance) {
       lately = [...lately, { item, reply }].slice(-REMEMBERED_REPLIES);
-      for (const later of ledger.items().filter(sharesRecordWith(item))) {
+      for (const later of stored.items().filter(sharesRecordWith(item))) {
         const moved = later.id !== item.id && kind.advance(later, item, reply);
-        if (moved) await ledger.note({ ...later, ...moved });
+        if (moved) await stored.note({ ...later, ...moved });
       }
     }
+    for (const { kind: name, listener } of listeners) {
+      if (name === item.kind) await listener(item, reply).catch(ignore);
+    }
     await kind.accept(reply, item, context).catch(() => void cache.refresh(item.projectId));
-    verdicts.noteReply(item.id, reply);
-    ledger.hide(item.id);
+    outcomes.noteReply(item.id, reply);
+    stored.hide(item.id);
     await cache.written();
-    for (const erased of await ledger.retire(item)) await release(erased);
+    for (const erased of await stored.retire(item)) await release(erased);
   }
 
   async function noteFailure({ id }: QueueItem, error: unknown) {
-    const item = ledger.find(id);
+    const item = stored.find(id);
     if (!item) return;
     const tried = afterFailure(item, kindOf(item), error);
-    await ledger.note(tried);
+    await stored.note(tried);
     if (tried.state === 'pending') return;
     // The phone's copy of the record, or of the user's role, has proved to be out of date.
     void cache.refresh(item.projectId);
@@ -89,7 +98,7 @@ export async function openQueue(parts: QueueParts) {
       id: device.ids.uuid(),
       idempotencyKey: device.ids.uuid(),
       // The time puts it after unreadable items too. The count holds if the clock is set back.
-      position: Math.max(clock.now(), (ledger.items().at(-1)?.position ?? 0) + 1),
+      position: Math.max(clock.now(), (stored.items().at(-1)?.position ?? 0) + 1),
       createdAt: new Date(clock.now()).toISOString(),
     };
   }
@@ -101,25 +110,23 @@ export async function openQueue(parts: QueueParts) {
   ): Promise<Submitted<Reply>> {
     const itemId = await inTurn(async () => {
       const item = newItem(kind, write);
-      const old = ledger.find(replaces);
-      if (!old || old.state === 'pending') return ledger.add(item).then(() => item.id, ignore);
-      return ledger.replace(resubmitted(old, item)).then(() => old.id, ignore);
+      const old = stored.find(replaces);
+      if (!old || old.state === 'pending') return stored.add(item).then(() => item.id, ignore);
+      return stored.replace(resubmitted(old, item)).then(() => old.id, ignore);
     });
     if (!itemId) return { status: 'notStored', message: STORAGE_FULL_MESSAGE };
     sender.run();
-    return verdicts.waitFor(itemId);
+    return outcomes.waitFor(itemId);
   }
 
   async function retryWhere(isChosen: (item: QueueItem) => boolean) {
     await whileOpen(async () => {
-      for (const item of ledger.items().filter(isChosen))
-        await ledger.note({ ...item, ...UNTRIED });
+      for (const item of stored.items().filter(isChosen))
+        await stored.note({ ...item, ...UNTRIED });
     });
     if (!connection.isOnline()) void connection.check();
     sender.wake();
   }
-
-  sender.run();
 
   return {
     store,
@@ -143,16 +150,24 @@ export async function openQueue(parts: QueueParts) {
       );
     },
 
+    /** Lets an area act on the outcome of another's write, before the item leaves the queue. */
+    onAccepted<Payload, Reply>(
+      { name }: WriteKind<Payload, Reply>,
+      listener: AcceptedListener<Payload, Reply>,
+    ) {
+      listeners.push({ kind: name, listener: listener as AcceptedListener });
+    },
+
     /** Sends an item again as it is, under the same key, with five new attempts. */
     retry: (id: string) => retryWhere((item) => item.id === id),
     retryAll: () => retryWhere((item) => item.state === 'failed'),
 
     discard: (id: string) =>
       whileOpen(async () => {
-        const item = ledger.find(id);
+        const item = stored.find(id);
         if (!item) return;
-        await ledger.erase(id);
-        ledger.hide(id);
+        await stored.erase(id);
+        stored.hide(id);
         sender.forget(id);
         doubleTap.forget();
         await release(item);

@@ -1,14 +1,5 @@
 import type { FieldMessages } from '@quoin/contract/common';
 
-export const KIND_NAMES = [
-  'revision',
-  'estimate',
-  'boqDecision',
-  'quoteDecision',
-  'attachment',
-] as const;
-export type KindName = (typeof KIND_NAMES)[number];
-
 /** What a form hands to the queue. */
 export interface Write<Payload = unknown> {
   projectId: string;
@@ -19,7 +10,7 @@ export interface Write<Payload = unknown> {
 
 export interface QueueItem<Payload = unknown, Current = unknown> extends Write<Payload> {
   id: string;
-  kind: KindName;
+  kind: string;
   /** Orders the queue. */
   position: number;
   idempotencyKey: string;

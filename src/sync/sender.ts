@@ -1,11 +1,11 @@
-import type { Clock } from '@/services/clock';
+import type { Clock } from '@/lib/clock';
+import { ignore } from '@/lib/tasks';
 import type { Api } from '@/services/http/api';
 import { isApiError } from '@/services/http/apiError';
 import type { Connection } from '@/services/http/connection';
-import { ignore } from '@/services/tasks';
-import type { Ledger } from './ledger';
 import type { QueueItem } from './queueItem';
 import { backoffMs, sendable } from './queueRules';
+import type { StoredQueue } from './storedQueue';
 import type { WriteContext } from './writeKind';
 
 export interface SenderParts {
@@ -24,11 +24,11 @@ interface Results {
 
 /** Sends the queue's items one at a time, first in first out, whenever there is a connection. */
 export function createSender(
-  ledger: Ledger,
+  stored: StoredQueue,
   { api, connection, clock, context }: SenderParts,
   results: Results,
 ) {
-  const { store } = ledger;
+  const { store } = stored;
   let request = new AbortController();
   let cancelBackoff = ignore;
   let isRunning = false;
@@ -39,7 +39,7 @@ export function createSender(
     const options = { idempotencyKey: item.idempotencyKey, signal: request.signal };
     const onProgress = (progress: number) => store.setState({ sending: { id: item.id, progress } });
     onProgress(0);
-    return ledger.kindOf(item).send(item, {
+    return stored.kindOf(item).send(item, {
       ...context,
       post: (path, reply, body) => api.post(path, reply, body, options),
       upload: (path, reply, form) => api.upload(path, reply, form, { ...options, onProgress }),
@@ -57,7 +57,7 @@ export function createSender(
       if (stopped || request.signal.aborted) return;
       if (isApiError(error, 'unreachable') && !(await wasServerThere())) return;
       await results.failed(item, error);
-      const tried = ledger.find(item.id);
+      const tried = stored.find(item.id);
       if (tried?.state === 'pending' && !stopped) backOff(tried);
       return;
     }
@@ -78,7 +78,7 @@ export function createSender(
       for (;;) {
         await results.settled();
         if (stopped || !connection.isOnline()) return;
-        const [item] = sendable(ledger.items());
+        const [item] = sendable(stored.items());
         if (!item || item.id === store.getState().backoff?.id) return;
         await attempt(item);
         store.setState({ sending: undefined });

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useWorkspace } from '@/services/CoreProvider';
-import type { QueueState } from '@/stores/queueStore';
 import type { Write } from './queueItem';
+import type { QueueState } from './queueStore';
+import { useWorkspace } from './useWorkspace';
 import { isOfKind, type WriteKind } from './writeKind';
 
 export function useQueueState<Slice>(select: (state: QueueState) => Slice) {

@@ -1,12 +1,11 @@
+import type { Href } from 'expo-router';
 import type { z } from 'zod';
-import type { ImageCache } from '@/photos/imageCache';
-import type { Cache } from '@/services/cache/cache';
 import type { Device } from '@/services/device/device';
-import type { KindName, QueueItem, Write } from './queueItem';
+import type { Cache } from './cache';
+import type { QueueItem, Write } from './queueItem';
 
 export interface WriteContext {
   cache: Cache;
-  images: ImageCache;
   device: Device;
   userId: string;
 }
@@ -19,7 +18,8 @@ export interface SendContext extends WriteContext {
 
 /** All that the queue needs to know about one kind of write. */
 export interface WriteKind<Payload = unknown, Reply = unknown, Current = unknown> {
-  name: KindName;
+  /** Stored with each item, so it never changes. */
+  name: string;
   /** A stored format: every later release must still read what it accepts today. */
   payload: z.ZodType<Payload>;
   /** What a 409 holds as `current`. */
@@ -44,7 +44,7 @@ export interface WriteKind<Payload = unknown, Reply = unknown, Current = unknown
   /** How Settings and the sign-out warning name it. */
   describe(payload: Payload): { title: string; detail: string };
   /** Where the user goes to see the item, or to mend it if it is failed or in conflict. */
-  route(item: QueueItem<Payload, Current>): string;
+  route(item: QueueItem<Payload, Current>): Href;
 }
 
 export function isOfKind<Payload, Current>(

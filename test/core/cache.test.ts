@@ -2,12 +2,12 @@ import { QueryObserver } from '@tanstack/react-query';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { z } from 'zod';
-import { createCache } from '@/services/cache/cache';
-import { createOfflinePacks } from '@/services/cache/offlinePacks';
-import { openShelves } from '@/services/cache/shelves';
-import { NO_PROJECT, projectsQuery } from '@/services/cache/storedQuery';
-import { calculationsQuery, revisionQuery, storeCalculations } from '@/services/calculations';
+import { calculationsQuery, revisionQuery, storeCalculations } from '@/calculations/records';
 import { openDocuments } from '@/services/storage/documents';
+import { createCache } from '@/sync/cache';
+import { createOfflinePacks } from '@/sync/offlinePacks';
+import { openStoredCache } from '@/sync/storedCache';
+import { NO_PROJECT, projectsQuery } from '@/sync/storedQuery';
 import { settle } from './support/fakeClock';
 import { createMemoryStorage } from './support/memoryStorage';
 import { PROJECT, refusal } from './support/modelServer';
@@ -120,7 +120,11 @@ test('a list far beyond the store’s limit for one value is whole offline', asy
 });
 
 test('past its budget the cache gives up the project left alone longest', async () => {
-  const shelves = await openShelves(await openDocuments(createMemoryStorage()), 'ann', 9000);
+  const storedCache = await openStoredCache(
+    await openDocuments(createMemoryStorage()),
+    'ann',
+    9000,
+  );
   const places = [
     textQuery(NO_PROJECT, 'projects'),
     textQuery('busy', 'old revision'),
@@ -128,26 +132,26 @@ test('past its budget the cache gives up the project left alone longest', async 
     textQuery('busy', 'list'),
     textQuery('new', 'list'),
   ];
-  for (const [time, place] of places.entries()) shelves.put(place, 'x'.repeat(1000), time);
-  shelves.put(textQuery('new', 'too large'), 'x'.repeat(9000), 9);
-  await shelves.written();
+  for (const [time, place] of places.entries()) storedCache.put(place, 'x'.repeat(1000), time);
+  storedCache.put(textQuery('new', 'too large'), 'x'.repeat(9000), 9);
+  await storedCache.written();
 
-  assert.deepEqual(places.map(shelves.has), [true, true, false, true, true]);
+  assert.deepEqual(places.map(storedCache.has), [true, true, false, true, true]);
 });
 
 /** The model server has calculations alone, so these packs hold nothing else. */
 async function siteWithPacks() {
   const site = await createSite();
   const storage = createMemoryStorage();
-  const reopen = async () => openShelves(await openDocuments(storage), 'ann', Infinity);
-  const shelves = await reopen();
-  const cache = createCache(shelves, site.phone.workspace.api, site.phone.core.connection);
-  const packs = createOfflinePacks([storeCalculations], cache, shelves, site.clock);
-  return { site, reopen, shelves, cache, packs };
+  const reopen = async () => openStoredCache(await openDocuments(storage), 'ann', Infinity);
+  const storedCache = await reopen();
+  const cache = createCache(storedCache, site.phone.workspace.api, site.phone.core.connection);
+  const packs = createOfflinePacks([storeCalculations], cache, storedCache, site.clock);
+  return { site, reopen, storedCache, cache, packs };
 }
 
 test('an open project fetches a colleague’s revision, and is not called ready without it', async () => {
-  const { site, shelves, cache, packs } = await siteWithPacks();
+  const { site, storedCache, cache, packs } = await siteWithPacks();
   const isReady = () => Boolean(packs.readiness.getState()[PROJECT]);
   packs.keep(PROJECT);
   await settle();
@@ -162,11 +166,11 @@ test('an open project fetches a colleague’s revision, and is not called ready 
 
   site.network.link = clear;
   await site.clock.advance(60_000);
-  assert.deepEqual([isReady(), shelves.has(revisionQuery(PROJECT, 'c2', 2))], [true, true]);
+  assert.deepEqual([isReady(), storedCache.has(revisionQuery(PROJECT, 'c2', 2))], [true, true]);
 });
 
 test('a project is ready offline once all of it is stored, and only while it is', async () => {
-  const { site, reopen, shelves, packs } = await siteWithPacks();
+  const { site, reopen, storedCache, packs } = await siteWithPacks();
   site.network.link = only(/c3/, () => refusal(503));
   assert.equal(await packs.store(PROJECT), false);
   site.network.link = clear;
@@ -176,6 +180,6 @@ test('a project is ready offline once all of it is stored, and only while it is'
   assert.ok((await reopen()).readiness.getState()[PROJECT]);
   assert.ok(await (await reopen()).read(revisionQuery(PROJECT, 'c3', 1)));
 
-  await shelves.makeRoom();
+  await storedCache.makeRoom();
   assert.equal((await reopen()).readiness.getState()[PROJECT], null);
 });

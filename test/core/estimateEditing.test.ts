@@ -4,10 +4,11 @@ import { after, test, type TestContext } from 'node:test';
 import type { Estimate } from '@quoin/contract/estimates';
 import axios from 'axios';
 import { contentOf } from '@/estimates/content';
+import { openEditing } from '@/estimates/editing';
 import type { QueuedSave } from '@/estimates/estimateWrite';
 import { compareEstimates, mergeEstimates } from '@/estimates/mergeEstimate';
+import { estimateQuery } from '@/estimates/records';
 import { latestEdit } from '@/estimates/unsynced';
-import { estimateQuery } from '@/services/estimates';
 import { edited, startEstimating } from '../support/estimates';
 import { startTestServer } from '../support/testServer';
 import { settle } from './support/fakeClock';
@@ -42,8 +43,8 @@ async function openEstimate(context: TestContext) {
     network,
     first,
     onServer,
-    draft: () => phone.workspace.editing.store.getState().drafts[estimateId],
-    save: () => phone.workspace.editing.save(estimateId),
+    draft: () => phone.workspace.part(openEditing).store.getState().drafts[estimateId],
+    save: () => phone.workspace.part(openEditing).save(estimateId),
     refetch: () => phone.workspace.cache.refresh().then(() => phone.workspace.cache.load(query)),
     states: (...states: string[]) =>
       until(
@@ -53,7 +54,7 @@ async function openEstimate(context: TestContext) {
 
     async set(index: number, quantity: string) {
       const target = { projectId, estimateId, saved: await phone.workspace.cache.peek(query) };
-      await phone.workspace.editing.change(target, ({ lines }) => ({
+      await phone.workspace.part(openEditing).change(target, ({ lines }) => ({
         lines: withQuantity(lines, index, quantity),
       }));
     },
@@ -94,7 +95,7 @@ test('offline saves, and a draft on top of them, never conflict with each other'
 
 test('a new estimate that is saved twice offline is created once', async (t) => {
   const { phone, first, connect, states } = await openEstimate(t);
-  const { editing } = phone.workspace;
+  const editing = phone.workspace.part(openEditing);
   const target = { projectId: first.projectId, estimateId: randomUUID() };
   await connect(noSignal);
   for (const name of ['Copy', 'Renamed copy']) {
@@ -133,7 +134,7 @@ test('one resubmission settles a conflict and all the work behind it', async (t)
   const saves = app.phone.items as QueuedSave[];
   const { base, content, estimateId } = latestEdit({ saves, draft: app.draft() })!.payload;
   const merged = mergeEstimates(compareEstimates(base, content, contentOf(saved)), {})!;
-  await app.phone.workspace.editing.resubmit({ ...saved, estimateId, saved }, merged);
+  await app.phone.workspace.part(openEditing).resubmit({ ...saved, estimateId, saved }, merged);
   await app.states();
   const now = await app.onServer();
   assert.deepEqual([quantities(now), now.serverVersion, app.draft()], ['2 3 9', 3, undefined]);
@@ -149,7 +150,7 @@ test('discarding a refused save sends nothing that was waiting behind it', async
   const refusal = { status: 422, data: { code: 'invalid', message: 'No.' } };
   await app.connect(only(/^POST \/estimates$/, () => refusal));
   await app.states('failed', 'pending');
-  await app.phone.workspace.editing.discard(app.first.id);
+  await app.phone.workspace.part(openEditing).discard(app.first.id);
   await settle();
   assert.deepEqual([app.phone.items, app.network.count(/^POST \/estimates$/)], [[], 1]);
 });

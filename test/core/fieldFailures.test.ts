@@ -1,10 +1,10 @@
 import axios from 'axios';
 import assert from 'node:assert/strict';
 import { after, test, type TestContext } from 'node:test';
+import { calculationsQuery, revisionQuery } from '@/calculations/records';
 import { revisionWrite } from '@/calculations/revisionWrite';
-import { projectsQuery } from '@/services/cache/storedQuery';
-import { calculationsQuery, revisionQuery } from '@/services/calculations';
-import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
+import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
+import { projectsQuery } from '@/sync/storedQuery';
 import type { ApiClient } from '../../dev/apiClient';
 import { openSignIn } from '../support/signInForms';
 import { startTestServer } from '../support/testServer';

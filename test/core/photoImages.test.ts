@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { deletePhoto } from '@/photos/deletePhoto';
 import { mergePhotos } from '@/photos/gallery';
-import { projectsQuery } from '@/services/cache/storedQuery';
-import { photosQuery } from '@/services/photos';
+import { openImages } from '@/photos/imageCache';
+import { photosQuery } from '@/photos/records';
+import { projectsQuery } from '@/sync/storedQuery';
 import { photoForm } from '../support/photos';
 import { startTestServer } from '../support/testServer';
 import { settle } from './support/fakeClock';
@@ -23,19 +24,21 @@ test('an image loads on an expired token, and then shows after a cold start offl
   const { phone, photo, editor, ...site } = await siteWithPhoto();
   const thumb = await editor.get(`/attachments/${photo.id}/image?size=thumb`);
   server.faults.set({ kind: 'unauthorised', path: 'image', times: 1 });
-  await phone.workspace.images.uri(photo, 'thumb');
+  await phone.workspace.part(openImages).uri(photo, 'thumb');
 
   await site.setOffline(true);
   await site.restart();
-  const uri = await phone.workspace.images.uri(photo, 'thumb');
+  const uri = await phone.workspace.part(openImages).uri(photo, 'thumb');
   assert.ok(thumb.equals(phone.disk.bytesAt(uri)));
-  await assert.rejects(phone.workspace.images.uri(photo, 'full'), { kind: 'unreachable' });
+  await assert.rejects(phone.workspace.part(openImages).uri(photo, 'full'), {
+    kind: 'unreachable',
+  });
 });
 
 test('a Wi-Fi login page is not kept as an image', async () => {
   const { phone, photo } = await siteWithPhoto();
   server.faults.set({ kind: 'wifiLogin', path: 'image' });
-  await assert.rejects(phone.workspace.images.uri(photo, 'thumb'));
+  await assert.rejects(phone.workspace.part(openImages).uri(photo, 'thumb'));
   assert.deepEqual(phone.disk.paths(), []);
 });
 
@@ -48,13 +51,17 @@ test('a photo that this phone has sent shows without being downloaded', async ()
 
   const [photo] = await phone.workspace.cache.peek(photosQuery(project.id));
   for (const size of ['thumb', 'full'] as const) {
-    assert.deepEqual(phone.disk.bytesAt(await phone.workspace.images.uri(photo, size)), JPEG);
+    assert.deepEqual(
+      phone.disk.bytesAt(await phone.workspace.part(openImages).uri(photo, size)),
+      JPEG,
+    );
   }
 });
 
 test('a project that leaves the user’s list takes its images with it', async () => {
   const { phone, photo, project, admin, editor } = await siteWithPhoto();
-  const { cache, images } = phone.workspace;
+  const { cache } = phone.workspace;
+  const images = phone.workspace.part(openImages);
   await images.uri(photo, 'full');
   await cache.load(projectsQuery).then(settle);
   assert.equal(phone.disk.paths().length, 1);
@@ -68,8 +75,8 @@ test('a project that leaves the user’s list takes its images with it', async (
 test('signing out removes seen, queued and waiting photos, but not another user’s', async () => {
   const { phone, photo, ...site } = await siteWithPhoto();
   await phone.disk.openFolder('documents', 'photos-bob').write('unsent.jpg', JPEG);
-  await phone.workspace.images.uri(photo, 'thumb');
-  await phone.workspace.images.uri(photo, 'full');
+  await phone.workspace.part(openImages).uri(photo, 'thumb');
+  await phone.workspace.part(openImages).uri(photo, 'full');
   await site.setOffline(true);
   await site.take();
   await site.save();
@@ -83,7 +90,7 @@ test('deleting a photo needs a connection, and then removes it everywhere', asyn
   const { phone, photo, project, ...site } = await siteWithPhoto();
   const { workspace } = phone;
   await workspace.cache.load(photosQuery(project.id));
-  await workspace.images.uri(photo, 'thumb');
+  await workspace.part(openImages).uri(photo, 'thumb');
   await site.setOffline(true);
   await assert.rejects(deletePhoto(workspace, photo), { kind: 'unreachable' });
   assert.deepEqual(await workspace.cache.peek(photosQuery(project.id)), [photo]);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MAX_PHOTO_BYTES } from '@quoin/contract/attachments';
+import { openIntake } from '@/photos/intake';
 import { startTestServer } from '../support/testServer';
 import { until } from './support/phone';
 import { JPEG, newPhotographer } from './support/photographer';
@@ -31,13 +32,13 @@ test('a photo taken while Android killed the app is offered on return, for its p
   assert.equal(await site.take([], 'another-project'), 'cancelled');
   await new Promise<void>((killed) => {
     phone.camera.pick = async () => (phone.kill(), killed(), []);
-    void phone.workspace.intake.pick(project.id, 'camera');
+    void phone.workspace.part(openIntake).pick(project.id, 'camera');
   });
   const exif = { DateTimeOriginal: '2026:03:14 09:30:00', OffsetTimeOriginal: '+00:00' };
   phone.camera.pending = [{ uri: phone.disk.temporary(JPEG), exif }];
 
   await site.restart();
-  assert.equal(phone.workspace.intake.store.getState().toOffer, project.id);
+  assert.equal(phone.workspace.part(openIntake).store.getState().toOffer, project.id);
   await site.save();
   await site.drained();
   assert.equal((await site.onServer())[0].takenAt, '2026-03-14T09:30:00.000Z');
@@ -48,12 +49,12 @@ test('photos left without a caption are offered once, all together', async () =>
   await site.take([JPEG, JPEG, JPEG]);
   await phone.start();
 
-  const { store } = phone.workspace.intake;
+  const { store } = phone.workspace.part(openIntake);
   const offers = [];
   store.subscribe(({ toOffer, waiting }) => {
     if (!toOffer) return;
     offers.push([toOffer, waiting.length]);
-    phone.workspace.intake.markOffered();
+    phone.workspace.part(openIntake).markOffered();
   });
   await until(store, ({ waiting }) => waiting.filter(({ uri }) => uri).length === 3);
   assert.deepEqual(offers, [[project.id, 3]]);
@@ -111,7 +112,7 @@ test('a file that is no image, or too large, says so and holds back no other', a
   assert.match(site.waiting()[0].problem, /not an image/);
   assert.match(site.waiting()[1].problem, /limit of 10 MB/);
   assert.equal((await site.onServer()).length, 1);
-  for (const photo of site.waiting()) await phone.workspace.intake.discard(photo);
+  for (const photo of site.waiting()) await phone.workspace.part(openIntake).discard(photo);
   assert.deepEqual([site.waiting(), phone.disk.paths('documents/')], [[], []]);
 });
 

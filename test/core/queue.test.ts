@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { calculationsQuery, revisionQuery } from '@/services/calculations';
+import { calculationsQuery, revisionQuery } from '@/calculations/records';
 import { settle } from './support/fakeClock';
 import { PROJECT, refusal, valuesOf } from './support/modelServer';
 import {

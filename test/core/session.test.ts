@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { z } from 'zod';
-import { projectsQuery } from '@/services/cache/storedQuery';
+import { projectsQuery } from '@/sync/storedQuery';
 import { settle } from './support/fakeClock';
 import { createMemoryStorage } from './support/memoryStorage';
 import { refusal } from './support/modelServer';

@@ -9,8 +9,8 @@ import * as WebBrowser from 'expo-web-browser';
 import { createHash } from 'node:crypto';
 import { AppState, Platform } from 'react-native';
 import { redirectSystemPath } from '@/app/+native-intent';
+import { FILE_TYPES, fileName } from '@/lib/fileTypes';
 import { createExpoDevice } from '@/services/device/expoDevice';
-import { FILE_TYPES, fileName } from '@/services/http/fileTypes';
 import { openDocuments } from '@/services/storage/documents';
 import { REFRESH_TOKEN_SECRET, SIGN_IN_SECRET } from '@/services/storage/keys';
 

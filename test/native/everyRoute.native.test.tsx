@@ -9,9 +9,10 @@ import {
   waitFor,
 } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { estimatesQuery } from '@/services/estimates';
+import { estimatesQuery } from '@/estimates/records';
 import { clear, noSignal, only, SAVES } from '../core/support/site';
 import { startProjectServer } from './support/projectServer';
+import { openEditing } from '@/estimates/editing';
 
 // The real one refuses a handler that is no worklet.
 jest.dontMock('react-native-reanimated');
@@ -191,7 +192,9 @@ test('an estimate that the list knows to be out of date says so', async () => {
 
 test('an unsaved estimate of a lost project says why it is shut, and sign-out lists it', async () => {
   const target = { projectId: 'lost', estimateId: 'fence' };
-  await act(() => server.phone.workspace.editing.change(target, () => ({ name: 'Site fence' })));
+  await act(() =>
+    server.phone.workspace.part(openEditing).change(target, () => ({ name: 'Site fence' })),
+  );
   await open('/projects/lost/estimates/fence');
   await sees('Not one of your projects');
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { projectsQuery } from '@/services/cache/storedQuery';
+import { openIntake } from '@/photos/intake';
+import { projectsQuery } from '@/sync/storedQuery';
 import { PROJECT } from '../core/support/modelServer';
 import { createSite, noSignal } from '../core/support/site';
 import { renderApp } from './support/renderApp';
@@ -19,7 +20,7 @@ test('a photo taken while the app was killed goes from the offer to the full-scr
   const { phone } = site;
   await phone.core.session.setBiometrics(false);
   await phone.workspace.cache.load(projectsQuery);
-  await phone.workspace.intake.pick(PROJECT, 'camera');
+  await phone.workspace.part(openIntake).pick(PROJECT, 'camera');
   phone.camera.pending = [{ uri: phone.disk.temporary(JPEG) }];
   await phone.core.stop();
   await site.restart();

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Rect } from 'react-native-svg';
-import { budgetQuery } from '@/services/budget';
-import { projectsQuery } from '@/services/cache/storedQuery';
-import { packagesQuery } from '@/services/packages';
+import { budgetQuery } from '@/budget/records';
+import { packagesQuery } from '@/procurement/records';
+import { projectsQuery } from '@/sync/storedQuery';
 import { figuresOf } from '../../server/src/budget/variance';
 import { level } from '../../server/src/procurement/levelling';
 import { createSite, noSignal, type Site } from '../core/support/site';

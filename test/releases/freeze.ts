@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { openEditing } from '@/estimates/editing';
 import { fromRoot } from '../../dev/paths';
 import { createFakeClock } from '../core/support/fakeClock';
 import { createPhone } from '../core/support/phone';
@@ -38,7 +39,8 @@ async function workOffline(site: Furnished) {
   const phone = createPhone({ serverUrl: server.url, clock: createFakeClock() });
   await phone.holdSession(site.approver.tokens);
   await phone.start();
-  const { packs, editing } = phone.workspace;
+  const { packs } = phone.workspace;
+  const editing = phone.workspace.part(openEditing);
   const { writes, marks } = await planSiteWork(site, phone);
   await packs.store(projectId);
 

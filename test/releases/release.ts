@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { migrations } from '@quoin/server/migrations/index';
-import { calculationsQuery } from '@/services/calculations';
+import { calculationsQuery } from '@/calculations/records';
+import { openEditing } from '@/estimates/editing';
 import { fromRoot } from '../../dev/paths';
 import type { Phone } from '../core/support/phone';
 
@@ -23,6 +24,6 @@ export const migrationDigests = () =>
   migrations.map(({ name, sql }) => [name, createHash('sha256').update(sql).digest('hex')]);
 
 export async function shownOn({ items, workspace }: Phone, projectId: string) {
-  const { drafts } = workspace.editing.store.getState();
+  const { drafts } = workspace.part(openEditing).store.getState();
   return { items, drafts, calculations: await workspace.cache.peek(calculationsQuery(projectId)) };
 }

@@ -3,7 +3,6 @@ import { cpSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import pg from 'pg';
 import sharp from 'sharp';
-import { KIND_NAMES } from '@/sync/queueItem';
 import { databaseUrl, ensureDatabase } from '../../dev/database';
 import { createFakeClock } from '../core/support/fakeClock';
 import { createPhone, until } from '../core/support/phone';
@@ -74,7 +73,7 @@ for (const version of frozenVersions()) {
       assertWhole(await shownOn(phone, marks.projectId), shown);
       assert.deepEqual(
         phone.items.map(({ kind }) => kind),
-        KIND_NAMES,
+        ['revision', 'estimate', 'boqDecision', 'quoteDecision', 'attachment'],
       );
       assert.ok(packs.readiness.getState()[marks.projectId]);
     });

@@ -14,13 +14,15 @@ export async function rankEveryMatch(
   { q, unit = '', category = '' }: { q: string; unit?: string; category?: string },
   limit: number,
 ) {
-  const { number, shelves } = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
+  const { number, storedCache } = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
   const tiers = toTiers(q, await vocabularyOf({ db }, await openBook({ db }, { bookId })));
-  const probes = tiers.flatMap((tier) => shelves.map((shelf) => tier.replaceAll(SHELF_GAP, shelf)));
+  const probes = tiers.flatMap((tier) =>
+    storedCache.map((shelf) => tier.replaceAll(SHELF_GAP, shelf)),
+  );
   const rows = await runSql<{ code: string }>(
     { db },
     `WITH graded AS (
-       SELECT ordinal, (at - 1) / $shelves AS tier, word_count
+       SELECT ordinal, (at - 1) / $storedCache AS tier, word_count
        FROM unnest($probes::tsquery[]) WITH ORDINALITY probes (probe, at)
        JOIN cost_entries ON lexemes @@ probe
        UNION ALL
@@ -32,7 +34,7 @@ export async function rankEveryMatch(
     {
       bookId,
       probes,
-      shelves: shelves.length,
+      storedCache: storedCache.length,
       key: bookKey(number, q),
       unit: unit && bookKey(number, unit),
       category: category && bookKey(number, category),

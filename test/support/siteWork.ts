@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { revisionWrite } from '@/calculations/revisionWrite';
 import { choicesOf, contentOf, NO_CONTENT } from '@/estimates/content';
 import { estimateWrite } from '@/estimates/estimateWrite';
+import { openIntake } from '@/photos/intake';
 import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
-import type { KindName } from '@/sync/queueItem';
 import type { ApiClient } from '../../dev/apiClient';
 import type { Phone } from '../core/support/phone';
 import { OVERLOADED, SMALL_JPEG, type Furnished } from './calls/furnish';
 
 /** What `readOutcome` gives when each write has happened exactly once. */
-export const EACH_ONCE: Record<KindName, unknown> = {
+export const EACH_ONCE: Record<string, unknown> = {
   revision: ['Measured on site', 'First issue.'],
   estimate: [1],
   boqDecision: ['accepted', 1],
@@ -31,7 +31,7 @@ export async function planSiteWork(site: Furnished, phone: Phone) {
   const submit = (kind, baseVersion: number, payload: object) =>
     phone.workspace.queue.submit(kind, { projectId, baseVersion, payload });
 
-  const writes: Record<KindName, () => Promise<unknown>> = {
+  const writes: Record<string, () => Promise<unknown>> = {
     revision: () =>
       submit(revisionWrite, 1, {
         calculationId: calculation.id,
@@ -59,7 +59,7 @@ export async function planSiteWork(site: Furnished, phone: Phone) {
         reason: undefined,
       }),
     async attachment() {
-      const { intake } = phone.workspace;
+      const intake = phone.workspace.part(openIntake);
       phone.camera.pick = async () => [{ uri: phone.disk.temporary(SMALL_JPEG) }];
       await intake.recovered;
       await intake.pick(projectId, 'camera');

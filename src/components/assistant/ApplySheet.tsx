@@ -3,11 +3,12 @@ import { inputValues } from '@quoin/contract/calcInputs';
 import { noteField, type InputValues } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import type { ProposalMessage, ProposalStanding } from '@/assistant/proposalStanding';
+import type { ProposalMessage, ProposalStatus } from '@/assistant/proposalStatus';
 import { inputsAfter } from '@/calculations/revisionWrite';
-import { useOnline, useWorkspace } from '@/services/CoreProvider';
-import { ignore } from '@/services/tasks';
-import { useCalculation, usePreview } from '@/services/useCalculations';
+import { useCalculation, usePreview } from '@/calculations/useCalculations';
+import { ignore } from '@/lib/tasks';
+import { useOnline } from '@/services/useServices';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { Button } from '../Button';
 import { NoPreview } from '../calculations/form/PreviewStrip';
 import { useSaveEdit } from '../calculations/useSaveEdit';
@@ -21,12 +22,12 @@ import { OutOfDate, ProposedChanges, ProposedOutcome } from './ProposedChanges';
 
 export interface OpenProposal extends OpenCalculation {
   message: ProposalMessage;
-  standing: ProposalStanding;
+  status: ProposalStatus;
 }
 
 export function ApplySheet({
   message,
-  standing,
+  status,
   onClose,
   ...open
 }: OpenProposal & { onClose: () => void }) {
@@ -72,7 +73,7 @@ export function ApplySheet({
       onClose={onClose}
     >
       <ProposedChanges proposal={proposal} />
-      {standing.is === 'outOfDate' ? (
+      {status.is === 'outOfDate' ? (
         <OutOfDate />
       ) : (
         <FreshOutcome {...open} inputs={{ ...base, ...changes }} />
@@ -88,7 +89,7 @@ export function ApplySheet({
       <Button
         label="Confirm and save"
         busy={isSaving}
-        disabled={!isSaving && (!note || standing.is !== 'open')}
+        disabled={!isSaving && (!note || status.is !== 'open')}
         onPress={save}
       />
     </Sheet>

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import type { Chat } from '@/assistant/chat';
 import { calculationLink } from '@/calculations/links';
-import { projectLink } from '@/lib/projectLink';
-import type { Chat } from '@/services/assistant';
-import { useProject } from '@/services/projects';
-import { useCalculation } from '@/services/useCalculations';
+import { useCalculation } from '@/calculations/useCalculations';
+import { projectLink } from '@/projects/links';
+import { useProject } from '@/projects/useProjects';
 import { defineStyles, SPACE } from '@/theme';
 import { Screen } from '../Screen';
 import { Text } from '../Text';

@@ -1,5 +1,5 @@
 import { NO_MODEL_MESSAGE, questionTextField } from '@quoin/contract/assistant';
-import { useOnline } from '@/services/CoreProvider';
+import { useOnline } from '@/services/useServices';
 import { useLargeText } from '@/theme';
 import { IconButton } from '../IconButton';
 import { InputBox } from '../InputBox';

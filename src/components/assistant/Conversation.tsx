@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { capabilitiesQuery, contextOf, messagesQuery, type Chat } from '@/assistant/chat';
 import { toExchanges } from '@/assistant/exchanges';
-import { capabilitiesQuery, contextOf, messagesQuery, type Chat } from '@/services/assistant';
-import { useOnline } from '@/services/CoreProvider';
-import { useStored } from '@/services/useStored';
+import { useOnline } from '@/services/useServices';
+import { useStored } from '@/sync/useStored';
 import { SPACE } from '@/theme';
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';

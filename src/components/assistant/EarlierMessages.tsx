@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { messagesQuery, type Chat } from '@/assistant/chat';
 import { toExchanges } from '@/assistant/exchanges';
-import { messagesQuery, type Chat } from '@/services/assistant';
-import { useStored } from '@/services/useStored';
+import { useStored } from '@/sync/useStored';
 import { Button } from '../Button';
 import { QueryContent } from '../sync/QueryContent';
 import { ExchangeCards } from './ExchangeCards';

@@ -3,10 +3,11 @@ import { roleRefusal } from '@quoin/contract/projects';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { discardProposal } from '@/assistant/chat';
 import { calculationLink } from '@/calculations/links';
 import type { QueuedEdit } from '@/calculations/revisionWrite';
-import { discardProposal } from '@/services/assistant';
-import { useOnline, useWorkspace } from '@/services/CoreProvider';
+import { useOnline } from '@/services/useServices';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { Badge } from '../Badge';
 import { Button, ButtonRow } from '../Button';
 import { EditBadge } from '../calculations/badges';
@@ -17,22 +18,22 @@ import { ApplySheet, type OpenProposal } from './ApplySheet';
 import { OutOfDate } from './ProposedChanges';
 
 export function ProposalActions(open: OpenProposal) {
-  const { calculation, role, standing } = open;
+  const { calculation, role, status } = open;
   const [isConfirming, setConfirming] = useState(false);
   return (
     <>
-      {standing.is === 'open' && <Choice {...open} onApply={() => setConfirming(true)} />}
-      {standing.is === 'outOfDate' && <OutOfDate />}
-      {standing.is === 'readOnly' && (
+      {status.is === 'open' && <Choice {...open} onApply={() => setConfirming(true)} />}
+      {status.is === 'outOfDate' && <OutOfDate />}
+      {status.is === 'readOnly' && (
         <Notice
           icon="eye-outline"
           title="Read-only suggestion"
           message={roleRefusal(role, 'editor')}
         />
       )}
-      {standing.is === 'discarded' && <Badge icon="close-circle-outline" label="Discarded" />}
-      {standing.is === 'queued' && <Taken calculation={calculation} edit={standing.edit} />}
-      {standing.is === 'applied' && <Taken calculation={calculation} />}
+      {status.is === 'discarded' && <Badge icon="close-circle-outline" label="Discarded" />}
+      {status.is === 'queued' && <Taken calculation={calculation} edit={status.edit} />}
+      {status.is === 'applied' && <Taken calculation={calculation} />}
       {isConfirming && <ApplySheet {...open} onClose={() => setConfirming(false)} />}
     </>
   );

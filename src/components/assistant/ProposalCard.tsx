@@ -1,13 +1,13 @@
 import type { Calculation } from '@quoin/contract/calculations';
 import type { ReactNode } from 'react';
 import {
-  proposalStanding,
+  proposalStatus,
   type ProposalMessage,
-  type ProposalStanding,
-} from '@/assistant/proposalStanding';
+  type ProposalStatus,
+} from '@/assistant/proposalStatus';
 import { revisionWrite } from '@/calculations/revisionWrite';
-import { useProject } from '@/services/projects';
-import { useCalculation, useCurrentRevision } from '@/services/useCalculations';
+import { useCalculation, useCurrentRevision } from '@/calculations/useCalculations';
+import { useProject } from '@/projects/useProjects';
 import { useQueueItems } from '@/sync/useQueue';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
 import { Card } from '../Card';
@@ -33,23 +33,23 @@ function WithActions({ message, calculation }: MessageProps & { calculation: Cal
   if (!revision || !role) return <Summary message={message} />;
 
   const open = { calculation, revision, edits, role };
-  const standing = proposalStanding(message, open);
+  const status = proposalStatus(message, open);
   return (
-    <Summary message={message} standing={standing}>
-      <ProposalActions {...open} message={message} standing={standing} />
+    <Summary message={message} status={status}>
+      <ProposalActions {...open} message={message} status={status} />
     </Summary>
   );
 }
 
 interface SummaryProps extends MessageProps {
   /** Unknown until the phone has the calculation. */
-  standing?: ProposalStanding;
+  status?: ProposalStatus;
   children?: ReactNode;
 }
 
-function Summary({ message: { proposal, proposalState }, standing, children }: SummaryProps) {
+function Summary({ message: { proposal, proposalState }, status, children }: SummaryProps) {
   const styles = useStyles();
-  const state = standing?.is ?? proposalState;
+  const state = status?.is ?? proposalState;
   return (
     <Card label="Proposal" tone={state === 'open' ? 'accent' : undefined} style={styles.card}>
       <Column gap="none">

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import type { OpenQuestion } from '@/assistant/exchanges';
-import { useOnline } from '@/services/CoreProvider';
 import { isApiError } from '@/services/http/apiError';
+import { useOnline } from '@/services/useServices';
 import { usePalette } from '@/theme';
 import { Button, ButtonRow } from '../Button';
 import { Card } from '../Card';

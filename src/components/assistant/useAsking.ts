@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { z } from 'zod';
+import { sendQuestion, type Chat } from '@/assistant/chat';
 import { openQuestionSchema, type OpenQuestion } from '@/assistant/exchanges';
-import { sendQuestion, type Chat } from '@/services/assistant';
-import { useDevice, useWorkspace } from '@/services/CoreProvider';
-import { DRAFT_PAUSE_MS, useDraft } from '@/services/useDraft';
+import { useDevice } from '@/services/useServices';
+import { DRAFT_PAUSE_MS, useDraft } from '@/sync/useDraft';
+import { useWorkspace } from '@/sync/useWorkspace';
 
 const unsentSchema = z.object({ typed: z.string(), asked: z.array(openQuestionSchema) });
 

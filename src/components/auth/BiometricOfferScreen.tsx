@@ -1,11 +1,11 @@
-import { useCore } from '@/services/CoreProvider';
+import { useSessionActions } from '@/auth/useSession';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { MessageScreen, PICTURE_SIZE } from '../MessageScreen';
 import { useBiometricsSwitch } from './useBiometricsSwitch';
 
 export function BiometricOfferScreen() {
-  const { session } = useCore();
+  const session = useSessionActions();
   const switchBiometrics = useBiometricsSwitch();
   return (
     <MessageScreen

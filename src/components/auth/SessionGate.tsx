@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useSession } from '@/services/CoreProvider';
+import { useSession } from '@/auth/useSession';
 import { dismissDialogs } from '../dialogs/dialogs';
 import { BiometricOfferScreen } from './BiometricOfferScreen';
 import { SignInScreen } from './SignInScreen';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useSession } from '@/services/CoreProvider';
+import { useSession } from '@/auth/useSession';
 import { Notice } from '../Notice';
 
 /** Why Sign-in or Unlock is showing, or what just went wrong there. */

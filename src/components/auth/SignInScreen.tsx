@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useCore, useSession } from '@/services/CoreProvider';
+import { useSession, useSessionActions } from '@/auth/useSession';
 import { QuoinMark } from '../brand/QuoinMark';
 import { Button } from '../Button';
 import { MessageScreen } from '../MessageScreen';
@@ -7,7 +7,7 @@ import { Text } from '../Text';
 import { SessionNotice } from './SessionNotice';
 
 export function SignInScreen() {
-  const { session } = useCore();
+  const session = useSessionActions();
   const isSigningIn = useSession((state) => state.isSigningIn);
   const canUnlock = useSession((state) => state.canUnlock);
   const [isOpening, setOpening] = useState(false);

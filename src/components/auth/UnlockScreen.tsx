@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { useCore, useSession } from '@/services/CoreProvider';
+import { useSession, useSessionActions } from '@/auth/useSession';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { MessageScreen, PICTURE_SIZE } from '../MessageScreen';
 import { SessionNotice } from './SessionNotice';
 
 export function UnlockScreen() {
-  const { session } = useCore();
+  const session = useSessionActions();
   const name = useSession(({ user }) => user?.displayName);
 
   useEffect(() => void session.unlock(), [session]);

@@ -11,8 +11,8 @@ import {
   type BillEntry,
 } from '@/procurement/billReview';
 import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
-import type { BoqOverview } from '@/services/boq';
-import { useBoqRows } from '@/services/useBoqRows';
+import type { BoqOverview } from '@/procurement/boqRecords';
+import { useBoqRows } from '@/procurement/useBoqRows';
 import { useQueueItems } from '@/sync/useQueue';
 import { RoleNotice } from '../decisions/RoleNotice';
 import { EmptyState } from '../EmptyState';

@@ -1,6 +1,6 @@
 import type { Project } from '@quoin/contract/projects';
-import { boqOverviewQuery } from '@/services/boq';
-import { useStored } from '@/services/useStored';
+import { boqOverviewQuery } from '@/procurement/boqRecords';
+import { useStored } from '@/sync/useStored';
 import { QueryContent } from '../sync/QueryContent';
 import { BillReview } from './BillReview';
 

@@ -1,8 +1,8 @@
 import type { BudgetFigures } from '@quoin/contract/budget';
 import type { Project } from '@quoin/contract/projects';
 import { useState } from 'react';
-import { budgetQuery } from '@/services/budget';
-import { useStored } from '@/services/useStored';
+import { budgetQuery } from '@/budget/records';
+import { useStored } from '@/sync/useStored';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { Notice } from '../Notice';

@@ -1,9 +1,8 @@
 import { hasRole } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { calculationLink, calculationsLink, revisionLink } from '@/calculations/links';
+import { calculationsLink, editLink, revisionLink } from '@/calculations/links';
 import { inputsAfter, revisionWrite } from '@/calculations/revisionWrite';
-import { AssistantButton } from '@/components/assistant/AssistantButton';
 import { Badge } from '@/components/Badge';
 import type { ButtonProps } from '@/components/Button';
 import { LinkRow } from '@/components/LinkRow';
@@ -14,7 +13,8 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
-import { useWorkspace } from '@/services/CoreProvider';
+import { useWorkspace } from '@/sync/useWorkspace';
+import { AssistantButton } from '../projects/AssistantButton';
 import { EditBadge, VerdictBadge } from './badges';
 import { History } from './History';
 import { QueuedEdits } from './QueuedEdits';
@@ -88,9 +88,7 @@ function Detail(open: OpenCalculation) {
 /** An edit that is stuck holds back any later one, so it has to be dealt with first. */
 function nextStep({ calculation, edits }: OpenCalculation): ButtonProps {
   const stuck = edits.find(({ state }) => state !== 'pending');
-  const link = stuck
-    ? revisionWrite.route(stuck)
-    : `${calculationLink(calculation.projectId, calculation.id)}/edit`;
+  const link = stuck ? revisionWrite.route(stuck) : editLink(calculation.projectId, calculation.id);
   const onPress = () => router.navigate(link);
   return stuck?.state === 'conflict'
     ? { icon: 'git-compare-outline', label: 'Resolve', onPress }

@@ -1,14 +1,14 @@
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { newCalculationLink } from '@/calculations/links';
+import { calculationTypesLink } from '@/calculations/links';
+import { calculationsQuery } from '@/calculations/records';
 import { EmptyState } from '@/components/EmptyState';
 import { ListBody } from '@/components/ListBody';
 import { SearchField } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { matchesSearch } from '@/lib/matchesSearch';
-import { calculationsQuery } from '@/services/calculations';
-import { useStored } from '@/services/useStored';
+import { useStored } from '@/sync/useStored';
 import { CalculationCard } from './CalculationCard';
 
 /** A shorter list is quicker to scan than to search. */
@@ -18,7 +18,7 @@ export function CalculationsTab({ project }: { project: Project }) {
   const query = useStored(calculationsQuery(project.id));
   const [search, setSearch] = useState('');
   const canEdit = hasRole(project.myRole, 'editor');
-  const create = () => router.navigate(newCalculationLink(project.id));
+  const create = () => router.navigate(calculationTypesLink(project.id));
 
   const empty = search ? (
     <EmptyState

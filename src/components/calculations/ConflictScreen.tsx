@@ -1,5 +1,6 @@
 import { inputChanges } from '@quoin/contract/calcChanges';
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
+import type { Href } from 'expo-router';
 import { useState } from 'react';
 import { changedEntries } from '@/calculations/inputsForm';
 import { calculationLink } from '@/calculations/links';
@@ -15,8 +16,8 @@ import { useDiscardItem } from '@/components/sync/useDiscardItem';
 import { toast } from '@/components/Toast';
 import { useLeave } from '@/components/useLeave';
 import { VersionComparison, type ComparedRow } from '@/components/VersionComparison';
-import { useWorkspace } from '@/services/CoreProvider';
 import { mergeVersions, type Side } from '@/sync/merge';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { InputChanges } from './Changes';
 import { useSaveEdit } from './useSaveEdit';
 import { WithCalculation, type CalculationParams, type OpenCalculation } from './WithCalculation';
@@ -57,7 +58,7 @@ function Conflict({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
 
 interface ResolutionProps extends Pick<OpenCalculation, 'revision'> {
   edit: QueuedEdit;
-  leave: (nextConflict?: string) => void;
+  leave: (nextConflict?: Href) => void;
 }
 
 function Resolution({ edit, revision, leave }: ResolutionProps) {

@@ -8,7 +8,7 @@ import { inputsAfter } from '@/calculations/revisionWrite';
 import { toast } from '@/components/Toast';
 import { useLeave } from '@/components/useLeave';
 import { PHONE_LOCALE } from '@/lib/numbers';
-import { useWorkspace } from '@/services/CoreProvider';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { InputsForm } from './form/InputsForm';
 import type { Entered } from './form/useInputsForm';
 import { useSaveEdit } from './useSaveEdit';

@@ -3,15 +3,15 @@ import type { CalcRevision } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { revisionLink } from '@/calculations/links';
+import { historyQuery, holdRevision } from '@/calculations/records';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { LinkRow } from '@/components/LinkRow';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
-import { historyQuery, holdRevision } from '@/services/calculations';
-import { useWorkspace } from '@/services/CoreProvider';
-import { useStored } from '@/services/useStored';
+import { useStored } from '@/sync/useStored';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { VerdictBadge } from './badges';
 import { utilisationText } from './wording';
 

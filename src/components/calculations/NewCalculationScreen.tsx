@@ -2,6 +2,8 @@ import type { CalculationType } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { calculationLink, calculationsLink, newCalculationLink } from '@/calculations/links';
+import { calculationTypesQuery } from '@/calculations/records';
+import { useCreateCalculation } from '@/calculations/useCalculations';
 import type { IconName } from '@/components/Icon';
 import { LinkRow } from '@/components/LinkRow';
 import { Notice } from '@/components/Notice';
@@ -11,11 +13,9 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { toast } from '@/components/Toast';
 import { useLeave } from '@/components/useLeave';
-import { calculationTypesQuery } from '@/services/calculations';
-import { useOnline } from '@/services/CoreProvider';
 import { ApiError } from '@/services/http/apiError';
-import { useCreateCalculation } from '@/services/useCalculations';
-import { useStored } from '@/services/useStored';
+import { useOnline } from '@/services/useServices';
+import { useStored } from '@/sync/useStored';
 import { InputsForm } from './form/InputsForm';
 import type { Entered } from './form/useInputsForm';
 
@@ -60,7 +60,7 @@ export function NewCalculationScreen({ projectId, type }: { projectId: string; t
                       icon={DISCIPLINE_ICONS[discipline] ?? 'calculator-outline'}
                       title={one.name}
                       subtitle={one.summary}
-                      onPress={() => router.replace(`${newCalculationLink(projectId)}/${one.type}`)}
+                      onPress={() => router.replace(newCalculationLink(projectId, one.type))}
                     />
                   ))}
               </Fragment>

@@ -8,11 +8,11 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { useDiscardItem } from '@/components/sync/useDiscardItem';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
-import { useWorkspace } from '@/services/CoreProvider';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { InputChanges } from './Changes';
 import type { OpenCalculation } from './WithCalculation';
 
-function Standing({ edit }: { edit: QueuedEdit }) {
+function SyncNotice({ edit }: { edit: QueuedEdit }) {
   const { id, state, lastError } = edit;
   const { queue } = useWorkspace();
   const discard = useDiscardItem();
@@ -43,7 +43,7 @@ function Standing({ edit }: { edit: QueuedEdit }) {
 export function QueuedEdits({ revision, edits }: Pick<OpenCalculation, 'revision' | 'edits'>) {
   return (
     <>
-      {edits[0] && <Standing edit={edits[0]} />}
+      {edits[0] && <SyncNotice edit={edits[0]} />}
       {[...edits].reverse().map(({ id, createdAt, payload }) => {
         const base = withValues(revision.inputs, payload.base);
         return (

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
 import { Text } from '@/components/Text';
-import { useOnline } from '@/services/CoreProvider';
+import { useOnline } from '@/services/useServices';
 import { useLargeText, useTextScale } from '@/theme';
 
 interface ReportBarProps {

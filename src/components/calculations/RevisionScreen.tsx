@@ -1,6 +1,7 @@
 import type { CalcRevision, Calculation } from '@quoin/contract/calculations';
 import { useState } from 'react';
 import { calculationLink } from '@/calculations/links';
+import { revisionQuery } from '@/calculations/records';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
@@ -11,8 +12,7 @@ import { QueryContent } from '@/components/sync/QueryContent';
 import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
-import { revisionQuery } from '@/services/calculations';
-import { useStored } from '@/services/useStored';
+import { useStored } from '@/sync/useStored';
 import { VerdictBadge } from './badges';
 import { Changes } from './Changes';
 import { ReportBar } from './ReportBar';

@@ -3,10 +3,10 @@ import type { Role } from '@quoin/contract/projects';
 import type { ReactNode } from 'react';
 import { calculationsLink } from '@/calculations/links';
 import { revisionWrite, type QueuedEdit } from '@/calculations/revisionWrite';
+import { useCalculation, useCurrentRevision } from '@/calculations/useCalculations';
 import { MissingProject } from '@/components/projects/MissingProject';
 import { MissingRecord } from '@/components/sync/MissingRecord';
-import { useProject } from '@/services/projects';
-import { useCalculation, useCurrentRevision } from '@/services/useCalculations';
+import { useProject } from '@/projects/useProjects';
 import { useQueueItems } from '@/sync/useQueue';
 
 export type CalculationParams = { projectId: string; calculationId: string };

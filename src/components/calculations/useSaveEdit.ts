@@ -1,4 +1,5 @@
-import { calculationLink, queuedEditLink } from '@/calculations/links';
+import type { Href } from 'expo-router';
+import { conflictLink } from '@/calculations/links';
 import { revisionWrite, type RevisionEdit } from '@/calculations/revisionWrite';
 import { announceSave } from '@/components/sync/announceSave';
 import type { Write } from '@/sync/queueItem';
@@ -11,13 +12,12 @@ import { useSubmit } from '@/sync/useQueue';
 export function useSaveEdit(reopened?: string) {
   const submit = useSubmit(revisionWrite, reopened);
 
-  return async function save(write: Write<RevisionEdit>, leave: (conflictLink?: string) => void) {
+  return async function save(write: Write<RevisionEdit>, leave: (conflict?: Href) => void) {
     const result = await submit(write);
     if (result.status === 'failed' || result.status === 'notStored') return result;
 
     if (result.status === 'conflict') {
-      const calculation = calculationLink(write.projectId, write.payload.calculationId);
-      leave(queuedEditLink(calculation, { id: result.itemId, state: 'conflict' }));
+      leave(conflictLink(write.projectId, write.payload.calculationId, result.itemId));
     } else {
       leave();
       announceSave(result, ({ number }) => `Revision ${number} saved`);

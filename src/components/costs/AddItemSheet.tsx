@@ -6,10 +6,10 @@ import { quantityText } from '@/components/estimates/wording';
 import { Notice } from '@/components/Notice';
 import { toast } from '@/components/Toast';
 import { newLine, withLine, type Line } from '@/estimates/content';
+import type { KnownEstimate } from '@/estimates/useEstimates';
+import type { Prices } from '@/estimates/usePrices';
 import { formatDateTime } from '@/lib/dates';
-import { useDevice } from '@/services/CoreProvider';
-import type { KnownEstimate } from '@/services/useEstimates';
-import type { Prices } from '@/services/usePrices';
+import { useDevice } from '@/services/useServices';
 import { heldText } from './CostRow';
 
 interface AddItemSheetProps {

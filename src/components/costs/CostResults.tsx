@@ -8,8 +8,8 @@ import { Column, Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { LoadingState } from '@/components/LoadingState';
 import { Notice } from '@/components/Notice';
-import { useOnline } from '@/services/CoreProvider';
-import { useCostBook, useCostSearch } from '@/services/useCostSearch';
+import { useCostBook, useCostSearch } from '@/estimates/useCostSearch';
+import { useOnline } from '@/services/useServices';
 import { SPACE, usePalette } from '@/theme';
 import { CostFilter } from './CostFilter';
 

@@ -4,8 +4,8 @@ import { totalText } from '@/components/estimates/wording';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { estimateLink } from '@/estimates/links';
+import type { KnownEstimate } from '@/estimates/useEstimates';
 import { plural } from '@/lib/plural';
-import type { KnownEstimate } from '@/services/useEstimates';
 
 interface EstimateBarProps {
   estimate: KnownEstimate;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWorkspace } from '@/services/CoreProvider';
 import type { QueueItem } from '@/sync/queueItem';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { Button, ButtonRow, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { Column } from '../Layout';

@@ -1,6 +1,6 @@
 import { withLine, type Line } from '@/estimates/content';
-import type { KnownEstimate } from '@/services/useEstimates';
-import type { Prices } from '@/services/usePrices';
+import type { KnownEstimate } from '@/estimates/useEstimates';
+import type { Prices } from '@/estimates/usePrices';
 import { LineSheet } from './LineSheet';
 
 interface ChangeLineSheetProps {

@@ -8,11 +8,11 @@ import type { ListEntry } from '@/estimates/listEntries';
 import { formatAgo } from '@/lib/dates';
 import { plural } from '@/lib/plural';
 import { useNow } from '@/lib/useNow';
-import { StandingBadge } from './StandingBadge';
+import { SaveStateBadge } from './SaveStateBadge';
 import { totalText } from './wording';
 
 export function EstimateCard({ entry, project }: { entry: ListEntry; project: Project }) {
-  const { id, name, lineCount, updatedAt, standing, saved } = entry;
+  const { id, name, lineCount, updatedAt, saveState, saved } = entry;
   const facts = [plural(lineCount, 'line'), saved?.updatedByName, formatAgo(updatedAt, useNow())];
   return (
     <LinkRow
@@ -21,8 +21,8 @@ export function EstimateCard({ entry, project }: { entry: ListEntry; project: Pr
       onPress={() => router.navigate(estimateLink(project.id, id))}
     >
       <Row wrap>
-        {!saved && <StandingBadge standing={standing} />}
-        {(saved || standing === 'pending') && (
+        {!saved && <SaveStateBadge saveState={saveState} />}
+        {(saved || saveState === 'pending') && (
           <Text variant="figure" tone={saved ? 'accent' : 'neutral'}>
             {totalText(saved?.total, project.currency)}
           </Text>

@@ -5,7 +5,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { goBack } from '@/components/TopBar';
 import { estimateLink } from '@/estimates/links';
 import { stuckSave } from '@/estimates/unsynced';
-import { useWorkspace } from '@/services/CoreProvider';
+import { useEditing } from '@/estimates/useEstimates';
 import { Resolution } from './Resolution';
 import { useSaving } from './useSaving';
 import { WithEstimate, type Editor, type EstimateParams } from './WithEstimate';
@@ -15,8 +15,8 @@ export function EstimateConflictScreen(params: EstimateParams) {
 }
 
 function Conflict(editor: Editor) {
-  const { projectId, estimateId, content, saved, standing, unsynced } = editor.estimate;
-  const { editing } = useWorkspace();
+  const { projectId, estimateId, content, saved, saveState, unsynced } = editor.estimate;
+  const editing = useEditing();
   const { isSaving, follow } = useSaving();
   const link = estimateLink(projectId, estimateId);
   const leave = () => goBack(link);
@@ -28,7 +28,7 @@ function Conflict(editor: Editor) {
 
   function instead() {
     if (isSaving) return <LoadingState label="Saving" />;
-    return standing === 'conflict' ? (
+    return saveState === 'conflict' ? (
       <EmptyState
         icon="git-compare"
         title="No other version to compare"
@@ -46,7 +46,7 @@ function Conflict(editor: Editor) {
 
   return (
     <Screen title="Conflict" subtitle={content.name} back={{ label: 'Back', href: link }}>
-      {standing === 'conflict' && latest && !isSaving ? (
+      {saveState === 'conflict' && latest && !isSaving ? (
         <Resolution
           // A pick must never come to mean a value that the user has not seen.
           key={latest.serverVersion}

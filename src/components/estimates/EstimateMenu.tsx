@@ -11,7 +11,7 @@ import { useDiscardChanges } from './useDiscardChanges';
 import type { Editor } from './WithEstimate';
 
 export function EstimateMenu({ estimate, canEdit }: Editor) {
-  const { projectId, content, saved, standing, unsynced, change } = estimate;
+  const { projectId, content, saved, saveState, unsynced, change } = estimate;
   const discardChanges = useDiscardChanges(estimate);
   const [sheet, setSheet] = useState<'menu' | 'rename' | 'copy'>();
   const close = () => setSheet(undefined);
@@ -23,7 +23,7 @@ export function EstimateMenu({ estimate, canEdit }: Editor) {
   }
 
   // Someone who has been made a viewer may still have a draft to discard.
-  if (!canEdit && !isUnsaved(standing)) return null;
+  if (!canEdit && !isUnsaved(saveState)) return null;
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setSheet('menu')} />
@@ -39,7 +39,7 @@ export function EstimateMenu({ estimate, canEdit }: Editor) {
               />
             </>
           )}
-          {isUnsaved(standing) && (
+          {isUnsaved(saveState) && (
             <SheetItem danger icon="trash-outline" label="Discard changes" onPress={discard} />
           )}
         </Sheet>

@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { isOvertaken, stuckSave } from '@/estimates/unsynced';
-import { useOnline, useWorkspace } from '@/services/CoreProvider';
-import { STORAGE_FULL_MESSAGE } from '@/services/storage/precious';
+import { useEditing } from '@/estimates/useEstimates';
+import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
+import { useOnline } from '@/services/useServices';
 import type { Editor } from './WithEstimate';
 
 export function EstimateNotices(editor: Editor) {
-  const isStorageFull = useStore(useWorkspace().editing.store, (state) => state.isStorageFull);
+  const isStorageFull = useStore(useEditing().store, (state) => state.isStorageFull);
   return (
     <>
       {isStorageFull && editor.estimate.unsynced.draft && (
@@ -22,15 +23,15 @@ export function EstimateNotices(editor: Editor) {
   );
 }
 
-function SaveNotice({ estimate: { standing, unsynced, saved, newer } }: Editor) {
+function SaveNotice({ estimate: { saveState, unsynced, saved, newer } }: Editor) {
   const online = useOnline();
   const reason = stuckSave(unsynced)?.lastError;
-  if (standing === 'failed')
+  if (saveState === 'failed')
     return <Notice tone="danger" title="The server did not take it" message={reason} />;
-  if (standing === 'conflict')
+  if (saveState === 'conflict')
     return <Notice tone="danger" title="Your changes are not saved yet" message={reason} />;
   // A save that goes straight through must not make the list jump.
-  if (standing === 'pending' && (!online || unsynced.saves[0]?.attempts)) {
+  if (saveState === 'pending' && (!online || unsynced.saves[0]?.attempts)) {
     return (
       <Notice
         tone="warning"
@@ -60,9 +61,9 @@ function SaveNotice({ estimate: { standing, unsynced, saved, newer } }: Editor) 
   );
 }
 
-function PricingNotice({ estimate: { standing }, prices: { totals, error, retry } }: Editor) {
+function PricingNotice({ estimate: { saveState }, prices: { totals, error, retry } }: Editor) {
   const online = useOnline();
-  if (totals || standing !== 'draft') return null;
+  if (totals || saveState !== 'draft') return null;
   if (!online)
     return <Notice message="Totals follow when you are back online. You can save now." />;
   if (!error) return null;

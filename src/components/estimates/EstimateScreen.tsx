@@ -8,13 +8,13 @@ import { Text } from '@/components/Text';
 import { estimatesLink } from '@/estimates/links';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
-import { useWorkspace } from '@/services/CoreProvider';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { EstimateMenu } from './EstimateMenu';
 import { EstimateNotices } from './EstimateNotices';
 import { Lines } from './Lines';
 import { Markups } from './Markups';
+import { SaveStateBadge } from './SaveStateBadge';
 import { ShareEstimate } from './ShareEstimate';
-import { StandingBadge } from './StandingBadge';
 import { TotalBar } from './TotalBar';
 import { WithEstimate, type Editor, type EstimateParams } from './WithEstimate';
 
@@ -27,7 +27,7 @@ export function EstimateScreen(params: EstimateParams) {
 }
 
 function OpenEditor(editor: Editor) {
-  const { projectId, content, saved, standing } = editor.estimate;
+  const { projectId, content, saved, saveState } = editor.estimate;
   const { cache } = useWorkspace();
   const now = useNow();
   const [part, setPart] = useState<'lines' | 'markups'>('lines');
@@ -39,9 +39,9 @@ function OpenEditor(editor: Editor) {
       back={{ label: 'Estimates', href: estimatesLink(projectId) }}
       summary={
         <>
-          <StandingBadge standing={standing} />
+          <SaveStateBadge saveState={saveState} />
           {!editor.canEdit && <Badge icon="eye" label="Read-only for viewers" />}
-          {saved && standing === 'synced' && (
+          {saved && saveState === 'synced' && (
             <Text variant="caption">
               {`Version ${saved.serverVersion} · ${saved.updatedByName} · ${formatAgo(saved.updatedAt, now)}`}
             </Text>

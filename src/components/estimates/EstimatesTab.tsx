@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListBody } from '@/components/ListBody';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { costSearchLink } from '@/estimates/links';
-import { useEstimateList } from '@/services/useEstimates';
+import { useEstimateList } from '@/estimates/useEstimates';
 import { EstimateCard } from './EstimateCard';
 import { NewEstimateSheet } from './NewEstimateSheet';
 

@@ -36,7 +36,7 @@ export function Lines({ editor, ...body }: LinesProps) {
   const refused = lines.filter(isRefused);
   const others = onlyMoved && moved.length > 0 ? moved : lines;
   const shown = [...refused, ...others.filter((line) => !isRefused(line))].filter(isSought);
-  const list = useLinesInView(lines.length, estimate.standing === 'failed' || refused.length > 0);
+  const list = useLinesInView(lines.length, estimate.saveState === 'failed' || refused.length > 0);
 
   return (
     <>

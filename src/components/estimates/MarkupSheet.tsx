@@ -1,11 +1,11 @@
 import type { MarkupRequest } from '@quoin/contract/estimates';
 import { Button, ButtonRow } from '@/components/Button';
-import { ChoiceField } from '@/components/ChoiceField';
 import { NumberField } from '@/components/NumberField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { TextField } from '@/components/TextField';
 import { readMarkupForm } from '@/estimates/forms';
 import { formatForTyping, PHONE_LOCALE } from '@/lib/numbers';
+import { ChoiceField } from '../sheets/ChoiceField';
 import { useSheetForm } from './useSheetForm';
 
 interface MarkupSheetProps {

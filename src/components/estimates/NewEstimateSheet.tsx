@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { NO_CONTENT, type Content } from '@/estimates/content';
 import { estimateLink } from '@/estimates/links';
-import { useDevice, useWorkspace } from '@/services/CoreProvider';
+import { useEditing } from '@/estimates/useEstimates';
+import { useDevice } from '@/services/useServices';
 import { NameSheet } from './NameSheet';
 
 interface NewEstimateSheetProps {
@@ -12,7 +13,7 @@ interface NewEstimateSheetProps {
 }
 
 export function NewEstimateSheet({ projectId, copyOf, onClose }: NewEstimateSheetProps) {
-  const { editing } = useWorkspace();
+  const editing = useEditing();
   const [estimateId] = useState(useDevice().ids.uuid);
 
   function start(name: string) {

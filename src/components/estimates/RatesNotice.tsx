@@ -2,7 +2,7 @@ import { Notice } from '@/components/Notice';
 import { plural } from '@/lib/plural';
 import type { Editor } from './WithEstimate';
 
-export function RatesNotice({ estimate: { content, standing, change }, prices, canEdit }: Editor) {
+export function RatesNotice({ estimate: { content, saveState, change }, prices, canEdit }: Editor) {
   const count = (kind: string) =>
     content.lines.filter((line) => prices.figuresOf(line).bookChange?.kind === kind).length;
   const setReprice = (label: string, reprice: boolean) =>
@@ -20,7 +20,7 @@ export function RatesNotice({ estimate: { content, standing, change }, prices, c
             ? `${plural(left, 'line keeps its', 'lines keep their')} rate, as the unit has changed.`
             : undefined
         }
-        action={standing === 'pending' ? undefined : setReprice('Keep the saved rates', false)}
+        action={saveState === 'pending' ? undefined : setReprice('Keep the saved rates', false)}
       />
     );
   }

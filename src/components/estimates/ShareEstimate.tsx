@@ -4,7 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SheetItem } from '@/components/sheets/SheetItem';
 import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
-import { useOnline } from '@/services/CoreProvider';
+import { useOnline } from '@/services/useServices';
 import type { Editor } from './WithEstimate';
 
 const FORMATS = [
@@ -12,14 +12,14 @@ const FORMATS = [
   { type: 'xlsx', icon: 'grid-outline', label: 'Spreadsheet', detail: 'XLSX, to work on further' },
 ] as const;
 
-export function ShareEstimate({ project, estimate: { saved, standing } }: Editor) {
+export function ShareEstimate({ project, estimate: { saved, saveState } }: Editor) {
   const online = useOnline();
   const sharing = useShareWithRetry('Could not share the estimate');
   const [isOpen, setOpen] = useState(false);
 
   function obstacle() {
-    if (standing === 'pending') return 'Can be shared once it has synced.';
-    if (standing !== 'synced') return 'Save the estimate first.';
+    if (saveState === 'pending') return 'Can be shared once it has synced.';
+    if (saveState !== 'synced') return 'Save the estimate first.';
     return online ? undefined : 'Sharing needs a connection.';
   }
 

@@ -4,16 +4,16 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { conflictLink, costSearchLink } from '@/estimates/links';
 import { isUnsaved } from '@/estimates/unsynced';
-import { useWorkspace } from '@/services/CoreProvider';
+import { useEditing } from '@/estimates/useEstimates';
 import { useLargeText } from '@/theme';
 import { GrandTotal } from './GrandTotal';
 import { useSaving } from './useSaving';
 import type { Editor } from './WithEstimate';
 
 export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
-  const { projectId, estimateId, standing, content } = estimate;
+  const { projectId, estimateId, saveState, content } = estimate;
   const isEmpty = content.lines.length === 0;
-  const { editing } = useWorkspace();
+  const editing = useEditing();
   const largeText = useLargeText();
   const { isSaving, follow } = useSaving();
   const compare = () => router.navigate(conflictLink(projectId, estimateId));
@@ -39,14 +39,14 @@ export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
           ) : (
             <Button {...add} />
           )}
-          {standing === 'conflict' ? (
+          {saveState === 'conflict' ? (
             <Button label="Resolve" onPress={compare} />
           ) : (
             <Button
               variant={isEmpty ? 'secondary' : 'primary'}
               label="Save"
               busy={isSaving}
-              disabled={!isUnsaved(standing)}
+              disabled={!isUnsaved(saveState)}
               onPress={save}
             />
           )}

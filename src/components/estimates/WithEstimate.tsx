@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { MissingProject } from '@/components/projects/MissingProject';
 import { MissingRecord } from '@/components/sync/MissingRecord';
 import { estimatesLink } from '@/estimates/links';
-import { useProject } from '@/services/projects';
-import { useEstimate, type OpenEstimate } from '@/services/useEstimates';
-import { usePrices, type Prices } from '@/services/usePrices';
+import { useEstimate, type OpenEstimate } from '@/estimates/useEstimates';
+import { usePrices, type Prices } from '@/estimates/usePrices';
+import { useProject } from '@/projects/useProjects';
 
 export type EstimateParams = { projectId: string; estimateId: string };
 

@@ -1,10 +1,10 @@
 import { discardAfterAsking } from '@/components/sync/discardAfterAsking';
-import { useWorkspace } from '@/services/CoreProvider';
-import type { OpenEstimate } from '@/services/useEstimates';
+import type { OpenEstimate } from '@/estimates/useEstimates';
+import { useEditing } from '@/estimates/useEstimates';
 
 /** Asks first, and says whether the changes are gone. */
 export function useDiscardChanges({ estimateId, content }: OpenEstimate) {
-  const { editing } = useWorkspace();
+  const editing = useEditing();
 
   const message = `What you have not saved of “${content.name}” cannot be brought back.`;
   return () =>

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { plural } from '@/lib/plural';
 import { CATEGORY_OPTIONS } from '@/photos/categories';
 import type { WaitingPhoto } from '@/photos/intake';
-import { useWorkspace } from '@/services/CoreProvider';
-import { useProject } from '@/services/projects';
-import type { useDraft } from '@/services/useDraft';
+import { useIntake } from '@/photos/usePhotos';
+import { useProject } from '@/projects/useProjects';
+import type { useDraft } from '@/sync/useDraft';
 import { Button } from '../Button';
 import { FieldFrame } from '../FieldFrame';
 import { ListBody } from '../ListBody';
@@ -35,7 +35,7 @@ interface NewPhotosFormProps {
 }
 
 export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) {
-  const { intake } = useWorkspace();
+  const intake = useIntake();
   const project = useProject(projectId);
   const leave = useLeave(photosTab(projectId).href);
   const [details, setDetails] = useState(draft.initial ?? BLANK);

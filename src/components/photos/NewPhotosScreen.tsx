@@ -1,5 +1,5 @@
-import { useWaitingPhotos } from '@/services/usePhotos';
-import { useDraft } from '@/services/useDraft';
+import { useWaitingPhotos } from '@/photos/usePhotos';
+import { useDraft } from '@/sync/useDraft';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { formatDateTime } from '@/lib/dates';
 import { CATEGORY_LABELS, photoTitle } from '@/photos/categories';
 import type { Photo } from '@/photos/gallery';
-import { useWorkspace } from '@/services/CoreProvider';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { Badge } from '../Badge';
 import { Button, ButtonRow } from '../Button';
 import { Column, Row } from '../Layout';

@@ -3,8 +3,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { photoTitle } from '@/photos/categories';
 import type { Photo } from '@/photos/gallery';
 import { UNZOOMED, type Size, type Zoom } from '@/photos/geometry';
+import { usePhotoImage } from '@/photos/usePhotos';
 import { isApiError } from '@/services/http/apiError';
-import { usePhotoImage } from '@/services/usePhotos';
 import { SPACE } from '@/theme';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';

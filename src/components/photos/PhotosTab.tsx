@@ -9,8 +9,8 @@ import { useNow } from '@/lib/useNow';
 import { CATEGORY_OPTIONS } from '@/photos/categories';
 import { gridRows, inCategory, type GridRow, type Photo } from '@/photos/gallery';
 import { photoLink } from '@/photos/links';
-import { useWorkspace } from '@/services/CoreProvider';
-import { usePhotos } from '@/services/usePhotos';
+import { usePhotos } from '@/photos/usePhotos';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { SPACE, useTextScale } from '@/theme';
 import { EmptyState } from '../EmptyState';
 import { Row } from '../Layout';
@@ -58,7 +58,7 @@ export function PhotosTab({ project: { id: projectId, myRole } }: { project: Pro
   );
 
   function open({ id }: Photo) {
-    router.navigate(`${photoLink(projectId, id)}?category=${category ?? 'all'}`);
+    router.navigate(photoLink(projectId, id, category));
   }
 
   function startAdding() {

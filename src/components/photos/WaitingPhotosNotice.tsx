@@ -1,5 +1,5 @@
 import { plural } from '@/lib/plural';
-import { useWaitingPhotos } from '@/services/usePhotos';
+import { useWaitingPhotos } from '@/photos/usePhotos';
 import { Notice } from '../Notice';
 import { openNewPhotos } from './photoRoutes';
 

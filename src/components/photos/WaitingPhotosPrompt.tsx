@@ -3,15 +3,16 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { plural } from '@/lib/plural';
 import { newPhotosLink } from '@/photos/links';
-import { projectsQuery } from '@/services/cache/storedQuery';
-import { useWorkspace } from '@/services/CoreProvider';
-import { useWaitingPhotos } from '@/services/usePhotos';
+import { useIntake, useWaitingPhotos } from '@/photos/usePhotos';
+import { projectsQuery } from '@/sync/storedQuery';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { confirm } from '../dialogs/dialogs';
 import { openNewPhotos, photosTab } from './photoRoutes';
 
 /** Offers photos that were taken before the app was closed or killed, wherever the app reopens. */
 export function WaitingPhotosPrompt() {
-  const { intake, cache } = useWorkspace();
+  const { cache } = useWorkspace();
+  const intake = useIntake();
   const toOffer = useStore(intake.store, (state) => state.toOffer);
   const count = useWaitingPhotos(toOffer).length;
   const path = usePathname();

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { projectLink } from '@/lib/projectLink';
 import { newPhotosLink } from '@/photos/links';
+import { projectLink } from '@/projects/links';
 import type { Parent } from '../TopBar';
 
 export function photosTab(projectId: string): Parent {

@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { keptInFrame, UNZOOMED, zoomAbout, type Size } from '@/photos/geometry';
+import { keptInFrame, UNZOOMED, scaledAround, type Size } from '@/photos/geometry';
 import { SHEET_TIMING } from '@/theme/easing';
 
 const DOUBLE_TAP_SCALE = 2.5;
@@ -34,7 +34,7 @@ export function usePagerGestures({ index, count, frame, shown, currentId, onTurn
   function zoomedAt(x: number, y: number, scale: number) {
     'worklet';
     const focus = { x: x - frame.width / 2, y: y - frame.height / 2 };
-    return keptInFrame(zoomAbout(zoom.get(), focus, scale), shown, frame);
+    return keptInFrame(scaledAround(zoom.get(), focus, scale), shown, frame);
   }
 
   function movedBy(right: number, down: number) {

@@ -2,8 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { photoTitle } from '@/photos/categories';
 import { deletePhoto } from '@/photos/deletePhoto';
 import type { Photo } from '@/photos/gallery';
-import { useDevice, useWorkspace } from '@/services/CoreProvider';
-import { shareBytes } from '@/services/useShareFile';
+import { openImages } from '@/photos/imageCache';
+import { useDevice } from '@/services/useServices';
+import { shareBytes } from '@/sync/useShareFile';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { confirm, inform } from '../dialogs/dialogs';
 
 export function confirmRemoval({ upload }: Photo) {
@@ -28,7 +30,7 @@ export function usePhotoActions() {
   return {
     remove: usePhotoAction('Could not delete the photo', (photo) => deletePhoto(workspace, photo)),
     share: usePhotoAction('Could not share the photo', async (photo) =>
-      shareBytes(files, photoTitle(photo), 'jpg', await workspace.images.bytes(photo)),
+      shareBytes(files, photoTitle(photo), 'jpg', await workspace.part(openImages).bytes(photo)),
     ),
   };
 }

@@ -1,6 +1,7 @@
-import { useDevice, useWorkspace } from '@/services/CoreProvider';
+import { ignore } from '@/lib/tasks';
+import { useIntake } from '@/photos/usePhotos';
 import type { PhotoSource } from '@/services/device/camera';
-import { ignore } from '@/services/tasks';
+import { useDevice } from '@/services/useServices';
 import { confirm, inform } from '../dialogs/dialogs';
 
 const REFUSALS = {
@@ -18,7 +19,7 @@ const REFUSALS = {
 
 /** Gives a function that opens the camera or library, and says whether photos came of it. */
 export function usePickPhotos(projectId: string) {
-  const { intake } = useWorkspace();
+  const intake = useIntake();
   const { camera } = useDevice();
 
   return async function pick(source: PhotoSource) {

@@ -1,4 +1,4 @@
-import { useProjects } from '@/services/projects';
+import { useProjects } from '@/projects/useProjects';
 import { MissingRecord } from '../sync/MissingRecord';
 
 export const PROJECTS = { label: 'Projects', href: '/' } as const;

@@ -1,4 +1,4 @@
-import { useOfflineState } from '@/services/projects';
+import { useOfflineState } from '@/projects/useProjects';
 import { Badge } from '../Badge';
 
 const BADGES = {

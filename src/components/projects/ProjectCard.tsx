@@ -1,8 +1,8 @@
 import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { formatAgo } from '@/lib/dates';
-import { projectLink } from '@/lib/projectLink';
 import { useNow } from '@/lib/useNow';
+import { projectLink } from '@/projects/links';
 import { Card } from '../Card';
 import { CardHead } from '../CardHead';
 import { Row } from '../Layout';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { matchesSearch } from '@/lib/matchesSearch';
-import { useProjects } from '@/services/projects';
+import { useProjects } from '@/projects/useProjects';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { ListBody } from '../ListBody';

@@ -10,7 +10,7 @@ import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { BidButtons } from './BidButtons';
-import { Standing } from './Standing';
+import { BidRank } from './BidRank';
 import type { Comparing } from './useBidDecisions';
 
 export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
@@ -43,7 +43,7 @@ export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
       </Row>
       <Row spread wrap>
         <Text variant="figureLarge">{money(bid.levelledTotal)}</Text>
-        <Standing bid={bid} currency={project.currency} />
+        <BidRank bid={bid} currency={project.currency} />
       </Row>
       <View style={styles.track}>
         <View style={[styles.quoted, { width: widthOf(bid.total) }]} />

@@ -17,7 +17,7 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
   const winner = winnerOf(tender);
   const leader = leaderOf(tender);
   const incomplete = quotations.filter(({ missingRefs }) => missingRefs.length > 0).length;
-  const standing = leader?.rank === 1 ? 'Lowest levelled total' : 'Lowest not rejected';
+  const leaderCaption = leader?.rank === 1 ? 'Lowest levelled total' : 'Lowest not rejected';
   return (
     <Card onPress={() => router.navigate(packageLink(projectId, id))}>
       <CardHead>
@@ -30,7 +30,7 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
       </Row>
       {leader && (
         <Column gap="none" style={styles.leader}>
-          <Text variant="caption">{winner ? 'Accepted quotation' : standing}</Text>
+          <Text variant="caption">{winner ? 'Accepted quotation' : leaderCaption}</Text>
           <Text variant="strong">{leader.supplierName}</Text>
           <Text variant="figure">
             {formatMoney(winner?.total ?? leader.levelledTotal, currency)}

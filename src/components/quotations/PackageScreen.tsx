@@ -1,10 +1,10 @@
-import { projectLink } from '@/lib/projectLink';
 import { tenderOf } from '@/procurement/award';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
-import { packagesQuery } from '@/services/packages';
-import { useProject } from '@/services/projects';
-import { useStored } from '@/services/useStored';
+import { packagesQuery } from '@/procurement/records';
+import { projectLink } from '@/projects/links';
+import { useProject } from '@/projects/useProjects';
 import { useQueueItems } from '@/sync/useQueue';
+import { useStored } from '@/sync/useStored';
 import { StuckDecision } from '../decisions/StuckDecision';
 import { MissingProject } from '../projects/MissingProject';
 import { MissingRecord } from '../sync/MissingRecord';

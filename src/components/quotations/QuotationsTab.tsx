@@ -1,9 +1,9 @@
 import type { Project } from '@quoin/contract/projects';
 import { tenderOf } from '@/procurement/award';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
-import { packagesQuery } from '@/services/packages';
-import { useStored } from '@/services/useStored';
+import { packagesQuery } from '@/procurement/records';
 import { useQueueItems } from '@/sync/useQueue';
+import { useStored } from '@/sync/useStored';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { QueryContent } from '../sync/QueryContent';

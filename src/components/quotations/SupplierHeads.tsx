@@ -4,8 +4,8 @@ import type { Bid } from '@/procurement/award';
 import { defineStyles, SPACE, useLargeText } from '@/theme';
 import { DecisionBadge } from '../decisions/DecisionStatus';
 import { Text } from '../Text';
+import { BidRank } from './BidRank';
 import { Cells } from './Cells';
-import { Standing } from './Standing';
 import type { Table } from './useTable';
 
 /** Stays above the rates as they scroll, so it is kept short. The ranking has the names in full. */
@@ -38,7 +38,7 @@ export function SupplierHeads({ table }: { table: Table }) {
             <Text variant="code" tone="text">
               {totalOf(bid)}
             </Text>
-            <Standing bid={bid} currency={table.currency} />
+            <BidRank bid={bid} currency={table.currency} />
           </>
         )}
       </Cells>

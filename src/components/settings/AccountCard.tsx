@@ -1,4 +1,4 @@
-import { useWorkspace } from '@/services/CoreProvider';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { useLargeText } from '@/theme';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useDevice, useSession } from '@/services/CoreProvider';
+import { useSession } from '@/auth/useSession';
+import { useDevice } from '@/services/useServices';
 import { useBiometricsSwitch } from '../auth/useBiometricsSwitch';
 import { Card } from '../Card';
 import { ToggleRow } from '../ToggleRow';

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
-import { useOnline, useWorkspace } from '@/services/CoreProvider';
-import { useProject } from '@/services/projects';
+import { useProject } from '@/projects/useProjects';
+import { useOnline } from '@/services/useServices';
 import type { QueueItem } from '@/sync/queueItem';
 import { useQueueState } from '@/sync/useQueue';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { Button, ButtonRow } from '../Button';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';

@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
 import { plural } from '@/lib/plural';
-import { useCore, useWorkspace } from '@/services/CoreProvider';
+import { useServices } from '@/services/useServices';
 import { sendable } from '@/sync/queueRules';
 import { useQueueState } from '@/sync/useQueue';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { SPACE } from '@/theme';
 import { QuoinMark } from '../brand/QuoinMark';
 import { Button } from '../Button';
@@ -19,7 +20,7 @@ import { QueueItemCard } from './QueueItemCard';
 import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen() {
-  const { serverUrl } = useCore();
+  const { serverUrl } = useServices();
   const { queue } = useWorkspace();
   const items = useQueueState((state) => state.items);
   const unreadable = useQueueState((state) => state.unreadable);

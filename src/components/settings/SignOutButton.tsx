@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { useSessionActions } from '@/auth/useSession';
+import { useEstimateDrafts } from '@/estimates/useEstimates';
 import { plural } from '@/lib/plural';
-import { useCore, useWorkspace } from '@/services/CoreProvider';
-import { useEstimateDrafts } from '@/services/useEstimates';
-import { useWaitingPhotos } from '@/services/usePhotos';
+import { useWaitingPhotos } from '@/photos/usePhotos';
 import { useQueueState } from '@/sync/useQueue';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { confirm } from '../dialogs/dialogs';
@@ -22,7 +23,7 @@ function useUnsent() {
 }
 
 export function SignOutButton() {
-  const { session } = useCore();
+  const session = useSessionActions();
   const hasUnsent = useUnsent().count > 0;
   const [isLeaving, setLeaving] = useState(false);
 

@@ -1,7 +1,7 @@
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
-import { useOnline } from '@/services/CoreProvider';
-import { useFetchedAt, useRefreshFailed } from '@/services/useFreshness';
+import { useOnline } from '@/services/useServices';
+import { useFetchedAt, useRefreshFailed } from '@/sync/useFreshness';
 import { Notice } from '../Notice';
 
 interface OfflineBannerProps {

@@ -1,5 +1,5 @@
-import { useWorkspace } from '@/services/CoreProvider';
 import type { QueueItem } from '@/sync/queueItem';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { discardAfterAsking } from './discardAfterAsking';
 
 /** Drops a queued item after asking, and says whether it has gone. */

@@ -1,4 +1,4 @@
-import { useShareFile, type ServerFile } from '@/services/useShareFile';
+import { useShareFile, type ServerFile } from '@/sync/useShareFile';
 import { confirm } from '../dialogs/dialogs';
 
 /** Shares a file that the server makes. A failure opens a dialog that offers Retry. */

@@ -1,3 +1,5 @@
+import { PHOTO_LONG_EDGE_PX } from '@quoin/contract/attachments';
+
 export type PhotoSource = 'camera' | 'library';
 
 /** A temporary file, which the system may remove at any time. */
@@ -17,4 +19,11 @@ export interface Camera {
    */
   shrink(uri: string): Promise<string | undefined>;
   openSettings(): Promise<void>;
+}
+
+/** The size to shrink an image to, or undefined if it is small enough. */
+export function uploadSize({ width, height }: { width: number; height: number }) {
+  const ratio = PHOTO_LONG_EDGE_PX / Math.max(width, height);
+  const shrink = (side: number) => Math.max(1, Math.round(side * ratio));
+  return ratio < 1 ? { width: shrink(width), height: shrink(height) } : undefined;
 }

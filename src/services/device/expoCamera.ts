@@ -2,9 +2,8 @@ import { PHOTO_QUALITY } from '@quoin/contract/attachments';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
-import { uploadSize } from '@/photos/geometry';
-import { ignore } from '../tasks';
-import type { Camera, PhotoSource } from './camera';
+import { ignore } from '@/lib/tasks';
+import { uploadSize, type Camera, type PhotoSource } from './camera';
 
 const MOST_PICKED_AT_ONCE = 50;
 

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { FILE_TYPES } from '../http/fileTypes';
+import { FILE_TYPES } from '@/lib/fileTypes';
 import type { OpenFolder } from './folder';
 
 /** Writing is synchronous, so one name serves every file on its way in. */

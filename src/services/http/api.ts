@@ -1,11 +1,10 @@
 import { MAX_PAGE_SIZE, pageSchema, type Page } from '@quoin/contract/common';
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-import type { Credentials } from '@/auth/credentials';
-import type { Clock } from '../clock';
-import { ignore } from '../tasks';
+import type { Clock } from '@/lib/clock';
+import { isFileOfType, type FileType } from '@/lib/fileTypes';
+import { ignore } from '@/lib/tasks';
 import { ApiError, isApiError } from './apiError';
-import { isFileOfType, type FileType } from './fileTypes';
 import { json, noContent, TIMEOUT_MS, type Http, type Reader } from './http';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
@@ -26,10 +25,22 @@ interface UploadOptions extends CallOptions {
   onProgress(fraction: number): void;
 }
 
+export interface Access {
+  token: string;
+  renewAt: number;
+}
+
+/** Where one user's access tokens come from. */
+export interface AccessSource {
+  access(): Promise<Access>;
+  noteRefused(refused: Access): void;
+  close(): Promise<void>;
+}
+
 export type Api = ReturnType<typeof createApi>;
 
 /** The server as one user calls it. Each call gives checked data or throws an `ApiError`. */
-export function createApi(http: Http, credentials: Credentials, clock: Clock) {
+export function createApi(http: Http, credentials: AccessSource, clock: Clock) {
   async function authorised<Data>(
     { idempotencyKey, params, signal }: CallOptions,
     send: (request: AxiosRequestConfig) => Promise<Data>,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { Clock } from '../clock';
-import { ignore } from '../tasks';
+import type { Clock } from '@/lib/clock';
+import { ignore } from '@/lib/tasks';
 
 const FIRST_RECHECK_MS = 1000;
 const LONGEST_RECHECK_MS = 15_000;

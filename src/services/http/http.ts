@@ -1,7 +1,7 @@
 import { errorSchema } from '@quoin/contract/common';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
-import type { Clock } from '../clock';
+import type { Clock } from '@/lib/clock';
 import type { Network } from '../device/device';
 import { ApiError, kindOfStatus } from './apiError';
 import { createConnection } from './connection';

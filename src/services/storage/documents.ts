@@ -1,5 +1,5 @@
+import { ignore } from '@/lib/tasks';
 import type { KeyValueStore } from '../device/device';
-import { ignore } from '../tasks';
 
 /** Android cannot read back a value over about 2 MB. This is 1.2 MB at most in UTF-8. */
 const PART_LENGTH = 400_000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ignore } from '../tasks';
+import { ignore } from '@/lib/tasks';
 import type { Documents } from './documents';
 import { draftPrefix } from './keys';
 

@@ -1,3 +1,4 @@
+import { openIntake } from '@/photos/intake';
 import { grain } from '../../support/photos';
 import type { TestServer } from '../../support/testServer';
 import { createFakeClock } from './fakeClock';
@@ -15,13 +16,13 @@ export async function newPhotographer(server: TestServer) {
   const site = {
     ...team,
     phone,
-    waiting: () => phone.workspace.intake.store.getState().waiting,
+    waiting: () => phone.workspace.part(openIntake).store.getState().waiting,
     drained: () => until(phone.workspace.queue.store, (queue) => !queue.items[0] && !queue.sending),
     onServer: async () => (await team.admin.get(`/projects/${team.project.id}/attachments`)).items,
 
     async restart() {
       await phone.start();
-      await phone.workspace.intake.recovered;
+      await phone.workspace.part(openIntake).recovered;
     },
 
     async setOffline(isOffline: boolean) {
@@ -31,13 +32,13 @@ export async function newPhotographer(server: TestServer) {
 
     take(files = [JPEG], projectId = team.project.id) {
       phone.camera.pick = async () => files.map((file) => ({ uri: phone.disk.temporary(file) }));
-      return phone.workspace.intake.pick(projectId, 'camera');
+      return phone.workspace.part(openIntake).pick(projectId, 'camera');
     },
 
     /** Captions and queues all that is waiting, and gives how many stay. */
     save(projectId = team.project.id) {
       const captions = Object.fromEntries(site.waiting().map(({ id }) => [id, ' Pad F3 ']));
-      return phone.workspace.intake.add(projectId, 'progress', captions);
+      return phone.workspace.part(openIntake).add(projectId, 'progress', captions);
     },
   };
   await site.restart();

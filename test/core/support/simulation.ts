@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
+import { calculationsQuery } from '@/calculations/records';
 import { revisionWrite } from '@/calculations/revisionWrite';
-import { calculationsQuery } from '@/services/calculations';
 import { sendable } from '@/sync/queueRules';
 import { settle } from './fakeClock';
 import { histories, type FATES } from './histories';

@@ -1,6 +1,6 @@
 import { renderRouter } from 'expo-router/testing-library';
-import type { Core } from '@/services/core';
-import { CoreProvider } from '@/services/CoreProvider';
+import type { Core } from '@/core';
+import { CoreProvider } from '@/CoreProvider';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 /** Draws the app's real routes over a core, as `Root` does. It turns on fake timers. */

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ProjectScreen } from '@/components/projects/ProjectScreen';
+import { ProjectScreen } from '@/components/shell/ProjectScreen';
 
 export default function ProjectRoute() {
   const { projectId, tab } = useLocalSearchParams<{ projectId: string; tab?: string }>();

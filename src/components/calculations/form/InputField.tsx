@@ -1,9 +1,9 @@
 import { describeValue } from '@quoin/contract/calcInputs';
 import type { CalcInput } from '@quoin/contract/calculations';
 import { memo } from 'react';
-import { ChoiceField } from '@/components/ChoiceField';
 import { NumberField } from '@/components/NumberField';
 import { TextField } from '@/components/TextField';
+import { ChoiceField } from '../../sheets/ChoiceField';
 import { valueText } from '../wording';
 
 interface InputFieldProps {

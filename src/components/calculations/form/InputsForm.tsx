@@ -9,6 +9,7 @@ import {
   type Purpose,
   type Typed,
 } from '@/calculations/inputsForm';
+import type { Trial } from '@/calculations/useCalculations';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
@@ -19,8 +20,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { TextField } from '@/components/TextField';
 import type { Parent } from '@/components/TopBar';
 import { PHONE_LOCALE } from '@/lib/numbers';
-import type { Trial } from '@/services/useCalculations';
-import { useDraft } from '@/services/useDraft';
+import { useDraft } from '@/sync/useDraft';
 import { useLargeText } from '@/theme';
 import { ScopeCard } from '../ScopeCard';
 import { InputField } from './InputField';

@@ -8,7 +8,7 @@ import { Row } from '@/components/Layout';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { useOnline } from '@/services/CoreProvider';
+import { useOnline } from '@/services/useServices';
 import { SIZE } from '@/theme';
 import { UtilisationBar } from '../UtilisationBar';
 import { utilisationShift } from '../wording';

@@ -3,9 +3,9 @@ import type { FieldMessages } from '@quoin/contract/common';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { readForm, type Purpose, type Typed } from '@/calculations/inputsForm';
+import { usePreview, type Trial } from '@/calculations/useCalculations';
 import { feel } from '@/lib/haptics';
 import { PHONE_LOCALE } from '@/lib/numbers';
-import { usePreview, type Trial } from '@/services/useCalculations';
 
 export interface Refusal {
   message: string;
@@ -59,15 +59,15 @@ export function useInputsForm({
   const { values, errors, isComplete } = read(formik.values);
   const preview = usePreview(trial, isComplete ? values : undefined);
   const blocking = { ...preview.error?.fields, ...errors };
-  const standing = refused.of === JSON.stringify(formik.values) ? refused.refusal : undefined;
+  const currentRefusal = refused.of === JSON.stringify(formik.values) ? refused.refusal : undefined;
 
   return {
     formik,
     values,
     isComplete,
     preview,
-    refusal: standing,
-    errors: { ...standing?.fields, ...blocking },
+    refusal: currentRefusal,
+    errors: { ...currentRefusal?.fields, ...blocking },
     canSave: Object.keys(blocking).length === 0,
   };
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import type { Typed } from '@/calculations/inputsForm';
 import { useLeaveGuard } from '@/components/dialogs/useLeaveGuard';
-import { DRAFT_PAUSE_MS, type useDraft } from '@/services/useDraft';
+import { DRAFT_PAUSE_MS, type useDraft } from '@/sync/useDraft';
 
 export type TypingDraft = ReturnType<typeof useDraft<Typed>>;
 

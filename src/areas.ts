@@ -1,0 +1,9 @@
+import { assistant } from '@/assistant/area';
+import { budget } from '@/budget/area';
+import { calculations } from '@/calculations/area';
+import { estimates } from '@/estimates/area';
+import { photos } from '@/photos/area';
+import { procurement } from '@/procurement/area';
+import type { Area } from '@/sync/workspace';
+
+export const AREAS: Area[] = [calculations, estimates, procurement, budget, photos, assistant];

@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { proposalStatus } from './proposalStatus';
+
+function status({ state = 'open', span = 6, depth = 550, queued = [], role = 'editor' } = {}) {
+  const proposal = { changes: [{ key: 'span', from: 6, to: 7 }] };
+  const inputs = Object.entries({ span, depth }).map(([key, value]) => ({ key, value }));
+  const edits = queued.map((payload) => ({ payload }));
+  const message = { id: 'mine', proposal, proposalState: state };
+  return proposalStatus(message, { revision: { inputs }, edits, role }).is;
+}
+
+test('stays open while only other inputs change', () => {
+  assert.equal(status({ depth: 600, queued: [{ changes: { depth: 650 } }] }), 'open');
+});
+
+test('is out of date once the revision or a waiting edit has another value', () => {
+  assert.equal(status({ span: 6.5 }), 'outOfDate');
+  assert.equal(status({ queued: [{ changes: { span: 6.5 } }] }), 'outOfDate');
+  assert.equal(status({ span: 6.5, queued: [{ changes: { span: 6 } }] }), 'outOfDate');
+  assert.equal(status({ span: 6.5, role: 'viewer' }), 'outOfDate');
+});
+
+test('is not put out of date by its own edit', () => {
+  assert.equal(status({ queued: [{ changes: { span: 7 }, proposalId: 'mine' }] }), 'queued');
+  assert.equal(status({ state: 'applied', span: 7 }), 'applied');
+});
+
+test('is read-only for a viewer', () => {
+  assert.equal(status({ role: 'viewer' }), 'readOnly');
+});

@@ -1,0 +1,34 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { defineStyles } from '@/theme';
+import { DialogHost } from '../dialogs/DialogHost';
+import { useIsPageCovered } from '../overlays';
+import { usePageWidth } from '../pageSize';
+import { RoomContext } from '../Room';
+import { ToastHost } from '../Toast';
+
+/** The page, then sheets, dialogs and toasts, each over the one before. */
+export function Layers({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const isCovered = useIsPageCovered();
+  const pageWidth = usePageWidth();
+  return (
+    <GestureHandlerRootView style={styles.layer}>
+      <RoomContext value={pageWidth}>
+        <BottomSheetModalProvider>
+          <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+            {children}
+          </View>
+        </BottomSheetModalProvider>
+        <DialogHost />
+        <ToastHost />
+      </RoomContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  layer: { flex: 1, backgroundColor: palette.page },
+}));

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useQueueItems } from '@/sync/useQueue';
+import { useStored } from '@/sync/useStored';
+import { useWorkspace } from '@/sync/useWorkspace';
+import { contentOf, type Content } from './content';
+import { openEditing } from './editing';
+import { estimateWrite } from './estimateWrite';
+import { listEntries } from './listEntries';
+import { estimateQuery, estimatesQuery } from './records';
+import { latestEdit, saveStateOf } from './unsynced';
+
+export function useEditing() {
+  return useWorkspace().part(openEditing);
+}
+
+export function useEstimateDrafts() {
+  return Object.values(useStore(useEditing().store, (state) => state.drafts));
+}
+
+/** Drafts and queued saves show even where the server's list has never been fetched. */
+export function useEstimateList(projectId: string) {
+  const { data, error, refetch } = useStored(estimatesQuery(projectId));
+  const saves = useQueueItems(estimateWrite, { projectId });
+  const drafts = useEstimateDrafts().filter((draft) => draft.projectId === projectId);
+  const entries = listEntries(data ?? [], saves, drafts);
+  return { data: data || entries.length > 0 ? entries : undefined, error, refetch };
+}
+
+/** An estimate as this phone knows it. `content` is undefined until there is any to show. */
+export function useEstimate(projectId: string, estimateId: string, { isNew = false } = {}) {
+  const editing = useEditing();
+  const saves = useQueueItems(estimateWrite, { projectId, record: estimateId });
+  const draft = useStore(editing.store, (state) => state.drafts[estimateId]);
+  const unsynced = { saves, draft };
+  const edit = latestEdit(unsynced);
+
+  const listed = useStored(estimatesQuery(projectId)).data?.find(({ id }) => id === estimateId);
+  const enabled = listed !== undefined || (edit ? edit.baseVersion > 0 : !isNew);
+  const {
+    data: saved,
+    error,
+    refetch,
+  } = useStored(estimateQuery(projectId, estimateId), {
+    enabled,
+  });
+  const savedContent = useMemo(() => saved && contentOf(saved), [saved]);
+
+  return {
+    projectId,
+    estimateId,
+    saved,
+    /** A later version that the list tells of, and that the phone has yet to fetch. */
+    newer: saved && listed && listed.serverVersion > saved.serverVersion ? listed : undefined,
+    unsynced,
+    saveState: saveStateOf(unsynced),
+    content: edit?.payload.content ?? savedContent,
+    error,
+    refetch,
+    change: (changes: (content: Content) => Partial<Content>) =>
+      void editing.change({ projectId, estimateId, saved }, changes),
+  };
+}
+
+export type KnownEstimate = ReturnType<typeof useEstimate>;
+export type OpenEstimate = KnownEstimate & { content: Content };

@@ -1,0 +1,56 @@
+import type { ImageSize } from '@quoin/contract/attachments';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useQueueItems } from '@/sync/useQueue';
+import { useLive, useStored } from '@/sync/useStored';
+import { useWorkspace } from '@/sync/useWorkspace';
+import { mergePhotos, type Photo } from './gallery';
+import { openImages } from './imageCache';
+import { openIntake } from './intake';
+import { photoWrite } from './photoWrite';
+import { photosQuery } from './records';
+
+/** Long enough for a tile to change places. A file that stays out of sight may be dropped. */
+const ADDRESS_KEPT_MS = 2000;
+
+/** A project's photos, with those still in the queue among them. */
+export function usePhotos(projectId: string) {
+  const { user } = useWorkspace();
+  const query = useStored(photosQuery(projectId));
+  const uploads = useQueueItems(photoWrite, { projectId });
+  const { data } = query;
+  const photos = useMemo(() => mergePhotos(data ?? [], uploads, user), [data, uploads, user]);
+  return { query, photos };
+}
+
+/** The address of a file that shows the photo. A failed download is tried again on reconnecting. */
+export function usePhotoImage(photo: Photo, size: ImageSize, { enabled = true } = {}) {
+  const images = useWorkspace().part(openImages);
+  // The file moves when its upload ends. The old one stays on show until the new one is found.
+  const place = photo.upload ? 'unsent' : 'sent';
+  return useLive<string>(
+    [photo.projectId, 'image', photo.id, size, place],
+    (_api, signal) => images.uri(photo, size, signal),
+    {
+      enabled,
+      staleTime: Infinity,
+      gcTime: ADDRESS_KEPT_MS,
+      placeholderData: (uri, earlier) => (earlier?.queryKey.includes(photo.id) ? uri : undefined),
+    },
+  );
+}
+
+export function useIntake() {
+  return useWorkspace().part(openIntake);
+}
+
+/** Photos that have been taken but not yet captioned and queued: all, or one project's. */
+export function useWaitingPhotos(projectId?: string) {
+  return useStore(
+    useIntake().store,
+    useShallow(({ waiting }) =>
+      projectId ? waiting.filter((photo) => photo.projectId === projectId) : waiting,
+    ),
+  );
+}
