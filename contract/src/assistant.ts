@@ -90,12 +90,28 @@ export const messagesQuerySchema = pageQuerySchema.extend(contextSchema.shape);
 
 export const questionTextField = textField('A question', { max: MAX_QUESTION_LENGTH });
 
+const MARKS_MESSAGE = 'numbers must have a decimalMark, a groupMark and a groupSize of 2 to 4.';
+
+const numberMarksSchema = z.object(
+  {
+    decimalMark: z.string(MARKS_MESSAGE).regex(/^\p{P}$/u, MARKS_MESSAGE),
+    groupMark: z.string(MARKS_MESSAGE).regex(/^[\p{P}\p{Zs}]?$/u, MARKS_MESSAGE),
+    groupSize: z.int(MARKS_MESSAGE).min(2, MARKS_MESSAGE).max(4, MARKS_MESSAGE),
+  },
+  MARKS_MESSAGE,
+);
+export type NumberMarks = z.infer<typeof numberMarksSchema>;
+
 export const newQuestionSchema = contextSchema
   .extend({
     /** Lets a caller know its own question when it meets it in the list. */
     id: idField().optional(),
     text: questionTextField.nullish(),
     question: textField('A quick question’s key', { max: 60 }).nullish(),
+    /** How the reply is to write its figures. Left out, it writes 1,234.5. */
+    numbers: numberMarksSchema.optional(),
+    /** How many of the asker's edits of the chat's subject have not reached the server. */
+    waitingEdits: z.int32('waitingEdits must be a count.').min(0).optional(),
   })
   .refine(({ text, question }) => Boolean(text) !== Boolean(question), {
     path: ['text'],

@@ -85,6 +85,22 @@ test('says what governs and what changed, in the revisions’ own figures', asyn
   assert.match(text, new RegExp(`From ${figure} to 0\\.\\d\\d, and now passes`));
 });
 
+test('writes its figures with the asker’s marks', async () => {
+  const { chat, save } = await setUp();
+  await save({ inputs: { span: 6.25 } });
+  const numbers = { decimalMark: ',', groupMark: '.', groupSize: 3 };
+  const { text } = (await chat.send({ question: 'what-changed', numbers })).body;
+  assert.match(text, /from 6 m to 6,25 m.* at 1,\d\d/s);
+  assert.doesNotMatch(text, /\d\.\d/);
+});
+
+test('says first that an edit which waits on the phone is not included', async () => {
+  const { chat } = await setUp({ inputs: {} });
+  const { text } = (await chat.send({ question: 'make-it-pass', waitingEdits: 1 })).body;
+  assert.match(text, /^- Your waiting edit is not included.*Revision 1 passes/s);
+  assert.doesNotMatch(text, /It already passes/);
+});
+
 test('finds what needs attention and where the budget is overrun, with links', async () => {
   const team = await server.newProject();
   const office = buyingOffice(team);

@@ -1,8 +1,14 @@
 import type { Block, ChatContext, Point, Proposal } from '@quoin/contract/assistant';
 import type { Scope } from '../procurement/scope';
+import type { Wording } from './wording';
 
 /** What a question is about. Nothing outside its project may be read to answer it. */
-export type Subject = Scope & ChatContext;
+export type Subject = Scope &
+  ChatContext & {
+    words: Wording;
+    /** How many of the asker's edits of it have not reached the server. */
+    waitingEdits: number;
+  };
 
 export interface Answer {
   blocks: Block[];

@@ -6,14 +6,18 @@ import { toAmount } from '../money';
 import type { Scope } from '../procurement/scope';
 import { awaitsDecision, type BidStanding, type Standing } from '../procurement/standings';
 import { Project } from '../projects/models';
-import { point } from './answer';
-import { checkAt, counted, moneyIn, type Money } from './wording';
+import { point, type Subject } from './answer';
+import type { Wording } from './wording';
 
 // A project's records in words. Quick answers show these to the user, and prompts to the model.
 
-export async function readProject({ projectId }: Scope) {
+/** The reader's wording, with the project's currency. */
+export type ProjectWording = Wording & { money: (amount: string) => string };
+
+export async function readProject({ projectId, words }: Subject) {
   const project = await Project.findByPk(projectId, { raw: true, rejectOnEmpty: true });
-  return { name: project.name, code: project.code, money: moneyIn(project.currency) };
+  const money = words.moneyIn(project.currency);
+  return { name: project.name, code: project.code, words: { ...words, money } };
 }
 
 export type ListedCalculation = Pick<Calculation, 'id' | 'title' | 'governing'>;
@@ -28,7 +32,10 @@ export function mostUtilisedFirst<One extends ListedCalculation>(calculations: O
   return calculations.toSorted((a, b) => b.governing.utilisation - a.governing.utilisation);
 }
 
-export function calculationPoint({ id, title, governing }: ListedCalculation) {
+export function calculationPoint(
+  { id, title, governing }: ListedCalculation,
+  { checkAt }: Wording,
+) {
   return point(title, `${governing.pass ? 'Passes with' : 'Fails on'} ${checkAt(governing)}.`, {
     tone: governing.pass ? 'success' : 'danger',
     link: { to: 'calculation', id },
@@ -42,23 +49,23 @@ export function leastLeftFirst(lines: BudgetLine[]) {
 }
 
 /** `£10.00 over budget, with £110.00 committed or spent against £100.00` */
-export function budgetStanding(figures: BudgetFigures, money: Money) {
+export function budgetStanding(figures: BudgetFigures, { money }: ProjectWording) {
   const margin = money(toAmount(Big(figures.variance).abs()));
   const side = isOverrun(figures) ? 'over' : 'under';
   return `${margin} ${side} budget, with ${money(figures.used)} committed or spent against ${money(figures.budget)}`;
 }
 
-export function budgetPoint(line: BudgetLine, money: Money) {
+export function budgetPoint(line: BudgetLine, words: ProjectWording) {
   const text = line.isBudgeted
-    ? budgetStanding(line, money)
-    : `${money(line.used)} committed or spent, with no budget`;
+    ? budgetStanding(line, words)
+    : `${words.money(line.used)} committed or spent, with no budget`;
   return point(`${line.costCode} ${line.name}`.trim(), `${text}.`, {
     tone: isOverrun(line) ? 'danger' : 'success',
     link: { to: 'budget' },
   });
 }
 
-export function reviewPoint({ imported, flagged }: BoqTallies, money: Money) {
+export function reviewPoint({ imported, flagged }: BoqTallies, { counted, money }: ProjectWording) {
   const waiting = `${counted(imported.count, 'row awaits', 'rows await')} review, worth ${money(imported.amount)}.`;
   const doubts = ` The bill has ${counted(flagged.count, 'flagged row', 'flagged rows')}.`;
   return point('Bill of quantities', waiting + (flagged.count > 0 ? doubts : ''), {
@@ -67,21 +74,24 @@ export function reviewPoint({ imported, flagged }: BoqTallies, money: Money) {
   });
 }
 
-export function bidPrice({ total, levelledTotal, missingLines }: BidStanding, money: Money) {
+export function bidPrice(
+  { total, levelledTotal, missingLines }: BidStanding,
+  { counted, money }: ProjectWording,
+) {
   if (missingLines === 0) return money(total);
   const gaps = counted(missingLines, 'line', 'lines');
   return `${money(levelledTotal)} levelled (${money(total)} quoted, ${gaps} not priced)`;
 }
 
 /** `bids` come by rank. One that was rejected is no longer on offer, however low. */
-function contest(bids: BidStanding[], money: Money) {
+function contest(bids: BidStanding[], words: ProjectWording) {
   const [leader, next] = bids.filter(({ status }) => status !== 'rejected');
   const [lowest] = bids;
   if (!lowest) return 'It has no quotations.';
-  const lowestOffer = `${lowest.supplierName} at ${bidPrice(lowest, money)}`;
+  const lowestOffer = `${lowest.supplierName} at ${bidPrice(lowest, words)}`;
   if (!leader) return `Every quotation was rejected. The lowest was ${lowestOffer}.`;
 
-  const price = bidPrice(leader, money);
+  const price = bidPrice(leader, words);
   const isUndercut = Big(lowest.levelledTotal).lt(leader.levelledTotal);
   const undercut = isUndercut ? ` ${lowestOffer} was lower, but was rejected.` : '';
   if (leader.status === 'accepted') {
@@ -90,8 +100,8 @@ function contest(bids: BidStanding[], money: Money) {
   if (!next) return `${leader.supplierName} has the only open quotation, at ${price}.${undercut}`;
 
   const gap = Big(next.levelledTotal).minus(leader.levelledTotal);
-  const lead = gap.eq(0) ? 'equal to' : `${money(toAmount(gap))} below`;
-  const rival = `${next.supplierName} at ${bidPrice(next, money)}`;
+  const lead = gap.eq(0) ? 'equal to' : `${words.money(toAmount(gap))} below`;
+  const rival = `${next.supplierName} at ${bidPrice(next, words)}`;
   return `${leader.supplierName} is lowest at ${price}. That is ${lead} ${rival}.${undercut}`;
 }
 
@@ -99,6 +109,6 @@ export function undecidedFirst(standings: Standing[]) {
   return standings.toSorted((a, b) => Number(awaitsDecision(b)) - Number(awaitsDecision(a)));
 }
 
-export function packagePoint({ id, name, bids }: Standing, money: Money) {
-  return point(name, contest(bids, money), { link: { to: 'package', id } });
+export function packagePoint({ id, name, bids }: Standing, words: ProjectWording) {
+  return point(name, contest(bids, words), { link: { to: 'package', id } });
 }

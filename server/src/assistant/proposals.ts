@@ -9,7 +9,7 @@ import { outcomeOf } from '@quoin/engine/calculate';
 import { notFound, refused, refusedField } from '../http/errors';
 import { presentMessage } from './messages';
 import { Message } from './models';
-import { changesText, clipped, verdictOn } from './wording';
+import { clipped, type Wording } from './wording';
 
 const ALREADY_APPLIED = 'This proposal has already been applied.';
 
@@ -26,6 +26,7 @@ interface Owned {
 export function propose(
   calculation: Calculation,
   values: Record<string, unknown>,
+  words: Wording,
 ): { summary: string; proposal?: Proposal } {
   return withInputs(calculation, values, (type, inputs) => {
     const current = withValues(type.inputs, calculation.inputValues);
@@ -37,9 +38,9 @@ export function propose(
     const checksBefore = withInputs(calculation, {}, outcomeOf).checks.map(
       ({ key, label, utilisation, pass }) => ({ key, label, utilisation, pass }),
     );
-    const what = changesText(changes);
+    const what = words.changes(changes);
     return {
-      summary: `Change ${what} and it ${verdictOn(outcome.checks)}.`,
+      summary: `Change ${what} and it ${words.verdictOn(outcome.checks)}.`,
       proposal: {
         calculationId: calculation.id,
         calculationTitle: calculation.title,

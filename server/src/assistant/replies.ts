@@ -1,17 +1,22 @@
 import { setTimeout } from 'node:timers/promises';
+import type { NewQuestion } from '@quoin/contract/assistant';
 import { addSeconds } from 'date-fns';
 import { Op } from 'sequelize';
 import { unavailable } from '../http/errors';
 import type { Services } from '../services';
-import type { Answer } from './answer';
+import { point, type Answer } from './answer';
 import { presentMessage } from './messages';
 import { Message, type MessageRow } from './models';
 import { quickQuestion } from './quick/catalogue';
 import { answerTyped } from './typed/answerTyped';
+import { wordingWith, type Wording } from './wording';
 
 /** What an answer may take besides the model's time. */
 const OWN_WORK_SECONDS = 15;
 const POLL_MS = 200;
+
+/** What only the asker's phone knows. A repeat of the question carries the same. */
+type Asker = Pick<NewQuestion, 'numbers' | 'waitingEdits'>;
 
 const firstState = ({ proposal }: { proposal?: unknown }) => (proposal ? 'open' : 'none');
 
@@ -30,19 +35,34 @@ function findReply(replyTo: string) {
   return Message.findOne({ where: { replyTo }, raw: true });
 }
 
-function answer(services: Services, asked: MessageRow): Promise<Answer> {
-  const { projectId, contextType, contextId, question } = asked;
-  const subject = { db: services.db, projectId, contextType, contextId };
-  return question
-    ? quickQuestion(contextType, question).answer(subject)
-    : answerTyped(services, subject, asked);
+function leftOut(waitingEdits: number, words: Wording) {
+  const edits = words.counted(waitingEdits, 'edit of yours has', 'edits of yours have');
+  return point(
+    `Your waiting ${waitingEdits === 1 ? 'edit is' : 'edits are'} not included`,
+    `${edits} not synced. This answer is about what the server holds.`,
+    { tone: 'warning' },
+  );
 }
 
-async function writeReply(services: Services, asked: Message) {
+async function answer(
+  services: Services,
+  asked: MessageRow,
+  { numbers, waitingEdits = 0 }: Asker,
+): Promise<Answer> {
+  const { projectId, contextType, contextId, question } = asked;
+  const words = wordingWith(numbers);
+  const subject = { db: services.db, projectId, contextType, contextId, words, waitingEdits };
+  const { blocks, proposal } = await (question
+    ? quickQuestion(contextType, question).answer(subject)
+    : answerTyped(services, subject, asked));
+  return { blocks: waitingEdits ? [leftOut(waitingEdits, words), ...blocks] : blocks, proposal };
+}
+
+async function writeReply(services: Services, asked: Message, asker: Asker) {
   const { id, position, userId, projectId, contextType, contextId, question } = asked;
   const chat = { userId, projectId, contextType, contextId };
   try {
-    const content = await answer(services, asked);
+    const content = await answer(services, asked, asker);
     return await Message.create({
       ...chat,
       ...content,
@@ -71,10 +91,10 @@ async function awaitReply(id: string) {
 }
 
 /** A stored question's one reply, as it was first given. No connection is held while it is made. */
-export async function replyTo(services: Services, questionId: string) {
+export async function replyTo(services: Services, questionId: string, asker: Asker) {
   const claimed = await claim(services, questionId);
   const reply = claimed
-    ? ((await findReply(questionId)) ?? (await writeReply(services, claimed)))
+    ? ((await findReply(questionId)) ?? (await writeReply(services, claimed, asker)))
     : await awaitReply(questionId);
   return { ...presentMessage(reply), proposalState: firstState(reply) } as const;
 }

@@ -40,7 +40,7 @@ export const postMessage = route(endpoints.postMessage, {
       if (body.text) requireModel(services.settings);
       return storeQuestion({ userId: user.id, projectId: project.id }, body, transaction);
     });
-    return replyTo(services, questionId);
+    return replyTo(services, questionId, body);
   },
 });
 

@@ -1,28 +1,18 @@
+import type { NumberMarks } from '@quoin/contract/assistant';
 import type { InputChange } from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingCheck, governingFirst } from '@quoin/contract/calcChecks';
+import { asGiven } from '@quoin/contract/calcDigits';
 import { describeValue } from '@quoin/contract/calcInputs';
-import type { Calculation } from '@quoin/contract/calculations';
-import { writeDecimal, writeMoney } from '@quoin/contract/decimalText';
+import type { CalcCheck, CalcInput } from '@quoin/contract/calculations';
+import { writeDecimal, writeMoney, type Decimal } from '@quoin/contract/decimalText';
 import { numberLocale } from '@quoin/contract/numberLocale';
 
-type Check = Calculation['governing'];
+type Check = Pick<CalcCheck, 'label' | 'kind' | 'utilisation' | 'pass'>;
 
-/** Replies are English sentences, so their figures are written the English way. */
-const LOCALE = numberLocale('en-GB');
-const LIST = new Intl.ListFormat(LOCALE.tag);
+const ENGLISH = numberLocale('en-GB');
+const LIST = new Intl.ListFormat(ENGLISH.tag);
 
 export const listed = (words: string[]) => LIST.format(words);
-
-export type Money = (amount: string) => string;
-
-export function moneyIn(currency: string): Money {
-  return (amount) => writeMoney(amount, currency, LOCALE);
-}
-
-/** `1 row awaits`, `1,200 rows await`. */
-export function counted(count: number, one: string, many: string) {
-  return `${writeDecimal(count, LOCALE)} ${count === 1 ? one : many}`;
-}
 
 export function clipped(text: string, length: number) {
   const characters = [...text];
@@ -36,27 +26,49 @@ export function midSentence(label: string) {
     .replace(/, (.+)/, ' ($1)');
 }
 
-/** `bending at 0.91` */
-export function checkAt({ label, utilisation }: Check) {
-  return `${midSentence(label)} at ${formatUtilisation(utilisation)}`;
+/** Every phrase that holds a figure. The sentences are English, and the marks are the reader's. */
+export function wordingWith(marks?: NumberMarks) {
+  const locale = { ...ENGLISH, ...marks };
+  const decimal = (value: Decimal) => writeDecimal(value, locale);
+  const utilisation = (check: Check) => decimal(formatUtilisation(check.utilisation));
+
+  const value = (input: CalcInput, given = input.value) =>
+    describeValue(input, typeof given === 'number' ? decimal(asGiven(given)) : given);
+
+  /** `bending at 0.91` */
+  const checkAt = (check: Check) => `${midSentence(check.label)} at ${utilisation(check)}`;
+
+  return {
+    decimal,
+    utilisation,
+    value,
+    checkAt,
+
+    moneyIn: (currency: string) => (amount: string) => writeMoney(amount, currency, locale),
+
+    /** `1 row awaits`, `1,200 rows await`. */
+    counted: (count: number, one: string, many: string) =>
+      `${decimal(count)} ${count === 1 ? one : many}`,
+
+    /** Completes "It …". */
+    verdictOn(checks: Check[]) {
+      const governing = governingCheck(checks);
+      if (!governing) return 'has no checks';
+      const failing = governingFirst(checks).filter(({ pass }) => !pass);
+      return failing.length > 0
+        ? `fails on ${listed(failing.map(checkAt))}`
+        : `passes every check, governed by ${checkAt(governing)}`;
+    },
+
+    /** `span from 6 m to 7 m` */
+    changes: (changes: InputChange[]) =>
+      listed(
+        changes.map(
+          ({ input, from, to }) =>
+            `${midSentence(input.label)} from ${value(input, from)} to ${value(input, to)}`,
+        ),
+      ),
+  };
 }
 
-/** Completes "It …". */
-export function verdictOn(checks: Check[]) {
-  const governing = governingCheck(checks);
-  if (!governing) return 'has no checks';
-  const failing = governingFirst(checks).filter(({ pass }) => !pass);
-  return failing.length > 0
-    ? `fails on ${listed(failing.map(checkAt))}`
-    : `passes every check, governed by ${checkAt(governing)}`;
-}
-
-/** `6 m to 7 m` */
-export function shiftOf({ input, from, to }: InputChange) {
-  return `${describeValue(input, from)} to ${describeValue(input, to)}`;
-}
-
-/** `span from 6 m to 7 m` */
-export function changesText(changes: InputChange[]) {
-  return listed(changes.map((each) => `${midSentence(each.input.label)} from ${shiftOf(each)}`));
-}
+export type Wording = ReturnType<typeof wordingWith>;

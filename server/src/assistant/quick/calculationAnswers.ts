@@ -6,7 +6,6 @@ import {
   type CheckChange,
 } from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingCheck, governingFirst } from '@quoin/contract/calcChecks';
-import { describeValue } from '@quoin/contract/calcInputs';
 import { intermediateForms } from '@quoin/contract/calcTrace';
 import type { CalcRevision, Remedy } from '@quoin/contract/calculations';
 import { findCalculation } from '../../calculations/calculations';
@@ -19,7 +18,7 @@ import { passingChanges } from '@quoin/engine/solve';
 import { finish } from '@quoin/engine/work';
 import { paragraph, point, type Answer, type Subject } from '../answer';
 import { propose } from '../proposals';
-import { changesText, checkAt, listed, midSentence, verdictOn } from '../wording';
+import { listed, midSentence, type Wording } from '../wording';
 
 /** Beyond these, a check is mentioned only if it fails or used to. */
 const CHECKS_MENTIONED = 3;
@@ -32,16 +31,16 @@ export async function whatGoverns(subject: Subject): Promise<Answer> {
   const { number, checks, scope } = await currentRevision(subject);
   const governing = governingCheck(checks);
   if (!governing) return { blocks: [paragraph('Nothing does: this calculation has no checks.')] };
-  const display = formatUtilisation(governing.utilisation);
+  const { checkAt, utilisation } = subject.words;
   const others = governingFirst(checks).filter((check) => check !== governing);
   const alsoFailing = others.filter(({ pass }) => !pass).map(checkAt);
-  const nearest = others.find(({ pass, utilisation }) => pass && utilisation > 0);
-  const working = [...intermediateForms(governing), display];
+  const nearest = others.find((check) => check.pass && check.utilisation > 0);
+  const working = [...intermediateForms(governing), formatUtilisation(governing.utilisation)];
   return {
     blocks: [
       paragraph(
         `${governing.label} governs revision ${number}, and`,
-        `${governing.pass ? 'passes' : 'fails'} at ${display}.`,
+        `${governing.pass ? 'passes' : 'fails'} at ${utilisation(governing)}.`,
         alsoFailing.length > 0 && `It also fails on ${listed(alsoFailing)}.`,
         nearest && `The nearest of the rest is ${checkAt(nearest)}.`,
       ),
@@ -66,14 +65,14 @@ function noRemedy(type: CalcType) {
   );
 }
 
-function otherRemedies(type: CalcType, remedies: Remedy[]): Block[] {
+function otherRemedies(type: CalcType, remedies: Remedy[], words: Wording): Block[] {
   if (remedies.length === 0) {
     return type.design.length > 1 ? [paragraph('No other design input does it alone.')] : [];
   }
   const lines = remedies.map(({ changes, checks }) => {
-    const utilisation = formatUtilisation(governingCheck(checks)?.utilisation ?? 0);
+    const utilisation = words.utilisation(governingCheck(checks)!);
     const values = changes.flatMap(({ key, to }) =>
-      inputsNamed(type, [key]).map((input) => `${input.label} ${describeValue(input, to)}`),
+      inputsNamed(type, [key]).map((input) => `${input.label} ${words.value(input, to)}`),
     );
     return `• ${listed(values)} (passes at ${utilisation})`;
   });
@@ -81,27 +80,30 @@ function otherRemedies(type: CalcType, remedies: Remedy[]): Block[] {
   return [paragraph([lead, ...lines].join('\n'))];
 }
 
-export async function makeItPass({ contextId }: Subject): Promise<Answer> {
+export async function makeItPass({ contextId, words, waitingEdits }: Subject): Promise<Answer> {
   const calculation = await findCalculation(contextId);
   const { checks } = withInputs(calculation, {}, outcomeOf);
-  const standing = `Revision ${calculation.currentRevision} ${verdictOn(checks)}.`;
+  const standing = `Revision ${calculation.currentRevision} ${words.verdictOn(checks)}.`;
   if (checks.every(({ pass }) => pass)) {
-    return { blocks: [paragraph('It already passes, so there is nothing to change.', standing)] };
+    const advice = waitingEdits
+      ? paragraph(standing, 'Ask again once your edit has synced.')
+      : paragraph('It already passes, so there is nothing to change.', standing);
+    return { blocks: [advice] };
   }
 
   const type = calcType(calculation.type);
   const [usual, ...others] = finish(withInputs(calculation, {}, passingChanges));
   if (!usual) return { blocks: [paragraph(standing), noRemedy(type)] };
 
-  const { summary, proposal } = propose(calculation, valuesOf(usual));
+  const { summary, proposal } = propose(calculation, valuesOf(usual), words);
   return {
-    blocks: [paragraph(standing, summary), ...otherRemedies(type, others)],
+    blocks: [paragraph(standing, summary), ...otherRemedies(type, others, words)],
     proposal,
   };
 }
 
-function checkPoint({ from, to }: CheckChange) {
-  const [before, after] = [from, to].map(({ utilisation }) => formatUtilisation(utilisation));
+function checkPoint({ from, to }: CheckChange, words: Wording) {
+  const [before, after] = [from, to].map(words.utilisation);
   const verdict = `${from.pass === to.pass ? 'still' : 'now'} ${to.pass ? 'passes' : 'fails'}`;
   return point(to.label, `From ${before} to ${after}, and ${verdict}.`, {
     tone: to.pass ? 'success' : 'danger',
@@ -113,11 +115,12 @@ function notePoint({ calculationId: id, number: revision, note }: CalcRevision) 
 }
 
 export async function whatChanged(subject: Subject): Promise<Answer> {
+  const { words } = subject;
   const after = await currentRevision(subject);
   const { number, authorName } = after;
   if (number === 1) {
     const lead = `Nothing yet: revision 1, by ${authorName}, is the only one.`;
-    return { blocks: [paragraph(lead, `It ${verdictOn(after.checks)}.`)] };
+    return { blocks: [paragraph(lead, `It ${words.verdictOn(after.checks)}.`)] };
   }
 
   const before = await readRevision(subject.contextId, number - 1);
@@ -125,12 +128,12 @@ export async function whatChanged(subject: Subject): Promise<Answer> {
   return {
     blocks: [
       paragraph(
-        `In revision ${number}, ${authorName} changed ${changesText(changes) || 'no inputs'}.`,
-        `It ${verdictOn(after.checks)}.`,
+        `In revision ${number}, ${authorName} changed ${words.changes(changes) || 'no inputs'}.`,
+        `It ${words.verdictOn(after.checks)}.`,
       ),
       ...checkChanges(before.checks, after.checks)
         .filter(({ from, to }, index) => index < CHECKS_MENTIONED || !from.pass || !to.pass)
-        .map(checkPoint),
+        .map((change) => checkPoint(change, words)),
       notePoint(after),
     ],
   };

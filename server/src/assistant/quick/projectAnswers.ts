@@ -16,7 +16,7 @@ import {
   reviewPoint,
   undecidedFirst,
 } from '../projectFacts';
-import { counted, listed } from '../wording';
+import { listed, type Wording } from '../wording';
 
 const MOST_POINTS = 8;
 const MOST_POINTS_OF_A_KIND = 4;
@@ -24,12 +24,14 @@ const MOST_POINTS_OF_A_KIND = 4;
 /** The first few, and a link to the list that has the rest. */
 function firstOf(points: Point[], most: number, link: RecordLink) {
   if (points.length <= most + 1) return points;
-  const rest = counted(points.length - most, 'other', 'others');
-  return [...points.slice(0, most), point(`And ${rest}`, `See the ${link.to}.`, { link })];
+  return [
+    ...points.slice(0, most),
+    point(`And ${points.length - most} others`, `See the ${link.to}.`, { link }),
+  ];
 }
 
 export async function needsAttention(subject: Subject): Promise<Answer> {
-  const [{ money }, calculations, budget, standings, { tallies }] = await Promise.all([
+  const [{ words }, calculations, budget, standings, { tallies }] = await Promise.all([
     readProject(subject),
     readCalculations(subject),
     readBudget(subject),
@@ -38,48 +40,52 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
   ]);
   const failing = mostUtilisedFirst(calculations.filter(({ governing }) => !governing.pass));
   const overruns = leastLeftFirst(budget.lines.filter(isOverrun)).map((line) =>
-    budgetPoint(line, money),
+    budgetPoint(line, words),
   );
   const undecided = standings
     .filter(awaitsDecision)
-    .map((standing): Point => ({ ...packagePoint(standing, money), tone: 'warning' }));
+    .map((standing): Point => ({ ...packagePoint(standing, words), tone: 'warning' }));
   const unreviewed = tallies.imported.count;
 
-  const concerns: Parameters<typeof counted>[] = [
+  const concerns: Parameters<Wording['counted']>[] = [
     [failing.length, 'calculation fails', 'calculations fail'],
     [overruns.length, 'cost code is over budget', 'cost codes are over budget'],
     [undecided.length, 'package awaits a decision', 'packages await a decision'],
     [unreviewed, 'bill row awaits review', 'bill rows await review'],
   ];
   const summary =
-    listed(concerns.filter(([count]) => count > 0).map((concern) => counted(...concern))) ||
+    listed(concerns.filter(([count]) => count > 0).map((concern) => words.counted(...concern))) ||
     'Nothing needs attention: no calculation fails, no cost code is over budget, and no quotation or bill row awaits a decision';
   return {
     blocks: [
       paragraph(`${summary}.`),
-      ...firstOf(failing.map(calculationPoint), MOST_POINTS_OF_A_KIND, { to: 'calculations' }),
+      ...firstOf(
+        failing.map((it) => calculationPoint(it, words)),
+        MOST_POINTS_OF_A_KIND,
+        { to: 'calculations' },
+      ),
       ...firstOf(overruns, MOST_POINTS_OF_A_KIND, { to: 'budget' }),
       ...firstOf(undecided, MOST_POINTS_OF_A_KIND, { to: 'quotations' }),
-      ...(unreviewed > 0 ? [reviewPoint(tallies, money)] : []),
+      ...(unreviewed > 0 ? [reviewPoint(tallies, words)] : []),
     ],
   };
 }
 
 export async function budgetOverruns(subject: Subject): Promise<Answer> {
-  const [{ money }, budget] = await Promise.all([readProject(subject), readBudget(subject)]);
+  const [{ words }, budget] = await Promise.all([readProject(subject), readBudget(subject)]);
   const lines = leastLeftFirst(budget.lines);
   const [tightest] = lines;
   if (!tightest) return { blocks: [paragraph('This project has no budget or spending yet.')] };
 
-  const overall = `The project as a whole is ${budgetStanding(budget.totals, money)}.`;
-  const overruns = lines.filter(isOverrun).map((line) => budgetPoint(line, money));
+  const overall = `The project as a whole is ${budgetStanding(budget.totals, words)}.`;
+  const overruns = lines.filter(isOverrun).map((line) => budgetPoint(line, words));
   if (overruns.length === 0) {
     const lead = paragraph('No cost code is over budget.', overall, 'This one has the least left:');
-    return { blocks: [lead, budgetPoint(tightest, money)] };
+    return { blocks: [lead, budgetPoint(tightest, words)] };
   }
   return {
     blocks: [
-      paragraph(`${counted(overruns.length, 'cost code is', 'cost codes are')} over budget.`),
+      paragraph(`${words.counted(overruns.length, 'cost code is', 'cost codes are')} over budget.`),
       ...firstOf(overruns, MOST_POINTS, { to: 'budget' }),
       paragraph(overall),
     ],
@@ -87,17 +93,17 @@ export async function budgetOverruns(subject: Subject): Promise<Answer> {
 }
 
 export async function lowestQuotations(subject: Subject): Promise<Answer> {
-  const [{ money }, standings] = await Promise.all([readProject(subject), readStandings(subject)]);
+  const [{ words }, standings] = await Promise.all([readProject(subject), readStandings(subject)]);
   if (standings.length === 0) return { blocks: [paragraph('This project has no quotations yet.')] };
 
   const undecided = standings.filter(awaitsDecision).length;
   const hasGaps = standings.some(({ bids }) => bids.some(({ missingLines }) => missingLines > 0));
-  const points = undecidedFirst(standings).map((standing) => packagePoint(standing, money));
+  const points = undecidedFirst(standings).map((standing) => packagePoint(standing, words));
   return {
     blocks: [
       paragraph(
         undecided > 0
-          ? `${counted(undecided, 'package awaits', 'packages await')} a decision.`
+          ? `${words.counted(undecided, 'package awaits', 'packages await')} a decision.`
           : 'Every quotation has been decided.',
         hasGaps &&
           'I compare levelled totals, which fill a line left unpriced with the highest rival rate.',

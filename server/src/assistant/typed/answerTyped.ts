@@ -7,13 +7,14 @@ import { findMessages } from '../messages';
 import type { MessageRow } from '../models';
 import { propose } from '../proposals';
 import { requireModel } from '../questions';
-import { clipped } from '../wording';
+import { clipped, wordingWith, type Wording } from '../wording';
 import type { Briefing, NamedCalculation } from './briefing';
 import { calculationBriefing } from './calculationBriefing';
 import type { Completion } from './completion';
 import { complete } from './modelClient';
 import { projectBriefing } from './projectBriefing';
 import { writePrompt, type Exchange } from './prompt';
+import { withReadersMarks } from './readersMarks';
 import { findNamed, proposalTool, readSuggestions, toInputEntry, type Suggestion } from './tool';
 
 const RECALLED_MESSAGES = 8;
@@ -42,7 +43,7 @@ function findTarget(suggestions: Suggestion[], calculations: NamedCalculation[])
   return findCalculation(target.id);
 }
 
-async function proposeFrom(calls: Completion['calls'], { calculations }: Briefing) {
+async function proposeFrom(calls: Completion['calls'], { calculations }: Briefing, words: Wording) {
   const suggestions = readSuggestions(calls);
   if (!suggestions) throw refused('Its suggestion could not be read. Try asking in other words.');
 
@@ -53,11 +54,15 @@ async function proposeFrom(calls: Completion['calls'], { calculations }: Briefin
   if (entries.some(([key, value]) => values[key] !== value)) {
     throw refused('It gave two values for one input.');
   }
-  return propose(calculation, values);
+  return propose(calculation, values, words);
 }
 
-async function toAnswer(completion: Completion, briefing: Briefing): Promise<Answer> {
-  const blocks = clipped(completion.words, MOST_REPLY_CHARACTERS)
+async function toAnswer(
+  completion: Completion,
+  briefing: Briefing,
+  words: Wording,
+): Promise<Answer> {
+  const blocks = withReadersMarks(clipped(completion.words, MOST_REPLY_CHARACTERS), words)
     .split(/\n\s*\n/)
     .flatMap((text) => (text ? paragraph(text) : []));
   if (completion.isCutShort) {
@@ -68,7 +73,7 @@ async function toAnswer(completion: Completion, briefing: Briefing): Promise<Ans
   if (completion.calls.length === 0) return { blocks };
 
   try {
-    const { summary, proposal } = await proposeFrom(completion.calls, briefing);
+    const { summary, proposal } = await proposeFrom(completion.calls, briefing, words);
     return { blocks: [...(proposal ? blocks : []), paragraph(summary)], proposal };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
@@ -85,14 +90,16 @@ export async function answerTyped(
 ) {
   const question = plainText(asked.blocks);
   const history = await readHistory(asked);
+  // The model reads and sends back figures with a decimal point, whatever the asker's marks are.
+  const forModel = { ...subject, words: wordingWith() };
   // A follow-up, such as "make it 7 m then", names its record only in the question before.
   const briefing = await (subject.contextType === 'project'
-    ? projectBriefing(subject, [question, history[0]?.question ?? ''])
-    : calculationBriefing(subject));
+    ? projectBriefing(forModel, [question, history[0]?.question ?? ''])
+    : calculationBriefing(forModel));
 
   const completion = await complete(requireModel(settings), logger, {
     withTool: writePrompt(briefing, { question, history }, proposalTool(subject.contextType)),
     withoutTool: () => writePrompt(briefing, { question, history }),
   });
-  return toAnswer(completion, briefing);
+  return toAnswer(completion, briefing, subject.words);
 }

@@ -6,7 +6,7 @@ import { findCalculation } from '../../calculations/calculations';
 import { listRevisions } from '../../calculations/revisions';
 import { notFound } from '../../http/errors';
 import type { Subject } from '../answer';
-import { changesText, clipped } from '../wording';
+import { clipped, type Wording } from '../wording';
 import { quoted, type Briefing } from './briefing';
 
 const MOST_OPTIONS = 12;
@@ -33,12 +33,16 @@ function checkLine({ label, utilisation, pass, formula, source }: CalcCheck) {
   return `${label}: ${formatUtilisation(utilisation)} ${pass ? 'passes' : 'fails'}, ${formula}, ${source}`;
 }
 
-function revisionLine({ number, authorName, note, inputs }: CalcRevision, before?: CalcRevision) {
-  const changes = before && clipped(changesText(inputChanges(before.inputs, inputs)), 200);
+function revisionLine(
+  words: Wording,
+  { number, authorName, note, inputs }: CalcRevision,
+  before?: CalcRevision,
+) {
+  const changes = before && clipped(words.changes(inputChanges(before.inputs, inputs)), 200);
   return `${number} by ${quoted(authorName)}, note ${quoted(note)}${changes ? `, changed ${changes}` : ''}`;
 }
 
-export async function calculationBriefing({ contextId: id }: Subject): Promise<Briefing> {
+export async function calculationBriefing({ contextId: id, words }: Subject): Promise<Briefing> {
   const [{ title }, { items: revisions }] = await Promise.all([
     findCalculation(id),
     listRevisions(id, { limit: RECENT_REVISIONS + 1 }),
@@ -63,7 +67,7 @@ export async function calculationBriefing({ contextId: id }: Subject): Promise<B
         heading: 'Latest revisions',
         lines: revisions
           .slice(0, RECENT_REVISIONS)
-          .map((revision, index) => revisionLine(revision, revisions[index + 1])),
+          .map((revision, index) => revisionLine(words, revision, revisions[index + 1])),
         share: 0.6,
       },
       { heading: 'Assumptions', lines: scope.assumptions, share: 0.6 },

@@ -19,8 +19,8 @@ import {
   readCalculations,
   readProject,
   undecidedFirst,
+  type ProjectWording,
 } from '../projectFacts';
-import type { Money } from '../wording';
 import { quoted, type Briefing, type NamedCalculation } from './briefing';
 import { inputLine } from './calculationBriefing';
 import type { Section } from './fitting';
@@ -46,18 +46,18 @@ function namedFirst<Item>(questions: string[], items: Item[], nameOf: (item: Ite
 
 const pointLine = ({ title, text }: Point) => `${quoted(title)}: ${text}`;
 
-function spendingText({ commitments, actuals }: BudgetFigures, money: Money) {
+function spendingText({ commitments, actuals }: BudgetFigures, { money }: ProjectWording) {
   return `Commitments ${money(commitments)}, actuals ${money(actuals)}.`;
 }
 
-function packageLine({ name, bids }: Standing, money: Money) {
+function packageLine({ name, bids }: Standing, words: ProjectWording) {
   const offers = bids
     .filter(({ status }, index) => index < LOWEST_BIDS || status === 'accepted')
-    .map((bid) => `${quoted(bid.supplierName)} ${bidPrice(bid, money)} ${bid.status}`);
+    .map((bid) => `${quoted(bid.supplierName)} ${bidPrice(bid, words)} ${bid.status}`);
   return `${quoted(name)} (${offers.length} of ${bids.length}): ${offers.join('; ')}`;
 }
 
-function tallyLines({ all, imported, ...others }: BoqTallies, money: Money) {
+function tallyLines({ all, imported, ...others }: BoqTallies, { money }: ProjectWording) {
   return Object.entries({ 'in all': all, 'awaiting review': imported, ...others })
     .filter(([, { count }]) => count > 0)
     .map(([status, { count, amount }]) => `${count} ${status}, worth ${money(amount)}`);
@@ -74,7 +74,7 @@ async function inputsSection({ id, ref }: NamedCalculation): Promise<Section> {
 }
 
 export async function projectBriefing(subject: Subject, questions: string[]): Promise<Briefing> {
-  const [{ name, code, money }, listed, budget, standings, bills, estimates] = await Promise.all([
+  const [{ name, code, words }, listed, budget, standings, bills, estimates] = await Promise.all([
     readProject(subject),
     readCalculations(subject),
     readBudget(subject),
@@ -102,29 +102,29 @@ export async function projectBriefing(subject: Subject, questions: string[]): Pr
     calculations,
     sections: [
       ...(await Promise.all(calculations.slice(0, CALCULATIONS_WITH_INPUTS).map(inputsSection))),
-      { heading: 'Bill of quantities rows', lines: tallyLines(bills.tallies, money), share: 0.3 },
+      { heading: 'Bill of quantities rows', lines: tallyLines(bills.tallies, words), share: 0.3 },
       {
         heading: 'Estimates',
         lines: namedFirst(questions, estimates, (it) => it.name).map(
-          (it) => `${quoted(it.name)}: ${money(it.total)}`,
+          (it) => `${quoted(it.name)}: ${words.money(it.total)}`,
         ),
         share: 0.15,
       },
       {
         heading: 'Quotations by package, lowest first',
-        lines: packages.map((it) => packageLine(it, money)),
+        lines: packages.map((it) => packageLine(it, words)),
         share: 0.4,
       },
       {
-        heading: `Budget: ${budgetStanding(budget.totals, money)}. ${spendingText(budget.totals, money)}`,
+        heading: `Budget: ${budgetStanding(budget.totals, words)}. ${spendingText(budget.totals, words)}`,
         lines: costCodes.map(
-          (it) => `${pointLine(budgetPoint(it, money))} ${spendingText(it, money)}`,
+          (it) => `${pointLine(budgetPoint(it, words))} ${spendingText(it, words)}`,
         ),
         share: 0.55,
       },
       {
         heading: `Calculations: ${calculations.length}, of which ${failing.length} fail`,
-        lines: calculations.map((it) => `${it.ref} ${pointLine(calculationPoint(it))}`),
+        lines: calculations.map((it) => `${it.ref} ${pointLine(calculationPoint(it, words))}`),
         share: 1,
       },
     ],
