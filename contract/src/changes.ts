@@ -7,10 +7,22 @@ import { blankable } from './common';
  */
 export const POSITION_HEADER = 'Quoin-Position';
 
+export const MAX_CHANGES_BYTES = 2_000_000;
+
+const BYTES_MESSAGE = `maxBytes must be a whole number from 1 to ${MAX_CHANGES_BYTES}.`;
+
 export const changesQuerySchema = z.object({
   /** The `cursor` of the page before. Left out, the feed starts with the whole project. */
   after: blankable(z.string('after must be given once.')),
+  /** A page holds this much JSON, or one record that is longer. Ask for less on a weak link. */
+  maxBytes: z.coerce
+    .number(BYTES_MESSAGE)
+    .int(BYTES_MESSAGE)
+    .min(1, BYTES_MESSAGE)
+    .max(MAX_CHANGES_BYTES, BYTES_MESSAGE)
+    .default(MAX_CHANGES_BYTES),
 });
+export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 
 export const changeSchema = z.object({
   /** A kind of record. One that the reader does not know is to be passed over. */

@@ -40,8 +40,16 @@ export const projectSchema = z.object({
   costBookId: z.string().nullable(),
   myRole: roleSchema,
   updatedAt: timeSchema,
+  /** An archived project can be read and not changed. */
+  archivedAt: timeSchema.nullable().default(null),
 });
 export type Project = z.infer<typeof projectSchema>;
+
+export const PROJECT_ARCHIVED = {
+  code: 'project_archived',
+  message:
+    'This project is archived, so it cannot be changed. An approver can restore it on the web.',
+};
 
 export const newProjectSchema = z.object({
   code: textField('Project code', { max: 60 }),

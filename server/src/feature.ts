@@ -1,13 +1,13 @@
-import type { Router } from 'express';
 import type { Sequelize } from 'sequelize';
-import type { Route } from './http/route';
+import type { Served } from './http/app';
+import type { Source } from './log/sources';
 import type { Services } from './services';
 
 /** All that one feature adds to the server. */
-export interface Feature {
+export interface Feature extends Served {
   initModels?(db: Sequelize): void;
-  routes?: Route[];
-  pages?(services: Services): Router;
+  /** Its kinds of record in a project's feed. */
+  records?: Source[];
   /** Runs every minute on every copy of the server, so it must be cheap and safe to overlap. */
   upkeep?(services: Services): Promise<void>;
 }

@@ -6,14 +6,15 @@ import { calculations } from './calculations/feature';
 import { costs } from './costs/feature';
 import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
-import { idempotency } from './http/idempotency';
+import { feed } from './feed/feature';
+import { forgetOldKeys } from './http/idempotency';
 import { outbox } from './mail/outbox';
 import { office } from './office/feature';
 import { procurement } from './procurement/feature';
 import { projects } from './projects/feature';
 
 export const features: Feature[] = [
-  idempotency,
+  { upkeep: ({ db }) => forgetOldKeys(db) },
   outbox,
   auth,
   projects,
@@ -24,5 +25,6 @@ export const features: Feature[] = [
   budget,
   attachments,
   assistant,
+  feed,
   office,
 ];

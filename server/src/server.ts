@@ -1,6 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
-import { createAccessTokens } from './auth/accessTokens';
+import { createAccessTokens } from './accessTokens';
 import { findOrInviteUser } from './auth/users';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
@@ -38,6 +38,7 @@ export async function openServer(
     settings,
     logger,
     db,
+    sources: features.flatMap((feature) => feature.records ?? []),
     mailer: createMailer(settings),
     workers: createWorkers(settings.workers, logger, findWorker),
     accessTokens: await createAccessTokens(settings.tokenSecret),

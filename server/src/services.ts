@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
-import type { AccessTokens } from './auth/accessTokens';
+import type { AccessTokens } from './accessTokens';
+import type { Source } from './log/sources';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import type { Workers } from './workers/pool';
@@ -10,6 +11,8 @@ export interface Services {
   settings: Settings;
   logger: Logger;
   db: Sequelize;
+  /** Every kind of record in a project's feed. */
+  sources: Source[];
   mailer: Mailer;
   workers: Workers;
   accessTokens: AccessTokens;

@@ -40,6 +40,20 @@ export const patchProject = endpoint({
   reply: projectSchema,
 });
 
+export const postProjectArchive = endpoint({
+  method: 'post',
+  path: '/projects/:id/archive',
+  summary: 'Archive a project, which makes its records read-only',
+  reply: projectSchema,
+});
+
+export const postProjectRestore = endpoint({
+  method: 'post',
+  path: '/projects/:id/restore',
+  summary: 'Bring an archived project back into use',
+  reply: projectSchema,
+});
+
 export const getMembers = endpoint({
   method: 'get',
   path: '/projects/:id/members',

@@ -5,11 +5,13 @@ import {
   type NewAttachment,
 } from '@quoin/contract/attachments';
 import { idField, type PageQuery } from '@quoin/contract/common';
+import { attachmentKind } from '@quoin/contract/records';
 import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
 import { withUserName } from '../auth/users';
 import { forbidden, notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
+import { logChange, logDeed } from '../log/notes';
 import { holdBlob, releaseBlob } from './blobs';
 import { Attachment } from './models';
 
@@ -59,6 +61,17 @@ export async function listAttachments(projectId: string, { limit, cursor }: Page
   return toPage(rows, limit, ({ takenAt, id }) => [takenAt, id], present);
 }
 
+export async function readAttachments(id: string[], transaction: Transaction) {
+  const where = { id, deletedAt: null };
+  const rows = await Attachment.findAll({ ...withUserName('uploader'), where, transaction });
+  return rows.map(present);
+}
+
+function logPhoto({ id, projectId, category }: Attachment, verb: string, transaction: Transaction) {
+  logDeed({ projectId, transaction }, `${verb} a ${category} photo`);
+  logChange({ projectId, transaction }, attachmentKind, [id]);
+}
+
 export async function readBlobKey(id: string) {
   const { blobKey } = await Attachment.findOne({
     attributes: ['blobKey'],
@@ -91,7 +104,10 @@ export async function addAttachment(
   if (!isSamePhoto) throw refusedField('id', 'This id cannot be used. Give the photo a new one.');
   if (row.deletedAt) throw refusedField('id', DELETED_MESSAGE);
 
-  if (row.blobKey === upload.blobKey) await holdBlob(row.blobKey, transaction);
+  if (row.blobKey === upload.blobKey) {
+    await holdBlob(row.blobKey, transaction);
+    logPhoto(row, 'added', transaction);
+  }
   return present(row);
 }
 
@@ -108,5 +124,6 @@ export async function markDeleted(id: string, userId: string, transaction: Trans
 
   await row.update({ deletedAt: new Date(), caption: '' }, { transaction });
   await releaseBlob(row.blobKey, transaction);
+  logPhoto(row, 'deleted', transaction);
   return row.blobKey;
 }

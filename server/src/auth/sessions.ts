@@ -3,7 +3,7 @@ import { addDays } from 'date-fns';
 import type { Transaction } from 'sequelize';
 import { unauthorised } from '../http/errors';
 import type { Services } from '../services';
-import { ACCESS_TOKEN_SECONDS } from './accessTokens';
+import { ACCESS_TOKEN_SECONDS } from '../accessTokens';
 import { RefreshToken, Session } from './models';
 import { hashSecret, newSecret } from './secrets';
 import { readUser } from './users';

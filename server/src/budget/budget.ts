@@ -1,5 +1,7 @@
 import type { Budget, BudgetRequest } from '@quoin/contract/budget';
+import { budgetLineKind } from '@quoin/contract/records';
 import { runSql } from '../db/sql';
+import { logChange, logDeed } from '../log/notes';
 import { sumAmounts } from '../money';
 import type { Scope, WriteScope } from '../procurement/scope';
 import { adoptSpellings } from './costCodes';
@@ -49,5 +51,7 @@ export async function setBudget(scope: WriteScope, { lines }: BudgetRequest) {
     lines.map((line, position) => ({ ...line, projectId, position })),
     { returning: false, transaction },
   );
+  logDeed(scope, 'changed the budget');
+  logChange(scope, budgetLineKind);
   return readBudget(scope);
 }

@@ -1,6 +1,8 @@
 import type { BudgetRequest, CostCodeMerge } from '@quoin/contract/budget';
+import { budgetLineKind } from '@quoin/contract/records';
 import { lockName, runSql } from '../db/sql';
 import { refusedField } from '../http/errors';
+import { logChange } from '../log/notes';
 import { sumAmounts } from '../money';
 import { recordCorrection } from '../procurement/corrections';
 import { foldName, isSameName } from '../procurement/names';
@@ -88,6 +90,7 @@ export async function mergeCostCodes(scope: WriteScope, merge: CostCodeMerge) {
   }
   await recode(scope, [from], into);
   await mergeLines(scope, merge);
+  logChange(scope, budgetLineKind);
   const subject = `Cost code ${from}, into ${into}`;
   await recordCorrection(scope, { recordId: scope.projectId, action: 'merged', subject });
 }

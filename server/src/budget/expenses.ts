@@ -1,7 +1,9 @@
 import type { Expense as ExpenseReply, NewExpense } from '@quoin/contract/budget';
 import type { PageQuery } from '@quoin/contract/common';
+import { budgetLineKind } from '@quoin/contract/records';
 import { refusedField } from '../http/errors';
 import { pageBy } from '../http/paging';
+import { logChange, logDeed } from '../log/notes';
 import { toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
 import { isSameName } from '../procurement/names';
@@ -76,6 +78,8 @@ export async function enterExpense(scope: WriteScope, values: NewExpense) {
     { ...values, projectId, costCode, amount, status: 'entered', createdBy: userId },
     { transaction },
   );
+  logDeed(scope, `entered the expense ${values.description}`);
+  logChange(scope, budgetLineKind);
   return readExpense(scope, id);
 }
 
@@ -85,5 +89,6 @@ export async function voidExpense(scope: WriteScope, id: string) {
   await Expense.update({ status: 'void' }, { where: { id }, transaction: scope.transaction });
   const subject = `The expense ${expense.description}`;
   await recordCorrection(scope, { recordId: id, action: 'voided', subject });
+  logChange(scope, budgetLineKind);
   return readExpense(scope, id);
 }

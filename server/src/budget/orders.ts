@@ -1,13 +1,16 @@
 import type { NewPurchaseOrder, PurchaseOrder as OrderReply } from '@quoin/contract/budget';
 import type { PageQuery } from '@quoin/contract/common';
+import { budgetLineKind, packageKind } from '@quoin/contract/records';
 import Big from 'big.js';
 import { withUserName } from '../auth/users';
 import { runSql } from '../db/sql';
 import { refused, refusedField } from '../http/errors';
 import { pageBy } from '../http/paging';
+import { logChange, logDeed } from '../log/notes';
 import { toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
 import { refuseUnderLiveOrder } from '../procurement/liveOrders';
+import { Quotation } from '../procurement/models';
 import { readQuotation } from '../procurement/packages';
 import type { Scope, WriteScope } from '../procurement/scope';
 import { spellCostCode } from './costCodes';
@@ -68,6 +71,14 @@ async function readOrderableQuotation(scope: Scope, id: string) {
   return quotation;
 }
 
+/** An order shows in its budget line, and as its package's `liveOrderId`. */
+async function logOrder(scope: WriteScope, { quotationId }: NewPurchaseOrder) {
+  logChange(scope, budgetLineKind);
+  const quotation =
+    quotationId && (await Quotation.findByPk(quotationId, { transaction: scope.transaction }));
+  if (quotation) logChange(scope, packageKind, [quotation.packageId]);
+}
+
 async function createOrder(scope: WriteScope, values: NewPurchaseOrder) {
   const { projectId, userId, transaction } = scope;
   const number = (await PurchaseOrder.count({ where: { projectId }, transaction })) + 1;
@@ -77,6 +88,8 @@ async function createOrder(scope: WriteScope, values: NewPurchaseOrder) {
     { ...values, projectId, number, costCode, amount, status: 'open', createdBy: userId },
     { transaction },
   );
+  logDeed(scope, `issued purchase order ${number}, to ${values.supplierName}`);
+  await logOrder(scope, values);
   return readOrder(scope, id);
 }
 
@@ -105,6 +118,7 @@ async function endOrder(scope: WriteScope, order: OrderReply, status: 'closed' |
     action: status === 'void' ? 'voided' : 'closed',
     subject: `Purchase order ${number}, to ${supplierName}`,
   });
+  await logOrder(scope, order);
   return readOrder(scope, id);
 }
 

@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import { initModels } from './models';
+import { records } from './records';
 import * as routes from './routes';
 
-export const calculations: Feature = { initModels, routes: Object.values(routes) };
+export const calculations: Feature = { initModels, records, routes: Object.values(routes) };

@@ -1,11 +1,13 @@
 import { governingCheck } from '@quoin/contract/calcChecks';
 import { inputValues } from '@quoin/contract/calcInputs';
 import type { CurrentRevision, NewCalculation, NewRevision } from '@quoin/contract/calculations';
+import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
 import type { Transaction } from 'sequelize';
 import { markApplied } from '../assistant/proposals';
 import { readUser } from '../auth/users';
 import { calculate, type Calculated } from '@quoin/engine/calculate';
 import { conflict } from '../http/errors';
+import { logChange, logDeed } from '../log/notes';
 import { presentCalculation } from './calculations';
 import { withInputs } from './engine';
 import { Calculation, Revision } from './models';
@@ -25,13 +27,27 @@ function stateAt(currentRevision: number, { inputs, checks }: Calculated) {
 }
 
 async function recordRevision(
-  { id: calculationId, currentRevision: number, updatedAt: createdAt }: Calculation,
+  {
+    id: calculationId,
+    projectId,
+    title,
+    currentRevision: number,
+    updatedAt: createdAt,
+  }: Calculation,
   content: Calculated & { note: string; authorId: string },
   transaction: Transaction,
 ) {
   const { displayName: authorName } = await readUser(content.authorId, transaction);
   const revision = Revision.build({ calculationId, number, ...content, authorName, createdAt });
   await revision.save({ returning: false, transaction });
+
+  const write = { projectId, transaction };
+  logDeed(
+    write,
+    number === 1 ? `created the calculation ${title}` : `saved revision ${number} of ${title}`,
+  );
+  logChange(write, calculationKind, [calculationId]);
+  logChange(write, currentRevisionKind, [calculationId]);
   return presentRevision(revision.get());
 }
 

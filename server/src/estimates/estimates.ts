@@ -7,7 +7,7 @@ import { pageBy } from '../http/paging';
 import { priceFromBook, readLines } from './lines';
 import { Estimate } from './models';
 
-function summarise(row: Estimate): EstimateSummary {
+export function summarise(row: Estimate): EstimateSummary {
   const { id, projectId, name, lineCount, subtotal, markups, total, serverVersion } = row;
   return {
     id,
@@ -33,6 +33,10 @@ export async function listEstimates(projectId: string, query: PageQuery) {
 
 export function findEstimate(id: string, transaction?: Transaction) {
   return Estimate.findByPk(id, { ...withUserName('updater'), transaction });
+}
+
+export function findEstimates(id: string[], transaction: Transaction) {
+  return Estimate.findAll({ ...withUserName('updater'), where: { id }, transaction });
 }
 
 export async function withLines(row: Estimate, transaction: Transaction): Promise<EstimateReply> {

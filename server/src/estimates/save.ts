@@ -3,10 +3,12 @@ import type {
   EstimatePreviewRequest,
   EstimateRequest,
 } from '@quoin/contract/estimates';
+import { estimateKind } from '@quoin/contract/records';
 import type { Sequelize, Transaction } from 'sequelize';
 import { readUser } from '../auth/users';
 import { lockName } from '../db/sql';
 import { conflict, notFound } from '../http/errors';
+import { logChange, logDeed } from '../log/notes';
 import { findEstimate, withLines } from './estimates';
 import { priceFromBook, readLines, replaceLines } from './lines';
 import { Estimate } from './models';
@@ -68,5 +70,9 @@ export async function saveEstimate(
   if (stored) await Estimate.update(row, { where: { id: row.id }, transaction });
   else await Estimate.create(row, { transaction });
   await replaceLines(db, estimate.id, estimate.lines, transaction);
+
+  const write = { projectId: estimate.projectId, transaction };
+  logDeed(write, `saved version ${estimate.serverVersion} of the estimate ${estimate.name}`);
+  logChange(write, estimateKind, [estimate.id]);
   return estimate;
 }

@@ -1,5 +1,6 @@
 import type { Role } from '@quoin/contract/projects';
-import type { Identity } from '../auth/accessTokens';
+import type { Identity } from '../accessTokens';
+import type { LogEnd } from '../log/end';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { forbidden, unauthorised } from './errors';
@@ -12,9 +13,16 @@ export interface Applicant {
   body: unknown;
 }
 
+export interface AdmittedProject {
+  id: string;
+  role: Role;
+  isReadOnly: boolean;
+  logEnd: LogEnd;
+}
+
 export interface Caller {
   user?: Identity;
-  project?: { id: string; role: Role };
+  project?: AdmittedProject;
 }
 
 /** A route's rule for who may call it. `admit` throws, or gives what it learnt of the caller. */

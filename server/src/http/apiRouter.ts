@@ -1,9 +1,9 @@
+import { POSITION_HEADER } from '@quoin/contract/changes';
 import express, { Router, type RequestHandler } from 'express';
 import type { Services } from '../services';
 import { whenCallerLeaves } from './callerLeft';
 import { malformed, unauthorised } from './errors';
 import { sendFile, type FileReply } from './fileReply';
-import { sendJson } from './jsonReply';
 import type { Route } from './route';
 import { discardUpload, receiveUpload } from './upload';
 
@@ -35,12 +35,13 @@ function answer(services: Services, route: Route): RequestHandler {
         idempotencyKey: request.get('Idempotency-Key'),
         signal: whenCallerLeaves(response),
         receive: upload && (() => receiveUpload(request, response, upload.maxBytes)),
+        onPosition: (position) => response.set(POSITION_HEADER, String(position)),
       })
       .finally(() => discardUpload(request));
 
     response.status(route.status);
     if (typeof route.reply === 'string') await sendFile(response, route.reply, reply as FileReply);
-    else if (route.reply) sendJson(response, reply);
+    else if (route.reply) response.json(reply);
     else response.end();
   };
 }

@@ -1,8 +1,7 @@
 import compression from 'compression';
-import express, { type Request, type Response } from 'express';
+import express, { type Request, type Response, type Router } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
-import type { Feature } from '../feature';
 import { describeError } from '../logger';
 import { assets } from '../pages/assets';
 import type { Services } from '../services';
@@ -10,8 +9,17 @@ import type { Settings } from '../settings';
 import { apiRouter } from './apiRouter';
 import { errorHandler } from './errorHandler';
 import { notFound } from './errors';
-import { SHORTEST_COMPRESSED } from './jsonReply';
 import { describeApi } from './openApi';
+import type { Route } from './route';
+
+/** A shorter reply crosses in one round trip as it is, and compressing it would only delay it. */
+const SHORTEST_COMPRESSED = 5 * 1024;
+
+/** What a feature serves. */
+export interface Served {
+  routes?: Route[];
+  pages?(services: Services): Router;
+}
 
 function securityHeaders({ publicUrl, redirectUris }: Settings) {
   // Browsers hold the redirect that ends the sign-in form to form-action too.
@@ -45,7 +53,7 @@ function requestLog({ logger }: Services) {
   });
 }
 
-export function createApp(services: Services, features: Feature[]) {
+export function createApp(services: Services, features: Served[]) {
   const app = express();
   app.set('trust proxy', services.settings.trustedProxies);
   app.set('etag', false);

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { configure } from 'safe-stable-stringify';
 import type { Sequelize, Transaction } from 'sequelize';
 import { runSql } from '../db/sql';
-import type { Feature } from '../feature';
 import { ApiError, malformed } from './errors';
 
 export const KEY_REUSED = 'key_reused';
@@ -19,6 +18,12 @@ export interface Claim {
   content: object;
 }
 
+interface Outcome<Reply> {
+  reply: Reply;
+  /** Of the write's entry in its project's log, or 0. */
+  position: number;
+}
+
 /**
  * Runs `work` unless this user has already sent this key, in which case it gives the first reply.
  * The key is claimed in the write's own transaction: a twin that arrives at the same moment waits
@@ -28,13 +33,13 @@ export async function runOnce<Reply>(
   db: Sequelize,
   transaction: Transaction,
   { userId, key, content }: Claim,
-  work: () => Promise<Reply>,
-): Promise<Reply> {
+  work: () => Promise<Outcome<Reply>>,
+): Promise<Outcome<Reply>> {
   if (key.length > MAX_KEY_LENGTH) {
     throw malformed(`Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.`);
   }
   const fingerprint = createHash('sha256').update(canonicalJson(content)).digest('base64url');
-  const query = <Row extends object>(sql: string, ...values: (string | null)[]) =>
+  const query = <Row extends object>(sql: string, ...values: (string | number)[]) =>
     runSql<Row>({ db, transaction }, sql, [userId, key, ...values]);
 
   const [claimed] = await query(
@@ -43,30 +48,30 @@ export async function runOnce<Reply>(
     fingerprint,
   );
   if (claimed) {
-    const reply = await work();
+    const { reply, position } = await work();
     await query(
-      'UPDATE idempotency_keys SET reply = $3 WHERE user_id = $1 AND key = $2',
+      'UPDATE idempotency_keys SET reply = $3, position = $4 WHERE user_id = $1 AND key = $2',
       JSON.stringify(reply ?? null),
+      position,
     );
-    return reply;
+    return { reply, position };
   }
 
-  const [first] = await query<{ reply: string }>(
-    'SELECT reply FROM idempotency_keys WHERE user_id = $1 AND key = $2 AND fingerprint = $3',
+  const [first] = await query<Outcome<string>>(
+    `SELECT reply, coalesce(position, 0) AS position FROM idempotency_keys
+     WHERE user_id = $1 AND key = $2 AND fingerprint = $3`,
     fingerprint,
   );
   if (!first) {
     const message = 'This Idempotency-Key was already used for a different request.';
     throw new ApiError(422, KEY_REUSED, message);
   }
-  return JSON.parse(first.reply) as Reply;
+  return { ...first, reply: JSON.parse(first.reply) as Reply };
 }
 
-export const idempotency: Feature = {
-  async upkeep({ db }) {
-    await db.query(
-      'DELETE FROM idempotency_keys WHERE created_at < now() - make_interval(days => $1)',
-      { bind: [KEY_LIFE_DAYS] },
-    );
-  },
-};
+export async function forgetOldKeys(db: Sequelize) {
+  await db.query(
+    'DELETE FROM idempotency_keys WHERE created_at < now() - make_interval(days => $1)',
+    { bind: [KEY_LIFE_DAYS] },
+  );
+}

@@ -4,7 +4,6 @@ import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { describeError } from '../logger';
 import { SettingError } from '../settings';
-import { messageClasses } from './messageClasses';
 
 const SHUTDOWN_GRACE_MS = 20_000;
 /** Longer than the minute for which load balancers usually keep an idle connection. */
@@ -14,7 +13,7 @@ const REQUEST_TIMEOUT_MS = 60 * 60_000;
 
 export async function listen(app: Express, port: number, host?: string) {
   const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS, ...messageClasses(app) },
+    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
     app,
   );
   await once(server.listen({ port, host, backlog: 4096 }), 'listening').catch((cause: unknown) => {

@@ -3,14 +3,22 @@ import { Op, type Order } from 'sequelize';
 import { z } from 'zod';
 import { malformed } from './errors';
 
-/** The position that `toPage` put in a cursor, or undefined for the first page. */
-export function readCursor<Schema extends z.ZodType>(cursor: string | undefined, position: Schema) {
+export function writeCursor(position: unknown) {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+/** The position that was put in a cursor, or undefined for the first page. */
+export function readCursor<Schema extends z.ZodType>(
+  cursor: string | undefined,
+  position: Schema,
+  { parameter, field } = { parameter: 'cursor', field: 'nextCursor' },
+) {
   if (!cursor) return undefined;
   try {
     return position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    const message = 'cursor must be the nextCursor of the page before.';
-    throw malformed(message, { cursor: message });
+    const message = `${parameter} must be the ${field} of the page before.`;
+    throw malformed(message, { [parameter]: message });
   }
 }
 
@@ -24,7 +32,7 @@ export function toPage<Row, Item>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => present(row)),
-    nextCursor: last ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') : null,
+    nextCursor: last ? writeCursor(positionOf(last)) : null,
   };
 }
 

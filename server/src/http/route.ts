@@ -1,13 +1,11 @@
 import type { Endpoint, Parsed } from '@quoin/contract/endpoint';
-import type { Transaction } from 'sequelize';
 import type { z } from 'zod';
-import type { Identity } from '../auth/accessTokens';
-import { markProjectChanged } from '../projects/activity';
+import type { Identity } from '../accessTokens';
 import type { Services } from '../services';
 import type { Access, Caller } from './access';
 import { malformed, notFound, parse } from './errors';
 import type { FileReply } from './fileReply';
-import { runOnce } from './idempotency';
+import { storeFor, type Store } from './store';
 import type { Upload, UploadedFile } from './upload';
 
 /** A call to a route, from the HTTP interface or from a page's form. */
@@ -20,6 +18,8 @@ export interface RouteRequest {
   signal?: AbortSignal;
   /** Reads a multipart body. It is called only once the caller has been admitted. */
   receive?: () => Promise<Upload>;
+  /** Told how far the project's log had got: on admission, and again after a write. */
+  onPosition?(position: number): void;
 }
 
 interface Call<Declared extends Endpoint> {
@@ -30,12 +30,7 @@ interface Call<Declared extends Endpoint> {
   file: Declared extends { upload: object } ? UploadedFile : undefined;
   /** Aborts when the caller leaves. */
   signal: AbortSignal | undefined;
-  /**
-   * Runs a write in a transaction, once for each Idempotency-Key. A repeat skips `work` and gets
-   * its first result, so that must be plain JSON. Call it at most once, and pass `transaction` to
-   * every query inside.
-   */
-  store<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  store: Store;
 }
 
 type Answer<Declared extends Endpoint> = Declared extends { reply: z.ZodType<infer Json> }
@@ -54,25 +49,6 @@ export interface Route<Reply = unknown> extends Endpoint {
   perform(services: Services, request: RouteRequest): Promise<Reply>;
 }
 
-function storeFor(
-  { db }: Services,
-  { user, project }: Caller,
-  key: string | undefined,
-  content: object,
-) {
-  return <Result>(work: (transaction: Transaction) => Promise<Result>) =>
-    db.transaction((transaction) => {
-      const write = async () => {
-        const result = await work(transaction);
-        if (project) await markProjectChanged(db, project.id, transaction);
-        return result;
-      };
-      return user && key
-        ? runOnce(db, transaction, { userId: user.id, key, content }, write)
-        : write();
-    });
-}
-
 /** Serves an endpoint. Roles, validation, idempotency and its description all follow from this. */
 export function route<Declared extends Endpoint, Admitted extends Caller>(
   declared: Declared,
@@ -82,10 +58,11 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
     ...declared,
     access,
 
-    async perform(services, { user, idempotencyKey, receive, signal, ...sent }) {
+    async perform(services, { user, idempotencyKey, receive, signal, onPosition, ...sent }) {
       const params = declared.params && parse(declared.params, sent.params, notFound);
       const applicant = { user, params, query: sent.query ?? {}, body: sent.body ?? {} };
       const caller = await access.admit(services, applicant);
+      if (caller.project) onPosition?.(caller.project.logEnd.position);
 
       const query = declared.query && parse(declared.query, applicant.query, malformed);
       const { file, fields = applicant.body } = (await receive?.()) ?? {};
@@ -95,7 +72,7 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
       const content = { method, path, params, query, body, file: file?.digest };
       // What a viewer may store, such as a question to the assistant, is no change to the project.
       const project = access.needs === 'viewer' ? undefined : caller.project;
-      const store = storeFor(services, { user, project }, idempotencyKey, content);
+      const store = storeFor(services, { user, project, key: idempotencyKey, content, onPosition });
       const call = { ...caller, services, params, query, body, file, signal, store };
       return handle(call as Parameters<typeof handle>[0]);
     },

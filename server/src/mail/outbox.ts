@@ -1,4 +1,5 @@
 import { addMinutes, subDays } from 'date-fns';
+import type { Logger } from 'pino';
 import {
   DataTypes,
   Model,
@@ -6,15 +7,19 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type Sequelize,
   type Transaction,
 } from 'sequelize';
 import { idColumn, nowColumn } from '../db/columns';
-import type { Feature } from '../feature';
-import type { Services } from '../services';
-import type { Mail } from './mailer';
+import type { Mail, Mailer } from './mailer';
 
 const RETRY_MINUTES = 5;
 const GIVE_UP_DAYS = 3;
+
+interface Sender {
+  mailer: Mailer;
+  logger: Logger;
+}
 
 class OutgoingMail extends Model<
   InferAttributes<OutgoingMail>,
@@ -41,7 +46,7 @@ async function claimDueMail() {
   return due;
 }
 
-async function deliver({ mailer, logger }: Services, due: OutgoingMail[]) {
+async function deliver({ mailer, logger }: Sender, due: OutgoingMail[]) {
   for (const mail of due) {
     try {
       await mailer.send(mail.message);
@@ -53,18 +58,18 @@ async function deliver({ mailer, logger }: Services, due: OutgoingMail[]) {
 }
 
 /** Starts sending and does not wait for the mail server. Upkeep retries what does not go. */
-export async function sendQueuedMail(services: Services) {
+export async function sendQueuedMail(services: Sender) {
   void deliver(services, await claimDueMail());
 }
 
-export const outbox: Feature = {
-  initModels(sequelize) {
+export const outbox = {
+  initModels(sequelize: Sequelize) {
     OutgoingMail.init(
       { id: idColumn(), message: DataTypes.JSONB, dueAt: nowColumn(), createdAt: nowColumn() },
       { sequelize, tableName: 'outgoing_mail' },
     );
   },
-  async upkeep(services) {
+  async upkeep(services: Sender) {
     const tooOld = { [Op.lt]: subDays(new Date(), GIVE_UP_DAYS) };
     await OutgoingMail.destroy({ where: { createdAt: tooOld } });
     await deliver(services, await claimDueMail());

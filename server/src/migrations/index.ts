@@ -10,6 +10,7 @@ import * as assistant from './009-assistant';
 import * as office from './010-office';
 import * as costSearch from './011-cost-search';
 import * as corrections from './012-corrections';
+import * as projectLog from './013-project-log';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -25,4 +26,5 @@ export const migrations: { name: string; sql: string }[] = [
   office,
   costSearch,
   corrections,
+  projectLog,
 ];

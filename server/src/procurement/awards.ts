@@ -2,6 +2,7 @@ import type { Decision } from '@quoin/contract/decisions';
 import { OTHER_ACCEPTED_REASON } from '@quoin/contract/quotations';
 import { readUser } from '../auth/users';
 import { conflict, refused } from '../http/errors';
+import { logDeed } from '../log/notes';
 import { recordCorrection } from './corrections';
 import { refuseUnderLiveOrder } from './liveOrders';
 import { Package, Quotation } from './models';
@@ -58,6 +59,7 @@ export async function decideQuotation(scope: WriteScope, id: string, decision: D
   const { displayName } = await readUser(userId, transaction);
   const change = `${subject} was ${review.status} by ${displayName}.`;
   await raiseVersions(scope, [held], change, isAward ? 'awarded' : 'open');
+  logDeed(scope, `${review.status} the quotation from ${quotation.supplierName} for ${held.name}`);
   return readPackage(scope, held.id);
 }
 

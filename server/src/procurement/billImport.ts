@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { BillImportReport } from '@quoin/contract/boq';
+import { boqRowKind, boqSummaryKind } from '@quoin/contract/records';
 import { Op } from 'sequelize';
 import { PREVIEW_ROWS } from '../imports/limits';
 import type { BillFile } from '../imports/types';
+import { logChange, logDeed } from '../log/notes';
 import { reviseBill, type BillRow } from './billRevision';
 import { Bill, BoqRow } from './models';
 import { isSameName } from './names';
@@ -142,6 +144,9 @@ export async function storeBill(scope: WriteScope, plan: BillPlan): Promise<Bill
     { where: { id: outdatedIds }, transaction },
   );
   await writeRows(scope, bill.id, written);
+  logDeed(scope, `imported ${plan.replaces ? 'a new issue of ' : ''}the bill ${bill.name}`);
+  logChange(scope, boqSummaryKind);
+  logChange(scope, boqRowKind, [...written.map(({ id }) => id), ...outdatedIds]);
   await raiseVersions(scope, packages, `A new issue of ${bill.name} changed this package’s lines.`);
   return { ...reportBill(plan), billId: bill.id };
 }

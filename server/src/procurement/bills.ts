@@ -1,10 +1,12 @@
 import type { Bill as BillReply, BoqStatus, BoqSummary, BoqTallies } from '@quoin/contract/boq';
 import type { PageQuery } from '@quoin/contract/common';
+import { boqRowKind, boqSummaryKind } from '@quoin/contract/records';
 import { subMinutes } from 'date-fns';
 import { withUserName } from '../auth/users';
 import { runSql } from '../db/sql';
 import { refused } from '../http/errors';
 import { pageBy } from '../http/paging';
+import { logChange } from '../log/notes';
 import { sumAmounts } from '../money';
 import { latestCorrections, recordCorrection } from './corrections';
 import { Bill, BoqRow } from './models';
@@ -51,10 +53,14 @@ function talliesOf(groups: Group[]): BoqTallies {
 
 export async function summariseBills(scope: Scope): Promise<BoqSummary> {
   const asOf = subMinutes(new Date(), OVERLAP_MINUTES).toISOString();
-  const [bills, groups] = await Promise.all([
-    Bill.findAll({ where: { projectId: scope.projectId }, order: ['number'], raw: true }),
-    readGroups(scope),
-  ]);
+  const { projectId, transaction } = scope;
+  const bills = await Bill.findAll({
+    where: { projectId },
+    order: ['number'],
+    raw: true,
+    transaction,
+  });
+  const groups = await readGroups(scope);
   return {
     edition: bills.reduce((sum, { version }) => sum + version, 0),
     asOf,
@@ -86,6 +92,7 @@ export async function listBills(scope: Scope, query: PageQuery) {
   return page.of(rows, await billPresenter(scope, rows));
 }
 
+/** Gives the ids of its rows. */
 async function requireUnused(scope: WriteScope, { id, name }: Bill) {
   const rows = await BoqRow.findAll({
     attributes: ['id', 'ref', 'status'],
@@ -109,6 +116,7 @@ async function requireUnused(scope: WriteScope, { id, name }: Bill) {
         'Withdraw that package first.',
     );
   }
+  return rowIds;
 }
 
 export async function withdrawBill(scope: WriteScope, id: string) {
@@ -119,7 +127,9 @@ export async function withdrawBill(scope: WriteScope, id: string) {
     transaction,
   });
   if (!bill.withdrawn) {
-    await requireUnused(scope, bill);
+    const rowIds = await requireUnused(scope, bill);
+    logChange(scope, boqSummaryKind);
+    logChange(scope, boqRowKind, rowIds);
     const version = NEXT_VERSION;
     await BoqRow.update({ removed: true, version }, { where: { billId: id }, transaction });
     await Bill.update({ withdrawn: true, version }, { where: { id }, transaction });

@@ -2,6 +2,7 @@ import type { PageQuery } from '@quoin/contract/common';
 import type { Correction as CorrectionReply } from '@quoin/contract/decisions';
 import { withUserName } from '../auth/users';
 import { pageBy } from '../http/paging';
+import { logDeed } from '../log/notes';
 import { Correction } from './models';
 import type { Scope, WriteScope } from './scope';
 
@@ -14,6 +15,9 @@ export async function recordCorrection(
   correction: Pick<Correction, 'recordId' | 'action' | 'subject'>,
 ) {
   await Correction.create({ ...correction, projectId, userId }, { transaction });
+  const verb = correction.action === 'withdrawn' ? 'withdrew' : correction.action;
+  const subject = correction.subject.replace(/^./, (first) => first.toLowerCase());
+  logDeed({ projectId, transaction }, `${verb} ${subject}`);
 }
 
 /** The latest correction of each of these records that has one, by the record's id. */

@@ -1,4 +1,6 @@
+import { packageKind } from '@quoin/contract/records';
 import { runSql } from '../db/sql';
+import { logChange } from '../log/notes';
 import { Package } from './models';
 import { NEXT_VERSION } from './reviews';
 import type { Scope, WriteScope } from './scope';
@@ -16,13 +18,15 @@ export function findPackagesPricing(scope: Scope, rowIds: string[]) {
 
 /** `lastChange` is what an approver is told whose decision was made on the version before. */
 export async function raiseVersions(
-  { transaction }: WriteScope,
+  scope: WriteScope,
   packages: { id: string }[],
   lastChange: string,
   status?: Package['status'],
 ) {
+  const ids = packages.map(({ id }) => id);
   await Package.update(
     { version: NEXT_VERSION, lastChange, ...(status && { status }) },
-    { where: { id: packages.map(({ id }) => id) }, transaction },
+    { where: { id: ids }, transaction: scope.transaction },
   );
+  logChange(scope, packageKind, ids);
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { NewQuotation } from '@quoin/contract/quotations';
+import { packageKind } from '@quoin/contract/records';
 import Big from 'big.js';
 import { notFound, refused, refusedField, refusedFields } from '../http/errors';
+import { logChange, logDeed } from '../log/notes';
 import { toPlainDecimal } from '../money';
 import { BoqRow, Package, Quotation, QuotationLine } from './models';
 import { isSameName } from './names';
@@ -88,6 +90,13 @@ async function storeAndLevel(scope: WriteScope, { held, name, quotations }: Quot
       transaction,
     },
   );
+  const suppliers = quotations.map(({ supplierName }) => supplierName);
+  logDeed(
+    scope,
+    `entered prices for ${name} from ${new Intl.ListFormat('en-GB').format(suppliers)}`,
+  );
+  logChange(scope, packageKind, [packageId]);
+
   const levelled = await readPackage(scope, packageId);
   await keepStanding(scope, levelled);
   return levelled;

@@ -1,7 +1,9 @@
 import type { Acceptance, BoqRow as BoqRowReply } from '@quoin/contract/boq';
 import type { Decision } from '@quoin/contract/decisions';
+import { boqRowKind } from '@quoin/contract/records';
 import { fn } from 'sequelize';
 import { conflict, notFound, refused } from '../http/errors';
+import { logChange, logDeed } from '../log/notes';
 import { recordCorrection } from './corrections';
 import { refuseUnderLiveOrder } from './liveOrders';
 import { BoqRow, QuotationLine } from './models';
@@ -24,11 +26,12 @@ async function presentOne(scope: WriteScope, row: BoqRow) {
   return (await rowPresenter(scope, [row]))(row);
 }
 
-async function setStatus({ transaction }: WriteScope, id: string[], status: Status) {
+async function setStatus(scope: WriteScope, id: string[], status: Status) {
   const [, rows] = await BoqRow.update(
     { ...status, version: NEXT_VERSION, statusChangedAt: fn('clock_timestamp') },
-    { where: { id }, returning: true, transaction },
+    { where: { id }, returning: true, transaction: scope.transaction },
   );
+  logChange(scope, boqRowKind, id);
   return rows.sort((a, b) => Number(a.position) - Number(b.position));
 }
 
@@ -61,7 +64,9 @@ export async function decideRow(scope: WriteScope, id: string, decision: Decisio
     throw conflict(whatHappened(current), current);
   }
   requireDecidable(row);
-  return setOneStatus(scope, id, reviewOf(scope, decision));
+  const review = reviewOf(scope, decision);
+  logDeed(scope, `${review.status} row ${row.ref}`);
+  return setOneStatus(scope, id, review);
 }
 
 /** Accepts every row or none. A conflict's `current` lists the rows that have moved on. */
@@ -88,6 +93,7 @@ export async function acceptRows(scope: WriteScope, acceptance: Acceptance) {
   }
   rows.forEach(requireDecidable);
 
+  logDeed(scope, ids.length === 1 ? `accepted row ${rows[0]?.ref}` : `accepted ${ids.length} rows`);
   const accepted = await setStatus(scope, ids, reviewOf(scope, { decision: 'accept' }));
   return { items: await present(scope, accepted), nextCursor: null };
 }

@@ -3,7 +3,7 @@ import { roleRefusal, type Role } from '@quoin/contract/projects';
 import { requireUser, type Access, type Applicant, type Caller } from '../http/access';
 import { forbidden, notFound } from '../http/errors';
 import { Project } from './models';
-import { findStanding, type Scoped } from './standing';
+import { findRole, type Scoped } from './roles';
 
 type Locate = (applicant: Applicant) => { model: Scoped; id: string };
 
@@ -14,10 +14,9 @@ type Locate = (applicant: Applicant) => { model: Scoped; id: string };
 export function memberBy(needed: Role, locate: Locate): Access<Required<Caller>> {
   return {
     needs: needed,
-    async admit(_services, applicant) {
+    async admit({ db }, applicant) {
       const user = requireUser(applicant);
-      const { model, id } = locate(applicant);
-      const project = await findStanding(model, { userId: user.id, recordId: id });
+      const project = await findRole(db, user.id, locate(applicant));
       if (!project) throw notFound();
 
       const refusal = roleRefusal(project.role, needed);
@@ -30,4 +29,18 @@ export function memberBy(needed: Role, locate: Locate): Access<Required<Caller>>
 /** The usual case: the path's `:id` names a record of `model`. */
 export function member(needed: Role, model: Scoped = Project) {
   return memberBy(needed, ({ params }) => ({ model, id: idParams.parse(params).id }));
+}
+
+/** For the few writes that an archived project still takes. */
+export function evenIfArchived({
+  needs,
+  admit,
+}: Access<Required<Caller>>): Access<Required<Caller>> {
+  return {
+    needs,
+    async admit(services, applicant) {
+      const { user, project } = await admit(services, applicant);
+      return { user, project: { ...project, isReadOnly: false } };
+    },
+  };
 }

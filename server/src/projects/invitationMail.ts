@@ -1,5 +1,5 @@
 import type { Member, Role } from '@quoin/contract/projects';
-import type { Identity } from '../auth/accessTokens';
+import type { Identity } from '../accessTokens';
 import type { Mail } from '../mail/mailer';
 import type { Settings } from '../settings';
 import type { Project } from './models';

@@ -2,15 +2,17 @@ import { emailField } from '@quoin/contract/accounts';
 import type { PageQuery } from '@quoin/contract/common';
 import type { Member, MemberRequest } from '@quoin/contract/projects';
 import { Op, type Transaction } from 'sequelize';
-import type { Identity } from '../auth/accessTokens';
-import { findOrInviteUser, nameFromEmail } from '../auth/users';
+import type { Identity } from '../accessTokens';
+import { findOrInviteUser, nameFromEmail, readUser } from '../auth/users';
 import { isAdministrator } from '../http/access';
 import { refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
+import { logDeed } from '../log/notes';
 import { queueMail } from '../mail/outbox';
 import type { Settings } from '../settings';
 import { invitationMail } from './invitationMail';
 import { Membership } from './models';
+import { renameUser } from './names';
 import { lockProject } from './projects';
 
 function present({ user, role }: Pick<Membership, 'user' | 'role'>): Member {
@@ -49,22 +51,30 @@ export async function setMember(
     user.displayName === nameFromEmail(email) ||
     user.id === inviter.id ||
     isAdministrator(settings, inviter);
-  if (displayName && mayName) await user.update({ displayName }, { transaction });
+  if (displayName && mayName) await renameUser(user, displayName, transaction);
 
   const where = { projectId, userId: user.id };
-  const [changed] = await Membership.update({ role }, { where, transaction });
+  const held = await Membership.findOne({ where, transaction });
   const member = present({ user, role });
-  if (changed) {
-    await requireApprover(projectId, transaction);
-  } else {
+  if (!held) {
     await Membership.create({ ...where, role }, { transaction });
     await queueMail(invitationMail(settings, inviter, project, member), transaction);
+    logDeed({ projectId, transaction }, `invited ${user.displayName} as ${role}`);
+  } else if (held.role !== role) {
+    logDeed(
+      { projectId, transaction },
+      `changed the role of ${user.displayName} from ${held.role} to ${role}`,
+    );
+    await held.update({ role }, { transaction });
+    await requireApprover(projectId, transaction);
   }
   return member;
 }
 
 export async function removeMember(projectId: string, userId: string, transaction: Transaction) {
   await lockProject(projectId, transaction);
-  await Membership.destroy({ where: { projectId, userId }, transaction });
+  if (!(await Membership.destroy({ where: { projectId, userId }, transaction }))) return;
   await requireApprover(projectId, transaction);
+  const { displayName } = await readUser(userId, transaction);
+  logDeed({ projectId, transaction }, `removed ${displayName} from the project`);
 }

@@ -18,6 +18,7 @@ export class Project extends Model<InferAttributes<Project>, InferCreationAttrib
   declare currency: string;
   declare costBookId: string | null;
   declare updatedAt: CreationOptional<Date>;
+  declare archivedAt: CreationOptional<Date | null>;
 }
 
 export class Membership extends Model<
@@ -32,7 +33,7 @@ export class Membership extends Model<
 }
 
 export function initModels(sequelize: Sequelize) {
-  const { TEXT, UUID } = DataTypes;
+  const { DATE, TEXT, UUID } = DataTypes;
   Project.init(
     {
       id: idColumn(),
@@ -41,6 +42,7 @@ export function initModels(sequelize: Sequelize) {
       currency: TEXT,
       costBookId: UUID,
       updatedAt: nowColumn(),
+      archivedAt: DATE,
     },
     { sequelize, tableName: 'projects' },
   );

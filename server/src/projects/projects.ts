@@ -6,14 +6,27 @@ import {
   type ProjectChange,
 } from '@quoin/contract/projects';
 import { Op, UniqueConstraintError, type Transaction } from 'sequelize';
-import { checkBookChoice } from '../costs/books';
+import type { Connection } from '../db/sql';
 import { notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
+import { logChange, logDeed } from '../log/notes';
+import type { ProjectScope } from '../log/sources';
+import { checkBookChoice } from './bookChoice';
 import { Membership, Project } from './models';
+import { bookChoiceTopic } from './topics';
 
 function present({ project, role }: Pick<Membership, 'project' | 'role'>): ProjectReply {
-  const { id, code, name, currency, costBookId, updatedAt } = project;
-  return { id, code, name, currency, costBookId, myRole: role, updatedAt: updatedAt.toISOString() };
+  const { id, code, name, currency, costBookId, updatedAt, archivedAt } = project;
+  return {
+    id,
+    code,
+    name,
+    currency,
+    costBookId,
+    myRole: role,
+    updatedAt: updatedAt.toISOString(),
+    archivedAt: archivedAt?.toISOString() ?? null,
+  };
 }
 
 /** In order of code, which never changes, so that no project slips between two pages. */
@@ -30,8 +43,11 @@ export async function listProjects(userId: string, { limit, cursor }: PageQuery)
   return toPage(rows, limit, ({ project }) => project.code, present);
 }
 
-export async function readProject({ id, role }: Pick<Project, 'id'> & Pick<Membership, 'role'>) {
-  const project = await Project.findByPk(id, { raw: true });
+export async function readProject(
+  { id, role }: Pick<Project, 'id'> & Pick<Membership, 'role'>,
+  transaction?: Transaction,
+) {
+  const project = await Project.findByPk(id, { raw: true, transaction });
   if (!project) throw notFound();
   return present({ project, role });
 }
@@ -42,19 +58,45 @@ export function lockProject(id: string, transaction: Transaction) {
   return Project.findByPk(id, { lock, rejectOnEmpty: true, transaction });
 }
 
-export async function createProject(userId: string, values: NewProject, transaction: Transaction) {
-  await checkBookChoice(values, transaction);
+export async function createProject(
+  connection: Required<Connection>,
+  userId: string,
+  values: NewProject,
+) {
+  const { transaction } = connection;
+  await checkBookChoice(connection, values);
   const project = await Project.create(values, { transaction }).catch((error: unknown) => {
     if (!(error instanceof UniqueConstraintError)) throw error;
     throw refusedField('code', `Another project already has the code ${values.code}.`);
   });
   await Membership.create({ projectId: project.id, userId, role: 'approver' }, { transaction });
+  logDeed({ projectId: project.id, transaction }, 'created the project');
   return present({ project, role: 'approver' });
 }
 
-export async function changeProject(id: string, change: ProjectChange, transaction: Transaction) {
-  const project = await lockProject(id, transaction);
-  await checkBookChoice({ ...change, currency: project.currency }, transaction);
-  await project.update({ ...change, updatedAt: new Date() }, { transaction });
+export async function changeProject(scope: ProjectScope, change: ProjectChange) {
+  const { projectId, transaction } = scope;
+  const project = await lockProject(projectId, transaction);
+  await checkBookChoice(scope, { ...change, currency: project.currency });
+  project.set({ ...change, updatedAt: new Date() });
+
+  const deeds = [];
+  if (project.changed('name')) deeds.push(`renamed the project ${project.name}`);
+  if (project.changed('costBookId')) {
+    deeds.push('changed the cost book');
+    logChange(scope, bookChoiceTopic);
+  }
+  if (deeds.length > 0) logDeed(scope, deeds.join(' and '));
+  return present({ project: await project.save({ transaction }), role: 'approver' });
+}
+
+export async function setArchived(scope: ProjectScope, isArchived: boolean) {
+  const { projectId, transaction } = scope;
+  const project = await lockProject(projectId, transaction);
+  if (isArchived !== Boolean(project.archivedAt)) {
+    const now = new Date();
+    await project.update({ archivedAt: isArchived ? now : null, updatedAt: now }, { transaction });
+    logDeed(scope, `${isArchived ? 'archived' : 'restored'} the project`);
+  }
   return present({ project, role: 'approver' });
 }

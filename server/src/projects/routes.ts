@@ -2,9 +2,9 @@ import * as endpoints from '@quoin/contract/endpoints/projects';
 import { administrator, signedIn } from '../http/access';
 import { route } from '../http/route';
 import { sendQueuedMail } from '../mail/outbox';
-import { member } from './access';
+import { evenIfArchived, member } from './access';
 import { listMembers, removeMember, setMember } from './members';
-import { changeProject, createProject, listProjects, readProject } from './projects';
+import { changeProject, createProject, listProjects, readProject, setArchived } from './projects';
 
 export const getProjects = route(endpoints.getProjects, {
   access: signedIn,
@@ -18,14 +18,26 @@ export const getProject = route(endpoints.getProject, {
 
 export const postProject = route(endpoints.postProject, {
   access: administrator,
-  handle: ({ user, body, store }) =>
-    store((transaction) => createProject(user.id, body, transaction)),
+  handle: ({ services: { db }, user, body, store }) =>
+    store((transaction) => createProject({ db, transaction }, user.id, body)),
 });
 
 export const patchProject = route(endpoints.patchProject, {
   access: member('approver'),
-  handle: ({ project, body, store }) =>
-    store((transaction) => changeProject(project.id, body, transaction)),
+  handle: ({ services: { db }, project, body, store }) =>
+    store((transaction) => changeProject({ db, transaction, projectId: project.id }, body)),
+});
+
+export const postProjectArchive = route(endpoints.postProjectArchive, {
+  access: evenIfArchived(member('approver')),
+  handle: ({ services: { db }, project, store }) =>
+    store((transaction) => setArchived({ db, transaction, projectId: project.id }, true)),
+});
+
+export const postProjectRestore = route(endpoints.postProjectRestore, {
+  access: evenIfArchived(member('approver')),
+  handle: ({ services: { db }, project, store }) =>
+    store((transaction) => setArchived({ db, transaction, projectId: project.id }, false)),
 });
 
 export const getMembers = route(endpoints.getMembers, {
@@ -34,7 +46,7 @@ export const getMembers = route(endpoints.getMembers, {
 });
 
 export const putMember = route(endpoints.putMember, {
-  access: member('approver'),
+  access: evenIfArchived(member('approver')),
   async handle({ services, user, project, body, store }) {
     const invitation = { settings: services.settings, inviter: user, projectId: project.id };
     const reply = await store((transaction) => setMember(invitation, body, transaction));
@@ -44,7 +56,7 @@ export const putMember = route(endpoints.putMember, {
 });
 
 export const deleteMember = route(endpoints.deleteMember, {
-  access: member('approver'),
+  access: evenIfArchived(member('approver')),
   handle: ({ project, params, store }) =>
     store((transaction) => removeMember(project.id, params.userId, transaction)),
 });

@@ -1,3 +1,4 @@
+import { ROLES } from '@quoin/contract/projects';
 import { Membership } from '@quoin/server/projects/models';
 import type { ApiClient } from '../../../dev/apiClient';
 import type { BookRow } from '../costBooks';
@@ -106,6 +107,16 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     async project() {
       const { id } = await admin.post('/projects', bodies.project());
       await Membership.create({ projectId: id, userId: approver.user.id, role: 'viewer' });
+    },
+
+    /** An empty project with the same people in the same roles. */
+    async sisterProject() {
+      const { id } = await admin.post('/projects', bodies.project());
+      await Membership.bulkCreate(
+        ROLES.map((role) => ({ projectId: id, userId: team[role].user.id, role })),
+      );
+      await Membership.destroy({ where: { projectId: id, userId: admin.user.id } });
+      return { id };
     },
 
     /** Gives the rows of a new bill. */

@@ -67,6 +67,11 @@ export const CALLS: Record<string, Call> = {
     APPROVERS,
     inProject(() => ({ name: unique() })),
   ),
+  'POST /projects/:id/archive': write(APPROVERS, ({ add }) => add.sisterProject()),
+  'POST /projects/:id/restore': write(APPROVERS, async ({ add, approver }) =>
+    approver.post(`/projects/${(await add.sisterProject()).id}/archive`),
+  ),
+  'GET /projects/:id/changes': read(MEMBERS, inProject()),
   'GET /projects/:id/members': read(MEMBERS, projectList),
   'PUT /projects/:id/members': write(
     APPROVERS,

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { runSql, type Connection } from '../../db/sql';
 import { notFound } from '../../http/errors';
 import { Project } from '../../projects/models';
-import { findStanding } from '../../projects/standing';
+import { findRole } from '../../projects/roles';
 
 /** A book by its own id, or as the one that a member's project uses. */
 export type WhichBook = { bookId: string } | { projectId: string; userId: string };
@@ -25,7 +25,8 @@ export async function openBook(connection: Connection, which: WhichBook) {
   opened.delete(key);
   if ('projectId' in which) {
     const { userId, projectId } = which;
-    if (!(await findStanding(Project, { userId, recordId: projectId }))) throw notFound();
+    if (!(await findRole(connection.db, userId, { model: Project, id: projectId })))
+      throw notFound();
   }
 
   const asked = { bookId: null, projectId: null, userId: null, ...which };

@@ -1,0 +1,12 @@
+import * as endpoints from '@quoin/contract/endpoints/changes';
+import type { Feature } from '../feature';
+import { route } from '../http/route';
+import { member } from '../projects/access';
+import { readChanges } from './readChanges';
+
+const getChanges = route(endpoints.getChanges, {
+  access: member('viewer'),
+  handle: ({ services, project, query }) => readChanges(services, project, query),
+});
+
+export const feed: Feature = { routes: [getChanges] };

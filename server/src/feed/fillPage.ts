@@ -1,0 +1,38 @@
+import type { Change } from '@quoin/contract/changes';
+import type { ReaderScope } from '../log/sources';
+import type { Place } from './cursor';
+import type { Pending } from './pending';
+
+// A record can be 300 bytes or 3 MB, so each read is sized by what the ones before it weighed.
+const FIRST_BATCH = 8;
+const BATCH_GROWTH = 8;
+const LARGEST_BATCH = 2000;
+
+/** Reads records until they reach `maxBytes`. `last` is the place from which to go on. */
+export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes: number) {
+  const changes: Change[] = [];
+  let last: Place | undefined;
+  let room = maxBytes;
+
+  for (const { source, listed } of pending) {
+    const { type } = source.kind;
+    for (let start = 0, size = FIRST_BATCH; start < listed.length;) {
+      const batch = listed.slice(start, start + size);
+      const ids = batch.map(({ id }) => id);
+      const found = new Map((await source.read(scope, ids)).map((one) => [one.id, one]));
+
+      const roomBefore = room;
+      for (const { id, order } of batch) {
+        const change = { type, id, record: null, ...found.get(id) };
+        room -= Buffer.byteLength(JSON.stringify(change));
+        if (room < 0 && last) return { changes, last };
+        changes.push(change);
+        last = { type, id, order };
+      }
+      const fitting = Math.ceil((room * batch.length) / (roomBefore - room));
+      start += size;
+      size = Math.max(1, Math.min(fitting, size * BATCH_GROWTH, LARGEST_BATCH));
+    }
+  }
+  return { changes, last };
+}
