@@ -41,6 +41,8 @@ export const changesPageSchema = z.object({
   more: z.boolean(),
   /** How many records are still to come after this page. */
   remaining: z.int(),
+  /** Their types. */
+  toCome: z.array(z.string()),
   /** How many writes the project's log held when these records were read. */
   position: z.int(),
 });

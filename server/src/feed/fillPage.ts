@@ -8,16 +8,16 @@ const FIRST_BATCH = 8;
 const BATCH_GROWTH = 8;
 const LARGEST_BATCH = 2000;
 
-/** Reads records until they reach `maxBytes`. `last` is the place from which to go on. */
+/** Reads records until they reach `maxBytes`. What is `left` comes after the place `last`. */
 export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes: number) {
   const changes: Change[] = [];
   let last: Place | undefined;
   let room = maxBytes;
 
-  for (const { source, listed } of pending) {
+  for (const [index, { source, listed }] of pending.entries()) {
     const { type } = source.kind;
-    for (let start = 0, size = FIRST_BATCH; start < listed.length;) {
-      const batch = listed.slice(start, start + size);
+    for (let sent = 0, size = FIRST_BATCH; sent < listed.length;) {
+      const batch = listed.slice(sent, sent + size);
       const ids = batch.map(({ id }) => id);
       const found = new Map((await source.read(scope, ids)).map((one) => [one.id, one]));
 
@@ -25,14 +25,17 @@ export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes:
       for (const { id, order } of batch) {
         const change = { type, id, record: null, ...found.get(id) };
         room -= Buffer.byteLength(JSON.stringify(change));
-        if (room < 0 && last) return { changes, last };
+        if (room < 0 && last) {
+          const left = [{ source, listed: listed.slice(sent) }, ...pending.slice(index + 1)];
+          return { changes, last, left };
+        }
         changes.push(change);
         last = { type, id, order };
+        sent++;
       }
       const fitting = Math.ceil((room * batch.length) / (roomBefore - room));
-      start += size;
       size = Math.max(1, Math.min(fitting, size * BATCH_GROWTH, LARGEST_BATCH));
     }
   }
-  return { changes, last };
+  return { changes, last, left: [] };
 }

@@ -1,4 +1,4 @@
-import type { ChangesPage, ChangesQuery } from '@quoin/contract/changes';
+import type { Change, ChangesPage, ChangesQuery } from '@quoin/contract/changes';
 import { Transaction } from 'sequelize';
 import type { AdmittedProject } from '../http/access';
 import { readLogEnd } from '../log/end';
@@ -11,7 +11,21 @@ import { listPending, type Pending } from './pending';
 /** The first page of a project is short, so that its lists show at once. */
 const FIRST_PAGE_BYTES = 256 * 1024;
 
-const countOf = (pending: Pending[]) => pending.reduce((sum, { listed }) => sum + listed.length, 0);
+function toPage(
+  sources: Source[],
+  changes: Change[],
+  left: Pending[],
+  cursor: Cursor,
+): ChangesPage {
+  return {
+    changes,
+    cursor: encodeCursor(sources, cursor),
+    more: left.length > 0,
+    remaining: left.reduce((sum, { listed }) => sum + listed.length, 0),
+    toCome: left.map(({ source }) => source.kind.type),
+    position: cursor.position,
+  };
+}
 
 async function readPage(
   scope: ReaderScope,
@@ -22,20 +36,15 @@ async function readPage(
   const end = await readLogEnd(scope);
   if (cursor && !isAt(cursor, end)) await requireInLog(scope, scope.projectId, cursor);
 
-  let pass: Pass = cursor?.pass ?? { since: cursor?.position ?? null, until: end.position };
+  const pass: Pass = cursor?.pass ?? { since: cursor?.position ?? null, until: end.position };
   const pending = await listPending(scope, sources, pass);
-  const { changes, last } = await fillPage(scope, pending, maxBytes);
+  const { changes, last, left } = await fillPage(scope, pending, maxBytes);
+  if (left.length > 0)
+    return toPage(sources, changes, left, { ...end, pass: { ...pass, after: last } });
+  if (pass.until === end.position) return toPage(sources, changes, [], end);
 
-  let remaining = countOf(pending) - changes.length;
-  pass = { ...pass, after: last };
-  if (remaining === 0 && pass.until < end.position) {
-    pass = { since: pass.until, until: end.position };
-    remaining = countOf(await listPending(scope, sources, pass));
-  }
-
-  const more = remaining > 0;
-  const next = encodeCursor(sources, more ? { ...end, pass } : end);
-  return { changes, cursor: next, more, remaining, position: end.position };
+  const next = { since: pass.until, until: end.position };
+  return toPage(sources, changes, await listPending(scope, sources, next), { ...end, pass: next });
 }
 
 /** Each page is one snapshot, so its records agree with each other and with its `position`. */
@@ -45,10 +54,7 @@ export async function readChanges(
   { after, maxBytes }: ChangesQuery,
 ): Promise<ChangesPage> {
   const cursor = decodeCursor(sources, after);
-  if (cursor && !cursor.pass && isAt(cursor, logEnd)) {
-    const same = encodeCursor(sources, cursor);
-    return { changes: [], cursor: same, more: false, remaining: 0, position: cursor.position };
-  }
+  if (cursor && !cursor.pass && isAt(cursor, logEnd)) return toPage(sources, [], [], cursor);
 
   const pageBytes = cursor ? maxBytes : Math.min(maxBytes, FIRST_PAGE_BYTES);
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
