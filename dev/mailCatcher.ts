@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface CaughtMail {
   to: string;
@@ -12,9 +12,13 @@ export interface CaughtMail {
 }
 
 /** A real SMTP server that keeps what it is sent and delivers nothing. */
-export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
+export async function startMailCatcher(
+  onMail?: (mail: CaughtMail) => void,
+  options?: SMTPServerOptions,
+) {
   const mails: CaughtMail[] = [];
   let isDown = false;
+  let beforeReceipt: (() => Promise<unknown>) | undefined;
 
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -22,15 +26,17 @@ export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
     closeTimeout: 100,
     onConnect: (_session, accept) => accept(isDown ? new Error('Not taking mail') : undefined),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      simpleParser(stream).then(async ({ subject = '', text = '' }) => {
         for (const { address } of envelope.rcptTo) {
           const mail = { to: address, subject, text, code: /code is (\d{6})/.exec(text)?.[1] };
           mails.push(mail);
           onMail?.(mail);
         }
+        await beforeReceipt?.();
         done();
       }, done);
     },
+    ...options,
   });
   // A sender that is killed in mid-sentence resets its connection, which is no fault of ours.
   smtp.on('error', () => {});
@@ -43,6 +49,10 @@ export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
     latestCode: (email: string) => mails.findLast(({ to, code }) => to === email && code)?.code,
     setDown(down: boolean) {
       isDown = down;
+    },
+    /** Each mail is kept at once, but its sender is told so only after `wait`. */
+    delayReceipts(wait?: () => Promise<unknown>) {
+      beforeReceipt = wait;
     },
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };

@@ -1,5 +1,6 @@
 import type { Sequelize } from 'sequelize';
 import type { Served } from './http/app';
+import type { Job } from './jobs/job';
 import type { Source } from './log/sources';
 import type { Services } from './services';
 
@@ -8,6 +9,7 @@ export interface Feature extends Served {
   initModels?(db: Sequelize): void;
   /** Its kinds of record in a project's feed. */
   records?: Source[];
+  jobs?: Job<never>[];
   /** Runs every minute on every copy of the server, so it must be cheap and safe to overlap. */
   upkeep?(services: Services): Promise<void>;
 }

@@ -6,6 +6,8 @@ import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { features } from './features';
 import { createApp } from './http/app';
+import { openJobQueue } from './jobs/queue';
+import { runJobs } from './jobs/runner';
 import { createLogger } from './logger';
 import { createMailer } from './mail/mailer';
 import type { Services } from './services';
@@ -34,22 +36,26 @@ export async function openServer(
   for (const feature of features) feature.initModels?.(db);
   for (const email of settings.adminEmails) await findOrInviteUser(email);
 
+  const jobKinds = features.flatMap((feature) => feature.jobs ?? []);
+  const jobs = await openJobQueue({ settings, logger, db }, jobKinds);
   const services: Services = {
     settings,
     logger,
     db,
     sources: features.flatMap((feature) => feature.records ?? []),
     mailer: createMailer(settings),
+    jobs,
     workers: createWorkers(settings.workers, logger, findWorker),
     accessTokens: await createAccessTokens(settings.tokenSecret),
   };
+  const stopJobs = runJobs(services, jobs);
   const stopUpkeep = scheduleUpkeep(services);
 
   return {
     app: createApp(services, features),
     services,
     async close() {
-      await stopUpkeep();
+      await Promise.all([stopUpkeep(), stopJobs()]);
       await services.workers.close();
       await db.close();
     },

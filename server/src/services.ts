@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 import type { AccessTokens } from './accessTokens';
+import type { JobQueue } from './jobs/queue';
 import type { Source } from './log/sources';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -14,6 +15,7 @@ export interface Services {
   /** Every kind of record in a project's feed. */
   sources: Source[];
   mailer: Mailer;
+  jobs: Pick<JobQueue, 'add'>;
   workers: Workers;
   accessTokens: AccessTokens;
 }

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { runUpkeep } from '@quoin/server/upkeep';
 import axios, { type AxiosAdapter } from 'axios';
 import pg from 'pg';
 import { KIND_NAMES } from '@/sync/queueItem';
 import { createFakeClock } from '../core/support/fakeClock';
 import { createPhone } from '../core/support/phone';
 import { furnishProject } from '../support/calls/furnish';
+import { finishJobs } from '../support/jobs';
 import { spawnServer } from '../support/serverProcess';
 import { openSignIn } from '../support/signInForms';
 import { EACH_ONCE, planSiteWork, readOutcome } from '../support/siteWork';
@@ -119,8 +119,7 @@ test('writes go on while the mail server is down, and an invitation follows once
   });
 
   server.mail.setDown(false);
-  await saboteur.query(`UPDATE outgoing_mail SET due_at = due_at - interval '5 minutes'`);
-  await Promise.all([runUpkeep(server.services), runUpkeep(server.services)]);
+  await finishJobs(server);
   assert.equal(server.mail.mails.filter(({ to }) => to === email).length, 1);
   assert.equal(await askForCode(), 200);
 });

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { runUpkeep } from '@quoin/server/upkeep';
 import { startTestServer, unique } from '../support/testServer';
 
 const server = await startTestServer();
@@ -97,24 +96,6 @@ test('an approver names a newcomer, but cannot rename someone who has a name', a
     approver.put(`/projects/${project.id}/members`, { email, role: 'editor', displayName: 'Zoë' });
   assert.equal((await put(`${unique()}@firm.test`)).displayName, 'Zoë');
   assert.equal((await put(editor.user.email)).displayName, editor.user.displayName);
-});
-
-test('an invitation does not wait for a silent mail server, and is sent later, once', async (t) => {
-  const { project, approver } = await server.newProject();
-  const email = `${unique()}@firm.test`;
-  const received = () => server.mail.mails.filter(({ to }) => to === email);
-
-  const send = t.mock.method(server.services.mailer, 'send', () => new Promise(() => {}));
-  await approver.put(`/projects/${project.id}/members`, { email, role: 'editor' });
-  assert.equal(send.mock.calls.at(-1).arguments[0].to, email);
-  send.mock.restore();
-
-  await server.services.db.query(`UPDATE outgoing_mail SET due_at = due_at - interval '6 minutes'`);
-  await Promise.all([runUpkeep(server.services), runUpkeep(server.services)]);
-  assert.deepEqual(
-    received().map(({ subject }) => subject),
-    ['You are invited to Canal Street Offices in Quoin'],
-  );
 });
 
 test('three letters that are no currency are refused', async () => {

@@ -1,7 +1,9 @@
 import nodemailer from 'nodemailer';
 import type { Settings } from '../settings';
 
-const SMTP_TIMEOUT_MS = 8_000;
+const PROMPT_TIMEOUT_MS = 8_000;
+/** A slow server delivers a mail that we have hung up on, and then delivers it again. */
+export const PATIENT_TIMEOUT_MS = 5 * 60_000;
 
 export interface Mail {
   to: string;
@@ -9,21 +11,36 @@ export interface Mail {
   text: string;
 }
 
+/** The server will never take mail for this address. */
+export function isRefusedForGood(error: Error & { command?: string; responseCode?: number }) {
+  return error.command === 'RCPT TO' && [501, 550, 551, 553].includes(error.responseCode ?? 0);
+}
+
 export function createMailer({ smtpUrl, mailFrom }: Settings) {
-  const transport = nodemailer.createTransport({
-    url: smtpUrl,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const { password, searchParams } = new URL(smtpUrl);
+  const open = (timeoutMs: number) =>
+    nodemailer.createTransport({
+      url: smtpUrl,
+      // Anyone on the way could strike STARTTLS from the server's offer, and read the password.
+      ...(password && !searchParams.has('requireTLS') && { requireTLS: true }),
+      dnsTimeout: PROMPT_TIMEOUT_MS,
+      connectionTimeout: PROMPT_TIMEOUT_MS,
+      greetingTimeout: timeoutMs,
+      socketTimeout: timeoutMs,
+    });
+  const [prompt, patient] = [open(PROMPT_TIMEOUT_MS), open(PATIENT_TIMEOUT_MS)];
+
   return {
+    /** For a mail that someone is waiting for. */
     async send(mail: Mail) {
-      await transport.sendMail({ ...mail, from: mailFrom });
+      await prompt.sendMail({ ...mail, from: mailFrom });
+    },
+    async sendPatiently(mail: Mail) {
+      await patient.sendMail({ ...mail, from: mailFrom });
     },
     /** Signs in to the mail server and sends nothing. It fails when sending would. */
     async check() {
-      await transport.verify();
+      await prompt.verify();
     },
   };
 }

@@ -11,6 +11,7 @@ import * as office from './010-office';
 import * as costSearch from './011-cost-search';
 import * as corrections from './012-corrections';
 import * as projectLog from './013-project-log';
+import * as jobs from './014-jobs';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -27,4 +28,5 @@ export const migrations: { name: string; sql: string }[] = [
   costSearch,
   corrections,
   projectLog,
+  jobs,
 ];

@@ -8,8 +8,8 @@ import { isAdministrator } from '../http/access';
 import { refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { logDeed } from '../log/notes';
-import { queueMail } from '../mail/outbox';
-import type { Settings } from '../settings';
+import { deliverMail } from '../mail/outbox';
+import type { Services } from '../services';
 import { invitationMail } from './invitationMail';
 import { Membership } from './models';
 import { renameUser } from './names';
@@ -39,10 +39,11 @@ async function requireApprover(projectId: string, transaction: Transaction) {
 }
 
 export async function setMember(
-  { settings, inviter, projectId }: { settings: Settings; inviter: Identity; projectId: string },
+  { services, inviter, projectId }: { services: Services; inviter: Identity; projectId: string },
   { email, role, displayName }: MemberRequest,
   transaction: Transaction,
 ) {
+  const { settings, jobs } = services;
   const project = await lockProject(projectId, transaction);
   const user = await findOrInviteUser(email, transaction);
 
@@ -58,7 +59,7 @@ export async function setMember(
   const member = present({ user, role });
   if (!held) {
     await Membership.create({ ...where, role }, { transaction });
-    await queueMail(invitationMail(settings, inviter, project, member), transaction);
+    await jobs.add(deliverMail, invitationMail(settings, inviter, project, member), transaction);
     logDeed({ projectId, transaction }, `invited ${user.displayName} as ${role}`);
   } else if (held.role !== role) {
     logDeed(

@@ -1,7 +1,6 @@
 import * as endpoints from '@quoin/contract/endpoints/projects';
 import { administrator, signedIn } from '../http/access';
 import { route } from '../http/route';
-import { sendQueuedMail } from '../mail/outbox';
 import { evenIfArchived, member } from './access';
 import { listMembers, removeMember, setMember } from './members';
 import { changeProject, createProject, listProjects, readProject, setArchived } from './projects';
@@ -48,10 +47,8 @@ export const getMembers = route(endpoints.getMembers, {
 export const putMember = route(endpoints.putMember, {
   access: evenIfArchived(member('approver')),
   async handle({ services, user, project, body, store }) {
-    const invitation = { settings: services.settings, inviter: user, projectId: project.id };
-    const reply = await store((transaction) => setMember(invitation, body, transaction));
-    await sendQueuedMail(services);
-    return reply;
+    const invitation = { services, inviter: user, projectId: project.id };
+    return store((transaction) => setMember(invitation, body, transaction));
   },
 });
 
