@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withGradleProperties,
+  withMainApplication,
+} from 'expo/config-plugins';
 
 // Expo Router would bundle a 1 MB icon font on Android for native tabs, which the app does not use.
 process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
@@ -18,6 +23,31 @@ function withLargerStorage(config: ExpoConfig) {
   });
 }
 
+/** A ping waits behind a photo's bytes, so a shorter time would cut off uploads on a weak signal. */
+const PING_SECONDS = 30;
+
+/** Built without React Native's disk cache, which its clients cannot share and no reply may enter. */
+const PINGING_CLIENT = `    com.facebook.react.modules.network.OkHttpClientProvider.setOkHttpClientFactory {
+      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder()
+        .pingInterval(${PING_SECONDS}, java.util.concurrent.TimeUnit.SECONDS)
+        .build()
+    }`;
+
+/** Android would keep an HTTP/2 connection that died in a dead spot, and stay offline on it. */
+function withConnectionPings(config: ExpoConfig) {
+  return withMainApplication(config, (application) => {
+    application.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'quoin-connection-pings',
+      src: application.modResults.contents,
+      newSrc: PINGING_CLIENT,
+      anchor: /super\.onCreate\(\)/,
+      offset: 1,
+      comment: '//',
+    }).contents;
+    return application;
+  });
+}
+
 /** The address is built into the bundle, so a release without a good one could never work. */
 function checkReleaseAddress(address = '') {
   if (/^https:\/\/[^\s?#]+$/i.test(address) && URL.canParse(address)) return;
@@ -31,5 +61,5 @@ export default function appConfig({ config }: { config: ExpoConfig }) {
   if (process.env.NODE_ENV === 'production') {
     checkReleaseAddress(process.env.EXPO_PUBLIC_SERVER_URL);
   }
-  return withLargerStorage(config);
+  return withConnectionPings(withLargerStorage(config));
 }
