@@ -1,4 +1,6 @@
+import { parseJson } from '@quoin/contract/parseJson';
 import type { Logger } from 'pino';
+import { z } from 'zod';
 import { unavailable } from '../../http/errors';
 import type { Settings } from '../../settings';
 import { readCompletion } from './completion';
@@ -6,7 +8,17 @@ import type { Prompt } from './prompt';
 
 type ModelSettings = NonNullable<Settings['assistant']>;
 
-const MAX_BODY_BYTES = 256 * 1024;
+/** A reasoning model's thoughts come in the same body as its answer. */
+const MAX_BODY_BYTES = 1024 * 1024;
+const MOST_LOGGED_CHARACTERS = 500;
+
+const messageSchema = z.object({ message: z.string() }).transform(({ message }) => message);
+
+/** OpenAI's and llama.cpp's form, which Ollama sometimes shortens, and then vLLM's older one. */
+const errorSchema = z.union([
+  z.object({ error: z.union([messageSchema, z.string()]) }).transform(({ error }) => error),
+  messageSchema,
+]);
 
 /** Blank where it is far longer than any answer. */
 async function readBody({ body }: Response) {
@@ -32,7 +44,20 @@ async function post({ url, model, apiKey }: ModelSettings, prompt: Prompt, signa
     redirect: 'manual',
     signal,
   });
-  return { ok: response.ok, status: response.status, body: await readBody(response) };
+  const body = await readBody(response);
+  if (response.ok) return { body };
+  const message = errorSchema.safeParse(parseJson(body)).data ?? body;
+  // Some servers quote the key that they refuse.
+  const said = (apiKey ? message.replaceAll(apiKey, '[key]') : message).slice(
+    0,
+    MOST_LOGGED_CHARACTERS,
+  );
+  return { body, error: { status: response.status, said } };
+}
+
+/** Where tools are not set up, vLLM and Ollama say so with a 400, and llama.cpp with a 500. */
+function refusesTools({ status, said }: { status: number; said: string }) {
+  return [400, 422, 500, 501].includes(status) && /tool|function.call/i.test(said);
 }
 
 /** The model's answer, or a 503 that says what went wrong. */
@@ -53,11 +78,13 @@ export async function complete(
       throw failure(`The language model ${fault}.`, { err });
     });
 
-  const first = await send(prompts.withTool);
-  // vLLM and Ollama refuse a tool with a 400 where they are not set up for one; llama.cpp, a 500.
-  const refusesTools = first.status === 400 || (!first.ok && /tool/i.test(first.body));
-  const { ok, status, body } = refusesTools ? await send(prompts.withoutTool()) : first;
-  if (!ok) throw failure(`The language model’s server answered with error ${status}.`);
+  let { body, error } = await send(prompts.withTool);
+  if (error && refusesTools(error)) {
+    logger.warn(error, 'The language model takes no tools, so it cannot propose changes.');
+    ({ body, error } = await send(prompts.withoutTool()));
+  }
+  if (error)
+    throw failure(`The language model’s server answered with error ${error.status}.`, error);
 
   const completion = readCompletion(body);
   if (completion && (completion.words || completion.calls.length > 0)) return completion;

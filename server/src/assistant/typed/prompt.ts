@@ -43,7 +43,10 @@ function recall(newestFirst: Exchange[]) {
   return messages;
 }
 
-/** A request that leaves room for its reply in a small window. The data gives way to the rest. */
+/**
+ * A request that leaves room for its reply in a small window. The data gives way to the rest.
+ * It sets no temperature or length: a reasoning model refuses both, or spends the length thinking.
+ */
 export function writePrompt(
   { topic, sections }: Briefing,
   { question, history }: { question: string; history: Exchange[] },
@@ -57,8 +60,6 @@ export function writePrompt(
   return {
     messages: [{ role: 'system', content: opening + fitSections(sections, room) }, ...turns],
     tools,
-    temperature: 0.1,
-    max_tokens: REPLY_TOKENS,
   };
 }
 
