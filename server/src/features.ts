@@ -12,10 +12,12 @@ import { outbox } from './mail/outbox';
 import { office } from './office/feature';
 import { procurement } from './procurement/feature';
 import { projects } from './projects/feature';
+import { removeAbandonedFiles } from './temporaryFiles';
 
 export const features: Feature[] = [
   { upkeep: ({ db }) => forgetOldKeys(db) },
   outbox,
+  { upkeep: removeAbandonedFiles },
   auth,
   projects,
   calculations,

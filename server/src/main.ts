@@ -1,6 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import { listen } from './http/listen';
 import { openServer } from './server';
 import { readSettings, SettingError } from './settings';
+
+/** A database or mail server that has gone silent would never let the server finish closing. */
+const CLOSING_MS = 8000;
 
 /** The build puts it beside this file. */
 const findWorker = () => new URL('worker.js', import.meta.url).href;
@@ -18,7 +22,7 @@ try {
   await stopRequested;
   logger.info('finishing open requests');
   await listener.close();
-  await server.close();
+  await Promise.race([server.close(), setTimeout(CLOSING_MS)]);
   process.exit(0);
 } catch (error) {
   console.error(error instanceof SettingError ? error.message : error);

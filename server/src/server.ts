@@ -12,6 +12,7 @@ import { createLogger } from './logger';
 import { createMailer } from './mail/mailer';
 import type { Services } from './services';
 import { SettingError, type Settings } from './settings';
+import { removeAbandonedFiles } from './temporaryFiles';
 import { scheduleUpkeep } from './upkeep';
 import { createWorkers, type FindWorker } from './workers/pool';
 
@@ -31,6 +32,7 @@ export async function openServer(
   logger: Logger = createLogger(settings.logLevel),
 ) {
   await prepareMediaFolder(settings.mediaDir);
+  await removeAbandonedFiles();
   const db = await connect(settings);
   await migrate(db, logger);
   for (const feature of features) feature.initModels?.(db);

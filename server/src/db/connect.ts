@@ -1,6 +1,10 @@
 import { Sequelize } from 'sequelize';
 import { describeError } from '../logger';
 import { SettingError, type Settings } from '../settings';
+import { cutSilentConnections } from './silence';
+
+/** For a connection, or for another write's lock. By then a phone has given up and will retry. */
+export const LONGEST_WAIT_MS = 30_000;
 
 /** Far longer than any write pauses between two statements. */
 const SILENCE_MS = 60_000;
@@ -15,15 +19,17 @@ const ABANDONMENT = {
 export async function connect({ databaseUrl, databasePoolSize }: Settings) {
   const db = new Sequelize(databaseUrl, {
     logging: false,
-    pool: { max: databasePoolSize },
+    pool: { max: databasePoolSize, acquire: LONGEST_WAIT_MS },
     define: { underscored: true, timestamps: false },
     dialectOptions: {
       application_name: 'quoin',
       keepAlive: true,
       connectionTimeoutMillis: 10_000,
+      lock_timeout: LONGEST_WAIT_MS,
       ...ABANDONMENT,
     },
   });
+  cutSilentConnections(db, databaseUrl);
   try {
     await db.authenticate();
   } catch (cause) {

@@ -12,6 +12,7 @@ export async function migrate(db: Sequelize, logger: Logger) {
     const run = async (sql: string, bind?: string[]) => {
       await db.query(sql, { transaction, bind });
     };
+    await run('SET LOCAL lock_timeout = 0');
     await run(`SELECT pg_advisory_xact_lock(hashtext('quoin migrations'))`);
     await run(`CREATE TABLE IF NOT EXISTS migrations (
       name text PRIMARY KEY,

@@ -1,8 +1,8 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ConnectionError } from 'sequelize';
 import { z } from 'zod';
-import { ApiError, malformed, tooLarge, unavailable } from './errors';
+import { isContention, isOutage } from '../db/errors';
+import { ApiError, busy, malformed, tooLarge, unavailable } from './errors';
 
 /** How Express and its body parsers mark a fault of the caller's. */
 const callerFaultSchema = z.object({
@@ -21,7 +21,8 @@ export function explain(error: unknown, logger: Logger): ApiError {
   if (fault) return malformed('The request could not be read.');
 
   logger.error({ err: error }, 'request failed');
-  if (error instanceof ConnectionError) {
+  if (isContention(error)) return busy();
+  if (isOutage(error)) {
     return unavailable('The server cannot reach its database. Try again shortly.');
   }
   if (error instanceof Error && 'code' in error && /^(ENOSPC|EDQUOT)$/.test(String(error.code))) {

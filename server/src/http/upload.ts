@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import { temporaryName } from '../temporaryFiles';
 import { malformed, refusedField, tooLarge } from './errors';
 
 export interface UploadedFile {
@@ -21,6 +21,10 @@ export interface Upload {
   file: UploadedFile;
   fields: unknown;
 }
+
+const storage = multer.diskStorage({
+  filename: (_request, _file, done) => done(null, temporaryName()),
+});
 
 function explainUploadError(error: unknown, maxBytes: number) {
   if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
@@ -38,7 +42,7 @@ export async function receiveUpload(
   maxBytes: number,
 ): Promise<Upload> {
   const receive = multer({
-    dest: tmpdir(),
+    storage,
     defParamCharset: 'utf8',
     limits: { fileSize: maxBytes, files: 1, fields: 200, fieldSize: 64 * 1024 },
   }).single('file');
