@@ -1,8 +1,25 @@
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier/flat';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { noCircles } from './dev/lint/noCircles.js';
 
+const SHIPPED = ['src', 'server/src', 'engine/src', 'contract/src'];
 const TOOLING = ['./dev', './test', './bench'];
+
+/** What the server's features are built on. */
+const SERVER_BASE = [
+  'db',
+  'files',
+  'http',
+  'imports',
+  'jobs',
+  'log',
+  'mail',
+  'migrations',
+  'pages',
+  'pdf',
+  'workers',
+];
 
 const TAKES_TEXT = 'JSXElement[openingElement.name.name=/(Text|SectionLabel|Notation)$/]';
 const BARE_TEXT = [
@@ -55,16 +72,34 @@ export default defineConfig([
         'error',
         {
           zones: [
-            { target: ['./index.ts', './src'], from: ['./server', ...TOOLING] },
-            { target: './server', from: ['./src', ...TOOLING] },
-            { target: './engine', from: ['./src', './server', ...TOOLING] },
-            { target: './contract', from: ['./src', './server', './engine', ...TOOLING] },
-          ].map((zone) => ({
-            ...zone,
-            message: 'Imports run one way: dev, test, bench → src or server → engine → contract.',
-          })),
+            ...[
+              { target: ['./index.ts', './src'], from: ['./server', ...TOOLING] },
+              { target: './server', from: ['./src', ...TOOLING] },
+              { target: './engine', from: ['./src', './server', ...TOOLING] },
+              { target: './contract', from: ['./src', './server', './engine', ...TOOLING] },
+            ].map((zone) => ({
+              ...zone,
+              message: 'Imports run one way: dev, test, bench → src or server → engine → contract.',
+            })),
+            {
+              target: SERVER_BASE.map((folder) => `./server/src/${folder}`),
+              from: `./server/src/!(${SERVER_BASE.join('|')})/**`,
+              message: 'The server’s base imports no feature: have features.ts hand it in.',
+            },
+          ],
         },
       ],
     },
+  },
+  {
+    files: SHIPPED.map((folder) => `${folder}/**/*.{ts,tsx}`),
+    ignores: [
+      '**/*.test.*',
+      // These still hold a circle.
+      'server/src/{assistant,budget,calculations,costs,imports,office,procurement}/**',
+      'engine/**',
+    ],
+    plugins: { quoin: { rules: { 'no-circles': noCircles(import.meta.dirname, SHIPPED) } } },
+    rules: { 'quoin/no-circles': 'error' },
   },
 ]);

@@ -1,8 +1,7 @@
 import type { Sequelize } from 'sequelize';
 import type { Served } from './http/app';
-import type { Job } from './jobs/job';
 import type { Source } from './log/sources';
-import type { Services } from './services';
+import type { Job, Services } from './services';
 
 /** All that one feature adds to the server. */
 export interface Feature extends Served {

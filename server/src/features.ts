@@ -8,7 +8,7 @@ import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
 import { feed } from './feed/feature';
 import { forgetOldKeys } from './http/idempotency';
-import { outbox } from './mail/outbox';
+import { outbox } from './outbox';
 import { office } from './office/feature';
 import { procurement } from './procurement/feature';
 import { projects } from './projects/feature';

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { features } from '@quoin/server/features';
 import { refused } from '@quoin/server/http/errors';
-import type { Job } from '@quoin/server/jobs/job';
+import type { Job } from '@quoin/server/services';
 import { runUpkeep } from '@quoin/server/upkeep';
 import { finishJobs } from '../support/jobs';
 import { spawnServer } from '../support/serverProcess';

@@ -1,21 +1,8 @@
-import { fieldMessages, type ErrorBody, type FieldMessages } from '@quoin/contract/common';
+import { fieldMessages, type FieldMessages } from '@quoin/contract/common';
 import type { z } from 'zod';
+import { ApiError, busy, refused } from '../apiError';
 
-/** A refusal whose message is fit to show a person. `details` join the reply's body. */
-export class ApiError extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: string,
-    message: string,
-    readonly details: { fields?: FieldMessages; [name: string]: unknown } = {},
-  ) {
-    super(message);
-  }
-
-  get body(): ErrorBody {
-    return { code: this.code, message: this.message, ...this.details };
-  }
-}
+export { ApiError, busy, refused };
 
 export function malformed(message: string, fields?: FieldMessages) {
   return new ApiError(400, 'malformed', message, { fields });
@@ -44,20 +31,12 @@ export function tooLarge(message: string) {
   return new ApiError(413, 'too_large', message);
 }
 
-export function refused(message: string, fields?: FieldMessages) {
-  return new ApiError(422, 'invalid', message, { fields });
-}
-
 export function refusedField(field: string, message: string) {
   return refused(message, { [field]: message });
 }
 
 export function unavailable(message: string) {
   return new ApiError(503, 'unavailable', message);
-}
-
-export function busy(message = 'The server is busy. Try again in a moment.') {
-  return new ApiError(503, 'busy', message, { retryAfter: 5 });
 }
 
 const MOST_FIELDS_REPORTED = 100;

@@ -3,8 +3,8 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
 import { lockName, runSql } from '../db/sql';
+import type { Job } from '../services';
 import type { Settings } from '../settings';
-import type { Job } from './job';
 
 /** Its statements are all short, so a connection that takes longer has gone silent. */
 const PATIENCE = { query_timeout: 15_000, connectionTimeoutMillis: 30_000 };

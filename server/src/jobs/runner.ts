@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type PgBoss from 'pg-boss';
+import { ApiError } from '../apiError';
 import { withDeadline } from '../deadline';
-import { ApiError } from '../http/errors';
-import type { Services } from '../services';
+import type { Job, Services } from '../services';
 import { heartbeats } from './heartbeats';
-import type { Job } from './job';
 import type { JobQueue } from './queue';
 
 const POLL_MS = 2000;

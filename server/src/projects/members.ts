@@ -8,7 +8,7 @@ import { isAdministrator } from '../http/access';
 import { refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { logDeed } from '../log/notes';
-import { deliverMail } from '../mail/outbox';
+import { deliverMail } from '../outbox';
 import type { Services } from '../services';
 import { invitationMail } from './invitationMail';
 import { Membership } from './models';

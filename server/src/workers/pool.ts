@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
+import { ApiError, busy } from '../apiError';
 import { withDeadline } from '../deadline';
-import { ApiError, busy } from '../http/errors';
 import type { Settings } from '../settings';
 import { createTurns } from '../turns';
 import type { Order, Outcome, Task } from './task';

@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors';
+import { ApiError } from '../apiError';
 
 /** Work that needs a processor for long, and so runs on a worker thread. */
 export interface Task<Input, Output> {

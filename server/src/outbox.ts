@@ -1,8 +1,7 @@
-import { runSql } from '../db/sql';
-import { refused } from '../http/errors';
-import type { Job } from '../jobs/job';
-import type { Services } from '../services';
-import { isRefusedForGood, PATIENT_TIMEOUT_MS, type Mail } from './mailer';
+import { runSql } from './db/sql';
+import { refused } from './http/errors';
+import type { Job, Services } from './services';
+import { isRefusedForGood, PATIENT_TIMEOUT_MS, type Mail } from './mail/mailer';
 
 const RETRY_SECONDS = 60;
 const GIVE_UP_SECONDS = 3 * 24 * 3600;
