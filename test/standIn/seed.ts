@@ -8,7 +8,7 @@ import type { Seed } from './records';
 export const SEED: Seed = {
   calculations: [{ title: 'Transfer beam', type: 'rc-beam', inputs: OVERLOADED }],
   costItems: BOOK.map(([code, description, unit, rate, category, rateDate]) => {
-    return { code, description, unit, rate, category, rateDate };
+    return { code, description, unit, rate, category, rateDate, status: 'priced', edition: 1 };
   }),
   rows: BILL.map((line) => {
     const [ref, description, quantity, unit, rate] = line.split(',');

@@ -1,6 +1,6 @@
 import { CostBook } from '@quoin/server/costs/models';
 import { vocabularyOf } from '@quoin/server/costs/search/bookWords';
-import { SHELF_GAP } from '@quoin/server/costs/search/conditions';
+import { BAND_GAP } from '@quoin/server/costs/search/conditions';
 import { openBook } from '@quoin/server/costs/search/openBook';
 import { toTiers } from '@quoin/server/costs/search/tiers';
 import { bookKey } from '@quoin/server/costs/search/words';
@@ -17,7 +17,7 @@ export async function rankEveryMatch(
   const { number, storedCache } = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
   const tiers = toTiers(q, await vocabularyOf({ db }, await openBook({ db }, { bookId })));
   const probes = tiers.flatMap((tier) =>
-    storedCache.map((shelf) => tier.replaceAll(SHELF_GAP, shelf)),
+    storedCache.map((band) => tier.replaceAll(BAND_GAP, band)),
   );
   const rows = await runSql<{ code: string }>(
     { db },

@@ -1,10 +1,16 @@
 import { pageQuerySchema, pageSchema } from '../common';
 import {
+  costBookChangeSchema,
   costBookSchema,
+  costBooksQuerySchema,
   costImportReportSchema,
   costImportSchema,
+  costItemChangeSchema,
+  costItemHistorySchema,
   costItemPageSchema,
+  costItemSchema,
   costSearchSchema,
+  markedItemsQuerySchema,
   newCostBookSchema,
   projectCostBookSchema,
 } from '../costs';
@@ -23,8 +29,8 @@ export const postCostBook = endpoint({
 export const getCostBooks = endpoint({
   method: 'get',
   path: '/cost-books',
-  summary: 'List every cost book, by name',
-  query: pageQuerySchema,
+  summary: 'List the cost books, by name',
+  query: costBooksQuerySchema,
   reply: pageSchema(costBookSchema),
 });
 
@@ -35,12 +41,43 @@ export const getCostBook = endpoint({
   reply: costBookSchema,
 });
 
+export const patchCostBook = endpoint({
+  method: 'patch',
+  path: '/cost-books/:id',
+  summary: 'Rename, archive or restore a cost book',
+  body: costBookChangeSchema,
+  reply: costBookSchema,
+});
+
 export const getBookItems = endpoint({
   method: 'get',
   path: '/cost-books/:id/items',
   summary: 'Search a cost book, best match first',
   query: costSearchSchema,
   reply: costItemPageSchema,
+});
+
+export const getMarkedItems = endpoint({
+  method: 'get',
+  path: '/cost-books/:id/marked-items',
+  summary: 'List a book’s items that are on application, dropped or retired',
+  query: markedItemsQuerySchema,
+  reply: pageSchema(costItemSchema),
+});
+
+export const getCostItem = endpoint({
+  method: 'get',
+  path: '/cost-items/:id',
+  summary: 'Read a cost item, with its past rates',
+  reply: costItemHistorySchema,
+});
+
+export const patchCostItem = endpoint({
+  method: 'patch',
+  path: '/cost-items/:id',
+  summary: 'Edit, retire or bring back a cost item',
+  body: costItemChangeSchema,
+  reply: costItemHistorySchema,
 });
 
 export const postCostImport = endpoint({
@@ -58,6 +95,12 @@ export const getCostImports = endpoint({
   summary: 'List a cost book’s imports, newest first',
   query: pageQuerySchema,
   reply: pageSchema(costImportSchema),
+});
+
+export const postCostImportUndo = endpoint({
+  method: 'post',
+  path: '/cost-imports/:id/undo',
+  summary: 'Undo a cost book’s last import',
 });
 
 export const getProjectCostBooks = endpoint({

@@ -1,3 +1,4 @@
+import type { CostItemStatus } from '@quoin/contract/costs';
 import {
   DataTypes,
   Model,
@@ -16,12 +17,16 @@ export class CostBook extends Model<InferAttributes<CostBook>, InferCreationAttr
   declare number: CreationOptional<number>;
   declare name: string;
   declare currency: string;
+  /** Counts every import, undo and edit. */
+  declare edition: CreationOptional<number>;
+  /** Those that a search can find. */
   declare itemCount: CreationOptional<number>;
   declare units: CreationOptional<string[]>;
   declare categories: CreationOptional<string[]>;
   /** The parts of the search index that hold its items, shortest descriptions first. */
-  declare shelves: CreationOptional<string[]>;
+  declare bands: CreationOptional<string[]>;
   declare importedAt: Date | null;
+  declare archivedAt: Date | null;
 }
 
 /** Never deleted, so an estimate can always find the item that a line came from. */
@@ -36,6 +41,8 @@ export class CostItem extends Model<InferAttributes<CostItem>, InferCreationAttr
   declare category: string;
   declare rate: string;
   declare rateDate: string;
+  declare status: CostItemStatus;
+  declare edition: number;
   /** Each is the `bookKey` of its field. */
   declare codeKey: string;
   declare unitKey: string;
@@ -44,7 +51,18 @@ export class CostItem extends Model<InferAttributes<CostItem>, InferCreationAttr
 
 /** An item as the API gives it, from `cost_items item`. */
 export const ITEM_COLUMNS = `item.id, item.code, item.description, item.unit, item.category,
-  item.rate, item.rate_date AS "rateDate"`;
+  item.rate, item.rate_date AS "rateDate", item.status, item.edition`;
+
+/** The same for an earlier state of it, from `past_cost_items past` as well. */
+export const PAST_ITEM_COLUMNS = ITEM_COLUMNS.replace(/item\.(?!id|code)/g, 'past.');
+
+export class CostEdition extends Model<InferAttributes<CostEdition>> {
+  declare bookId: string;
+  declare number: number;
+  declare cause: 'import' | 'undo' | 'edit';
+  declare madeBy: string;
+  declare madeAt: Date;
+}
 
 export class CostImport extends Model<
   InferAttributes<CostImport>,
@@ -57,7 +75,11 @@ export class CostImport extends Model<
   declare imported: number;
   declare added: number;
   declare updated: number;
+  declare marked: number;
   declare skipped: number;
+  /** Null where nothing was kept of what it replaced. */
+  declare edition: number | null;
+  declare undoneAt: Date | null;
   declare importedBy: string;
   declare importedAt: Date;
   declare importer: NonAttribute<User>;
@@ -72,11 +94,13 @@ export function initModels(sequelize: Sequelize) {
       number: serialColumn(),
       name: TEXT,
       currency: TEXT,
+      edition: { type: INTEGER, defaultValue: 0 },
       itemCount: { type: INTEGER, defaultValue: 0 },
       units: list(),
       categories: list(),
-      shelves: list(),
+      bands: list(),
       importedAt: DATE,
+      archivedAt: DATE,
     },
     { sequelize, tableName: 'cost_books' },
   );
@@ -91,11 +115,23 @@ export function initModels(sequelize: Sequelize) {
       category: TEXT,
       rate: DECIMAL,
       rateDate: DATEONLY,
+      status: TEXT,
+      edition: INTEGER,
       codeKey: TEXT,
       unitKey: TEXT,
       categoryKey: TEXT,
     },
     { sequelize, tableName: 'cost_items' },
+  );
+  CostEdition.init(
+    {
+      bookId: { type: UUID, primaryKey: true },
+      number: { type: INTEGER, primaryKey: true },
+      cause: TEXT,
+      madeBy: UUID,
+      madeAt: DATE,
+    },
+    { sequelize, tableName: 'cost_editions' },
   );
   CostImport.init(
     {
@@ -106,7 +142,10 @@ export function initModels(sequelize: Sequelize) {
       imported: INTEGER,
       added: INTEGER,
       updated: INTEGER,
+      marked: INTEGER,
       skipped: INTEGER,
+      edition: INTEGER,
+      undoneAt: DATE,
       importedBy: UUID,
       importedAt: DATE,
     },

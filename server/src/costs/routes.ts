@@ -1,16 +1,26 @@
 import * as endpoints from '@quoin/contract/endpoints/costs';
-import { administrator, signedIn } from '../http/access';
+import { administrator } from '../http/access';
 import { route } from '../http/route';
 import { readCostBook } from '../imports/readCostBook';
 import { importInTurn } from '../imports/turns';
 import { member } from '../projects/access';
-import { createBook, listBooks, listBooksForProject, readBook, readProjectBook } from './books';
+import {
+  changeBook,
+  createBook,
+  listBooks,
+  listBooksForProject,
+  readBook,
+  readProjectBook,
+} from './books';
 import { importItems, listImports, previewImport } from './imports';
+import { changeItem, listMarkedItems, readItemHistory } from './items';
 import { searchItems } from './search/searchItems';
+import { undoImport } from './undoImport';
 
 export const postCostBook = route(endpoints.postCostBook, {
   access: administrator,
-  handle: ({ body, store }) => store((transaction) => createBook(body, transaction)),
+  handle: ({ services: { db }, body, store }) =>
+    store((transaction) => createBook({ db, transaction }, body)),
 });
 
 export const getCostBooks = route(endpoints.getCostBooks, {
@@ -23,10 +33,33 @@ export const getCostBook = route(endpoints.getCostBook, {
   handle: ({ params }) => readBook(params.id),
 });
 
+export const patchCostBook = route(endpoints.patchCostBook, {
+  access: administrator,
+  handle: ({ services: { db }, params, body, store }) =>
+    store((transaction) => changeBook({ db, transaction }, params.id, body)),
+});
+
 export const getBookItems = route(endpoints.getBookItems, {
   access: administrator,
   handle: async ({ services, params, query }) =>
     searchItems(services.db, { bookId: (await readBook(params.id)).id }, query),
+});
+
+export const getMarkedItems = route(endpoints.getMarkedItems, {
+  access: administrator,
+  handle: async ({ services: { db }, params, query }) =>
+    listMarkedItems({ db }, (await readBook(params.id)).id, query),
+});
+
+export const getCostItem = route(endpoints.getCostItem, {
+  access: administrator,
+  handle: ({ services: { db }, params }) => readItemHistory({ db }, params.id),
+});
+
+export const patchCostItem = route(endpoints.patchCostItem, {
+  access: administrator,
+  handle: ({ services: { db }, user, params, body, store }) =>
+    store((transaction) => changeItem({ db, transaction }, params.id, body, user.id)),
 });
 
 export const postCostImport = route(endpoints.postCostImport, {
@@ -35,16 +68,23 @@ export const postCostImport = route(endpoints.postCostImport, {
     const book = await readBook(params.id);
     return importInTurn(file, async () => {
       const read = await readCostBook(file.path, { ...body, currency: book.currency });
-      if (body.dryRun) return previewImport(db, book.id, read);
+      if (body.dryRun) return previewImport(db, book.id, read, body);
       const source = { bookId: book.id, fileName: file.name, importedBy: user.id };
-      return store((transaction) => importItems({ db, transaction }, source, read));
+      return store((transaction) => importItems({ db, transaction }, source, read, body));
     });
   },
 });
 
 export const getCostImports = route(endpoints.getCostImports, {
   access: administrator,
-  handle: async ({ params, query }) => listImports((await readBook(params.id)).id, query),
+  handle: async ({ services, params, query }) =>
+    listImports(services.db, (await readBook(params.id)).id, query),
+});
+
+export const postCostImportUndo = route(endpoints.postCostImportUndo, {
+  access: administrator,
+  handle: ({ services: { db }, user, params, store }) =>
+    store((transaction) => undoImport({ db, transaction }, params.id, user.id)),
 });
 
 export const getProjectCostBooks = route(endpoints.getProjectCostBooks, {
@@ -58,8 +98,7 @@ export const getProjectCostBook = route(endpoints.getProjectCostBook, {
 });
 
 export const getCostItems = route(endpoints.getCostItems, {
-  // The search checks membership in its own statement, to save a round trip on every keystroke.
-  access: { ...signedIn, needs: 'viewer' },
-  handle: ({ services, params, user, query }) =>
-    searchItems(services.db, { projectId: params.id, userId: user.id }, query),
+  access: member('viewer'),
+  handle: ({ services, project, query }) =>
+    searchItems(services.db, { projectId: project.id }, query),
 });

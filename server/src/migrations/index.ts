@@ -12,6 +12,7 @@ import * as costSearch from './011-cost-search';
 import * as corrections from './012-corrections';
 import * as projectLog from './013-project-log';
 import * as jobs from './014-jobs';
+import * as costEditions from './015-cost-editions';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -29,4 +30,5 @@ export const migrations: { name: string; sql: string }[] = [
   corrections,
   projectLog,
   jobs,
+  costEditions,
 ];

@@ -1,3 +1,4 @@
+import { COST_ITEM_MARKS, type CostItemStatus } from '@quoin/contract/costs';
 import { writeDecimal, writeMoney, type Decimal } from '@quoin/contract/decimalText';
 import { numberLocale, type NumberLocale } from '@quoin/contract/numberLocale';
 import { padRate } from '@quoin/contract/rates';
@@ -17,10 +18,16 @@ export function localeOf(languages: string[]) {
 export function numberWriter(locale: NumberLocale, currency = 'XXX') {
   const decimal = (value: Decimal | null) => (value === null ? '' : writeDecimal(value, locale));
   const money = (amount: string | null) => (amount ? writeMoney(amount, currency, locale) : '');
+  const rate = (value: string | null) => money(value && padRate(value, currency));
   return {
     decimal,
     money,
-    rate: (rate: string | null) => money(rate && padRate(rate, currency)),
+    rate,
+    /** A table's cell. A rate that can no longer be used never stands alone. */
+    bookRate: ({ status = 'priced', ...item }: { rate: string; status?: CostItemStatus }) =>
+      status === 'priced'
+        ? { text: rate(item.rate) }
+        : { text: COST_ITEM_MARKS[status], note: `Last rate ${rate(item.rate)}` },
     date: (date: string | null) => (date ? writeCalendarDate(date) : ''),
     measure: ({ quantity, unit }: { quantity: string | null; unit: string }) =>
       `${decimal(quantity)} ${unit}`.trim(),

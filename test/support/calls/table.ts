@@ -50,6 +50,10 @@ function tabulation({ bodies }: Furnished) {
   return fileForm('rates.csv', ['Ref,Rate', ...rows].join('\n'), names);
 }
 
+async function firstCostItem({ admin, project }: Furnished) {
+  return (await admin.get(`/cost-books/${project.costBookId}/items?limit=1`)).items[0];
+}
+
 /**
  * Every call of the API, who may make it, and a sample of it. It is written from the product's
  * rules and never derived from the routes, so that a route that lets in too many fails its test.
@@ -119,6 +123,22 @@ export const CALLS: Record<string, Call> = {
     id: project.costBookId,
     body: costBookForm([[`N${unique()}`, 'Granite kerb']]),
   })),
+  'PATCH /cost-books/:id': write(ADMINS, ({ project }) => ({
+    id: project.costBookId,
+    body: { name: `Rates ${unique()}` },
+  })),
+  'GET /cost-books/:id/marked-items': read(ADMINS, book),
+  'GET /cost-items/:id': read(ADMINS, firstCostItem),
+  'PATCH /cost-items/:id': write(ADMINS, async (site) => {
+    const { id, edition } = await firstCostItem(site);
+    return { id, body: { baseEdition: edition, rate: `${edition}.25` } };
+  }),
+  'POST /cost-imports/:id/undo': write(ADMINS, async (site) => {
+    const imports = `/cost-books/${site.project.costBookId}/imports`;
+    const { code, description, unit } = await firstCostItem(site);
+    await site.admin.post(imports, costBookForm([[code, description, unit, '987']]));
+    return (await site.admin.get(imports)).items[0];
+  }),
   'GET /projects/:id/cost-books': read(APPROVERS, projectList),
   'GET /projects/:id/cost-book': read(MEMBERS, inProject()),
   'GET /projects/:id/cost-items': read(MEMBERS, ({ project: { id } }) => ({

@@ -40,9 +40,9 @@ const held = new LRUCache<string, Vocabulary, () => Promise<Vocabulary>>({
   ignoreFetchAbort: true,
 });
 
-/** Only an import changes a book's words, so they are read once for each, whichever copy made it. */
-export function vocabularyOf(connection: Connection, { id, importedAt }: OpenBook) {
-  return held.forceFetch(`${id} ${importedAt}`, {
+/** A book's words are read once for each edition, whichever copy of the server made it. */
+export function vocabularyOf(connection: Connection, { id, edition }: OpenBook) {
+  return held.forceFetch(`${id} ${edition}`, {
     context: () => readVocabulary(connection, id),
   });
 }

@@ -1,14 +1,14 @@
-/** The text of a tsquery, with a gap wherever the name of a shelf belongs. */
+/** The text of a tsquery, with a gap wherever the name of a band belongs. */
 export type Condition = string;
 
 /** What no item can meet, such as a word that the book lacks. */
 export const NEVER: Condition = '()';
 
 /** No word or key holds a control character. */
-export const SHELF_GAP = '\x01';
+export const BAND_GAP = '\x01';
 
 export function has(lexeme: string): Condition {
-  return `'${SHELF_GAP}${lexeme.replace(/['\\]/g, '$&$&')}'`;
+  return `'${BAND_GAP}${lexeme.replace(/['\\]/g, '$&$&')}'`;
 }
 
 export function hasStart(lexeme: string): Condition {

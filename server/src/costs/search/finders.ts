@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { runSql, type Connection } from '../../db/sql';
 import { readCursor } from '../../http/paging';
 import { ITEM_COLUMNS } from '../models';
-import { allOf, has, SHELF_GAP, type Condition } from './conditions';
+import { allOf, has, BAND_GAP, type Condition } from './conditions';
 import { lexeme } from './lexemes';
 import type { OpenBook } from './openBook';
 import { bookKey, toKey } from './words';
@@ -36,7 +36,7 @@ export function findInOrder(connection: Connection, book: OpenBook, search: Sear
   return runSql<Found>(
     connection,
     `SELECT ${ITEM_COLUMNS}, ordinal AS place FROM cost_items item
-     WHERE book_id = $bookId AND ordinal > $after
+     WHERE book_id = $bookId AND ordinal > $after AND status IN ('priced', 'poa')
        AND ($unitKey::text IS NULL OR unit_key = $unitKey)
        AND ($categoryKey::text IS NULL OR category_key = $categoryKey)
      ORDER BY ordinal LIMIT $count`,
@@ -58,7 +58,7 @@ export async function findMatches(
   const { query, unit, category, count, cursor } = search;
   const after = readCursor(cursor, matchPlaceSchema) ?? '';
   const code = typeof after === 'string' ? after : '';
-  const [tier, shelf, wordCount, ordinal] = typeof after === 'string' ? [0, 0, 0, 0] : after;
+  const [tier, band, wordCount, ordinal] = typeof after === 'string' ? [0, 0, 0, 0] : after;
   const filters = [
     ...(unit ? [has(lexeme.unit(toKey(unit)))] : []),
     ...(category ? [has(lexeme.category(toKey(category)))] : []),
@@ -67,9 +67,9 @@ export async function findMatches(
   const [row] = await runSql<{ found: Found[] | null }>(
     connection,
     `SELECT search_cost_items(
-       $userId, $projectId, $id, $importedAt, $count,
+       $projectId, $id, $edition, $count,
        $start, $unitKey, $categoryKey, $codeKey, $code,
-       $tiers, $gap, $tier, $shelf, $wordCount, $ordinal
+       $tiers, $gap, $tier, $band, $wordCount, $ordinal
      ) AS found`,
     {
       ...book,
@@ -79,9 +79,9 @@ export async function findMatches(
       codeKey: bookKey(book.number, code),
       code,
       tiers: tiers.map((condition) => allOf([condition, ...filters])),
-      gap: SHELF_GAP,
+      gap: BAND_GAP,
       tier,
-      shelf,
+      band,
       wordCount,
       ordinal,
     },

@@ -3,8 +3,8 @@ import { neighbours } from './neighbours';
 import { canBeSubject, isFiller, isNumber, isTelling, isUnit } from './wordKinds';
 import { plainUnit, toKey, toWords } from './words';
 
-/** Each shelf holds descriptions about this many times as long as the one before. */
-const SHELF_GROWTH = 1.25;
+/** Each band holds descriptions about this many times as long as the one before. */
+const BAND_GROWTH = 1.25;
 
 /** Keeps the lexemes of the longest description inside a tsvector's megabyte. */
 const MOST_WORDS = 10_000;
@@ -28,12 +28,12 @@ export const lexeme = {
 };
 
 /**
- * A shelf is the part of the index for one book's descriptions of about one length. Its name
+ * A band is the part of the index for one book's descriptions of about one length. Its name
  * starts every lexeme, so a search can take the shortest matches without reading the others.
- * A book's shelves sort by name, shortest first.
+ * A book's bands sort by name, shortest first.
  */
-function shelfFor(bookNumber: number, wordCount: number) {
-  const step = Math.floor(Math.log(Math.max(wordCount / 3, 1)) / Math.log(SHELF_GROWTH));
+function bandFor(bookNumber: number, wordCount: number) {
+  const step = Math.floor(Math.log(Math.max(wordCount / 3, 1)) / Math.log(BAND_GROWTH));
   return `${bookNumber}${'abcdefghijklmno'[step] ?? 'p'}`;
 }
 
@@ -64,7 +64,7 @@ export function toEntry(bookNumber: number, { code, description, unit, category 
   const labels = toWords(`${code} ${unit}`);
   const telling = words.filter((word, at) => isTelling(word, words[at + 1]));
   const opening = openingWords(words);
-  const shelf = shelfFor(bookNumber, telling.length);
+  const band = bandFor(bookNumber, telling.length);
   const lexemes = [
     ...words.map(lexeme.word),
     ...neighbours(telling).map(([first, second]) => lexeme.pair(first, second)),
@@ -76,7 +76,7 @@ export function toEntry(bookNumber: number, { code, description, unit, category 
     lexeme.category(toKey(category)),
   ];
   return {
-    shelf,
+    band,
     wordCount: telling.length,
     lexemes,
     vocabulary: [...words, ...labels].filter((word) => !isNumber(word)),

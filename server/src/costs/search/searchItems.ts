@@ -18,8 +18,8 @@ interface Result {
   correctedQuery?: string;
 }
 
-function present({ id, code, description, unit, category, rate, rateDate }: Found): CostItem {
-  return { id, code, description, unit, category, rate, rateDate };
+function present({ place: _, ...item }: Found): CostItem {
+  return item;
 }
 
 async function browse(connection: Connection, which: WhichBook, search: Search): Promise<Result> {
@@ -44,7 +44,7 @@ async function match(
   expected?: OpenBook,
 ): Promise<Result> {
   const book = expected ?? (await openBook(connection, which));
-  if (!book?.importedAt) return { book, found: [] };
+  if (!book?.edition) return { book, found: [] };
 
   const vocabulary = await vocabularyOf(connection, book);
   for (const { tiers, correctedQuery } of readings(search.query, vocabulary)) {

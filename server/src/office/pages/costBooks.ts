@@ -1,15 +1,23 @@
+import { isListed } from '@quoin/contract/costs';
 import {
   getBookItems,
   getCostBook,
   getCostBooks,
   getCostImports,
+  getCostItem,
   getCostItems,
+  getMarkedItems,
   getProjectCostBook,
+  patchCostBook,
+  patchCostItem,
   postCostBook,
   postCostImport,
+  postCostImportUndo,
 } from '../../costs/routes';
+import { notFound } from '../../http/errors';
 import { administrators, members, PROJECT } from '../audiences';
 import { CURRENCIES } from '../currencies';
+import { readNumbers } from '../forms';
 import { importPages } from '../imports/importPages';
 import { numberWriter } from '../numbers';
 import { page } from '../page';
@@ -51,6 +59,78 @@ export const costBook = page({
     ...aboutBook(visit),
     list: await visit.call(getBookItems, visit.book.id, { query: visit.query }),
   }),
+});
+
+export const markedItems = page({
+  path: '/cost-books/:bookId/marked',
+  audience: inBook,
+  view: 'markedCostItems',
+  load: async (visit) => ({
+    ...aboutBook(visit),
+    list: await visit.call(getMarkedItems, visit.book.id, { query: visit.query }),
+  }),
+});
+
+export const bookSettings = page({
+  path: '/cost-books/:bookId/settings',
+  audience: inBook,
+  view: 'costBookSettings',
+  load: (visit, typed) => ({ ...aboutBook(visit), values: typed ?? { name: visit.book.name } }),
+  async submit({ call, book, bookAddress }, { name, intent }) {
+    const body = intent ? { archived: intent === 'archive' } : { name };
+    const saved = await call(patchCostBook, book.id, { body });
+    const done = !intent ? 'saved' : saved.archived ? 'archived' : 'restored';
+    return { to: bookAddress, notice: `${saved.name} is ${done}.` };
+  },
+});
+
+export const costItem = page({
+  path: '/cost-books/:bookId/items/:itemId',
+  audience: inBook,
+  view: 'costItem',
+  async load(visit, typed) {
+    const item = await visit.call(getCostItem, visit.params.itemId);
+    if (item.bookId !== visit.book.id) throw notFound('That cost item is not in this book.');
+    const { description, unit, category } = item;
+    const status = isListed(item) ? item.status : 'retired';
+    const stored = { description, unit, category, status, rate: visit.write.decimal(item.rate) };
+    // After a conflict the page lists the other change, so the next save is made knowing it.
+    const values = { ...(typed ?? stored), baseEdition: String(item.edition) };
+    return { ...aboutBook(visit), item, values };
+  },
+  async submit({ call, params, locale, bookAddress }, typed) {
+    const body = {
+      ...typed,
+      ...readNumbers(typed, ['rate'], locale),
+      rateDate: typed.rateDate || undefined,
+      baseEdition: Number(typed.baseEdition),
+    };
+    const { id, code } = await call(patchCostItem, params.itemId, { body });
+    return { to: `${bookAddress}/items/${id}`, notice: `${code} is saved.` };
+  },
+});
+
+export const undoImport = page({
+  path: '/cost-books/:bookId/imports/:importId/undo',
+  audience: inBook,
+  view: 'confirm',
+  async load({ listAll, book, bookAddress, params, write: { count } }) {
+    const imports = await listAll(getCostImports, book.id);
+    const wanted = imports.find(({ id }) => id === params.importId);
+    if (!wanted) throw notFound('That import does not exist.');
+    const { fileName, added, updated, marked } = wanted;
+    const confirm = {
+      question: `Undo the import of ${fileName}?`,
+      consequence: `This takes ${count(added, 'new item')} out of the book, and puts ${count(updated + marked, 'changed item')} back as before. An item that was edited since stays as it is, and saved estimates keep their rates.`,
+      button: 'Undo import',
+      from: 'cost-books',
+    };
+    return { confirm, back: `${bookAddress}/history` };
+  },
+  async submit({ call, params, bookAddress }) {
+    await call(postCostImportUndo, params.importId);
+    return { to: `${bookAddress}/history`, notice: 'The import is undone.' };
+  },
 });
 
 export const importHistory = page({

@@ -1,0 +1,35 @@
+import { createHash } from 'node:crypto';
+import type { CostItem } from '@quoin/contract/costs';
+import { PREVIEW_ROWS } from '../imports/limits';
+import { withoutPlace, type ItemChange } from './itemChange';
+
+/** Sums up what an import does to a book, as its changes go by. */
+export function watchEffect() {
+  const counts = { added: 0, updated: 0, marked: 0 };
+  const grave: { was: CostItem; now: CostItem }[] = [];
+  const usual: typeof grave = [];
+  const hash = createHash('sha256');
+
+  return {
+    note(changes: ItemChange[]) {
+      for (const { was, now } of changes) {
+        hash.update(`${now.ordinal} ${was?.edition} ${now.status} ${now.rate}\n`);
+        if (!was || was.status === 'undone') {
+          counts.added++;
+          continue;
+        }
+        const isMarked = now.status === 'poa' || now.status === 'dropped';
+        counts[isMarked ? 'marked' : 'updated']++;
+        const shown = isMarked || was.unit !== now.unit ? grave : usual;
+        if (shown.length < PREVIEW_ROWS)
+          shown.push({ was: withoutPlace(was), now: withoutPlace(now) });
+      }
+    },
+
+    summary: () => ({
+      ...counts,
+      firstChanges: [...grave, ...usual].slice(0, PREVIEW_ROWS),
+      confirm: hash.digest('base64url'),
+    }),
+  };
+}
