@@ -7,6 +7,7 @@ import { costs } from './costs/feature';
 import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
 import { feed } from './feed/feature';
+import { fileStore } from './files/store';
 import { forgetOldKeys } from './http/idempotency';
 import { outbox } from './outbox';
 import { office } from './office/feature';
@@ -17,6 +18,7 @@ import { removeAbandonedFiles } from './temporaryFiles';
 export const features: Feature[] = [
   { upkeep: ({ db }) => forgetOldKeys(db) },
   outbox,
+  fileStore,
   { upkeep: removeAbandonedFiles },
   auth,
   projects,

@@ -5,7 +5,8 @@ import { syncBuiltinESMExports } from 'node:module';
 import { after, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import { attachmentSchema } from '@quoin/contract/attachments';
-import { Attachment, LooseBlob } from '@quoin/server/attachments/models';
+import { Attachment } from '@quoin/server/attachments/models';
+import { LooseFiles } from '@quoin/server/files/models';
 import { runUpkeep } from '@quoin/server/upkeep';
 import { send } from '../../dev/apiClient';
 import { grain, photoForm } from '../support/photos';
@@ -174,7 +175,7 @@ test('a crash between files and record leaves no record, and its files are swept
 
   await runUpkeep(server.services);
   assert.equal(await strayFiles(), 2, 'files this new may belong to an upload under way');
-  await LooseBlob.update({ looseSince: new Date(0) }, { where: {} });
+  await LooseFiles.update({ looseSince: new Date(0) }, { where: {} });
   await runUpkeep(server.services);
   assert.equal(await strayFiles(), 0);
   await editor.get(`/attachments/${kept.id}/image`);

@@ -9,10 +9,11 @@ import { attachmentKind } from '@quoin/contract/records';
 import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
 import { withUserName } from '../auth/users';
+import { keepFiles, releaseFiles } from '../files/store';
 import { forbidden, notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { logChange, logDeed } from '../log/notes';
-import { holdBlob, releaseBlob } from './blobs';
+import type { Services } from '../services';
 import { Attachment } from './models';
 
 type Upload = NewAttachment &
@@ -105,14 +106,18 @@ export async function addAttachment(
   if (row.deletedAt) throw refusedField('id', DELETED_MESSAGE);
 
   if (row.blobKey === upload.blobKey) {
-    await holdBlob(row.blobKey, transaction);
+    await keepFiles(row.blobKey, transaction);
     logPhoto(row, 'added', transaction);
   }
   return present(row);
 }
 
-/** Gives the key of the files, which may be removed once the transaction has committed. */
-export async function markDeleted(id: string, userId: string, transaction: Transaction) {
+export async function deletePhoto(
+  services: Services,
+  id: string,
+  userId: string,
+  transaction: Transaction,
+) {
   const row = await Attachment.findOne({
     where: { id, deletedAt: null },
     lock: true,
@@ -123,7 +128,6 @@ export async function markDeleted(id: string, userId: string, transaction: Trans
     throw forbidden('Only the person who added a photo can delete it.');
 
   await row.update({ deletedAt: new Date(), caption: '' }, { transaction });
-  await releaseBlob(row.blobKey, transaction);
+  await releaseFiles(services, row.blobKey, transaction);
   logPhoto(row, 'deleted', transaction);
-  return row.blobKey;
 }

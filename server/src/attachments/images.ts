@@ -27,6 +27,8 @@ export interface PreparedPhoto {
   height: number;
 }
 
+export const imageName = (size: ImageSize) => `${size}.jpg`;
+
 function refuseDamaged(): never {
   throw refusedField('file', 'The JPEG is cut short or damaged. Send the whole file again.');
 }

@@ -32,15 +32,6 @@ export class Attachment extends Model<
   declare uploader: NonAttribute<User>;
 }
 
-/** Files that no record holds: those of an upload under way, or of a photo just deleted. */
-export class LooseBlob extends Model<
-  InferAttributes<LooseBlob>,
-  InferCreationAttributes<LooseBlob>
-> {
-  declare blobKey: CreationOptional<string>;
-  declare looseSince: CreationOptional<Date>;
-}
-
 export function initModels(sequelize: Sequelize) {
   const { DATE, INTEGER, TEXT, UUID } = DataTypes;
   Attachment.init(
@@ -61,8 +52,4 @@ export function initModels(sequelize: Sequelize) {
     { sequelize, tableName: 'attachments' },
   );
   Attachment.belongsTo(User, { as: 'uploader', foreignKey: 'uploadedBy' });
-  LooseBlob.init(
-    { blobKey: idColumn(), looseSince: nowColumn() },
-    { sequelize, tableName: 'loose_blobs' },
-  );
 }

@@ -1,10 +1,10 @@
 import * as endpoints from '@quoin/contract/endpoints/attachments';
+import { filePath } from '../files/disk';
+import { withNewFiles } from '../files/store';
 import { route } from '../http/route';
 import { member } from '../projects/access';
-import { addAttachment, listAttachments, markDeleted, readBlobKey } from './attachments';
-import { removeIfLoose, withNewBlob } from './blobs';
-import { preparePhoto } from './images';
-import { imagePath } from './mediaFiles';
+import { addAttachment, deletePhoto, listAttachments, readBlobKey } from './attachments';
+import { imageName, preparePhoto } from './images';
 import { Attachment } from './models';
 
 export const getAttachments = route(endpoints.getAttachments, {
@@ -17,7 +17,8 @@ export const postAttachment = route(endpoints.postAttachment, {
   async handle({ services, user, project, body, file, store }) {
     const { images, ...size } = await preparePhoto(file.path);
     const origin = { projectId: project.id, uploadedBy: user.id, digest: file.digest };
-    return withNewBlob(services, images, (blobKey) =>
+    const files = { [imageName('full')]: images.full, [imageName('thumb')]: images.thumb };
+    return withNewFiles(services, files, (blobKey) =>
       store((transaction) => addAttachment({ ...body, ...size, ...origin, blobKey }, transaction)),
     );
   },
@@ -26,14 +27,12 @@ export const postAttachment = route(endpoints.postAttachment, {
 export const getImage = route(endpoints.getImage, {
   access: member('viewer', Attachment),
   handle: async ({ services, params, query }) => ({
-    path: imagePath(services.settings.mediaDir, await readBlobKey(params.id), query.size),
+    path: filePath(services.settings, await readBlobKey(params.id), imageName(query.size)),
   }),
 });
 
 export const deleteAttachment = route(endpoints.deleteAttachment, {
   access: member('editor', Attachment),
-  async handle({ services, user, params, store }) {
-    const blobKey = await store((transaction) => markDeleted(params.id, user.id, transaction));
-    await removeIfLoose(services, blobKey);
-  },
+  handle: ({ services, user, params, store }) =>
+    store((transaction) => deletePhoto(services, params.id, user.id, transaction)),
 });
