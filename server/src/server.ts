@@ -4,6 +4,7 @@ import { createAccessTokens } from './accessTokens';
 import { findOrInviteUser } from './auth/users';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
+import { createWriteTurns } from './db/writeTurns';
 import { features } from './features';
 import { createApp } from './http/app';
 import { openJobQueue } from './jobs/queue';
@@ -44,6 +45,7 @@ export async function openServer(
     settings,
     logger,
     db,
+    writeInTurn: createWriteTurns(settings.databasePoolSize),
     sources: features.flatMap((feature) => feature.records ?? []),
     mailer: createMailer(settings),
     jobs,

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
 import type { AccessTokens } from './accessTokens';
+import type { WriteTurns } from './db/writeTurns';
 import type { Source } from './log/sources';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -11,6 +12,7 @@ export interface Services {
   settings: Settings;
   logger: Logger;
   db: Sequelize;
+  writeInTurn: WriteTurns;
   /** Every kind of record in a project's feed. */
   sources: Source[];
   mailer: Mailer;

@@ -40,3 +40,18 @@ export function createTurns(size: number) {
     },
   };
 }
+
+/** As `createTurns`, with a line for each key. */
+export function createTurnsByKey(size: number) {
+  const lines = new Map<string, ReturnType<typeof createTurns>>();
+
+  return async <Result>(key: string, signal: AbortSignal, work: () => Promise<Result>) => {
+    const line = lines.get(key) ?? createTurns(size);
+    lines.set(key, line);
+    try {
+      return await line.take(signal, work);
+    } finally {
+      if (lines.get(key)?.load === 0) lines.delete(key);
+    }
+  };
+}

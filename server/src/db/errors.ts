@@ -4,6 +4,8 @@ import { SilentConnectionError } from './silence';
 const LOCK_NOT_AVAILABLE = '55P03';
 const DEADLOCK_DETECTED = '40P01';
 
+export class NoTurnError extends Error {}
+
 const causeOf = (error: unknown): (Error & { code?: string }) | undefined =>
   error instanceof DatabaseError ? error.parent : undefined;
 
@@ -13,6 +15,7 @@ export function isContention(error: unknown) {
   return (
     code === LOCK_NOT_AVAILABLE ||
     code === DEADLOCK_DETECTED ||
+    error instanceof NoTurnError ||
     error instanceof ConnectionAcquireTimeoutError
   );
 }

@@ -1,5 +1,6 @@
 import type { Role } from '@quoin/contract/projects';
 import type { Identity } from '../accessTokens';
+import type { Connection } from '../db/sql';
 import type { LogEnd } from '../log/end';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
@@ -11,6 +12,8 @@ export interface Applicant {
   params: unknown;
   query: unknown;
   body: unknown;
+  /** The write is already stored, so it needs no more than a reader's role. */
+  isRepeat?: boolean;
 }
 
 export interface AdmittedProject {
@@ -29,6 +32,12 @@ export interface Caller {
 export interface Access<Admitted extends Caller = Caller> {
   needs: 'nothing' | 'account' | 'administrator' | Role;
   admit(services: Services, applicant: Applicant): Admitted | Promise<Admitted>;
+  /** Runs a write in its transaction, and throws if the caller has lost the right meanwhile. */
+  guard?<Result>(
+    connection: Required<Connection>,
+    caller: Admitted,
+    write: () => Promise<Result>,
+  ): Promise<Result>;
 }
 
 export function requireUser({ user }: Applicant) {

@@ -7,9 +7,15 @@ import { ApiError, malformed } from './errors';
 export const KEY_REUSED = 'key_reused';
 
 const KEY_LIFE_DAYS = 180;
+/** A reply that is longer is kept for less time than its key. An index holds this number too. */
+const LONG_REPLY_BYTES = 65_536;
+const LONG_REPLY_LIFE_DAYS = 7;
 const MAX_KEY_LENGTH = 255;
 
 const canonicalJson = configure({ maximumDepth: 10 });
+
+const fingerprintOf = (content: object) =>
+  createHash('sha256').update(canonicalJson(content)).digest('base64url');
 
 export interface Claim {
   userId: string;
@@ -38,7 +44,7 @@ export async function runOnce<Reply>(
   if (key.length > MAX_KEY_LENGTH) {
     throw malformed(`Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.`);
   }
-  const fingerprint = createHash('sha256').update(canonicalJson(content)).digest('base64url');
+  const fingerprint = fingerprintOf(content);
   const query = <Row extends object>(sql: string, ...values: (string | number)[]) =>
     runSql<Row>({ db, transaction }, sql, [userId, key, ...values]);
 
@@ -57,7 +63,7 @@ export async function runOnce<Reply>(
     return { reply, position };
   }
 
-  const [first] = await query<Outcome<string>>(
+  const [first] = await query<Outcome<string | null>>(
     `SELECT reply, coalesce(position, 0) AS position FROM idempotency_keys
      WHERE user_id = $1 AND key = $2 AND fingerprint = $3`,
     fingerprint,
@@ -66,10 +72,32 @@ export async function runOnce<Reply>(
     const message = 'This Idempotency-Key was already used for a different request.';
     throw new ApiError(422, KEY_REUSED, message);
   }
+  if (first.reply === null) {
+    const message = 'This change was saved when it was first sent, so it can be discarded.';
+    throw new ApiError(410, 'already_saved', message);
+  }
   return { ...first, reply: JSON.parse(first.reply) as Reply };
 }
 
+/** Whether a write is stored under this key, and with this content if that is given. */
+export async function isStored(
+  db: Sequelize,
+  { userId, key, content }: Omit<Claim, 'content'> & Partial<Claim>,
+) {
+  const [stored] = await runSql<{ fingerprint: string }>(
+    { db },
+    'SELECT fingerprint FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+    [userId, key],
+  );
+  return stored !== undefined && (!content || stored.fingerprint === fingerprintOf(content));
+}
+
 export async function forgetOldKeys(db: Sequelize) {
+  await db.query(
+    `UPDATE idempotency_keys SET reply = NULL WHERE octet_length(reply) > ${LONG_REPLY_BYTES}
+     AND created_at < now() - make_interval(days => $1)`,
+    { bind: [LONG_REPLY_LIFE_DAYS] },
+  );
   await db.query(
     'DELETE FROM idempotency_keys WHERE created_at < now() - make_interval(days => $1)',
     { bind: [KEY_LIFE_DAYS] },

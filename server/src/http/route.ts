@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import type { Access, Caller } from './access';
 import { malformed, notFound, parse } from './errors';
 import type { FileReply } from './fileReply';
+import { admitOrRepeat } from './repeats';
 import { storeFor, type Store } from './store';
 import type { Upload, UploadedFile } from './upload';
 
@@ -61,18 +62,27 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
     async perform(services, { user, idempotencyKey, receive, signal, onPosition, ...sent }) {
       const params = declared.params && parse(declared.params, sent.params, notFound);
       const applicant = { user, params, query: sent.query ?? {}, body: sent.body ?? {} };
-      const caller = await access.admit(services, applicant);
+      const admit = () => admitOrRepeat(services, access, applicant, idempotencyKey);
+      const { caller, requireRepeat } = await admit();
       if (caller.project) onPosition?.(caller.project.logEnd.position);
 
       const query = declared.query && parse(declared.query, applicant.query, malformed);
       const { file, fields = applicant.body } = (await receive?.()) ?? {};
+      // An upload can take an hour, and its sender may have been removed in that time.
+      if (receive) await admit();
       const body = declared.body && parse(declared.body, fields);
 
       const { method, path } = declared;
       const content = { method, path, params, query, body, file: file?.digest };
-      // What a viewer may store, such as a question to the assistant, is no change to the project.
-      const project = access.needs === 'viewer' ? undefined : caller.project;
-      const store = storeFor(services, { user, project, key: idempotencyKey, content, onPosition });
+      await requireRepeat?.(content);
+      const store = storeFor(services, {
+        access,
+        caller,
+        key: idempotencyKey,
+        content,
+        signal,
+        onPosition,
+      });
       const call = { ...caller, services, params, query, body, file, signal, store };
       return handle(call as Parameters<typeof handle>[0]);
     },

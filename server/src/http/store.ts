@@ -1,11 +1,9 @@
-import { PROJECT_ARCHIVED } from '@quoin/contract/projects';
 import { projectKind } from '@quoin/contract/records';
 import type { Transaction } from 'sequelize';
 import { logChange } from '../log/notes';
 import { withLog } from '../log/withLog';
 import type { Services } from '../services';
-import type { Caller } from './access';
-import { ApiError } from './errors';
+import type { Access, Caller } from './access';
 import { runOnce } from './idempotency';
 
 /**
@@ -17,36 +15,44 @@ export type Store = <Result>(
   work: (transaction: Transaction) => Promise<Result>,
 ) => Promise<Result>;
 
-interface Write extends Caller {
+interface Write {
+  access: Access;
+  caller: Caller;
   key: string | undefined;
-  content: object;
+  content: { method: string; path: string };
+  signal: AbortSignal | undefined;
   onPosition?(position: number): void;
 }
 
-/** `project` is the one that the write changes, if any. */
-export function storeFor({ db, sources }: Services, write: Write): Store {
-  const { user, project, key, content, onPosition } = write;
+export function storeFor({ db, sources, writeInTurn }: Services, write: Write): Store {
+  const { access, caller, key, content, signal, onPosition } = write;
+  const { user } = caller;
+  // What a viewer may store, such as a question to the assistant, is no change to the project.
+  const project = access.needs === 'viewer' ? undefined : caller.project;
 
   return async (work) => {
-    const { reply, position } = await db.transaction((transaction) => {
-      const logged = async () => {
-        // Refused in here, which a repeat skips, so that a write made in time keeps its reply.
-        if (project?.isReadOnly) {
-          throw new ApiError(422, PROJECT_ARCHIVED.code, PROJECT_ARCHIVED.message);
-        }
-        const { result, positions } = await withLog(
-          { db, transaction, sources, userId: user?.id },
-          () => {
-            if (project) logChange({ projectId: project.id, transaction }, projectKind);
-            return work(transaction);
-          },
-        );
-        return { reply: result, position: (project && positions.get(project.id)) ?? 0 };
-      };
+    async function logged(transaction: Transaction) {
+      const { result, positions } = await withLog(
+        { db, transaction, sources, userId: user?.id },
+        () => {
+          if (project) logChange({ projectId: project.id, transaction }, projectKind);
+          return work(transaction);
+        },
+      );
+      return { reply: result, position: (project && positions.get(project.id)) ?? 0 };
+    }
+
+    function once(transaction: Transaction) {
+      const unguarded = () => logged(transaction);
+      // A repeat skips the guard, so that a write made in time keeps its reply.
+      const guarded = () => access.guard?.({ db, transaction }, caller, unguarded) ?? unguarded();
       return user && key
-        ? runOnce(db, transaction, { userId: user.id, key, content }, logged)
-        : logged();
-    });
+        ? runOnce(db, transaction, { userId: user.id, key, content }, guarded)
+        : guarded();
+    }
+
+    const turn = { projectId: caller.project?.id, kind: content.method + content.path, signal };
+    const { reply, position } = await writeInTurn(turn, () => db.transaction(once));
     if (project) onPosition?.(position);
     return reply;
   };

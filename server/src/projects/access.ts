@@ -1,27 +1,50 @@
 import { idParams } from '@quoin/contract/endpoint';
-import { roleRefusal, type Role } from '@quoin/contract/projects';
+import { PROJECT_ARCHIVED, roleRefusal, type Role } from '@quoin/contract/projects';
+import type { Connection } from '../db/sql';
 import { requireUser, type Access, type Applicant, type Caller } from '../http/access';
-import { forbidden, notFound } from '../http/errors';
+import { ApiError, forbidden, notFound } from '../http/errors';
 import { Project } from './models';
+import { lockProject } from './projects';
 import { findRole, type Scoped } from './roles';
 
 type Locate = (applicant: Applicant) => { model: Scoped; id: string };
+
+type Member = Required<Caller>;
+
+function requireRole(project: Caller['project'], needed: Role) {
+  if (!project) throw notFound();
+  const refusal = roleRefusal(project.role, needed);
+  if (refusal) throw forbidden(refusal);
+  return project;
+}
+
+function requireOpen({ isReadOnly }: Member['project'], needed: Role) {
+  if (!isReadOnly || needed === 'viewer') return;
+  throw new ApiError(422, PROJECT_ARCHIVED.code, PROJECT_ARCHIVED.message);
+}
+
+function findRoleAgain(connection: Connection, { user, project }: Member) {
+  return findRole(connection, user.id, { model: Project, id: project.id });
+}
 
 /**
  * Admits members of the project that holds the located record, with `needed` or a higher role.
  * Anyone else is told that there is no such record.
  */
-export function memberBy(needed: Role, locate: Locate): Access<Required<Caller>> {
+export function memberBy(needed: Role, locate: Locate): Access<Member> & { needs: Role } {
   return {
     needs: needed,
     async admit({ db }, applicant) {
       const user = requireUser(applicant);
-      const project = await findRole(db, user.id, locate(applicant));
-      if (!project) throw notFound();
-
-      const refusal = roleRefusal(project.role, needed);
-      if (refusal) throw forbidden(refusal);
-      return { user, project };
+      const project = await findRole({ db }, user.id, locate(applicant));
+      return { user, project: requireRole(project, applicant.isRepeat ? 'viewer' : needed) };
+    },
+    async guard(connection, caller, write) {
+      requireOpen(caller.project, needed);
+      const result = await write();
+      // The write now holds the end of the project's log, so no change of role can come between.
+      requireOpen(requireRole(await findRoleAgain(connection, caller), needed), needed);
+      return result;
     },
   };
 }
@@ -31,16 +54,17 @@ export function member(needed: Role, model: Scoped = Project) {
   return memberBy(needed, ({ params }) => ({ model, id: idParams.parse(params).id }));
 }
 
-/** For the few writes that an archived project still takes. */
-export function evenIfArchived({
-  needs,
-  admit,
-}: Access<Required<Caller>>): Access<Required<Caller>> {
+/**
+ * For the few writes that an archived project still takes. They may change the caller's own role,
+ * so that is checked before them, under the lock that every change of role takes.
+ */
+export function evenIfArchived(access: ReturnType<typeof member>): Access<Member> {
   return {
-    needs,
-    async admit(services, applicant) {
-      const { user, project } = await admit(services, applicant);
-      return { user, project: { ...project, isReadOnly: false } };
+    ...access,
+    async guard(connection, caller, write) {
+      await lockProject(caller.project.id, connection.transaction);
+      requireRole(await findRoleAgain(connection, caller), access.needs);
+      return write();
     },
   };
 }

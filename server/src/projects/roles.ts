@@ -1,5 +1,5 @@
-import type { Model, ModelStatic, Sequelize } from 'sequelize';
-import { runSql } from '../db/sql';
+import type { Model, ModelStatic } from 'sequelize';
+import { runSql, type Connection } from '../db/sql';
 import type { AdmittedProject } from '../http/access';
 import { logEndSql } from '../log/end';
 import { Project } from './models';
@@ -12,14 +12,14 @@ export type Scoped = typeof Project | ModelStatic<Model & { projectId: string }>
  * member. Nothing is cached, so a removed member is out at once.
  */
 export async function findRole(
-  db: Sequelize,
+  connection: Connection,
   userId: string,
   { model, id }: { model: Scoped; id: string },
 ) {
   const projectId =
     model === Project ? '$id' : `(SELECT project_id FROM ${model.tableName} WHERE id = $id)`;
   const [project] = await runSql<AdmittedProject>(
-    { db },
+    connection,
     `SELECT project_id AS id, role, ${logEndSql('memberships.project_id')} AS "logEnd",
        (SELECT archived_at IS NOT NULL FROM projects WHERE id = project_id) AS "isReadOnly"
      FROM memberships WHERE user_id = $userId AND project_id = ${projectId}`,
