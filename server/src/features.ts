@@ -7,6 +7,7 @@ import { costs } from './costs/feature';
 import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
 import { feed } from './feed/feature';
+import { firm } from './firm/feature';
 import { fileStore } from './files/store';
 import { forgetOldKeys } from './http/idempotency';
 import { outbox } from './outbox';
@@ -21,6 +22,7 @@ export const features: Feature[] = [
   fileStore,
   { upkeep: removeAbandonedFiles },
   auth,
+  firm,
   projects,
   calculations,
   costs,

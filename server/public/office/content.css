@@ -230,3 +230,14 @@ progress {
     width: 100%;
   }
 }
+
+.logo {
+  width: auto;
+  max-width: min(100%, 320px);
+  max-height: 120px;
+  padding: 12px;
+  border-radius: 6px;
+  background: #fff;
+  object-fit: contain;
+  place-self: start;
+}

@@ -13,6 +13,7 @@ import * as corrections from './012-corrections';
 import * as projectLog from './013-project-log';
 import * as jobs from './014-jobs';
 import * as costEditions from './015-cost-editions';
+import * as firm from './016-firm';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -31,4 +32,5 @@ export const migrations: { name: string; sql: string }[] = [
   projectLog,
   jobs,
   costEditions,
+  firm,
 ];

@@ -9,6 +9,7 @@ import * as account from './pages/account';
 import * as bills from './pages/bills';
 import * as budget from './pages/budget';
 import * as costBooks from './pages/costBooks';
+import * as firm from './pages/firm';
 import * as members from './pages/members';
 import * as packages from './pages/packages';
 import * as projects from './pages/projects';
@@ -20,6 +21,7 @@ import { OFFICE } from './visit';
 const PAGES = [
   projects,
   costBooks,
+  firm,
   members,
   bills,
   packages,

@@ -50,6 +50,13 @@ function tabulation({ bodies }: Furnished) {
   return fileForm('rates.csv', ['Ref,Rate', ...rows].join('\n'), names);
 }
 
+const logoForm = () => fileForm('logo.jpg', SMALL_JPEG);
+
+const withLogo: Prepare = async ({ admin }) => {
+  await admin.put('/firm/logo', logoForm());
+  return {};
+};
+
 async function firstCostItem({ admin, project }: Furnished) {
   return (await admin.get(`/cost-books/${project.costBookId}/items?limit=1`)).items[0];
 }
@@ -113,6 +120,15 @@ export const CALLS: Record<string, Call> = {
     body: PREVIEW,
   })),
   'POST /calculations/:id/solve': read(MEMBERS, ({ calculation: { id } }) => ({ id, body: SOLVE })),
+
+  'GET /firm': read(SIGNED_IN),
+  'PUT /firm': write(ADMINS, () => ({ body: { name: `Firm ${unique()}` } })),
+  'GET /firm/logo': read(SIGNED_IN, withLogo),
+  'PUT /firm/logo': write(ADMINS, async ({ admin }) => {
+    await admin.delete('/firm/logo');
+    return { body: logoForm() };
+  }),
+  'DELETE /firm/logo': write(ADMINS, withLogo),
 
   'GET /cost-books': read(ADMINS, list),
   'POST /cost-books': write(ADMINS, () => ({ body: { name: unique(), currency: 'GBP' } })),
