@@ -96,7 +96,7 @@ export default defineConfig([
     ignores: [
       '**/*.test.*',
       // These still hold a circle.
-      'server/src/{assistant,budget,calculations,imports,office,procurement}/**',
+      'server/src/{budget,imports,office,procurement}/**',
       'engine/**',
     ],
     plugins: { quoin: { rules: { 'no-circles': noCircles(import.meta.dirname, SHIPPED) } } },

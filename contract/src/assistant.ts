@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { sameValue } from './calcChanges';
 import {
   calcInputSchema,
-  calculationSchema,
-  inputValueSchema,
+  checkSummarySchema,
+  inputValuesSchema,
   outcomeSchema,
   type InputValues,
 } from './calculations';
@@ -54,17 +55,24 @@ const blockSchema = z.discriminatedUnion('kind', [
 export type Block = z.infer<typeof blockSchema>;
 export type Point = Extract<Block, { kind: 'point' }>;
 
+/** A plain value, or all of a table's rows. */
+const proposedSchema = inputValuesSchema.valueType;
+
 /** Its results and checks are the engine's, for `revision` with the changes made. */
 const proposalSchema = outcomeSchema.extend({
   calculationId: z.string(),
   calculationTitle: z.string(),
   revision: z.int(),
-  changes: z.array(z.object({ key: z.string(), from: inputValueSchema, to: inputValueSchema })),
+  changes: z.array(z.object({ key: z.string(), from: proposedSchema, to: proposedSchema })),
+  /** Every input as it stood. Proposals of release 1.1.0 have none. */
+  base: inputValuesSchema.optional(),
   /** The inputs that change, at their old values, for their labels and units. */
   inputs: z.array(calcInputSchema),
-  checksBefore: z.array(calculationSchema.shape.governing),
+  checksBefore: z.array(checkSummarySchema),
   /** A revision note to start from. */
   note: z.string(),
+  /** Once applied: the revision that holds its values, which may hold other changes too. */
+  saved: z.object({ revision: z.int(), checks: z.array(checkSummarySchema) }).optional(),
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 
@@ -119,9 +127,17 @@ export const newQuestionSchema = contextSchema
   });
 export type NewQuestion = z.infer<typeof newQuestionSchema>;
 
-/** The card and the server both ask here. */
-export function isOutOfDate({ changes }: Pick<Proposal, 'changes'>, current: InputValues) {
-  return changes.some(({ key, from }) => current[key] !== from);
+/** Its outcome holds only while no input at all has moved. The card and the server both ask here. */
+export function isOutOfDate(
+  { revision, base }: Pick<Proposal, 'revision' | 'base'>,
+  current: { number: number; values: InputValues },
+) {
+  if (!base) return current.number !== revision;
+  return Object.entries(current.values).some(([key, value]) => !sameValue(base[key], value));
+}
+
+export function holdsProposal(values: InputValues, { changes }: Pick<Proposal, 'changes'>) {
+  return changes.every(({ key, to }) => sameValue(values[key], to));
 }
 
 export function proposedValues({ changes }: Pick<Proposal, 'changes'>): InputValues {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailField } from './accounts';
+import { nationalChoicesSchema } from './calcTypes';
 import { idField, textField, timeSchema } from './common';
 
 /** Lowest first: each role can do all that the one before it can. */
@@ -38,6 +39,8 @@ export const projectSchema = z.object({
   name: z.string(),
   currency: z.string(),
   costBookId: z.string().nullable(),
+  /** Where new calculations start. With none, each starts from its type's defaults. */
+  nationalChoices: nationalChoicesSchema.nullable().default(null),
   myRole: roleSchema,
   updatedAt: timeSchema,
   /** An archived project can be read and not changed. */

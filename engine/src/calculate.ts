@@ -99,8 +99,8 @@ export interface Calculated extends Preview {
 }
 
 /** All that a revision keeps. Throws as `outcomeOf` does. */
-export function calculate(type: CalcType, inputs: InputValues): Calculated {
-  const sheet = finish(evaluate(type, inputs));
+export function* calculating(type: CalcType, inputs: InputValues): Work<Calculated> {
+  const sheet = yield* evaluate(type, inputs);
   const lines = linesOf(sheet);
   const trace: TraceLine[] = [];
   const working: WorkedStep[] = [];
@@ -118,3 +118,5 @@ export function calculate(type: CalcType, inputs: InputValues): Calculated {
     figures: type.figures?.(sheet) ?? [],
   };
 }
+
+export const calculate = (type: CalcType, inputs: InputValues) => finish(calculating(type, inputs));

@@ -5,6 +5,7 @@ import { Sheet } from './sheet';
 import { cableVoltageDrop } from './types/cableVoltageDrop';
 import { concreteEarlyStrength } from './types/concreteEarlyStrength';
 import { gravityDrain } from './types/gravityDrain';
+import { loadTakedown } from './types/loadTakedown';
 import { padFooting } from './types/padFooting';
 import { pipePressureLoss } from './types/pipePressureLoss';
 import { rcBeam } from './types/rcBeam';
@@ -17,6 +18,7 @@ import { timberJoist } from './types/timberJoist';
 
 /** In the order in which the phone offers them. */
 export const CALC_TYPES: readonly CalcType[] = [
+  loadTakedown,
   rcBeam,
   rcPunching,
   rebarLap,

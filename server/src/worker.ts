@@ -1,6 +1,7 @@
+import * as reports from './calculations/report/tasks';
 import * as calculations from './calculations/tasks';
 import * as estimates from './estimates/export/tasks';
 import { serveTasks } from './workers/task';
 
 /** The entry of each worker thread. It lists every feature's tasks. */
-export default serveTasks(calculations, estimates);
+export default serveTasks(calculations, reports, estimates);

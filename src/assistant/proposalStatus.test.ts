@@ -3,15 +3,17 @@ import { test } from 'node:test';
 import { proposalStatus } from './proposalStatus';
 
 function status({ state = 'open', span = 6, depth = 550, queued = [], role = 'editor' } = {}) {
-  const proposal = { changes: [{ key: 'span', from: 6, to: 7 }] };
+  const proposal = { changes: [{ key: 'span', from: 6, to: 7 }], base: { span: 6, depth: 550 } };
   const inputs = Object.entries({ span, depth }).map(([key, value]) => ({ key, value }));
   const edits = queued.map((payload) => ({ payload }));
   const message = { id: 'mine', proposal, proposalState: state };
   return proposalStatus(message, { revision: { inputs }, edits, role }).is;
 }
 
-test('stays open while only other inputs change', () => {
-  assert.equal(status({ depth: 600, queued: [{ changes: { depth: 650 } }] }), 'open');
+test('is out of date once any other input has moved, here or on the server', () => {
+  assert.equal(status(), 'open');
+  assert.equal(status({ depth: 600 }), 'outOfDate');
+  assert.equal(status({ queued: [{ changes: { depth: 650 } }] }), 'outOfDate');
 });
 
 test('is out of date once the revision or a waiting edit has another value', () => {

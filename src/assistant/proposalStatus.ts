@@ -23,6 +23,8 @@ export function proposalStatus(
   if (edit) return { is: 'queued', edit };
 
   const versions = [revision.inputs, inputsAfter(revision, edits)].map(inputValues);
-  if (versions.some((values) => isOutOfDate(proposal, values))) return { is: 'outOfDate' };
+  const { number } = revision;
+  if (versions.some((values) => isOutOfDate(proposal, { number, values })))
+    return { is: 'outOfDate' };
   return { is: hasRole(role, 'editor') ? 'open' : 'readOnly' };
 }

@@ -59,7 +59,7 @@ export function holdRevision(cache: Cache, projectId: string, revision: CalcRevi
 /** Enters a new revision wherever it shows. The list comes last, as it points screens to the rest. */
 export async function cacheRevision(cache: Cache, projectId: string, revision: CalcRevision) {
   const { calculationId, number, createdAt } = revision;
-  const governing = governingCheck(revision.checks)!;
+  const governing = governingCheck(revision.checks) ?? null;
   await holdRevision(cache, projectId, revision);
   await cache.update(historyQuery(projectId, calculationId), (page) =>
     page?.items[0]?.number === number - 1
@@ -72,7 +72,7 @@ export async function cacheRevision(cache: Cache, projectId: string, revision: C
         ? {
             ...calculation,
             currentRevision: number,
-            status: governing.pass ? 'ok' : 'failing',
+            status: governing?.pass === false ? 'failing' : 'ok',
             governing,
             updatedAt: createdAt,
           }

@@ -7,6 +7,7 @@ import {
   calculationTypeSchema,
   revisionSchema,
 } from '@quoin/contract/calculations';
+import { CALC_TYPES } from '@quoin/engine/library';
 import { User } from '@quoin/server/auth/models';
 import { startTestServer } from '../support/testServer';
 
@@ -32,10 +33,10 @@ async function everyPage(client, path, limit) {
   return items;
 }
 
-test('each of the twelve types can be created on its defaults, and replies fit the contract', async () => {
+test('each type can be created on its defaults, and replies fit the contract', async () => {
   const { editor, project } = await server.newProject();
   const types = await everyPage(editor, '/calculation-types', 5);
-  assert.equal(new Set(types.map(({ type }) => type)).size, 12);
+  assert.equal(new Set(types.map(({ type }) => type)).size, CALC_TYPES.length);
 
   for (const described of types) {
     const { type, name: title, inputs } = described;
@@ -80,9 +81,69 @@ test('of edits made on one revision at once, one wins and the rest are shown it'
   assert.equal(winner.status, 201);
   for (const { status, body } of losers) {
     assert.equal(status, 409);
-    assert.deepEqual(body.current, { ...winner.body, currentRevision: 2 });
+    const { since, ...current } = body.current;
+    assert.deepEqual(current, { ...winner.body, currentRevision: 2 });
+    assert.deepEqual(
+      since.map(({ number }) => number),
+      [2],
+    );
   }
   assert.equal((await editor.send('POST', `${path}/revisions`, edit({}, 7))).status, 409);
+});
+
+test('a conflict says who changed what since the edit’s revision', async () => {
+  const { editor, approver, path } = await newBeam();
+  await approver.post(`${path}/revisions`, edit({ gk: 20 }));
+  await editor.post(`${path}/revisions`, edit({ span: 7, gk: 20 }, 2));
+  const { body } = await editor.send('POST', `${path}/revisions`, edit({ gk: 18 }));
+  assert.deepEqual(
+    body.current.since.map(({ number, authorName, changed }) => [number, authorName, changed]),
+    [
+      [2, 'Amara Okafor', ['gk']],
+      [3, 'Erik Lindqvist', ['span']],
+    ],
+  );
+});
+
+test('a calculation takes its creator’s id, and is made once whatever the key', async () => {
+  const id = randomUUID();
+  const { editor, list, beam } = await newBeam({ id });
+  const again = { id, title: 'Beam B1', type: 'rc-beam' };
+  const { status, body } = await editor.send('POST', list, again);
+  assert.deepEqual([beam.id, status, body.current.number], [id, 409, 1]);
+  assert.equal((await editor.get(list)).items.length, 1);
+
+  const other = await newBeam();
+  const refusal = await other.editor.send('POST', other.list, again);
+  assert.deepEqual(refusal.body.fields, { id: 'Another calculation has this id.' });
+});
+
+test('a calculation is renamed, archived and brought back with no new revision', async () => {
+  const { editor, beam, path } = await newBeam();
+  const renamed = await editor.patch(path, { title: ' Lintel L1 ' });
+  assert.deepEqual(renamed, { ...beam, title: 'Lintel L1' });
+  assert.deepEqual(await editor.patch(path, { archived: true }), { ...renamed, archived: true });
+  assert.deepEqual(await editor.patch(path, { archived: false }), renamed);
+
+  await editor.patch(path, { archived: true });
+  await editor.post(`${path}/revisions`, edit({ span: 5 }));
+  assert.equal((await editor.get(path)).archived, false);
+});
+
+test('new calculations start from the project’s national choices, and old ones keep theirs', async () => {
+  const { editor, project, list } = await newBeam();
+  const alphaCc = async ({ id }) =>
+    inputValues((await editor.get(`/calculations/${id}/revisions/1`)).inputs).alphaCc;
+  async function createUnder(nationalChoices, inputs = {}) {
+    await editor.put(`/projects/${project.id}/national-choices`, { nationalChoices });
+    return editor.post(list, { title: 'B2', type: 'rc-beam', inputs });
+  }
+  const made = [
+    await createUnder('UK'),
+    await createUnder('recommended'),
+    await createUnder('UK', { alphaCc: 0.9 }),
+  ];
+  assert.deepEqual(await Promise.all(made.map(alphaCc)), [0.85, 1, 0.9]);
 });
 
 test('a save that is sent again gets its first reply, and makes one revision', async () => {
@@ -174,11 +235,11 @@ test('a preview and a solve start from the current revision, and match what a sa
   });
   const inputs = { qk: 16, barCount: value };
   const preview = await editor.post(`${path}/preview`, { inputs });
-  const { results, checks } = await editor.post(`${path}/revisions`, edit(inputs));
+  const { results, checks, figures } = await editor.post(`${path}/revisions`, edit(inputs));
 
   assert.equal(value, 5);
-  assert.deepEqual(preview, { results, checks });
-  assert.deepEqual(solved, preview);
+  assert.deepEqual(preview, { results, checks, figures });
+  assert.deepEqual(solved, { results, checks });
 });
 
 test('a calculation can be previewed and solved before it is created', async () => {

@@ -9,11 +9,12 @@ import type { Role } from '@quoin/contract/projects';
 import { OTHER_ACCEPTED_REASON } from '@quoin/contract/quotations';
 import { propose } from '@quoin/server/assistant/proposals';
 import { preparePhoto } from '@quoin/server/attachments/images';
+import { wordingWith } from '@quoin/server/assistant/wording';
 import { presentCalculation } from '@quoin/server/calculations/calculations';
 import { withInputs } from '@quoin/server/calculations/engine';
 import { drawChecks } from '@quoin/server/calculations/report/tables';
 import { passingChanges } from '@quoin/engine/solve';
-import { finish } from '@quoin/engine/work';
+import { calculating } from '@quoin/engine/calculate';
 import { valuesOf } from '@quoin/contract/calcChanges';
 import { price } from '@quoin/server/estimates/pricing';
 import { conflict, notFound, parse, refused } from '@quoin/server/http/errors';
@@ -102,12 +103,12 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
     );
   },
 
-  'POST /calculations/:id/revisions'({ find, user, body }) {
+  async 'POST /calculations/:id/revisions'({ find, user, body }) {
     const calculation = find('calculations', 'editor').record;
     const { inputs, note, baseVersion } = parse(newRevisionSchema, body);
     const { currentRevision, revisions } = calculation;
-    requireVersion(baseVersion, currentRevision, { ...revisions[0], currentRevision });
-    return revise(calculation, user, inputs, note);
+    requireVersion(baseVersion, currentRevision, { ...revisions[0], currentRevision, since: [] });
+    return revise(calculation, user, await withInputs(calculation, inputs, calculating), note);
   },
 
   'POST /estimates'({ find, user, body }) {
@@ -151,13 +152,13 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
   },
 
   /** Whatever is asked about a failing calculation, it proposes the usual remedy. */
-  'POST /assistant/messages'({ find, body }) {
+  async 'POST /assistant/messages'({ find, body }) {
     const { id = randomUUID(), contextType, contextId, question } = parse(newQuestionSchema, body);
     const isProject = contextType === 'project';
     const { record } = find(isProject ? 'project' : 'calculations', 'viewer', contextId);
-    const [remedy] = isProject ? [] : finish(withInputs(record, {}, passingChanges));
+    const [remedy] = isProject ? [] : await withInputs(record, {}, passingChanges);
     const { summary: text = 'Nothing needs changing.', proposal = null } = remedy
-      ? propose(record, valuesOf(remedy))
+      ? await propose(record, valuesOf(remedy), wordingWith())
       : {};
     return {
       id: randomUUID(),

@@ -88,7 +88,8 @@ for (const [name, { url, faults, newTeam }] of Object.entries(SERVERS)) {
       assert.deepEqual([beam.status, status], ['failing', 'ok']);
 
       const { current } = await refusal(409, revise(editor));
-      assert.deepEqual(currentRevisionSchema.parse(current), { ...saved, currentRevision: 2 });
+      const { since: _, ...latest } = currentRevisionSchema.parse(current);
+      assert.deepEqual(latest, { ...saved, currentRevision: 2 });
       assert.deepEqual(await numbers(), [2, 1]);
 
       const pdf = new Uint8Array(await viewer.get(`${revisions}/2/report.pdf`));

@@ -9,9 +9,10 @@ import type { Estimate } from '@quoin/contract/estimates';
 import type { Role } from '@quoin/contract/projects';
 import type { Package } from '@quoin/contract/quotations';
 import { figuresOf } from '@quoin/server/budget/variance';
-import { withInputs } from '@quoin/server/calculations/engine';
 import { presentRevision } from '@quoin/server/calculations/revisions';
-import { calculate } from '@quoin/engine/calculate';
+import { calculate, type Calculated } from '@quoin/engine/calculate';
+import { resolveInputs } from '@quoin/engine/evaluate';
+import { calcType } from '@quoin/engine/library';
 import { lineTotal, sumAmounts } from '@quoin/server/money';
 import { level } from '@quoin/server/procurement/levelling';
 import { presentItem } from '@quoin/server/procurement/rows';
@@ -28,12 +29,15 @@ export interface Seed {
 
 const NO_REVIEW = { reason: null, reviewedBy: null, reviewedByName: null, reviewedAt: null };
 
+export const UNLINKED = { links: [], outOfDate: false, archived: false };
+
 export const now = () => new Date().toISOString();
 
 /** Adds a calculation's next revision, and gives it. */
-export function revise(calculation, author: User, inputs: Record<string, unknown>, note: string) {
+export function revise(calculation, author: User, calculated: Calculated, note: string) {
   const revision: CalcRevision = presentRevision({
-    ...withInputs(calculation, inputs, calculate),
+    ...calculated,
+    links: [],
     id: randomUUID(),
     calculationId: calculation.id,
     number: calculation.revisions.length + 1,
@@ -110,8 +114,9 @@ export function newProject(seed: Seed, author: User) {
     },
     roles: new Map<string, Role>(),
     calculations: seed.calculations.map(({ inputs, ...named }) => {
-      const calculation = { id: randomUUID(), projectId: id, ...named, revisions: [] };
-      revise(calculation, author, inputs, 'First issue.');
+      const calculation = { id: randomUUID(), projectId: id, ...named, ...UNLINKED, revisions: [] };
+      const type = calcType(named.type);
+      revise(calculation, author, calculate(type, resolveInputs(type, inputs)), 'First issue.');
       return calculation;
     }),
     costItems: seed.costItems.map((item) => ({ ...item, id: randomUUID() })),

@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import {
+  calculationChangeSchema,
   calculationSchema,
   calculationTypeSchema,
+  nationalChoicesRequestSchema,
   newCalculationSchema,
   newRevisionSchema,
-  outcomeSchema,
+  previewSchema,
   previewRequestSchema,
   revisionSchema,
+  sectionChoiceSchema,
   solutionSchema,
   solveRequestSchema,
+  updateRequestSchema,
+  updateSchema,
 } from '../calculations';
 import { pageQuerySchema, pageSchema } from '../common';
 import { endpoint, idParams } from '../endpoint';
+import { projectSchema } from '../projects';
 
 const NUMBER_MESSAGE = 'The revision must be a whole number from 1.';
 
@@ -38,7 +44,7 @@ export const postTypePreview = endpoint({
   summary: 'Work out a calculation that has not been created yet',
   params: typeParams,
   body: previewRequestSchema,
-  reply: outcomeSchema,
+  reply: previewSchema,
 });
 
 export const postTypeSolve = endpoint({
@@ -48,6 +54,23 @@ export const postTypeSolve = endpoint({
   params: typeParams,
   body: solveRequestSchema,
   reply: solutionSchema,
+});
+
+export const postTypeSections = endpoint({
+  method: 'post',
+  path: '/calculation-types/:type/sections',
+  summary: 'Try every steel section, and list them with the lightest that passes first',
+  params: typeParams,
+  body: previewRequestSchema,
+  reply: z.object({ sections: z.array(sectionChoiceSchema) }),
+});
+
+export const putNationalChoices = endpoint({
+  method: 'put',
+  path: '/projects/:id/national-choices',
+  summary: 'Choose the national values from which a project’s new calculations start',
+  body: nationalChoicesRequestSchema,
+  reply: projectSchema,
 });
 
 export const getCalculations = endpoint({
@@ -72,6 +95,22 @@ export const getCalculation = endpoint({
   path: '/calculations/:id',
   summary: 'Read a calculation',
   reply: calculationSchema,
+});
+
+export const patchCalculation = endpoint({
+  method: 'patch',
+  path: '/calculations/:id',
+  summary: 'Rename, archive or restore a calculation',
+  body: calculationChangeSchema,
+  reply: calculationSchema,
+});
+
+export const postUpdate = endpoint({
+  method: 'post',
+  path: '/projects/:id/calculation-updates',
+  summary: 'Preview or save a new revision of every calculation that is out of date',
+  body: updateRequestSchema,
+  reply: updateSchema,
 });
 
 export const getRevisions = endpoint({
@@ -104,7 +143,7 @@ export const postPreview = endpoint({
   path: '/calculations/:id/preview',
   summary: 'Work out changed inputs without saving them',
   body: previewRequestSchema,
-  reply: outcomeSchema,
+  reply: previewSchema,
 });
 
 export const postSolve = endpoint({

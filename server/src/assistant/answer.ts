@@ -1,10 +1,12 @@
 import type { Block, ChatContext, Point, Proposal } from '@quoin/contract/assistant';
 import type { Scope } from '../procurement/scope';
+import type { Workers } from '../workers/pool';
 import type { Wording } from './wording';
 
 /** What a question is about. Nothing outside its project may be read to answer it. */
 export type Subject = Scope &
   ChatContext & {
+    workers: Workers;
     words: Wording;
     /** How many of the asker's edits of it have not reached the server. */
     waitingEdits: number;

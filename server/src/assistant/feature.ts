@@ -1,6 +1,10 @@
+import { editListeners } from '../calculations/save';
 import type { Feature } from '../feature';
 import { initModels } from './models';
+import { settleProposals } from './proposals';
 import * as routes from './routes';
+
+editListeners.add(settleProposals);
 
 export const assistant: Feature = {
   initModels,

@@ -20,25 +20,37 @@ export async function readProject({ projectId, words }: Subject) {
   return { name: project.name, code: project.code, words: { ...words, money } };
 }
 
-export type ListedCalculation = Pick<Calculation, 'id' | 'title' | 'governing'>;
+export type ListedCalculation = Pick<Calculation, 'id' | 'title' | 'governing' | 'outOfDate'>;
 
-/** Oldest first. */
+/** Oldest first, and none that is archived. */
 export function readCalculations({ projectId }: Scope): Promise<ListedCalculation[]> {
-  const attributes = ['id', 'title', 'governing'];
-  return Calculation.findAll({ attributes, where: { projectId }, order: ['position'], raw: true });
+  return Calculation.findAll({
+    attributes: ['id', 'title', 'governing', 'outOfDate'],
+    where: { projectId, archived: false },
+    order: ['position'],
+    raw: true,
+  });
 }
+
+export const isFailing = ({ governing }: ListedCalculation) => governing?.pass === false;
 
 export function mostUtilisedFirst<One extends ListedCalculation>(calculations: One[]) {
-  return calculations.toSorted((a, b) => b.governing.utilisation - a.governing.utilisation);
+  const utilisation = ({ governing }: One) => governing?.utilisation ?? 0;
+  return calculations.toSorted((a, b) => utilisation(b) - utilisation(a));
 }
 
-export function calculationPoint(
-  { id, title, governing }: ListedCalculation,
-  { checkAt }: Wording,
-) {
+export function calculationPoint(calculation: ListedCalculation, { checkAt }: Wording) {
+  const { id, title, governing, outOfDate } = calculation;
+  const link = { to: 'calculation', id } as const;
+  if (outOfDate) {
+    const was = governing ? ` On the old values, ${checkAt(governing)} governed.` : '';
+    const text = `Out of date: a value that it draws on has changed.${was}`;
+    return point(title, text, { tone: isFailing(calculation) ? 'danger' : 'warning', link });
+  }
+  if (!governing) return point(title, 'Has no checks.', { link });
   return point(title, `${governing.pass ? 'Passes with' : 'Fails on'} ${checkAt(governing)}.`, {
     tone: governing.pass ? 'success' : 'danger',
-    link: { to: 'calculation', id },
+    link,
   });
 }
 

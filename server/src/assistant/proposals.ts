@@ -1,11 +1,15 @@
-import { isOutOfDate, type Proposal } from '@quoin/contract/assistant';
-import { inputChanges } from '@quoin/contract/calcChanges';
-import { withValues } from '@quoin/contract/calcInputs';
-import { MAX_NOTE_LENGTH } from '@quoin/contract/calculations';
+import { holdsProposal, isOutOfDate, type Proposal } from '@quoin/contract/assistant';
+import { inputChanges, sameValue } from '@quoin/contract/calcChanges';
+import { inputValues, withValues } from '@quoin/contract/calcInputs';
+import { MAX_NOTE_LENGTH, summariseCheck } from '@quoin/contract/calculations';
+import { outcomeOn } from '@quoin/engine/calculate';
+import { evaluate } from '@quoin/engine/evaluate';
 import type { Transaction } from 'sequelize';
 import { withInputs } from '../calculations/engine';
+import { withLinks } from '../calculations/links';
 import type { Calculation } from '../calculations/models';
-import { outcomeOf } from '@quoin/engine/calculate';
+import type { AuthorScope } from '../calculations/recordRevision';
+import type { SavedEdit } from '../calculations/save';
 import { notFound, refused, refusedField } from '../http/errors';
 import { presentMessage } from './messages';
 import { Message } from './models';
@@ -27,28 +31,36 @@ export function propose(
   calculation: Calculation,
   values: Record<string, unknown>,
   words: Wording,
-): { summary: string; proposal?: Proposal } {
-  return withInputs(calculation, values, (type, inputs) => {
+): Promise<{ summary: string; proposal?: Proposal }> {
+  const { id, title, currentRevision, links, outOfDate } = calculation;
+  return withInputs(calculation, values, function* (type, inputs) {
     const current = withValues(type.inputs, calculation.inputValues);
     const changes = inputChanges(current, withValues(current, inputs));
     if (changes.length === 0) {
-      return { summary: `${calculation.title} has those values already, so nothing would change.` };
+      return { summary: `${title} has those values already, so nothing would change.` };
     }
-    const outcome = outcomeOf(type, inputs);
-    const checksBefore = withInputs(calculation, {}, outcomeOf).checks.map(
-      ({ key, label, utilisation, pass }) => ({ key, label, utilisation, pass }),
-    );
+    for (const { input } of changes) {
+      const link = links.find((each) => each.input === input.key);
+      if (link) throw refused(`${input.label} comes from ${link.title}, and is changed there.`);
+    }
+
+    const base = inputValues(current);
+    const outcome = outcomeOn(yield* evaluate(type, withLinks(type, inputs, links)));
+    const before = outcomeOn(yield* evaluate(type, base));
+    const changed = current.filter(({ key }) => !sameValue(base[key], inputs[key]));
     const what = words.changes(changes);
+    const caveat = outOfDate ? ', on linked values that are out of date' : '';
     return {
-      summary: `Change ${what} and it ${words.verdictOn(outcome.checks)}.`,
+      summary: `Change ${what} and it ${words.verdictOn(outcome.checks)}${caveat}.`,
       proposal: {
-        calculationId: calculation.id,
-        calculationTitle: calculation.title,
-        revision: calculation.currentRevision,
-        changes: changes.map(({ input: { key }, from, to }) => ({ key, from, to })),
-        inputs: changes.map(({ input, from }) => ({ ...input, value: from })),
+        calculationId: id,
+        calculationTitle: title,
+        revision: currentRevision,
+        changes: changed.map(({ key }) => ({ key, from: base[key]!, to: inputs[key]! })),
+        base,
+        inputs: changed,
         ...outcome,
-        checksBefore,
+        checksBefore: before.checks.map(summariseCheck),
         note: clipped(`Changed ${what}, as the assistant proposed.`, MAX_NOTE_LENGTH),
       },
     };
@@ -60,30 +72,54 @@ function lockMessage({ id, userId }: Owned, transaction: Transaction) {
   return Message.findOne({ where: { id, userId }, lock, transaction });
 }
 
-/** Call it in the transaction that saves `inputs`, with the calculation locked and unchanged. */
-export async function markApplied(
-  owned: Owned,
-  calculation: Calculation,
-  inputs: Record<string, unknown>,
-  transaction: Transaction,
-) {
-  const refuse = (reason: string) => refusedField('proposalId', reason);
-  const message = await lockMessage(owned, transaction);
-  if (!message?.proposal) throw refuse('You have no proposal with that id.');
-
+/** Why an edit cannot be the proposal that it names. */
+function refusalOf(message: Message | null, { before, revision }: SavedEdit) {
+  if (!message?.proposal) return 'You have no proposal with that id.';
   const { proposal, proposalState } = message;
-  if (proposal.calculationId !== calculation.id) {
-    throw refuse('This proposal is for another calculation.');
+  if (proposal.calculationId !== revision.calculationId) {
+    return 'This proposal is for another calculation.';
   }
-  if (proposalState === 'applied') throw refuse(ALREADY_APPLIED);
-  if (proposalState === 'discarded') throw refuse('This proposal has been discarded.');
-  if (isOutOfDate(proposal, calculation.inputValues)) {
-    throw refuse('This proposal is out of date: its inputs have changed since. Ask again.');
+  if (proposalState === 'applied') return ALREADY_APPLIED;
+  if (proposalState === 'discarded') return 'This proposal has been discarded.';
+  if (isOutOfDate(proposal, { number: revision.number - 1, values: before })) {
+    return 'This proposal is out of date: its inputs have changed since. Ask again.';
   }
-  if (proposal.changes.some(({ key, to }) => inputs[key] !== to)) {
-    throw refuse('The inputs must include every value that the proposal suggests.');
+  return holdsProposal(inputValues(revision.inputs), proposal)
+    ? undefined
+    : 'The inputs must include every value that the proposal suggests.';
+}
+
+/**
+ * Marks as applied each of the author's open proposals whose values an edit brings in. One that has
+ * been through a conflict no longer names its proposal, and may well have another outcome.
+ */
+export async function settleProposals(scope: AuthorScope, edit: SavedEdit) {
+  const { authorId: userId, projectId, transaction } = scope;
+  const { before, revision, proposalId: id } = edit;
+  const refusal = id && refusalOf(await lockMessage({ id, userId }, transaction), edit);
+  if (refusal) throw refusedField('proposalId', refusal);
+
+  const { calculationId, number, inputs, checks } = revision;
+  const open = await Message.findAll({
+    where: {
+      userId,
+      contextId: [calculationId, projectId],
+      proposalState: 'open',
+      ...(id && { id }),
+    },
+    lock: transaction.LOCK.NO_KEY_UPDATE,
+    transaction,
+  });
+  for (const message of open) {
+    const { proposal } = message;
+    if (proposal?.calculationId !== calculationId || holdsProposal(before, proposal)) continue;
+    if (!holdsProposal(inputValues(inputs), proposal)) continue;
+    const saved = { revision: number, checks: checks.map(summariseCheck) };
+    await message.update(
+      { proposalState: 'applied', proposal: { ...proposal, saved } },
+      { transaction },
+    );
   }
-  await message.update({ proposalState: 'applied' }, { transaction });
 }
 
 export async function discardProposal(owned: Owned, transaction: Transaction) {

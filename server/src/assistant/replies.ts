@@ -4,12 +4,13 @@ import { addSeconds } from 'date-fns';
 import { Op } from 'sequelize';
 import { unavailable } from '../http/errors';
 import type { Services } from '../services';
-import { point, type Answer } from './answer';
+import type { Answer } from './answer';
+import { caveatsOn } from './caveats';
 import { presentMessage } from './messages';
 import { Message, type MessageRow } from './models';
 import { quickQuestion } from './quick/catalogue';
 import { answerTyped } from './typed/answerTyped';
-import { wordingWith, type Wording } from './wording';
+import { wordingWith } from './wording';
 
 /** What an answer may take besides the model's time. */
 const OWN_WORK_SECONDS = 15;
@@ -35,15 +36,6 @@ function findReply(replyTo: string) {
   return Message.findOne({ where: { replyTo }, raw: true });
 }
 
-function leftOut(waitingEdits: number, words: Wording) {
-  const edits = words.counted(waitingEdits, 'edit of yours has', 'edits of yours have');
-  return point(
-    `Your waiting ${waitingEdits === 1 ? 'edit is' : 'edits are'} not included`,
-    `${edits} not synced. This answer is about what the server holds.`,
-    { tone: 'warning' },
-  );
-}
-
 async function answer(
   services: Services,
   asked: MessageRow,
@@ -51,11 +43,12 @@ async function answer(
 ): Promise<Answer> {
   const { projectId, contextType, contextId, question } = asked;
   const words = wordingWith(numbers);
-  const subject = { db: services.db, projectId, contextType, contextId, words, waitingEdits };
+  const { db, workers } = services;
+  const subject = { db, workers, projectId, contextType, contextId, words, waitingEdits };
   const { blocks, proposal } = await (question
     ? quickQuestion(contextType, question).answer(subject)
     : answerTyped(services, subject, asked));
-  return { blocks: waitingEdits ? [leftOut(waitingEdits, words), ...blocks] : blocks, proposal };
+  return { blocks: [...(await caveatsOn(subject)), ...blocks], proposal };
 }
 
 async function writeReply(services: Services, asked: Message, asker: Asker) {

@@ -3,11 +3,9 @@ import type { InputChange } from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingCheck, governingFirst } from '@quoin/contract/calcChecks';
 import { asGiven } from '@quoin/contract/calcDigits';
 import { describeValue } from '@quoin/contract/calcInputs';
-import type { CalcCheck, CalcInput } from '@quoin/contract/calculations';
+import type { CalcInput, CheckSummary as Check } from '@quoin/contract/calculations';
 import { writeDecimal, writeMoney, type Decimal } from '@quoin/contract/decimalText';
 import { numberLocale } from '@quoin/contract/numberLocale';
-
-type Check = Pick<CalcCheck, 'label' | 'kind' | 'utilisation' | 'pass'>;
 
 const ENGLISH = numberLocale('en-GB');
 const LIST = new Intl.ListFormat(ENGLISH.tag);

@@ -1,7 +1,7 @@
 import type { Calculation as CalculationReply } from '@quoin/contract/calculations';
 import type { PageQuery } from '@quoin/contract/common';
-import type { InferAttributes } from 'sequelize';
-import { calcType } from '@quoin/engine/library';
+import type { InferAttributes, Transaction } from 'sequelize';
+import { calcType, memberOf } from '@quoin/engine/library';
 import { notFound } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { Calculation } from './models';
@@ -14,9 +14,13 @@ export function presentCalculation(row: InferAttributes<Calculation>): Calculati
     title,
     type,
     typeName: calcType(type).scope.name,
+    member: memberOf(calcType(type), row.inputValues),
     currentRevision,
-    status: governing.pass ? 'ok' : 'failing',
+    status: governing?.pass === false ? 'failing' : 'ok',
     governing,
+    links: row.links,
+    outOfDate: row.outOfDate,
+    archived: row.archived,
     updatedAt: updatedAt.toISOString(),
   };
 }
@@ -28,8 +32,8 @@ export async function listCalculations(projectId: string, query: PageQuery) {
   return page.of(rows, presentCalculation);
 }
 
-export async function findCalculation(id: string) {
-  const calculation = await Calculation.findByPk(id, { raw: true });
+export async function findCalculation(id: string, transaction?: Transaction) {
+  const calculation = await Calculation.findByPk(id, { raw: true, transaction });
   if (!calculation) throw notFound();
   return calculation;
 }

@@ -1,3 +1,5 @@
+import type { Figure } from '@quoin/contract/calcFigure';
+import type { CalcLink, LiveLink } from '@quoin/contract/calcLinks';
 import type {
   CalcCheck,
   CalcInput,
@@ -28,10 +30,13 @@ export class Calculation extends Model<
   declare title: string;
   declare type: string;
   declare currentRevision: number;
-  /** These two repeat the current revision's, so that a list or a preview need not read it. */
+  /** These three repeat the current revision's, so that a list or a preview need not read it. */
   declare inputValues: InputValues;
   declare governing: CalculationReply['governing'];
-  declare updatedAt: Date;
+  declare links: LiveLink[];
+  declare outOfDate: CreationOptional<boolean>;
+  declare archived: CreationOptional<boolean>;
+  declare updatedAt: CreationOptional<Date>;
 }
 
 /** Never changes. It holds all that it showed when it was saved, whatever its type becomes. */
@@ -42,9 +47,11 @@ export class Revision extends Model<InferAttributes<Revision>, InferCreationAttr
   declare typeVersion: number;
   declare scope: CalcScope;
   declare inputs: CalcInput[];
+  declare links: CalcLink[];
   declare results: CalcResult[];
   declare checks: CalcCheck[];
   declare trace: TraceLine[];
+  declare figures: Figure[];
   declare note: string;
   declare authorId: string;
   declare authorName: string;
@@ -52,7 +59,7 @@ export class Revision extends Model<InferAttributes<Revision>, InferCreationAttr
 }
 
 export function initModels(sequelize: Sequelize) {
-  const { DATE, INTEGER, JSON, TEXT, UUID } = DataTypes;
+  const { BOOLEAN, DATE, INTEGER, JSON, TEXT, UUID } = DataTypes;
   Calculation.init(
     {
       id: idColumn(),
@@ -63,6 +70,9 @@ export function initModels(sequelize: Sequelize) {
       currentRevision: INTEGER,
       inputValues: JSON,
       governing: JSON,
+      links: JSON,
+      outOfDate: BOOLEAN,
+      archived: BOOLEAN,
       updatedAt: DATE,
     },
     { sequelize, tableName: 'calculations' },
@@ -75,9 +85,11 @@ export function initModels(sequelize: Sequelize) {
       typeVersion: INTEGER,
       scope: JSON,
       inputs: JSON,
+      links: JSON,
       results: JSON,
       checks: JSON,
       trace: JSON,
+      figures: JSON,
       note: TEXT,
       authorId: UUID,
       authorName: TEXT,

@@ -1,24 +1,39 @@
 import * as endpoints from '@quoin/contract/endpoints/calculations';
 import { z } from 'zod';
-import { outcomeOf } from '@quoin/engine/calculate';
+import { previewOf } from '@quoin/engine/calculate';
 import { CALC_TYPES, describeType } from '@quoin/engine/library';
-import { solve } from '@quoin/engine/solve';
-import { finish } from '@quoin/engine/work';
-import { signedIn } from '../http/access';
+import { signedIn, type Caller } from '../http/access';
 import { notFound } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { route } from '../http/route';
+import type { Store } from '../http/store';
 import { member } from '../projects/access';
+import { readProject } from '../projects/projects';
+import type { Services } from '../services';
 import { findCalculation, listCalculations, presentCalculation } from './calculations';
+import { changeCalculation } from './change';
 import { withInputs } from './engine';
 import { Calculation } from './models';
+import { setNationalChoices } from './nationalChoices';
+import type { AuthorScope } from './recordRevision';
 import { revisionReport } from './report/revisionReport';
 import { listRevisions, readRevision } from './revisions';
 import { createCalculation, saveRevision } from './save';
+import { sectionSearch, valueSearch } from './tasks';
+import { previewUpdate, saveUpdate } from './update';
 
 function knownType({ type }: { type: string }) {
   if (CALC_TYPES.some((known) => known.type === type)) return { type };
   throw notFound('There is no such calculation type.');
+}
+
+function storeAsAuthor<Result>(
+  { services, user, project, store }: Required<Caller> & { services: Services; store: Store },
+  work: (scope: AuthorScope) => Promise<Result>,
+) {
+  return store((transaction) =>
+    work({ db: services.db, transaction, projectId: project.id, authorId: user.id }),
+  );
 }
 
 export const getCalculationTypes = route(endpoints.getCalculationTypes, {
@@ -31,15 +46,30 @@ export const getCalculationTypes = route(endpoints.getCalculationTypes, {
 
 export const postTypePreview = route(endpoints.postTypePreview, {
   access: signedIn,
-  handle: ({ params, body }) => withInputs(knownType(params), body.inputs, outcomeOf),
+  handle: ({ params, body }) => withInputs(knownType(params), body.inputs, previewOf),
 });
 
 export const postTypeSolve = route(endpoints.postTypeSolve, {
   access: signedIn,
-  handle: ({ params, body }) =>
-    withInputs(knownType(params), body.inputs, (type, inputs) =>
-      finish(solve(type, inputs, body.vary)),
-    ),
+  handle: ({ services, params, body, signal }) =>
+    services.workers.run(valueSearch, { start: knownType(params), ...body }, signal),
+});
+
+export const postTypeSections = route(endpoints.postTypeSections, {
+  access: signedIn,
+  async handle({ services, params, body, signal }) {
+    const search = { start: knownType(params), ...body };
+    return { sections: await services.workers.run(sectionSearch, search, signal) };
+  },
+});
+
+export const putNationalChoices = route(endpoints.putNationalChoices, {
+  access: member('editor'),
+  handle: (call) =>
+    storeAsAuthor(call, async (scope) => {
+      await setNationalChoices(scope, call.body.nationalChoices);
+      return readProject(call.project, scope.transaction);
+    }),
 });
 
 export const getCalculations = route(endpoints.getCalculations, {
@@ -49,10 +79,22 @@ export const getCalculations = route(endpoints.getCalculations, {
 
 export const postCalculation = route(endpoints.postCalculation, {
   access: member('editor'),
-  handle: ({ user, project, body, store }) =>
-    store((transaction) =>
-      createCalculation({ projectId: project.id, authorId: user.id }, body, transaction),
-    ),
+  handle: (call) => storeAsAuthor(call, (scope) => createCalculation(scope, call.body)),
+});
+
+export const patchCalculation = route(endpoints.patchCalculation, {
+  access: member('editor', Calculation),
+  handle: (call) =>
+    storeAsAuthor(call, (scope) => changeCalculation(scope, call.params.id, call.body)),
+});
+
+export const postUpdate = route(endpoints.postUpdate, {
+  access: member('editor'),
+  handle(call) {
+    const { dryRun, note, basis } = call.body;
+    if (dryRun || !note) return previewUpdate(call.project.id);
+    return storeAsAuthor(call, (scope) => saveUpdate(scope, note, basis));
+  },
 });
 
 export const getCalculation = route(endpoints.getCalculation, {
@@ -72,25 +114,26 @@ export const getRevision = route(endpoints.getRevision, {
 
 export const postRevision = route(endpoints.postRevision, {
   access: member('editor', Calculation),
-  handle: ({ user, params, body, store }) =>
-    store((transaction) =>
-      saveRevision({ calculationId: params.id, authorId: user.id }, body, transaction),
-    ),
+  async handle(call) {
+    // A revision is long and never changes, so an Idempotency-Key need keep only its number.
+    const { number } = await storeAsAuthor(call, async (scope) => ({
+      number: (await saveRevision(scope, call.params.id, call.body)).number,
+    }));
+    return readRevision(call.params.id, number);
+  },
 });
 
 export const postPreview = route(endpoints.postPreview, {
   access: member('viewer', Calculation),
   handle: async ({ params, body }) =>
-    withInputs(await findCalculation(params.id), body.inputs, outcomeOf),
+    withInputs(await findCalculation(params.id), body.inputs, previewOf),
 });
 
 export const postSolve = route(endpoints.postSolve, {
   access: member('viewer', Calculation),
-  async handle({ params, body }) {
-    const calculation = await findCalculation(params.id);
-    return withInputs(calculation, body.inputs, (type, inputs) =>
-      finish(solve(type, inputs, body.vary)),
-    );
+  async handle({ services, params, body, signal }) {
+    const start = await findCalculation(params.id);
+    return services.workers.run(valueSearch, { start, ...body }, signal);
   },
 });
 

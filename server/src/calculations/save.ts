@@ -1,94 +1,97 @@
-import { governingCheck } from '@quoin/contract/calcChecks';
-import { inputValues } from '@quoin/contract/calcInputs';
-import type { CurrentRevision, NewCalculation, NewRevision } from '@quoin/contract/calculations';
-import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
-import type { Transaction } from 'sequelize';
-import { markApplied } from '../assistant/proposals';
-import { readUser } from '../auth/users';
-import { calculate, type Calculated } from '@quoin/engine/calculate';
-import { conflict } from '../http/errors';
-import { logChange, logDeed } from '../log/notes';
+import { randomUUID } from 'node:crypto';
+import type { SentLink } from '@quoin/contract/calcLinks';
+import type {
+  CalcRevision,
+  InputValues,
+  NewCalculation,
+  NewRevision,
+} from '@quoin/contract/calculations';
+import { calculating } from '@quoin/engine/calculate';
+import { UniqueConstraintError } from 'sequelize';
+import { refusedField } from '../http/errors';
+import { logDeed } from '../log/notes';
 import { presentCalculation } from './calculations';
+import { overtaken } from './conflict';
 import { withInputs } from './engine';
-import { Calculation, Revision } from './models';
-import { presentRevision, readRevision } from './revisions';
+import { drawLinks, refuseTypingOver, withLinks } from './links';
+import { lockLoadPath, passDown, restoreSources } from './loadPath';
+import { Calculation } from './models';
+import { nationalValues } from './nationalChoices';
+import { recordRevision, type AuthorScope } from './recordRevision';
 
 const FIRST_NOTE = 'First issue.';
 
-/** What a calculation's own row repeats of its current revision. */
-function stateAt(currentRevision: number, { inputs, checks }: Calculated) {
-  const { key, label, utilisation, pass } = governingCheck(checks)!;
-  return {
-    currentRevision,
-    inputValues: inputValues(inputs),
-    governing: { key, label, utilisation, pass },
-    updatedAt: new Date(),
-  };
+export interface SavedEdit {
+  before: InputValues;
+  revision: CalcRevision;
+  proposalId: NewRevision['proposalId'];
 }
 
-async function recordRevision(
-  {
-    id: calculationId,
-    projectId,
-    title,
-    currentRevision: number,
-    updatedAt: createdAt,
-  }: Calculation,
-  content: Calculated & { note: string; authorId: string },
-  transaction: Transaction,
-) {
-  const { displayName: authorName } = await readUser(content.authorId, transaction);
-  const revision = Revision.build({ calculationId, number, ...content, authorName, createdAt });
-  await revision.save({ returning: false, transaction });
+/** Each hears of an edit in the transaction that saves it, and refuses it by throwing. */
+export const editListeners = new Set<(scope: AuthorScope, edit: SavedEdit) => Promise<void>>();
 
-  const write = { projectId, transaction };
-  logDeed(
-    write,
-    number === 1 ? `created the calculation ${title}` : `saved revision ${number} of ${title}`,
-  );
-  logChange(write, calculationKind, [calculationId]);
-  logChange(write, currentRevisionKind, [calculationId]);
-  return presentRevision(revision.get());
+async function revise(
+  scope: AuthorScope,
+  calculation: Calculation,
+  sent: { inputs: Record<string, unknown>; links?: SentLink[]; note: string },
+) {
+  const { id, title } = calculation;
+  const links = sent.links ? await drawLinks(scope, id, sent.links) : calculation.links;
+  const calculated = await withInputs(calculation, sent.inputs, (type, typed) => {
+    const inputs = withLinks(type, typed, links);
+    if (!sent.links && links.length > 0) refuseTypingOver(type, typed, inputs);
+    return calculating(type, inputs);
+  });
+
+  const revision = await recordRevision(scope, calculation, {
+    ...calculated,
+    links,
+    note: sent.note,
+  });
+  const outOfDate = await passDown(scope, [{ ...revision, title }]);
+  calculation.outOfDate = outOfDate.has(id);
+  if (links.length > 0) await restoreSources(scope, id);
+  return revision;
 }
 
 export async function createCalculation(
-  { projectId, authorId }: { projectId: string; authorId: string },
-  { title, type, inputs, note = FIRST_NOTE }: NewCalculation,
-  transaction: Transaction,
+  scope: AuthorScope,
+  { id = randomUUID(), title, type, note = FIRST_NOTE, ...sent }: NewCalculation,
 ) {
-  const calculated = withInputs({ type }, inputs, calculate);
-  const calculation = await Calculation.create(
-    { projectId, title, type, ...stateAt(1, calculated) },
-    { transaction },
-  );
-  await recordRevision(calculation, { ...calculated, note, authorId }, transaction);
+  const { projectId, transaction } = scope;
+  await lockLoadPath(scope);
+  const twin = await Calculation.findOne({ where: { id, projectId }, transaction });
+  if (twin) throw await overtaken(twin, 0, transaction);
+
+  const calculation = Calculation.build({
+    id,
+    projectId,
+    title,
+    type,
+    currentRevision: 0,
+    links: [],
+    inputValues: await nationalValues(scope, type),
+  });
+  await revise(scope, calculation, { ...sent, note }).catch((error: unknown) => {
+    if (!(error instanceof UniqueConstraintError)) throw error;
+    throw refusedField('id', 'Another calculation has this id.');
+  });
+  logDeed(scope, `created the calculation ${title}`);
   return presentCalculation(calculation);
 }
 
-/** The lock makes saves take turns, so of several edits of one revision only the first wins. */
-async function lockAtVersion(id: string, baseVersion: number, transaction: Transaction) {
-  const lock = transaction.LOCK.NO_KEY_UPDATE;
-  const calculation = await Calculation.findByPk(id, { lock, rejectOnEmpty: true, transaction });
-  const { currentRevision } = calculation;
-  if (currentRevision === baseVersion) return calculation;
-
-  const revision = await readRevision(id, currentRevision, transaction);
-  throw conflict(
-    `This edit was made on revision ${baseVersion}, but the latest is revision ${currentRevision}, by ${revision.authorName}.`,
-    { ...revision, currentRevision } satisfies CurrentRevision,
-  );
-}
-
-export async function saveRevision(
-  { calculationId, authorId }: { calculationId: string; authorId: string },
-  { inputs, note, baseVersion, proposalId }: NewRevision,
-  transaction: Transaction,
-) {
-  const calculation = await lockAtVersion(calculationId, baseVersion, transaction);
-  if (proposalId) {
-    await markApplied({ id: proposalId, userId: authorId }, calculation, inputs, transaction);
+export async function saveRevision(scope: AuthorScope, id: string, edit: NewRevision) {
+  const { transaction } = scope;
+  const { baseVersion, proposalId } = edit;
+  await lockLoadPath(scope);
+  const calculation = await Calculation.findByPk(id, { rejectOnEmpty: true, transaction });
+  if (calculation.currentRevision !== baseVersion) {
+    throw await overtaken(calculation, baseVersion, transaction);
   }
-  const calculated = withInputs(calculation, inputs, calculate);
-  await calculation.update(stateAt(baseVersion + 1, calculated), { transaction });
-  return recordRevision(calculation, { ...calculated, note, authorId }, transaction);
+
+  const before = calculation.inputValues;
+  const revision = await revise(scope, calculation, edit);
+  for (const listener of editListeners) await listener(scope, { before, revision, proposalId });
+  logDeed(scope, `saved revision ${revision.number} of ${calculation.title}`);
+  return revision;
 }

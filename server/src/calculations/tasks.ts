@@ -1,7 +1,19 @@
 import { task } from '../workers/task';
 
-export const reportPdf = task({
-  name: 'Making this report',
+export const valueSearch = task({
+  name: 'Finding a value that passes',
   seconds: 10,
-  load: async () => (await import('./report/writeReport')).writeReport,
+  load: async () => (await import('./searches')).findValue,
+});
+
+export const sectionSearch = task({
+  name: 'Trying every section',
+  seconds: 10,
+  load: async () => (await import('./searches')).findSections,
+});
+
+export const remedySearch = task({
+  name: 'Making this calculation pass',
+  seconds: 10,
+  load: async () => (await import('./searches')).findRemedies,
 });

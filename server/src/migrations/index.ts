@@ -14,6 +14,7 @@ import * as projectLog from './013-project-log';
 import * as jobs from './014-jobs';
 import * as costEditions from './015-cost-editions';
 import * as firm from './016-firm';
+import * as calculationLinks from './017-calculation-links';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -33,4 +34,5 @@ export const migrations: { name: string; sql: string }[] = [
   jobs,
   costEditions,
   firm,
+  calculationLinks,
 ];

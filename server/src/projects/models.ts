@@ -1,3 +1,4 @@
+import type { NationalChoices } from '@quoin/contract/calculations';
 import type { Role } from '@quoin/contract/projects';
 import {
   DataTypes,
@@ -17,6 +18,7 @@ export class Project extends Model<InferAttributes<Project>, InferCreationAttrib
   declare name: string;
   declare currency: string;
   declare costBookId: string | null;
+  declare nationalChoices: NationalChoices | null;
   declare updatedAt: CreationOptional<Date>;
   declare archivedAt: CreationOptional<Date | null>;
 }
@@ -41,6 +43,7 @@ export function initModels(sequelize: Sequelize) {
       name: TEXT,
       currency: TEXT,
       costBookId: UUID,
+      nationalChoices: TEXT,
       updatedAt: nowColumn(),
       archivedAt: DATE,
     },

@@ -23,6 +23,7 @@ function present({ project, role }: Pick<Membership, 'project' | 'role'>): Proje
     name,
     currency,
     costBookId,
+    nationalChoices: project.nationalChoices,
     myRole: role,
     updatedAt: updatedAt.toISOString(),
     archivedAt: archivedAt?.toISOString() ?? null,

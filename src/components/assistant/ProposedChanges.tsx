@@ -1,5 +1,7 @@
-import type { Proposal } from '@quoin/contract/assistant';
+import { proposedValues, type Proposal } from '@quoin/contract/assistant';
+import { inputChanges } from '@quoin/contract/calcChanges';
 import { governingFirst } from '@quoin/contract/calcChecks';
+import { withValues } from '@quoin/contract/calcInputs';
 import { InputChanges } from '../calculations/Changes';
 import { UtilisationBar } from '../calculations/UtilisationBar';
 import { Notice } from '../Notice';
@@ -7,10 +9,10 @@ import { Notice } from '../Notice';
 type Checks = Proposal['checksBefore'];
 
 export function ProposedChanges({ proposal }: { proposal: Proposal }) {
-  const changes = proposal.changes.flatMap(({ key, from, to }) => {
-    const input = proposal.inputs.find((one) => one.key === key);
-    return input ? { input, from, to } : [];
-  });
+  const changes = inputChanges(
+    proposal.inputs,
+    withValues(proposal.inputs, proposedValues(proposal)),
+  );
   return <InputChanges changes={changes} />;
 }
 

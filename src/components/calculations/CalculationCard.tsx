@@ -23,7 +23,7 @@ export function CalculationCard({ calculation }: { calculation: Calculation }) {
           {`${typeName} · Rev\u00a0${currentRevision} · ${formatAgo(updatedAt, now)}`}
         </Text>
       </CardHead>
-      {edit ? <EditBadge edit={edit} /> : <UtilisationBar check={governing} />}
+      {edit ? <EditBadge edit={edit} /> : governing && <UtilisationBar check={governing} />}
     </Card>
   );
 }

@@ -64,7 +64,7 @@ export function History({ projectId, newest, cursor }: HistoryProps) {
 }
 
 function HistoryRow({ revision, onPress }: { revision: CalcRevision; onPress: () => void }) {
-  const governing = governingCheck(revision.checks)!;
+  const governing = governingCheck(revision.checks);
   return (
     <LinkRow
       title={`Revision ${revision.number}`}
@@ -72,10 +72,12 @@ function HistoryRow({ revision, onPress }: { revision: CalcRevision; onPress: ()
       onPress={onPress}
     >
       <Text>{revision.note}</Text>
-      <Row wrap>
-        <VerdictBadge pass={governing.pass} />
-        <Text variant="caption">{`${governing.label} ${utilisationText(governing)}`}</Text>
-      </Row>
+      {governing && (
+        <Row wrap>
+          <VerdictBadge pass={governing.pass} />
+          <Text variant="caption">{`${governing.label} ${utilisationText(governing)}`}</Text>
+        </Row>
+      )}
     </LinkRow>
   );
 }

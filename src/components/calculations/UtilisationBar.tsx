@@ -1,4 +1,4 @@
-import type { Calculation } from '@quoin/contract/calculations';
+import type { CheckSummary as Check } from '@quoin/contract/calculations';
 import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -6,8 +6,6 @@ import { Text } from '@/components/Text';
 import { useTextScale } from '@/theme';
 import { VerdictBadge } from './badges';
 import { utilisationShift, utilisationText, verdictTone } from './wording';
-
-type Check = Calculation['governing'];
 
 interface UtilisationBarProps {
   check: Check;

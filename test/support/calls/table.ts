@@ -1,5 +1,6 @@
 import { fileForm } from '../../../dev/apiClient';
 import { costBookForm } from '../costBooks';
+import { addLoadPath } from '../loadPath';
 import { photoForm } from '../photos';
 import { acceptanceOf, accepting, BILL_HEADER, storeBudgetLines } from '../procurement';
 import { openSignIn } from '../signInForms';
@@ -99,12 +100,25 @@ export const CALLS: Record<string, Call> = {
     body: PREVIEW,
   })),
   'POST /calculation-types/:type/solve': read(SIGNED_IN, () => ({ type: 'rc-beam', body: SOLVE })),
+  'POST /calculation-types/:type/sections': read(SIGNED_IN, () => ({ type: 'steel-beam' })),
+  'PUT /projects/:id/national-choices': write(
+    EDITORS,
+    inProject(() => ({ nationalChoices: 'recommended' })),
+  ),
   'GET /projects/:id/calculations': read(MEMBERS, projectList),
   'POST /projects/:id/calculations': write(
     EDITORS,
     inProject(({ bodies }) => bodies.calculation()),
   ),
   'GET /calculations/:id': read(MEMBERS, revision),
+  'PATCH /calculations/:id': write(EDITORS, async ({ add }) => ({
+    id: (await add.calculation()).id,
+    body: { title: unique() },
+  })),
+  'POST /projects/:id/calculation-updates': write(EDITORS, async (site) => {
+    await (await addLoadPath(site)).widenFloor();
+    return { id: site.project.id, body: { note: 'The floor is wider' } };
+  }),
   'GET /calculations/:id/revisions': read(MEMBERS, ({ calculation: { id } }) => ({
     id,
     query: { limit: '20' },

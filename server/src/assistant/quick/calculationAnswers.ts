@@ -11,11 +11,10 @@ import type { CalcRevision, Remedy } from '@quoin/contract/calculations';
 import { findCalculation } from '../../calculations/calculations';
 import { withInputs } from '../../calculations/engine';
 import { readRevision } from '../../calculations/revisions';
-import { outcomeOf } from '@quoin/engine/calculate';
+import { remedySearch } from '../../calculations/tasks';
+import { previewOf } from '@quoin/engine/calculate';
 import type { CalcType } from '@quoin/engine/defineType';
 import { calcType } from '@quoin/engine/library';
-import { passingChanges } from '@quoin/engine/solve';
-import { finish } from '@quoin/engine/work';
 import { paragraph, point, type Answer, type Subject } from '../answer';
 import { propose } from '../proposals';
 import { listed, midSentence, type Wording } from '../wording';
@@ -65,8 +64,9 @@ function noRemedy(type: CalcType) {
   );
 }
 
-function otherRemedies(type: CalcType, remedies: Remedy[], words: Wording): Block[] {
+function otherRemedies(type: CalcType, usual: Remedy, remedies: Remedy[], words: Wording): Block[] {
   if (remedies.length === 0) {
+    if (usual.changes.length > 1) return [paragraph('No design input does it alone.')];
     return type.design.length > 1 ? [paragraph('No other design input does it alone.')] : [];
   }
   const lines = remedies.map(({ changes, checks }) => {
@@ -80,9 +80,18 @@ function otherRemedies(type: CalcType, remedies: Remedy[], words: Wording): Bloc
   return [paragraph([lead, ...lines].join('\n'))];
 }
 
-export async function makeItPass({ contextId, words, waitingEdits }: Subject): Promise<Answer> {
+export async function makeItPass(subject: Subject): Promise<Answer> {
+  const { contextId, workers, words, waitingEdits } = subject;
   const calculation = await findCalculation(contextId);
-  const { checks } = withInputs(calculation, {}, outcomeOf);
+  if (calculation.outOfDate) {
+    const advice =
+      'Use Update all first, since a remedy must be for the new values. Then ask again.';
+    return { blocks: [paragraph(advice)] };
+  }
+  const { checks } = await withInputs(calculation, {}, previewOf);
+  if (checks.length === 0)
+    return { blocks: [paragraph('This calculation has no checks to pass.')] };
+
   const standing = `Revision ${calculation.currentRevision} ${words.verdictOn(checks)}.`;
   if (checks.every(({ pass }) => pass)) {
     const advice = waitingEdits
@@ -92,12 +101,15 @@ export async function makeItPass({ contextId, words, waitingEdits }: Subject): P
   }
 
   const type = calcType(calculation.type);
-  const [usual, ...others] = finish(withInputs(calculation, {}, passingChanges));
+  const isLinked = ({ key }: { key: string }) =>
+    calculation.links.some(({ input }) => input === key);
+  const remedies = await workers.run(remedySearch, calculation, undefined);
+  const [usual, ...others] = remedies.filter(({ changes }) => !changes.some(isLinked));
   if (!usual) return { blocks: [paragraph(standing), noRemedy(type)] };
 
-  const { summary, proposal } = propose(calculation, valuesOf(usual), words);
+  const { summary, proposal } = await propose(calculation, valuesOf(usual), words);
   return {
-    blocks: [paragraph(standing, summary), ...otherRemedies(type, others, words)],
+    blocks: [paragraph(standing, summary), ...otherRemedies(type, usual, others, words)],
     proposal,
   };
 }

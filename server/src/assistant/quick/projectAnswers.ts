@@ -7,6 +7,7 @@ import {
   budgetPoint,
   budgetStanding,
   calculationPoint,
+  isFailing,
   isOverrun,
   leastLeftFirst,
   mostUtilisedFirst,
@@ -38,7 +39,9 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
     readStandings(subject),
     summariseBills(subject),
   ]);
-  const failing = mostUtilisedFirst(calculations.filter(({ governing }) => !governing.pass));
+  const failing = mostUtilisedFirst(calculations.filter(isFailing));
+  const stale = calculations.filter(({ outOfDate }) => outOfDate);
+  const doubtful = [...new Set([...failing, ...stale])].map((it) => calculationPoint(it, words));
   const overruns = leastLeftFirst(budget.lines.filter(isOverrun)).map((line) =>
     budgetPoint(line, words),
   );
@@ -49,6 +52,7 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
 
   const concerns: Parameters<Wording['counted']>[] = [
     [failing.length, 'calculation fails', 'calculations fail'],
+    [stale.length, 'calculation is out of date', 'calculations are out of date'],
     [overruns.length, 'cost code is over budget', 'cost codes are over budget'],
     [undecided.length, 'package awaits a decision', 'packages await a decision'],
     [unreviewed, 'bill row awaits review', 'bill rows await review'],
@@ -59,11 +63,7 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
   return {
     blocks: [
       paragraph(`${summary}.`),
-      ...firstOf(
-        failing.map((it) => calculationPoint(it, words)),
-        MOST_POINTS_OF_A_KIND,
-        { to: 'calculations' },
-      ),
+      ...firstOf(doubtful, MOST_POINTS_OF_A_KIND, { to: 'calculations' }),
       ...firstOf(overruns, MOST_POINTS_OF_A_KIND, { to: 'budget' }),
       ...firstOf(undecided, MOST_POINTS_OF_A_KIND, { to: 'quotations' }),
       ...(unreviewed > 0 ? [reviewPoint(tallies, words)] : []),

@@ -1,3 +1,4 @@
+import { withValues } from '@quoin/contract/calcInputs';
 import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '@quoin/engine/library';
 import { ApiError, refused } from '../../http/errors';
@@ -15,7 +16,14 @@ import { complete } from './modelClient';
 import { projectBriefing } from './projectBriefing';
 import { writePrompt, type Exchange } from './prompt';
 import { withReadersMarks } from './readersMarks';
-import { findNamed, proposalTool, readSuggestions, toInputEntry, type Suggestion } from './tool';
+import {
+  findNamed,
+  proposalTool,
+  readSuggestions,
+  toInputEntry,
+  toSentInputs,
+  type Suggestion,
+} from './tool';
 
 const RECALLED_MESSAGES = 8;
 const MOST_REPLY_CHARACTERS = 4000;
@@ -48,13 +56,13 @@ async function proposeFrom(calls: Completion['calls'], { calculations }: Briefin
   if (!suggestions) throw refused('Its suggestion could not be read. Try asking in other words.');
 
   const calculation = await findTarget(suggestions, calculations);
-  const { inputs } = calcType(calculation.type);
+  const inputs = withValues(calcType(calculation.type).inputs, calculation.inputValues);
   const entries = suggestions.map((suggestion) => toInputEntry(inputs, suggestion));
   const values = Object.fromEntries(entries);
   if (entries.some(([key, value]) => values[key] !== value)) {
     throw refused('It gave two values for one input.');
   }
-  return propose(calculation, values, words);
+  return propose(calculation, toSentInputs(inputs, values), words);
 }
 
 async function toAnswer(

@@ -1,33 +1,17 @@
 import { inputChanges } from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingFirst } from '@quoin/contract/calcChecks';
 import { withUnit } from '@quoin/contract/calcInputs';
-import type { CalcCheck, CalcInput, CalcRevision } from '@quoin/contract/calculations';
+import type { CalcCheck, CalcRevision } from '@quoin/contract/calculations';
 import { findCalculation } from '../../calculations/calculations';
 import { listRevisions } from '../../calculations/revisions';
 import { notFound } from '../../http/errors';
 import type { Subject } from '../answer';
 import { clipped, type Wording } from '../wording';
 import { quoted, type Briefing } from './briefing';
+import { inputLines, limitsOf } from './inputLines';
 
-const MOST_OPTIONS = 12;
 const RECENT_REVISIONS = 3;
-
-/** Of a long list, such as the steel sections, only the present value's neighbours. */
-function optionsText(options: string[], value: string) {
-  if (options.length <= MOST_OPTIONS) return options.join(', ');
-  const first = Math.max(0, options.indexOf(value) - MOST_OPTIONS / 3);
-  return `${options.slice(first, first + MOST_OPTIONS).join(', ')} and others`;
-}
-
-export function inputLine({ key, label, value, unit, design }: CalcInput) {
-  return `${key}: ${label} = ${withUnit(value, unit)}${design ? ' [design]' : ''}`;
-}
-
-function inputLineWithLimits(input: CalcInput) {
-  const { options, value, min, max } = input;
-  const allowed = options ? optionsText(options, String(value)) : `${min} to ${max}`;
-  return `${inputLine(input)} (${allowed})`;
-}
+const OUT_OF_DATE = ', which is out of date: its linked inputs have changed, so it may not pass';
 
 function checkLine({ label, utilisation, pass, formula, source }: CalcCheck) {
   return `${label}: ${formatUtilisation(utilisation)} ${pass ? 'passes' : 'fails'}, ${formula}, ${source}`;
@@ -43,19 +27,19 @@ function revisionLine(
 }
 
 export async function calculationBriefing({ contextId: id, words }: Subject): Promise<Briefing> {
-  const [{ title }, { items: revisions }] = await Promise.all([
+  const [{ title, outOfDate }, { items: revisions }] = await Promise.all([
     findCalculation(id),
     listRevisions(id, { limit: RECENT_REVISIONS + 1 }),
   ]);
   if (!revisions[0]) throw notFound();
-  const { number, scope, inputs, checks, results, trace } = revisions[0];
+  const { number, scope, inputs, links, checks, results, trace } = revisions[0];
   const symbols = new Map(results.map(({ key, symbol }) => [key, symbol]));
 
   return {
-    topic: `the calculation ${quoted(title)} (${scope.name}, ${scope.standard}), at revision ${number}`,
+    topic: `the calculation ${quoted(title)} (${scope.name}, ${scope.standard}), at revision ${number}${outOfDate ? OUT_OF_DATE : ''}`,
     calculations: [{ id, title }],
     sections: [
-      { heading: 'Inputs', lines: inputs.map(inputLineWithLimits), share: 0.7 },
+      { heading: 'Inputs', lines: inputLines(inputs, links, limitsOf), share: 0.7 },
       { heading: 'Checks', lines: governingFirst(checks).map(checkLine), share: 0.6 },
       {
         heading: 'Results',

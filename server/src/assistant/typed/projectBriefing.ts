@@ -14,6 +14,7 @@ import {
   budgetPoint,
   budgetStanding,
   calculationPoint,
+  isFailing,
   leastLeftFirst,
   mostUtilisedFirst,
   readCalculations,
@@ -22,8 +23,8 @@ import {
   type ProjectWording,
 } from '../projectFacts';
 import { quoted, type Briefing, type NamedCalculation } from './briefing';
-import { inputLine } from './calculationBriefing';
 import type { Section } from './fitting';
+import { inputLines } from './inputLines';
 
 const CALCULATIONS_WITH_INPUTS = 2;
 const LOWEST_BIDS = 5;
@@ -64,11 +65,11 @@ function tallyLines({ all, imported, ...others }: BoqTallies, { money }: Project
 }
 
 async function inputsSection({ id, ref }: NamedCalculation): Promise<Section> {
-  const { title, type, inputValues } = await findCalculation(id);
+  const { title, type, inputValues, links } = await findCalculation(id);
   const { inputs, scope } = calcType(type);
   return {
     heading: `Inputs of ${ref} ${quoted(title)} (${scope.name})`,
-    lines: withValues(inputs, inputValues).map(inputLine),
+    lines: inputLines(withValues(inputs, inputValues), links),
     share: 0.25,
   };
 }
@@ -89,7 +90,8 @@ export async function projectBriefing(subject: Subject, questions: string[]): Pr
   ]);
   const numbered = listed.map((calculation, index) => ({ ...calculation, ref: `C${index + 1}` }));
   const calculations = namedFirst(questions, mostUtilisedFirst(numbered), (it) => it.title);
-  const failing = calculations.filter(({ governing }) => !governing.pass);
+  const failing = calculations.filter(isFailing);
+  const stale = calculations.filter(({ outOfDate }) => outOfDate);
   const packages = namedFirst(questions, undecidedFirst(standings), (it) => it.name);
   const costCodes = namedFirst(
     questions,
@@ -123,7 +125,7 @@ export async function projectBriefing(subject: Subject, questions: string[]): Pr
         share: 0.55,
       },
       {
-        heading: `Calculations: ${calculations.length}, of which ${failing.length} fail`,
+        heading: `Calculations: ${calculations.length}, of which ${failing.length} fail and ${stale.length} are out of date`,
         lines: calculations.map((it) => `${it.ref} ${pointLine(calculationPoint(it, words))}`),
         share: 1,
       },

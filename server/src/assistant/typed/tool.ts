@@ -1,5 +1,7 @@
 import type { ChatContext } from '@quoin/contract/assistant';
-import type { CalcInput } from '@quoin/contract/calculations';
+import { isShown } from '@quoin/contract/calcInputs';
+import { isTable, type TableInput } from '@quoin/contract/calcTables';
+import type { CalcField, CalcInput } from '@quoin/contract/calculations';
 import { parseJson } from '@quoin/contract/parseJson';
 import { z } from 'zod';
 
@@ -78,7 +80,7 @@ export function findNamed<Item>(
   return found.length === 1 ? found[0] : undefined;
 }
 
-function readValue({ options, optionLabels, unit }: CalcInput, value: Suggestion['value']) {
+function readValue({ options, optionLabels, unit }: CalcField, value: Suggestion['value']) {
   const written = String(value);
   if (options) return findNamed(written, options, (it) => [it, optionLabels?.[it]]) ?? value;
   // Another unit or a comma could be out by a thousand times, so neither is read.
@@ -91,4 +93,32 @@ export function toInputEntry(inputs: CalcInput[], { key, value }: Omit<Suggestio
   const input =
     inputs.find((it) => it.key === key) ?? findNamed(key, inputs, (it) => [it.key, it.label]);
   return input ? ([input.key, readValue(input, value)] as const) : ([key, value] as const);
+}
+
+type Row = Record<string, unknown>;
+
+function withCell({ table }: TableInput, row: Row, column: string, value: Suggestion['value']) {
+  const named = table.columns.filter(({ key }) => key === column);
+  // Until a new row has its kind, the unit is not known, and only a bare figure is read.
+  const field = named.find((it) => isShown(it, row)) ?? (named[0] && { ...named[0], unit: '' });
+  return { ...row, [column]: field ? readValue(field, value) : value };
+}
+
+/** Gathers cells, such as `loads.2.gk`, into their whole tables. The next row's number adds a row. */
+export function toSentInputs(inputs: CalcInput[], values: Record<string, Suggestion['value']>) {
+  const plain = new Map<string, unknown>();
+  const tables = new Map<string, Row[]>();
+  for (const [address, value] of Object.entries(values)) {
+    const [, key = '', place, column = ''] = /^(\w+)\.([1-9]\d*)\.(\w+)$/.exec(address) ?? [];
+    const input = inputs.filter(isTable).find((it) => it.key === key);
+    const rows: Row[] = tables.get(key) ?? [...(input?.rows ?? [])];
+    const index = Number(place) - 1;
+    if (input && index <= rows.length) {
+      rows[index] = withCell(input, rows[index] ?? {}, column, value);
+      tables.set(key, rows);
+    } else {
+      plain.set(address, value);
+    }
+  }
+  return Object.fromEntries([...plain, ...tables]);
 }

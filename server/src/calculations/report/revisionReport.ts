@@ -4,7 +4,7 @@ import { readProject } from '../../projects/projects';
 import type { Services } from '../../services';
 import { findCalculation } from '../calculations';
 import { readRevision } from '../revisions';
-import { reportPdf } from '../tasks';
+import { reportPdf } from './tasks';
 
 export async function revisionReport(
   { workers }: Services,
@@ -13,14 +13,15 @@ export async function revisionReport(
   number: number,
   signal?: AbortSignal,
 ): Promise<FileReply> {
-  const [project, { title, currentRevision }, revision] = await Promise.all([
+  const [project, { title, currentRevision, outOfDate }, revision] = await Promise.all([
     readProject(membership),
     findCalculation(calculationId),
     readRevision(calculationId, number),
   ]);
   const previous = number > 1 ? await readRevision(calculationId, number - 1) : undefined;
 
-  const report = { project, title, currentRevision, revision, previous };
+  const isOutOfDate = outOfDate && number === currentRevision;
+  const report = { project, title, currentRevision, isOutOfDate, revision, previous };
   const bytes = await workers.run(reportPdf, report, signal);
   // The revision comes before the title, so that shortening a long name never loses it.
   return { bytes, name: `${project.code} rev ${number} ${title}.pdf` };

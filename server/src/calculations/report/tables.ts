@@ -1,6 +1,7 @@
 import { inputChanges } from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingFirst } from '@quoin/contract/calcChecks';
 import { describeValue, inputGroups, withUnit } from '@quoin/contract/calcInputs';
+import { fieldsOf } from '@quoin/contract/calcTables';
 import { calculationSheet, intermediateForms, type SheetStep } from '@quoin/contract/calcTrace';
 import type { CalcCheck, CalcInput, CalcRevision, Derivation } from '@quoin/contract/calculations';
 import type { Pages } from '../../pdf/pages';
@@ -40,6 +41,27 @@ export function drawInputs(pages: Pages, { inputs }: CalcRevision, previous?: Ca
       { heading: group.title },
       ...group.inputs.map(inputRow),
     ]),
+  );
+}
+
+export function drawLinks(pages: Pages, { inputs, links }: CalcRevision) {
+  if (links.length === 0) return;
+  const labels = new Map(fieldsOf(inputs).map(({ key, label }) => [key, label]));
+  pages.heading('Linked inputs');
+  drawTable(
+    pages,
+    [
+      { title: 'Input', width: DESCRIPTION_WIDTH },
+      { title: 'Drawn from' },
+      { title: 'Value', width: 84, align: 'right' },
+    ],
+    links.map(({ input, title, revision, label, value, unit }) => ({
+      cells: [
+        labels.get(input) ?? input,
+        [`${title}, revision ${revision}\n`, small(label)],
+        { text: withUnit(value, unit), font: 'semibold' },
+      ],
+    })),
   );
 }
 

@@ -11,13 +11,16 @@ export function verdictStyle(pass: boolean) {
     : { word: 'FAIL', colour: COLOURS.fail, band: COLOURS.failBand };
 }
 
-export function drawVerdict(pages: Pages, checks: CalcCheck[]) {
+const OUT_OF_DATE = { word: 'OUT OF DATE', colour: COLOURS.warning, band: COLOURS.warningBand };
+
+export function drawVerdict(pages: Pages, checks: CalcCheck[], isOutOfDate: boolean) {
   const governing = governingCheck(checks);
   if (!governing) return;
   const { label, utilisation, pass } = governing;
-  const { word, colour, band } = verdictStyle(pass);
+  const { word, colour, band } = isOutOfDate ? OUT_OF_DATE : verdictStyle(pass);
   const failing = checks.filter((check) => !check.pass).length;
-  const count = pass ? 'Every check passes.' : `Failing checks: ${failing} of ${checks.length}.`;
+  const tally = pass ? 'Every check passes' : `Failing checks: ${failing} of ${checks.length}`;
+  const count = isOutOfDate ? `${tally}, on values that have since changed.` : `${tally}.`;
   const governs = `Governing check: ${label}, at a utilisation of ${formatUtilisation(utilisation)}.`;
 
   pages.space(12);
@@ -30,6 +33,6 @@ export function drawVerdict(pages: Pages, checks: CalcCheck[]) {
   );
   pages.place(verdict, { x: left + 18, y: y + 11.5, width });
   const summary = typesetter.lines([{ text: `${count}\n`, font: 'semibold' }, governs], width);
-  pages.place(summary, { x: left + 74, y: y + 7, width });
+  pages.place(summary, { x: left + (isOutOfDate ? 120 : 74), y: y + 7, width });
   pages.space(VERDICT_HEIGHT);
 }

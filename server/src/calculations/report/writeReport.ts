@@ -2,18 +2,27 @@ import { DISCLAIMER, type CalcRevision } from '@quoin/contract/calculations';
 import type { Project } from '@quoin/contract/projects';
 import { renderPdf } from '../../pdf/renderPdf';
 import { drawScope, drawTitle } from './frontMatter';
-import { drawChecks, drawInputs, drawWorking } from './tables';
+import { drawChecks, drawInputs, drawLinks, drawWorking } from './tables';
 import { drawVerdict } from './verdict';
 
 interface Report {
   project: Project;
   title: string;
   currentRevision: number;
+  isOutOfDate: boolean;
   revision: CalcRevision;
   previous?: CalcRevision;
 }
 
-export function writeReport({ project, title, currentRevision, revision, previous }: Report) {
+function noticeOf({ revision: { number }, currentRevision, isOutOfDate }: Report) {
+  if (isOutOfDate) return 'Out of date. A value that this revision draws on has changed since.';
+  return number < currentRevision
+    ? `Superseded by revision ${currentRevision}. This is revision ${number}, kept for the record.`
+    : undefined;
+}
+
+export function writeReport(report: Report) {
+  const { project, title, isOutOfDate, revision, previous } = report;
   const { number } = revision;
   return renderPdf(
     {
@@ -21,16 +30,14 @@ export function writeReport({ project, title, currentRevision, revision, previou
       project,
       header: [`Revision ${number} · `, title],
       footer: DISCLAIMER,
-      notice:
-        number < currentRevision
-          ? `Superseded by revision ${currentRevision}. This is revision ${number}, kept for the record.`
-          : undefined,
+      notice: noticeOf(report),
     },
     (pages) => {
       drawTitle(pages, title, project, revision);
-      drawVerdict(pages, revision.checks);
+      drawVerdict(pages, revision.checks, isOutOfDate);
       drawScope(pages, revision);
       drawInputs(pages, revision, previous);
+      drawLinks(pages, revision);
       drawWorking(pages, revision);
       drawChecks(pages, revision.checks);
     },

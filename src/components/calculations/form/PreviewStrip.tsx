@@ -29,7 +29,8 @@ export function PreviewStrip({ outcome, problem, saved, onSolve }: PreviewStripP
   if (!outcome) return <NoPreview problem={problem} />;
 
   const before = (check: CalcCheck) => saved.find(({ key }) => key === check.key);
-  const governing = governingCheck(outcome.checks)!;
+  const governing = governingCheck(outcome.checks);
+  if (!governing) return null;
   const reading = `${utilisationShift(before(governing), governing)}, ${governing.pass ? 'pass' : 'fail'}`;
 
   function solve() {
