@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { textField } from './common';
 
 /** Where the hosted sign-in page sends the phone back to. */
 export const APP_REDIRECT_URI = 'quoin://auth';
@@ -19,6 +20,12 @@ export const userSchema = z.object({
   displayName: z.string(),
 });
 export type User = z.infer<typeof userSchema>;
+
+export const MAX_NAME_LENGTH = 120;
+
+export const nameChangeSchema = z.object({
+  displayName: textField('Name', { max: MAX_NAME_LENGTH }),
+});
 
 export const tokenRequestSchema = z.object({
   code: z.string('code is required.').max(200, 'code is too long.'),

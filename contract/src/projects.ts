@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { emailField } from './accounts';
+import { emailField, MAX_NAME_LENGTH } from './accounts';
 import { nationalChoicesSchema } from './calcTypes';
-import { idField, textField, timeSchema } from './common';
+import { blankable, idField, pageQuerySchema, textField, timeSchema } from './common';
 
 /** Lowest first: each role can do all that the one before it can. */
 export const ROLES = ['viewer', 'editor', 'approver'] as const;
@@ -48,6 +48,12 @@ export const projectSchema = z.object({
 });
 export type Project = z.infer<typeof projectSchema>;
 
+export const projectsQuerySchema = pageQuerySchema.extend({
+  /** Left out, the list holds both sorts. */
+  archived: blankable(z.stringbool('archived must be true or false.')),
+});
+export type ProjectsQuery = z.infer<typeof projectsQuerySchema>;
+
 export const PROJECT_ARCHIVED = {
   code: 'project_archived',
   message:
@@ -78,6 +84,21 @@ export type Member = z.infer<typeof memberSchema>;
 export const memberRequestSchema = z.object({
   email: emailField,
   role: roleSchema,
-  displayName: textField('Name', { min: 0, max: 120 }).nullish(),
+  displayName: textField('Name', { min: 0, max: MAX_NAME_LENGTH }).nullish(),
+  /** The role that the caller saw, or null for none. If given, any other gets a 409. */
+  baseRole: roleSchema.nullish(),
 });
 export type MemberRequest = z.infer<typeof memberRequestSchema>;
+
+export const projectApproversSchema = projectSchema
+  .pick({ id: true, code: true, name: true, archivedAt: true })
+  .extend({ approvers: z.array(memberSchema) });
+export type ProjectApprovers = z.infer<typeof projectApproversSchema>;
+
+export const appointmentSchema = memberRequestSchema
+  .pick({ email: true, displayName: true })
+  .extend({
+    /** The user id of an approver who leaves the project. */
+    replaces: blankable(idField('replaces')),
+  });
+export type Appointment = z.infer<typeof appointmentSchema>;

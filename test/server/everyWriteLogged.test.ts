@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import * as kinds from '@quoin/contract/records';
-import { CALLERS, sampleRequest } from '../support/calls/call';
+import { CALLERS, changesAProject, sampleRequest } from '../support/calls/call';
 import { furnishProject } from '../support/calls/furnish';
 import { CALLS } from '../support/calls/table';
 import { downloadAfresh } from '../support/follower';
@@ -57,7 +57,7 @@ for (const [name, call] of Object.entries(CALLS)) {
     );
     assert.deepEqual(stale, [], `The write must logChange ${stale.slice(0, 5).join(', ')}.`);
 
-    const changesAProject = call.refusals.viewer === 403 && call.refusals.stranger === 404;
-    if (changesAProject) assert.equal(deeds, 1, 'The write must say what it did, with logDeed.');
+    if (changesAProject(call))
+      assert.equal(deeds, 1, 'The write must say what it did, with logDeed.');
   });
 }

@@ -1,4 +1,10 @@
-import { refreshRequestSchema, tokenRequestSchema, tokensSchema, userSchema } from '../accounts';
+import {
+  nameChangeSchema,
+  refreshRequestSchema,
+  tokenRequestSchema,
+  tokensSchema,
+  userSchema,
+} from '../accounts';
 import { endpoint } from '../endpoint';
 
 export const postToken = endpoint({
@@ -28,5 +34,13 @@ export const getMe = endpoint({
   method: 'get',
   path: '/me',
   summary: 'Read the signed-in user',
+  reply: userSchema,
+});
+
+export const patchMe = endpoint({
+  method: 'patch',
+  path: '/me',
+  summary: 'Change the signed-in user’s name',
+  body: nameChangeSchema,
   reply: userSchema,
 });

@@ -1,18 +1,24 @@
+import { nameChangeSchema } from '../accounts';
 import { idField, pageQuerySchema, pageSchema } from '../common';
 import { endpoint, idParams } from '../endpoint';
 import {
+  appointmentSchema,
   memberRequestSchema,
   memberSchema,
   newProjectSchema,
+  projectApproversSchema,
   projectChangeSchema,
   projectSchema,
+  projectsQuerySchema,
 } from '../projects';
+
+const memberParams = idParams.extend({ userId: idField('The user id') });
 
 export const getProjects = endpoint({
   method: 'get',
   path: '/projects',
   summary: 'List the user’s projects, by code',
-  query: pageQuerySchema,
+  query: projectsQuerySchema,
   reply: pageSchema(projectSchema),
 });
 
@@ -70,9 +76,34 @@ export const putMember = endpoint({
   reply: memberSchema,
 });
 
+export const patchMember = endpoint({
+  method: 'patch',
+  path: '/projects/:id/members/:userId',
+  summary: 'Correct a member’s name, in all their projects',
+  params: memberParams,
+  body: nameChangeSchema,
+  reply: memberSchema,
+});
+
 export const deleteMember = endpoint({
   method: 'delete',
   path: '/projects/:id/members/:userId',
   summary: 'Remove a member',
-  params: idParams.extend({ userId: idField('The user id') }),
+  params: memberParams,
+});
+
+export const getAllApprovers = endpoint({
+  method: 'get',
+  path: '/project-approvers',
+  summary: 'List every project of the firm, by code, with its approvers',
+  query: pageQuerySchema,
+  reply: pageSchema(projectApproversSchema),
+});
+
+export const postApprover = endpoint({
+  method: 'post',
+  path: '/projects/:id/approvers',
+  summary: 'Give any project an approver, perhaps in place of one who has left',
+  body: appointmentSchema,
+  reply: memberSchema,
 });

@@ -5,6 +5,7 @@ import type { Topic } from './sources';
 /** What a write has said so far of one project. */
 export interface Note {
   deed?: string;
+  subject?: { type: string; id: string };
   /** Ids by topic, in the order in which they were logged. */
   changed: Map<string, Set<string>>;
 }
@@ -12,7 +13,7 @@ export interface Note {
 /** By project. */
 export type Notes = Map<string, Note>;
 
-interface Write {
+export interface Write {
   projectId: string;
   transaction: Transaction;
 }
@@ -52,9 +53,9 @@ export function logChange(write: Write, topic: Topic, ids = [write.projectId]) {
 
 /**
  * Says what was done, in words that follow the person's name: "accepted row 2.14". A write has one
- * deed, which is the last that it logs.
+ * deed, which is the last that it logs. Give `subject` where that is no record of the feed.
  */
-export function logDeed(write: Write, deed: string) {
-  noteOf(write).deed = deed;
+export function logDeed(write: Write, deed: string, subject?: Note['subject']) {
+  Object.assign(noteOf(write), { deed, subject });
   logChange(write, projectKind);
 }

@@ -24,8 +24,9 @@ function lockEnd(scope: ProjectScope) {
   );
 }
 
-/** The first record that a write named, other than the project. */
-function subjectOf({ changed }: Note, sources: Source[]) {
+/** Unless its deed says, a write is about the first record that it named, other than the project. */
+function subjectOf({ subject, changed }: Note, sources: Source[]) {
+  if (subject) return { recordType: subject.type, recordId: subject.id };
   for (const [type, [id]] of changed) {
     const isRecord = sources.some(({ kind }) => kind.type === type);
     if (isRecord && type !== projectKind.type) return { recordType: type, recordId: id };

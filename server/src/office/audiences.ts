@@ -24,7 +24,7 @@ export function administrators(visit: Visit) {
 
 export async function members(visit: Visit) {
   const project = await visit.call(getProject, visit.params.projectId);
-  const mayChange = hasRole(project.myRole, 'approver');
+  const mayChange = hasRole(project.myRole, 'approver') && !project.archivedAt;
   const write = numberWriter(visit.locale, project.currency);
   return { ...visit, project, mayChange, write, home: projectAddress(project.id) };
 }

@@ -11,7 +11,7 @@ const ROLE_SENTENCES: Record<Role, string> = {
 };
 
 export function invitationMail(
-  { publicUrl }: Settings,
+  { publicUrl, appDownloadUrl }: Settings,
   inviter: Identity,
   project: Project,
   { email, displayName, role }: Member,
@@ -19,9 +19,12 @@ export function invitationMail(
   const paragraphs = [
     `Hello ${displayName},`,
     `${inviter.email} has added you to ${project.name} in Quoin. ${ROLE_SENTENCES[role]}`,
-    'Open the Quoin app and sign in with this address. There is no password: you are mailed a code.',
+    `On the web, the project is at ${publicUrl}/office/projects/${project.id}`,
+    appDownloadUrl
+      ? `For your phone, get the Quoin app from ${appDownloadUrl}`
+      : `For your phone, ask ${inviter.email} for your firm’s Quoin app.`,
+    `In either, sign in as ${email}. There is no password: you are mailed a code.`,
   ];
-  if (role === 'approver') paragraphs.push(`The office pages are at ${publicUrl}/office`);
   return {
     to: email,
     subject: `You are invited to ${project.name} in Quoin`,

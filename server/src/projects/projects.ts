@@ -1,9 +1,9 @@
-import type { PageQuery } from '@quoin/contract/common';
 import {
   newProjectSchema,
   type NewProject,
   type Project as ProjectReply,
   type ProjectChange,
+  type ProjectsQuery,
 } from '@quoin/contract/projects';
 import { Op, UniqueConstraintError, type Transaction } from 'sequelize';
 import type { Connection } from '../db/sql';
@@ -31,11 +31,15 @@ function present({ project, role }: Pick<Membership, 'project' | 'role'>): Proje
 }
 
 /** In order of code, which never changes, so that no project slips between two pages. */
-export async function listProjects(userId: string, { limit, cursor }: PageQuery) {
+export async function listProjects(userId: string, { limit, cursor, archived }: ProjectsQuery) {
   const after = readCursor(cursor, newProjectSchema.shape.code);
+  const where = {
+    ...(after && { code: { [Op.gt]: after } }),
+    ...(archived !== undefined && { archivedAt: archived ? { [Op.ne]: null } : null }),
+  };
   const rows = await Membership.findAll({
     where: { userId },
-    include: { association: 'project', where: after ? { code: { [Op.gt]: after } } : {} },
+    include: { association: 'project', where },
     order: [['project', 'code', 'ASC']],
     limit: limit + 1,
     raw: true,
@@ -56,7 +60,7 @@ export async function readProject(
 /** Makes a project's own rare changes take turns, without holding back writes to its records. */
 export function lockProject(id: string, transaction: Transaction) {
   const lock = transaction.LOCK.NO_KEY_UPDATE;
-  return Project.findByPk(id, { lock, rejectOnEmpty: true, transaction });
+  return Project.findByPk(id, { lock, rejectOnEmpty: notFound(), transaction });
 }
 
 export async function createProject(

@@ -1,8 +1,11 @@
+import * as accounts from '@quoin/contract/endpoints/accounts';
 import * as endpoints from '@quoin/contract/endpoints/projects';
 import { administrator, signedIn } from '../http/access';
 import { route } from '../http/route';
 import { evenIfArchived, member } from './access';
-import { listMembers, removeMember, setMember } from './members';
+import { appointApprover, listApprovers } from './approvers';
+import { correctName, listMembers, removeMember, setMember } from './members';
+import { renameSelf } from './names';
 import { changeProject, createProject, listProjects, readProject, setArchived } from './projects';
 
 export const getProjects = route(endpoints.getProjects, {
@@ -46,14 +49,39 @@ export const getMembers = route(endpoints.getMembers, {
 
 export const putMember = route(endpoints.putMember, {
   access: evenIfArchived(member('approver')),
-  async handle({ services, user, project, body, store }) {
-    const invitation = { services, inviter: user, projectId: project.id };
-    return store((transaction) => setMember(invitation, body, transaction));
-  },
+  handle: ({ services, user: by, project, body, store }) =>
+    store((transaction) => setMember({ services, by, projectId: project.id }, body, transaction)),
+});
+
+export const patchMember = route(endpoints.patchMember, {
+  access: evenIfArchived(member('approver')),
+  handle: ({ services, user: by, project, params, body, store }) =>
+    store((transaction) =>
+      correctName({ services, by, projectId: project.id }, { ...params, ...body }, transaction),
+    ),
 });
 
 export const deleteMember = route(endpoints.deleteMember, {
   access: evenIfArchived(member('approver')),
   handle: ({ project, params, store }) =>
     store((transaction) => removeMember(project.id, params.userId, transaction)),
+});
+
+export const getAllApprovers = route(endpoints.getAllApprovers, {
+  access: administrator,
+  handle: ({ query }) => listApprovers(query),
+});
+
+export const postApprover = route(endpoints.postApprover, {
+  access: administrator,
+  handle: ({ services, user: by, params, body, store }) =>
+    store((transaction) =>
+      appointApprover({ services, by, projectId: params.id }, body, transaction),
+    ),
+});
+
+export const patchMe = route(accounts.patchMe, {
+  access: signedIn,
+  handle: ({ user, body, store }) =>
+    store((transaction) => renameSelf(user.id, body.displayName, transaction)),
 });

@@ -48,6 +48,9 @@ export const read = callWith('read');
 export const write = callWith('write');
 export const session = callWith('session');
 
+export const changesAProject = ({ effect, refusals }: Call) =>
+  effect === 'write' && refusals.viewer === 403 && refusals.stranger === 404;
+
 /** Gives the method, path and body with which `caller` can make the call named `name`. */
 export async function sampleRequest(name: string, call: Call, site: Furnished, caller: ApiClient) {
   const [method, pattern] = name.split(' ');

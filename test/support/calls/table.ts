@@ -71,6 +71,7 @@ export const CALLS: Record<string, Call> = {
   'POST /auth/refresh': session(ANYONE, newSession),
   'POST /auth/sign-out': session(ANYONE, newSession),
   'GET /me': read(SIGNED_IN),
+  'PATCH /me': write(SIGNED_IN, () => ({ body: { displayName: unique() } })),
 
   'GET /projects': read(SIGNED_IN, list),
   'POST /projects': write(ADMINS, ({ bodies }) => ({ body: bodies.project() })),
@@ -88,6 +89,16 @@ export const CALLS: Record<string, Call> = {
   'PUT /projects/:id/members': write(
     APPROVERS,
     inProject(() => ({ email: `${unique()}@firm.test`, role: 'editor' })),
+  ),
+  'PATCH /projects/:id/members/:userId': write(APPROVERS, async ({ project, add }) => ({
+    id: project.id,
+    userId: (await add.member()).user.id,
+    body: { displayName: unique() },
+  })),
+  'GET /project-approvers': read(ADMINS, list),
+  'POST /projects/:id/approvers': write(
+    ADMINS,
+    inProject(() => ({ email: `${unique()}@firm.test` })),
   ),
   'DELETE /projects/:id/members/:userId': write(APPROVERS, async ({ project, add }) => ({
     id: project.id,

@@ -1,3 +1,4 @@
+import { patchMe } from '../../projects/routes';
 import { everyone } from '../audiences';
 import { OfficeSession } from '../models';
 import { page } from '../page';
@@ -15,5 +16,16 @@ export const account = page({
     await OfficeSession.destroy({ where: intent === 'everywhere' ? { userId } : { hash } });
     clearCookie(services.settings, response);
     return { to: OFFICE };
+  },
+});
+
+export const ownName = page({
+  path: '/account/name',
+  audience: everyone,
+  view: 'ownName',
+  load: ({ user: { displayName } }, typed) => ({ values: typed ?? { displayName } }),
+  async submit({ call }, body) {
+    await call(patchMe, undefined, { body });
+    return { to: `${OFFICE}/account`, notice: 'Your name is saved.' };
   },
 });

@@ -2,7 +2,15 @@ import { getBudget } from '../../budget/routes';
 import { getCostBooks, getProjectCostBooks } from '../../costs/routes';
 import { getBoqSummary, getCorrections } from '../../procurement/billRoutes';
 import { Package } from '../../procurement/models';
-import { getMembers, getProjects, patchProject, postProject } from '../../projects/routes';
+import { Project } from '../../projects/models';
+import {
+  getMembers,
+  getProjects,
+  patchProject,
+  postProject,
+  postProjectArchive,
+  postProjectRestore,
+} from '../../projects/routes';
 import {
   administrators,
   approvers,
@@ -13,16 +21,28 @@ import {
 } from '../audiences';
 import { CURRENCIES } from '../currencies';
 import { page } from '../page';
+import { OFFICE } from '../visit';
 
 export const projects = page({
   path: '/',
   audience: everyone,
   view: 'projects',
   async load({ call, listAll, query, isAdmin }) {
-    const list = await call(getProjects, undefined, { query });
-    const isFirstDay = isAdmin && list.items.length === 0;
-    return { list, isFirstDay, books: isFirstDay ? await listAll(getCostBooks) : [] };
+    const list = await call(getProjects, undefined, { query: { ...query, archived: 'false' } });
+    const archived = await call(getProjects, undefined, { query: { archived: 'true', limit: 1 } });
+    const hasArchived = archived.items.length > 0;
+    const isFirstDay = isAdmin && (await Project.count()) === 0;
+    return { list, hasArchived, isFirstDay, books: isFirstDay ? await listAll(getCostBooks) : [] };
   },
+});
+
+export const archivedProjects = page({
+  path: '/archived-projects',
+  audience: everyone,
+  view: 'archivedProjects',
+  load: async ({ call, query }) => ({
+    list: await call(getProjects, undefined, { query: { ...query, archived: 'true' } }),
+  }),
 });
 
 export const newProject = page({
@@ -69,6 +89,37 @@ export const settings = page({
   async submit({ call, project, home }, { name, costBookId }) {
     await call(patchProject, project.id, { body: { name, costBookId: costBookId || null } });
     return { to: home, notice: 'The settings are saved.' };
+  },
+});
+
+export const archive = page({
+  path: `${PROJECT}/archive`,
+  audience: approvers,
+  view: 'confirm',
+  load: ({ project, home }) => ({
+    confirm: {
+      question: `Archive ${project.name}?`,
+      consequence:
+        'Its members can still read all of it, and an approver can restore it. Until then nothing in it can be changed. A change that a phone has not yet sent stays on that phone, to be sent again after a restore.',
+      button: 'Archive project',
+      from: 'settings',
+    },
+    back: `${home}/settings`,
+  }),
+  async submit({ call, project }) {
+    await call(postProjectArchive, project.id);
+    return { to: `${OFFICE}/archived-projects`, notice: `${project.name} is archived.` };
+  },
+});
+
+export const restore = page({
+  path: `${PROJECT}/restore`,
+  audience: approvers,
+  view: 'restoreProject',
+  load: () => ({}),
+  async submit({ call, project, home }) {
+    await call(postProjectRestore, project.id);
+    return { to: home, notice: `${project.name} is restored.` };
   },
 });
 
