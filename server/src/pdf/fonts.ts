@@ -5,9 +5,9 @@ export type FontName = keyof typeof FONT_FILES;
 
 /** Opened once, and shared by every document. They have Latin, Greek and Cyrillic. */
 export const FONTS = {
-  regular: openFont(FONT_FILES.regular),
-  semibold: openFont(FONT_FILES.semibold),
-  mono: openFont(FONT_FILES.mono, { monospaced: true }),
+  regular: openFont(FONT_FILES.regular, { isPlain: true }),
+  semibold: openFont(FONT_FILES.semibold, { isPlain: true }),
+  mono: openFont(FONT_FILES.mono, { isPlain: true }),
 };
 
 /** The one of these fonts that has all of `text`, if any does. The mono font has the fewest signs. */

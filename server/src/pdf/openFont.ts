@@ -7,10 +7,15 @@ const AS_TYPED = { calt: false };
 const MOST_WORDS_KEPT = 5000;
 const LONGEST_WORD_KEPT = 40;
 
-export type OpenFont = Font & { isRightToLeft: boolean };
+export type OpenFont = Font & {
+  isRightToLeft: boolean;
+  /** Of one word, at a size of one point. */
+  widthOf(word: string): number;
+};
 
 interface Options {
-  monospaced?: boolean;
+  /** It draws each ASCII character as one glyph, and kerns only pairs of them. */
+  isPlain?: boolean;
   isRightToLeft?: boolean;
   /** One weight of a variable font. */
   instance?: { name: string; weight: number };
@@ -31,8 +36,9 @@ type Shaped = Pick<GlyphRun, 'glyphs' | 'positions'>;
  * report, most words recur in the next one, and PDFKit keeps them for one document only.
  */
 export function openFont(path: string, options: Options = {}): OpenFont {
-  const { monospaced, isRightToLeft = false, instance } = options;
+  const { isPlain, isRightToLeft = false, instance } = options;
   const font = readFont(path, instance);
+  const { unitsPerEm } = font;
   const direction = isRightToLeft ? 'rtl' : 'ltr';
   const shape = font.layout.bind(font);
   const known = new Map<string, Shaped>();
@@ -46,29 +52,46 @@ export function openFont(path: string, options: Options = {}): OpenFont {
 
   const recall = (word: string) => known.get(word) ?? learn(word);
 
-  /** Figures seldom recur, but with no kerning each is only its characters in a row. */
-  function spell(word: string): Shaped {
-    const characters = [...word].map(recall);
-    return {
-      glyphs: characters.flatMap(({ glyphs }) => glyphs),
-      positions: characters.flatMap(({ positions }) => positions),
-    };
+  const pairs = Array<Shaped>(128 * 128);
+
+  /** A character, shaped with the one after it. */
+  function pairAt(word: string, at: number) {
+    const key = 128 * word.charCodeAt(at) + (word.charCodeAt(at + 1) || 0);
+    return (pairs[key] ??= learn(word.slice(at, at + 2)));
   }
+
+  /** Figures and names seldom recur, but their pairs of characters do. */
+  function spell(word: string) {
+    const spelt: Shaped = { glyphs: [], positions: [] };
+    for (let at = 0; at < word.length; at++) {
+      const { glyphs, positions } = pairAt(word, at);
+      spelt.glyphs.push(glyphs[0]!);
+      spelt.positions.push(positions[0]!);
+    }
+    return spelt;
+  }
+
+  const shaped = (word: string) => (isPlain && /^[ -~]*$/.test(word) ? spell(word) : recall(word));
+  const emsOf = ({ positions }: Shaped) =>
+    positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0) / unitsPerEm;
 
   function layout(word: string) {
-    const shaped = monospaced && /^[ -~]+$/.test(word) ? spell(word) : recall(word);
-    // PDFKit scales the positions in place, and then asks for their sum.
-    const positions = shaped.positions.map((position) => ({ ...position }));
+    const run = shaped(word);
     return {
-      glyphs: shaped.glyphs,
-      positions,
-      get advanceWidth() {
-        return positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
-      },
+      glyphs: run.glyphs,
+      // PDFKit scales the positions in place to thousandths of an em, and expects their sum.
+      positions: run.positions.map(({ xAdvance, yAdvance, xOffset, yOffset }) => ({
+        xAdvance,
+        yAdvance,
+        xOffset,
+        yOffset,
+      })),
+      advanceWidth: 1000 * emsOf(run),
     };
   }
 
-  return Object.assign(font, { layout, isRightToLeft });
+  const widthOf = (word: string) => emsOf(shaped(word));
+  return Object.assign(font, { layout, widthOf, isRightToLeft });
 }
 
 export function canDraw(font: Font, text: string) {

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import type { Project } from '@quoin/contract/projects';
-import PDFDocument from 'pdfkit';
+import { BatchedDocument } from './batchedDocument';
 import { Pages } from './pages';
 import { SUBSTITUTION_NOTE } from './runs';
 import { hanFamilyOf } from './scriptFonts';
@@ -53,7 +53,7 @@ function drawFrame(pages: Pages, { project, header, footer, notice }: Frame, pag
 
 /** Makes a PDF of what `write` puts on the pages, and frames and numbers each of them. */
 export async function renderPdf(frame: Frame, write: (pages: Pages) => void): Promise<Uint8Array> {
-  const doc = new PDFDocument({
+  const doc = new BatchedDocument({
     size: 'A4',
     margin: 0,
     autoFirstPage: false,
@@ -69,6 +69,7 @@ export async function renderPdf(frame: Frame, write: (pages: Pages) => void): Pr
   for (const sheet of pages.sheets) {
     doc.addPage();
     for (const stroke of sheet.splice(0)) stroke(doc);
+    doc.finishPage();
   }
   doc.end();
   return buffer(doc);

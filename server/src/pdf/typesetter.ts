@@ -56,7 +56,7 @@ const SUBSCRIPT_SCALE = 0.74;
 const widthOf = (pieces: Piece[]) => pieces.reduce((sum, { width }) => sum + width, 0);
 
 const spansOf = (content: Text) =>
-  [content].flat().map((part): Span => (typeof part === 'string' ? { text: part } : part));
+  (Array.isArray(content) ? content : [content]).map((part): Span => (typeof part === 'string' ? { text: part } : part));
 
 function groupNeighbours(pieces: Piece[], belong: (first: Piece, second: Piece) => boolean) {
   const groups: [Piece, ...Piece[]][] = [];
@@ -84,7 +84,7 @@ export class Typesetter {
   }
 
   private measure(run: Run, style: Style): Piece {
-    return { run, style, width: this.select(run, style).widthOfString(run.text.replace('\n', '')) };
+    return { run, style, width: style.size * run.font.widthOf(run.text.replace('\n', '')) };
   }
 
   /** Each word is the pieces that stay together, such as a symbol and its subscript. */
@@ -119,15 +119,21 @@ export class Typesetter {
 
   /** Each line's pieces, in the order in which they are read. */
   private wrap(spans: Span[], width: number) {
-    const words = this.words(spans).flatMap((word) =>
-      widthOf(word) > width ? this.letters(word) : [word],
-    );
     const lines: Piece[][] = [];
-    for (const word of words) {
-      const line = lines.at(-1);
-      const isOpen = line && !line.at(-1)!.run.text.endsWith('\n');
-      if (isOpen && widthOf(line) + widthOf(word) <= width) line.push(...word);
-      else lines.push([...word]);
+    let room = -1;
+
+    function add(word: Piece[]) {
+      if (widthOf(word) > room) {
+        lines.push([]);
+        room = width;
+      }
+      lines.at(-1)!.push(...word);
+      room = word.at(-1)!.run.text.endsWith('\n') ? -1 : room - widthOf(word);
+    }
+
+    for (const word of this.words(spans)) {
+      if (widthOf(word) > width) this.letters(word).forEach(add);
+      else add(word);
     }
     return lines;
   }
@@ -187,12 +193,16 @@ export class Typesetter {
 
   draw(lines: Line[], box: Box, align: Align = 'left') {
     let top = box.y;
+    let colour: string | undefined;
     for (const line of lines) {
       let x = (line.align ?? align) === 'right' ? box.x + box.width - line.width : box.x;
       for (const { run, style, width } of line.pieces) {
         const y = top + 0.75 * line.height + style.drop;
-        this.select(run, style).fillColor(style.colour);
-        this.doc.text(run.text, x, y, { lineBreak: false, baseline: 'alphabetic' });
+        this.select(run, style);
+        if (style.colour !== colour) this.doc.fillColor((colour = style.colour));
+        // PDFKit would measure the text twice more for a space at its end.
+        const text = run.level === 0 ? run.text.trimEnd() : run.text;
+        this.doc.text(text, x, y, { lineBreak: false, baseline: 'alphabetic' });
         x += width;
       }
       top += line.height;
