@@ -20,7 +20,10 @@ export const AS_BUILT = [fromRoot('server/dist/main.js')];
 let nextPort = 11_000 + (process.pid % 1000) * 20;
 
 /** A copy of the server in a process of its own. Give it a test server's `env` to share its data. */
-export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 } = {}) {
+export async function spawnServer(
+  env: object,
+  { entry = FROM_SOURCE, port = 0, publicUrl = '' } = {},
+) {
   port ||= await freePort(nextPort++);
   const url = `http://127.0.0.1:${port}`;
   const child = spawn('sh', ['-c', START_ANY_ENTRY, 'sh', ...entry], {
@@ -29,7 +32,7 @@ export async function spawnServer(env: object, { entry = FROM_SOURCE, port = 0 }
       NODE_ENV: 'production',
       ...env,
       PORT: `${port}`,
-      PUBLIC_URL: url,
+      PUBLIC_URL: publicUrl || url,
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -56,7 +56,9 @@ const SUBSCRIPT_SCALE = 0.74;
 const widthOf = (pieces: Piece[]) => pieces.reduce((sum, { width }) => sum + width, 0);
 
 const spansOf = (content: Text) =>
-  (Array.isArray(content) ? content : [content]).map((part): Span => (typeof part === 'string' ? { text: part } : part));
+  (Array.isArray(content) ? content : [content]).map((part): Span =>
+    typeof part === 'string' ? { text: part } : part,
+  );
 
 function groupNeighbours(pieces: Piece[], belong: (first: Piece, second: Piece) => boolean) {
   const groups: [Piece, ...Piece[]][] = [];
