@@ -97,7 +97,6 @@ export default defineConfig([
       '**/*.test.*',
       // These still hold a circle.
       'server/src/{budget,imports,office,procurement}/**',
-      'engine/**',
     ],
     plugins: { quoin: { rules: { 'no-circles': noCircles(import.meta.dirname, SHIPPED) } } },
     rules: { 'quoin/no-circles': 'error' },

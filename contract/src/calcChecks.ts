@@ -20,9 +20,11 @@ export function formatUtilisation(utilisation: number) {
 /** A detailing rule that is met says nothing of how hard the member works. */
 const matters = ({ kind, pass }: Verdict) => Number(kind !== 'detailing' || !pass);
 
+const level = ({ utilisation }: Verdict) => Math.round(utilisation / ARITHMETIC_NOISE);
+
 /** Highest utilisation first, but detailing that passes last. Equal checks keep their order. */
 export function governingFirst<Check extends Verdict>(checks: readonly Check[]): Check[] {
-  return [...checks].sort((a, b) => matters(b) - matters(a) || b.utilisation - a.utilisation);
+  return [...checks].sort((a, b) => matters(b) - matters(a) || level(b) - level(a));
 }
 
 /** Undefined for a type that checks nothing, such as a load take-down. */

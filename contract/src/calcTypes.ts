@@ -86,6 +86,8 @@ export const calcResultSchema = z.object({
   unit: z.string(),
   /** Marks a load that the member hands down to whatever carries it. Negative is uplift. */
   load: loadKindSchema.optional(),
+  /** A reader needs it beside the verdict, as with a lap length or the force in a tie. */
+  isAnswer: z.boolean().optional(),
 });
 export type CalcResult = z.infer<typeof calcResultSchema>;
 
@@ -117,16 +119,20 @@ export const calcCheckSchema = derivationSchema.extend({
 });
 export type CalcCheck = z.infer<typeof calcCheckSchema>;
 
-export const workedStepSchema = derivationSchema.extend({
+const placedSchema = derivationSchema.extend({
   /** The heading that it stands under, such as Bending. */
   section: z.string(),
+  /** It only describes the section or material, so a report gives its value alone. */
+  isProperty: z.boolean().optional(),
+});
+
+export const workedStepSchema = placedSchema.extend({
   ...calcResultSchema.pick({ label: true, symbol: true, display: true, unit: true }).shape,
 });
 export type WorkedStep = z.infer<typeof workedStepSchema>;
 
-export const traceLineSchema = derivationSchema.extend({
+export const traceLineSchema = placedSchema.extend({
   resultKey: z.string(),
-  section: z.string(),
   /** The intermediate values worked out since the result before this one. */
   working: z.array(workedStepSchema),
 });

@@ -12,11 +12,10 @@ import type {
   TraceLine,
   WorkedStep,
 } from '@quoin/contract/calcTypes';
-import type { CalcType, Case, Check } from './defineType';
 import { evaluate } from './evaluate';
 import type { Values } from './notation/expression';
 import { figuresFor } from './notation/substitution';
-import { caseOf, type Sheet } from './sheet';
+import { type CalcType, type Case, caseOf, type Check, type Sheet } from './sheet';
 import { finish, type Work } from './work';
 
 /** How closely a line's printed figures must give its value on a calculator. */
@@ -73,8 +72,22 @@ function linesOf({ type, values, findings }: Sheet) {
 
 export function outcomeOn(sheet: Sheet, lines = linesOf(sheet)): Outcome {
   return {
-    results: lines.flatMap(({ step: { key, label, symbol, unit, load }, value, display }) =>
-      key ? [{ key, label, symbol, value, display, unit, ...(load && { load }) }] : [],
+    results: lines.flatMap(
+      ({ step: { key, label, symbol, unit, load, isAnswer }, value, display }) =>
+        key
+          ? [
+              {
+                key,
+                label,
+                symbol,
+                value,
+                display,
+                unit,
+                ...(load && { load }),
+                ...(isAnswer && { isAnswer }),
+              },
+            ]
+          : [],
     ),
     checks: sheet.checks().map((check) => judge(check, sheet.values)),
   };
@@ -106,8 +119,13 @@ export function* calculating(type: CalcType, inputs: InputValues): Work<Calculat
   const working: WorkedStep[] = [];
   for (const { step, display, explain } of lines) {
     const { key, section, label, symbol, unit } = step;
-    if (key) trace.push({ resultKey: key, section, ...explain(), working: working.splice(0) });
-    else working.push({ section, label, symbol, ...explain(), display, unit });
+    const line = {
+      section,
+      ...(section === type.properties && { isProperty: true }),
+      ...explain(),
+    };
+    if (key) trace.push({ resultKey: key, ...line, working: working.splice(0) });
+    else working.push({ ...line, label, symbol, display, unit });
   }
   return {
     typeVersion: type.version,

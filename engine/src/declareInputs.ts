@@ -15,7 +15,11 @@ type Buildable = { step: number } | { sizes: readonly number[] };
 function multiples([min, max]: Range, step: number) {
   const values: number[] = [];
   let stride = 1;
-  for (let count = 0; count * step <= max + step / 1e6; count += stride) {
+  for (
+    let count = Math.min(0, Math.ceil(min / step));
+    count * step <= max + step / 1e6;
+    count += stride
+  ) {
     const value = Number((count * step).toPrecision(12));
     if (value >= min) values.push(value);
     const wider = stride * (String(stride).startsWith('1') ? 5 : 2);

@@ -6,32 +6,16 @@
  * The first case whose condition holds is used. A step with no such case is left out.
  */
 
-import type { CheckKind, Derivation, LoadKind } from '@quoin/contract/calcTypes';
+import type { CheckKind } from '@quoin/contract/calcTypes';
 import { asGiven } from '@quoin/contract/calcDigits';
 import type { InputDeclaration } from './declareInputs';
 import { compileExpression } from './notation/expression';
-import type { Analysis, Sheet } from './sheet';
-import type { Work } from './work';
+import type { Analysis, StepOptions } from './sheet';
 
 interface CaseDeclaration {
   formula: string;
   condition?: string;
   remark?: string;
-}
-
-interface StepOptions {
-  /** For a formula that mentions its own symbol: where to search for the value that fits. */
-  between?: readonly [number, number];
-  /** Shows the value rounded up, to this many decimals. */
-  roundUp?: number;
-  /** Marks a result as a load to hand down. */
-  load?: LoadKind;
-}
-
-/** A value that no single formula gives. Its words are put together only for a trace. */
-export interface Finding {
-  value: number;
-  derive: () => Omit<Derivation, 'source'>;
 }
 
 export interface StepDeclaration extends StepOptions {
@@ -43,8 +27,6 @@ export interface StepDeclaration extends StepOptions {
   source: string;
   cases: CaseDeclaration[];
   onlyIf?: string;
-  /** Used where no case holds. If it finds nothing, the step is left out. */
-  find?: (sheet: Sheet) => Work<Finding | undefined>;
 }
 
 export interface CheckDeclaration {

@@ -6,28 +6,42 @@ import { cableVoltageDrop } from './types/cableVoltageDrop';
 import { concreteEarlyStrength } from './types/concreteEarlyStrength';
 import { gravityDrain } from './types/gravityDrain';
 import { loadTakedown } from './types/loadTakedown';
+import { masonryBearing } from './types/masonryBearing';
+import { masonryWall } from './types/masonryWall';
 import { padFooting } from './types/padFooting';
 import { pipePressureLoss } from './types/pipePressureLoss';
 import { rcBeam } from './types/rcBeam';
+import { rcColumn } from './types/rcColumn';
 import { rcPunching } from './types/rcPunching';
+import { rcSlab } from './types/rcSlab';
 import { rebarLap } from './types/rebarLap';
 import { retainingWall } from './types/retainingWall';
 import { steelBeam } from './types/steelBeam';
 import { steelColumn } from './types/steelColumn';
+import { stripFooting } from './types/stripFooting';
+import { timberBeam } from './types/timberBeam';
 import { timberJoist } from './types/timberJoist';
+import { timberPost } from './types/timberPost';
 
 /** In the order in which the phone offers them. */
 export const CALC_TYPES: readonly CalcType[] = [
   loadTakedown,
   rcBeam,
+  rcSlab,
+  rcColumn,
   rcPunching,
   rebarLap,
   concreteEarlyStrength,
   steelBeam,
   steelColumn,
+  masonryBearing,
+  masonryWall,
+  stripFooting,
   padFooting,
   retainingWall,
   timberJoist,
+  timberBeam,
+  timberPost,
   pipePressureLoss,
   gravityDrain,
   cableVoltageDrop,

@@ -1,11 +1,102 @@
 import { asGiven } from '@quoin/contract/calcDigits';
-import type { CalcInput, InputValue, InputValues, TableRow } from '@quoin/contract/calcTypes';
+import type { Figure } from '@quoin/contract/calcFigure';
+import type {
+  CalcInput,
+  CalcScope,
+  CheckKind,
+  Derivation,
+  InputValue,
+  InputValues,
+  LoadKind,
+  TableRow,
+} from '@quoin/contract/calcTypes';
 import type { FieldMessages } from '@quoin/contract/common';
-import type { Finding } from './declareSteps';
-import type { CalcType, Case, Check, Step } from './defineType';
 import { findRoot } from './findRoot';
-import { DEGREE, type Values } from './notation/expression';
+import type { Condition } from './notation/condition';
+import {
+  DEGREE,
+  type Expression,
+  type Values,
+  type Variable,
+  type Variables,
+} from './notation/expression';
 import { finish, type Work } from './work';
+
+export interface StepOptions {
+  /** For a formula that mentions its own symbol: where to search for the value that fits. */
+  between?: readonly [number, number];
+  /** Shows the value rounded up, to this many decimals. */
+  roundUp?: number;
+  /** Marks a result as a load to hand down. */
+  load?: LoadKind;
+  /** Marks a result that a reader needs beside the verdict, such as a lap length. */
+  isAnswer?: boolean;
+  /** Used where no case holds. If it finds nothing, the step is left out. */
+  find?: (sheet: Sheet) => Work<Finding | undefined>;
+}
+
+/** A value that no single formula gives. Its words are put together only for a trace. */
+export interface Finding {
+  value: number;
+  derive: () => Omit<Derivation, 'source'>;
+}
+
+export interface Case {
+  formula: Expression;
+  condition: Condition | undefined;
+  source: string;
+}
+
+interface Worked {
+  label: string;
+  onlyIf: Condition | undefined;
+  cases: Case[];
+}
+
+export interface Step extends Worked, StepOptions {
+  key?: string;
+  symbol: string;
+  unit: string;
+  source: string;
+  section: string;
+  variable: Variable;
+}
+
+export interface Check extends Worked {
+  key: string;
+  kind: CheckKind;
+}
+
+/** What a type declares that needs no compiling. */
+export interface TypeFacts {
+  type: string;
+  /** Raise it whenever the same inputs would give another result. */
+  version: number;
+  discipline: string;
+  summary: string;
+  /** The inputs that a designer chooses, with the most usual remedy first. */
+  design: string[];
+  /** Names the member for a list, from its inputs alone: `IPE360, 6 m span`. */
+  member: (sheet: Sheet) => string;
+  figures?: (sheet: Sheet) => Figure[];
+  /** Inputs that fit together so badly that no step may be worked. Undefined if there are none. */
+  misfits?: (sheet: Sheet) => FieldMessages | undefined;
+  /** The heading whose steps only describe the section or material. A report lists them briefly. */
+  properties?: string;
+}
+
+export interface CalcType extends TypeFacts {
+  scope: CalcScope;
+  /** Holding their defaults. */
+  inputs: CalcInput[];
+  candidates: Map<string, (given: InputValue) => Iterable<InputValue>>;
+  /** Design inputs that the solver may change together, where neither will do alone. */
+  pairs: [string, string][];
+  refusals: { when: Condition; fields: string[]; message: string }[];
+  variables: Variables;
+  steps: Step[];
+  checks: Check[];
+}
 
 /** Numerical work that several steps read. It is done once for a sheet, from the steps before. */
 export type Analysis<Result> = (sheet: Sheet) => Work<Result>;
@@ -16,7 +107,7 @@ function slotValue({ options }: CalcInput, value: InputValues[string]) {
   return options ? options.indexOf(String(value)) : Number(value);
 }
 
-export function caseThatApplies(cases: Case[], values: Values) {
+function caseThatApplies(cases: Case[], values: Values) {
   for (const each of cases) if (!each.condition || each.condition.holds(values)) return each;
   return undefined;
 }
@@ -25,6 +116,15 @@ const applies = ({ onlyIf }: Step | Check, values: Values) => !onlyIf || onlyIf.
 
 export function caseOf(step: Step | Check, values: Values) {
   return applies(step, values) ? caseThatApplies(step.cases, values) : undefined;
+}
+
+export function slotsUsedBy({ onlyIf, cases }: Step | Check) {
+  return cases
+    .flatMap(({ formula, condition }) => [
+      ...formula.uses.map(({ slot }) => slot),
+      ...(condition?.slots ?? []),
+    ])
+    .concat(onlyIf?.slots ?? []);
 }
 
 /** A step that is left out is NaN, so that nothing can be built on it unnoticed. */
@@ -117,30 +217,42 @@ export class Sheet {
     );
   }
 
-  /**
-   * The step `target` as a function of the earlier steps `given`, by the formulas between them. So
-   * a search for the worst case uses the very formulas that the trace then prints.
-   */
-  formulaFor(target: string, ...given: string[]) {
-    const [last, slots] = [this.slotOf(target), given.map((symbol) => this.slotOf(symbol))];
+  /** Gives a function that puts numbers in for the steps `given`, and works on to the slot `last`. */
+  private reworker(given: string[], last: number) {
+    const slots = given.map((symbol) => this.slotOf(symbol));
     const first = Math.min(...slots);
     const between = this.type.steps.filter(
       ({ variable: { slot } }) => slot > first && slot <= last && !slots.includes(slot),
     );
-    const values = Array.from({ length: last + 1 }, (_, slot) => this.values[slot] ?? NaN);
-    return (...numbers: number[]) => {
+    const values = this.values.slice(0, first);
+    while (values.length <= last) values.push(NaN);
+    return (numbers: number[]) => {
       slots.forEach((slot, index) => (values[slot] = numbers[index]!));
       for (const step of between) {
         values[step.variable.slot] = valueByFormula(step, caseOf(step, values), values);
       }
-      return values[last]!;
+      return values;
     };
   }
 
+  /** A step as a function of earlier ones, so that a search uses the formulas that the trace prints. */
+  stepFrom(symbol: string, ...given: string[]) {
+    const slot = this.slotOf(symbol);
+    const rework = this.reworker(given, slot);
+    return (...numbers: number[]) => rework(numbers)[slot]!;
+  }
+
+  /** Likewise the utilisation of a check. */
+  checkFrom(key: string, ...given: string[]) {
+    const check = this.type.checks.find((each) => each.key === key)!;
+    const rework = this.reworker(given, Math.max(...slotsUsedBy(check)));
+    return (...numbers: number[]) => this.utilisation(check, rework(numbers));
+  }
+
   /** A check that does not apply is 0. */
-  utilisation(check: Check) {
-    if (!applies(check, this.values)) return 0;
-    return caseThatApplies(check.cases, this.values)?.formula.evaluate(this.values) ?? NaN;
+  utilisation(check: Check, values = this.values) {
+    if (!applies(check, values)) return 0;
+    return caseThatApplies(check.cases, values)?.formula.evaluate(values) ?? NaN;
   }
 
   /** The checks that apply. */

@@ -1,9 +1,8 @@
 import { passes } from '@quoin/contract/calcChecks';
 import type { InputValue, InputValues, Remedy, Solution } from '@quoin/contract/calcTypes';
 import { outcomeOn } from './calculate';
-import type { CalcType, Check, Step } from './defineType';
 import { evaluate, refuse, RefusedInputs } from './evaluate';
-import { Sheet } from './sheet';
+import { type CalcType, type Check, Sheet, slotsUsedBy, type Step } from './sheet';
 import type { Work } from './work';
 
 /** Two inputs together are each tried at this many of their nearest values. */
@@ -16,15 +15,6 @@ const PAIR_ORDER = Array.from({ length: PAIR_REACH ** 2 }, (_, index) => ({
 })).sort((a, b) => a.first ** 2 + a.second ** 2 - (b.first ** 2 + b.second ** 2));
 
 const TRIES_BETWEEN_PAUSES = 32;
-
-function slotsUsedBy({ onlyIf, cases }: Step | Check) {
-  return cases
-    .flatMap(({ formula, condition }) => [
-      ...formula.uses.map(({ slot }) => slot),
-      ...(condition?.slots ?? []),
-    ])
-    .concat(onlyIf?.slots ?? []);
-}
 
 /**
  * What must be worked again when the inputs at `slots` change. Each check comes as soon as its steps

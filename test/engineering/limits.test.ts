@@ -1,26 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { calculationSheet } from '@quoin/contract/calcTrace';
-import { calculate } from '@quoin/engine/calculate';
 import { STEEL_SECTIONS } from '@quoin/engine/clauses/steelSections';
-import { resolveInputs } from '@quoin/engine/evaluate';
 import { calcType } from '@quoin/engine/library';
 import fc from 'fast-check';
 import { anyInputs } from './arbitraryInputs';
-
-function work(key, sent) {
-  const type = calcType(key);
-  const revision = calculate(type, resolveInputs(type, sent));
-  const by = (list, name, field) =>
-    Object.fromEntries(list.map((each) => [each[name], each[field]]));
-  const steps = calculationSheet(revision).flatMap((section) => section.steps);
-  return {
-    results: by(revision.results, 'key', 'value'),
-    utilisations: by(revision.checks, 'key', 'utilisation'),
-    shown: by(steps, 'symbol', 'display'),
-    trace: JSON.stringify(revision.trace),
-  };
-}
+import { work } from './work';
 
 test('inputs that are impossible together are refused at each field, but the limit is allowed', () => {
   const cases = [
@@ -165,4 +149,68 @@ test('the depth in a drain carries the design flow, by Manning’s equation', ()
   });
   const trickle = { flow: 0.1, innerDiameter: 2400, gradient: 5, manningN: 0.008 };
   fc.assert(property, { seed: 1889, numRuns: 300, examples: [[trickle]] });
+});
+
+test('no resistance of zero passes, even under no load', () => {
+  const resistances = {
+    'masonry-bearing': { bearing: 'nRd', padCrushing: 'padRd' },
+    'masonry-wall': { top: 'nRdTop', middle: 'nRdMid', base: 'nRdBase' },
+    'rc-column': { bendingY: 'mRdY', bendingZ: 'mRdZ', bendingLight: 'mRdLight', biaxial: 'mRdY' },
+    'pad-footing': { bearingC1: 'resistanceC1', bearingC2: 'resistanceC2' },
+  };
+  for (const [key, byCheck] of Object.entries(resistances)) {
+    let zeros = 0;
+    const property = fc.property(anyInputs(calcType(key)), (inputs) => {
+      const { results, utilisations } = work(key, inputs);
+      for (const [check, resistance] of Object.entries(byCheck)) {
+        if (!(results[resistance] <= 0)) continue;
+        zeros += 1;
+        assert.equal(utilisations[check], 99);
+      }
+    });
+    fc.assert(property, { seed: 1996, numRuns: 100 });
+    assert.ok(zeros >= 10, key);
+  }
+  assert.equal(work('masonry-wall', { gk: 0, qk: 0, eccentricity: 50 }).utilisations.top, 99);
+});
+
+test('a column’s neutral axis balances its axial force', () => {
+  const property = fc.property(anyInputs(calcType('rc-column')), (inputs) => {
+    const { results, shown } = work('rc-column', inputs);
+    for (const [axis, force] of Object.entries({ y: 'nEd', z: 'nEd', l: 'baseGk' })) {
+      const carried = shown[`N_c,${axis}`];
+      if (carried) assert.ok(Math.abs(carried / results[force] - 1) < 1e-3);
+    }
+  });
+  fc.assert(property, { seed: 1992, numRuns: 200 });
+});
+
+test('a pad on an allowable pressure is judged by its highest unfactored pressure', () => {
+  // 900 kN, with 2 × 2 × (25 × 0.5 + 19 × 0.5) = 88 kN of pad and fill, on 4 m².
+  const pad = { method: 'allowable', allowableBearing: 250 };
+  const pressure = (sent) => work('pad-footing', { ...pad, ...sent }).shown.p;
+  assert.deepEqual(work('pad-footing', pad).utilisations, { bearing: 0.988, middleThird: 0 });
+  assert.equal(pressure({ basis: 'net' }), '228');
+  assert.equal(pressure({ variableMoment: 100 }), '322');
+  assert.equal(pressure({ variableMoment: 494 }), '658.7');
+  assert.equal(work('pad-footing', { ...pad, permanentMoment: 700 }).utilisations.bearing, 99);
+});
+
+test('a joist that only vibrates too much fails as a floor and passes as a roof', () => {
+  const joist = { span: 4.3, permanentLoad: 0.25, variableLoad: 1 };
+  const failing = (use) =>
+    Object.entries(work('timber-joist', { ...joist, use }).utilisations).flatMap(([key, value]) =>
+      value > 1 ? key : [],
+    );
+  assert.deepEqual(failing('floor'), ['unitDeflection']);
+  assert.deepEqual(failing('roof'), []);
+});
+
+test('joists hand down a line load, and a concrete beam a point load', () => {
+  const { shown: joists } = work('timber-joist', {});
+  const { shown: beam } = work('rc-beam', {});
+  assert.deepEqual(
+    [joists.G_base, joists.Q_base, beam.G_base, beam.Q_base],
+    ['1.324', '2.85', '57.38', '30'],
+  );
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { after, test } from 'node:test';
+import { outcomeOf } from '@quoin/engine/calculate';
 import { CALC_TYPES } from '@quoin/engine/library';
 import { completion } from '../../dev/scriptedModel';
 import { addCalculation, chatAbout, promptTokens } from '../support/assistant';
@@ -244,7 +245,8 @@ test('changes nothing when the model obeys an order in a note', async () => {
 
 test('fits every input and check of each type, and the reply, in 4,000 tokens', async () => {
   const { team, editor } = await setUp();
-  for (const { type, inputs, checks } of CALC_TYPES) {
+  for (const each of CALC_TYPES) {
+    const [{ type, inputs }, { checks }] = [each, outcomeOf(each, {})];
     const chat = chatAbout(editor, await addCalculation(team, { type, inputs: {}, title: type }));
     await chat.quick('what-governs');
     await chat.type('Why is that so? '.repeat(62));

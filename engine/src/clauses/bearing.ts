@@ -1,6 +1,33 @@
+import { choice, quantity } from '../declareInputs';
 import { clausesOf, result, step, type StepDeclaration } from '../declareSteps';
 
 export const ec7 = clausesOf('EN 1997-1');
+
+export const RIGID_BASE = 'Rigid base, no tension';
+
+/** The cases of the higher edge pressure `p`, under `V` a metre at `e` from the middle of a width B. */
+export const peakPressure = (p: string, V: string, e: string) => `
+  ${p} = (${V}/B)·(1 + 6·${e}/B)   if ${e} ≤ B/6
+  ${p} = 2·${V}/(3·(B/2 − ${e}))   if ${e} > B/6`;
+
+export const allowableInputs = (pressure: number) => ({
+  allowableBearing: quantity('Allowable bearing pressure', 'p_a', pressure, 'kPa', {
+    range: [25, 1000],
+    step: 5,
+    help: 'From the site report. It already holds its factor of safety.',
+  }),
+  basis: choice(
+    'That pressure is',
+    'gross',
+    { gross: 'Gross', net: 'Net' },
+    'Net is on top of the weight of the soil that was dug out. Gross is the safe choice.',
+  ),
+});
+
+/** The highest gross pressure p_max, on the basis of the allowable one. */
+export const bearingPressure = result('bearingPressure', 'Bearing pressure', 'kPa', 'Unfactored')`
+  p = p_max         if basis is gross
+  p = p_max − γ·D   if basis is net`;
 
 type Combination = 'C1' | 'C2';
 type LoadFactors = [permanent: number, variable: number];

@@ -1,16 +1,21 @@
 import { national, quantity } from '../declareInputs';
-import { clausesOf, step } from '../declareSteps';
+import { clausesOf, detailingCheck, step } from '../declareSteps';
 
 export const EN_1992 = 'EN 1992-1-1:2004';
 export const ec2 = clausesOf('EN 1992-1-1');
 
 export const BAR_SIZES = [6, 8, 10, 12, 16, 20, 25, 32, 40, 50];
 
-export const fck = quantity('Concrete cylinder strength', 'f_ck', 30, 'MPa', {
-  range: [12, 90],
-  sizes: [12, 16, 20, 25, 30, 35, 40, 45, 50, 55, 60, 70, 80, 90],
-  help: 'The 30 of C30/37, not the cube strength.',
-});
+function cylinderStrength(value: number, max: number) {
+  return quantity('Concrete cylinder strength', 'f_ck', value, 'MPa', {
+    range: [12, max],
+    sizes: [12, 16, 20, 25, 30, 35, 40, 45, 50, 55, 60, 70, 80, 90],
+    help: 'The 30 of C30/37, not the cube strength.',
+  });
+}
+
+export const fck = cylinderStrength(30, 90);
+export const strengthUpTo50 = (value: number) => cylinderStrength(value, 50);
 
 export const fyk = quantity('Steel yield strength', 'f_yk', 500, 'MPa', {
   range: [400, 600],
@@ -27,6 +32,15 @@ export const alphaCc = national(
   1,
   0.85,
 );
+
+export const ordinaryMaterials = {
+  fck: strengthUpTo50(30),
+  fyk,
+  alphaCc: { ...alphaCc, value: 0.85 },
+};
+
+export const steelModulus = step('Modulus of the steel', 'MPa', ec2('3.2.7(4)'))`
+  E_s = 200000`;
 
 export const designCompressiveStrength = step('Design compressive strength', 'MPa', ec2('(3.15)'))`
   f_cd = α_cc·f_ck/1.5`;
@@ -59,3 +73,7 @@ export const leastShearStrength = step('Least shear strength', 'MPa', ec2('(6.3N
 
 /** Shear strength without links, which (6.2) and (6.47) share. */
 export const CONCRETE_SHEAR_STRENGTH = 'max(0.12·k·(100·ρ_l·f_ck)^(1/3), v_min)';
+
+/** Whether n bars fit in one layer across the width b. */
+export const barFit = detailingCheck('barFit', 'Bar fit', ec2('8.2(2)'))`
+  (2·(c + φ_w) + n·φ + (n − 1)·max(φ, 25))/b   ; Assumes 20 mm aggregate`;

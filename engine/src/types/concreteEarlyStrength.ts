@@ -89,7 +89,10 @@ export const concreteEarlyStrength = defineType({
     Striking: [
       step('Adjusted age at the strength needed', 'days', ec2('(3.2), inverted'))`
         t_req = 28/(1 − ln((f_req + 8)/f_cm)/s)²`,
-      result('earliestAge', 'Earliest age to strike', 'days', ec2('(3.2)'), { roundUp: 1 })`
+      result('earliestAge', 'Earliest age to strike', 'days', ec2('(3.2)'), {
+        roundUp: 1,
+        isAnswer: true,
+      })`
         t_min = max(3, 3/m, t_req/m)   ; Both checks pass from this age, which is rounded up`,
     ],
   },

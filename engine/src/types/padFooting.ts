@@ -1,21 +1,92 @@
 import { RECOMMENDED_VALUES } from '../clauses/actions';
-import { bearingCombination, ec7 } from '../clauses/bearing';
-import { quantity } from '../declareInputs';
-import { cappedAt99, check, result, step } from '../declareSteps';
+import {
+  allowableInputs,
+  bearingCombination,
+  bearingPressure,
+  ec7,
+  peakPressure,
+  RIGID_BASE,
+} from '../clauses/bearing';
+import { allShownIf, choice, quantity } from '../declareInputs';
+import {
+  cappedAt99,
+  check,
+  onlyIf,
+  result,
+  serviceCheck,
+  step,
+  type StepDeclaration,
+} from '../declareSteps';
 import { defineType } from '../defineType';
 
 const LOAD = { range: [0, 20000], step: 1, help: 'Unfactored.' } as const;
 const MOMENT = { range: [0, 5000], step: 1, help: 'Unfactored, at the underside.' } as const;
 
+const BY_STRENGTH = 'method is strength';
+const BY_PRESSURE = 'method is allowable';
+
+function headingsOnlyIf(condition: string, headings: Record<string, StepDeclaration[]>) {
+  return Object.fromEntries(
+    Object.entries(headings).map(([heading, steps]) => [heading, onlyIf(condition, steps)]),
+  );
+}
+
+const resistanceSteps = {
+  'Ground and water': [
+    step('Water pressure at the base', 'kPa', 'Hydrostatic')`
+      u = 9.81·max(0, D − d_w)`,
+    result('overburden', 'Effective overburden', 'kPa', ec7('D.1'))`
+      q′ = γ·D − u`,
+    result('netWeight', 'Net weight of pad and backfill', 'kN', ec7('6.5.2.1'))`
+      W = B·L·(25·t + γ·(D − t) − u)   ; Quoin’s convention: uplift is factored with the weight`,
+    step('Submerged share of the bearing zone', '', 'Quoin’s convention')`
+      k = min(max(1 − (d_w − D)/min(B, L), 0), 1)`,
+    result('effectiveUnitWeight', 'Effective soil weight', 'kN/m³', 'Quoin’s convention')`
+      γ′ = γ − 9.81·k`,
+  ],
+  ...bearingCombination('C1', 1, { 1: [1.35, 1.5], 2: [1, 1.5], 3: [1.35, 0], 4: [1, 0] }),
+  ...bearingCombination('C2', 1.25, { 5: [1, 1.3], 6: [1, 0] }),
+  Eccentricity: [
+    result('maxEccentricity', 'Largest eccentricity', 'm', ec7('6.5.4'))`
+      e_max = max(e_1, e_2, e_3, e_4, e_5, e_6)`,
+  ],
+};
+
+const pressureSteps = [
+  step('Weight of pad and backfill', 'kN', 'Geometry')`
+    W_p = B·L·(25·t + γ·(D − t))`,
+  step('Load on each metre of length', 'kN/m', 'Unfactored')`
+    v_Q = (G_k + Q_k + W_p)/L`,
+  step('Its eccentricity', 'm', 'Statics')`
+    e_Q = (M_G + M_Q)/(v_Q·L)`,
+  step('Permanent load on each metre of length', 'kN/m', 'Unfactored')`
+    v_G = (G_k + W_p)/L`,
+  step('Its eccentricity', 'm', 'Statics')`
+    e_G = M_G/(v_G·L)`,
+  result('serviceEccentricity', 'Larger eccentricity', 'm', 'Statics')`
+    e = max(e_Q, e_G)`,
+  ...onlyIf('e < B/2', [
+    step('Edge pressure under all load', 'kPa', RIGID_BASE)`
+      ${peakPressure('p_Q', 'v_Q', 'e_Q')}`,
+    step('Edge pressure under permanent load', 'kPa', RIGID_BASE)`
+      ${peakPressure('p_G', 'v_G', 'e_G')}`,
+    result('maxPressure', 'Highest gross pressure', 'kPa', RIGID_BASE)`
+      p_max = max(p_Q, p_G)`,
+    bearingPressure,
+  ]),
+];
+
 export const padFooting = defineType({
   type: 'pad-footing',
-  version: 1,
+  version: 2,
   name: 'Pad footing',
   discipline: 'Ground',
-  summary: 'Drained bearing resistance of a rectangular pad under load and moment.',
+  summary:
+    'Bearing of a rectangular pad under load and moment, on soil strength or an allowable pressure.',
   standard: 'EN 1997-1:2004',
   assumptions: [
-    'Drained bearing resistance to Annex D.4, in combinations C1 and C2 of Design Approach 1.',
+    'From soil strength: drained bearing resistance to Annex D.4, in combinations C1 and C2 of Design Approach 1.',
+    'From an allowable pressure: the highest pressure under a rigid pad and unfactored loads. The allowable pressure must allow for groundwater.',
     'One uniform soil, with level ground and base, backfilled to ground level.',
     'Vertical load, plus a moment that moves the resultant along the width.',
     'The variable load and the variable moment are one action.',
@@ -50,25 +121,34 @@ export const padFooting = defineType({
       variableMoment: quantity('Variable moment', 'M_Q', 0, 'kNm', MOMENT),
     },
     Ground: {
-      frictionAngle: quantity('Friction angle', 'φ′', 32, '°', {
-        range: [15, 45],
-        step: 0.5,
-        help: 'The characteristic effective angle.',
-      }),
-      cohesion: quantity('Effective cohesion', 'c′', 0, 'kPa', {
-        range: [0, 50],
-        step: 0.5,
-        help: 'Not the undrained shear strength.',
+      method: choice(
+        'Bearing from',
+        'strength',
+        { strength: 'Soil strength', allowable: 'Allowable pressure' },
+        'Most site reports give an allowable pressure.',
+      ),
+      ...allShownIf('method', 'allowable', allowableInputs(100)),
+      ...allShownIf('method', 'strength', {
+        frictionAngle: quantity('Friction angle', 'φ′', 32, '°', {
+          range: [15, 45],
+          step: 0.5,
+          help: 'The characteristic effective angle.',
+        }),
+        cohesion: quantity('Effective cohesion', 'c′', 0, 'kPa', {
+          range: [0, 50],
+          step: 0.5,
+          help: 'Not the undrained shear strength.',
+        }),
+        waterDepth: quantity('Water table below ground', 'd_w', 10, 'm', {
+          range: [0, 50],
+          step: 0.05,
+          help: 'At its highest.',
+        }),
       }),
       soilUnitWeight: quantity('Soil weight', 'γ', 19, 'kN/m³', {
         range: [14, 23],
         step: 0.1,
         help: 'Bulk weight, the same above and below water.',
-      }),
-      waterDepth: quantity('Water table below ground', 'd_w', 10, 'm', {
-        range: [0, 50],
-        step: 0.05,
-        help: 'At its highest.',
       }),
     },
   },
@@ -84,33 +164,25 @@ export const padFooting = defineType({
   ],
 
   steps: {
-    'Ground and water': [
-      step('Water pressure at the base', 'kPa', 'Hydrostatic')`
-        u = 9.81·max(0, D − d_w)`,
-      result('overburden', 'Effective overburden', 'kPa', ec7('D.1'))`
-        q′ = γ·D − u`,
-      result('netWeight', 'Net weight of pad and backfill', 'kN', ec7('6.5.2.1'))`
-        W = B·L·(25·t + γ·(D − t) − u)   ; Quoin’s convention: uplift is factored with the weight`,
-      step('Submerged share of the bearing zone', '', 'Quoin’s convention')`
-        k = min(max(1 − (d_w − D)/min(B, L), 0), 1)`,
-      result('effectiveUnitWeight', 'Effective soil weight', 'kN/m³', 'Quoin’s convention')`
-        γ′ = γ − 9.81·k`,
-    ],
-    ...bearingCombination('C1', 1, { 1: [1.35, 1.5], 2: [1, 1.5], 3: [1.35, 0], 4: [1, 0] }),
-    ...bearingCombination('C2', 1.25, { 5: [1, 1.3], 6: [1, 0] }),
-    Eccentricity: [
-      result('maxEccentricity', 'Largest eccentricity', 'm', ec7('6.5.4'))`
-        e_max = max(e_1, e_2, e_3, e_4, e_5, e_6)`,
-    ],
+    ...headingsOnlyIf(BY_STRENGTH, resistanceSteps),
+    'Bearing pressure': onlyIf(BY_PRESSURE, pressureSteps),
   },
 
   checks: cappedAt99([
-    ...['C1', 'C2'].map(
-      (C) => check(`bearing${C}`, `Bearing, ${C}`, ec7('(6.1)'))`
-        99   if R_d,${C} ≤ 0   ; The load falls outside the pad, so there is no resistance
-        V_d,${C}/R_d,${C}`,
-    ),
-    check('eccentricity', 'Eccentricity', ec7('6.5.4'))`
-      e_max/(B/3)   ; Beyond a third of the width, special precautions are needed`,
+    ...onlyIf(BY_STRENGTH, [
+      ...['C1', 'C2'].map(
+        (C) => check(`bearing${C}`, `Bearing, ${C}`, ec7('(6.1)'))`
+          99   if R_d,${C} ≤ 0   ; The load falls outside the pad, so there is no resistance
+          V_d,${C}/R_d,${C}`,
+      ),
+      check('eccentricity', 'Eccentricity', ec7('6.5.4'))`
+        e_max/(B/3)   ; Beyond a third of the width, special precautions are needed`,
+    ]),
+    ...onlyIf(BY_PRESSURE, [
+      check('bearing', 'Bearing', 'Allowable pressure')`
+        99   if e ≥ B/2   ; The load falls outside the pad
+        p/p_a`,
+      serviceCheck('middleThird', 'Middle third', RIGID_BASE)`e/(B/6)`,
+    ]),
   ]),
 });

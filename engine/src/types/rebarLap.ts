@@ -7,6 +7,7 @@ import { defineType } from '../defineType';
 const { ec2, BAR_SIZES } = concrete;
 
 const NEEDED = { roundUp: 0 };
+const ANSWER = { ...NEEDED, isAnswer: true };
 
 export const rebarLap = defineType({
   type: 'rebar-lap',
@@ -106,7 +107,7 @@ export const rebarLap = defineType({
       result('lbMin', 'Minimum anchorage length', 'mm', ec2('(8.6), (8.7)'), NEEDED)`
         l_b,min = max(0.3·l_b,rqd, 10·φ, 100)   if force is tension
         l_b,min = max(0.6·l_b,rqd, 10·φ, 100)   if force is compression`,
-      result('lbd', 'Design anchorage length', 'mm', ec2('(8.4)'), NEEDED)`
+      result('lbd', 'Design anchorage length', 'mm', ec2('(8.4)'), ANSWER)`
         l_bd = max(α_2·l_b,rqd, l_b,min)`,
     ],
     Lap: [
@@ -114,7 +115,7 @@ export const rebarLap = defineType({
         α_6 = min(max(√(ρ_1/25), 1), 1.5)`,
       result('l0Min', 'Minimum lap length', 'mm', ec2('(8.11)'), NEEDED)`
         l_0,min = max(0.3·α_6·l_b,rqd, 15·φ, 200)`,
-      result('l0', 'Design lap length', 'mm', ec2('(8.10)'), NEEDED)`
+      result('l0', 'Design lap length', 'mm', ec2('(8.10)'), ANSWER)`
         l_0 = max(α_2·α_6·l_b,rqd, l_0,min)`,
     ],
   },

@@ -1,17 +1,16 @@
+import { peakPressure, RIGID_BASE } from '../clauses/bearing';
 import { quantity } from '../declareInputs';
 import { cappedAt99, check, onlyIf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
 
 const FACTOR = { range: [1, 5], step: 0.05 } as const;
-const RIGID_BASE = 'Rigid base, no tension';
 const LARGER_ECCENTRICITY = 'max(|e_b|, |e_q|)';
 
 /** `i` is b for the bare heel, or q for the heel that carries the surcharge. */
 function edgePressures(i: 'b' | 'q', state: string) {
   return [
     step(`Higher edge pressure, ${state}`, 'kPa', RIGID_BASE)`
-      p_max,${i} = (V_${i}/B)·(1 + 6·|e_${i}|/B)   if |e_${i}| ≤ B/6
-      p_max,${i} = 2·V_${i}/(3·(B/2 − |e_${i}|))   if |e_${i}| > B/6`,
+      ${peakPressure(`p_max,${i}`, `V_${i}`, `|e_${i}|`)}`,
     step(`Lower edge pressure, ${state}`, 'kPa', RIGID_BASE)`
       p_min,${i} = (V_${i}/B)·(1 − 6·|e_${i}|/B)   if |e_${i}| < B/6
       p_min,${i} = 0                               if |e_${i}| ≥ B/6`,

@@ -1,41 +1,71 @@
-import { loads, LOAD_COMBINATION, RECOMMENDED_VALUES, simpleSpanActions } from '../clauses/actions';
+import { caseAt } from '../beams/combinations';
+import { layoutMisfits } from '../beams/layout';
+import * as analyses from '../beams/steelAnalyses';
+import * as beam from '../clauses/beam';
 import * as steel from '../clauses/steel';
 import { choice, national, quantity } from '../declareInputs';
-import { check, detailingCheck, onlyIf, result, serviceCheck, step } from '../declareSteps';
+import {
+  check,
+  detailingCheck,
+  found,
+  foundBy,
+  onlyIf,
+  result,
+  serviceCheck,
+  step,
+} from '../declareSteps';
 import { defineType } from '../defineType';
 
 const { ec3 } = steel;
+const { HELD, ONE_SPAN, SIMPLE } = beam;
 
 const SPAN_RATIO = { range: [100, 1000], step: 10 } as const;
 
+const buckled = beam.readBuckling(analyses.buckling);
+
+const buckledAtCentre = foundBy(beam.EIGENVALUE, analyses.buckling, ({ atCentre }) => ({
+  value: atCentre,
+  says: () => 'The same loads, moved to the shear centre',
+}));
+
+const momentWithShear = foundBy(beam.ELASTIC, analyses.bendingWithShear, (worst) => ({
+  value: worst.moment,
+  says: () => caseAt(worst.beam, worst.combination, worst.x),
+}));
+
+const shearWithMoment = foundBy(beam.ELASTIC, analyses.bendingWithShear, ({ shear }) => ({
+  value: shear,
+  says: () => 'At the same place, under the same loads',
+}));
+
 export const steelBeam = defineType({
   type: 'steel-beam',
-  version: 1,
+  version: 2,
   name: 'Steel beam',
   discipline: 'Steel',
-  summary: 'Bending, shear, lateral-torsional buckling and deflection of a rolled beam.',
+  summary: 'A rolled beam of up to five spans, under uniform, point and partial loads.',
   standard: steel.EN_1993,
   assumptions: [
-    'Simply supported rolled I or H section under uniform downward load, bent about its major axis, with no axial force or holes.',
-    LOAD_COMBINATION,
-    'Either the compression flange is held all along, or the beam is held only at its supports against sideways movement and twist, free to warp and to rotate on plan.',
-    'Bending with shear (6.2.8) needs no check of its own: under uniform load it cannot fail while bending and shear both pass.',
-    `${RECOMMENDED_VALUES} The UK’s curve d for h/b > 3.1 is not modelled.`,
+    'Rolled I or H section, bent about its major axis, with no holes.',
+    ...beam.assumptions,
+    'National choices are those among the inputs. The UK’s curve d for h/b > 3.1 is not modelled.',
   ],
-  notChecked: ['Web bearing', 'Vibration', 'Fire', 'Connections'],
+  notChecked: [
+    'Web bearing and buckling, at supports and under point loads',
+    'Web distortion',
+    ...beam.notChecked,
+  ],
 
   inputs: {
     Beam: { section: steel.section('IPE360'), grade: steel.grade },
-    'Span and loads': {
-      span: quantity('Span', 'L', 6, 'm', { range: [1, 25], step: 0.05 }),
-      ...loads('kN/m', 500, 8, 8),
-    },
+    Spans: beam.spanInputs(6, [1, 25]),
+    Loads: beam.loadInputs(500, 8, 8),
     Buckling: {
       restraint: choice(
         'Lateral restraint',
         'ends',
-        { ends: 'Ends only', full: 'Full length' },
-        'Full length means that the compression flange is held all along.',
+        { ends: 'Supports only', full: 'Top flange held' },
+        'Held means sideways, all along. That does not stop buckling where the beam hogs.',
       ),
       loadLevel: choice(
         'Load applied at',
@@ -66,7 +96,9 @@ export const steelBeam = defineType({
     },
   },
   design: ['section', 'grade'],
-  member: (sheet) => sheet.text('{section}, {L} m span'),
+  member: (sheet) => `${sheet.option('section')}, ${beam.spansText(sheet)}`,
+  situations: beam.situations,
+  misfits: layoutMisfits,
   refuse: [
     {
       when: 'Class > 3',
@@ -75,29 +107,15 @@ export const steelBeam = defineType({
     },
   ],
 
+  properties: 'Section',
   steps: {
-    Section: [...steel.sectionDimensions, steel.area, steel.majorInertia],
-    'Material and class': [...steel.steelMaterial, ...steel.classification([72, 83, 124])],
-    Actions: [
-      step('Self-weight', 'kN/m', 'Steel at 78.5 kN/m³')`
-        g_sw = 78.5·A/10⁶`,
-      ...simpleSpanActions,
-    ],
-    'Section resistance': [
-      step('Section modulus', 'cm³', ec3('6.2.5(2)'))`
-        W_y = (t_w·h²/4 + (b − t_w)·(h − t_f)·t_f + (4 − π)·r²·h_w/2 + (3·π − 10)·r³/3)/10³
-          if Class ≤ 2   ; Plastic modulus
-        W_y = 2·I_y/(h/10)
-          if Class > 2   ; Elastic modulus`,
-      result('mcRd', 'Moment resistance', 'kNm', ec3('(6.13), (6.14)'))`
-        M_c,Rd = W_y·f_y/γ_M0/10³`,
-      result('av', 'Shear area', 'mm²', ec3('6.2.6(3)'))`
-        A_v = max(A − 2·b·t_f + (t_w + 2·r)·t_f, η·h_w·t_w)`,
-      result('vplRd', 'Shear resistance', 'kN', ec3('(6.18)'))`
-        V_pl,Rd = A_v·f_y/(√3·γ_M0)/10³`,
-    ],
-    'Lateral-torsional buckling': [
-      ...onlyIf('restraint is ends', [
+    Section: [
+      ...steel.sectionDimensions,
+      steel.area,
+      steel.majorInertia,
+      step('Plastic modulus', 'cm³', 'Geometry')`
+        W_pl = (t_w·h²/4 + (b − t_w)·(h − t_f)·t_f + (4 − π)·r²·h_w/2 + (3·π − 10)·r³/3)/10³`,
+      ...onlyIf(`not ${HELD}`, [
         steel.minorInertia,
         step('Warping constant', 'cm⁶', 'Geometry')`
           I_w = t_f·b³·(h − t_f)²/24/10⁶`,
@@ -107,17 +125,93 @@ export const steelBeam = defineType({
           D = ((t_f + r)² + (r + t_w/4)·t_w)/(2·r + t_f)`,
         step('Torsion constant', 'cm⁴', 'Geometry')`
           I_t = (2·b·t_f³/3 + h_w·t_w³/3 + 2·a·D⁴ − 0.42·t_f⁴)/10⁴`,
+      ]),
+    ],
+    'Material and class': [...steel.steelMaterial, ...steel.classification([72, 83, 124])],
+    Actions: [
+      step('Self-weight', 'kN/m', 'Steel at 78.5 kN/m³')`
+        g_sw = 78.5·A/10⁶`,
+      ...beam.forceSteps,
+    ],
+    Reactions: beam.reactionSteps,
+    'Section resistance': [
+      step('Section modulus', 'cm³', ec3('6.2.5(2)'))`
+        W_y = W_pl           if Class ≤ 2
+        W_y = 2·I_y/(h/10)   if Class > 2   ; Elastic modulus`,
+      result('mcRd', 'Moment resistance', 'kNm', ec3('(6.13), (6.14)'))`
+        M_c,Rd = W_y·f_y/γ_M0/10³`,
+      result('av', 'Shear area', 'mm²', ec3('6.2.6(3)'))`
+        A_v = max(A − 2·b·t_f + (t_w + 2·r)·t_f, η·h_w·t_w)`,
+      result('vplRd', 'Shear resistance', 'kN', ec3('(6.18)'))`
+        V_pl,Rd = A_v·f_y/(√3·γ_M0)/10³`,
+    ],
+    'Bending with shear': [
+      {
+        key: 'mEdV',
+        ...found('Moment where the two are worst', 'M_Ed,V', 'kNm', ec3('6.2.8'), momentWithShear),
+      },
+      found('Shear that accompanies it', 'V_Ed,M', 'kN', ec3('6.2.8'), shearWithMoment),
+      step('Reduction for shear', '', ec3('6.2.8(3)'))`
+        ρ = 0                                 if V_Ed,M ≤ V_pl,Rd/2
+        ρ = min(1, (2·V_Ed,M/V_pl,Rd − 1)²)   if V_Ed,M > V_pl,Rd/2`,
+      result('mvRd', 'Moment resistance under that shear', 'kNm', ec3('(6.30)'))`
+        M_V,Rd = M_c,Rd   if ρ ≤ 0
+        M_V,Rd = min(M_c,Rd, (W_pl·10³ − ρ·h_w²·t_w/4)·f_y/γ_M0/10⁶)`,
+    ],
+    Deflection: [
+      ...beam.deflectionSteps(
+        {
+          key: 'deflectionQ',
+          label: 'Deflection under variable load',
+          symbol: 'δ_Q',
+          gauge: 'L_Q',
+          source: ec3('7.2.1'),
+          simple: '5·q_k·(L·10³)⁴/(384·E·I_y·10⁴)',
+        },
+        analyses.variableDeflections,
+      ),
+      ...beam.deflectionSteps(
+        {
+          key: 'deflectionTotal',
+          label: 'Deflection under total load',
+          symbol: 'δ_tot',
+          gauge: 'L_tot',
+          source: ec3('7.2.1'),
+          simple: '5·(g_k + g_sw + q_k)·(L·10³)⁴/(384·E·I_y·10⁴)',
+        },
+        analyses.totalDeflections,
+      ),
+    ],
+    // Last, so that the solver spares this work for a section that has failed already.
+    'Lateral-torsional buckling': [
+      ...onlyIf(`not ${HELD}`, [
         step('Shear modulus', 'MPa', ec3('3.2.6(1)'))`
           G = 81000`,
-        step('Height of the load above the shear centre', 'mm', 'NCCI SN003')`
-          z_g = h/2    if loadLevel is top
-          z_g = 0      if loadLevel is centre
-          z_g = −h/2   if loadLevel is bottom`,
+        beam.loadHeight('NCCI SN003'),
         step('Euler load, minor axis', 'N', 'NCCI SN003')`
-          P = π²·E·I_z·10⁴/(L·10³)²`,
-        result('mCr', 'Elastic critical moment', 'kNm', 'NCCI SN003')`
+          P = π²·E·I_z·10⁴/(L·10³)²   if ${ONE_SPAN}`,
+        ...onlyIf(`not ${SIMPLE}`, [
+          step('Critical moment under uniform moment', 'kNm', 'NCCI SN003')`
+            M_cr,0 = P·√(10²·I_w/I_z + G·I_t·10⁴/P)/10⁶   if ${ONE_SPAN}`,
+        ]),
+        result('mEdLT', 'Moment that governs buckling', 'kNm', ec3('6.3.2.1'), {
+          find: buckled.moment,
+        })`
+          M_Ed,LT = M_Ed   if ${SIMPLE}`,
+        result('mCr', 'Elastic critical moment', 'kNm', ec3('6.3.2.2(2)'), {
+          find: buckled.critical,
+        })`
           M_cr = 1.127·P·(√(10²·I_w/I_z + G·I_t·10⁴/P + (0.454·z_g)²) − 0.454·z_g)/10⁶
-            ; C₁ = 1.127 and C₂ = 0.454, for uniform load`,
+            if ${SIMPLE}   ; NCCI SN003, with C₁ = 1.127 and C₂ = 0.454`,
+        ...onlyIf(`${ONE_SPAN} and not ${SIMPLE}`, [
+          found(
+            'Critical moment with the load at the shear centre',
+            'M_cr,c',
+            'kNm',
+            ec3('6.3.2.2(2)'),
+            buckledAtCentre,
+          ),
+        ]),
         result('lambdaLT', 'Relative slenderness', '', ec3('6.3.2.2(1)'))`
           λ_LT = √(W_y·f_y/(M_cr·10³))`,
         step('Imperfection factor', '', ec3('Tables 6.3 to 6.5'))`
@@ -128,32 +222,36 @@ export const steelBeam = defineType({
         step('Buckling curve value', '', ec3('6.3.2.2(1), 6.3.2.3(1)'))`
           Φ_LT = 0.5·(1 + α_LT·(λ_LT − 0.2) + λ_LT²)        if ltbMethod is general
           Φ_LT = 0.5·(1 + α_LT·(λ_LT − 0.4) + 0.75·λ_LT²)   if ltbMethod is rolled`,
-        step('Moment distribution factor', '', ec3('6.3.2.3(2), Table 6.6'))`
-          f = min(1, 1 − 0.5·(1 − 0.94)·(1 − 2·(λ_LT − 0.8)²))   if ltbMethod is rolled`,
+        ...onlyIf('ltbMethod is rolled', [
+          step('Correction for the moment diagram', '', ec3('Table 6.6'))`
+            k_c = 0.94                        if ${SIMPLE}
+            k_c = min(1, √(M_cr,0/M_cr,c))    if ${ONE_SPAN}   ; Quoin’s choice: 1/√C₁
+            k_c = 1   ; Quoin’s choice: no credit in a continuous or overhanging beam`,
+        ]),
+        step('Moment distribution factor', '', ec3('6.3.2.3(2)'))`
+          f = min(1, 1 − 0.5·(1 − k_c)·(1 − 2·(λ_LT − 0.8)²))   if ltbMethod is rolled`,
         result('chiLT', 'Reduction factor', '', ec3('(6.56) to (6.58)'))`
           χ_LT = min(1, 1/(Φ_LT + √(Φ_LT² − λ_LT²)))                   if ltbMethod is general
           χ_LT = min(1, 1/λ_LT², 1/(Φ_LT + √(Φ_LT² − 0.75·λ_LT²))/f)   if ltbMethod is rolled`,
       ]),
       result('mbRd', 'Buckling resistance', 'kNm', ec3('(6.55)'))`
-        M_b,Rd = M_c,Rd                  if restraint is full
-        M_b,Rd = χ_LT·W_y·f_y/γ_M1/10³   if restraint is ends
+        M_b,Rd = M_c,Rd   if ${HELD}
+        M_b,Rd = χ_LT·W_y·f_y/γ_M1/10³
           ; Quoin’s choice: the waiver for small moments in 6.3.2.2(4) is not applied`,
-    ],
-    Deflection: [
-      result('deflectionQ', 'Deflection under variable load', 'mm', ec3('7.2.1'))`
-        δ_Q = 5·q_k·(L·10³)⁴/(384·E·I_y·10⁴)`,
-      result('deflectionTotal', 'Deflection under total load', 'mm', ec3('7.2.1'))`
-        δ_tot = 5·(g_k + g_sw + q_k)·(L·10³)⁴/(384·E·I_y·10⁴)`,
     ],
   },
 
   checks: [
     check('bending', 'Bending', ec3('(6.12)'))`M_Ed/M_c,Rd`,
     check('shear', 'Shear', ec3('(6.17)'))`V_Ed/V_pl,Rd`,
+    check('bendingShear', 'Bending with shear', ec3('6.2.8'))`M_Ed,V/M_V,Rd`,
     detailingCheck('webSlenderness', 'Web slenderness', ec3('(6.22)'))`
       (h_w/t_w)/(72·ε/η)   ; Above 1, the web needs a shear buckling check to EN 1993-1-5`,
-    check('ltb', 'Lateral-torsional buckling', ec3('(6.54)'))`M_Ed/M_b,Rd`,
-    serviceCheck('variableDeflection', 'Variable-load deflection', ec3('7.2.1'))`δ_Q/(L·10³/n_Q)`,
-    serviceCheck('totalDeflection', 'Total deflection', ec3('7.2.1'))`δ_tot/(L·10³/n_tot)`,
+    check('ltb', 'Lateral-torsional buckling', ec3('(6.54)'))`
+      M_Ed/M_b,Rd   if ${HELD}
+      M_Ed,LT/M_b,Rd`,
+    beam.upliftCheck,
+    serviceCheck('variableDeflection', 'Variable-load deflection', ec3('7.2.1'))`δ_Q/(L_Q·10³/n_Q)`,
+    serviceCheck('totalDeflection', 'Total deflection', ec3('7.2.1'))`δ_tot/(L_tot·10³/n_tot)`,
   ],
 });

@@ -80,6 +80,7 @@ export const steelColumn = defineType({
     },
   ],
 
+  properties: 'Section',
   steps: {
     Section: [
       ...steel.sectionDimensions,
