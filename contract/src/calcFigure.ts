@@ -17,7 +17,6 @@ const pens = {
   member: { stroke: 'line', width: 1.2, fill: 'solid' },
   hollow: { stroke: 'line', width: 1, fill: 'paper' },
   steel: { fill: 'line' },
-  bar: { stroke: 'line', width: 2 },
   thin: { stroke: 'note', width: 0.6 },
   hatch: { stroke: 'note', width: 0.3 },
   hidden: { stroke: 'note', width: 0.7, dash: [4, 3] },

@@ -101,7 +101,8 @@ export function outcomeOf(type: CalcType, inputs: InputValues): Outcome {
 /** What a form shows as it is filled in. Throws as `outcomeOf` does. */
 export function* previewOf(type: CalcType, inputs: InputValues): Work<Preview> {
   const sheet = yield* evaluate(type, inputs);
-  return { ...outcomeOn(sheet), figures: type.figures?.(sheet) ?? [] };
+  yield;
+  return { ...outcomeOn(sheet), figures: type.figures(sheet) };
 }
 
 export interface Calculated extends Preview {
@@ -133,7 +134,7 @@ export function* calculating(type: CalcType, inputs: InputValues): Work<Calculat
     inputs: withValues(type.inputs, inputs),
     ...outcomeOn(sheet, lines),
     trace,
-    figures: type.figures?.(sheet) ?? [],
+    figures: type.figures(sheet),
   };
 }
 

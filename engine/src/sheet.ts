@@ -78,7 +78,7 @@ export interface TypeFacts {
   design: string[];
   /** Names the member for a list, from its inputs alone: `IPE360, 6 m span`. */
   member: (sheet: Sheet) => string;
-  figures?: (sheet: Sheet) => Figure[];
+  figures: (sheet: Sheet) => Figure[];
   /** Inputs that fit together so badly that no step may be worked. Undefined if there are none. */
   misfits?: (sheet: Sheet) => FieldMessages | undefined;
   /** The heading whose steps only describe the section or material. A report lists them briefly. */
@@ -224,7 +224,7 @@ export class Sheet {
     const between = this.type.steps.filter(
       ({ variable: { slot } }) => slot > first && slot <= last && !slots.includes(slot),
     );
-    const values = this.values.slice(0, first);
+    const values = this.values.slice();
     while (values.length <= last) values.push(NaN);
     return (numbers: number[]) => {
       slots.forEach((slot, index) => (values[slot] = numbers[index]!));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { formatUtilisation } from '@quoin/contract/calcChecks';
+import { figureSchema, LABEL_SIZE, LETTER_WIDTH } from '@quoin/contract/calcFigure';
 import { inputProblems, inputValues } from '@quoin/contract/calcInputs';
 import { calculationSheet, SUBSCRIPT } from '@quoin/contract/calcTrace';
 import { calculate } from '@quoin/engine/calculate';
@@ -85,6 +86,37 @@ for (const type of CALC_TYPES) {
           known.add(symbol);
           if (numerical) continue;
           for (const used of formula.match(SYMBOL) ?? []) assert.ok(known.has(used), used);
+        }
+      });
+    });
+
+    test('draws figures whose labels neither overlap nor leave the frame', () => {
+      always(100, ({ figures }) => {
+        assert.ok(figures.length > 0);
+        for (const { width, height, labels, shapes, description } of figures.map((each) =>
+          figureSchema.parse(each),
+        )) {
+          const isInside = (x, y) => x >= 0 && x <= width && y >= 0 && y <= height;
+          assert.match(description, /\d/);
+          for (const [point, x, y] of shapes.flatMap(({ path }) => [
+            ...path.matchAll(/[ML](\S+) ([-\d.]+)/g),
+          ])) {
+            assert.ok(isInside(Number(x), Number(y)), point);
+          }
+          const boxes = labels.map((label) => ({
+            ...label,
+            right: label.x + label.text.length * LETTER_WIDTH,
+          }));
+          for (const [index, { text, x, y, right }] of boxes.entries()) {
+            assert.ok(isInside(x, y - LABEL_SIZE) && isInside(right, y + 2), text);
+            assert.ok(
+              [...text].every((sign) => canDraw(FONTS.mono, sign)),
+              text,
+            );
+            const meets = (other) =>
+              Math.abs(other.y - y) < LABEL_SIZE && other.x < right && x < other.right;
+            assert.equal(boxes.slice(0, index).find(meets), undefined, text);
+          }
         }
       });
     });

@@ -9,7 +9,6 @@ import {
 } from '@quoin/contract/calculations';
 import { CALC_TYPES } from '@quoin/engine/library';
 import { User } from '@quoin/server/auth/models';
-import { CALC_TYPES } from '@quoin/engine/library';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();

@@ -1,6 +1,7 @@
 import { toDigits } from '@quoin/contract/calcDigits';
-import type { Analysis } from '../sheet';
-import { layoutOf, nameOf } from './layout';
+import type { Sheet } from '../sheet';
+import type { Work } from '../work';
+import { type Layout, layoutOf, nameOf } from './layout';
 import {
   type Beam,
   crestIn,
@@ -14,7 +15,7 @@ import {
 } from './statics';
 
 /** EN 1990 (6.10). Permanent load takes one factor over the whole beam. */
-const PERMANENT_FACTORS = [1.35, 1];
+export const PERMANENT_FACTORS = [1.35, 1] as const;
 export const VARIABLE_FACTOR = 1.5;
 
 /** Less than this, in kN or kNm, is the arithmetic's own noise. */
@@ -64,11 +65,10 @@ function peaksOf({ pieces }: Beam, response: Response) {
 }
 
 /** The beam under every pattern of variable load, with each factor on its permanent load. */
-export const actions: Analysis<Actions> = function* (sheet) {
-  const beam = cutUp(layoutOf(sheet));
-  const [gk, qk, selfWeight] = sheet.read('g_k', 'q_k', 'g_sw');
+export function* actionsOn(layout: Layout, gk: number, qk: number): Work<Actions> {
+  const beam = cutUp(layout);
   const permanentOn = beam.segments.map((_, segment) =>
-    respond(beam, loadingOn(beam, segment, 'gk', gk + selfWeight)),
+    respond(beam, loadingOn(beam, segment, 'gk', gk)),
   );
   const variableOn = new Map<number, Response>();
   for (const segment of beam.segments.keys()) {
@@ -96,7 +96,12 @@ export const actions: Analysis<Actions> = function* (sheet) {
     }
   }
   return { beam, permanentOn, variableOn, permanent, combinations };
-};
+}
+
+export function actions(sheet: Sheet) {
+  const [gk, qk, selfWeight] = sheet.read('g_k', 'q_k', 'g_sw');
+  return actionsOn(layoutOf(sheet), gk + selfWeight, qk);
+}
 
 /** The first of those that measure the most, so that of equal patterns the simplest is named. */
 export function greatest<Item>(items: readonly Item[], measure: (item: Item) => number) {

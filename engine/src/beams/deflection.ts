@@ -84,7 +84,7 @@ export interface Movement {
 
 export interface Deflections {
   /** The most that any pattern moves each station down, and the least. */
-  envelope: { x: number; high: number; low: number }[];
+  envelope: { x: number; segment: number; high: number; low: number }[];
   bySegment: Movement[];
   governing: Movement;
 }

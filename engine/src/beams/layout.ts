@@ -45,6 +45,11 @@ export function spansOf(sheet: Sheet) {
   return [sheet.value('L'), ...sheet.rows('moreSpans').map((row) => Number(row.length))];
 }
 
+export function oneSpan(length: number): Layout {
+  const segments = [{ from: 0, to: length, suffix: '1', isOverhang: false }];
+  return { length, supports: [0, length], segments, loads: [] };
+}
+
 export function layoutOf(sheet: Sheet): Layout {
   const [left, right] = sheet.read('a_L', 'a_R');
   const segments: Segment[] = [];

@@ -1,6 +1,7 @@
 import { choice, quantity } from '../declareInputs';
 import { cappedAt99, clausesOf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { voltageGraph } from '../drawing/graphs';
 
 const iec = clausesOf('IEC 60364-5-52');
 
@@ -66,6 +67,7 @@ export const cableVoltageDrop = defineType({
     },
   },
   design: ['crossSection', 'material'],
+  figures: (sheet) => [voltageGraph(sheet)],
   member: (sheet) => sheet.text('{S} mm² {material}, {L} m long'),
 
   steps: {

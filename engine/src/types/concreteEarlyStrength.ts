@@ -2,6 +2,7 @@ import * as concrete from '../clauses/concrete';
 import { choice, quantity } from '../declareInputs';
 import { check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { strengthGraph } from '../drawing/graphs';
 
 const { ec2 } = concrete;
 
@@ -51,6 +52,7 @@ export const concreteEarlyStrength = defineType({
     },
   },
   design: ['age', 'fck', 'cementClass'],
+  figures: (sheet) => [strengthGraph(sheet)],
   member: (sheet) => sheet.text('C{f_ck} at {t} days and {T} °C'),
   refuse: [
     {

@@ -1,6 +1,7 @@
 import { quantity } from '../declareInputs';
 import { cappedAt99, check, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { drainSection } from '../drawing/pipes';
 
 const DRAIN_SIZES = [
   50, 75, 100, 125, 150, 200, 225, 250, 300, 375, 400, 450, 500, 525, 600, 675, 750, 825, 900, 1050,
@@ -57,6 +58,7 @@ export const gravityDrain = defineType({
   },
   design: ['innerDiameter', 'gradient'],
   pairs: [['innerDiameter', 'gradient']],
+  figures: (sheet) => [drainSection(sheet)],
   member: (sheet) => sheet.text('{D} mm at 1 in {G}'),
 
   steps: {

@@ -3,6 +3,7 @@ import { USUAL_LOADS } from '../clauses/usualLoads';
 import { quantity, table, text } from '../declareInputs';
 import { found, summedOver } from '../declareSteps';
 import { defineType } from '../defineType';
+import { takedownBars } from '../drawing/takedown';
 
 const rows = table('Floors, roofs and walls', {
   rowName: 'Load',
@@ -40,6 +41,7 @@ export const loadTakedown = defineType({
 
   inputs: { Loads: { rows } },
   design: [],
+  figures: (sheet) => [takedownBars(sheet)],
   member: (sheet) => {
     const { length } = sheet.rows('rows');
     return `Line load from ${length} ${length === 1 ? 'element' : 'elements'}`;

@@ -4,6 +4,7 @@ import * as masonry from '../clauses/masonry';
 import { quantity } from '../declareInputs';
 import { against, cappedAt99, check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { bearingElevation, padstoneViews } from '../drawing/masonry';
 
 const { ec6 } = masonry;
 
@@ -77,6 +78,7 @@ export const masonryBearing = defineType({
   },
   design: ['padLength', 'padDepth', 'padWidth', 'fb', 'mortar', 'padFck', 'thickness'],
   pairs: [['padLength', 'padDepth']],
+  figures: (sheet) => [padstoneViews(sheet), bearingElevation(sheet)],
   member: (sheet) => sheet.text('{l_p} × {b_p} × {h_p} deep, on a {t} mm wall'),
   refuse: [
     masonry.noHollowAircrete,

@@ -3,6 +3,7 @@ import * as masonry from '../clauses/masonry';
 import { choice, national, quantity } from '../declareInputs';
 import { against, cappedAt99, check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { wallSection } from '../drawing/masonry';
 
 const { ec6 } = masonry;
 
@@ -89,6 +90,7 @@ export const masonryWall = defineType({
   },
   design: ['fb', 'thickness', 'mortar'],
   pairs: [['fb', 'thickness']],
+  figures: (sheet) => [wallSection(sheet)],
   member: (sheet) => sheet.text('{t} mm {unit} wall, {h} m high'),
   refuse: [
     masonry.noHollowAircrete,

@@ -18,6 +18,7 @@ import {
   type StepDeclaration,
 } from '../declareSteps';
 import { defineType } from '../defineType';
+import { padPlan, padSection } from '../drawing/ground';
 
 const LOAD = { range: [0, 20000], step: 1, help: 'Unfactored.' } as const;
 const MOMENT = { range: [0, 5000], step: 1, help: 'Unfactored, at the underside.' } as const;
@@ -154,6 +155,7 @@ export const padFooting = defineType({
   },
   design: ['width', 'length', 'depth', 'thickness'],
   pairs: [['width', 'length']],
+  figures: (sheet) => [padSection(sheet), padPlan(sheet)],
   member: (sheet) => sheet.text('{B} × {L} m pad, {t} m thick'),
   refuse: [
     {

@@ -1,6 +1,8 @@
 import { quantity } from '../declareInputs';
 import { cappedAt99, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { pressureGraph } from '../drawing/graphs';
+import { pipeSection } from '../drawing/pipes';
 
 const NOMINAL_BORES = [
   6, 8, 10, 15, 20, 25, 32, 40, 50, 65, 80, 100, 125, 150, 200, 250, 300, 350, 400, 450, 500, 600,
@@ -56,6 +58,7 @@ export const pipePressureLoss = defineType({
     },
   },
   design: ['innerDiameter'],
+  figures: (sheet) => [pressureGraph(sheet), pipeSection(sheet)],
   member: (sheet) => sheet.text('{D} mm bore, {L} m long'),
   refuse: [
     {

@@ -10,6 +10,8 @@ import * as flexure from '../clauses/concreteFlexure';
 import { quantity } from '../declareInputs';
 import { check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { simpleSpanFigure, simpleSpanForces } from '../drawing/beams';
+import { concreteBeamSection } from '../drawing/sections';
 
 const { ec2, BAR_SIZES } = concrete;
 
@@ -86,6 +88,11 @@ export const rcBeam = defineType({
     ['barCount', 'barDia'],
     ['h', 'barDia'],
     ['barDia', 'linkSpacing'],
+  ],
+  figures: (sheet) => [
+    concreteBeamSection(sheet),
+    simpleSpanFigure(sheet),
+    ...simpleSpanForces(sheet),
   ],
   member: (sheet) => sheet.text('{b} × {h}, {n} bars of {φ} mm, {L} m span'),
   refuse: [

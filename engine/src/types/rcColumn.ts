@@ -4,6 +4,8 @@ import { type Bending, bendingSteps } from '../clauses/concreteColumn';
 import { quantity } from '../declareInputs';
 import { against, cappedAt99, check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { columnElevation } from '../drawing/columns';
+import { concreteColumnSection } from '../drawing/sections';
 
 const { ec2, BAR_SIZES } = concrete;
 
@@ -100,6 +102,7 @@ export const rcColumn = defineType({
     ['h', 'barDia'],
     ['b', 'barDia'],
   ],
+  figures: (sheet) => [concreteColumnSection(sheet), columnElevation(sheet)],
   member: (sheet) => sheet.text(`{b} × {h}, ${2 * sheet.value('n')} bars of {φ} mm, {H} m high`),
   refuse: [
     {

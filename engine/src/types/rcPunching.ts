@@ -2,6 +2,7 @@ import * as concrete from '../clauses/concrete';
 import { national, quantity } from '../declareInputs';
 import { check, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { punchingPlan } from '../drawing/concreteDetails';
 
 const { ec2 } = concrete;
 
@@ -80,6 +81,7 @@ export const rcPunching = defineType({
     ['asy', 'asz'],
     ['dy', 'dz'],
   ],
+  figures: (sheet) => [punchingPlan(sheet)],
   member: (sheet) => sheet.text('Slab at a {c_1} × {c_2} column'),
 
   steps: {

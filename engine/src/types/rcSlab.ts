@@ -4,6 +4,8 @@ import * as flexure from '../clauses/concreteFlexure';
 import { quantity } from '../declareInputs';
 import { cappedAt99, check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { simpleSpanFigure } from '../drawing/beams';
+import { slabSection } from '../drawing/sections';
 
 const { ec2, BAR_SIZES } = concrete;
 
@@ -57,6 +59,7 @@ export const rcSlab = defineType({
     ['spacing', 'distSpacing'],
     ['barDia', 'distSpacing'],
   ],
+  figures: (sheet) => [slabSection(sheet), simpleSpanFigure(sheet)],
   member: (sheet) => sheet.text('{h} mm slab, {φ} mm bars at {s}, {L} m span'),
   refuse: [
     {

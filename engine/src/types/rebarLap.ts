@@ -3,6 +3,7 @@ import * as concrete from '../clauses/concrete';
 import { choice, quantity } from '../declareInputs';
 import { check, detailingCheck, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { lapElevation } from '../drawing/concreteDetails';
 
 const { ec2, BAR_SIZES } = concrete;
 
@@ -76,6 +77,7 @@ export const rebarLap = defineType({
   },
   // A weaker steel shortens the lap only by carrying less, so its grade is no remedy.
   design: ['lapProvided', 'fck', 'barDia'],
+  figures: (sheet) => [lapElevation(sheet)],
   member: (sheet) => sheet.text('{φ} mm bars, {l_prov} mm lap'),
 
   steps: {

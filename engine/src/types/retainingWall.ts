@@ -2,6 +2,7 @@ import { peakPressure, RIGID_BASE } from '../clauses/bearing';
 import { quantity } from '../declareInputs';
 import { cappedAt99, check, onlyIf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { retainingSection } from '../drawing/ground';
 
 const FACTOR = { range: [1, 5], step: 0.05 } as const;
 const LARGER_ECCENTRICITY = 'max(|e_b|, |e_q|)';
@@ -89,6 +90,7 @@ export const retainingWall = defineType({
   },
   design: ['heelLength', 'toeLength', 'baseThickness', 'stemThickness'],
   pairs: [['heelLength', 'toeLength']],
+  figures: (sheet) => [retainingSection(sheet)],
   member: (sheet) => sheet.text('{h_s} m stem, {t_s} m thick'),
 
   steps: {

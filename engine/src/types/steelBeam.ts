@@ -15,6 +15,8 @@ import {
   step,
 } from '../declareSteps';
 import { defineType } from '../defineType';
+import { beamFigures } from '../drawing/beams';
+import { steelSection } from '../drawing/sections';
 
 const { ec3 } = steel;
 const { HELD, ONE_SPAN, SIMPLE } = beam;
@@ -96,6 +98,10 @@ export const steelBeam = defineType({
     },
   },
   design: ['section', 'grade'],
+  figures: (sheet) => [
+    ...beamFigures(sheet, 'Total deflection', analyses.totalDeflections),
+    steelSection(sheet),
+  ],
   member: (sheet) => `${sheet.option('section')}, ${beam.spansText(sheet)}`,
   situations: beam.situations,
   misfits: layoutMisfits,

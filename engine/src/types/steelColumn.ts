@@ -3,6 +3,8 @@ import * as steel from '../clauses/steel';
 import { quantity } from '../declareInputs';
 import { check, clausesOf, onlyIf, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { bucklingLengths } from '../drawing/columns';
+import { steelSection } from '../drawing/sections';
 
 const { ec3 } = steel;
 const plates = clausesOf('EN 1993-1-5');
@@ -71,6 +73,7 @@ export const steelColumn = defineType({
     'National choices': steel.steelFactors,
   },
   design: ['section', 'grade'],
+  figures: (sheet) => [bucklingLengths(sheet), steelSection(sheet)],
   member: (sheet) => sheet.text('{section}, {L_cr,y} m buckling length'),
   refuse: [
     {

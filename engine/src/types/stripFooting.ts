@@ -4,6 +4,7 @@ import { ec2, meanTensileStrength, strengthUpTo50 } from '../clauses/concrete';
 import { national, quantity } from '../declareInputs';
 import { cappedAt99, check, detailingCheck, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { stripSection } from '../drawing/ground';
 
 export const stripFooting = defineType({
   type: 'strip-footing',
@@ -74,6 +75,7 @@ export const stripFooting = defineType({
   },
   design: ['width', 'thickness', 'fck'],
   pairs: [['width', 'thickness']],
+  figures: (sheet) => [stripSection(sheet)],
   member: (sheet) => sheet.text('{B} m wide, {T} m thick'),
   refuse: [
     {

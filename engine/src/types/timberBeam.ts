@@ -8,6 +8,8 @@ import * as timber from '../clauses/timber';
 import { choice, quantity } from '../declareInputs';
 import { check, found, foundBy, onlyIf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { beamFigures } from '../drawing/beams';
+import { timberBeamSection } from '../drawing/sections';
 import type { Analysis, Sheet } from '../sheet';
 
 const { ec5, GLULAM, SOLID } = timber;
@@ -136,6 +138,10 @@ export const timberBeam = defineType({
   },
   design: ['depth', 'plies', 'width', 'strengthClass', 'bearingLength'],
   pairs: [['depth', 'plies']],
+  figures: (sheet) => [
+    ...beamFigures(sheet, 'Final deflection', analyses.finalDeflections),
+    timberBeamSection(sheet),
+  ],
   member: (sheet) =>
     sheet.text(`${sheet.value('n') > 1 ? '{n} of ' : ''}{t} × {h} {strengthClass}, `) +
     beam.spansText(sheet),

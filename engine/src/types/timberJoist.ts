@@ -4,6 +4,8 @@ import * as timber from '../clauses/timber';
 import { allShownIf, choice, quantity } from '../declareInputs';
 import { cappedAt99, check, onlyIf, result, serviceCheck, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { simpleSpanFigure } from '../drawing/beams';
+import { joistSection } from '../drawing/sections';
 
 const { ec5, EN_338, SOLID } = timber;
 const property = timber.propertyOf(SOLID, EN_338);
@@ -80,6 +82,10 @@ export const timberJoist = defineType({
   },
   design: ['depth', 'width', 'strengthClass', 'spacing'],
   pairs: [['depth', 'width']],
+  figures: (sheet) => [
+    simpleSpanFigure(sheet, { gk: sheet.value('g_k'), qk: sheet.value('q_k') }),
+    joistSection(sheet),
+  ],
   member: (sheet) => sheet.text('{b} × {h} {strengthClass} at {s} mm, {L} m span'),
 
   steps: {

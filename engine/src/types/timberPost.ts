@@ -3,6 +3,8 @@ import * as timber from '../clauses/timber';
 import { quantity } from '../declareInputs';
 import { cappedAt99, check, result, step } from '../declareSteps';
 import { defineType } from '../defineType';
+import { postElevation } from '../drawing/columns';
+import { postSection } from '../drawing/sections';
 
 const { ec5, SOLID } = timber;
 const property = timber.propertyOf(SOLID, timber.EN_338);
@@ -85,6 +87,7 @@ export const timberPost = defineType({
   },
   design: ['depth', 'width', 'strengthClass'],
   pairs: [['depth', 'width']],
+  figures: (sheet) => [postElevation(sheet), postSection(sheet)],
   member: (sheet) => sheet.text('{b} × {h} {strengthClass}, {H} m high'),
   refuse: [
     {
