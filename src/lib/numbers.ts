@@ -7,6 +7,7 @@ import {
   type Decimal,
 } from '@quoin/contract/decimalText';
 import { numberLocale } from '@quoin/contract/numberLocale';
+import { withReadersMarks } from '@quoin/contract/readersMarks';
 
 const [preferred] = getLocales();
 
@@ -15,6 +16,8 @@ export const PHONE_LOCALE = numberLocale(preferred.languageTag, preferred);
 export function formatDecimal(value: Decimal) {
   return writeDecimal(value, PHONE_LOCALE);
 }
+
+export const withPhoneMarks = (words: string) => withReadersMarks(words, PHONE_LOCALE);
 
 export function formatMoney(amount: string, currency: string) {
   return writeMoney(amount, currency, PHONE_LOCALE);

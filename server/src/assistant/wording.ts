@@ -37,7 +37,7 @@ export function wordingWith(marks?: NumberMarks) {
   const checkAt = (check: Check) => `${midSentence(check.label)} at ${utilisation(check)}`;
 
   return {
-    decimal,
+    locale,
     utilisation,
     value,
     checkAt,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 import { FieldFrame, useFieldBox, type FieldProps } from '../FieldFrame';
@@ -6,18 +6,21 @@ import { Icon } from '../Icon';
 import type { Option } from '../option';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet, type OptionSheetProps } from './OptionSheet';
 
 interface ChoiceFieldProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** For a picker that has more to find out once it opens. */
+  renderPicker?: (picker: OptionSheetProps<Value>) => ReactNode;
 }
 
 export function ChoiceField<Value extends string>({
   options,
   value,
   onChange,
+  renderPicker = (picker) => <OptionSheet {...picker} />,
   ...field
 }: ChoiceFieldProps<Value>) {
   const [isPicking, setPicking] = useState(false);
@@ -36,15 +39,14 @@ export function ChoiceField<Value extends string>({
         </Text>
         <Icon name="chevron-down" />
       </Tappable>
-      {isPicking && (
-        <OptionSheet
-          title={field.label}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      {isPicking &&
+        renderPicker({
+          title: field.label,
+          options,
+          value,
+          onChange,
+          onClose: () => setPicking(false),
+        })}
     </FieldFrame>
   );
 }

@@ -7,7 +7,7 @@ import { matchesSearch } from '@/lib/matchesSearch';
 import { defineStyles, RADIUS, SIZE, SPACE } from '@/theme';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import type { Option } from '../option';
 import { SearchField } from '../SearchField';
 import { Tappable } from '../Tappable';
@@ -16,8 +16,9 @@ import { Sheet } from './Sheet';
 import { SheetFrame } from './SheetFrame';
 import { SheetTitle } from './SheetTitle';
 
-interface OptionSheetProps<Value extends string> {
+export interface OptionSheetProps<Value extends string> {
   title: string;
+  subtitle?: string;
   options: readonly Option<Value>[];
   value?: Value;
   onChange: (value: Value) => void;
@@ -29,6 +30,7 @@ const MOST_WITHOUT_SEARCH = 12;
 
 export function OptionSheet<Value extends string>({
   title,
+  subtitle,
   options,
   value,
   onChange,
@@ -58,7 +60,10 @@ export function OptionSheet<Value extends string>({
           tone={isChosen ? 'accent' : 'neutral'}
         />
         <Column fill gap="none">
-          <Text variant={isChosen ? 'strong' : 'body'}>{option.label}</Text>
+          <Row spread wrap gap="xs">
+            <Text variant={isChosen ? 'strong' : 'body'}>{option.label}</Text>
+            {option.badge}
+          </Row>
           {option.detail ? <Text variant="caption">{option.detail}</Text> : null}
         </Column>
       </Tappable>
@@ -67,7 +72,7 @@ export function OptionSheet<Value extends string>({
 
   if (options.length <= MOST_WITHOUT_SEARCH) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={title} subtitle={subtitle} onClose={onClose}>
         <View role="radiogroup">{options.map(renderOption)}</View>
       </Sheet>
     );
@@ -77,7 +82,11 @@ export function OptionSheet<Value extends string>({
   return (
     <SheetFrame tall title={title} onAskToClose={onClose} onDraggedAway={onClose}>
       <Column style={styles.head}>
-        <SheetTitle title={title} subtitle={chosen && `Now ${chosen.label}`} onClose={onClose} />
+        <SheetTitle
+          title={title}
+          subtitle={subtitle ?? (chosen && `Now ${chosen.label}`)}
+          onClose={onClose}
+        />
         <SearchField
           label="Search"
           placeholder={`Search ${options.length} options`}

@@ -1,4 +1,5 @@
 import { withValues } from '@quoin/contract/calcInputs';
+import { withReadersMarks } from '@quoin/contract/readersMarks';
 import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '@quoin/engine/library';
 import { ApiError, refused } from '../../http/errors';
@@ -15,7 +16,6 @@ import type { Completion } from './completion';
 import { complete } from './modelClient';
 import { projectBriefing } from './projectBriefing';
 import { writePrompt, type Exchange } from './prompt';
-import { withReadersMarks } from './readersMarks';
 import {
   findNamed,
   proposalTool,
@@ -70,7 +70,7 @@ async function toAnswer(
   briefing: Briefing,
   words: Wording,
 ): Promise<Answer> {
-  const blocks = withReadersMarks(clipped(completion.words, MOST_REPLY_CHARACTERS), words)
+  const blocks = withReadersMarks(clipped(completion.words, MOST_REPLY_CHARACTERS), words.locale)
     .split(/\n\s*\n/)
     .flatMap((text) => (text ? paragraph(text) : []));
   if (completion.isCutShort) {

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { wordingWith } from '../wording';
+import { numberLocale } from './numberLocale';
 import { withReadersMarks } from './readersMarks';
 
-const german = wordingWith({ decimalMark: ',', groupMark: '.', groupSize: 3 });
+const german = numberLocale('de-DE');
 
 test('writes a model’s figures with the reader’s marks', () => {
   assert.equal(
