@@ -96,7 +96,7 @@ export default defineConfig([
     ignores: [
       '**/*.test.*',
       // These still hold a circle.
-      'server/src/{budget,imports,office,procurement}/**',
+      'server/src/{imports,office}/**',
     ],
     plugins: { quoin: { rules: { 'no-circles': noCircles(import.meta.dirname, SHIPPED) } } },
     rules: { 'quoin/no-circles': 'error' },

@@ -9,6 +9,7 @@ import {
 } from './common';
 import { baseVersionField, correctionSchema, reviewSchema } from './decisions';
 import { importOptionsSchema, importReportSchema } from './imports';
+import { parseJson } from './parseJson';
 
 export const MAX_ACCEPTED_ROWS = 10_000;
 
@@ -50,6 +51,8 @@ export type BoqRow = z.infer<typeof boqRowSchema>;
 export const boqQuerySchema = pageQuerySchema.extend({
   status: blankable(boqStatusSchema),
   billId: idField('billId').optional(),
+  section: textField('The section', { max: 10_000 }).optional(),
+  /** Rows with this ref come first, then those with this phrase, then those with its words. */
   q: textField('The search', { min: 0, max: 200 }).optional(),
   /** A summary's `asOf`: leaves only the rows decided or reopened since then. */
   changedSince: z.iso.datetime('changedSince must be an ISO 8601 time in UTC.').optional(),
@@ -105,8 +108,12 @@ export const billSchema = z.object({
 });
 export type Bill = z.infer<typeof billSchema>;
 
+const KEEP_MESSAGE = 'keepRates must be a JSON list of refs, such as ["K"].';
+
 export const billImportSchema = importOptionsSchema.extend({
   name: textField('The bill’s name', { min: 0, max: 255 }).optional(),
+  /** Reworded rows that are still the same work, by their refs before the import. */
+  keepRates: blankable(z.preprocess(parseJson, z.array(z.string(KEEP_MESSAGE), KEEP_MESSAGE))),
 });
 
 export const billImportReportSchema = importReportSchema.extend({
@@ -124,6 +131,21 @@ export const billImportReportSchema = importReportSchema.extend({
   }),
   /** The packages that price a changed or removed row. */
   affectedPackages: z.array(z.object({ name: z.string(), isAwarded: z.boolean() })),
+  /** Quoted rows with a new unit or description. Each is not priced unless it keeps its rates. */
+  reworked: z.array(
+    z.object({
+      before: boqItemSchema,
+      after: boqItemSchema,
+      canKeepRates: z.boolean(),
+      keepsRates: z.boolean(),
+    }),
+  ),
+  /** Other bills that hold much of the same work, which the import would count twice. */
+  overlaps: z.array(
+    z.object({ billId: z.string(), name: z.string(), rows: z.int(), amount: decimalSchema }),
+  ),
+  /** In a dry run, why the import would be refused until a row's rates are kept. */
+  obstacle: z.string().nullable(),
   firstRows: z.array(boqItemSchema),
   /** The first rows that differ from the bill being replaced. */
   differences: z.array(

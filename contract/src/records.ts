@@ -1,11 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { attachmentSchema } from './attachments';
 import { boqRowSchema, boqSummarySchema } from './boq';
 import { budgetSchema } from './budget';
 import { calculationSchema, revisionSchema } from './calculations';
 import { estimateSchema, estimateSummarySchema } from './estimates';
+import { packageLinesSchema, packageSchema } from './packages';
 import { projectSchema } from './projects';
-import { packageSchema } from './quotations';
+import { quotationPricesSchema } from './quotations';
 
 /** A kind of record that a project's feed carries. */
 export interface RecordKind<Shape = unknown> {
@@ -46,7 +47,21 @@ export const boqSummaryKind = recordKind(
 
 export const boqRowKind = recordKind('boqRow', 1, boqRowSchema);
 
-export const packageKind = recordKind('package', 1, packageSchema);
+export const packageKind = recordKind('package', 2, packageSchema);
+
+/** Under the package's id. `digest` tells whether it goes with the package's record. */
+export const packageLinesKind = recordKind(
+  'packageLines',
+  1,
+  packageLinesSchema.extend({ digest: z.string() }),
+);
+
+/** Under the quotation's id. A decision changes neither these nor the lines. */
+export const quotationPricesKind = recordKind(
+  'quotationPrices',
+  1,
+  quotationPricesSchema.extend({ digest: z.string() }),
+);
 
 /** Under its cost code. */
 export const budgetLineKind = recordKind('budgetLine', 1, budgetSchema.shape.lines.element);

@@ -1,5 +1,6 @@
 import type { BoqRow } from '@quoin/contract/boq';
-import type { Package, Quotation } from '@quoin/contract/quotations';
+import type { Package } from '@quoin/contract/packages';
+import type { Quotation } from '@quoin/contract/quotations';
 import { fileForm } from '../apiClient';
 import { SCHOOL_BILL, WHARF_BILL } from './bills';
 import type { SampleFirm } from './firm';

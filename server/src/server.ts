@@ -52,6 +52,7 @@ export async function openServer(
     workers: createWorkers(settings.workers, logger, findWorker),
     accessTokens: await createAccessTokens(settings.tokenSecret),
   };
+  for (const feature of features) await feature.prepare?.(services);
   const stopJobs = runJobs(services, jobs);
   const stopUpkeep = scheduleUpkeep(services);
 

@@ -1,5 +1,6 @@
 import { DECIDED_STATUS } from '@quoin/contract/decisions';
-import { OTHER_ACCEPTED_REASON, type Package, type Quotation } from '@quoin/contract/quotations';
+import { type Package } from '@quoin/contract/packages';
+import { OTHER_ACCEPTED_REASON, type Quotation } from '@quoin/contract/quotations';
 import type { QueuedQuoteDecision } from './quoteDecisionWrite';
 
 export interface Bid extends Quotation {

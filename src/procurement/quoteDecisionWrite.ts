@@ -1,4 +1,4 @@
-import { packageSchema, type Package } from '@quoin/contract/quotations';
+import { packageSchema, type Package } from '@quoin/contract/packages';
 import { z } from 'zod';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';

@@ -1,4 +1,4 @@
-import { packageSchema, type Package } from '@quoin/contract/quotations';
+import { packageSchema, type Package } from '@quoin/contract/packages';
 import type { Cache } from '@/sync/cache';
 import type { OfflineList } from '@/sync/offlinePacks';
 import { listQuery } from '@/sync/storedQuery';

@@ -26,7 +26,7 @@ const routes = new Map(
 );
 
 /** Counters, and tables that may fill or empty at any moment. */
-const NO_RECORDS = ['rate_limits', 'job_attempts', 'package_standings'];
+const NO_RECORDS = ['rate_limits', 'job_attempts'];
 
 // A row's xmin is the transaction that last wrote it, so any insert, update or delete shows.
 const census = (await db.getQueryInterface().showAllTables())

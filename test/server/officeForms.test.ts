@@ -118,7 +118,7 @@ test('a long quotation is revised a page at a time, and a fault shows from any p
   );
 
   const first = await open(`quotations/type?package=${packageId}&quotation=${id}`);
-  assert.equal(first.root.querySelectorAll('[inputmode=decimal]').length, 100);
+  assert.equal(first.root.querySelectorAll('[data-column=rate]').length, 100);
   assert.match(first.text, /also keeps 150 rates/);
   const second = await first.press('Next rows', { 'Rate for R1': '3', 'Rate for R2': 'four' });
   assert.equal((await second.press('Previous rows')).field('Rate for R1').value, '3');

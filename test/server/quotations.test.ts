@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import type { Package } from '@quoin/contract/quotations';
+import type { Package } from '@quoin/contract/packages';
 import { fileForm } from '../../dev/apiClient';
 import { accepting, BILL, buyingOffice, rejecting } from '../support/procurement';
 import { startTestServer } from '../support/testServer';

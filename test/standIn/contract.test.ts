@@ -15,7 +15,7 @@ import { errorSchema, pageSchema } from '@quoin/contract/common';
 import { costItemPageSchema } from '@quoin/contract/costs';
 import { estimateSchema, estimateSummarySchema } from '@quoin/contract/estimates';
 import { projectSchema } from '@quoin/contract/projects';
-import { packageSchema } from '@quoin/contract/quotations';
+import { packageSchema } from '@quoin/contract/packages';
 import { extractText } from 'unpdf';
 import type { z } from 'zod';
 import { send, type ApiClient } from '../../dev/apiClient';

@@ -7,14 +7,14 @@ import type { CalcRevision } from '@quoin/contract/calculations';
 import type { CostItem } from '@quoin/contract/costs';
 import type { Estimate } from '@quoin/contract/estimates';
 import type { Role } from '@quoin/contract/projects';
-import type { Package } from '@quoin/contract/quotations';
+import type { Package } from '@quoin/contract/packages';
 import { figuresOf } from '@quoin/server/budget/variance';
 import { presentRevision } from '@quoin/server/calculations/revisions';
 import { calculate, type Calculated } from '@quoin/engine/calculate';
 import { resolveInputs } from '@quoin/engine/evaluate';
 import { calcType } from '@quoin/engine/library';
 import { lineTotal, sumAmounts } from '@quoin/server/money';
-import { level } from '@quoin/server/procurement/levelling';
+import { compareTender } from '@quoin/server/procurement/levelling/comparison';
 import { presentItem } from '@quoin/server/procurement/rows';
 
 /** What the office has put into a project. The stand-in has no calls for the office. */
@@ -70,29 +70,38 @@ function newRow(projectId: string, billId: string, item: Seed['rows'][number]): 
 
 function newPackage(projectId: string, rows: BoqRow[], name: string, bids: Seed['bids'][string]) {
   const id = randomUUID();
-  const { lines, ranked } = level(
-    rows,
-    Object.entries(bids).map(([supplierName, rates]) => ({
-      id: randomUUID(),
-      supplierName,
-      rates: new Map(rates.map((rate, index) => [rows[index].id, rate])),
-    })),
-  );
+  const suppliers = new Map(Object.keys(bids).map((supplierName) => [randomUUID(), supplierName]));
+  const terms = { adjustments: [], validUntil: null, leadTime: null, qualifications: null };
+  const { comparison, sheets } = compareTender({
+    packageId: id,
+    rows: JSON.stringify(rows.map((row) => ({ ...row, alternate: null }))),
+    bids: [...suppliers].map(([bidId, supplierName]) =>
+      JSON.stringify({
+        ...{ id: bidId, isSetAside: false, hasLapsed: false, settlements: {}, ...terms },
+        quoted: Object.fromEntries(bids[supplierName].map((rate, at) => [rows[at].id, { rate }])),
+      }),
+    ),
+    takenAlternates: [],
+    held: [],
+  });
+  const { bytes, ...figures } = comparison;
   const shared = { projectId, packageId: id, packageName: name, receivedAt: now(), ...NO_REVIEW };
-  const quotations = ranked.map(({ bid, ...prices }) => ({
-    ...shared,
-    ...prices,
-    id: bid.id,
-    supplierName: bid.supplierName,
+  const quotations = figures.quotations.map((own) => ({
+    ...{ ...shared, ...terms, ...own, ...JSON.parse(sheets.get(own.pricesDigest)) },
+    supplierName: suppliers.get(own.id as never),
     status: 'received',
+    document: null,
   }));
-  const state = {
+  return {
+    ...{ id, projectId, name, ...figures, ...JSON.parse(sheets.get(figures.marksDigest)) },
     version: 1,
     status: 'open',
     lastChange: 'Quotations arrived.',
+    costCode: null,
+    award: null,
     liveOrderId: null,
-  };
-  return { id, projectId, name, ...state, lines, quotations } as Package;
+    quotations,
+  } as Package;
 }
 
 export type ProjectRecords = ReturnType<typeof newProject>;

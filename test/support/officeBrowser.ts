@@ -9,12 +9,12 @@ const wordsOf = (element?: HTMLElement) => element?.structuredText.replace(/\s+/
 
 export function valuesOf(form: HTMLElement): Typed {
   const sent = form
-    .querySelectorAll('input, select')
+    .querySelectorAll('input, select, textarea')
     .filter(({ attributes }) => !/radio|checkbox/.test(attributes.type) || 'checked' in attributes);
   return Object.fromEntries(
     sent.map((field) => {
       const holder = field.querySelector('[selected]') ?? field.querySelector('option') ?? field;
-      return [field.getAttribute('name'), holder.getAttribute('value') ?? ''];
+      return [field.getAttribute('name'), holder.getAttribute('value') ?? holder.text];
     }),
   );
 }

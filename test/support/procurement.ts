@@ -1,5 +1,6 @@
 import type { BoqRow } from '@quoin/contract/boq';
-import type { Package, Quotation } from '@quoin/contract/quotations';
+import type { Package } from '@quoin/contract/packages';
+import type { Quotation } from '@quoin/contract/quotations';
 import { fileForm } from '../../dev/apiClient';
 import type { Team, TestServer } from './testServer';
 

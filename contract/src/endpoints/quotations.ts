@@ -1,14 +1,16 @@
 import { pageQuerySchema, pageSchema } from '../common';
 import { decisionSchema } from '../decisions';
 import { endpoint } from '../endpoint';
+import { EXPORT_TYPES, type ExportFormat } from '../estimates';
 import { MAX_IMPORT_BYTES } from '../imports';
 import {
-  newQuotationSchema,
+  alternateChoiceSchema,
+  lineSettlementSchema,
+  packageChangeSchema,
   packageSchema,
-  quotationImportReportSchema,
-  quotationImportSchema,
-  quotationSchema,
-} from '../quotations';
+} from '../packages';
+import { quotationImportReportSchema, quotationImportSchema } from '../quotationImports';
+import { MAX_QUOTATION_DOCUMENT_BYTES, newQuotationSchema, quotationSchema } from '../quotations';
 
 export const getPackages = endpoint({
   method: 'get',
@@ -22,6 +24,14 @@ export const getPackage = endpoint({
   method: 'get',
   path: '/packages/:id',
   summary: 'Read a package',
+  reply: packageSchema,
+});
+
+export const patchPackage = endpoint({
+  method: 'patch',
+  path: '/packages/:id',
+  summary: 'Rename a package, or give it a cost code',
+  body: packageChangeSchema,
   reply: packageSchema,
 });
 
@@ -43,11 +53,42 @@ export const postQuotationImport = endpoint({
   reply: quotationImportReportSchema,
 });
 
+export const putQuotationDocument = endpoint({
+  method: 'put',
+  path: '/quotations/:id/document',
+  summary: 'Attach the supplier’s own document: a PDF, a workbook or a JPEG',
+  upload: { maxBytes: MAX_QUOTATION_DOCUMENT_BYTES },
+  reply: packageSchema,
+});
+
+export const getQuotationDocument = endpoint({
+  method: 'get',
+  path: '/quotations/:id/document',
+  summary: 'Download the supplier’s own document, as it was sent',
+  reply: 'application/octet-stream',
+});
+
 export const postQuotationDecision = endpoint({
   method: 'post',
   path: '/quotations/:id/decision',
   summary: 'Reject a quotation, or accept it and reject the others in its package',
   body: decisionSchema,
+  reply: packageSchema,
+});
+
+export const postLineSettlement = endpoint({
+  method: 'post',
+  path: '/quotations/:id/settlements',
+  summary: 'Confirm a line of a quotation, set an allowance for it, or take either back',
+  body: lineSettlementSchema,
+  reply: packageSchema,
+});
+
+export const postAlternateChoice = endpoint({
+  method: 'post',
+  path: '/packages/:id/alternate-choices',
+  summary: 'Take an alternate in, or leave it out, for every supplier',
+  body: alternateChoiceSchema,
   reply: packageSchema,
 });
 
@@ -71,3 +112,13 @@ export const postPackageWithdraw = endpoint({
   summary: 'Withdraw a package that has no decided quotation',
   reply: packageSchema,
 });
+
+const awardReport = (format: ExportFormat) =>
+  endpoint({
+    method: 'get',
+    path: `/awards/:id/report.${format}`,
+    summary: 'Download an award’s record: its comparison, allowances, reason and approver',
+    reply: EXPORT_TYPES[format],
+  });
+
+export const getAwardReport = { pdf: awardReport('pdf'), xlsx: awardReport('xlsx') };

@@ -35,3 +35,15 @@ addEventListener('submit', ({ target, submitter }) => {
 });
 
 addEventListener('pageshow', () => working.remove());
+
+// As in a spreadsheet, Enter moves down a column of figures. In a search field, it searches.
+addEventListener('keydown', (event) => {
+  const { key, target } = event;
+  if (key !== 'Enter' || event.isComposing) return;
+  const column = [...document.querySelectorAll(`[data-column="${target.dataset.column}"]`)];
+  const below = column[column.indexOf(target) + 1];
+  const search = target.type === 'search' && target.closest('.filters')?.querySelector('button');
+  if (below || search) event.preventDefault();
+  if (below) below.focus();
+  if (search) search.click();
+});

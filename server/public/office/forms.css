@@ -7,7 +7,7 @@
   align-content: start;
 }
 
-.field :is(input, select) {
+.field :is(input, select, textarea) {
   min-height: 42px;
   padding: 8px 12px;
   background: var(--field);
@@ -105,6 +105,11 @@ legend {
   row-gap: 6px;
 }
 
+.card.halves {
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, max(16rem, 40%)), 1fr));
+  row-gap: 12px;
+}
+
 .question legend,
 .question .field > label {
   margin-bottom: 12px;
@@ -197,7 +202,7 @@ legend {
 @media (pointer: coarse), (width < 44rem) {
   /* Under 16px, iOS zooms the page when a field takes the focus. */
   .button,
-  .field :is(input, select),
+  .field :is(input, select, textarea),
   .field .choice {
     min-height: 48px;
     font-size: 1rem;

@@ -49,6 +49,19 @@ tbody tr {
   box-shadow: inset -1px 0 var(--hairline);
 }
 
+/* A table that scrolls sideways can keep its headings in view only by scrolling downwards too. */
+@media (width >= 44rem) and (height >= 32rem) {
+  .headed {
+    max-height: calc(100dvh - 7rem);
+  }
+
+  .headed thead {
+    position: sticky;
+    top: 0;
+    z-index: 1;
+  }
+}
+
 td a {
   font-weight: 600;
   text-decoration: none;

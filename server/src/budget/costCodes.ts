@@ -6,6 +6,7 @@ import { logChange } from '../log/notes';
 import { sumAmounts } from '../money';
 import { recordCorrection } from '../procurement/corrections';
 import { foldName, isSameName } from '../procurement/names';
+import { recodePackages } from '../procurement/packageChanges';
 import type { Scope, WriteScope } from '../procurement/scope';
 import { BudgetLine, Expense, PurchaseOrder } from './models';
 
@@ -20,6 +21,7 @@ async function readCostCodes(scope: Scope) {
        SELECT cost_code, position FROM budget_lines WHERE project_id = $1
        UNION ALL SELECT cost_code, NULL FROM purchase_orders WHERE project_id = $1
        UNION ALL SELECT cost_code, NULL FROM expenses WHERE project_id = $1
+       UNION ALL SELECT cost_code, NULL FROM packages WHERE project_id = $1 AND cost_code IS NOT NULL
      ) named GROUP BY 1 ORDER BY min(position), 1`,
     [scope.projectId],
   );
@@ -34,10 +36,12 @@ export async function spellCostCode(scope: WriteScope, costCode: string) {
   return (await readCostCodes(scope)).find((code) => isSameName(code, costCode)) ?? costCode;
 }
 
-async function recode({ projectId, transaction }: WriteScope, from: string[], costCode: string) {
+async function recode(scope: WriteScope, from: string[], costCode: string) {
+  const { projectId, transaction } = scope;
   const options = { where: { projectId, costCode: from }, transaction };
   await PurchaseOrder.update({ costCode }, options);
   await Expense.update({ costCode }, options);
+  await recodePackages(scope, from, costCode);
 }
 
 /** Gives what is already under each of these lines' codes the budget's spelling of it. */

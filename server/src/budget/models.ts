@@ -33,6 +33,7 @@ export class PurchaseOrder extends Model<
   declare supplierName: string;
   declare amount: string;
   declare quotationId: string | null;
+  declare awardId: string | null;
   declare status: OrderReply['status'];
   declare createdBy: string;
   declare createdAt: CreationOptional<Date>;
@@ -76,7 +77,7 @@ export function initModels(sequelize: Sequelize) {
     { sequelize, tableName: 'budget_lines' },
   );
   PurchaseOrder.init(
-    { ...entryColumns(), number: INTEGER, supplierName: TEXT, quotationId: UUID },
+    { ...entryColumns(), number: INTEGER, supplierName: TEXT, quotationId: UUID, awardId: UUID },
     { sequelize, tableName: 'purchase_orders' },
   );
   Expense.init(

@@ -1,17 +1,15 @@
 import type { NewPurchaseOrder, PurchaseOrder as OrderReply } from '@quoin/contract/budget';
 import type { PageQuery } from '@quoin/contract/common';
-import { budgetLineKind, packageKind } from '@quoin/contract/records';
+import { budgetLineKind } from '@quoin/contract/records';
 import Big from 'big.js';
 import { withUserName } from '../auth/users';
 import { runSql } from '../db/sql';
-import { refused, refusedField } from '../http/errors';
+import { refused } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { logChange, logDeed } from '../log/notes';
 import { toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
-import { refuseUnderLiveOrder } from '../procurement/liveOrders';
-import { Quotation } from '../procurement/models';
-import { readQuotation } from '../procurement/packages';
+import { requireOrderableAward, setLiveOrder } from '../procurement/liveOrders';
 import type { Scope, WriteScope } from '../procurement/scope';
 import { spellCostCode } from './costCodes';
 import { Expense, PurchaseOrder } from './models';
@@ -60,53 +58,35 @@ export async function listOrders(scope: Scope, query: PageQuery) {
   return page.of(rows, await orderPresenter(scope, rows));
 }
 
-async function readOrderableQuotation(scope: Scope, id: string) {
-  const quotation = await readQuotation(scope, id);
-  if (!quotation) throw refusedField('quotationId', `This project has no quotation ${id}.`);
-  const subject = `The quotation from ${quotation.supplierName}`;
-  if (quotation.status !== 'accepted') {
-    throw refusedField('quotationId', `${subject} has not been accepted, so it cannot be ordered.`);
-  }
-  await refuseUnderLiveOrder(scope, quotation.packageName, [id]);
-  return quotation;
-}
-
-/** An order shows in its budget line, and as its package's `liveOrderId`. */
-async function logOrder(scope: WriteScope, { quotationId }: NewPurchaseOrder) {
-  logChange(scope, budgetLineKind);
-  const quotation =
-    quotationId && (await Quotation.findByPk(quotationId, { transaction: scope.transaction }));
-  if (quotation) logChange(scope, packageKind, [quotation.packageId]);
-}
-
-async function createOrder(scope: WriteScope, values: NewPurchaseOrder) {
+async function createOrder(scope: WriteScope, values: NewPurchaseOrder, awardId?: string) {
   const { projectId, userId, transaction } = scope;
   const number = (await PurchaseOrder.count({ where: { projectId }, transaction })) + 1;
   const amount = toAmount(values.amount);
   const costCode = await spellCostCode(scope, values.costCode);
   const { id } = await PurchaseOrder.create(
-    { ...values, projectId, number, costCode, amount, status: 'open', createdBy: userId },
+    { ...values, projectId, number, costCode, amount, awardId, status: 'open', createdBy: userId },
     { transaction },
   );
   logDeed(scope, `issued purchase order ${number}, to ${values.supplierName}`);
-  await logOrder(scope, values);
+  logChange(scope, budgetLineKind);
+  if (values.quotationId) await setLiveOrder(scope, values.quotationId, { id, number });
   return readOrder(scope, id);
 }
 
 export async function issueOrder(scope: WriteScope, values: NewPurchaseOrder) {
-  if (values.quotationId) await readOrderableQuotation(scope, values.quotationId);
-  return createOrder(scope, values);
+  const award = values.quotationId ? await requireOrderableAward(scope, values.quotationId) : null;
+  return createOrder(scope, values, award?.id);
 }
 
-/** Orders what the supplier quoted. The levelled total holds rivals' rates, so it is not used. */
+/** Orders what was awarded, however the bill has been remeasured since. */
 export async function orderQuotation(scope: WriteScope, quotationId: string, costCode: string) {
-  const { supplierName, total } = await readOrderableQuotation(scope, quotationId);
+  const { id, supplierName, total } = await requireOrderableAward(scope, quotationId);
   if (Big(total).lte(0)) {
     throw refused(
       `The quotation from ${supplierName} totals ${total}, so there is nothing to order.`,
     );
   }
-  return createOrder(scope, { costCode, supplierName, amount: total, quotationId });
+  return createOrder(scope, { costCode, supplierName, amount: total, quotationId }, id);
 }
 
 async function endOrder(scope: WriteScope, order: OrderReply, status: 'closed' | 'void') {
@@ -118,7 +98,9 @@ async function endOrder(scope: WriteScope, order: OrderReply, status: 'closed' |
     action: status === 'void' ? 'voided' : 'closed',
     subject: `Purchase order ${number}, to ${supplierName}`,
   });
-  await logOrder(scope, order);
+  logChange(scope, budgetLineKind);
+  if (order.quotationId && order.status === 'open')
+    await setLiveOrder(scope, order.quotationId, null);
   return readOrder(scope, id);
 }
 

@@ -1,10 +1,13 @@
 import * as endpoints from '@quoin/contract/endpoints/budget';
+import { patchPackage as packageChange } from '@quoin/contract/endpoints/quotations';
 import { route } from '../http/route';
-import { Quotation } from '../procurement/models';
+import { Package, Quotation } from '../procurement/models';
+import { changePackage } from '../procurement/packageChanges';
 import { scopeOf, storeAlone, storeAlongside } from '../procurement/scope';
+import { wholePackage } from '../procurement/sheets';
 import { member } from '../projects/access';
 import { readBudget, setBudget } from './budget';
-import { mergeCostCodes } from './costCodes';
+import { mergeCostCodes, spellCostCode } from './costCodes';
 import { enterExpense, listExpenses, voidExpense } from './expenses';
 import { Expense, PurchaseOrder } from './models';
 import { closeOrder, issueOrder, listOrders, orderQuotation, voidOrder } from './orders';
@@ -22,6 +25,15 @@ export const putBudget = route(endpoints.putBudget, {
 export const postCostCodeMerge = route(endpoints.postCostCodeMerge, {
   access: member('approver'),
   handle: (call) => storeAlone(call, (scope) => mergeCostCodes(scope, call.body)),
+});
+
+export const patchPackage = route(packageChange, {
+  access: member('approver', Package),
+  handle: (call) =>
+    storeAlone(call, async (scope) => {
+      const costCode = call.body.costCode && (await spellCostCode(scope, call.body.costCode));
+      return changePackage(scope, call.params.id, { ...call.body, costCode });
+    }).then(wholePackage(call.services)),
 });
 
 export const getOrders = route(endpoints.getOrders, {

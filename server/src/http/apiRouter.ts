@@ -4,6 +4,7 @@ import type { Services } from '../services';
 import { whenCallerLeaves } from './callerLeft';
 import { malformed, unauthorised } from './errors';
 import { sendFile, type FileReply } from './fileReply';
+import { sendJson } from './longReply';
 import type { Route } from './route';
 import { discardUpload, receiveUpload } from './upload';
 
@@ -41,7 +42,7 @@ function answer(services: Services, route: Route): RequestHandler {
 
     response.status(route.status);
     if (typeof route.reply === 'string') await sendFile(response, route.reply, reply as FileReply);
-    else if (route.reply) response.json(reply);
+    else if (route.reply) await sendJson(response, reply);
     else response.end();
   };
 }

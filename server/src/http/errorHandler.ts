@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isContention, isOutage } from '../db/errors';
 import { ApiError, busy, malformed, tooLarge, unavailable } from './errors';
+import { LongReply, sendJson } from './longReply';
 
 /** How Express and its body parsers mark a fault of the caller's. */
 const callerFaultSchema = z.object({
@@ -32,7 +33,7 @@ export function explain(error: unknown, logger: Logger): ApiError {
 }
 
 export function errorHandler(logger: Logger): ErrorRequestHandler {
-  return (error, _request, response, _next) => {
+  return async (error, _request, response, _next) => {
     const { status, body, details } = explain(error, logger);
     if (response.headersSent) {
       response.destroy();
@@ -40,6 +41,9 @@ export function errorHandler(logger: Logger): ErrorRequestHandler {
     }
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');
     if (details.retryAfter) response.set('Retry-After', String(details.retryAfter));
-    response.status(status).json(body);
+    await sendJson(
+      response.status(status),
+      details.current instanceof LongReply ? details.current.within(body, 'current') : body,
+    );
   };
 }

@@ -6,7 +6,7 @@ import { ApiError, malformed } from './errors';
 
 export const KEY_REUSED = 'key_reused';
 
-const KEY_LIFE_DAYS = 180;
+export const KEY_LIFE_DAYS = 180;
 /** A reply that is longer is kept for less time than its key. An index holds this number too. */
 const LONG_REPLY_BYTES = 65_536;
 const LONG_REPLY_LIFE_DAYS = 7;

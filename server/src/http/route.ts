@@ -6,6 +6,7 @@ import type { Access, Caller } from './access';
 import { malformed, notFound, parse } from './errors';
 import type { FileReply } from './fileReply';
 import { admitOrRepeat } from './repeats';
+import type { LongReply } from './longReply';
 import { storeFor, type Store } from './store';
 import type { Upload, UploadedFile } from './upload';
 
@@ -40,9 +41,11 @@ type Answer<Declared extends Endpoint> = Declared extends { reply: z.ZodType<inf
     ? FileReply
     : void;
 
-interface Handling<Declared extends Endpoint, Admitted extends Caller> {
+type Given<Declared extends Endpoint, Reply> = Reply extends LongReply ? Reply : Answer<Declared>;
+
+interface Handling<Declared extends Endpoint, Admitted extends Caller, Reply> {
   access: Access<Admitted>;
-  handle(call: Admitted & Call<Declared>): Answer<Declared> | Promise<Answer<Declared>>;
+  handle(call: Admitted & Call<Declared>): Reply | Promise<Reply>;
 }
 
 export interface Route<Reply = unknown> extends Endpoint {
@@ -51,10 +54,14 @@ export interface Route<Reply = unknown> extends Endpoint {
 }
 
 /** Serves an endpoint. Roles, validation, idempotency and its description all follow from this. */
-export function route<Declared extends Endpoint, Admitted extends Caller>(
+export function route<
+  Declared extends Endpoint,
+  Admitted extends Caller,
+  Reply extends Answer<Declared> | LongReply,
+>(
   declared: Declared,
-  { access, handle }: Handling<Declared, Admitted>,
-): Route<Answer<Declared>> {
+  { access, handle }: Handling<Declared, Admitted, Reply>,
+): Route<Given<Declared, Reply>> {
   return {
     ...declared,
     access,
@@ -84,7 +91,7 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
         onPosition,
       });
       const call = { ...caller, services, params, query, body, file, signal, store };
-      return handle(call as Parameters<typeof handle>[0]);
+      return handle(call as Parameters<typeof handle>[0]) as Promise<Given<Declared, Reply>>;
     },
   };
 }

@@ -15,6 +15,7 @@ import * as jobs from './014-jobs';
 import * as costEditions from './015-cost-editions';
 import * as firm from './016-firm';
 import * as calculationLinks from './017-calculation-links';
+import * as awards from './018-awards';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -35,4 +36,5 @@ export const migrations: { name: string; sql: string }[] = [
   costEditions,
   firm,
   calculationLinks,
+  awards,
 ];

@@ -1,5 +1,6 @@
+import { col, fn } from 'sequelize';
 import { getBudget } from '../budget/routes';
-import { Bill, Package } from '../procurement/models';
+import { Bill, BoqRow, Package } from '../procurement/models';
 import type { ProjectVisit } from './audiences';
 
 // What a project's forms offer in their lists. The routes that list bills and packages would add
@@ -10,6 +11,17 @@ const NAMES = { attributes: ['id', 'name'], raw: true };
 export function billChoices({ project }: ProjectVisit) {
   const where = { projectId: project.id, withdrawn: false };
   return Bill.findAll({ ...NAMES, where, order: ['number'] });
+}
+
+export async function sectionChoices({ project }: ProjectVisit) {
+  const rows = await BoqRow.findAll({
+    attributes: ['section'],
+    where: { projectId: project.id, removed: false },
+    group: ['section'],
+    order: [fn('min', col('position'))],
+    raw: true,
+  });
+  return rows.flatMap(({ section }) => section ?? []);
 }
 
 export function openPackageChoices({ project }: ProjectVisit) {

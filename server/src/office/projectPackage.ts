@@ -4,7 +4,7 @@ import type { ProjectVisit } from './audiences';
 
 /** Under another project's address, a package would be shown in the wrong currency. */
 export async function readProjectPackage({ call, project }: ProjectVisit, id?: string) {
-  const pack = await call(getPackage, id);
-  if (pack.projectId !== project.id) throw notFound();
-  return pack;
+  const { brief } = await call(getPackage, id);
+  if (brief.projectId !== project.id) throw notFound();
+  return brief;
 }

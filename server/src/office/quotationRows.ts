@@ -1,7 +1,9 @@
 import { idField } from '@quoin/contract/common';
-import { Op } from 'sequelize';
 import { getBoqRows } from '../procurement/billRoutes';
+import type { PackageRow } from '../procurement/levelling/tender';
 import { BoqRow } from '../procurement/models';
+import { readPackageRows } from '../procurement/packageRows';
+import { scopeOf } from '../procurement/scope';
 import type { ProjectVisit } from './audiences';
 import type { Texts } from './forms';
 import { filtersOf } from './paging';
@@ -15,30 +17,40 @@ const ROWS_AT_A_TIME = 100;
 const rowId = idField();
 
 export const rateField = (id: string) => `rate.${id}`;
+export const amountField = (id: string) => `amount.${id}`;
 
-/** The rows for whose rate there is some text. */
-export function rowIdsOf(fields: Texts = {}) {
-  return Object.keys(fields)
-    .map((name) => name.slice(rateField('').length))
-    .filter((id) => fields[rateField(id)]?.trim() && rowId.safeParse(id).success);
+export interface QuotedRow extends Omit<PackageRow, 'alternate'> {
+  alternate?: string | null;
+  removed?: boolean;
 }
 
-export function findRows({ project }: ProjectVisit, ids: string[], refs: string[] = []) {
-  const where = { projectId: project.id, [Op.or]: [{ id: ids }, { ref: refs, removed: false }] };
-  return BoqRow.findAll({ where, order: ['position', 'id'], raw: true });
+/** The rows for whose rate or amount there is some text. */
+export function rowIdsOf(fields: Texts = {}) {
+  const ids = Object.entries(fields).flatMap(([name, text]) =>
+    text?.trim() ? (/^(?:rate|amount)\.(.+)/.exec(name)?.[1] ?? []) : [],
+  );
+  return [...new Set(ids)].filter((id) => rowId.safeParse(id).success);
+}
+
+/** A package's lines, if there is one, and then the other bill rows among `ids`. */
+export async function findRows(visit: ProjectVisit, ids: string[], packageId?: string) {
+  const lines: QuotedRow[] = packageId ? await readPackageRows(scopeOf(visit), packageId) : [];
+  const known = new Set(lines.map(({ id }) => id));
+  const where = { projectId: visit.project.id, id: ids.filter((id) => !known.has(id)) };
+  return lines.concat(await BoqRow.findAll({ where, order: ['position', 'id'], raw: true }));
 }
 
 interface RowPage {
-  ids: string[];
+  rows: QuotedRow[];
   previous?: string;
   next?: string;
 }
 
-export function ownPage(own: BoqRow[], place: string): RowPage {
+export function ownPage(own: QuotedRow[], place: string): RowPage {
   const places = own.map(({ id }) => OWN_ROWS + id);
   const start = Math.max(places.indexOf(place), 0);
   return {
-    ids: own.slice(start, start + ROWS_AT_A_TIME).map(({ id }) => id),
+    rows: own.slice(start, start + ROWS_AT_A_TIME),
     previous: start > 0 ? (places[start - ROWS_AT_A_TIME] ?? OWN_ROWS) : undefined,
     next: places[start + ROWS_AT_A_TIME],
   };
@@ -52,5 +64,5 @@ export async function foundPage(
   const search = filtersOf({ q, billId, cursor: place.slice(FOUND_ROWS.length) });
   const query = { ...search, limit: ROWS_AT_A_TIME };
   const { items, nextCursor } = await call(getBoqRows, project.id, { query });
-  return { ids: items.map(({ id }) => id), next: nextCursor ? FOUND_ROWS + nextCursor : undefined };
+  return { rows: items, next: nextCursor ? FOUND_ROWS + nextCursor : undefined };
 }

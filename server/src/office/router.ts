@@ -8,6 +8,7 @@ import { refuseCrossSitePosts } from './crossSite';
 import * as account from './pages/account';
 import * as bills from './pages/bills';
 import * as budget from './pages/budget';
+import * as comparison from './pages/comparison';
 import * as costBooks from './pages/costBooks';
 import * as firm from './pages/firm';
 import * as members from './pages/members';
@@ -25,6 +26,7 @@ const PAGES = [
   members,
   bills,
   packages,
+  comparison,
   typedQuotation,
   budget,
   spending,

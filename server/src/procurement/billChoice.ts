@@ -5,9 +5,10 @@ import { BILL_ROW_FIELDS, type BillRow } from './billRevision';
 import { Bill, BoqRow } from './models';
 import type { Scope } from './scope';
 
-interface Match extends BillMatch<FileQuotationRow, BillRow> {
+export interface Match extends BillMatch<FileQuotationRow, BillRow> {
   /** Null where the rows are those of several bills. */
   billName: string | null;
+  billRows: BillRow[];
 }
 
 export function matchRows(
@@ -15,7 +16,7 @@ export function matchRows(
   billName: string | null,
   rows: BillRow[],
 ): Match {
-  return { billName, ...matchToBill(fileRows, rows) };
+  return { billName, billRows: rows, ...matchToBill(fileRows, rows) };
 }
 
 /** Two unrelated bills can share the refs 1, 2, 3. Rows are alike if their words or measure agree. */

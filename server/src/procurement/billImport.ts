@@ -1,86 +1,25 @@
-import { randomUUID } from 'node:crypto';
 import type { BillImportReport } from '@quoin/contract/boq';
 import { boqRowKind, boqSummaryKind } from '@quoin/contract/records';
-import { Op } from 'sequelize';
-import { PREVIEW_ROWS } from '../imports/limits';
-import type { BillFile } from '../imports/types';
+import { searchTextOf } from '@quoin/contract/rowSearch';
+import { runSql } from '../db/sql';
+import { refusedField } from '../http/errors';
 import { logChange, logDeed } from '../log/notes';
-import { reviseBill, type BillRow } from './billRevision';
+import { remeasureAward } from './awards';
+import { reportBill, type BillPlan } from './billPlan';
+import type { BillRow } from './billRevision';
+import { relevel } from './comparisons';
+import { recordCorrections } from './corrections';
 import { Bill, BoqRow } from './models';
-import { isSameName } from './names';
-import { findPackagesPricing, raiseVersions } from './packageVersions';
-import { NEXT_VERSION, NO_REVIEW } from './reviews';
-import { presentItem } from './rows';
-import type { Scope, WriteScope } from './scope';
+import { findPackagesPricing } from './packageRows';
+import { raiseVersion } from './packageVersions';
+import { NEXT_VERSION, NO_REVIEW, reviewPresenter } from './reviews';
+import type { WriteScope } from './scope';
 
 const LONG_BILL_ROWS = 2000;
 
 /** Each bill has its own range of positions, wider than any file. */
 const POSITIONS_PER_BILL = 10_000_000;
 const ROWS_PER_INSERT = 5000;
-const MOST_DIFFERENCES_SHOWN = 200;
-
-/** What importing this file under this name would do. It stores nothing. */
-export async function planBill(scope: Scope, name: string, file: BillFile) {
-  const { projectId, transaction } = scope;
-  const bills = await Bill.findAll({ where: { projectId }, raw: true, transaction });
-  const replaced = bills.find((bill) => !bill.withdrawn && isSameName(bill.name, name));
-  const bill = replaced ?? { id: randomUUID(), name, number: bills.length + 1, version: 0 };
-
-  const held = await BoqRow.findAll({
-    where: { billId: bill.id },
-    order: ['position'],
-    raw: true,
-    transaction,
-  });
-  const others = await BoqRow.findAll({
-    attributes: ['ref'],
-    where: { projectId, removed: false, billId: { [Op.ne]: bill.id } },
-    raw: true,
-    transaction,
-  });
-  const otherRefs = others.map(({ ref }) => ref);
-  const { rows, removed } = reviseBill(file.rows, held, otherRefs);
-
-  const revised = rows.filter(({ isNew, isUnchanged }) => !isNew && !isUnchanged);
-  const outdatedIds = [...revised.map(({ after }) => after.id), ...removed.map(({ id }) => id)];
-  const packages = await findPackagesPricing(scope, outdatedIds);
-  return { bill, replaces: Boolean(replaced), rows, removed, outdatedIds, packages, file };
-}
-
-export type BillPlan = Awaited<ReturnType<typeof planBill>>;
-
-export function reportBill(plan: BillPlan): BillImportReport {
-  const { bill, replaces, rows, removed, packages, file } = plan;
-  const differing = [
-    ...rows.filter(({ isUnchanged }) => !isUnchanged),
-    ...removed.map((before) => ({ before, after: undefined })),
-  ];
-  return {
-    ...file.report,
-    billId: replaces ? bill.id : null,
-    name: bill.name,
-    replaces,
-    changes: {
-      added: differing.filter(({ before }) => !before).length,
-      changed: differing.filter(({ before, after }) => before && after).length,
-      unchanged: rows.filter(({ isUnchanged }) => isUnchanged).length,
-      removed: removed.length,
-      decisionsUndone: differing.filter(({ before }) => before?.reviewedAt).length,
-    },
-    affectedPackages: packages.map(({ name, status }) => ({
-      name,
-      isAwarded: status === 'awarded',
-    })),
-    firstRows: rows.slice(0, PREVIEW_ROWS).map(({ after }) => presentItem(after)),
-    differences: differing
-      .slice(0, replaces ? MOST_DIFFERENCES_SHOWN : 0)
-      .map(({ before, after }) => ({
-        before: before ? presentItem(before) : null,
-        after: after ? presentItem(after) : null,
-      })),
-  };
-}
 
 /** Inserts rows, or rewrites those that exist, leaving their decisions as they are. */
 async function writeRows(
@@ -89,17 +28,22 @@ async function writeRows(
   rows: (BillRow & { position: string })[],
 ) {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const batch = JSON.stringify(rows.slice(start, start + ROWS_PER_INSERT));
+    const batch = JSON.stringify(
+      rows
+        .slice(start, start + ROWS_PER_INSERT)
+        .map((row) => ({ ...row, search: searchTextOf(row) })),
+    );
     await db.query(
       `INSERT INTO boq_rows (project_id, bill_id, id, position, ref, file_ref, section, description,
-         kind, quantity, unit, rate, amount, flag)
+         kind, quantity, unit, rate, amount, flag, search_text)
        SELECT $1, $2, * FROM json_to_recordset($3) AS (id uuid, "position" bigint, ref text,
          "fileRef" text, section text, description text, kind text, quantity numeric, unit text,
-         rate numeric, amount numeric, flag text)
+         rate numeric, amount numeric, flag text, search text)
        ON CONFLICT (id) DO UPDATE SET removed = false, position = excluded.position,
          ref = excluded.ref, file_ref = excluded.file_ref, section = excluded.section,
          description = excluded.description, kind = excluded.kind, quantity = excluded.quantity,
-         unit = excluded.unit, rate = excluded.rate, amount = excluded.amount, flag = excluded.flag`,
+         unit = excluded.unit, rate = excluded.rate, amount = excluded.amount, flag = excluded.flag,
+         search_text = excluded.search_text, successor_id = NULL`,
       { bind: [projectId, billId, batch], transaction },
     );
   }
@@ -111,12 +55,52 @@ async function writeRows(
   }
 }
 
+/** A row that gives way to other work names it, so that its packages show that as not priced. */
+async function nameSuccessors(scope: WriteScope, { bill, rows }: BillPlan) {
+  const pairs = rows.filter(({ before, after }) => before && before.id !== after.id);
+  if (pairs.length === 0) return;
+  await runSql(
+    scope,
+    `UPDATE boq_rows SET successor_id = new FROM unnest($2::uuid[], $3::uuid[]) AS pairs (old, new)
+     WHERE bill_id = $1 AND old = coalesce(successor_id, id)`,
+    [bill.id, pairs.map(({ before }) => before?.id), pairs.map(({ after }) => after.id)],
+  );
+}
+
+async function recordUndone(scope: WriteScope, { bill, undone }: BillPlan) {
+  const presentReview = await reviewPresenter(scope, undone);
+  await recordCorrections(
+    scope,
+    undone.map((row) => ({
+      recordId: row.id,
+      action: 'cleared',
+      subject: `Row ${row.ref}, ${row.status} by ${presentReview(row).reviewedByName}, on a new issue of ${bill.name}`,
+    })),
+  );
+}
+
+/** A package whose lines only have new refs, headings or places keeps its version. */
+async function updatePackages(scope: WriteScope, { bill, packages }: BillPlan, movedIds: string[]) {
+  const sentence = `A new issue of ${bill.name} changed this package’s lines.`;
+  for (const { id, status } of packages) {
+    await raiseVersion(scope, id, { sentence });
+    if (status === 'awarded') await remeasureAward(scope, id);
+  }
+  const touched = [...packages, ...(await findPackagesPricing(scope, movedIds))];
+  const open = touched.flatMap(({ id, status }) => (status === 'open' ? id : []));
+  for (const id of new Set(open)) await relevel(scope, id);
+}
+
 export async function storeBill(scope: WriteScope, plan: BillPlan): Promise<BillImportReport> {
   const { projectId, userId, transaction } = scope;
-  const { bill, outdatedIds, packages } = plan;
+  const { bill, outdatedIds, obstacle } = plan;
+  if (obstacle) throw refusedField('keepRates', obstacle);
   const written = plan.rows.flatMap(({ before, after, isUnchanged }, index) => {
     const position = String(bill.number * POSITIONS_PER_BILL + index);
-    const isInPlace = before?.position === position && before.fileRef === after.fileRef;
+    const isInPlace =
+      before?.position === position &&
+      before.fileRef === after.fileRef &&
+      before.section === after.section;
     return isUnchanged && isInPlace ? [] : { ...after, position };
   });
 
@@ -144,9 +128,13 @@ export async function storeBill(scope: WriteScope, plan: BillPlan): Promise<Bill
     { where: { id: outdatedIds }, transaction },
   );
   await writeRows(scope, bill.id, written);
+  await nameSuccessors(scope, plan);
+  await recordUndone(scope, plan);
+
+  const writtenIds = written.map(({ id }) => id);
   logDeed(scope, `imported ${plan.replaces ? 'a new issue of ' : ''}the bill ${bill.name}`);
   logChange(scope, boqSummaryKind);
-  logChange(scope, boqRowKind, [...written.map(({ id }) => id), ...outdatedIds]);
-  await raiseVersions(scope, packages, `A new issue of ${bill.name} changed this package’s lines.`);
+  logChange(scope, boqRowKind, [...writtenIds, ...outdatedIds]);
+  await updatePackages(scope, plan, plan.replaces ? writtenIds : []);
   return { ...reportBill(plan), billId: bill.id };
 }

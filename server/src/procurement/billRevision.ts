@@ -4,6 +4,7 @@ import Big from 'big.js';
 import { withoutRepeatMark, withRepeatMark } from '../imports/rows/refs';
 import type { FileBillRow } from '../imports/types';
 import { toAmount, toPlainDecimal } from '../money';
+import { isSameUnit, isSameWording } from './rewording';
 import { flagOf } from './rowFlags';
 
 export interface BillRow extends Omit<BoqItem, 'expectedAmount'> {
@@ -14,8 +15,12 @@ export interface BillRow extends Omit<BoqItem, 'expectedAmount'> {
 type Content = Omit<BillRow, 'id' | 'ref'>;
 
 const WORDS = ['section', 'description', 'unit'] as const;
-const CONTENT = [...WORDS, 'kind', 'quantity', 'rate', 'amount'] as const;
+const WORK = ['description', 'unit', 'kind', 'quantity', 'rate', 'amount'] as const;
+const CONTENT = ['section', ...WORK] as const;
 export const BILL_ROW_FIELDS = [...CONTENT, 'id', 'ref', 'fileRef', 'flag'] as const;
+
+/** Pairs only rows whose words are the same but for typos. */
+const RETYPED = ['fileRef'] as const;
 
 /**
  * What shows that a file's row is one that the bill already has, surest first. A ref alone does
@@ -26,6 +31,8 @@ const LIKENESSES: readonly (readonly (keyof Content)[])[] = [
   CONTENT,
   ['fileRef', ...WORDS],
   WORDS,
+  RETYPED,
+  WORK,
   ['fileRef', 'description'],
   ['fileRef', 'section'],
 ];
@@ -63,7 +70,9 @@ function pairUp<Held extends BillRow>(contents: Content[], held: Held[]) {
       else waiting.set(key, [row]);
     }
     for (const content of contents) {
-      const partner = partners.has(content) ? undefined : waiting.get(keyOf(content))?.pop();
+      const alike = partners.has(content) ? undefined : waiting.get(keyOf(content));
+      const isRetyped = (row: Held) => free.has(row) && !otherWorkOf(row, content);
+      const partner = fields === RETYPED ? alike?.findLast(isRetyped) : alike?.pop();
       if (!partner) continue;
       partners.set(content, partner);
       free.delete(partner);
@@ -73,7 +82,7 @@ function pairUp<Held extends BillRow>(contents: Content[], held: Held[]) {
 }
 
 /** Hands out each ref as written or, where that is taken, with the next free number: `A (2)`. */
-function refIssuer(taken: Set<string>) {
+export function refIssuer(taken: Set<string>) {
   const lastNumbers = new Map<string, number>();
   return (wanted: string) => {
     const stem = withoutRepeatMark(wanted);
@@ -88,14 +97,29 @@ function refIssuer(taken: Set<string>) {
   };
 }
 
+/** Gives the test of whether a row is under the same heading, which may have been reworded. */
+function headingTest(contents: Content[], present: BillRow[]) {
+  const [old, now] = [present, contents].map((rows) => new Set(rows.map((row) => row.section)));
+  return ({ section: from }: BillRow, { section: to }: Content) =>
+    from === to || (!now?.has(from) && (!old?.has(to) || isSameWording(from ?? '', to ?? '')));
+}
+
+/** What makes a row other work than the one in whose place it stands, if anything does. */
+function otherWorkOf(held: BillRow, { unit, description }: Content) {
+  if (!isSameUnit(held.unit, unit)) return 'unit';
+  return isSameWording(held.description, description) ? undefined : 'description';
+}
+
 /**
  * Works out what a file does to a bill. `held` is every row that the bill has or once had, so that
  * a row which comes back finds its quoted rates again. `otherRefs` are those of the other bills.
+ * Other work becomes a new row, which no rate follows, unless its old ref is among `keepRates`.
  */
 export function reviseBill<Held extends BillRow & { removed: boolean }>(
   fileRows: Omit<FileBillRow, 'sheet' | 'row'>[],
   held: Held[],
   otherRefs: string[],
+  keepRates: string[] = [],
 ) {
   const contents = fileRows.map(contentOf);
   const presentFirst = held.toSorted((a, b) => Number(a.removed) - Number(b.removed));
@@ -106,14 +130,25 @@ export function reviseBill<Held extends BillRow & { removed: boolean }>(
     if (!removed && fileRef === content.fileRef) keptRefs.set(content, ref);
   }
   const issueRef = refIssuer(new Set([...otherRefs, ...keptRefs.values()]));
+  const isSameHeading = headingTest(
+    contents,
+    held.filter(({ removed }) => !removed),
+  );
+  const kept = new Set(keepRates);
 
   const rows = contents.map((content) => {
     const partner = partners.get(content);
     const before = partner?.removed ? undefined : partner;
     const ref = keptRefs.get(content) ?? issueRef(content.fileRef);
-    const after: BillRow = { ...content, id: partner?.id ?? randomUUID(), ref };
-    const isUnchanged = CONTENT.every((field) => before?.[field] === content[field]);
-    return { before, after, isUnchanged, isNew: !partner };
+    const otherWork = partner && otherWorkOf(partner, content);
+    const isKept = otherWork === 'description' && before && kept.has(before.ref);
+    const same = !otherWork || isKept ? partner : undefined;
+    const after: BillRow = { ...content, id: same?.id ?? randomUUID(), ref };
+    const isUnchanged =
+      before !== undefined &&
+      WORK.every((field) => before[field] === content[field]) &&
+      isSameHeading(before, content);
+    return { before, after, otherWork, isUnchanged, isNew: !before && !same };
   });
   return { rows, removed: unpaired.filter((row) => !row.removed) };
 }

@@ -5,14 +5,16 @@ import { route } from '../http/route';
 import { readBill } from '../imports/readBill';
 import { importInTurn } from '../imports/turns';
 import { member } from '../projects/access';
-import { planBill, reportBill, storeBill } from './billImport';
+import { storeBill } from './billImport';
+import { effectOfBill, planBill, reportBill, type BillPlan } from './billPlan';
 import { listBills, summariseBills, withdrawBill } from './bills';
+import { requireAsPreviewed, toPreview } from './confirmation';
 import { listCorrections } from './corrections';
 import { currencyOf } from './currency';
 import { Bill, BoqRow } from './models';
 import { acceptRows, decideRow, reopenRow } from './rowDecisions';
 import { listRows } from './rows';
-import { scopeOf, storeAlone, storeAlongside } from './scope';
+import { scopeOf, storeAlone, storeAlongside, type Scope } from './scope';
 
 export const getBoqRows = route(endpoints.getBoqRows, {
   access: member('viewer'),
@@ -39,6 +41,8 @@ export const postRowReopen = route(endpoints.postRowReopen, {
   handle: (call) => storeAlone(call, (scope) => reopenRow(scope, call.params.id)),
 });
 
+const previewOf = (plan: BillPlan) => toPreview(reportBill(plan), effectOfBill(plan));
+
 export const postBoqImport = route(endpoints.postBoqImport, {
   access: member('approver'),
   handle: (call) =>
@@ -49,8 +53,13 @@ export const postBoqImport = route(endpoints.postBoqImport, {
         ...body,
         currency: await currencyOf(scopeOf(call)),
       });
-      if (body.dryRun) return reportBill(await planBill(scopeOf(call), name, bill));
-      return storeAlone(call, async (scope) => storeBill(scope, await planBill(scope, name, bill)));
+      const plan = (scope: Scope) => planBill(scope, name, bill, body.keepRates);
+      if (body.dryRun) return previewOf(await plan(scopeOf(call)));
+      return storeAlone(call, async (scope) => {
+        const planned = await plan(scope);
+        requireAsPreviewed(body.confirm, () => previewOf(planned));
+        return storeBill(scope, planned);
+      });
     }),
 });
 

@@ -10,7 +10,7 @@ import { logChange } from '../log/notes';
 import { sumAmounts } from '../money';
 import { latestCorrections, recordCorrection } from './corrections';
 import { Bill, BoqRow } from './models';
-import { findPackagesPricing } from './packageVersions';
+import { findPackagesPricing } from './packageRows';
 import { NEXT_VERSION } from './reviews';
 import type { Scope, WriteScope } from './scope';
 

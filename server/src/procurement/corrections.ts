@@ -1,6 +1,7 @@
 import type { PageQuery } from '@quoin/contract/common';
 import type { Correction as CorrectionReply } from '@quoin/contract/decisions';
 import { withUserName } from '../auth/users';
+import { runSql } from '../db/sql';
 import { pageBy } from '../http/paging';
 import { logDeed } from '../log/notes';
 import { Correction } from './models';
@@ -10,14 +11,24 @@ function present({ recordId, action, subject, user, at }: Correction): Correctio
   return { recordId, action, subject, byName: user.displayName, at: at.toISOString() };
 }
 
-export async function recordCorrection(
-  { projectId, userId, transaction }: WriteScope,
-  correction: Pick<Correction, 'recordId' | 'action' | 'subject'>,
-) {
-  await Correction.create({ ...correction, projectId, userId }, { transaction });
+type NewCorrection = Pick<Correction, 'recordId' | 'action' | 'subject'>;
+
+export async function recordCorrections(scope: WriteScope, corrections: NewCorrection[]) {
+  if (corrections.length === 0) return;
+  await runSql(
+    scope,
+    `INSERT INTO corrections (project_id, user_id, at, record_id, action, subject)
+     SELECT $1, $2, now(), * FROM json_to_recordset($3) AS ("recordId" uuid, action text, subject text)`,
+    [scope.projectId, scope.userId, JSON.stringify(corrections)],
+  );
+}
+
+/** For a correction that is the whole of a write. */
+export async function recordCorrection(scope: WriteScope, correction: NewCorrection) {
+  await recordCorrections(scope, [correction]);
   const verb = correction.action === 'withdrawn' ? 'withdrew' : correction.action;
   const subject = correction.subject.replace(/^./, (first) => first.toLowerCase());
-  logDeed({ projectId, transaction }, `${verb} ${subject}`);
+  logDeed(scope, `${verb} ${subject}`);
 }
 
 /** The latest correction of each of these records that has one, by the record's id. */

@@ -1,13 +1,17 @@
 import type { Feature } from '../feature';
+import type { Route } from '../http/route';
+import * as awardRoutes from './awardRoutes';
 import * as billRoutes from './billRoutes';
+import * as documentRoutes from './documentRoutes';
 import { initModels } from './models';
 import * as packageRoutes from './packageRoutes';
 import { records } from './records';
-import { refreshStandings } from './standings';
+import { fillInDerived, keepUp } from './upkeep';
 
 export const procurement: Feature = {
   initModels,
   records,
-  routes: [...Object.values(billRoutes), ...Object.values(packageRoutes)],
-  upkeep: ({ db }) => refreshStandings(db),
+  routes: [billRoutes, packageRoutes, documentRoutes, awardRoutes].flatMap(Object.values<Route>),
+  prepare: fillInDerived,
+  upkeep: keepUp,
 };

@@ -1,9 +1,7 @@
 import type { BoqItem, BoqStatus } from '@quoin/contract/boq';
 import type { Correction as CorrectionReply } from '@quoin/contract/decisions';
-import type {
-  Package as PackageReply,
-  Quotation as QuotationReply,
-} from '@quoin/contract/quotations';
+import type { PackageSummary } from '@quoin/contract/packages';
+import type { Adjustment, QuotationSummary } from '@quoin/contract/quotations';
 import {
   DataTypes,
   Model,
@@ -15,6 +13,7 @@ import {
 } from 'sequelize';
 import { User } from '../auth/models';
 import { idColumn, nowColumn, serialColumn } from '../db/columns';
+import type { Comparison } from './levelling/comparison';
 
 export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<Bill>> {
   declare id: string;
@@ -61,7 +60,12 @@ export class Package extends Model<InferAttributes<Package>, InferCreationAttrib
   declare name: string;
   declare version: number;
   declare lastChange: string;
-  declare status: PackageReply['status'];
+  declare status: PackageSummary['status'];
+  declare costCode: string | null;
+  declare takenAlternates: CreationOptional<string[]>;
+  declare comparison: CreationOptional<Comparison>;
+  /** The last day on which `comparison` holds, where one of its quotations is going to lapse. */
+  declare holdsUntil: string | null;
 }
 
 export class Quotation extends Model<
@@ -73,7 +77,12 @@ export class Quotation extends Model<
   declare packageId: string;
   declare supplierName: string;
   declare receivedAt: Date;
-  declare status: QuotationReply['status'];
+  declare adjustments: Adjustment[];
+  declare validUntil: string | null;
+  declare leadTime: string | null;
+  declare qualifications: string | null;
+  declare document: { name: string; addedAt: string; key: string } | null;
+  declare status: QuotationSummary['status'];
   declare reason: string | null;
   declare reviewedBy: string | null;
   declare reviewedAt: Date | null;
@@ -85,8 +94,41 @@ export class QuotationLine extends Model<
   InferCreationAttributes<QuotationLine>
 > {
   declare quotationId: string;
+  /** A bill's row, or an alternate of the package's own. */
   declare rowId: string;
-  declare rate: string;
+}
+
+export class Settlement extends Model<
+  InferAttributes<Settlement>,
+  InferCreationAttributes<Settlement>
+> {
+  declare quotationId: string;
+  declare rowId: string;
+  /** The line's quantity and price when it was settled. */
+  declare seen: string;
+  declare allowance: string | null;
+  declare note: string;
+  declare userId: string;
+  declare at: Date;
+}
+
+export class Award extends Model<InferAttributes<Award>, InferCreationAttributes<Award>> {
+  declare id: CreationOptional<string>;
+  declare projectId: string;
+  declare packageId: string;
+  declare quotationId: string;
+  declare supplierName: string;
+  declare reason: string | null;
+  declare decidedBy: string;
+  declare decidedAt: Date;
+  declare total: CreationOptional<string>;
+  declare recommendedQuotationId: string | null;
+  /** The package as it stood once this award was made. */
+  declare record: CreationOptional<PackageSummary>;
+  declare remeasuredTotal: string | null;
+  declare liveOrder: { id: string; number: number } | null;
+  declare reopenedAt: Date | null;
+  declare decider: NonAttribute<User>;
 }
 
 export class Correction extends Model<
@@ -104,7 +146,7 @@ export class Correction extends Model<
 }
 
 export function initModels(sequelize: Sequelize) {
-  const { BIGINT, BOOLEAN, DATE, DECIMAL, INTEGER, TEXT, UUID } = DataTypes;
+  const { BIGINT, BOOLEAN, DATE, DATEONLY, DECIMAL, INTEGER, JSON, TEXT, UUID } = DataTypes;
   const review = { status: TEXT, reason: TEXT, reviewedBy: UUID, reviewedAt: DATE };
   Bill.init(
     {
@@ -150,6 +192,10 @@ export function initModels(sequelize: Sequelize) {
       version: INTEGER,
       lastChange: TEXT,
       status: TEXT,
+      costCode: TEXT,
+      takenAlternates: JSON,
+      comparison: JSON,
+      holdsUntil: DATEONLY,
     },
     { sequelize, tableName: 'packages' },
   );
@@ -160,6 +206,11 @@ export function initModels(sequelize: Sequelize) {
       packageId: UUID,
       supplierName: TEXT,
       receivedAt: DATE,
+      adjustments: JSON,
+      validUntil: DATEONLY,
+      leadTime: TEXT,
+      qualifications: TEXT,
+      document: JSON,
       ...review,
       withdrawn: BOOLEAN,
     },
@@ -169,9 +220,39 @@ export function initModels(sequelize: Sequelize) {
     {
       quotationId: { type: UUID, primaryKey: true },
       rowId: { type: UUID, primaryKey: true },
-      rate: DECIMAL,
     },
     { sequelize, tableName: 'quotation_lines' },
+  );
+  Settlement.init(
+    {
+      quotationId: { type: UUID, primaryKey: true },
+      rowId: { type: UUID, primaryKey: true },
+      seen: TEXT,
+      allowance: DECIMAL,
+      note: TEXT,
+      userId: UUID,
+      at: DATE,
+    },
+    { sequelize, tableName: 'settlements' },
+  );
+  Award.init(
+    {
+      id: idColumn(),
+      projectId: UUID,
+      packageId: UUID,
+      quotationId: UUID,
+      supplierName: TEXT,
+      reason: TEXT,
+      decidedBy: UUID,
+      decidedAt: DATE,
+      total: DECIMAL,
+      recommendedQuotationId: UUID,
+      record: JSON,
+      remeasuredTotal: DECIMAL,
+      liveOrder: JSON,
+      reopenedAt: DATE,
+    },
+    { sequelize, tableName: 'awards' },
   );
   Correction.init(
     {
@@ -185,6 +266,7 @@ export function initModels(sequelize: Sequelize) {
     },
     { sequelize, tableName: 'corrections' },
   );
+  Award.belongsTo(User, { as: 'decider', foreignKey: 'decidedBy' });
   Bill.belongsTo(User, { as: 'importer', foreignKey: 'importedBy' });
   Correction.belongsTo(User, { as: 'user', foreignKey: 'userId' });
 }

@@ -1,16 +1,32 @@
-import { setImmediate } from 'node:timers/promises';
 import type { PageQuery } from '@quoin/contract/common';
-import { newQuotationSchema, type Package as PackageReply } from '@quoin/contract/quotations';
-import { Op } from 'sequelize';
-import { runSql } from '../db/sql';
+import type { Award as AwardReply, PackageSummary } from '@quoin/contract/packages';
+import { packageNameField, type QuotationSummary } from '@quoin/contract/quotations';
+import { Op, type WhereOptions } from 'sequelize';
+import { withUserName } from '../auth/users';
 import { readCursor, toPage } from '../http/paging';
-import { level, type PricedRow } from './levelling';
-import { findLiveOrders } from './liveOrders';
-import { Package, Quotation } from './models';
+import { Award, Package, Quotation } from './models';
+import { isSameName } from './names';
 import { reviewPresenter } from './reviews';
 import type { Scope } from './scope';
 
 export const NOT_WITHDRAWN = { status: { [Op.ne]: 'withdrawn' } };
+
+/** A page ends with the package that takes it past this. */
+const PAGE_BYTES = 1024 * 1024;
+
+export function findPackage({ transaction }: Scope, id: string) {
+  return Package.findByPk(id, { raw: true, rejectOnEmpty: true, transaction });
+}
+
+export async function findPackageNamed({ projectId, transaction }: Scope, name: string) {
+  const packages = await Package.findAll({
+    attributes: ['id', 'name', 'status', 'takenAlternates'],
+    where: { projectId, ...NOT_WITHDRAWN },
+    raw: true,
+    transaction,
+  });
+  return packages.find((held) => isSameName(held.name, name));
+}
 
 export function findQuotations({ transaction }: Scope, packages: { id: string }[]) {
   return Quotation.findAll({
@@ -21,91 +37,80 @@ export function findQuotations({ transaction }: Scope, packages: { id: string }[
   });
 }
 
-async function readRates(scope: Scope, quotationIds: string[]) {
-  const quoted = await runSql<{ id: string; rates: [rowId: string, rate: string][] }>(
-    scope,
-    `SELECT quotation_id AS id, json_agg(ARRAY[row_id::text, rate::text]) AS rates
-     FROM quotation_lines WHERE quotation_id = ANY($1) GROUP BY 1`,
-    [quotationIds],
-  );
-  return new Map(quoted.map(({ id, rates }) => [id, new Map(rates)]));
+/** Newest first, and without their records. */
+export function findAwards({ transaction }: Scope, where: WhereOptions<Award>) {
+  return Award.findAll({
+    ...withUserName('decider'),
+    attributes: { exclude: ['record'] },
+    where,
+    order: [['decidedAt', 'DESC']],
+    transaction,
+  });
 }
 
-/** By package. */
-async function readPricedRows(scope: Scope, quotationIds: string[]) {
-  const rows = await runSql<PricedRow & { packageId: string }>(
-    scope,
-    `SELECT package_id AS "packageId", id, ref, section, description, kind, quantity, unit, rate
-     FROM boq_rows JOIN (
-       SELECT DISTINCT package_id, row_id FROM quotations JOIN quotation_lines ON quotation_id = id
-       WHERE quotation_id = ANY($1)
-     ) priced ON row_id = id
-     WHERE NOT removed ORDER BY position`,
-    [quotationIds],
-  );
-  const byPackage: Record<string, PricedRow[]> = {};
-  for (const row of rows) (byPackage[row.packageId] ??= []).push(row);
-  return byPackage;
-}
-
-/**
- * The packages are read before their contents. A change that lands in between leaves an old version
- * beside new prices, which a decision then trips on; the other order would hide the change.
- */
-async function packagePresenter(scope: Scope, packages: Package[]) {
-  const quotations = await findQuotations(scope, packages);
-  const ids = quotations.map(({ id }) => id);
-  const rates = await readRates(scope, ids);
-  const rows = await readPricedRows(scope, ids);
-  const orders = await findLiveOrders(scope, ids);
-  const presentReview = await reviewPresenter(scope, quotations);
-
-  return ({ id, projectId, name, version, lastChange, status }: Package): PackageReply => {
-    const own = quotations.filter(({ packageId }) => packageId === id);
-    const bids = own.map((quotation) => ({
-      id: quotation.id,
-      rates: rates.get(quotation.id) ?? new Map<string, string>(),
-      quotation,
-    }));
-    const { lines, ranked } = level(rows[id] ?? [], bids);
-    const order = orders.find(({ quotationId }) => bids.some((bid) => bid.id === quotationId));
-    return {
-      id,
-      projectId,
-      name,
-      version,
-      lastChange,
-      status,
-      liveOrderId: order?.id ?? null,
-      lines,
-      quotations: ranked.map(({ bid: { quotation }, ...prices }) => ({
-        id: quotation.id,
-        projectId,
-        packageId: id,
-        packageName: name,
-        supplierName: quotation.supplierName,
-        status: quotation.status,
-        ...presentReview(quotation),
-        receivedAt: quotation.receivedAt.toISOString(),
-        ...prices,
-      })),
-    };
+export function presentAward(award: Award): AwardReply {
+  return {
+    id: award.id,
+    quotationId: award.quotationId,
+    supplierName: award.supplierName,
+    total: award.total,
+    reason: award.reason,
+    recommendedQuotationId: award.recommendedQuotationId,
+    decidedByName: award.decider.displayName,
+    decidedAt: award.decidedAt.toISOString(),
+    remeasuredTotal: award.remeasuredTotal,
+    reopenedAt: award.reopenedAt?.toISOString() ?? null,
   };
 }
 
-export async function levelPackages(scope: Scope, packages: Package[]) {
-  const present = await packagePresenter(scope, packages);
-  const levelled: PackageReply[] = [];
-  for (const found of packages) {
-    levelled.push(present(found));
-    // Levelling many long packages in one go would hold up every other request.
-    await setImmediate();
-  }
-  return levelled;
+/**
+ * The figures come from the package's own row, with its version. So a change that lands during the
+ * reads below leaves an old version beside old figures, and a decision on those is a conflict.
+ */
+export async function summarisePackages(scope: Scope, packages: Package[]) {
+  const quotationIds = packages.flatMap(({ comparison }) =>
+    comparison.quotations.map(({ id }) => id),
+  );
+  const { transaction } = scope;
+  const quotations = await Quotation.findAll({
+    where: { id: quotationIds },
+    raw: true,
+    transaction,
+  });
+  const byId = new Map(quotations.map((quotation) => [quotation.id, quotation]));
+  const awarded = packages.flatMap(({ id, status }) => (status === 'awarded' ? id : []));
+  const awards = await findAwards(scope, { packageId: awarded, reopenedAt: null });
+  const presentReview = await reviewPresenter(scope, quotations);
+
+  return packages.map((held): PackageSummary => {
+    const { id, projectId, name, version, lastChange, status, costCode } = held;
+    const { bytes, quotations: ranked, ...figures } = held.comparison;
+    const award = awards.find(({ packageId }) => packageId === id);
+    return {
+      ...{ id, projectId, name, version, lastChange, status, costCode },
+      award: award ? presentAward(award) : null,
+      liveOrderId: award?.liveOrder?.id ?? null,
+      ...figures,
+      quotations: ranked.map((own): QuotationSummary => {
+        const quotation = byId.get(own.id)!;
+        const { supplierName, adjustments, validUntil, leadTime, qualifications } = quotation;
+        const { document } = quotation;
+        return {
+          ...{ projectId, packageId: id, packageName: name, supplierName },
+          status: quotation.status,
+          ...presentReview(quotation),
+          receivedAt: quotation.receivedAt.toISOString(),
+          ...{ adjustments, validUntil, leadTime, qualifications },
+          document: document && { name: document.name, addedAt: document.addedAt },
+          ...own,
+        };
+      }),
+    };
+  });
 }
 
 export async function listPackages(scope: Scope, { limit, cursor }: PageQuery) {
-  const after = readCursor(cursor, newQuotationSchema.shape.packageName);
+  const after = readCursor(cursor, packageNameField);
   const packages = await Package.findAll({
     where: {
       projectId: scope.projectId,
@@ -116,26 +121,26 @@ export async function listPackages(scope: Scope, { limit, cursor }: PageQuery) {
     limit: limit + 1,
     raw: true,
   });
+  let bytes = 0;
+  const fitting = packages.findIndex(({ comparison }) => (bytes += comparison.bytes) > PAGE_BYTES);
   const page = toPage(
     packages,
-    limit,
+    fitting < 0 ? limit : Math.min(limit, fitting + 1),
     ({ name }) => name,
     (found) => found,
   );
-  return { ...page, items: await levelPackages(scope, page.items) };
+  return { ...page, items: await summarisePackages(scope, page.items) };
+}
+
+/** Every package of the project, by name. */
+export async function readPackages(scope: Scope) {
+  const { projectId, transaction } = scope;
+  const where = { projectId, ...NOT_WITHDRAWN };
+  const packages = await Package.findAll({ where, order: ['name'], raw: true, transaction });
+  return summarisePackages(scope, packages);
 }
 
 export async function readPackage(scope: Scope, id: string) {
-  const { transaction } = scope;
-  const found = await Package.findByPk(id, { raw: true, rejectOnEmpty: true, transaction });
-  return (await packagePresenter(scope, [found]))(found);
-}
-
-/** Undefined unless the quotation is this project's and has not been withdrawn. */
-export async function readQuotation(scope: Scope, id: string) {
-  const { projectId, transaction } = scope;
-  const found = await Quotation.findOne({ where: { id, projectId }, raw: true, transaction });
-  if (!found) return undefined;
-  const { quotations } = await readPackage(scope, found.packageId);
-  return quotations.find((quotation) => quotation.id === id);
+  const [summary] = await summarisePackages(scope, [await findPackage(scope, id)]);
+  return summary!;
 }

@@ -2,20 +2,24 @@ import {
   NEW_BILL,
   type QuotationImport,
   type QuotationImportReport,
-} from '@quoin/contract/quotations';
-import { ApiError, refused, refusedField } from '../http/errors';
+} from '@quoin/contract/quotationImports';
+import { ApiError, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
+import { matchToBill } from '../imports/matchToBill';
 import { readQuotations } from '../imports/readQuotations';
-import { unreadable } from '../imports/refusals';
 import { lowestTotal } from '../imports/rows/tabulate';
-import type { FileQuotationRow } from '../imports/types';
-import { sumAmounts } from '../money';
-import { matchToHeldBill, matchRows } from './billChoice';
-import { planBill, storeBill } from './billImport';
+import type { FileQuotationRow, QuotationFile } from '../imports/types';
+import { findAlternateLines, ownLineFinder, type AlternateLine } from './alternates';
+import { matchToHeldBill, matchRows, type Match } from './billChoice';
+import { storeBill } from './billImport';
+import { effectOfBill, planBill } from './billPlan';
+import { requireAsPreviewed, toPreview } from './confirmation';
 import { currencyOf } from './currency';
-import { amountAt } from './levelling';
+import { offerIn, type FileLine } from './fileOffers';
 import { Bill } from './models';
-import { planQuotations, signProblem, storeQuotations } from './quotations';
+import { findPackageNamed } from './packages';
+import { planQuotations, storeQuotations } from './quotations';
+import { isSameUnit, isSameWording } from './rewording';
 import type { Scope, WriteScope } from './scope';
 
 async function needsNewBill({ projectId, transaction }: Scope, { bill }: QuotationImport) {
@@ -52,35 +56,63 @@ function placeOf({ sheet, row, ref, description }: FileQuotationRow) {
   return { sheet, row, ref, description };
 }
 
+/** An alternate is a bill's row where that is plainly the same work, or else the package's own. */
+function placeAlternates({ alternates }: QuotationFile, match: Match, held: AlternateLine[]) {
+  const used = new Set(match.matches.map(({ billRow }) => billRow));
+  const spare = alternates.length > 0 ? match.billRows.filter((row) => !used.has(row)) : [];
+  const inBill = new Map(
+    matchToBill(alternates, spare).matches.map((one) => [one.fileRow, one.billRow]),
+  );
+  const findOwnLine = ownLineFinder(held);
+
+  return alternates.map((fileRow): FileLine & { stored: AlternateLine } => {
+    const { ref, section, description, quantity, unit } = fileRow;
+    const alternate = section ?? description;
+    const row = inBill.get(fileRow);
+    if (row && isSameUnit(row.unit, unit) && isSameWording(row.description, description)) {
+      return { fileRow, row: { ...row, alternate }, stored: { rowId: row.id, alternate } };
+    }
+    const stored = findOwnLine(alternate, {
+      ref,
+      section,
+      description,
+      kind: 'measured',
+      quantity,
+      unit,
+    });
+    const own = { ...stored.ownRow, id: stored.rowId, rate: null, alternate: stored.alternate };
+    return { fileRow, row: own, stored };
+  });
+}
+
 /** What importing this file would do. It stores nothing. */
-export async function planImport(scope: Scope, upload: Upload) {
+async function planImport(scope: Scope, upload: Upload) {
   const { options, file } = upload;
   const { newBill, match } = await findBill(scope, upload);
+  const held = await findPackageNamed(scope, options.packageName);
+  const heldAlternates = await findAlternateLines(scope, held?.id);
 
-  const offers = file.suppliers.map(({ name, total: fileTotal }, column) => {
-    const priced = match.matches.flatMap(({ fileRow, billRow }) => {
-      const rate = fileRow.rates[column];
-      const problem = rate && signProblem(billRow, rate);
-      if (problem)
-        throw unreadable(problem, { sheet: fileRow.sheet, row: fileRow.row, column: name });
-      return rate ? { billRow, rate } : [];
-    });
-    if (priced.length === 0) throw refused(`${name} prices no row of the bill.`);
-    return {
-      supplierName: name,
-      rates: new Map(priced.map(({ billRow, rate }) => [billRow.id, rate])),
-      total: sumAmounts(priced.map(({ billRow, rate }) => amountAt(billRow, rate) ?? 0)),
-      fileTotal,
-    };
-  });
+  const alternates = placeAlternates(file, match, heldAlternates);
+  const base = match.matches.map(({ fileRow, billRow }) => ({
+    fileRow,
+    row: { ...billRow, alternate: null },
+  }));
+  const baseIds = new Set(base.map(({ row }) => row.id));
+  const alternateLines = [
+    ...heldAlternates.flatMap(({ rowId }) =>
+      baseIds.has(rowId) ? { rowId, alternate: null } : [],
+    ),
+    ...alternates.map(({ stored }) => stored),
+  ];
+  const lines = [...base, ...alternates];
+  const offers = file.suppliers.map((supplier, column) =>
+    offerIn(lines, held?.takenAlternates ?? [], supplier, column),
+  );
   const plan = await planQuotations(scope, options.packageName, offers);
 
-  const suppliers = plan.quotations.map(({ supplierName, rates, total, fileTotal, revises }) => ({
-    name: supplierName,
-    pricedRows: rates.size,
-    total,
-    fileTotal,
-    revises,
+  const suppliers = plan.quotations.map(({ preview, earlier }) => ({
+    ...preview,
+    revises: Boolean(earlier),
   }));
   const report: QuotationImportReport = {
     ...file.report,
@@ -107,13 +139,27 @@ export async function planImport(scope: Scope, upload: Upload) {
     differing: match.matches.flatMap(({ fileRow, billRow: { ref: boqRef }, differences }) =>
       differences.length > 0 ? { ...placeOf(fileRow), boqRef, differences } : [],
     ),
+    alternates: alternates.map(({ fileRow, row }) => ({
+      ...placeOf(fileRow),
+      alternate: row.alternate ?? '',
+    })),
     unmatched: match.unmatched.filter(({ rates }) => rates.some(Boolean)).map(placeOf),
   };
-  return { newBill, plan, report };
+  const effect = () => [
+    report,
+    newBill && effectOfBill(newBill),
+    plan.quotations.map(({ earlier }) => earlier?.receivedAt),
+  ];
+  return { newBill, plan, alternateLines, report, preview: () => toPreview(report, effect()) };
+}
+
+export async function previewImport(scope: Scope, upload: Upload) {
+  return (await planImport(scope, upload)).preview();
 }
 
 export async function importQuotations(scope: WriteScope, upload: Upload) {
-  const { newBill, plan, report } = await planImport(scope, upload);
+  const { newBill, plan, alternateLines, report, preview } = await planImport(scope, upload);
+  requireAsPreviewed(upload.options.confirm, preview);
 
   // Dropping a priced row would make its supplier look cheaper than it is.
   const [stray] = report.unmatched;
@@ -128,5 +174,6 @@ export async function importQuotations(scope: WriteScope, upload: Upload) {
   }
 
   if (newBill) await storeBill(scope, newBill);
-  return { ...report, packageId: await storeQuotations(scope, plan) };
+  const { id: packageId } = await storeQuotations(scope, plan, alternateLines);
+  return { ...report, packageId };
 }

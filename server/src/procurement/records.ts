@@ -1,10 +1,22 @@
-import { boqRowKind, boqSummaryKind, packageKind } from '@quoin/contract/records';
+import { json } from 'node:stream/consumers';
+import type { Package as Whole, PackageLines } from '@quoin/contract/packages';
+import type { QuotationPrices } from '@quoin/contract/quotations';
+import {
+  boqRowKind,
+  boqSummaryKind,
+  packageKind,
+  packageLinesKind,
+  quotationPricesKind,
+} from '@quoin/contract/records';
+import { runSql } from '../db/sql';
 import { selectIds, storedRecords, theProject } from '../log/sources';
 import { namesTopic } from '../projects/topics';
 import { summariseBills } from './bills';
 import { BoqRow, Package } from './models';
-import { levelPackages, NOT_WITHDRAWN } from './packages';
+import { NOT_WITHDRAWN, summarisePackages } from './packages';
 import { rowPresenter } from './rows';
+import type { Scope } from './scope';
+import { readSheetTexts, wholePackage } from './sheets';
 
 const packagesDecidedBy = selectIds(
   'SELECT package_id AS id FROM quotations WHERE project_id = $projectId AND reviewed_by = ANY($ids)',
@@ -14,18 +26,63 @@ const rowsDecidedBy = selectIds(
   'SELECT id FROM boq_rows WHERE project_id = $projectId AND reviewed_by = ANY($ids)',
 );
 
+/** Reads records from the sheets that `sql` names for some `$1` ids. */
+function sheetReader<Content>(sql: string) {
+  return async (scope: Scope, ids: string[]) => {
+    const named = await runSql<{ id: string; digest: string }>(scope, sql, [ids]);
+    const texts = await readSheetTexts(
+      scope,
+      named.map(({ digest }) => digest),
+    );
+    return named.map(({ id, digest }, place) => ({
+      id,
+      record: { ...(JSON.parse(texts[place]!) as Content), digest },
+    }));
+  };
+}
+
+const livePackages = selectIds(
+  `SELECT id FROM packages WHERE project_id = $projectId AND status <> 'withdrawn'`,
+);
+
 export const records = [
   storedRecords(packageKind, {
     isLong: true,
-    list: selectIds(
-      `SELECT id FROM packages WHERE project_id = $projectId AND status <> 'withdrawn'`,
-    ),
+    list: livePackages,
     follows: [[namesTopic, packagesDecidedBy]],
     async read(scope, id) {
       const where = { id, ...NOT_WITHDRAWN };
       const rows = await Package.findAll({ where, raw: true, transaction: scope.transaction });
-      return (await levelPackages(scope, rows)).map((record) => ({ id: record.id, record }));
+      const summaries = await summarisePackages(scope, rows);
+      return Promise.all(
+        summaries.map(async (one) => ({
+          id: one.id,
+          record: (await json(wholePackage(scope)(one).pieces())) as Whole,
+        })),
+      );
     },
+  }),
+
+  storedRecords(packageLinesKind, {
+    isLong: true,
+    list: livePackages,
+    read: sheetReader<PackageLines>(
+      `SELECT id, comparison->>'linesDigest' AS digest FROM packages
+       WHERE id = ANY($1) AND status <> 'withdrawn'`,
+    ),
+  }),
+
+  storedRecords(quotationPricesKind, {
+    isLong: true,
+    list: selectIds(
+      `SELECT quotations.id FROM packages JOIN quotations ON package_id = packages.id
+       WHERE packages.project_id = $projectId AND NOT withdrawn`,
+    ),
+    read: sheetReader<QuotationPrices>(
+      `SELECT ranked.id, "pricesDigest" AS digest
+       FROM packages, json_to_recordset(comparison->'quotations') AS ranked (id uuid, "pricesDigest" text)
+       WHERE ranked.id = ANY($1) AND packages.id IN (SELECT package_id FROM quotations WHERE id = ANY($1))`,
+    ),
   }),
 
   storedRecords(boqRowKind, {

@@ -1,6 +1,9 @@
 import type { BoqItem, BoqQuery, BoqRow as BoqRowReply } from '@quoin/contract/boq';
+import { readSearch } from '@quoin/contract/rowSearch';
 import { Op } from 'sequelize';
-import { pageBy } from '../http/paging';
+import { z } from 'zod';
+import { runSql } from '../db/sql';
+import { pageBy, readCursor, toPage } from '../http/paging';
 import { lineTotal } from '../money';
 import { BoqRow } from './models';
 import { reviewPresenter } from './reviews';
@@ -26,13 +29,44 @@ export async function rowPresenter(scope: Scope, rows: BoqRow[]) {
   });
 }
 
-function holding(text: string) {
-  const like = { [Op.iLike]: `%${text.replace(/[\\%_]/g, '\\$&')}%` };
-  return { [Op.or]: [{ ref: like }, { description: like }, { section: like }] };
+const foundPlaceSchema = z.tuple([z.int().min(0).max(2), z.int()]);
+
+async function searchRows(scope: Scope, search: string, query: BoqQuery) {
+  const wanted = readSearch(search);
+  if (!wanted) return { items: [], nextCursor: null };
+  const { status = null, billId = null, section = null, changedSince = null, limit } = query;
+  const [tier, position] = readCursor(query.cursor, foundPlaceSchema) ?? [0, -1];
+  const { projectId } = scope;
+  const found = await runSql<{ id: string; tier: number; position: string }>(
+    scope,
+    `SELECT id, tier, position FROM boq_rows, LATERAL (
+       SELECT CASE WHEN starts_with(search_text, $ref) THEN 0
+         WHEN strpos(search_text, $phrase) > 0 THEN 1 ELSE 2 END AS tier,
+         replace(search_text, ' ', '') AS unspaced
+     ) matched
+     WHERE project_id = $projectId AND NOT removed AND (tier, position) > ($tier, $position)
+       AND NOT EXISTS (SELECT FROM unnest($words::text[]) word WHERE strpos(unspaced, word) = 0)
+       AND status = coalesce($status, status) AND bill_id = coalesce($billId, bill_id)
+       AND ($section::text IS NULL OR section = $section)
+       AND ($changedSince::timestamptz IS NULL OR status_changed_at >= $changedSince)
+     ORDER BY tier, position LIMIT $limit::integer + 1`,
+    { ...wanted, projectId, tier, position, status, billId, section, changedSince, limit },
+  );
+  const page = toPage(
+    found,
+    limit,
+    (place) => [place.tier, Number(place.position)],
+    ({ id }) => id,
+  );
+  const rows = await BoqRow.findAll({ where: { id: page.items }, raw: true });
+  const places = new Map(page.items.map((id, place) => [id, place]));
+  rows.sort((a, b) => places.get(a.id)! - places.get(b.id)!);
+  return { ...page, items: rows.map(await rowPresenter(scope, rows)) };
 }
 
 export async function listRows(scope: Scope, query: BoqQuery) {
-  const { status, billId, q, changedSince } = query;
+  const { status, billId, section, q, changedSince } = query;
+  if (q) return searchRows(scope, q, query);
   const page = pageBy('position', 'ASC', query);
   const rows = await BoqRow.findAll(
     page.where({
@@ -40,7 +74,7 @@ export async function listRows(scope: Scope, query: BoqQuery) {
       removed: false,
       ...(status && { status }),
       ...(billId && { billId }),
-      ...(q && holding(q)),
+      ...(section && { section }),
       ...(changedSince && { statusChangedAt: { [Op.gte]: changedSince } }),
     }),
   );

@@ -7,9 +7,13 @@ export interface Scope extends Connection {
   projectId: string;
 }
 
-export interface WriteScope extends Scope {
-  userId: string;
+/** A write that may level a package. The server makes some on nobody's behalf. */
+export interface LevellingScope extends Scope, Pick<Services, 'workers'> {
   transaction: Transaction;
+}
+
+export interface WriteScope extends LevellingScope {
+  userId: string;
 }
 
 interface Call {
@@ -23,11 +27,16 @@ export function scopeOf({ services, project }: Pick<Call, 'services' | 'project'
   return { db: services.db, projectId: project.id };
 }
 
+export function lockProcurement(scope: LevellingScope, mode: LockMode) {
+  return lockName(scope, `procurement ${scope.projectId}`, mode);
+}
+
 function storeUnder(mode: LockMode) {
   return <Result>(call: Call, work: (scope: WriteScope) => Promise<Result>) =>
     call.store(async (transaction) => {
-      const scope = { ...scopeOf(call), userId: call.user.id, transaction };
-      await lockName(scope, `procurement ${scope.projectId}`, mode);
+      const { workers } = call.services;
+      const scope = { ...scopeOf(call), userId: call.user.id, transaction, workers };
+      await lockProcurement(scope, mode);
       return work(scope);
     });
 }

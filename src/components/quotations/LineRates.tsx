@@ -1,4 +1,5 @@
-import type { PackageLine, Quotation } from '@quoin/contract/quotations';
+import type { Package } from '@quoin/contract/packages';
+import type { Quotation } from '@quoin/contract/quotations';
 import { View } from 'react-native';
 import { signOf } from '@/lib/decimalSign';
 import { formatMoney, formatRate } from '@/lib/numbers';
@@ -13,6 +14,7 @@ import { Cells } from './Cells';
 import { Pinned } from './Pinned';
 import type { Table } from './useTable';
 
+type PackageLine = Package['lines'][number];
 type Price = Quotation['lines'][number];
 
 const MARK_SIZE = 15;

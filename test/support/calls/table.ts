@@ -31,6 +31,8 @@ const projectList: Prepare = ({ project }) => ({ id: project.id, query: WHOLE })
 const book: Prepare = ({ project }) => ({ id: project.costBookId });
 const revision: Prepare = ({ calculation }) => ({ id: calculation.id, number: 1 });
 const estimate: Prepare = (site) => site.estimate;
+const award: Prepare = async ({ add, approver }) =>
+  (await approver.get(`/packages/${(await add.award()).packageId}`)).award;
 const PREVIEW = { inputs: OVERLOADED };
 const SOLVE = { inputs: OVERLOADED, vary: 'barCount' };
 
@@ -229,6 +231,38 @@ export const CALLS: Record<string, Call> = {
     const { quotations, version } = await add.package();
     return { id: quotations[0].id, body: accepting(version) };
   }),
+  'PATCH /packages/:id': write(APPROVERS, async ({ add }) => ({
+    id: (await add.package()).id,
+    body: { costCode: '100' },
+  })),
+  'POST /quotations/:id/settlements': write(APPROVERS, async ({ add }) => {
+    const { quotations, lines, version: baseVersion } = await add.package();
+    const settlement = { isSettled: true, allowance: '5', note: 'No fixings' };
+    return { id: quotations[0].id, body: { ...settlement, lineId: lines[0].id, baseVersion } };
+  }),
+  'POST /packages/:id/alternate-choices': write(
+    APPROVERS,
+    async ({ approver, bodies, project }) => {
+      const body = bodies.quotation();
+      const lines = body.lines.map((line) => ({ ...line, alternate: 'Option' }));
+      const { packageId } = await approver.post(`/projects/${project.id}/quotations`, {
+        ...body,
+        lines,
+      });
+      return { id: packageId, body: { name: 'Option', isTaken: true, baseVersion: 1 } };
+    },
+  ),
+  'PUT /quotations/:id/document': write(APPROVERS, async ({ add }) => ({
+    id: (await add.package()).quotations[0].id,
+    body: fileForm('offer.pdf', '%PDF-1.7'),
+  })),
+  'GET /quotations/:id/document': read(MEMBERS, async ({ add, approver }) => {
+    const [{ id }] = (await add.package()).quotations;
+    await approver.put(`/quotations/${id}/document`, fileForm('offer.pdf', '%PDF-1.7'));
+    return { id };
+  }),
+  'GET /awards/:id/report.pdf': read(MEMBERS, award),
+  'GET /awards/:id/report.xlsx': read(MEMBERS, award),
   'POST /quotations/:id/withdraw': write(
     APPROVERS,
     async ({ add }) => (await add.package()).quotations[0],

@@ -19,7 +19,16 @@ export interface Answers {
 
 const NO_ANSWERS: Answers = { options: {}, columns: {} };
 
-const OPTIONS = ['name', 'packageName', 'supplierName', 'bill', 'sheet', 'decimal', 'dateOrder'];
+const OPTIONS = [
+  'name',
+  'packageName',
+  'supplierName',
+  'bill',
+  'sheet',
+  'decimal',
+  'dateOrder',
+  'keepRates',
+];
 
 export const columnField = (field: string) => `column.${field}`;
 
@@ -41,8 +50,20 @@ export function tickedSuppliers(typed: Texts): Supplier[] {
   });
 }
 
+/** What a bill's preview asks: which bill the file replaces, and which rows keep their rates. */
+function billAnswers(typed: Texts): Texts {
+  const refs = Object.keys(typed).flatMap((name) =>
+    name.startsWith('keepRates.') ? typed[name] : [],
+  );
+  return {
+    ...(typed.keepRatesShown && { keepRates: refs.length > 0 ? JSON.stringify(refs) : '' }),
+    ...(typed.replace && { name: typed.replace, keepRates: '' }),
+  };
+}
+
 export function readAnswers(typed: Texts, earlier = NO_ANSWERS): Answers {
-  const options = updated(earlier.options, OPTIONS, (name) => typed[name]);
+  const said = { ...typed, ...billAnswers(typed) };
+  const options = updated(earlier.options, OPTIONS, (name) => said[name]);
   // Another sheet has other columns.
   if (options.sheet !== earlier.options.sheet) return { options, columns: {} };
 

@@ -8,7 +8,7 @@ import {
 } from '../../procurement/billRoutes';
 import { Bill, BoqRow } from '../../procurement/models';
 import { approvers, members, PROJECT } from '../audiences';
-import { billChoices } from '../choices';
+import { billChoices, sectionChoices } from '../choices';
 import { correction } from '../correction';
 import { importPages } from '../imports/importPages';
 import { page } from '../page';
@@ -18,12 +18,14 @@ export const bills = page({
   path: `${PROJECT}/bills`,
   audience: members,
   view: 'bills',
-  async load({ call, listAll, project, query }) {
-    const [all, list] = await Promise.all([
+  async load(visit) {
+    const { call, listAll, project, query } = visit;
+    const [all, list, sections] = await Promise.all([
       listAll(getBills, project.id),
       call(getBoqRows, project.id, { query: filtersOf(query) }),
+      sectionChoices(visit),
     ]);
-    return { bills: all, list };
+    return { bills: all, list, sections };
   },
 });
 

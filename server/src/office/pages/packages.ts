@@ -1,6 +1,4 @@
-import { NEW_BILL } from '@quoin/contract/quotations';
-import { PurchaseOrder } from '../../budget/models';
-import { postQuotationOrder } from '../../budget/routes';
+import { NEW_BILL } from '@quoin/contract/quotationImports';
 import { WORK_FIELDS } from '../../imports/layout/billColumns';
 import { Package, Quotation } from '../../procurement/models';
 import {
@@ -11,46 +9,18 @@ import {
   postQuotationWithdraw,
 } from '../../procurement/packageRoutes';
 import { approvers, members, PROJECT } from '../audiences';
-import { billChoices, costCodeChoices, openPackageChoices } from '../choices';
+import { billChoices, openPackageChoices } from '../choices';
 import { correction } from '../correction';
 import { importPages } from '../imports/importPages';
-import { orderIssued } from '../orderIssued';
 import { page } from '../page';
-import { readProjectPackage } from '../projectPackage';
-
-const LINES_A_PAGE = 100;
 
 export const packages = page({
   path: `${PROJECT}/quotations`,
   audience: members,
   view: 'packages',
   load: async ({ call, project, query }) => ({
-    list: await call(getPackages, project.id, { query }),
+    list: (await call(getPackages, project.id, { query })).brief,
   }),
-});
-
-export const comparison = page({
-  path: `${PROJECT}/quotations/packages/:id`,
-  audience: members,
-  view: 'comparison',
-  async load(visit) {
-    const pack = await readProjectPackage(visit, visit.params.id);
-    const winner = pack.quotations.find(({ status }) => status === 'accepted');
-    const where = winner && { quotationId: winner.id, status: ['open', 'closed'] };
-    const start = Math.max(Math.trunc(Number(visit.query.cursor)) || 0, 0);
-    const end = start + LINES_A_PAGE;
-    const nextCursor = end < pack.lines.length ? String(end) : null;
-    return {
-      pack,
-      winner,
-      order: where && (await PurchaseOrder.findOne({ where, order: [['number', 'DESC']] })),
-      costCodes: winner && (await costCodeChoices(visit)),
-      list: { items: pack.lines.slice(start, end), nextCursor },
-    };
-  },
-  async submit(visit, body) {
-    return orderIssued(visit, await visit.call(postQuotationOrder, body.quotationId, { body }));
-  },
 });
 
 export const importQuotations = importPages({

@@ -1,14 +1,16 @@
-import { writeForTyping } from '@quoin/contract/decimalText';
-import { padRate } from '@quoin/contract/rates';
+import { isDeepStrictEqual } from 'node:util';
+import { MAX_ADJUSTMENTS } from '@quoin/contract/quotations';
 import { refused, refusedField } from '../../http/errors';
 import { isSameName } from '../../procurement/names';
 import { postQuotation } from '../../procurement/packageRoutes';
 import { approvers, PROJECT, type ProjectVisit } from '../audiences';
 import { billChoices, openPackageChoices } from '../choices';
-import { blameRows, readNumbers, type Texts } from '../forms';
+import { blameRows, type Texts } from '../forms';
 import { page } from '../page';
 import { readProjectPackage } from '../projectPackage';
+import { countAdjustments, fieldsOf, readQuotation } from '../quotationForm';
 import {
+  amountField,
   findRows,
   FOUND_ROWS,
   foundPage,
@@ -19,13 +21,10 @@ import {
 } from '../quotationRows';
 
 const MOST_FAULTS_SHOWN = 100;
+const SPARE_ADJUSTMENTS = 2;
 
-/** Saving under a name that has quoted replaces those prices, so the form must have shown them. */
-async function requireSeen(
-  visit: ProjectVisit,
-  typed: Texts,
-  lines: { boqRef: string; rate?: string }[],
-) {
+/** Saving under a name that has quoted replaces that quotation, so the form must have shown it. */
+async function requireSeen(visit: ProjectVisit, typed: Texts, quotation: object) {
   const { packageName = '', supplierName = '' } = typed;
   const packages = await openPackageChoices(visit);
   const held = packages.find(({ name }) => isSameName(name, packageName.trim()));
@@ -33,8 +32,15 @@ async function requireSeen(
   const earlier = quotations.find((each) => isSameName(each.supplierName, supplierName.trim()));
   if (!earlier || earlier.receivedAt === typed.seen) return;
 
-  const pricesOf = (of: typeof lines) => JSON.stringify(of, ['boqRef', 'rate']);
-  if (pricesOf(earlier.lines) === pricesOf(lines)) return;
+  const rows = await findRows(visit, [], earlier.packageId);
+  const fields = await fieldsOf(visit, earlier, rows);
+  const priced = new Set(rowIdsOf(fields));
+  const stored = readQuotation(
+    visit,
+    fields,
+    rows.filter(({ id }) => priced.has(id)),
+  );
+  if (isDeepStrictEqual(stored, quotation)) return;
   typed.seen = earlier.receivedAt;
   const total = visit.write.money(earlier.total);
   throw refusedField(
@@ -43,65 +49,70 @@ async function requireSeen(
   );
 }
 
+/** The package that the address names, with its rows and those that have a price typed. */
+async function readOwnRows(visit: ProjectVisit, typed?: Texts) {
+  const id = visit.query.package;
+  const pack = id ? await readProjectPackage(visit, id) : undefined;
+  return { pack, own: await findRows(visit, rowIdsOf(typed), pack?.id) };
+}
+
 export const typedQuotation = page({
   path: `${PROJECT}/quotations/type`,
   audience: approvers,
   view: 'typedQuotation',
   async load(visit, typed, faults) {
-    const { project, query, locale } = visit;
-    const pack = query.package ? await readProjectPackage(visit, query.package) : undefined;
-    const revised = pack?.quotations.find(({ id }) => id === query.quotation);
-    const refs = pack?.lines.map(({ boqRef }) => boqRef);
-    const own = await findRows(visit, rowIdsOf(typed), refs);
-
-    const rates = new Map(
-      revised?.lines.map(({ boqRef, rate }) => [boqRef, padRate(rate, project.currency)]),
-    );
-    const values = typed ?? {
+    const { pack, own } = await readOwnRows(visit, typed);
+    const revised = pack?.quotations.find(({ id }) => id === visit.query.quotation);
+    const values: Texts = typed ?? {
       packageName: pack?.name,
-      supplierName: revised?.supplierName,
-      seen: revised?.receivedAt,
-      ...Object.fromEntries(
-        own.map(({ id, ref }) => [rateField(id), writeForTyping(rates.get(ref) ?? '', locale)]),
-      ),
+      ...(revised && (await fieldsOf(visit, revised, own))),
     };
 
     const place = values.goTo ?? values.place ?? (pack ? OWN_ROWS : FOUND_ROWS);
     const isSearch = place.startsWith(FOUND_ROWS);
-    const { ids, previous, next } = isSearch
+    const { rows, previous, next } = isSearch
       ? await foundPage(visit, values, place)
       : ownPage(own, place);
-    const shown = [...ids, ...rowIdsOf(faults).slice(0, MOST_FAULTS_SHOWN)];
+    const isShown = (id: string) => rows.some((row) => row.id === id);
+    const faulty = rowIdsOf(faults).slice(0, MOST_FAULTS_SHOWN);
+    rows.unshift(...own.filter(({ id }) => faulty.includes(id) && !isShown(id)));
+    const elsewhere = rowIdsOf(values).filter((id) => !isShown(id));
+    const spare = !typed || typed.intent === 'more' ? SPARE_ADJUSTMENTS : 0;
+    const adjustments = Math.min(countAdjustments(values) + spare, MAX_ADJUSTMENTS);
     return {
       pack,
       revised,
-      values: { ...values, place },
-      rows: await findRows(visit, shown),
-      ratesElsewhere: rowIdsOf(values)
-        .filter((id) => !shown.includes(id))
-        .map(rateField),
+      values: { ...values, place, searched: values.q },
+      rows,
+      adjustments,
+      ratesElsewhere: elsewhere.length,
+      hiddenFields: elsewhere
+        .flatMap((id) => [rateField(id), amountField(id)])
+        .filter((name) => values[name]),
       places: { previous, next, found: FOUND_ROWS, own: isSearch && own.length > 0 && OWN_ROWS },
       bills: await billChoices(visit),
       packages: await openPackageChoices(visit),
     };
   },
   async submit(visit, typed) {
-    if (typed.goTo) return undefined;
-    const rows = await findRows(visit, rowIdsOf(typed));
+    // A browser sends Enter from any field as the same button. A new search shows what was meant.
+    if (typed.intent === 'enter' && typed.q !== typed.searched) typed.goTo = FOUND_ROWS;
+    if (typed.goTo || typed.intent === 'more') return undefined;
+
+    const priced = new Set(rowIdsOf(typed));
+    const rows = (await readOwnRows(visit, typed)).own.filter(({ id }) => priced.has(id));
     if (rows.length === 0) throw refused('Type a rate for at least one row.');
     const gone = rows.find(({ removed }) => removed);
     if (gone) {
-      throw refusedField(rateField(gone.id), `Row ${gone.ref} has left its bill. Clear its rate.`);
+      throw refusedField(rateField(gone.id), `Row ${gone.ref} has left its bill. Clear its price.`);
     }
-    const ids = rows.map(({ id }) => id);
-    const rates = readNumbers(typed, ids.map(rateField), visit.locale, visit.project.currency);
-    const lines = rows.map(({ id, ref }) => ({ boqRef: ref, rate: rates[rateField(id)] }));
-    await requireSeen(visit, typed, lines);
+    const quotation = readQuotation(visit, typed, rows);
+    await requireSeen(visit, typed, quotation);
 
-    const { packageId, supplierName } = await visit
-      .call(postQuotation, visit.project.id, { body: { ...typed, lines } })
-      .catch(blameRows(ids));
-    const notice = `The quotation from ${supplierName} is saved.`;
-    return { to: `${visit.home}/quotations/packages/${packageId}`, notice };
+    const { brief } = await visit
+      .call(postQuotation, visit.project.id, { body: { ...typed, ...quotation } })
+      .catch(blameRows(rows.map(({ id }) => id)));
+    const notice = `The quotation from ${brief.supplierName} is saved: ${visit.write.money(brief.total)}.`;
+    return { to: `${visit.home}/quotations/packages/${brief.packageId}`, notice };
   },
 });

@@ -1,0 +1,35 @@
+import { pipeline } from 'node:stream/promises';
+import type { Response } from 'express';
+
+/** A JSON reply that can be too long to hold in memory, and so is written a piece at a time. */
+export class LongReply<Brief = unknown> {
+  constructor(
+    /** The same without its long parts, for a caller who sends `Prefer: return=minimal`. */
+    readonly brief: Brief,
+    readonly pieces: () => AsyncIterable<string>,
+  ) {}
+
+  /** An object that has these fields, and this reply as one more. */
+  within(fields: object, name: string) {
+    const { brief, pieces } = this;
+    return new LongReply({ ...fields, [name]: brief }, async function* () {
+      yield `${openObject({ ...fields, [name]: undefined })}"${name}":`;
+      yield* pieces();
+      yield '}';
+    });
+  }
+}
+
+/** The JSON of an object that has fields, left open for more. */
+export const openObject = (fields: object) => `${JSON.stringify(fields).slice(0, -1)},`;
+
+export async function sendJson(response: Response, reply: unknown) {
+  if (!(reply instanceof LongReply)) response.json(reply);
+  else if (/\breturn=minimal\b/.test(response.req.get('Prefer') ?? '')) response.json(reply.brief);
+  else {
+    await pipeline(reply.pieces(), response.type('json')).catch((error: NodeJS.ErrnoException) => {
+      // A caller who hangs up is no fault.
+      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    });
+  }
+}

@@ -1,0 +1,171 @@
+import { describeOffer, RECOMMENDATION_RULE } from '@quoin/contract/awardWords';
+import type { ComparedLine, ComparedOffer } from '@quoin/contract/lineComparison';
+import type { PackageLine } from '@quoin/contract/packages';
+import { padRate } from '@quoin/contract/rates';
+import writeExcelFile, { type Row } from 'write-excel-file/node';
+import { COLOURS } from '../../pdf/style';
+import { BOLD, INDENTED, number, text, title, wrapped } from '../../workbook/cells';
+import { readReport, type AwardRecord, type Report, type Supplier } from './content';
+
+/** In digits. */
+const WIDE = 60;
+const NAME = 32;
+const FIGURE = 18;
+
+const BAND = { ...BOLD, backgroundColor: COLOURS.band };
+
+const words = (heading: string, width: number) => ({ heading, width, ...INDENTED });
+const figures = (heading: string) => ({ heading, width: FIGURE, align: 'right' }) as const;
+
+type Column = ReturnType<typeof words | typeof figures>;
+
+function sheetOf(sheet: string, columns: Column[], above: Row[], rows: Row[]) {
+  const headings = columns.map(({ heading, width, ...style }) =>
+    text(heading, { ...BAND, ...style }),
+  );
+  return {
+    sheet,
+    data: [...above, headings, ...rows],
+    columns: columns.map(({ width }) => ({ width })),
+    orientation: 'landscape' as const,
+  };
+}
+
+const prose = (value: string | null, width: number) => wrapped(value, width - 2, INDENTED);
+const label = (value: string) => text(value, { ...BOLD, ...INDENTED });
+
+function awardSheet({ project, record, facts, suppliers }: Report) {
+  const fact = (name: string, value: string): Row => [
+    label(name),
+    wrapped(value, 4 * FIGURE, { columnSpan: 4 }),
+    null,
+    null,
+    null,
+  ];
+  const factsIn = (all: Record<string, string | null>) =>
+    Object.entries(all).flatMap(([name, value]) => (value ? [fact(name, value)] : []));
+  return sheetOf(
+    'Award',
+    [words('Supplier', NAME), ...['Rank', 'Quoted', 'Allowances', 'Levelled'].map(figures)],
+    [
+      [title(`Award record: ${record.name}`)],
+      [text(`${project.code} · ${project.name} · Amounts in ${project.currency}`)],
+      [],
+      ...factsIn({ ...facts, Rule: RECOMMENDATION_RULE }),
+      ...record.alternates.map(({ name, isTaken }) =>
+        fact(isTaken ? 'Taken in' : 'Left out', name),
+      ),
+      [],
+    ],
+    [
+      ...suppliers.map(({ supplierName, rank, total, allowance, levelledTotal }) => [
+        prose(supplierName, NAME),
+        ...[String(rank), total, allowance, levelledTotal].map((value) => number(value)),
+      ]),
+      ...suppliers.flatMap(({ supplierName, terms }) => [
+        [],
+        [text(supplierName, { ...BAND, ...INDENTED, columnSpan: 5 }), null, null, null, null],
+        ...factsIn(terms),
+      ]),
+    ],
+  );
+}
+
+function offerCells(offer: ComparedOffer, compared: ComparedLine, { write, project }: Report): Row {
+  const { price, isLowest, doubt } = offer;
+  const lowestBand = isLowest ? COLOURS.passBand : undefined;
+  const style = { backgroundColor: doubt ? COLOURS.warningBand : lowestBand };
+  if (!price || price.isIncluded) {
+    return [
+      text(describeOffer(offer, compared, write).state || null, { ...style, align: 'right' }),
+      null,
+    ];
+  }
+  return [
+    number(padRate(price.rate, project.currency), style),
+    price.amount ? number(price.amount) : null,
+  ];
+}
+
+function comparisonSheet(report: Report) {
+  const { suppliers, lines, alternateLines } = report;
+  const own = [
+    words('Ref', 12),
+    words('Description', WIDE),
+    figures('Quantity'),
+    words('Unit', 10),
+  ];
+  const lineRow = (line: PackageLine): Row => {
+    const compared = report.compare(line);
+    return [
+      text(line.boqRef, INDENTED),
+      prose(line.description, WIDE),
+      line.quantity === null ? null : number(line.quantity),
+      text(line.unit, INDENTED),
+      ...compared.offers.flatMap((offer) => offerCells(offer, compared, report)),
+    ];
+  };
+  const sumRow = (name: string, sumOf: (supplier: Supplier) => string): Row => [
+    ...[null, label(name), null, null],
+    ...suppliers.flatMap((supplier) => [null, number(sumOf(supplier), BOLD)]),
+  ];
+  const names = suppliers.flatMap(({ supplierName }) => [
+    wrapped(supplierName, 2 * FIGURE, { ...BAND, align: 'right', columnSpan: 2 }),
+    null,
+  ]);
+  const sheet = sheetOf(
+    'Comparison',
+    [...own, ...suppliers.flatMap(() => ['Rate', 'Amount'].map(figures))],
+    [[...own.map(() => null), ...names]],
+    [
+      ...lines.map(lineRow),
+      sumRow('Priced lines', ({ linesTotal }) => linesTotal),
+      sumRow('Adjustments', ({ adjustmentsTotal }) => adjustmentsTotal),
+      sumRow('Quoted', ({ total }) => total),
+      sumRow('Allowances', ({ allowance }) => allowance),
+      sumRow('Levelled', ({ levelledTotal }) => levelledTotal),
+      ...(alternateLines.length > 0 ? [[], [null, label('Alternates that were left out')]] : []),
+      ...alternateLines.map(lineRow),
+    ],
+  );
+  return { ...sheet, stickyRowsCount: 2, stickyColumnsCount: 2 };
+}
+
+function allowancesSheet({ suppliers }: Report) {
+  const rowsOf = ({ supplierName, adjustments, allowances }: Supplier) =>
+    [
+      ...adjustments.map(({ label: item, amount }) => ({
+        kind: 'Adjustment',
+        item,
+        amount,
+        why: 'As quoted',
+      })),
+      ...allowances.map(({ line, cause, amount, basis }) => ({
+        kind: 'Allowance',
+        item: `${line.boqRef} · ${line.description}`,
+        amount,
+        why: `${cause}. ${basis}`,
+      })),
+    ].map(({ kind, item, amount, why }): Row => [
+      prose(supplierName, NAME),
+      text(kind, INDENTED),
+      prose(item, WIDE),
+      number(amount),
+      prose(why, WIDE),
+    ]);
+  const columns = [
+    words('Supplier', NAME),
+    words('Kind', 14),
+    words('Item', WIDE),
+    figures('Amount'),
+    words('Why', WIDE),
+  ];
+  const sheet = sheetOf('Adjustments and allowances', columns, [], suppliers.flatMap(rowsOf));
+  return { ...sheet, stickyRowsCount: 1 };
+}
+
+export function writeWorkbook(input: AwardRecord): Promise<Uint8Array> {
+  const report = readReport(input);
+  const sheets = [awardSheet(report), comparisonSheet(report), allowancesSheet(report)];
+  return writeExcelFile(sheets, { fontFamily: 'Arial', fontSize: 10 }).toBuffer();
+}
