@@ -3,6 +3,9 @@ import { Op, type Order } from 'sequelize';
 import { z } from 'zod';
 import { malformed } from './errors';
 
+/** A page ends before the item that would take it past this, unless that is its first. */
+export const MAX_PAGE_BYTES = 1024 * 1024;
+
 export function writeCursor(position: unknown) {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
 }
@@ -29,11 +32,16 @@ export function toPage<Row, Item>(
   positionOf: (row: Row) => unknown,
   present: (row: Row) => Item,
 ): Page<Item> {
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map((row) => present(row)),
-    nextCursor: last ? writeCursor(positionOf(last)) : null,
-  };
+  const items: Item[] = [];
+  let bytes = 0;
+  for (const row of rows.slice(0, limit)) {
+    const item = present(row);
+    bytes += Buffer.byteLength(JSON.stringify(item)) + 1;
+    if (bytes > MAX_PAGE_BYTES && items.length > 0) break;
+    items.push(item);
+  }
+  const last = rows.length > items.length ? rows[items.length - 1] : undefined;
+  return { items, nextCursor: last ? writeCursor(positionOf(last)) : null };
 }
 
 /** Pages by a whole-number column that no two of the listed rows share. */
