@@ -13,7 +13,12 @@ test('pages end at a count or a size, and together hold every item once', () => 
       let cursor;
       do {
         const from = (readCursor(cursor, z.int()) ?? -1) + 1;
-        const page = toPage(rows.slice(from, from + limit + 1), limit, ({ id }) => id, (row) => row);
+        const page = toPage(
+          rows.slice(from, from + limit + 1),
+          limit,
+          ({ id }) => id,
+          (row) => row,
+        );
         const bytes = Buffer.byteLength(JSON.stringify(page.items));
         assert.ok(page.items.length <= limit);
         assert.ok(page.items.length === 1 || bytes <= MAX_PAGE_BYTES + 1);
