@@ -73,6 +73,11 @@ export function sameFigure(a: number, b: number) {
 export const hasMoved = ({ value, latest }: LiveLink) =>
   latest === null || !sameFigure(value, latest);
 
+/** What stands before a load's figure to say its kind: `G 12 kN`. */
+export function loadLetter(load: LoadKind = 'design') {
+  return { permanent: 'G\u00a0', variable: 'Q\u00a0', design: '' }[load];
+}
+
 /** The inputs that would give a load less than its due factor. */
 const UNDERFACTORED_BY: Record<LoadKind, LoadKind[]> = {
   permanent: ['design'],

@@ -3,7 +3,7 @@ import type { CalcResult } from './calcTypes';
 
 // A project's calculations, joined by their links. A source stands above what draws on it.
 
-interface Member {
+export interface Member {
   id: string;
   links: readonly { calculationId: string }[];
 }

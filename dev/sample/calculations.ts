@@ -1,5 +1,6 @@
 import type { Calculation, InputValues } from '@quoin/contract/calculations';
 import type { SampleFirm } from './firm';
+import { addHouseExtension } from './houseExtension';
 
 type Author = 'editor' | 'approver' | 'admin';
 type Edit = [daysAgo: number, author: Author, note: string, inputs: InputValues];
@@ -185,8 +186,9 @@ async function addSample(firm: SampleFirm, projectId: string, { title, type, his
 }
 
 export async function addCalculations(firm: SampleFirm) {
-  const { wharf, school, pumping } = firm.projects;
+  const { wharf, school, pumping, house } = firm.projects;
   for (const sample of WHARF) await addSample(firm, wharf.id, sample);
   for (const sample of SCHOOL) await addSample(firm, school.id, sample);
   for (const sample of PUMPING) await addSample(firm, pumping.id, sample);
+  await addHouseExtension(firm.editor, house.id);
 }

@@ -34,6 +34,7 @@ export async function foundFirm(server: LocalServer) {
     wharf: await openProject({ code: 'HF-2604', name: 'Tanners Wharf Apartments', currency }),
     school: await openProject({ code: 'HF-2611', name: 'Alder Road Primary School', currency }),
     pumping: await openProject({ code: 'HF-2617', name: 'Mill Lane Pumping Station', currency }),
+    house: await openProject({ code: 'HF-2620', name: 'Larch Close Extension', currency }),
     /** Only just opened, so its tabs are empty. */
     depot: await openProject({ code: 'HF-2702', name: 'Ringsend Bus Depot', currency: 'EUR' }),
   };

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { inputValues } from '@quoin/contract/calcInputs';
 import { extractText } from 'unpdf';
+import { addHouseExtension } from '../../dev/sample/houseExtension';
 import { completion } from '../../dev/scriptedModel';
 import { chatAbout } from '../support/assistant';
-import { addLoadPath, floorOf, link, loadsOf } from '../support/loadPath';
+import { addLoadPath, deskOf, floorOf, link, loadsOf } from '../support/loadPath';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -13,6 +14,11 @@ after(() => server.close());
 async function setUp() {
   const team = await server.newProject();
   return { ...team, ...(await addLoadPath(team)) };
+}
+
+async function setUpHouse() {
+  const team = await server.newProject();
+  return { ...deskOf(team), ...(await addHouseExtension(team.editor, team.project.id)) };
 }
 
 const valuesOf = ({ inputs }) => inputValues(inputs);
@@ -140,6 +146,56 @@ test('of two links that would close a circle between them, one is refused', asyn
     revise(b, { links: [link('gk', a, 'wEd')] }),
   ]);
   assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 422]);
+});
+
+test('widening an opening leads in one update to the new padstone, wall and footing', async () => {
+  const { revise, update, current, beam, padstone, wall, footing } = await setUpHouse();
+  assert.deepEqual(
+    new Set([beam, padstone, wall, footing].map((it) => it.status)),
+    new Set(['ok']),
+  );
+  const { body: wider } = await revise(beam, { inputs: { span: 4.4 } });
+  const { items } = (await update()).body;
+  assert.deepEqual(
+    items.map(({ title }) => title),
+    [padstone.title, wall.title, footing.title],
+  );
+
+  const [bearing, pier, strip] = await Promise.all([padstone, wall, footing].map(current));
+  assert.equal(valuesOf(bearing).gk, resultOf(wider, 'reaction1G'));
+  assert.equal(valuesOf(pier).pointGk, resultOf(wider, 'reaction1G'));
+  assert.equal(valuesOf(strip).gk, resultOf(pier, 'baseGk'));
+  assert.ok(bearing.checks.some(({ pass }) => !pass));
+});
+
+test('a link holds to its row wherever that moves, and the row cannot be dropped', async () => {
+  const { revise, current, beam } = await setUpHouse();
+  const [linked] = valuesOf(await current(beam)).loads;
+  const post = { kind: 'point', from: 2, gk: 7, qk: 0 };
+  const { body } = await revise(beam, { inputs: { loads: [post, { ...linked, gk: 0 }] } });
+  assert.deepEqual(
+    valuesOf(body).loads.map(({ gk }) => gk),
+    [7, linked.gk],
+  );
+  for (const [loads, reason] of [
+    [[post], /linked to a row or cell that is not there/],
+    [[{ ...linked, gk: 40 }], /is linked/],
+    [[{ ...linked, kind: 'line', to: 2 }], /is in kN\/m, but/],
+  ]) {
+    await assertRefused(revise(beam, { inputs: { loads } }), reason);
+  }
+});
+
+test('an uplift is refused, in a new link and in an update, and so is a support that has gone', async () => {
+  const { revise, update, beam, padstone } = await setUpHouse();
+  await revise(beam, { inputs: { moreSpans: [{ length: 9 }] } });
+  await assertRefused(update(), /^Padstone P1 cannot be updated.* is an uplift of/);
+  const both = [link('gk', beam, 'reaction1G'), link('gk', beam, 'reaction2G')];
+  await assertRefused(revise(padstone, { links: both }), /is an uplift of/);
+
+  await revise(padstone, { links: [link('gk', beam, 'reaction3G')] });
+  await revise(beam, { inputs: { moreSpans: [] } });
+  await assertRefused(update(), /no longer gives/);
 });
 
 test('nothing in use draws on an archived calculation, and an update passes those by', async () => {
