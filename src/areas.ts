@@ -4,6 +4,15 @@ import { calculations } from '@/calculations/area';
 import { estimates } from '@/estimates/area';
 import { photos } from '@/photos/area';
 import { procurement } from '@/procurement/area';
+import { projects } from '@/projects/area';
 import type { Area } from '@/sync/workspace';
 
-export const AREAS: Area[] = [calculations, estimates, procurement, budget, photos, assistant];
+export const AREAS: Area[] = [
+  projects,
+  calculations,
+  estimates,
+  procurement,
+  budget,
+  photos,
+  assistant,
+];

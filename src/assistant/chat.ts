@@ -1,20 +1,17 @@
+import type { AssistantMessage, ChatContext } from '@quoin/contract/assistant';
 import {
-  capabilitiesSchema,
-  messageSchema,
-  type AssistantMessage,
-  type ChatContext,
-  type NewQuestion,
-} from '@quoin/contract/assistant';
-import { pageSchema } from '@quoin/contract/common';
+  getAssistant,
+  getMessages,
+  postDiscard,
+  postMessage,
+} from '@quoin/contract/endpoints/assistant';
 import { revisionWrite } from '@/calculations/revisionWrite';
 import type { Api } from '@/services/http/api';
 import type { Cache } from '@/sync/cache';
-import { NO_PROJECT, recordQuery } from '@/sync/storedQuery';
+import { NO_PROJECT } from '@/sync/storedProjects';
+import { replyQuery } from '@/sync/storedQuery';
 import type { Workspace } from '@/sync/workspace';
 import { withReply, type OpenQuestion } from './exchanges';
-
-const MESSAGES = '/assistant/messages';
-const messagePageSchema = pageSchema(messageSchema);
 
 /** A project's chat, or that of one of its calculations. */
 export interface Chat {
@@ -28,19 +25,17 @@ export function contextOf({ projectId, calculationId }: Chat): ChatContext {
     : { contextType: 'project', contextId: projectId };
 }
 
-export const capabilitiesQuery = recordQuery(NO_PROJECT, '/assistant', capabilitiesSchema);
+export const capabilitiesQuery = replyQuery(NO_PROJECT, getAssistant, {});
 
 /** One page of a chat, newest first. */
 export function messagesQuery(chat: Chat, cursor = '') {
-  const { contextType, contextId } = contextOf(chat);
-  const path = `${MESSAGES}?contextType=${contextType}&contextId=${contextId}&cursor=${cursor}`;
-  return recordQuery(chat.projectId, path, messagePageSchema);
+  return replyQuery(chat.projectId, getMessages, { query: { ...contextOf(chat), cursor } });
 }
 
 export async function sendQuestion(api: Api, cache: Cache, chat: Chat, asked: OpenQuestion) {
   const { id, text, question } = asked;
-  const body: NewQuestion = { ...contextOf(chat), id, ...(question ? { question } : { text }) };
-  const reply = await api.post(MESSAGES, messageSchema, body, { idempotencyKey: id });
+  const body = { ...contextOf(chat), id, ...(question ? { question } : { text }) };
+  const reply = await api.call(postMessage, { body, idempotencyKey: id });
   await cache.update(messagesQuery(chat), (page) => ({
     items: withReply(page?.items ?? [], asked, reply),
     nextCursor: page?.nextCursor ?? null,
@@ -70,7 +65,7 @@ async function cacheProposalState(
 }
 
 export async function discardProposal(api: Api, cache: Cache, chat: Required<Chat>, id: string) {
-  const message = await api.post(`${MESSAGES}/${id}/discard`, messageSchema, {});
+  const message = await api.call(postDiscard, { params: { id } });
   await cacheProposalState(cache, chat, message);
 }
 

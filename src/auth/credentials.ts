@@ -1,8 +1,8 @@
-import { tokensSchema, type Tokens } from '@quoin/contract/accounts';
+import type { Tokens } from '@quoin/contract/accounts';
+import { postRefresh, postSignOut } from '@quoin/contract/endpoints/accounts';
 import { ignore, singleFlight } from '@/lib/tasks';
 import type { Access } from '@/services/http/api';
 import { ApiError, isApiError } from '@/services/http/apiError';
-import { json, noContent } from '@/services/http/http';
 import type { Services } from '@/services/services';
 import { REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
 
@@ -40,10 +40,9 @@ export function createCredentials({ device, http, clock }: Services, onExpired: 
 
   const refresh = singleFlight(async () => {
     try {
-      const data = { refreshToken: await readRefreshToken() };
-      if (closed || data.refreshToken === null) throw new ApiError('unauthorised');
-      const request = { method: 'POST', url: '/auth/refresh', data };
-      const tokens = await http.send(request, json(tokensSchema));
+      const held = await readRefreshToken();
+      if (closed || held === null) throw new ApiError('unauthorised');
+      const tokens = await http.call(postRefresh, { body: { refreshToken: held } });
       if (!closed) await adopt(tokens);
       return access;
     } catch (error) {
@@ -73,9 +72,8 @@ export function createCredentials({ device, http, clock }: Services, onExpired: 
 
     /** Tells the server if it can be told, without waiting for it. */
     async revoke() {
-      const data = { refreshToken: await readRefreshToken().catch(ignore) };
-      if (!data.refreshToken) return;
-      http.send({ method: 'POST', url: '/auth/sign-out', data }, noContent).catch(ignore);
+      const held = await readRefreshToken().catch(ignore);
+      if (held) http.call(postSignOut, { body: { refreshToken: held } }).catch(ignore);
     },
 
     async close() {

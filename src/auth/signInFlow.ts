@@ -1,7 +1,6 @@
-import { tokensSchema } from '@quoin/contract/accounts';
+import { postToken } from '@quoin/contract/endpoints/accounts';
 import { z } from 'zod';
 import { ignore } from '@/lib/tasks';
-import { json } from '@/services/http/http';
 import type { Services } from '@/services/services';
 import { SIGN_IN_SECRET } from '@/services/storage/keys';
 
@@ -58,7 +57,6 @@ export function createSignInFlow({ serverUrl, device, http, clock }: Services) {
       return { code, codeVerifier: attempt.verifier };
     },
 
-    exchange: (data: { code: string; codeVerifier: string }) =>
-      http.send({ method: 'POST', url: '/auth/token', data }, json(tokensSchema)),
+    exchange: (body: { code: string; codeVerifier: string }) => http.call(postToken, { body }),
   };
 }

@@ -1,6 +1,6 @@
+import { budgetLineKind, budgetTotalsKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
-import { storeBudget } from './records';
 
 export const budget: Area = {
-  lists: [storeBudget],
+  records: [{ kind: budgetTotalsKind }, { kind: budgetLineKind }],
 };

@@ -1,8 +1,8 @@
+import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
-import { storeCalculations } from './records';
 import { revisionWrite } from './revisionWrite';
 
 export const calculations: Area = {
-  lists: [storeCalculations],
+  records: [{ kind: calculationKind }, { kind: currentRevisionKind, apart: true }],
   writes: [revisionWrite],
 };

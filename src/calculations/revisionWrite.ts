@@ -1,16 +1,14 @@
 import { withValues } from '@quoin/contract/calcInputs';
-import {
-  inputValuesSchema,
-  revisionSchema,
-  type CalcRevision,
-  type NewRevision,
-} from '@quoin/contract/calculations';
+import { inputValuesSchema, revisionSchema, type CalcRevision } from '@quoin/contract/calculations';
+import { postRevision } from '@quoin/contract/endpoints/calculations';
+import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
 import { z } from 'zod';
+import { put } from '@/sync/keptKind';
 import { compareVersions } from '@/sync/merge';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
 import { queuedEditLink } from './links';
-import { cacheRevision } from './records';
+import { withRevision } from './records';
 
 const revisionEditSchema = z.object({
   calculationId: z.string(),
@@ -46,9 +44,9 @@ export const revisionWrite: WriteKind<RevisionEdit, CalcRevision, CalcRevision> 
   current: revisionSchema,
   records: ({ calculationId }) => [calculationId],
 
-  send({ baseVersion, payload: { calculationId, changes, note, proposalId } }, { post }) {
-    const body: NewRevision = { inputs: changes, note, baseVersion, proposalId };
-    return post(`/calculations/${calculationId}/revisions`, revisionSchema, body);
+  send({ baseVersion, payload: { calculationId, changes, note, proposalId } }, { call }) {
+    const body = { inputs: changes, note, baseVersion, proposalId };
+    return call(postRevision, { params: { id: calculationId }, body });
   },
 
   advance(later, accepted, revision) {
@@ -60,7 +58,11 @@ export const revisionWrite: WriteKind<RevisionEdit, CalcRevision, CalcRevision> 
     return overrulesColleague ? undefined : { ...later, baseVersion: revision.number };
   },
 
-  accept: (revision, { projectId }, { cache }) => cacheRevision(cache, projectId, revision),
+  async changes(revision, { projectId, payload: { calculationId: id } }, { records }) {
+    const held = await records.get(calculationKind, projectId, id);
+    const listed = held ? [put(calculationKind, id, withRevision(held, revision))] : [];
+    return [put(currentRevisionKind, id, revision), ...listed];
+  },
 
   describe: ({ title, note }) => ({ title: `Revision of ${title}`, detail: note }),
 

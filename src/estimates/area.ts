@@ -1,10 +1,10 @@
+import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
 import { openEditing } from './editing';
 import { estimateWrite } from './estimateWrite';
-import { storeEstimates } from './records';
 
 export const estimates: Area = {
-  lists: [storeEstimates],
+  records: [{ kind: estimateSummaryKind }, { kind: estimateKind, apart: true }],
   writes: [estimateWrite],
   parts: [openEditing],
 };

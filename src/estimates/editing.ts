@@ -1,4 +1,5 @@
 import type { Estimate } from '@quoin/contract/estimates';
+import { estimateKind } from '@quoin/contract/records';
 import { createStore } from 'zustand/vanilla';
 import { createTurns } from '@/lib/tasks';
 import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
@@ -8,7 +9,6 @@ import type { Workspace } from '@/sync/workspace';
 import { isOfKind } from '@/sync/writeKind';
 import { choicesOf, contentOf, NO_CONTENT, sameChoices, type Content } from './content';
 import { estimateWrite, movedOnTo, type EstimateEdit } from './estimateWrite';
-import { estimateQuery } from './records';
 import { draftSchema, latestEdit, stuckSave, type Draft, type Unsynced } from './unsynced';
 
 const DRAFT_PREFIX = 'estimate/';
@@ -34,7 +34,7 @@ function editOf({ projectId, estimateId, saved }: Target, content: Content): Wri
 }
 
 /** One user's draft estimates, which every screen shares, and their way into the queue. */
-export async function openEditing({ drafts: disk, queue, cache, clock }: Workspace) {
+export async function openEditing({ drafts: disk, queue, records, clock }: Workspace) {
   const store = createStore<EditingState>(() => ({ drafts: {}, isStorageFull: false }));
   const inTurn = createTurns();
 
@@ -90,7 +90,7 @@ export async function openEditing({ drafts: disk, queue, cache, clock }: Workspa
       }
       for (const later of saves) if (later !== stuck) await queue.discard(later.id);
     }
-    const saved = await cache.peek(estimateQuery(edit.projectId, id));
+    const saved = await records.get(estimateKind, edit.projectId, id);
     const stopWatching = queue.store.subscribe(() => dropIfQueued(unsynced(id)));
     const write = (saved && movedOnTo(edit, saved)) ?? edit;
     return queue.submit(estimateWrite, write, stuck?.id).finally(stopWatching);

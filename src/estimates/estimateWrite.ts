@@ -1,11 +1,13 @@
 import { estimateSchema, type Estimate } from '@quoin/contract/estimates';
+import { postEstimate } from '@quoin/contract/endpoints/estimates';
+import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
 import { z } from 'zod';
 import { plural } from '@/lib/plural';
+import { put } from '@/sync/keptKind';
 import type { QueueItem, Write } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
 import { choicesSchema, contentSchema, sameChoices, toRequest } from './content';
 import { conflictLink, estimateLink } from './links';
-import { cacheEstimate } from './records';
 
 export const estimateEditSchema = z.object({
   estimateId: z.string(),
@@ -33,14 +35,17 @@ export const estimateWrite: WriteKind<EstimateEdit, Estimate, Estimate> = {
   current: estimateSchema,
   records: ({ estimateId }) => [estimateId],
 
-  send({ projectId, baseVersion, payload: { estimateId, content } }, { post }) {
-    const request = { ...toRequest(projectId, estimateId, content), baseVersion };
-    return post('/estimates', estimateSchema, request);
+  send({ projectId, baseVersion, payload: { estimateId, content } }, { call }) {
+    const body = { ...toRequest(projectId, estimateId, content), baseVersion };
+    return call(postEstimate, { body });
   },
 
   advance: (later, _accepted, estimate) => movedOnTo(later, estimate),
 
-  accept: (estimate, _write, { cache }) => cacheEstimate(cache, estimate),
+  changes: (estimate) => [
+    put(estimateKind, estimate.id, estimate),
+    put(estimateSummaryKind, estimate.id, estimate),
+  ],
 
   describe: ({ content: { name, lines } }) => ({
     title: name,

@@ -1,4 +1,4 @@
-import { costItemPageSchema, projectCostBookSchema } from '@quoin/contract/costs';
+import { getCostItems, getProjectCostBook } from '@quoin/contract/endpoints/costs';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useOnline } from '@/services/useServices';
 import { useLive } from '@/sync/useStored';
@@ -15,21 +15,21 @@ export interface CostCriteria {
 const KEPT_MS = 60_000;
 
 export function useCostBook(projectId: string) {
-  const path = `/projects/${projectId}/cost-book`;
-  return useLive([projectId, path], (api) => api.get(path, projectCostBookSchema), {
+  const params = { id: projectId };
+  return useLive([projectId, 'cost book'], (api) => api.call(getProjectCostBook, { params }), {
     enabled: useOnline(),
   });
 }
 
 export function useCostSearch(projectId: string, { q, unit, category }: CostCriteria) {
   const { api, cache } = useWorkspace();
-  const path = `/projects/${projectId}/cost-items`;
-  const params = { q, unit: unit || undefined, category: category || undefined };
+  const params = { id: projectId };
+  const query = { q, unit: unit || undefined, category: category || undefined };
   return useInfiniteQuery(
     {
-      queryKey: [projectId, path, params],
+      queryKey: [projectId, 'cost search', query],
       queryFn: ({ pageParam: cursor, signal }) =>
-        api.get(path, costItemPageSchema, { params: { ...params, cursor }, signal }),
+        api.call(getCostItems, { params, query: { ...query, cursor }, signal }),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.nextCursor,
       placeholderData: keepPreviousData,

@@ -1,13 +1,13 @@
+import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useQueueItems } from '@/sync/useQueue';
-import { useStored } from '@/sync/useStored';
+import { useRecord, useRecords } from '@/sync/useRecords';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { contentOf, type Content } from './content';
 import { openEditing } from './editing';
 import { estimateWrite } from './estimateWrite';
 import { listEntries } from './listEntries';
-import { estimateQuery, estimatesQuery } from './records';
 import { latestEdit, saveStateOf } from './unsynced';
 
 export function useEditing() {
@@ -20,7 +20,7 @@ export function useEstimateDrafts() {
 
 /** Drafts and queued saves show even where the server's list has never been fetched. */
 export function useEstimateList(projectId: string) {
-  const { data, error, refetch } = useStored(estimatesQuery(projectId));
+  const { data, error, refetch } = useRecords(estimateSummaryKind, projectId);
   const saves = useQueueItems(estimateWrite, { projectId });
   const drafts = useEstimateDrafts().filter((draft) => draft.projectId === projectId);
   const entries = listEntries(data ?? [], saves, drafts);
@@ -28,22 +28,16 @@ export function useEstimateList(projectId: string) {
 }
 
 /** An estimate as this phone knows it. `content` is undefined until there is any to show. */
-export function useEstimate(projectId: string, estimateId: string, { isNew = false } = {}) {
+export function useEstimate(projectId: string, estimateId: string) {
   const editing = useEditing();
   const saves = useQueueItems(estimateWrite, { projectId, record: estimateId });
   const draft = useStore(editing.store, (state) => state.drafts[estimateId]);
   const unsynced = { saves, draft };
   const edit = latestEdit(unsynced);
 
-  const listed = useStored(estimatesQuery(projectId)).data?.find(({ id }) => id === estimateId);
-  const enabled = listed !== undefined || (edit ? edit.baseVersion > 0 : !isNew);
-  const {
-    data: saved,
-    error,
-    refetch,
-  } = useStored(estimateQuery(projectId, estimateId), {
-    enabled,
-  });
+  const listed = useRecord(estimateSummaryKind, projectId, estimateId).data;
+  const held = useRecord(estimateKind, projectId, estimateId);
+  const saved = held.data;
   const savedContent = useMemo(() => saved && contentOf(saved), [saved]);
 
   return {
@@ -55,8 +49,7 @@ export function useEstimate(projectId: string, estimateId: string, { isNew = fal
     unsynced,
     saveState: saveStateOf(unsynced),
     content: edit?.payload.content ?? savedContent,
-    error,
-    refetch,
+    held,
     change: (changes: (content: Content) => Partial<Content>) =>
       void editing.change({ projectId, estimateId, saved }, changes),
   };

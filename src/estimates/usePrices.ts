@@ -1,4 +1,4 @@
-import { estimateSchema } from '@quoin/contract/estimates';
+import { postEstimatePreview } from '@quoin/contract/endpoints/estimates';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOnline } from '@/services/useServices';
@@ -31,7 +31,7 @@ export function usePreview({ projectId, estimateId, saved }: Target, content: Co
     ],
     async (api, signal) => {
       const request = toRequest(projectId, estimateId, content!);
-      const reply = await api.post('/estimates/preview', estimateSchema, request, { signal });
+      const reply = await api.call(postEstimatePreview, { body: request, signal });
       return { reply, reprice: request.reprice };
     },
     {

@@ -1,12 +1,12 @@
+import { attachmentKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
 import { openImages } from './imageCache';
 import { openIntake } from './intake';
 import { clearPhotoFiles } from './photoFiles';
 import { photoWrite } from './photoWrite';
-import { storePhotos } from './records';
 
 export const photos: Area = {
-  lists: [storePhotos],
+  records: [{ kind: attachmentKind }],
   writes: [photoWrite],
   parts: [openImages, openIntake],
   onSignOut: clearPhotoFiles,

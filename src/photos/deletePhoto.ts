@@ -1,18 +1,16 @@
+import { deleteAttachment } from '@quoin/contract/endpoints/attachments';
 import { ignore } from '@/lib/tasks';
 import { isApiError } from '@/services/http/apiError';
 import type { Workspace } from '@/sync/workspace';
 import type { Photo } from './gallery';
 import { openImages } from './imageCache';
-import { photosQuery } from './records';
 
-async function deleteFromServer({ api, cache, part }: Workspace, photo: Photo) {
-  await api.delete(`/attachments/${photo.id}`).catch((error: unknown) => {
+async function deleteFromServer({ api, feed, part }: Workspace, photo: Photo) {
+  await api.call(deleteAttachment, { params: { id: photo.id } }).catch((error: unknown) => {
     const isGone = isApiError(error, 'refused') && error.status === 404;
     if (!isGone) throw error;
   });
-  await cache.update(photosQuery(photo.projectId), (photos) =>
-    photos?.filter(({ id }) => id !== photo.id),
-  );
+  await feed.catchUp(photo.projectId);
   await part(openImages).forget(photo);
 }
 

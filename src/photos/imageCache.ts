@@ -1,5 +1,5 @@
 import type { ImageSize } from '@quoin/contract/attachments';
-import { hashKey } from '@tanstack/react-query';
+import { getImage } from '@quoin/contract/endpoints/attachments';
 import { ignore } from '@/lib/tasks';
 import { ApiError } from '@/services/http/apiError';
 import { projectsQuery } from '@/sync/storedQuery';
@@ -32,11 +32,8 @@ export function openImages({ device, user, api, http, cache, queue }: Workspace)
   const removeWhere = (isUnwanted: (name: string) => boolean) =>
     Promise.all([held.thumb.removeWhere(isUnwanted), held.full.removeWhere(isUnwanted)]);
 
-  const projectsKey = cache.options(projectsQuery).queryKey;
-  const stopFollowingProjects = cache.client.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
-    if (event.query.queryHash !== hashKey(projectsKey)) return;
-    const listed = new Set<unknown>(cache.client.getQueryData(projectsKey)?.map(({ id }) => id));
+  cache.onFetched(projectsQuery, (projects) => {
+    const listed = new Set<unknown>(projects.map(({ id }) => id));
     void removeWhere((name) => !listed.has(name.split('_')[0]));
   });
 
@@ -48,7 +45,7 @@ export function openImages({ device, user, api, http, cache, queue }: Workspace)
 
   async function download({ id }: Shot, size: ImageSize, signal?: AbortSignal) {
     if (!connection.isOnline()) throw new ApiError('unreachable');
-    return api.download(`/attachments/${id}/image`, 'jpg', { params: { size }, signal });
+    return api.download(getImage, { params: { id }, query: { size }, signal }, 'jpg');
   }
 
   async function fetchFile(shot: Shot, size: ImageSize, signal?: AbortSignal) {
@@ -81,7 +78,6 @@ export function openImages({ device, user, api, http, cache, queue }: Workspace)
     makeRoom: () => held.full.removeWhere(() => true),
 
     async close() {
-      stopFollowingProjects();
       await Promise.all([held.thumb.close(), held.full.close()]);
     },
   };

@@ -1,4 +1,5 @@
 import type { Category } from '@quoin/contract/attachments';
+import { attachmentKind } from '@quoin/contract/records';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createTurns, ignore, singleFlight } from '@/lib/tasks';
@@ -9,7 +10,6 @@ import { openImages } from './imageCache';
 import { originalName, shotOfName, unsentFolder, uploadName, type Shot } from './photoFiles';
 import { photoWrite, type NewPhoto } from './photoWrite';
 import { PREPARATION_PROBLEMS, prepareUpload } from './prepareUpload';
-import { photosQuery } from './records';
 import { takenAtOf } from './takenAt';
 
 const MAX_QUEUED_PHOTOS = 200;
@@ -43,7 +43,7 @@ export type Intake = ReturnType<typeof openIntake>;
 
 /** Carries photos from the camera to the queue. Any unsent file that is not queued is waiting. */
 export function openIntake(workspace: Workspace) {
-  const { device, user, cache, queue, drafts, clock } = workspace;
+  const { device, user, records, queue, drafts, clock } = workspace;
   const images = workspace.part(openImages);
   const { camera } = device;
   const folder = unsentFolder(device, user.id);
@@ -94,8 +94,8 @@ export function openIntake(workspace: Workspace) {
     const found = (await folder.names()).flatMap((name) => shotOfName(name) ?? []);
     for (const shot of new Map(found.map((one) => [one.id, one])).values()) {
       if (isQueued(shot.id)) continue;
-      const uploaded = await cache.peek(photosQuery(shot.projectId));
-      if (uploaded?.some(({ id }) => id === shot.id)) await folder.remove(uploadName(shot));
+      const isUploaded = await records.get(attachmentKind, shot.projectId, shot.id);
+      if (isUploaded) await folder.remove(uploadName(shot));
       else admit(shot);
     }
     return store.getState().waiting.at(-1)?.projectId;

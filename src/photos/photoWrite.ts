@@ -1,10 +1,12 @@
-import { attachmentSchema, categorySchema, type Attachment } from '@quoin/contract/attachments';
+import { categorySchema, type Attachment } from '@quoin/contract/attachments';
+import { postAttachment } from '@quoin/contract/endpoints/attachments';
+import { attachmentKind } from '@quoin/contract/records';
 import { z } from 'zod';
+import { put } from '@/sync/keptKind';
 import type { WriteKind } from '@/sync/writeKind';
 import { CATEGORY_LABELS } from './categories';
 import { photoLink } from './links';
 import { unsentFolder, uploadName } from './photoFiles';
-import { photosPath, photosQuery } from './records';
 
 const newPhotoSchema = z.object({
   id: z.string(),
@@ -25,19 +27,11 @@ export const photoWrite: WriteKind<NewPhoto, Attachment> = {
     // A phone would report this as a network error, and the queue would try five times.
     if (!(await folder.facts(name))) throw new Error('This photo is no longer on the phone.');
 
-    const form = new FormData();
-    for (const [field, value] of Object.entries(payload)) form.append(field, value);
-    await folder.attach(name, form);
-    return upload(photosPath(projectId), attachmentSchema, form);
+    const call = { params: { id: projectId }, body: payload };
+    return upload(postAttachment, call, (form) => folder.attach(name, form));
   },
 
-  async accept(photo, { projectId }, { cache }) {
-    // With no list yet, one of this photo alone stops its tile from vanishing until the next fetch.
-    await cache.update(photosQuery(projectId), (photos = []) => [
-      photo,
-      ...photos.filter(({ id }) => id !== photo.id),
-    ]);
-  },
+  changes: (photo) => [put(attachmentKind, photo.id, photo)],
 
   release: ({ projectId, payload }, { device, userId }) =>
     unsentFolder(device, userId).remove(uploadName({ ...payload, projectId })),

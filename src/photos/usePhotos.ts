@@ -1,15 +1,16 @@
 import type { ImageSize } from '@quoin/contract/attachments';
+import { attachmentKind } from '@quoin/contract/records';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useQueueItems } from '@/sync/useQueue';
-import { useLive, useStored } from '@/sync/useStored';
+import { useRecords } from '@/sync/useRecords';
+import { useLive } from '@/sync/useStored';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { mergePhotos, type Photo } from './gallery';
 import { openImages } from './imageCache';
 import { openIntake } from './intake';
 import { photoWrite } from './photoWrite';
-import { photosQuery } from './records';
 
 /** Long enough for a tile to change places. A file that stays out of sight may be dropped. */
 const ADDRESS_KEPT_MS = 2000;
@@ -17,7 +18,7 @@ const ADDRESS_KEPT_MS = 2000;
 /** A project's photos, with those still in the queue among them. */
 export function usePhotos(projectId: string) {
   const { user } = useWorkspace();
-  const query = useStored(photosQuery(projectId));
+  const query = useRecords(attachmentKind, projectId);
   const uploads = useQueueItems(photoWrite, { projectId });
   const { data } = query;
   const photos = useMemo(() => mergePhotos(data ?? [], uploads, user), [data, uploads, user]);

@@ -1,10 +1,9 @@
+import { boqRowKind, boqSummaryKind, packageKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
 import { boqDecisionWrite } from './boqDecisionWrite';
-import { storeBoq } from './boqRecords';
 import { quoteDecisionWrite } from './quoteDecisionWrite';
-import { storePackages } from './records';
 
 export const procurement: Area = {
-  lists: [storeBoq, storePackages],
+  records: [{ kind: boqSummaryKind }, { kind: boqRowKind }, { kind: packageKind }],
   writes: [boqDecisionWrite, quoteDecisionWrite],
 };

@@ -1,11 +1,12 @@
 import { boqRowSchema, type BoqRow } from '@quoin/contract/boq';
-import { pageSchema } from '@quoin/contract/common';
+import { postBoqAcceptance, postRowDecision } from '@quoin/contract/endpoints/boq';
+import { boqRowKind } from '@quoin/contract/records';
 import { z } from 'zod';
 import { projectLink } from '@/projects/links';
+import { put } from '@/sync/keptKind';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
-import { cacheRows } from './boqRecords';
-import { VERBS, verdictSchema } from './verdict';
+import { decisionBody, VERBS, verdictSchema } from './verdict';
 
 const MOST_REFS_NAMED = 6;
 
@@ -36,15 +37,15 @@ export const boqDecisionWrite: WriteKind<RowDecision, BoqRow[], Overtaken> = {
   current: z.union([boqRowSchema, z.array(boqRowSchema)]),
   records: ({ rows }) => rows.map(({ id }) => id),
 
-  async send({ projectId, payload: { decision, reason, rows } }, { post }) {
+  async send({ projectId, payload }, { call }) {
+    const { rows } = payload;
     const [only] = rows;
     if (only && rows.length === 1) {
-      const body = { decision, reason, baseVersion: only.baseVersion };
-      return [await post(`/boq-rows/${only.id}/decision`, boqRowSchema, body)];
+      const body = decisionBody(payload, only.baseVersion);
+      return [await call(postRowDecision, { params: { id: only.id }, body })];
     }
     const body = { rows: rows.map(({ id, baseVersion }) => ({ id, baseVersion })) };
-    const path = `/projects/${projectId}/boq-acceptances`;
-    return (await post(path, pageSchema(boqRowSchema), body)).items;
+    return (await call(postBoqAcceptance, { params: { id: projectId }, body })).items;
   },
 
   advance(later, accepted, decided) {
@@ -59,7 +60,7 @@ export const boqDecisionWrite: WriteKind<RowDecision, BoqRow[], Overtaken> = {
     return { ...later, payload: { ...later.payload, rows } };
   },
 
-  accept: (rows, { projectId }, { cache }) => cacheRows(cache, projectId, rows),
+  changes: (rows) => rows.map((row) => put(boqRowKind, row.id, row)),
 
   describe: ({ decision, reason, rows }) => ({
     title: `${VERBS[decision]} ${nameRows(rows)}`,

@@ -15,9 +15,3 @@ export function mergeChanges(held: BoqRow[], arrived: BoqRow[]) {
   const known = new Set(held.map(({ id }) => id));
   return withChanges(held, arrived).concat(arrived.filter(({ id }) => !known.has(id)));
 }
-
-/** The changes that are not among those already written into the bill. */
-export function withoutChanges(held: BoqRow[], written: BoqRow[]) {
-  const versions = new Map(written.map(({ id, version }) => [id, version]));
-  return held.filter(({ id, version }) => version > (versions.get(id) ?? 0));
-}

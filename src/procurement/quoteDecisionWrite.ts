@@ -1,10 +1,12 @@
 import { packageSchema, type Package } from '@quoin/contract/packages';
+import { postQuotationDecision } from '@quoin/contract/endpoints/quotations';
+import { packageKind } from '@quoin/contract/records';
 import { z } from 'zod';
+import { put } from '@/sync/keptKind';
 import type { QueueItem } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
 import { packageLink } from './links';
-import { cachePackage } from './records';
-import { VERBS, verdictSchema } from './verdict';
+import { decisionBody, VERBS, verdictSchema } from './verdict';
 
 const quoteDecisionSchema = verdictSchema.extend({
   packageId: z.string(),
@@ -24,14 +26,17 @@ export const quoteDecisionWrite: WriteKind<QuoteDecision, Package, Package> = {
   current: packageSchema,
   records: ({ packageId }) => [packageId],
 
-  send: ({ baseVersion, payload: { quotationId, decision, reason } }, { post }) =>
-    post(`/quotations/${quotationId}/decision`, packageSchema, { decision, reason, baseVersion }),
+  send: ({ baseVersion, payload }, { call }) =>
+    call(postQuotationDecision, {
+      params: { id: payload.quotationId },
+      body: decisionBody(payload, baseVersion),
+    }),
 
   // An older base has not seen some change to the package, and must meet it as a conflict.
   advance: (later, accepted, { version }) =>
     later.baseVersion === accepted.baseVersion ? { ...later, baseVersion: version } : undefined,
 
-  accept: (reply, _write, { cache }) => cachePackage(cache, reply),
+  changes: (decided) => [put(packageKind, decided.id, decided)],
 
   describe: ({ decision, reason, supplierName, packageName }) => ({
     title: `${VERBS[decision]} the quotation from ${supplierName}`,

@@ -8,3 +8,9 @@ export const verdictSchema = z.object({
 export type Verdict = z.infer<typeof verdictSchema>;
 
 export const VERBS = { accept: 'Accept', reject: 'Reject' } as const;
+
+export function decisionBody({ decision, reason }: Verdict, baseVersion: number) {
+  return decision === 'accept'
+    ? { decision, reason, baseVersion }
+    : { decision, reason: reason ?? '', baseVersion };
+}

@@ -1,77 +1,86 @@
-import { hashKey, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
+import { hashKey, queryOptions, type QueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
 import { ignore } from '@/lib/tasks';
 import type { Api } from '@/services/http/api';
-import { ApiError, isApiError } from '@/services/http/apiError';
+import type { ApiError } from '@/services/http/apiError';
 import type { Connection } from '@/services/http/connection';
-import type { StoredCache } from './storedCache';
-import { NO_PROJECT, projectsQuery, type StoredQuery } from './storedQuery';
+import type { StoredProjects } from './storedProjects';
+import type { StoredQuery } from './storedQuery';
 
 /** Long enough that screens which open together share one fetch. */
-const FRESH_MS = 5000;
+export const FRESH_MS = 5000;
 
-const keyOf = ({ projectId, name }: StoredQuery<unknown>) => [projectId, name];
+/** Stands where a batch names its kind of record. */
+export const REPLY_TYPE = 'reply';
+
+const storedSchema = z.object({ data: z.unknown(), fetchedAt: z.number() });
+
+type Place = Pick<StoredQuery<unknown>, 'projectId' | 'name'>;
+
+const keyOf = ({ projectId, name }: Place) => [projectId, REPLY_TYPE, name];
+const groupOf = ({ projectId, name }: Place) => ({ projectId, type: REPLY_TYPE, id: name });
+
+export async function storeReply(
+  { batches, retire, save }: StoredProjects,
+  place: Place,
+  reply: z.infer<typeof storedSchema>,
+) {
+  const replaced = batches.in(groupOf(place));
+  const added = batches.add({ ...groupOf(place), format: 1, isBase: true }, reply);
+  await save(place.projectId);
+  // On a full phone, an older reply is worth more after a restart than none.
+  await retire(
+    place.projectId,
+    replaced.filter(({ unwritten }) => unwritten || !added.unwritten),
+  );
+}
 
 export type Cache = ReturnType<typeof createCache>;
 
-/** One user's react-query client. A query shows what the disk holds while it asks the server. */
-export function createCache(storedCache: StoredCache, api: Api, connection: Connection) {
+/** The stored queries. Each shows what the disk holds while it asks the server. */
+export function createCache(
+  stored: StoredProjects,
+  client: QueryClient,
+  api: Api,
+  connection: Connection,
+) {
   /** For each fetch under way, the changes made meanwhile, which its answer may be too old to hold. */
   const fetches = new Map<string, { query: StoredQuery<unknown>; changes: (() => void)[] }>();
-
-  const client = new QueryClient({
-    // The connection decides when to fetch again: react-query itself hears only a browser's events.
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
-      mutations: { networkMode: 'always' },
-    },
-    queryCache: new QueryCache({
-      onSettled(_data, error, { queryHash }) {
-        const fetch = fetches.get(queryHash);
-        fetches.delete(queryHash);
-        if (!fetch) return;
-        const isProjectList = fetch.query === projectsQuery;
-        if (!error) {
-          for (const change of fetch.changes) change();
-          persist(fetch.query);
-          if (isProjectList) dropUnlistedProjects();
-        } else if (isApiError(error, 'refused') && error.status === 404 && !isProjectList) {
-          // This is also how the server answers someone who has been taken off the project.
-          client.query({ ...options(projectsQuery), staleTime: 0 }).catch(ignore);
-        }
-      },
-    }),
-  });
+  const listeners: { query: StoredQuery<unknown>; listener(data: unknown): void }[] = [];
 
   const stateOf = <Data>(query: StoredQuery<Data>) => client.getQueryState<Data>(keyOf(query));
 
-  function persist(query: StoredQuery<unknown>) {
-    const state = stateOf(query);
-    if (state?.data !== undefined) storedCache.put(query, state.data, state.dataUpdatedAt);
+  async function persist(query: StoredQuery<unknown>) {
+    const { data, dataUpdatedAt: fetchedAt = 0 } = stateOf(query) ?? {};
+    if (data === undefined) return;
+    await stored.inTurn(() => storeReply(stored, query, { data, fetchedAt })).catch(ignore);
   }
 
-  function dropUnlistedProjects() {
-    const listed = new Set<unknown>(stateOf(projectsQuery)?.data?.map(({ id }) => id));
-    listed.add(NO_PROJECT);
-    const inMemory = client
-      .getQueryCache()
-      .findAll({
-        predicate: ({ meta, state }) => Boolean(meta?.stored) && state.data !== undefined,
-      })
-      .map(({ queryKey }) => String(queryKey[0]));
-    for (const id of new Set([...storedCache.projectIds(), ...inMemory])) {
-      if (listed.has(id)) continue;
-      // The disk goes first, or a screen that is still open would read it back.
-      void storedCache.dropProject(id).then(() => client.resetQueries({ queryKey: [id] }));
+  client.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
+    const fetch = fetches.get(event.query.queryHash);
+    if (!fetch) return;
+    fetches.delete(event.query.queryHash);
+    for (const change of fetch.changes) change();
+    void persist(fetch.query);
+    for (const { query, listener } of listeners) {
+      if (query === fetch.query) listener(stateOf(query)?.data);
     }
+  });
+
+  function read(query: Place) {
+    return stored.inTurn(async () => {
+      const batch = stored.batches.in(groupOf(query)).at(-1);
+      return batch && storedSchema.safeParse(await stored.batches.read(batch)).data;
+    });
   }
 
   /** What the phone holds, in memory or on disk. It never asks the server. */
   async function peek<Data>(query: StoredQuery<Data>) {
-    if (stateOf(query)?.data === undefined) {
-      const stored = await storedCache.read(query);
-      if (stored && stateOf(query)?.data === undefined) {
-        client.setQueryData(keyOf(query), stored.data, { updatedAt: stored.fetchedAt });
-      }
+    const held = stateOf(query)?.data === undefined ? await read(query) : undefined;
+    if (held && stateOf(query)?.data === undefined) {
+      const { data } = query.schema.safeParse(held.data);
+      client.setQueryData(keyOf(query), data, { updatedAt: held.fetchedAt });
     }
     return stateOf(query)?.data;
   }
@@ -79,17 +88,12 @@ export function createCache(storedCache: StoredCache, api: Api, connection: Conn
   function options<Data>(query: StoredQuery<Data>) {
     return queryOptions<Data, ApiError>({
       queryKey: keyOf(query),
-      meta: { stored: true },
-      staleTime: query.immutable ? 'static' : FRESH_MS,
+      staleTime: FRESH_MS,
       async queryFn({ queryKey }) {
-        const held = await peek(query);
-        if (held !== undefined && query.immutable) return held;
-        if (!connection.isOnline()) {
-          void connection.check();
-          throw new ApiError('unreachable');
-        }
+        await peek(query);
+        connection.requireOnline();
         fetches.set(hashKey(queryKey), { query, changes: [] });
-        return query.fetch(api, held);
+        return query.fetch(api);
       },
     });
   }
@@ -98,7 +102,6 @@ export function createCache(storedCache: StoredCache, api: Api, connection: Conn
     client,
     options,
     peek,
-    written: storedCache.written,
 
     /** Fresh data, from the server unless it has just been fetched. Rejects when that fails. */
     load: <Data>(query: StoredQuery<Data>) => client.query(options(query)),
@@ -118,11 +121,16 @@ export function createCache(storedCache: StoredCache, api: Api, connection: Conn
           updatedAt: stateOf(query)?.dataUpdatedAt || undefined,
         });
       fetches.get(hashKey(keyOf(query)))?.changes.push(apply);
-      if (apply() !== undefined) persist(query);
+      if (apply() !== undefined) await persist(query);
     },
 
-    /** Fetches again what is on screen, and the rest when it next shows: all, or one project's. */
-    refresh: (projectId?: string) =>
-      client.invalidateQueries({ queryKey: projectId ? [projectId] : [] }),
+    onFetched<Data>(query: StoredQuery<Data>, listener: (data: Data) => void) {
+      listeners.push({ query, listener });
+    },
+
+    /** Fetches a project's queries again: those on screen now, and the rest when they next show. */
+    refresh: (projectId: string) => client.invalidateQueries({ queryKey: [projectId, REPLY_TYPE] }),
+
+    forget: (projectId: string) => void client.resetQueries({ queryKey: [projectId, REPLY_TYPE] }),
   };
 }

@@ -1,12 +1,13 @@
 import { createTurns, ignore } from '@/lib/tasks';
+import type { Written } from '@/services/http/api';
 import type { Documents } from '@/services/storage/documents';
 import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
 import { createDoubleTapGuard } from './doubleTap';
+import type { Feed } from './feed';
 import { createOutcomes, type Submitted } from './outcomes';
 import type { QueueItem, Write } from './queueItem';
 import { afterFailure, resubmitted, sharesRecordWith, UNTRIED } from './queueRules';
 import { createSender, type SenderParts } from './sender';
-import { NO_PROJECT } from './storedQuery';
 import { openStoredQueue } from './storedQueue';
 import type { WriteKind } from './writeKind';
 
@@ -18,6 +19,7 @@ export type { Submitted };
 interface QueueParts extends SenderParts {
   kinds: WriteKind[];
   documents: Documents;
+  feed: Feed;
 }
 
 type AcceptedListener<Payload = unknown, Reply = unknown> = (
@@ -29,8 +31,8 @@ export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
 /** The one path of every write: stored on the phone, then sent, then removed. */
 export async function openQueue(parts: QueueParts) {
-  const { connection, clock, context } = parts;
-  const { cache, device } = context;
+  const { connection, clock, context, feed } = parts;
+  const { device } = context;
   const stored = await openStoredQueue(parts.documents, context.userId, parts.kinds);
   const { store, kindOf } = stored;
   const inTurn = createTurns();
@@ -48,27 +50,33 @@ export async function openQueue(parts: QueueParts) {
 
   const sender = createSender(stored, parts, {
     settled,
-    accepted: (item, reply) => whileOpen(() => finish(item, reply)),
+    accepted: (item, written) => whileOpen(() => finish(item, written)),
     failed: (item, error) => whileOpen(() => noteFailure(item, error)),
   });
 
+  async function enterReply(item: QueueItem, { reply, position }: Written<unknown>) {
+    const changes = await kindOf(item).changes(reply, item, context);
+    await feed.enterReply(item.projectId, changes, position);
+  }
+
   /** The item is erased last: killed before that, the app sends it again and gets the same reply. */
-  async function finish(item: QueueItem, reply: unknown) {
+  async function finish(item: QueueItem, { reply, position }: Written<unknown>) {
     const kind = kindOf(item);
     if (kind.advance) {
       lately = [...lately, { item, reply }].slice(-REMEMBERED_REPLIES);
       for (const later of stored.items().filter(sharesRecordWith(item))) {
-        const moved = later.id !== item.id && kind.advance(later, item, reply);
+        const moved =
+          later.id !== item.id && later.kind === item.kind && kind.advance(later, item, reply);
         if (moved) await stored.note({ ...later, ...moved });
       }
     }
     for (const { kind: name, listener } of listeners) {
       if (name === item.kind) await listener(item, reply).catch(ignore);
     }
-    await kind.accept(reply, item, context).catch(() => void cache.refresh(item.projectId));
+    await enterReply(item, { reply, position }).catch(ignore);
     outcomes.noteReply(item.id, reply);
     stored.hide(item.id);
-    await cache.written();
+    feed.catchUpIfHeld(item.projectId);
     for (const erased of await stored.retire(item)) await release(erased);
   }
 
@@ -79,8 +87,7 @@ export async function openQueue(parts: QueueParts) {
     await stored.note(tried);
     if (tried.state === 'pending') return;
     // The phone's copy of the record, or of the user's role, has proved to be out of date.
-    void cache.refresh(item.projectId);
-    void cache.refresh(NO_PROJECT);
+    feed.catchUpIfHeld(item.projectId);
   }
 
   function newItem(kind: WriteKind, { projectId, baseVersion, payload }: Write): QueueItem {
@@ -89,7 +96,8 @@ export async function openQueue(parts: QueueParts) {
     const touching = { kind: kind.name, records: kind.records(write.payload) };
     const isRelated = sharesRecordWith(touching);
     for (const { item, reply } of lately) {
-      if (isRelated(item)) write = kind.advance?.(write, item, reply) ?? write;
+      if (item.kind === kind.name && isRelated(item))
+        write = kind.advance?.(write, item, reply) ?? write;
     }
     return {
       ...write,
@@ -172,7 +180,7 @@ export async function openQueue(parts: QueueParts) {
         doubleTap.forget();
         await release(item);
         // The server may have stored it all the same, if only the reply was lost.
-        void cache.refresh(item.projectId);
+        feed.catchUpIfHeld(item.projectId);
       }),
 
     async close() {

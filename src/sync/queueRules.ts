@@ -18,14 +18,11 @@ export function backoffMs(attempts: number) {
   return BACKOFF_MS[attempts - 1] ?? 0;
 }
 
-type Touching = Pick<QueueItem, 'kind' | 'records'>;
-
-const recordKeys = ({ kind, records }: Touching) => records.map((id) => `${kind}/${id}`);
+type Touching = Pick<QueueItem, 'records'>;
 
 export function sharesRecordWith(item: Touching) {
   const records = new Set(item.records);
-  return (other: Touching) =>
-    other.kind === item.kind && other.records.some((id) => records.has(id));
+  return (other: Touching) => other.records.some((id) => records.has(id));
 }
 
 /**
@@ -35,9 +32,8 @@ export function sharesRecordWith(item: Touching) {
 export function* sendable(items: QueueItem[]) {
   const held = new Set<string>();
   for (const item of items) {
-    const keys = recordKeys(item);
-    if (item.state === 'pending' && !keys.some((key) => held.has(key))) yield item;
-    else for (const key of keys) held.add(key);
+    if (item.state === 'pending' && !item.records.some((id) => held.has(id))) yield item;
+    else for (const id of item.records) held.add(id);
   }
 }
 

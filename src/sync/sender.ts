@@ -1,6 +1,6 @@
 import type { Clock } from '@/lib/clock';
 import { ignore } from '@/lib/tasks';
-import type { Api } from '@/services/http/api';
+import type { Api, Written } from '@/services/http/api';
 import { isApiError } from '@/services/http/apiError';
 import type { Connection } from '@/services/http/connection';
 import type { QueueItem } from './queueItem';
@@ -18,7 +18,7 @@ export interface SenderParts {
 interface Results {
   /** Resolves once no change to the queue is half made. */
   settled(): Promise<void>;
-  accepted(item: QueueItem, reply: unknown): Promise<void>;
+  accepted(item: QueueItem, written: Written<unknown>): Promise<void>;
   failed(item: QueueItem, error: unknown): Promise<void>;
 }
 
@@ -34,23 +34,30 @@ export function createSender(
   let isRunning = false;
   let stopped = false;
 
-  function send(item: QueueItem) {
+  async function send(item: QueueItem) {
     request = new AbortController();
     const options = { idempotencyKey: item.idempotencyKey, signal: request.signal };
     const onProgress = (progress: number) => store.setState({ sending: { id: item.id, progress } });
     onProgress(0);
-    return stored.kindOf(item).send(item, {
+    let position = 0;
+    function replyIn<Reply>(written: Written<Reply>) {
+      position = written.position;
+      return written.reply;
+    }
+    const reply = await stored.kindOf(item).send(item, {
       ...context,
-      post: (path, reply, body) => api.post(path, reply, body, options),
-      upload: (path, reply, form) => api.upload(path, reply, form, { ...options, onProgress }),
+      call: (endpoint, call) => api.write(endpoint, { ...call, ...options }).then(replyIn),
+      upload: (endpoint, call, attach) =>
+        api.upload(endpoint, { ...call, ...options }, { attach, onProgress }).then(replyIn),
     });
+    return { reply, position };
   }
 
   async function attempt(item: QueueItem) {
     const wasServerThere = connection.watch();
-    let reply: unknown;
+    let written: Written<unknown>;
     try {
-      reply = await send(item);
+      written = await send(item);
     } catch (error) {
       // Neither waiting for sign-in nor being offline uses up an attempt.
       if (isApiError(error, 'unauthorised')) stopped = true;
@@ -61,7 +68,7 @@ export function createSender(
       if (tried?.state === 'pending' && !stopped) backOff(tried);
       return;
     }
-    await results.accepted(item, reply);
+    await results.accepted(item, written);
   }
 
   function backOff({ id, attempts }: QueueItem) {

@@ -1,39 +1,46 @@
-import { projectSchema } from '@quoin/contract/projects';
-import { z } from 'zod';
+import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
+import { getProjects } from '@quoin/contract/endpoints/projects';
+import type { z } from 'zod';
 import type { Api } from '@/services/http/api';
+import { addressOf, type Call, type ItemOf, type ListEndpoint } from '@/services/http/call';
+import { NO_PROJECT } from './storedProjects';
 
-/** Stands for the project of data that has none, such as the list of projects itself. */
-export const NO_PROJECT = 'account';
-
-/** Something that is read from the server and kept on the phone. */
+/** Something that no feed carries, which is kept on the phone once it has been read. */
 export interface StoredQuery<Data> {
   projectId: string;
   /** Unique within the project. */
   name: string;
-  /** Also checks what comes back from storage, which an earlier release may have written. */
+  /** Checks what comes back from storage, which an earlier release may have written. */
   schema: z.ZodType<Data>;
-  /** `held` is what the phone has, for a query that can ask for only what has changed. */
-  fetch(api: Api, held?: Data): Promise<Data>;
-  /** It never changes, so it is fetched once. */
-  immutable?: boolean;
+  fetch(api: Api): Promise<Data>;
 }
 
-export function recordQuery<Data>(
+export function replyQuery<Declared extends Endpoint & { reply: z.ZodType }>(
   projectId: string,
-  path: string,
-  schema: z.ZodType<Data>,
-): StoredQuery<Data> {
-  return { projectId, name: path, schema, fetch: (api) => api.get(path, schema) };
+  endpoint: Declared,
+  call: Call<Declared>,
+): StoredQuery<JsonReply<Declared>> {
+  return {
+    projectId,
+    name: addressOf(endpoint, call),
+    schema: endpoint.reply as z.ZodType<JsonReply<Declared>>,
+    fetch: (api) => api.call(endpoint, call),
+  };
 }
 
 /** Every page of a list, as one array. */
-export function listQuery<Item>(
+export function listQuery<Declared extends ListEndpoint>(
   projectId: string,
-  path: string,
-  item: z.ZodType<Item>,
-): StoredQuery<Item[]> {
-  return { projectId, name: path, schema: z.array(item), fetch: (api) => api.list(path, item) };
+  endpoint: Declared,
+  call: Call<Declared>,
+): StoredQuery<ItemOf<Declared>[]> {
+  return {
+    projectId,
+    name: addressOf(endpoint, call),
+    schema: endpoint.reply.shape.items as z.ZodType<ItemOf<Declared>[]>,
+    fetch: (api) => api.list(endpoint, call),
+  };
 }
 
-/** The cache keeps the data of these projects and of no others. */
-export const projectsQuery = listQuery(NO_PROJECT, '/projects', projectSchema);
+/** The phone keeps the data of these projects and of no others. */
+export const projectsQuery = listQuery(NO_PROJECT, getProjects, {});

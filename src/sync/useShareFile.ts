@@ -1,12 +1,15 @@
+import type { Endpoint } from '@quoin/contract/endpoint';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { FILE_TYPES, fileName, type FileType } from '@/lib/fileTypes';
 import type { Files, SharedFile } from '@/services/device/device';
+import type { Call } from '@/services/http/call';
 import { useDevice } from '@/services/useServices';
 import { useWorkspace } from './useWorkspace';
 
-export interface ServerFile {
-  path: string;
+export interface ServerFile<Declared extends Endpoint = Endpoint> {
+  endpoint: Declared;
+  call: Call<Declared>;
   type: FileType;
   /** Becomes the file's name. */
   title: string;
@@ -33,10 +36,10 @@ export function useShareFile() {
   const download = useRef<AbortController>(undefined);
   useEffect(() => () => download.current?.abort(), []);
 
-  async function share({ path, type, title }: ServerFile) {
+  async function share({ endpoint, call, type, title }: ServerFile) {
     download.current?.abort();
     download.current = new AbortController();
-    const bytes = await api.download(path, type, { signal: download.current.signal });
+    const bytes = await api.download(endpoint, { ...call, signal: download.current.signal }, type);
     await shareBytes(files, title, type, bytes);
   }
 

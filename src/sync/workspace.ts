@@ -1,4 +1,6 @@
 import type { User } from '@quoin/contract/accounts';
+import { QueryClient } from '@tanstack/react-query';
+import { ignore } from '@/lib/tasks';
 import type { Device } from '@/services/device/device';
 import { createApi, type AccessSource, type Api } from '@/services/http/api';
 import type { Services } from '@/services/services';
@@ -6,9 +8,13 @@ import { openDocuments } from '@/services/storage/documents';
 import { createDrafts, type Drafts } from '@/services/storage/drafts';
 import { withPriority } from '@/services/storage/unsentWork';
 import { createCache, type Cache } from './cache';
-import { createOfflinePacks, type OfflineList, type OfflinePacks } from './offlinePacks';
+import { createFeed, type Feed } from './feed';
+import type { KeptKind } from './keptKind';
 import { openQueue, type Queue } from './queue';
-import { CACHE_BUDGET_BYTES, openStoredCache } from './storedCache';
+import { createRecordStore, type RecordStore } from './recordStore';
+import { openStoredProjects, type StoredProjects } from './storedProjects';
+import { projectsQuery } from './storedQuery';
+import { upgradeStored } from './upgrade';
 import type { WriteKind } from './writeKind';
 
 type Part = object & { close?(): Promise<void> };
@@ -18,7 +24,7 @@ type OpenPart<Opened extends Part = Part> = (workspace: Workspace) => Opened | P
 
 /** What one area of the app hands to the machinery. */
 export interface Area {
-  lists?: OfflineList[];
+  records?: KeptKind[];
   writes?: WriteKind[];
   /** Opened in order, before the queue sends anything. */
   parts?: OpenPart[];
@@ -31,9 +37,14 @@ export interface Workspace extends Services {
   user: User;
   api: Api;
   cache: Cache;
-  packs: OfflinePacks;
+  records: RecordStore;
+  feed: Feed;
+  /** What the phone holds of each project. */
+  stored: StoredProjects['store'];
   queue: Queue;
   drafts: Drafts;
+  /** Fetches again all that a project's screens show. */
+  refresh(projectId: string): Promise<unknown>;
   /** What `open`, one of an area's `parts`, has opened. */
   part<Opened extends Part>(open: OpenPart<Opened>): Opened;
   /** Stops all work and empties the memory. What is stored stays. */
@@ -50,46 +61,67 @@ export async function openWorkspace(
   const { connection } = http;
   const api = createApi(http, credentials, clock);
   const documents = await openDocuments(device.storage);
-  const storedCache = await openStoredCache(documents, user.id, CACHE_BUDGET_BYTES);
-  const cache = createCache(storedCache, api, connection);
-  const unsentWork = withPriority(documents, storedCache.makeRoom);
+  const kinds = areas.flatMap((area) => area.records ?? []);
+  const stored = await openStoredProjects(documents, user.id, kinds);
+  const client = new QueryClient({
+    // A query must not pause with no signal: it has the disk to read, or a reason to give.
+    defaultOptions: {
+      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  const cache = createCache(stored, client, api, connection);
+  const records = createRecordStore(kinds, stored, client);
+  const feed = createFeed({
+    records,
+    stored,
+    api,
+    connection,
+    clock,
+    onNotFound: () => client.query({ ...cache.options(projectsQuery), staleTime: 0 }).catch(ignore),
+  });
+  const upgrade = () => upgradeStored({ documents, userId: user.id, kinds, stored, records });
+  stored.inTurn(upgrade).catch(ignore);
+
+  const unsentWork = withPriority(documents, stored.makeRoom);
   const queue = await openQueue({
     kinds: areas.flatMap((area) => area.writes ?? []),
     documents: unsentWork,
-    context: { cache, device, userId: user.id },
+    context: { records, device, userId: user.id },
+    feed,
     api,
     connection,
     clock,
   });
   const parts = new Map<OpenPart, Part>();
-  const lists = areas.flatMap((area) => area.lists ?? []);
 
   const workspace: Workspace = {
     ...services,
     user,
     api,
     cache,
-    packs: createOfflinePacks(lists, cache, storedCache, clock),
+    records,
+    feed,
+    stored: stored.store,
     queue,
     drafts: createDrafts(unsentWork, user.id),
+    refresh: (projectId) => Promise.all([feed.catchUp(projectId), cache.refresh(projectId)]),
     part: <Opened extends Part>(open: OpenPart<Opened>) => parts.get(open) as Opened,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      await Promise.all([credentials, queue, ...parts.values()].map((part) => part.close?.()));
+      await Promise.all(
+        [credentials, queue, feed, ...parts.values()].map((part) => part.close?.()),
+      );
       await documents.close();
-      cache.client.clear();
+      client.clear();
     },
   };
   for (const open of areas.flatMap((area) => area.parts ?? [])) {
     parts.set(open, await open(workspace));
   }
 
-  function catchUp() {
-    if (!connection.isOnline()) return;
-    queue.wake();
-    void cache.refresh();
-  }
-  const subscriptions = [connection.store.subscribe(catchUp), device.network.onForeground(catchUp)];
+  const wake = () => connection.isOnline() && queue.wake();
+  const subscriptions = [connection.store.subscribe(wake), device.network.onForeground(wake)];
   queue.wake();
   return workspace;
 }

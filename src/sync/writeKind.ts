@@ -1,19 +1,30 @@
+import type { Change } from '@quoin/contract/changes';
+import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
 import type { Href } from 'expo-router';
 import type { z } from 'zod';
 import type { Device } from '@/services/device/device';
-import type { Cache } from './cache';
+import type { Upload } from '@/services/http/api';
+import type { Call } from '@/services/http/call';
 import type { QueueItem, Write } from './queueItem';
+import type { RecordStore } from './recordStore';
 
 export interface WriteContext {
-  cache: Cache;
+  records: RecordStore;
   device: Device;
   userId: string;
 }
 
 /** Both calls carry the item's `Idempotency-Key`. */
 export interface SendContext extends WriteContext {
-  post<Reply>(path: string, reply: z.ZodType<Reply>, body: unknown): Promise<Reply>;
-  upload<Reply>(path: string, reply: z.ZodType<Reply>, form: FormData): Promise<Reply>;
+  call<Declared extends Endpoint>(
+    endpoint: Declared,
+    call: Call<Declared>,
+  ): Promise<JsonReply<Declared>>;
+  upload<Declared extends Endpoint>(
+    endpoint: Declared,
+    call: Call<Declared>,
+    attach: Upload['attach'],
+  ): Promise<JsonReply<Declared>>;
 }
 
 /** All that the queue needs to know about one kind of write. */
@@ -24,12 +35,12 @@ export interface WriteKind<Payload = unknown, Reply = unknown, Current = unknown
   payload: z.ZodType<Payload>;
   /** What a 409 holds as `current`. */
   current?: z.ZodType<Current>;
-  /** The ids of the records that a write changes. Writes that share one never change order. */
+  /** The ids of the records that a write changes. Writes of any kind that share one keep their order. */
   records(payload: Payload): string[];
   /** Makes one call, the same each time. An error of its own fails the item with that message. */
   send(write: Write<Payload>, context: SendContext): Promise<Reply>;
   /**
-   * Moves a later write of the same record on to the version that `accepted` made, or gives
+   * Moves a later write of the same kind and record on to the version that `accepted` made, or gives
    * undefined to leave it. After a restart it may be asked again about one that it has moved.
    */
   advance?(
@@ -37,8 +48,8 @@ export interface WriteKind<Payload = unknown, Reply = unknown, Current = unknown
     accepted: Write<Payload>,
     reply: Reply,
   ): Write<Payload> | undefined;
-  /** Enters the reply in the cache. The item leaves the queue only afterwards. */
-  accept(reply: Reply, write: Write<Payload>, context: WriteContext): Promise<void>;
+  /** The records that the reply holds, which are stored before the item leaves the queue. */
+  changes(reply: Reply, write: Write<Payload>, context: WriteContext): Change[] | Promise<Change[]>;
   /** Frees what the write holds outside the queue, once it is accepted or discarded. */
   release?(write: Write<Payload>, context: WriteContext): Promise<void>;
   /** How Settings and the sign-out warning name it. */

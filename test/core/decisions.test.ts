@@ -1,9 +1,8 @@
 import axios from 'axios';
 import assert from 'node:assert/strict';
 import { after, test, type TestContext } from 'node:test';
+import { boqRowKind } from '@quoin/contract/records';
 import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
-import { boqOverviewQuery, boqRowsQuery } from '@/procurement/boqRecords';
-import { withChanges } from '@/procurement/heldRows';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
 import { BILL, buyingOffice, longBill, rejecting } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
@@ -26,7 +25,7 @@ async function setUp(t: TestContext, bill = BILL) {
     clock: createFakeClock(),
     adapter(request) {
       const { url, params } = request;
-      if (url?.endsWith('/boq-rows') && params?.limit && !params.changedSince) downloads.push(url);
+      if (url?.endsWith('/changes') && !params.after) downloads.push(url);
       return axios.getAdapter('http')(request);
     },
   });
@@ -63,17 +62,14 @@ async function setUp(t: TestContext, bill = BILL) {
       ),
     /** Refreshes, restarts, and gives the rows that the disk then holds. */
     async storedRows() {
-      await phone.workspace.cache.refresh(projectId);
-      assert.ok(await phone.workspace.packs.store(projectId));
+      await phone.workspace.feed.catchUp(projectId);
       await phone.start();
-      const { cache } = phone.workspace;
-      const overview = await cache.peek(boqOverviewQuery(projectId));
-      return withChanges((await cache.peek(boqRowsQuery(projectId)))!.rows, overview!.changedRows);
+      return phone.workspace.records.list(boqRowKind, projectId);
     },
   };
 }
 
-test('a bill is downloaded once for each edition, and still follows every decision', async (t) => {
+test('a bill is downloaded once, and follows every decision and import', async (t) => {
   const { team, office, rows, downloads, ...site } = await setUp(t, longBill(520));
   assert.deepEqual(await site.storedRows(), rows);
 
@@ -84,7 +80,7 @@ test('a bill is downloaded once for each edition, and still follows every decisi
   assert.deepEqual([await site.storedRows(), downloads.length], [await office.rows(), 1]);
 
   const revised = await office.importBill(longBill(60));
-  assert.deepEqual([await site.storedRows(), downloads.length], [revised, 2]);
+  assert.deepEqual([await site.storedRows(), downloads.length], [revised, 1]);
 });
 
 test('offline decisions on one row or package do not conflict with each other', async (t) => {

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { after, test, type TestContext } from 'node:test';
 import type { Estimate } from '@quoin/contract/estimates';
 import axios from 'axios';
+import { estimateKind } from '@quoin/contract/records';
 import { contentOf } from '@/estimates/content';
 import { openEditing } from '@/estimates/editing';
 import type { QueuedSave } from '@/estimates/estimateWrite';
 import { compareEstimates, mergeEstimates } from '@/estimates/mergeEstimate';
-import { estimateQuery } from '@/estimates/records';
 import { latestEdit } from '@/estimates/unsynced';
 import { edited, startEstimating } from '../support/estimates';
 import { startTestServer } from '../support/testServer';
@@ -32,8 +32,7 @@ async function openEstimate(context: TestContext) {
 
   const first = await job.create(['F10', 'E10', 'E30'].map((code) => job.line(code)));
   const { projectId, id: estimateId } = first;
-  const query = estimateQuery(projectId, estimateId);
-  await phone.workspace.cache.load(query);
+  await phone.workspace.feed.catchUp(projectId);
   const onServer = (): Promise<Estimate> => job.viewer.get(`/estimates/${estimateId}`);
   const withQuantity = (lines, index: number, quantity: string) =>
     lines.with(index, { ...lines[index], quantity });
@@ -45,7 +44,7 @@ async function openEstimate(context: TestContext) {
     onServer,
     draft: () => phone.workspace.part(openEditing).store.getState().drafts[estimateId],
     save: () => phone.workspace.part(openEditing).save(estimateId),
-    refetch: () => phone.workspace.cache.refresh().then(() => phone.workspace.cache.load(query)),
+    refetch: () => phone.workspace.feed.catchUp(projectId),
     states: (...states: string[]) =>
       until(
         phone.workspace.queue.store,
@@ -53,7 +52,11 @@ async function openEstimate(context: TestContext) {
       ),
 
     async set(index: number, quantity: string) {
-      const target = { projectId, estimateId, saved: await phone.workspace.cache.peek(query) };
+      const target = {
+        projectId,
+        estimateId,
+        saved: await phone.workspace.records.get(estimateKind, projectId, estimateId),
+      };
       await phone.workspace.part(openEditing).change(target, ({ lines }) => ({
         lines: withQuantity(lines, index, quantity),
       }));

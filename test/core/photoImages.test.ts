@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { attachmentKind } from '@quoin/contract/records';
 import { deletePhoto } from '@/photos/deletePhoto';
 import { mergePhotos } from '@/photos/gallery';
 import { openImages } from '@/photos/imageCache';
-import { photosQuery } from '@/photos/records';
+import { NO_PROJECT } from '@/sync/storedProjects';
 import { projectsQuery } from '@/sync/storedQuery';
 import { photoForm } from '../support/photos';
 import { startTestServer } from '../support/testServer';
@@ -49,7 +50,7 @@ test('a photo that this phone has sent shows without being downloaded', async ()
   await site.drained();
   await site.setOffline(true);
 
-  const [photo] = await phone.workspace.cache.peek(photosQuery(project.id));
+  const [photo] = await phone.workspace.records.list(attachmentKind, project.id);
   for (const size of ['thumb', 'full'] as const) {
     assert.deepEqual(
       phone.disk.bytesAt(await phone.workspace.part(openImages).uri(photo, size)),
@@ -67,7 +68,7 @@ test('a project that leaves the userâ€™s list takes its images with it', async (
   assert.equal(phone.disk.paths().length, 1);
 
   await admin.delete(`/projects/${project.id}/members/${editor.user.id}`);
-  await cache.refresh();
+  await cache.refresh(NO_PROJECT);
   await cache.load(projectsQuery).then(settle);
   assert.deepEqual(phone.disk.paths(), []);
 });
@@ -89,16 +90,16 @@ test('signing out removes seen, queued and waiting photos, but not another userâ
 test('deleting a photo needs a connection, and then removes it everywhere', async () => {
   const { phone, photo, project, ...site } = await siteWithPhoto();
   const { workspace } = phone;
-  await workspace.cache.load(photosQuery(project.id));
+  await workspace.feed.catchUp(project.id);
   await workspace.part(openImages).uri(photo, 'thumb');
   await site.setOffline(true);
   await assert.rejects(deletePhoto(workspace, photo), { kind: 'unreachable' });
-  assert.deepEqual(await workspace.cache.peek(photosQuery(project.id)), [photo]);
+  assert.deepEqual(await workspace.records.list(attachmentKind, project.id), [photo]);
 
   await site.setOffline(false);
   await deletePhoto(workspace, photo);
   await deletePhoto(workspace, photo);
-  const held = await workspace.cache.peek(photosQuery(project.id));
+  const held = await workspace.records.list(attachmentKind, project.id);
   assert.deepEqual([held, await site.onServer(), phone.disk.paths()], [[], [], []]);
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { calculationsQuery, revisionQuery } from '@/calculations/records';
+import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
+import { recordsKey } from '@/sync/recordStore';
 import { settle } from './support/fakeClock';
 import { PROJECT, refusal, valuesOf } from './support/modelServer';
 import {
@@ -235,12 +236,13 @@ test('edits keep their order when the phone’s clock is set back between them',
 
 test('the reply is in the cache before the item leaves, and still there offline', async () => {
   const site = await createSite();
-  const { cache, queue } = site.phone.workspace;
-  const list = calculationsQuery(PROJECT);
-  await cache.load(list);
+  const { cache, queue, feed, records } = site.phone.workspace;
+  const list = recordsKey(records.groupOf(calculationKind, PROJECT));
+  await feed.catchUp(PROJECT);
+  await records.list(calculationKind, PROJECT);
   const seen = new Set<string>();
   queue.store.subscribe(({ items }) => {
-    const [{ currentRevision }] = cache.client.getQueryData(cache.options(list).queryKey)!;
+    const { currentRevision } = cache.client.getQueryData(list).get('c1').record;
     seen.add(`revision ${currentRevision}, ${items.length} queued`);
   });
 
@@ -249,7 +251,7 @@ test('the reply is in the cache before the item leaves, and still there offline'
 
   site.network.link = noSignal;
   await site.restart();
-  const revision = await site.phone.workspace.cache.peek(revisionQuery(PROJECT, 'c1', 2));
+  const revision = await site.phone.workspace.records.get(currentRevisionKind, PROJECT, 'c1');
   assert.equal(revision?.note, 'Longer');
 });
 

@@ -9,7 +9,8 @@ import {
   waitFor,
 } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { estimatesQuery } from '@/estimates/records';
+import { estimateSummaryKind } from '@quoin/contract/records';
+import { put } from '@/sync/keptKind';
 import { clear, noSignal, only, SAVES } from '../core/support/site';
 import { startProjectServer } from './support/projectServer';
 import { openEditing } from '@/estimates/editing';
@@ -182,11 +183,13 @@ test('an estimate that the list knows to be out of date says so', async () => {
   await open(ESTIMATE);
   await sees('£144.50');
   server.network.link = noSignal;
-  await act(() =>
-    server.phone.workspace.cache.update(estimatesQuery(server.ids.projectId), (list) =>
-      list?.map((estimate) => ({ ...estimate, serverVersion: 2 })),
-    ),
-  );
+  const { projectId, estimateId } = server.ids;
+  const { records, feed } = server.phone.workspace;
+  const later = {
+    ...(await records.get(estimateSummaryKind, projectId, estimateId)),
+    serverVersion: 2,
+  };
+  await act(() => feed.enterReply(projectId, [put(estimateSummaryKind, estimateId, later)], 1e6));
   await sees('Superseded by version 2');
 });
 

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Rect } from 'react-native-svg';
-import { budgetQuery } from '@/budget/records';
-import { packagesQuery } from '@/procurement/records';
+import { budgetLineKind, budgetTotalsKind, packageKind } from '@quoin/contract/records';
+import { NOT_FOLLOWED } from '@/sync/feedState';
+import { recordsKey } from '@/sync/recordStore';
 import { projectsQuery } from '@/sync/storedQuery';
 import { figuresOf } from '../../server/src/budget/variance';
-import { level } from '../../server/src/procurement/levelling';
+import { level } from '../../server/src/procurement/levelling/level';
 import { createSite, noSignal, type Site } from '../core/support/site';
 import { renderApp } from './support/renderApp';
 
@@ -18,6 +19,14 @@ const project = {
 };
 
 let site: Site;
+
+/** Shows the screens these records as they are, with only the fields that a test needs. */
+function hold({ type }, records: Record<string, object>) {
+  const { cache, stored } = site.phone.workspace;
+  const entries = Object.entries(records).map(([id, record]) => [id, { id, record }] as const);
+  cache.client.setQueryData(recordsKey({ projectId: 'wharf', type }), new Map(entries));
+  stored.setState({ wharf: { feed: { ...NOT_FOLLOWED, wholeTypes: [type] } } });
+}
 
 beforeEach(async () => {
   jest.useRealTimers();
@@ -54,9 +63,9 @@ test('a screen reader hears whose rate each cell holds, and what accepting would
     status: 'received',
     ...prices,
   }));
-  await site.phone.workspace.cache.update(packagesQuery('wharf'), () => [
-    { id: 'dig', name: 'Groundworks', version: 2, status: 'open', lines, quotations },
-  ]);
+  hold(packageKind, {
+    dig: { id: 'dig', name: 'Groundworks', version: 2, status: 'open', lines, quotations },
+  });
 
   renderApp(site.phone.core, '/projects/wharf/packages/dig');
   const cell = await screen.findByLabelText('Ash, line A, £9.00, £900.00, lowest');
@@ -69,7 +78,8 @@ test('a screen reader hears whose rate each cell holds, and what accepting would
 test('the native chart draws a budget as its share of an overrun', async () => {
   const totals = figuresOf('80', [{ kind: 'direct', spent: '100' }]);
   const lines = [{ costCode: '200', name: 'Frame', isBudgeted: true, ...totals }];
-  await site.phone.workspace.cache.update(budgetQuery('wharf'), () => ({ lines, totals }));
+  hold(budgetTotalsKind, { wharf: totals });
+  hold(budgetLineKind, { 200: lines[0] });
 
   renderApp(site.phone.core, '/projects/wharf?tab=budget');
   expect(await screen.findByText('£20.00 over')).toBeOnTheScreen();

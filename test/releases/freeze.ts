@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { openEditing } from '@/estimates/editing';
+import { projectsQuery } from '@/sync/storedQuery';
 import { fromRoot } from '../../dev/paths';
 import { createFakeClock } from '../core/support/fakeClock';
 import { createPhone } from '../core/support/phone';
@@ -39,10 +40,11 @@ async function workOffline(site: Furnished) {
   const phone = createPhone({ serverUrl: server.url, clock: createFakeClock() });
   await phone.holdSession(site.approver.tokens);
   await phone.start();
-  const { packs } = phone.workspace;
+  const { cache, feed } = phone.workspace;
   const editing = phone.workspace.part(openEditing);
   const { writes, marks } = await planSiteWork(site, phone);
-  await packs.store(projectId);
+  await cache.load(projectsQuery);
+  await feed.catchUp(projectId);
 
   server.faults.set({ kind: 'offline' });
   await phone.core.connection.probe();

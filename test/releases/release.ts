@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { migrations } from '@quoin/server/migrations/index';
-import { calculationsQuery } from '@/calculations/records';
+import { calculationKind } from '@quoin/contract/records';
 import { openEditing } from '@/estimates/editing';
 import { fromRoot } from '../../dev/paths';
 import type { Phone } from '../core/support/phone';
@@ -25,5 +25,5 @@ export const migrationDigests = () =>
 
 export async function shownOn({ items, workspace }: Phone, projectId: string) {
   const { drafts } = workspace.part(openEditing).store.getState();
-  return { items, drafts, calculations: await workspace.cache.peek(calculationsQuery(projectId)) };
+  return { items, drafts, calculations: await workspace.records.list(calculationKind, projectId) };
 }

@@ -5,12 +5,27 @@ import pg from 'pg';
 import sharp from 'sharp';
 import { databaseUrl, ensureDatabase } from '../../dev/database';
 import { createFakeClock } from '../core/support/fakeClock';
+import { heldBy, recordsOn } from '../core/support/heldRecords';
 import { createPhone, until } from '../core/support/phone';
 import { EACH_ONCE, readOutcome } from '../support/siteWork';
 import { startTestServer, unique } from '../support/testServer';
 import { filesOf, frozenVersions, migrationDigests, shownOn } from './release';
 
 type Files = ReturnType<typeof filesOf>;
+
+/** The kinds of record that every release has stored. */
+const FIRST_KINDS = [
+  'calculation',
+  'currentRevision',
+  'estimateSummary',
+  'estimate',
+  'boqSummary',
+  'boqRow',
+  'package',
+  'budgetLine',
+  'budgetTotals',
+  'attachment',
+];
 
 const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
 
@@ -66,7 +81,7 @@ for (const version of frozenVersions()) {
     server.faults.set({ kind: 'offline' });
     const phone = await upgradePhone(files, server.url);
     t.after(phone.kill);
-    const { user, queue, packs } = phone.workspace;
+    const { user, queue, feed, stored } = phone.workspace;
     const client = await server.signIn(user.email);
 
     await t.test('with no signal, the phone has its queue, its draft and its project', async () => {
@@ -75,8 +90,9 @@ for (const version of frozenVersions()) {
         phone.items.map(({ kind }) => kind),
         ['revision', 'estimate', 'boqDecision', 'quoteDecision', 'attachment'],
       );
-      assert.ok(packs.readiness.getState()[marks.projectId]);
     });
+
+    const upgraded = await heldBy(phone, marks.projectId);
 
     // A send that fails just as the outage ends counts as an attempt, so let the phone settle first.
     await until(phone.core.connection.store, ({ online }) => !online);
@@ -93,11 +109,31 @@ for (const version of frozenVersions()) {
       }
     });
 
+    await t.test(
+      'every record that the phone had stored could be read with no signal',
+      async () => {
+        assert.deepEqual(stored.getState()[marks.projectId].feed.unreadableTypes, []);
+        const onServer = await recordsOn(client, marks.projectId);
+        const isFirstKind = (key: string) => FIRST_KINDS.includes(key.split('/')[0]);
+        const keysOf = (records: object) => Object.keys(records).filter(isFirstKind).sort();
+        assert.deepEqual(keysOf(upgraded), keysOf(onServer));
+      },
+    );
+
     await t.test('the old queue flushes into the old database, on the old session', async () => {
       phone.changeNetwork();
       await until(queue.store, ({ items }) => !items[0] || items.some((item) => item.lastError));
       assert.deepEqual(phone.items, []);
       assert.deepEqual(await readOutcome(client, marks), EACH_ONCE);
+    });
+
+    await t.test('the feed then replaces the old records', async () => {
+      await feed.catchUp(marks.projectId);
+      assert.deepEqual(
+        await heldBy(phone, marks.projectId),
+        await recordsOn(client, marks.projectId),
+      );
+      assert.doesNotMatch([...phone.storage.values.keys()].join(), /\/1\/(data|index)\//);
     });
   });
 }

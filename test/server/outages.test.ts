@@ -3,7 +3,6 @@ import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import axios, { type AxiosAdapter } from 'axios';
 import pg from 'pg';
-import { KIND_NAMES } from '@/sync/queueItem';
 import { createFakeClock } from '../core/support/fakeClock';
 import { createPhone } from '../core/support/phone';
 import { furnishProject } from '../support/calls/furnish';
@@ -12,6 +11,8 @@ import { spawnServer } from '../support/serverProcess';
 import { openSignIn } from '../support/signInForms';
 import { EACH_ONCE, planSiteWork, readOutcome } from '../support/siteWork';
 import { startTestServer } from '../support/testServer';
+
+const KIND_NAMES = Object.keys(EACH_ONCE);
 
 // The server in this process only sets data up and reads it back. Phones call the copies.
 const server = await startTestServer();

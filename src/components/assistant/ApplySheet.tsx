@@ -34,7 +34,7 @@ export function ApplySheet({
   const { calculation, revision, edits } = open;
   const { id: calculationId, projectId, title } = calculation;
   const { proposal } = message;
-  const { cache, queue } = useWorkspace();
+  const { refresh, queue } = useWorkspace();
   const saveEdit = useSaveEdit();
   const [typed, setTyped] = useState(proposal.note);
   const [refusal, setRefusal] = useState<string>();
@@ -59,7 +59,7 @@ export function ApplySheet({
     if (refused?.status === 'failed') {
       // The proposal and the note are both still here, so the queue need not keep them.
       await queue.discard(refused.itemId).catch(ignore);
-      void cache.refresh(projectId);
+      void refresh(projectId);
     }
     setRefusal(refused?.message);
     setSaving(false);
@@ -103,7 +103,7 @@ function FreshOutcome({
   inputs,
 }: OpenCalculation & { inputs: InputValues }) {
   const online = useOnline();
-  const { outcome, error } = usePreview({ projectId, path: `/calculations/${id}` }, inputs);
+  const { outcome, error } = usePreview({ projectId, id }, inputs);
   if (!outcome) return <NoPreview problem={online ? error?.message : undefined} />;
 
   const waiting = edits.length > 0 ? ', with your edits that have not synced' : '';

@@ -1,4 +1,4 @@
-import type { BoqRow } from '@quoin/contract/boq';
+import type { BoqRow, BoqSummary } from '@quoin/contract/boq';
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { useDeferredValue, useState } from 'react';
 import { plural } from '@/lib/plural';
@@ -11,9 +11,8 @@ import {
   type BillEntry,
 } from '@/procurement/billReview';
 import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
-import type { BoqOverview } from '@/procurement/boqRecords';
-import { useBoqRows } from '@/procurement/useBoqRows';
 import { useQueueItems } from '@/sync/useQueue';
+import type { Held } from '@/sync/useRecords';
 import { RoleNotice } from '../decisions/RoleNotice';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
@@ -37,12 +36,14 @@ const typeOf = (entry: BillEntry) => ('heading' in entry ? 'heading' : 'row');
 
 interface BillReviewProps {
   project: Project;
-  overview: BoqOverview;
-  onRefresh: () => Promise<unknown>;
+  summary: Pick<BoqSummary, 'bills' | 'tallies'>;
+  rows: BoqRow[];
+  held: Held<unknown>;
 }
 
-export function BillReview({ project, overview, onRefresh }: BillReviewProps) {
-  const { rows, isWhole, hasStalled, refetch } = useBoqRows(project.id, overview);
+export function BillReview({ project, summary, rows, held }: BillReviewProps) {
+  const { isWhole, refetch } = held;
+  const hasStalled = held.error !== null;
   const items = useQueueItems(boqDecisionWrite, { projectId: project.id });
   const { accept, reject, reasonSheet } = useRowDecisions(project);
   const selection = useRowSelection();
@@ -67,7 +68,7 @@ export function BillReview({ project, overview, onRefresh }: BillReviewProps) {
         <>
           <RoleNotice role={project.myRole} />
           <BillFilters
-            tallies={overview.tallies}
+            tallies={summary.tallies}
             currency={project.currency}
             filter={filter}
             onChange={setFilter}
@@ -89,7 +90,7 @@ export function BillReview({ project, overview, onRefresh }: BillReviewProps) {
   return (
     <>
       <ListBody
-        data={underHeadings(shown, overview.bills)}
+        data={underHeadings(shown, summary.bills)}
         keyExtractor={keyOf}
         getItemType={typeOf}
         maxItemsInRecyclePool={SPARE_ROWS}
@@ -124,7 +125,7 @@ export function BillReview({ project, overview, onRefresh }: BillReviewProps) {
             />
           )
         }
-        onRefresh={onRefresh}
+        onRefresh={refetch}
       />
       {reasonSheet}
       {resolving && (

@@ -1,14 +1,16 @@
 import type { Project } from '@quoin/contract/projects';
-import { boqOverviewQuery } from '@/procurement/boqRecords';
-import { useStored } from '@/sync/useStored';
+import { boqRowKind, boqSummaryKind } from '@quoin/contract/records';
+import { useRecord, useRecords } from '@/sync/useRecords';
 import { QueryContent } from '../sync/QueryContent';
 import { BillReview } from './BillReview';
 
 export function BoqTab({ project }: { project: Project }) {
-  const query = useStored(boqOverviewQuery(project.id));
+  const summary = useRecord(boqSummaryKind, project.id, project.id).data;
+  const held = useRecords(boqRowKind, project.id);
+  const data = summary && held.data && { summary, rows: held.data };
   return (
-    <QueryContent query={query} what="the bill of quantities">
-      {(overview) => <BillReview project={project} overview={overview} onRefresh={query.refetch} />}
+    <QueryContent query={{ ...held, data }} what="the bill of quantities">
+      {(bill) => <BillReview {...bill} project={project} held={held} />}
     </QueryContent>
   );
 }

@@ -1,8 +1,7 @@
 import type { BudgetFigures } from '@quoin/contract/budget';
 import type { Project } from '@quoin/contract/projects';
 import { useState } from 'react';
-import { budgetQuery } from '@/budget/records';
-import { useStored } from '@/sync/useStored';
+import { useBudget } from '@/budget/useBudget';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { Notice } from '../Notice';
@@ -14,7 +13,7 @@ import { CostCodeCard } from './CostCodeCard';
 import { VarianceSheet } from './VarianceSheet';
 
 export function BudgetTab({ project: { id, currency } }: { project: Project }) {
-  const query = useStored(budgetQuery(id));
+  const query = useBudget(id);
   const [explained, explain] = useState<{ title: string; figures: BudgetFigures }>();
   return (
     <>

@@ -31,7 +31,7 @@ export function CalculationScreen(params: CalculationParams) {
 function Detail(open: OpenCalculation) {
   const { calculation, revision, edits, role } = open;
   const { projectId } = calculation;
-  const { cache } = useWorkspace();
+  const { refresh } = useWorkspace();
   const [tab, setTab] = useState('checks');
   const [edit] = edits;
   const isReadOnly = !edit && !hasRole(role, 'editor');
@@ -71,7 +71,7 @@ function Detail(open: OpenCalculation) {
         <TabStrip label="Parts of the calculation" options={TABS} value={tab} onChange={setTab} />
       }
     >
-      <ScrollBody key={tab} footer={footer} onRefresh={() => cache.refresh(projectId)}>
+      <ScrollBody key={tab} footer={footer} onRefresh={() => refresh(projectId)}>
         {revision.number < calculation.currentRevision && (
           <Notice
             tone="warning"

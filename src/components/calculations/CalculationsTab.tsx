@@ -1,21 +1,21 @@
 import { hasRole, type Project } from '@quoin/contract/projects';
+import { calculationKind } from '@quoin/contract/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { calculationTypesLink } from '@/calculations/links';
-import { calculationsQuery } from '@/calculations/records';
 import { EmptyState } from '@/components/EmptyState';
 import { ListBody } from '@/components/ListBody';
 import { SearchField } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { matchesSearch } from '@/lib/matchesSearch';
-import { useStored } from '@/sync/useStored';
+import { useRecords } from '@/sync/useRecords';
 import { CalculationCard } from './CalculationCard';
 
 /** A shorter list is quicker to scan than to search. */
 const LEAST_TO_SEARCH = 10;
 
 export function CalculationsTab({ project }: { project: Project }) {
-  const query = useStored(calculationsQuery(project.id));
+  const query = useRecords(calculationKind, project.id);
   const [search, setSearch] = useState('');
   const canEdit = hasRole(project.myRole, 'editor');
   const create = () => router.navigate(calculationTypesLink(project.id));

@@ -80,7 +80,7 @@ function Editor({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
       purpose="revise"
       subtitle={title}
       back={{ label: 'Calculation', href: link }}
-      trial={{ projectId, path: `/calculations/${id}` }}
+      trial={{ projectId, id }}
       savedChecks={open.revision.checks}
       isQueued={pendingIds(open).some((one) => !pendingBefore.includes(one))}
       onSave={save}

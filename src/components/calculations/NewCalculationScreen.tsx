@@ -94,7 +94,7 @@ function FirstRevision({ projectId, chosen }: { projectId: string; chosen: Calcu
       purpose="create"
       subtitle={chosen.name}
       back={{ label: 'Calculations', href: calculationsLink(projectId) }}
-      trial={{ projectId, path: `/calculation-types/${chosen.type}` }}
+      trial={{ projectId, type: chosen.type }}
       scope={chosen}
       inputs={chosen.inputs}
       typed={{ note: 'First issue' }}

@@ -1,4 +1,5 @@
 import { DISCLAIMER, type Calculation } from '@quoin/contract/calculations';
+import { getReport } from '@quoin/contract/endpoints/calculations';
 import { useWindowDimensions } from 'react-native';
 import { Button, ButtonRow, type ButtonProps } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -28,9 +29,9 @@ export function ReportBar({ calculation, number, mainAction }: ReportBarProps) {
   const isNarrow = useWindowDimensions().width < FRAMES_WIDTH + LABELS_WIDTH * useTextScale();
 
   function sharePdf() {
-    const path = `/calculations/${calculation.id}/revisions/${number}/report.pdf`;
+    const call = { params: { id: calculation.id, number: number! } };
     const title = `${calculation.title} rev ${number}`;
-    sharing.share({ path, type: 'pdf', title });
+    sharing.share({ endpoint: getReport, call, type: 'pdf', title });
   }
 
   const share = {

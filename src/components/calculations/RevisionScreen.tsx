@@ -2,6 +2,7 @@ import type { CalcRevision, Calculation } from '@quoin/contract/calculations';
 import { useState } from 'react';
 import { calculationLink } from '@/calculations/links';
 import { revisionQuery } from '@/calculations/records';
+import { useRevision } from '@/calculations/useCalculations';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
@@ -31,7 +32,7 @@ export function RevisionScreen({ number, ...params }: CalculationParams & { numb
 
 function Revision({ calculation, number }: { calculation: Calculation; number: number }) {
   const { id, projectId, title, currentRevision } = calculation;
-  const query = useStored(revisionQuery(projectId, id, number));
+  const query = useRevision(calculation, number);
   const [tab, setTab] = useState('changes');
   const part = PARTS.find(({ value }) => value === tab);
 

@@ -36,7 +36,7 @@ function CostSearch({ project, estimateId }: { project: Project; estimateId?: st
   const { id: projectId, currency, myRole } = project;
   const [newId] = useState(useDevice().ids.uuid);
   const isNew = estimateId === undefined;
-  const estimate = useEstimate(projectId, estimateId ?? newId, { isNew });
+  const estimate = useEstimate(projectId, estimateId ?? newId);
   const prices = usePrices(estimate);
   const [typed, setTyped] = useState('');
   const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);

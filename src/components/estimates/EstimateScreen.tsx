@@ -28,10 +28,10 @@ export function EstimateScreen(params: EstimateParams) {
 
 function OpenEditor(editor: Editor) {
   const { projectId, content, saved, saveState } = editor.estimate;
-  const { cache } = useWorkspace();
+  const { refresh } = useWorkspace();
   const now = useNow();
   const [part, setPart] = useState<'lines' | 'markups'>('lines');
-  const body = { footer: <TotalBar {...editor} />, onRefresh: () => cache.refresh(projectId) };
+  const body = { footer: <TotalBar {...editor} />, onRefresh: () => refresh(projectId) };
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { getEstimateExport } from '@quoin/contract/endpoints/estimates';
 import type { Estimate, ExportFormat } from '@quoin/contract/estimates';
 import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
@@ -26,7 +27,12 @@ export function ShareEstimate({ project, estimate: { saved, saveState } }: Edito
   function share(estimate: Estimate, type: ExportFormat) {
     const title = `${project.code} ${estimate.name}`;
     setOpen(false);
-    sharing.share({ path: `/estimates/${estimate.id}/export.${type}`, type, title });
+    sharing.share({
+      endpoint: getEstimateExport[type],
+      call: { params: { id: estimate.id } },
+      type,
+      title,
+    });
   }
 
   return (

@@ -26,7 +26,7 @@ export function WithEstimate({ projectId, estimateId, children }: WithEstimatePr
   const project = useProject(projectId);
   const known = useEstimate(projectId, estimateId);
   const prices = usePrices(known);
-  const { content, error, refetch } = known;
+  const { content, held } = known;
 
   if (!project) return <MissingProject />;
   if (content) {
@@ -38,8 +38,13 @@ export function WithEstimate({ projectId, estimateId, children }: WithEstimatePr
     <MissingRecord
       title="Estimate"
       back={{ label: 'Estimates', href: estimatesLink(projectId) }}
-      query={{ data: undefined, error, refetch }}
+      query={{ ...held, data: held.isWhole || undefined }}
       what="this estimate"
+      absent={{
+        icon: 'help-circle-outline',
+        title: 'No such estimate',
+        message: 'It is not among this project’s estimates. Check the link.',
+      }}
     />
   );
 }

@@ -2,7 +2,6 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { plural } from '@/lib/plural';
-import { newPhotosLink } from '@/photos/links';
 import { useIntake, useWaitingPhotos } from '@/photos/usePhotos';
 import { projectsQuery } from '@/sync/storedQuery';
 import { useWorkspace } from '@/sync/useWorkspace';
@@ -19,7 +18,7 @@ export function WaitingPhotosPrompt() {
 
   const offer = useEffectEvent(async (projectId: string) => {
     intake.markOffered();
-    if (count === 0 || path === newPhotosLink(projectId)) return;
+    if (count === 0 || path === `/projects/${projectId}/photos/new`) return;
     const project = (await cache.peek(projectsQuery))?.find(({ id }) => id === projectId);
     const wantsTo = await confirm({
       title: `Finish adding ${plural(count, 'photo')}?`,

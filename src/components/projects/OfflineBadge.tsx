@@ -1,10 +1,11 @@
-import { useOfflineState } from '@/projects/useProjects';
+import { useOfflineState } from '@/projects/useOfflineState';
 import { Badge } from '../Badge';
 
 const BADGES = {
   ready: { label: 'Ready offline', tone: 'success' },
   storing: { label: 'Storing…', tone: 'accent', icon: 'cloud-download' },
-  notStored: { label: 'Not ready offline', tone: 'warning' },
+  noRoom: { label: 'No room to store', tone: 'warning' },
+  notReady: { label: 'Not ready offline', tone: 'warning' },
 } as const;
 
 interface OfflineBadgeProps {
@@ -15,5 +16,7 @@ interface OfflineBadgeProps {
 
 export function OfflineBadge({ projectId, onlyWhenReady }: OfflineBadgeProps) {
   const state = useOfflineState(projectId);
-  return onlyWhenReady && state !== 'ready' ? null : <Badge {...BADGES[state]} />;
+  if (!state || (onlyWhenReady && state.is !== 'ready')) return null;
+  const badge = BADGES[state.is];
+  return <Badge {...badge} label={state.percent ? `Storing ${state.percent}%` : badge.label} />;
 }

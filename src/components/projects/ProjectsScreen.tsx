@@ -7,7 +7,7 @@ import { IconButton } from '../IconButton';
 import { ListBody } from '../ListBody';
 import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
-import { OfflineBanner } from '../sync/OfflineBanner';
+import { DataAge } from '../sync/OfflineBanner';
 import { QueryContent } from '../sync/QueryContent';
 import { QueueLink } from '../sync/QueueLink';
 import { ProjectCard } from './ProjectCard';
@@ -64,7 +64,7 @@ export function ProjectsScreen() {
             onRefresh={query.refetch}
             header={
               <>
-                <OfflineBanner />
+                <DataAge error={query.error} fetchedAt={query.dataUpdatedAt} />
                 <QueueLink />
               </>
             }

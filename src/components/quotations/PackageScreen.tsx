@@ -1,10 +1,10 @@
+import { packageKind } from '@quoin/contract/records';
 import { tenderOf } from '@/procurement/award';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
-import { packagesQuery } from '@/procurement/records';
 import { projectLink } from '@/projects/links';
 import { useProject } from '@/projects/useProjects';
 import { useQueueItems } from '@/sync/useQueue';
-import { useStored } from '@/sync/useStored';
+import { useRecords } from '@/sync/useRecords';
 import { StuckDecision } from '../decisions/StuckDecision';
 import { MissingProject } from '../projects/MissingProject';
 import { MissingRecord } from '../sync/MissingRecord';
@@ -13,7 +13,7 @@ import { Comparison } from './Comparison';
 
 export function PackageScreen({ projectId, packageId }: { projectId: string; packageId: string }) {
   const project = useProject(projectId);
-  const query = useStored(packagesQuery(projectId));
+  const query = useRecords(packageKind, projectId);
   const queue = useQueueItems(quoteDecisionWrite, { record: packageId });
 
   const held = query.data?.find(({ id }) => id === packageId);

@@ -1,26 +1,27 @@
 import type { Project } from '@quoin/contract/projects';
+import type { Package } from '@quoin/contract/packages';
+import { packageKind } from '@quoin/contract/records';
 import { tenderOf } from '@/procurement/award';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
-import { packagesQuery } from '@/procurement/records';
 import { useQueueItems } from '@/sync/useQueue';
-import { useStored } from '@/sync/useStored';
+import { useRecords } from '@/sync/useRecords';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { QueryContent } from '../sync/QueryContent';
 import { PackageCard } from './PackageCard';
 
+const openFirst = (a: Package, b: Package) =>
+  Number(b.status === 'open') - Number(a.status === 'open') || a.name.localeCompare(b.name);
+
 export function QuotationsTab({ project }: { project: Project }) {
-  const query = useStored(packagesQuery(project.id));
+  const query = useRecords(packageKind, project.id);
   const queue = useQueueItems(quoteDecisionWrite, { projectId: project.id });
   return (
     <QueryContent query={query} what="the quotations">
       {(packages) => (
         <ListBody
           spaced
-          data={[
-            ...packages.filter(({ status }) => status === 'open'),
-            ...packages.filter(({ status }) => status !== 'open'),
-          ]}
+          data={[...packages].sort(openFirst)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <PackageCard tender={tenderOf(item, queue)} currency={project.currency} />

@@ -1,6 +1,7 @@
 import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
-import { useKeepOffline, useProject } from '@/projects/useProjects';
+import { useProject } from '@/projects/useProjects';
+import { useFeed } from '@/sync/useRecords';
 import { AssistantButton } from '../projects/AssistantButton';
 import { MissingProject, PROJECTS } from '../projects/MissingProject';
 import { OfflineBadge } from '../projects/OfflineBadge';
@@ -18,7 +19,7 @@ export function ProjectScreen({ projectId, tab }: { projectId: string; tab?: str
 }
 
 function OpenProject({ project, tab }: { project: Project; tab?: string }) {
-  useKeepOffline(project.id);
+  useFeed(project.id);
   const open = PROJECT_TABS.find(({ value }) => value === tab) ?? PROJECT_TABS[0];
   return (
     <Screen

@@ -1,25 +1,34 @@
+import { useStore } from 'zustand';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useOnline } from '@/services/useServices';
-import { useFetchedAt, useRefreshFailed } from '@/sync/useFreshness';
+import { useFeed } from '@/sync/useRecords';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { Notice } from '../Notice';
 
-interface OfflineBannerProps {
-  /** Whose data to give the age of. Without it, the project list's. */
-  projectId?: string;
+/** Says how old a project's data is whenever it cannot be brought up to date. */
+export function OfflineBanner({ projectId }: { projectId: string }) {
+  const { error } = useFeed(projectId);
+  const stored = useStore(useWorkspace().stored, (projects) => projects[projectId]);
+  const { checkedAt } = stored?.feed ?? {};
+  return <DataAge error={error} fetchedAt={checkedAt} isPart={!checkedAt && !!stored?.length} />;
 }
 
-/** Says how old the data is whenever it cannot be brought up to date, and else draws nothing. */
-export function OfflineBanner({ projectId }: OfflineBannerProps) {
+interface DataAgeProps {
+  error: Error | null;
+  fetchedAt: number | undefined;
+  isPart?: boolean;
+}
+
+/** Draws nothing while the data can be brought up to date. */
+export function DataAge({ error, fetchedAt, isPart }: DataAgeProps) {
   const online = useOnline();
-  const refreshFailed = useRefreshFailed(projectId);
-  if (online && !refreshFailed) return null;
-  return <DataAge projectId={projectId} cause={online ? 'Could not refresh' : 'Offline'} />;
-}
-
-function DataAge({ projectId, cause }: OfflineBannerProps & { cause: string }) {
-  const fetchedAt = useFetchedAt(projectId);
   const now = useNow();
-  const age = fetchedAt ? ` · data from ${formatAgo(fetchedAt, now)}` : '';
-  return <Notice tone="warning" icon="cloud-offline" title={cause + age} />;
+  if (online && !error) return null;
+  const facts = [
+    online ? 'Could not refresh' : 'Offline',
+    fetchedAt && `data from ${formatAgo(fetchedAt, now)}`,
+    isPart && 'only part is on this phone',
+  ];
+  return <Notice tone="warning" icon="cloud-offline" title={facts.filter(Boolean).join(' · ')} />;
 }

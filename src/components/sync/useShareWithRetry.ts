@@ -1,3 +1,4 @@
+import type { Endpoint } from '@quoin/contract/endpoint';
 import { useShareFile, type ServerFile } from '@/sync/useShareFile';
 import { confirm } from '../dialogs/dialogs';
 
@@ -5,7 +6,7 @@ import { confirm } from '../dialogs/dialogs';
 export function useShareWithRetry(failureTitle: string) {
   const { mutate, isPending } = useShareFile();
 
-  function share(file: ServerFile) {
+  function share<Declared extends Endpoint>(file: ServerFile<Declared>) {
     async function onError({ message }: Error) {
       if (await confirm({ title: failureTitle, message, confirmLabel: 'Retry' })) share(file);
     }

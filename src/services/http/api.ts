@@ -1,11 +1,13 @@
-import { MAX_PAGE_SIZE, pageSchema, type Page } from '@quoin/contract/common';
+import { POSITION_HEADER } from '@quoin/contract/changes';
+import { MAX_PAGE_SIZE, type Page } from '@quoin/contract/common';
+import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
-import type { z } from 'zod';
 import type { Clock } from '@/lib/clock';
 import { isFileOfType, type FileType } from '@/lib/fileTypes';
 import { ignore } from '@/lib/tasks';
 import { ApiError, isApiError } from './apiError';
-import { json, noContent, TIMEOUT_MS, type Http, type Reader } from './http';
+import type { AnyCall, Call, ItemOf, ListEndpoint } from './call';
+import { replyOf, requestOf, TIMEOUT_MS, type Http, type Reader } from './http';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 const SOCKET_BUFFER_BYTES = 500_000;
@@ -15,14 +17,26 @@ const SLOWEST_BYTES_PER_MS = 5;
 const stallMs = (bytesTaken: number) =>
   TIMEOUT_MS + Math.min(bytesTaken, SOCKET_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS;
 
-interface CallOptions {
-  params?: Record<string, string | number | undefined>;
-  signal?: AbortSignal;
-  idempotencyKey?: string;
+export interface Written<Reply> {
+  reply: Reply;
+  /** Of the write in its project's log, or 0 if the server does not say. */
+  position: number;
 }
 
-interface UploadOptions extends CallOptions {
+export interface Upload {
+  /** Adds the file to the form that holds the body's fields. */
+  attach(form: FormData): Promise<void>;
   onProgress(fraction: number): void;
+}
+
+function writtenOf<Declared extends Endpoint>(
+  endpoint: Declared,
+): Reader<Written<JsonReply<Declared>>> {
+  return (response) => {
+    const reply = replyOf(endpoint)(response);
+    const position = Number(response.headers[POSITION_HEADER.toLowerCase()]) || 0;
+    return reply === undefined ? undefined : { reply, position };
+  };
 }
 
 export interface Access {
@@ -42,17 +56,18 @@ export type Api = ReturnType<typeof createApi>;
 /** The server as one user calls it. Each call gives checked data or throws an `ApiError`. */
 export function createApi(http: Http, credentials: AccessSource, clock: Clock) {
   async function authorised<Data>(
-    { idempotencyKey, params, signal }: CallOptions,
+    endpoint: Endpoint,
+    call: AnyCall,
     send: (request: AxiosRequestConfig) => Promise<Data>,
   ) {
     for (let tries = 0; tries < 2; tries++) {
       const access = await credentials.access();
       const headers = {
         Authorization: `Bearer ${access.token}`,
-        'Idempotency-Key': idempotencyKey,
+        'Idempotency-Key': call.idempotencyKey,
       };
       try {
-        return await send({ headers, params, signal });
+        return await send({ ...requestOf(endpoint, call), headers });
       } catch (error) {
         if (!isApiError(error, 'unauthorised')) throw error;
         credentials.noteRefused(access);
@@ -62,63 +77,61 @@ export function createApi(http: Http, credentials: AccessSource, clock: Clock) {
     throw new ApiError('fault');
   }
 
-  function call<Data>(request: AxiosRequestConfig, read: Reader<Data>, options: CallOptions = {}) {
-    return authorised(options, (common) => http.send({ ...common, ...request }, read));
-  }
-
-  function get<Data>(url: string, schema: z.ZodType<Data>, options?: CallOptions) {
-    return call({ url }, json(schema), options);
-  }
+  const send = <Data>(endpoint: Endpoint, call: AnyCall, read: Reader<Data>) =>
+    authorised(endpoint, call, (request) => http.send(request, read));
 
   return {
-    get,
+    call: <Declared extends Endpoint>(endpoint: Declared, call: Call<Declared>) =>
+      send(endpoint, call, replyOf(endpoint)),
+
+    write: <Declared extends Endpoint>(endpoint: Declared, call: Call<Declared>) =>
+      send(endpoint, call, writtenOf(endpoint)),
 
     /** Reads every page of a list. */
-    async list<Item>(url: string, item: z.ZodType<Item>, options?: CallOptions) {
-      const schema = pageSchema(item);
-      const items: Item[] = [];
+    async list<Declared extends ListEndpoint>(endpoint: Declared, call: Call<Declared> & AnyCall) {
+      const read = replyOf(endpoint) as Reader<Page<ItemOf<Declared>>>;
+      const items: ItemOf<Declared>[] = [];
       let cursor: string | undefined;
       do {
-        const params = { ...options?.params, limit: MAX_PAGE_SIZE, cursor };
-        const page: Page<Item> = await get(url, schema, { ...options, params });
+        const query = { ...call.query, limit: MAX_PAGE_SIZE, cursor };
+        const page: Page<ItemOf<Declared>> = await send(endpoint, { ...call, query }, read);
         items.push(...page.items);
         cursor = page.nextCursor ?? undefined;
       } while (cursor);
       return items;
     },
 
-    post<Data>(url: string, schema: z.ZodType<Data>, data: unknown, options?: CallOptions) {
-      return call({ method: 'POST', url, data }, json(schema), options);
-    },
-
-    async delete(url: string, options?: CallOptions) {
-      await call({ method: 'DELETE', url }, noContent, options);
-    },
-
     /** Takes as long as it needs, and gives up only once it has stopped moving. */
-    upload<Data>(url: string, schema: z.ZodType<Data>, data: FormData, options: UploadOptions) {
-      return authorised(options, async (common) => {
+    async upload<Declared extends Endpoint>(
+      endpoint: Declared,
+      call: Call<Declared> & AnyCall,
+      { attach, onProgress }: Upload,
+    ) {
+      const data = new FormData();
+      for (const [field, value] of Object.entries(call.body ?? {}))
+        data.append(field, String(value));
+      await attach(data);
+
+      return authorised(endpoint, call, async (common) => {
         const stall = new AbortController();
         const abort = () => stall.abort();
         let cancelTimer = clock.after(TIMEOUT_MS, abort);
         let noteProgress = ({ loaded, progress = 0 }: AxiosProgressEvent) => {
           cancelTimer();
           cancelTimer = clock.after(stallMs(loaded), abort);
-          options.onProgress(progress);
+          onProgress(progress);
         };
-        if (options.signal?.aborted) abort();
-        options.signal?.addEventListener('abort', abort);
+        if (call.signal?.aborted) abort();
+        call.signal?.addEventListener('abort', abort);
         const request: AxiosRequestConfig = {
           ...common,
-          method: 'POST',
-          url,
           data,
           timeout: 0,
           signal: stall.signal,
           onUploadProgress: (event) => noteProgress(event),
         };
         try {
-          return await http.send(request, json(schema));
+          return await http.send(request, writtenOf(endpoint));
         } finally {
           noteProgress = ignore;
           cancelTimer();
@@ -126,14 +139,13 @@ export function createApi(http: Http, credentials: AccessSource, clock: Clock) {
       });
     },
 
-    download(url: string, type: FileType, options?: CallOptions) {
-      return call(
-        { url, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS },
-        ({ data }) => {
+    download<Declared extends Endpoint>(endpoint: Declared, call: Call<Declared>, type: FileType) {
+      const asBytes = { responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS } as const;
+      return authorised(endpoint, call, (request) =>
+        http.send({ ...request, ...asBytes }, ({ data }) => {
           const bytes = new Uint8Array(data as ArrayBuffer);
           return isFileOfType(bytes, type) ? bytes : undefined;
-        },
-        options,
+        }),
       );
     },
   };

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/lib/clock';
 import { ignore } from '@/lib/tasks';
+import { ApiError } from './apiError';
 
 const FIRST_RECHECK_MS = 1000;
 const LONGEST_RECHECK_MS = 15_000;
@@ -42,6 +43,12 @@ export function createConnection(isHealthy: () => Promise<boolean>, clock: Clock
     isOnline: () => store.getState().online,
     probe,
     check,
+    /** Fails at once where a request would only hang. */
+    requireOnline() {
+      if (store.getState().online) return;
+      void check();
+      throw new ApiError('unreachable');
+    },
     /** Returns a way to ask, after a request has failed, whether the server was there throughout. */
     watch() {
       const before = store.getState();

@@ -1,9 +1,11 @@
 import { errorSchema } from '@quoin/contract/common';
+import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import type { Clock } from '@/lib/clock';
 import type { Network } from '../device/device';
 import { ApiError, kindOfStatus } from './apiError';
+import { addressOf, type AnyCall, type Call } from './call';
 import { createConnection } from './connection';
 
 export const TIMEOUT_MS = 20_000;
@@ -13,11 +15,20 @@ const healthSchema = z.object({ status: z.literal('ok') });
 /** Gives what a successful reply holds, or undefined if it is not the reply that was asked for. */
 export type Reader<Data> = (response: AxiosResponse<unknown>) => Data | undefined;
 
-export function json<Data>(schema: z.ZodType<Data>): Reader<Data> {
-  return (response) => schema.safeParse(response.data).data;
+/** Reads the JSON that an endpoint promises, or its lack of any. */
+export function replyOf<Declared extends Endpoint>({ reply, status }: Declared) {
+  const read: Reader<unknown> = (response) => {
+    if (typeof reply === 'object') return reply.safeParse(response.data).data;
+    return response.status === status ? null : undefined;
+  };
+  return read as Reader<JsonReply<Declared>>;
 }
 
-export const noContent: Reader<true> = (response) => response.status === 204 || undefined;
+export function requestOf(endpoint: Endpoint, call: AnyCall): AxiosRequestConfig {
+  const { params, query, body, signal } = call;
+  const url = addressOf(endpoint, { params });
+  return { method: endpoint.method, url, params: query, data: body, signal };
+}
 
 function errorBody({ data, config }: AxiosResponse) {
   try {
@@ -70,5 +81,11 @@ export function createHttp(serverUrl: string, network: Network, clock: Clock) {
     throw new ApiError(kindOfStatus(status), { ...body, status });
   }
 
-  return { connection, send };
+  return {
+    connection,
+    send,
+    /** For the calls that need no token. */
+    call: <Declared extends Endpoint>(endpoint: Declared, call: Call<Declared>) =>
+      send(requestOf(endpoint, call), replyOf(endpoint)),
+  };
 }

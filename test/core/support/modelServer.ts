@@ -30,10 +30,12 @@ export const valuesOf = (revision) =>
  */
 export function createModelServer() {
   const revisions = Object.fromEntries(CALCULATIONS.map((id) => [id, [] as any[]]));
-  const replies = new Map<string, { content: string; data: unknown }>();
+  const replies = new Map<string, { content: string; reply: unknown }>();
   const grants = new Map<string, { userId: string; challenge: string }>();
   const accessTokens = new Map<string, string>();
   const refreshTokens = new Map<string, { userId: string; parent?: string }>();
+  /** The calculation that each write changed. */
+  const log: string[] = [];
   let serial = 0;
 
   function save(calculationId: string, authorId: string, changes: object, note: string) {
@@ -57,6 +59,7 @@ export function createModelServer() {
       createdAt: TIME,
       syncState: 'synced',
     });
+    log.push(calculationId);
     return history.at(-1);
   }
 
@@ -85,13 +88,14 @@ export function createModelServer() {
 
   function revise(id: string, userId: string, key: string, content: string) {
     const first = replies.get(key);
-    if (first) return first.content === content ? { status: 201, data: first.data } : keyMisused();
+    if (first) return first.content === content ? first.reply : keyMisused();
     const { inputs, note, baseVersion } = JSON.parse(content);
     const current = revisions[id].at(-1);
     if (baseVersion !== current.number) return refusal(409, 'Changed since.', { current });
     const data = save(id, userId, inputs, note);
-    replies.set(key, { content, data });
-    return { status: 201, data };
+    const reply = { status: 201, data, headers: { 'quoin-position': log.length } };
+    replies.set(key, { content, reply });
+    return reply;
   }
 
   function keyMisused() {
@@ -108,6 +112,15 @@ export function createModelServer() {
     ...{ id, projectId: PROJECT, title: id, type: 'beam', typeName: 'Beam', status: 'ok' },
     ...{ currentRevision: revisions[id].length, governing: CHECK, updatedAt: TIME },
   });
+
+  function changes({ after = '0' }) {
+    const changed = [...new Set(log.slice(Number(after)))].flatMap((id) => [
+      { type: 'calculation', id, record: calculation(id), order: CALCULATIONS.indexOf(id) },
+      { type: 'currentRevision', id, record: revisions[id].at(-1) },
+    ]);
+    const end = { more: false, remaining: 0, toCome: [], position: log.length };
+    return { status: 200, data: { changes: changed, cursor: String(log.length), ...end } };
+  }
 
   const server = {
     revisions,
@@ -127,7 +140,7 @@ export function createModelServer() {
       return `${query.get('redirect_uri')}?code=code-${serial}&state=${query.get('state')}`;
     },
 
-    answer({ url = '', method, headers, data }: InternalAxiosRequestConfig) {
+    answer({ url = '', method, headers, data, params }: InternalAxiosRequestConfig) {
       if (url === '/health') return { status: 200, data: { status: 'ok' } };
       if (url.startsWith('/auth/')) return account(url, JSON.parse(data));
       const userId = accessTokens.get(String(headers.Authorization));
@@ -136,7 +149,7 @@ export function createModelServer() {
       const [, area, id, list, number] = url.split('/');
       if (!server.projectIds.includes(PROJECT)) return refusal(404);
       if (area !== 'calculations') {
-        return list === 'calculations' ? page(CALCULATIONS.map(calculation)) : refusal(404);
+        return list === 'changes' ? changes(params) : refusal(404);
       }
       if (method === 'post') return revise(id, userId, String(headers['Idempotency-Key']), data);
       if (number) return { status: 200, data: revisions[id][Number(number) - 1] };

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
-import { calculationsQuery } from '@/calculations/records';
+import { calculationKind } from '@quoin/contract/records';
 import { revisionWrite } from '@/calculations/revisionWrite';
 import { sendable } from '@/sync/queueRules';
+import { recordsKey } from '@/sync/recordStore';
 import { settle } from './fakeClock';
 import { histories, type FATES } from './histories';
 import { CALCULATIONS, PROJECT, refusal, valuesOf } from './modelServer';
@@ -25,7 +26,7 @@ async function play(history: any[], tally: ReturnType<typeof newTally>) {
   const { phone, server, clock } = site;
   const edits = new Map<string, Edit>();
   const openForms = new Map<string, object>();
-  const list = calculationsQuery(PROJECT);
+  const list = recordsKey({ projectId: PROJECT, type: calculationKind.type });
   const pause = (ms: number) => new Promise<void>((resolve) => clock.after(ms, resolve));
 
   const fates: Record<(typeof FATES)[number], Link> = {
@@ -51,7 +52,8 @@ async function play(history: any[], tally: ReturnType<typeof newTally>) {
     };
     look({ items: phone.items });
     phone.workspace.queue.store.subscribe(look);
-    phone.workspace.cache.load(list).catch(() => {});
+    void phone.workspace.records.list(calculationKind, PROJECT);
+    void phone.workspace.feed.catchUp(PROJECT);
   }
 
   /** The user opens the app again, and signs in if it asks. */
@@ -75,8 +77,8 @@ async function play(history: any[], tally: ReturnType<typeof newTally>) {
   /** What a form shows: the revision that the phone knows, under the edits that are queued. */
   function formOf(calculation: string) {
     const { cache } = phone.workspace;
-    const known = cache.client.getQueryData(cache.options(list).queryKey);
-    const baseVersion = known?.find(({ id }) => id === calculation)?.currentRevision;
+    const known = cache.client.getQueryData(list);
+    const baseVersion = known?.get(calculation)?.record.currentRevision;
     if (!baseVersion) return undefined;
     const queued = phone.items.filter(({ records }) => records.includes(calculation));
     const shown = valuesOf(server.revisions[calculation][baseVersion - 1]);

@@ -16,7 +16,11 @@ async function overHttp(config: InternalAxiosRequestConfig) {
   const [response] = await once(sent.end(config.data), 'response');
   const bytes = await buffer(response);
   const isFile = config.responseType === 'arraybuffer';
-  return { status: response.statusCode, data: isFile ? bytes : bytes.toString() };
+  return {
+    status: response.statusCode,
+    headers: response.headers,
+    data: isFile ? bytes : bytes.toString(),
+  };
 }
 
 /** The real server, with a project that holds one of everything, and its approver's phone. */

@@ -9,7 +9,7 @@ import {
   type Purpose,
   type Typed,
 } from '@/calculations/inputsForm';
-import type { Trial } from '@/calculations/useCalculations';
+import { draftNameOf, type Trial } from '@/calculations/useCalculations';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
@@ -52,7 +52,7 @@ interface InputsFormProps {
 
 /** Typing outlives the app: it is kept as a draft until it is saved or discarded. */
 export function InputsForm(props: InputsFormProps) {
-  const draft = useDraft(props.trial.projectId + props.trial.path, typedSchema);
+  const draft = useDraft(draftNameOf(props.trial), typedSchema);
   return draft.isLoaded && <Form {...props} draft={draft} />;
 }
 

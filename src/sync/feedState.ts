@@ -1,0 +1,54 @@
+import type { ChangesPage } from '@quoin/contract/changes';
+import { z } from 'zod';
+
+/** How far the phone has followed one project's feed. */
+export const feedStateSchema = z.object({
+  /** Absent where the project must be downloaded from its start. */
+  cursor: z.string().optional(),
+  /** The phone holds every change up to this position in the project's log. */
+  position: z.int(),
+  /** A download that is under way. Batches numbered below `from` are dropped when it ends. */
+  download: z.object({ from: z.int(), received: z.int(), remaining: z.int() }).optional(),
+  /** The kinds of which the phone has been given every record. */
+  wholeTypes: z.array(z.string()),
+  /** The kinds of which it has met a record that it cannot read. */
+  unreadableTypes: z.array(z.string()),
+  /** When the server last had nothing more to send, in ms. */
+  checkedAt: z.number().optional(),
+});
+export type FeedState = z.infer<typeof feedStateSchema>;
+
+export const NOT_FOLLOWED: FeedState = { position: -1, wholeTypes: [], unreadableTypes: [] };
+
+/** What is held stays on show until the new download replaces it. */
+export function startedAgain(state: FeedState): FeedState {
+  return { ...state, cursor: undefined, download: undefined, position: NOT_FOLLOWED.position };
+}
+
+export const withTypes = (held: string[], more: string[]) => [...new Set([...held, ...more])];
+
+export function afterPage(
+  { download, ...state }: FeedState,
+  page: ChangesPage,
+  { types, now }: { types: string[]; now: number },
+): FeedState {
+  const { cursor, remaining, position } = page;
+  const finished = types.filter((type) => !page.toCome.includes(type));
+  const wholeTypes = withTypes(state.wholeTypes, finished);
+  if (!page.more) return { ...state, cursor, wholeTypes, position, checkedAt: now };
+  const received = (download?.received ?? 0) + page.changes.length;
+  return {
+    ...state,
+    cursor,
+    wholeTypes,
+    download: download && { ...download, received, remaining },
+  };
+}
+
+export function holdsEverything({ cursor, download, unreadableTypes }: FeedState) {
+  return cursor !== undefined && !download && unreadableTypes.length === 0;
+}
+
+export function holdsAllOf(type: string, { wholeTypes, unreadableTypes }: FeedState) {
+  return wholeTypes.includes(type) && !unreadableTypes.includes(type);
+}

@@ -1,0 +1,79 @@
+import type { RecordKind } from '@quoin/contract/records';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useOnline } from '@/services/useServices';
+import { FRESH_MS } from './cache';
+import { holdsAllOf, NOT_FOLLOWED } from './feedState';
+import { listOf, type Entries } from './recordLog';
+import { recordsKey } from './recordStore';
+import { useWorkspace } from './useWorkspace';
+
+/** With a slow reply, a colleague's change still shows within 10 s. */
+const LOOK_EVERY_MS = 8000;
+
+/** What a screen knows of some records. Look at `error` only where there is no `data`. */
+export interface Held<Data> {
+  data: Data | undefined;
+  /** The phone has been given every record of this kind, so one that it lacks does not exist. */
+  isWhole: boolean;
+  /** The server has yet to answer since this screen opened. */
+  isFetching: boolean;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+/** Follows a project's feed while the screen is open and the app is in front. */
+export function useFeed(projectId: string) {
+  const { feed, cache, refresh } = useWorkspace();
+  const { isFetchedAfterMount, isFetching } = useQuery(
+    {
+      queryKey: [projectId, 'feed'],
+      queryFn: () => feed.look(projectId).then(() => null),
+      staleTime: FRESH_MS,
+      refetchInterval: useOnline() && LOOK_EVERY_MS,
+      refetchOnReconnect: 'always',
+      refetchOnWindowFocus: 'always',
+      notifyOnChangeProps: ['isFetchedAfterMount'],
+    },
+    cache.client,
+  );
+  return {
+    isFetching: isFetching && !isFetchedAfterMount,
+    error: useStore(feed.store, (activity) => activity[projectId]?.error ?? null),
+    refetch: () => refresh(projectId),
+  };
+}
+
+function useEntries<Shape>(kind: RecordKind<Shape>, projectId: string, id?: string) {
+  const { records, stored, cache } = useWorkspace();
+  const { data: entries } = useQuery<Entries<Shape>>(
+    { queryKey: recordsKey(records.groupOf(kind, projectId, id)), queryFn: skipToken },
+    cache.client,
+  );
+  useEffect(() => void records.entriesOf(kind, projectId, id), [records, kind, projectId, id]);
+
+  const holdsAll = useStore(stored, (projects) =>
+    holdsAllOf(kind.type, projects[projectId]?.feed ?? NOT_FOLLOWED),
+  );
+  const { error, ...feed } = useFeed(projectId);
+  // Until the disk has been read, a failure to reach the server says nothing of what there is to show.
+  const state = entries ? { isWhole: holdsAll, error } : { isWhole: false, error: null };
+  return { entries, ...feed, ...state };
+}
+
+/** A project's records of one kind, in their order. During a first download it is those so far. */
+export function useRecords<Shape>(kind: RecordKind<Shape>, projectId: string): Held<Shape[]> {
+  const { entries, ...held } = useEntries(kind, projectId);
+  const list = useMemo(() => entries && listOf(entries), [entries]);
+  return { ...held, data: held.isWhole || list?.length ? list : undefined };
+}
+
+export function useRecord<Shape>(
+  kind: RecordKind<Shape>,
+  projectId: string,
+  id: string,
+): Held<Shape> {
+  const { entries, ...held } = useEntries(kind, projectId, id);
+  return { ...held, data: entries?.get(id)?.record ?? undefined };
+}
