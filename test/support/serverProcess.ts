@@ -49,6 +49,7 @@ export async function spawnServer(
   return {
     url,
     port,
+    pid: child.pid,
     /** The same user, calling this copy. */
     as: ({ tokens }: ApiClient) => apiClient(url, tokens),
 
