@@ -7,7 +7,8 @@ import { blankable } from './common';
  */
 export const POSITION_HEADER = 'Quoin-Position';
 
-export const MAX_CHANGES_BYTES = 2_000_000;
+export const DEFAULT_CHANGES_BYTES = 2_000_000;
+export const MAX_CHANGES_BYTES = 8_000_000;
 
 const BYTES_MESSAGE = `maxBytes must be a whole number from 1 to ${MAX_CHANGES_BYTES}.`;
 
@@ -20,7 +21,7 @@ export const changesQuerySchema = z.object({
     .int(BYTES_MESSAGE)
     .min(1, BYTES_MESSAGE)
     .max(MAX_CHANGES_BYTES, BYTES_MESSAGE)
-    .default(MAX_CHANGES_BYTES),
+    .default(DEFAULT_CHANGES_BYTES),
 });
 export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 

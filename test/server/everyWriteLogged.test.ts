@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
+import { BOQ_STATUSES } from '@quoin/contract/boq';
 import * as kinds from '@quoin/contract/records';
+import { sumAmounts } from '@quoin/server/money';
 import { CALLERS, changesAProject, sampleRequest } from '../support/calls/call';
 import { furnishProject } from '../support/calls/furnish';
 import { CALLS } from '../support/calls/table';
@@ -61,3 +63,12 @@ for (const [name, call] of Object.entries(CALLS)) {
       assert.equal(deeds, 1, 'The write must say what it did, with logDeed.');
   });
 }
+
+test('after all those writes, the tallies that are kept equal a count of the rows', () => {
+  const [{ tallies }] = follower.records('boqSummary');
+  for (const status of BOQ_STATUSES) {
+    const rows = follower.records('boqRow').filter((row) => row.status === status);
+    const amount = sumAmounts(rows.map((row) => row.amount ?? 0));
+    assert.deepEqual(tallies[status], { count: rows.length, amount });
+  }
+});

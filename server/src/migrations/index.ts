@@ -16,6 +16,7 @@ import * as costEditions from './015-cost-editions';
 import * as firm from './016-firm';
 import * as calculationLinks from './017-calculation-links';
 import * as awards from './018-awards';
+import * as billTallies from './019-bill-tallies';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -37,4 +38,5 @@ export const migrations: { name: string; sql: string }[] = [
   firm,
   calculationLinks,
   awards,
+  billTallies,
 ];

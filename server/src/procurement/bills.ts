@@ -25,12 +25,12 @@ interface Group {
   amount: string;
 }
 
+/** Triggers on boq_rows keep this table in step. */
 function readGroups(scope: Scope) {
   return runSql<Group>(
     scope,
-    `SELECT bill_id AS "billId", status, flag IS NOT NULL AS "isFlagged",
-       count(*)::integer AS count, coalesce(sum(amount), 0) AS amount
-     FROM boq_rows WHERE project_id = $1 AND NOT removed GROUP BY 1, 2, 3`,
+    `SELECT bill_id AS "billId", status, is_flagged AS "isFlagged", count, amount
+     FROM bill_tallies WHERE project_id = $1`,
     [scope.projectId],
   );
 }
