@@ -41,7 +41,8 @@ export function calculationSheet({ results, trace }: Pick<CalcRevision, 'results
   }));
 }
 
-/** What stands between a step's symbol and its value. A looked-up constant has nothing there. */
-export function intermediateForms({ formula, substitution }: Derivation) {
+/** The formulas between a step's symbol and its value. What is looked up or analysed has none. */
+export function intermediateForms({ formula, substitution, numerical }: Derivation) {
+  if (numerical) return [];
   return [...new Set([formula, substitution])].filter((form) => !/^[\d.]+$/.test(form));
 }

@@ -17,3 +17,12 @@ export function calculator(line: string): number {
     .replace(/[a-z]\w*/gi, 'Math.$&');
   return new Function(`return ${script}`)();
 }
+
+/** Reads a formula as it is set, with bars and root signs, back into one line. */
+export function readBack(part): string {
+  if (typeof part === 'string') return part.replaceAll('\u00a0', ' ');
+  if (part.kind === 'row') return part.parts.map(readBack).join('');
+  if (part.kind === 'fraction') return `((${readBack(part.over)})/(${readBack(part.under)}))`;
+  if (part.kind === 'power') return `^(${part.text})`;
+  return `${part.kind === 'root' ? '√' : ''}(${readBack(part.of)})`;
+}

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { formatUtilisation } from '@quoin/contract/calcChecks';
 import { figureSchema, LABEL_SIZE, LETTER_WIDTH } from '@quoin/contract/calcFigure';
+import { setFormula } from '@quoin/contract/calcFormula';
 import { inputProblems, inputValues } from '@quoin/contract/calcInputs';
 import { calculationSheet, SUBSCRIPT } from '@quoin/contract/calcTrace';
 import { calculate } from '@quoin/engine/calculate';
@@ -10,7 +11,7 @@ import { FONTS } from '@quoin/server/pdf/fonts';
 import { canDraw } from '@quoin/server/pdf/openFont';
 import fc from 'fast-check';
 import { anyInputs, nearDefaults, runsFor, verdictOn } from './arbitraryInputs';
-import { calculator } from './calculator';
+import { calculator, readBack } from './calculator';
 
 const SYMBOL = new RegExp(`\\p{L}+′?(?:${SUBSCRIPT.source})?`, 'gu');
 const BUILT_IN = ['π', 'Σ', 'min', 'max', 'exp', 'ln', 'log', 'sin', 'cos', 'tan', 'atan'];
@@ -73,6 +74,19 @@ for (const type of CALC_TYPES) {
         }
         for (const { substitution, utilisation } of revision.checks) {
           assert.equal(formatUtilisation(calculator(substitution)), formatUtilisation(utilisation));
+        }
+      });
+    });
+
+    test('keeps each line’s value when its fractions are stacked', () => {
+      always(20, (revision) => {
+        const lines = [
+          ...calculationSheet(revision).flatMap(({ steps }) => steps),
+          ...revision.checks,
+        ];
+        for (const { substitution } of lines.filter(({ numerical }) => !numerical)) {
+          const [flat, set] = [substitution, readBack(setFormula(substitution))].map(calculator);
+          assert.ok(Math.abs(set - flat) <= 1e-9 * (1 + Math.abs(flat)), substitution);
         }
       });
     });

@@ -12,7 +12,7 @@ import { preparePhoto } from '@quoin/server/attachments/images';
 import { wordingWith } from '@quoin/server/assistant/wording';
 import { presentCalculation } from '@quoin/server/calculations/calculations';
 import { withInputs } from '@quoin/server/calculations/engine';
-import { drawChecks } from '@quoin/server/calculations/report/tables';
+import { drawChecks } from '@quoin/server/calculations/report/working';
 import { passingChanges } from '@quoin/engine/solve';
 import { calculating } from '@quoin/engine/calculate';
 import { valuesOf } from '@quoin/contract/calcChanges';

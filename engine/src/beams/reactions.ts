@@ -60,7 +60,10 @@ function forcesAt(
   const steadies = STEADYING * total(pressing(G));
   const lifts = Math.abs(LIFTING * total(lifting(G)) + VARIABLE_FACTOR * total(lifting(Q)));
   const balance = () =>
-    `${LIFTING} G + ${VARIABLE_FACTOR} Q lift support ${support + 1} by ${signed(lifts)} kN, and ${STEADYING} G holds it down by ${signed(steadies)} kN`;
+    `${STEADYING} G holds support ${support + 1} down by ${signed(steadies)} kN, and ` +
+    (lifts
+      ? `${LIFTING} G + ${VARIABLE_FACTOR} Q lift it by ${signed(lifts)} kN`
+      : 'nothing lifts it');
 
   return {
     permanent: added(G),

@@ -93,10 +93,9 @@ function drawChain(sketch: Sketch, layout: Layout, stops: number[], y: number) {
   stops.slice(1).forEach((to, index) => {
     const from = stops[index]!;
     const room = at(to) - at(from) + (from === 0 || to === layout.length ? 12 : -7);
-    const text = [`${metres(to - from)} m`, metres(to - from)].find(
-      (each) => widthOf(each) <= room,
-    );
-    sketch.dimension(text ?? '', [at(from), y], [at(to), y], 'above', true);
+    const length = metres(to - from);
+    const text = widthOf(`${length} m`) <= at(to) - at(from) - 7 ? `${length} m` : length;
+    sketch.dimension(widthOf(text) <= room ? text : '', [at(from), y], [at(to), y], 'above', true);
   });
 }
 

@@ -4,13 +4,13 @@ import { useTextScale } from '@/theme';
 
 const SUBSCRIPT_SIZE = 12;
 
-/** A symbol or formula, with its subscripts set small. */
-export function Notation({ children }: { children: string }) {
+/** A symbol or formula, with its subscripts set small. A power is `small` throughout. */
+export function Notation({ children, small }: { children: string; small?: boolean }) {
   const fontSize = SUBSCRIPT_SIZE * useTextScale();
   return (
     <Text>
       {splitSubscripts(children).map(({ text, subscript }, index) =>
-        subscript ? (
+        subscript || small ? (
           <Text key={index} style={{ fontSize }}>
             {text}
           </Text>

@@ -2,6 +2,7 @@ import { intermediateForms } from '@quoin/contract/calcTrace';
 import type { Derivation } from '@quoin/contract/calculations';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { Formula } from './Formula';
 import { Notation } from './Notation';
 
 interface WorkingProps {
@@ -17,12 +18,15 @@ export function Working({ symbol, derivation, value }: WorkingProps) {
   return (
     <Column gap="xs">
       {derivation.condition ? <Notation>{`Given ${derivation.condition}`}</Notation> : null}
+      {derivation.numerical ? (
+        <Text>{`${derivation.formula}. ${derivation.substitution}.`}</Text>
+      ) : null}
       {formula ? (
-        <Column gap="none">
-          <Notation>{`${symbol} = ${formula}`}</Notation>
-          {substitution ? <Text tone="neutral">{`= ${substitution}`}</Text> : null}
+        <>
+          <Formula symbol={symbol} formula={formula} />
+          {substitution ? <Formula formula={substitution} /> : null}
           {result}
-        </Column>
+        </>
       ) : (
         <Row wrap gap="xs">
           <Notation>{symbol}</Notation>

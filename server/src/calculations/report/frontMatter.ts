@@ -1,26 +1,49 @@
 import type { CalcRevision } from '@quoin/contract/calculations';
 import type { Project } from '@quoin/contract/projects';
 import type { Pages } from '../../pdf/pages';
-import { small } from '../../pdf/style';
-import { drawTitleBlock, projectTitle, writeTime } from '../../pdf/titleBlock';
+import { COLOURS, small } from '../../pdf/style';
+import { projectTitle, writeTime } from '../../pdf/titleBlock';
+import type { Text } from '../../pdf/typesetter';
+import { across, put, ruled, words } from './blocks';
 
-const ROOM_TO_SIGN = '\n\n';
+export interface Checked {
+  name: string;
+  at: string;
+}
 
-export function drawTitle(pages: Pages, title: string, project: Project, revision: CalcRevision) {
+interface Titled {
+  project: Project;
+  title: string;
+  revision: CalcRevision;
+  checked?: Checked;
+}
+
+const UNCHECKED = [
+  { text: 'Unchecked\n', font: 'semibold', colour: COLOURS.warning },
+  small('Nobody has signed off this revision'),
+] satisfies Text;
+
+export function drawTitle(pages: Pages, { project, title, revision, checked }: Titled) {
   const { scope, number, authorName, createdAt, note } = revision;
-  drawTitleBlock(pages, {
-    kind: 'Calculation report',
-    title,
-    subtitle: `${scope.name} · ${scope.standard}`,
-    facts: {
-      Project: projectTitle(project),
-      Revision: String(number),
-      Author: authorName,
-      Date: writeTime(createdAt),
-      Note: note,
-      'Checked by': ROOM_TO_SIGN,
-    },
-  });
+  const { width } = pages;
+  const fact = (label: string, value: Text) => words(pages, [small(`${label}\n`), value].flat());
+  const signed = ({ name, at }: Checked) => [name, small(`\n${writeTime(at)}`)];
+  const facts = [
+    fact('Project', projectTitle(project)),
+    fact('Revision', String(number)),
+    fact('Prepared by', signed({ name: authorName, at: createdAt })),
+    fact('Checked by', checked ? signed(checked) : UNCHECKED),
+  ];
+
+  pages.title(title);
+  pages.paragraph({ text: `${scope.name} · ${scope.standard}`, colour: COLOURS.muted });
+  pages.space(5);
+  pages.rule();
+  put(pages, ruled(pages, across([width - 314, 44, 135, 135], facts), width, 3));
+  put(
+    pages,
+    ruled(pages, words(pages, [small('Note  '), note.replace(/\s+/g, ' ')])(width), width, 3),
+  );
 }
 
 export function drawScope(pages: Pages, { scope, typeVersion }: CalcRevision) {

@@ -1,4 +1,5 @@
 import type { Role } from '@quoin/contract/projects';
+import { readLetterhead } from '../../firm/firm';
 import type { FileReply } from '../../http/fileReply';
 import { readProject } from '../../projects/projects';
 import type { Services } from '../../services';
@@ -13,7 +14,8 @@ export async function revisionReport(
   number: number,
   signal?: AbortSignal,
 ): Promise<FileReply> {
-  const [project, { title, currentRevision, outOfDate }, revision] = await Promise.all([
+  const [firm, project, { title, currentRevision, outOfDate }, revision] = await Promise.all([
+    readLetterhead(),
     readProject(membership),
     findCalculation(calculationId),
     readRevision(calculationId, number),
@@ -21,7 +23,7 @@ export async function revisionReport(
   const previous = number > 1 ? await readRevision(calculationId, number - 1) : undefined;
 
   const isOutOfDate = outOfDate && number === currentRevision;
-  const report = { project, title, currentRevision, isOutOfDate, revision, previous };
+  const report = { firm, project, title, currentRevision, isOutOfDate, revision, previous };
   const bytes = await workers.run(reportPdf, report, signal);
   // The revision comes before the title, so that shortening a long name never loses it.
   return { bytes, name: `${project.code} rev ${number} ${title}.pdf` };

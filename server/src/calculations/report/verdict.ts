@@ -5,13 +5,15 @@ import { COLOURS, SIZES } from '../../pdf/style';
 
 const VERDICT_HEIGHT = 40;
 
-export function verdictStyle(pass: boolean) {
+const OUT_OF_DATE = { word: 'OUT OF DATE', colour: COLOURS.warning, band: COLOURS.warningBand };
+
+/** What passed on values that have since changed shows no pass. */
+export function verdictStyle(pass: boolean, isOutOfDate = false) {
+  if (pass && isOutOfDate) return { ...OUT_OF_DATE, word: 'Out of date' };
   return pass
     ? { word: 'PASS', colour: COLOURS.pass, band: COLOURS.passBand }
     : { word: 'FAIL', colour: COLOURS.fail, band: COLOURS.failBand };
 }
-
-const OUT_OF_DATE = { word: 'OUT OF DATE', colour: COLOURS.warning, band: COLOURS.warningBand };
 
 export function drawVerdict(pages: Pages, checks: CalcCheck[], isOutOfDate: boolean) {
   const governing = governingCheck(checks);
@@ -23,7 +25,7 @@ export function drawVerdict(pages: Pages, checks: CalcCheck[], isOutOfDate: bool
   const count = isOutOfDate ? `${tally}, on values that have since changed.` : `${tally}.`;
   const governs = `Governing check: ${label}, at a utilisation of ${formatUtilisation(utilisation)}.`;
 
-  pages.space(12);
+  pages.space(8);
   pages.reserve(VERDICT_HEIGHT);
   pages.band(VERDICT_HEIGHT, band);
   const { typesetter, left, width, y } = pages;
