@@ -1,17 +1,14 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
-import { createAccessTokens } from './accessTokens';
 import { findOrInviteUser } from './auth/users';
+import { createServices } from './createServices';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
-import { createWriteTurns } from './db/writeTurns';
 import { features } from './features';
+import { answerOnThread } from './heavyRequests/answerOnThread';
 import { createApp } from './http/app';
-import { openJobQueue } from './jobs/queue';
 import { runJobs } from './jobs/runner';
 import { createLogger } from './logger';
-import { createMailer } from './mail/mailer';
-import type { Services } from './services';
 import { SettingError, type Settings } from './settings';
 import { removeAbandonedFiles } from './temporaryFiles';
 import { scheduleUpkeep } from './upkeep';
@@ -36,32 +33,20 @@ export async function openServer(
   await removeAbandonedFiles();
   const db = await connect(settings);
   await migrate(db, logger);
-  for (const feature of features) feature.initModels?.(db);
+  const workers = createWorkers(settings.workers, logger, findWorker);
+  const services = await createServices(settings, logger, db, workers);
+  await services.jobs.open();
   for (const email of settings.adminEmails) await findOrInviteUser(email);
-
-  const jobKinds = features.flatMap((feature) => feature.jobs ?? []);
-  const jobs = await openJobQueue({ settings, logger, db }, jobKinds);
-  const services: Services = {
-    settings,
-    logger,
-    db,
-    writeInTurn: createWriteTurns(settings.databasePoolSize),
-    sources: features.flatMap((feature) => feature.records ?? []),
-    mailer: createMailer(settings),
-    jobs,
-    workers: createWorkers(settings.workers, logger, findWorker),
-    accessTokens: await createAccessTokens(settings.tokenSecret),
-  };
   for (const feature of features) await feature.prepare?.(services);
-  const stopJobs = runJobs(services, jobs);
+  const stopJobs = runJobs(services, services.jobs);
   const stopUpkeep = scheduleUpkeep(services);
 
   return {
-    app: createApp(services, features),
+    app: createApp(services, features, answerOnThread),
     services,
     async close() {
       await Promise.all([stopUpkeep(), stopJobs()]);
-      await services.workers.close();
+      await workers.close();
       await db.close();
     },
   };

@@ -6,7 +6,8 @@ import { readChanges } from './readChanges';
 
 const getChanges = route(endpoints.getChanges, {
   access: member('viewer'),
-  handle: ({ services, project, query }) => readChanges(services, project, query),
+  handle: ({ services, project, query, moveToThread }) =>
+    readChanges(services, project, query, moveToThread),
 });
 
 export const feed: Feature = { routes: [getChanges] };

@@ -16,9 +16,10 @@ export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes:
 
   for (const [index, { source, listed }] of pending.entries()) {
     const { type } = source.kind;
-    for (let sent = 0, size = FIRST_BATCH; sent < listed.length;) {
+    for (let sent = 0, size = source.isHeavy ? 1 : FIRST_BATCH; sent < listed.length;) {
       const batch = listed.slice(sent, sent + size);
       const ids = batch.map(({ id }) => id);
+      if (await source.isHeavy?.(scope, ids)) scope.moveToThread();
       const found = new Map((await source.read(scope, ids)).map((one) => [one.id, one]));
 
       const roomBefore = room;

@@ -52,6 +52,7 @@ export async function readChanges(
   { db, sources }: Services,
   { id: projectId, role, logEnd }: AdmittedProject,
   { after, maxBytes }: ChangesQuery,
+  moveToThread: () => void,
 ): Promise<ChangesPage> {
   const cursor = decodeCursor(sources, after);
   if (cursor && !cursor.pass && isAt(cursor, logEnd)) return toPage(sources, [], [], cursor);
@@ -59,6 +60,6 @@ export async function readChanges(
   const pageBytes = cursor ? maxBytes : Math.min(maxBytes, FIRST_PAGE_BYTES);
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
   return db.transaction({ isolationLevel }, (transaction) =>
-    readPage({ db, transaction, projectId, role }, sources, cursor, pageBytes),
+    readPage({ db, transaction, projectId, role, moveToThread }, sources, cursor, pageBytes),
   );
 }

@@ -14,6 +14,11 @@ export interface Applicant {
   body: unknown;
   /** The write is already stored, so it needs no more than a reader's role. */
   isRepeat?: boolean;
+  /**
+   * Starts an API request again on a worker thread, by throwing. Call it on meeting a very long
+   * record, before storing anything. It does nothing on that thread, or for an upload or a page.
+   */
+  moveToThread(): void;
 }
 
 export interface AdmittedProject {

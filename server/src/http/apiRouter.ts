@@ -4,12 +4,23 @@ import type { Services } from '../services';
 import { whenCallerLeaves } from './callerLeft';
 import { malformed, unauthorised } from './errors';
 import { sendFile, type FileReply } from './fileReply';
-import { sendJson } from './longReply';
+import { prefersBrief, sendJson } from './longReply';
+import { LONGEST_BODY_IN_PLACE, MoveToThread, type AnswerOnThread } from './movedRequest';
 import type { Route } from './route';
 import { discardUpload, receiveUpload } from './upload';
 
 const readPublicJson = express.json({ limit: '16kb' });
-const readJson = express.json({ limit: '5mb' });
+const parseJson = express.json({ limit: '5mb' });
+const keepJsonAsBytes = express.raw({ limit: '5mb', type: 'application/json' });
+
+const readJson: RequestHandler = (request, response, next) => {
+  const isLong = Number(request.get('Content-Length')) > LONGEST_BODY_IN_PLACE;
+  (isLong ? keepJsonAsBytes : parseJson)(request, response, next);
+};
+
+function moveToThread() {
+  throw new MoveToThread();
+}
 
 function authenticate({ accessTokens }: Services): RequestHandler {
   return async (request, response, next) => {
@@ -20,40 +31,68 @@ function authenticate({ accessTokens }: Services): RequestHandler {
   };
 }
 
-function answer(services: Services, route: Route): RequestHandler {
+function answer(services: Services, route: Route, answerOnThread: AnswerOnThread): RequestHandler {
   const { upload } = route;
   return async (request, response) => {
     const isUnread = request.body === undefined && Number(request.get('Content-Length')) > 0;
     if (route.body && !upload && (isUnread || Array.isArray(request.body))) {
       throw malformed('The body must be a JSON object, sent as application/json.');
     }
-    const reply = await route
-      .perform(services, {
-        user: response.locals.user,
-        params: request.params,
-        query: request.query,
-        body: request.body,
-        idempotencyKey: request.get('Idempotency-Key'),
-        signal: whenCallerLeaves(response),
-        receive: upload && (() => receiveUpload(request, response, upload.maxBytes)),
-        onPosition: (position) => response.set(POSITION_HEADER, String(position)),
-      })
-      .finally(() => discardUpload(request));
+    const signal = whenCallerLeaves(response);
+    const onPosition = (position: number) => response.set(POSITION_HEADER, String(position));
+    const sent = {
+      user: response.locals.user,
+      params: request.params,
+      query: request.query,
+      body: request.body,
+      idempotencyKey: request.get('Idempotency-Key'),
+    };
 
-    response.status(route.status);
-    if (typeof route.reply === 'string') await sendFile(response, route.reply, reply as FileReply);
-    else if (route.reply) await sendJson(response, reply);
-    else response.end();
+    async function answerHere() {
+      const receive = upload && (() => receiveUpload(request, response, upload.maxBytes));
+      const reply = await route
+        .perform(services, {
+          ...sent,
+          signal,
+          receive,
+          onPosition,
+          ...(!upload && { moveToThread }),
+        })
+        .finally(() => discardUpload(request));
+
+      response.status(route.status);
+      if (typeof route.reply === 'string')
+        await sendFile(response, route.reply, reply as FileReply);
+      else if (route.reply) await sendJson(response, reply);
+      else response.end();
+    }
+
+    async function answerElsewhere() {
+      const moved = { ...sent, prefersBrief: prefersBrief(request) };
+      const { status, position, json, file } = await answerOnThread(services, route, moved, signal);
+      if (position !== undefined) onPosition(position);
+
+      response.status(status);
+      if (file) await sendFile(response, route.reply as string, file);
+      else if (json) response.type('json').send(json);
+      else response.end();
+    }
+
+    if (Buffer.isBuffer(request.body)) return answerElsewhere();
+    await answerHere().catch((error: unknown) => {
+      if (error instanceof MoveToThread) return answerElsewhere();
+      throw error;
+    });
   };
 }
 
 /** Serves routes as JSON over HTTP, with bearer tokens. */
-export function apiRouter(services: Services, routes: Route[]) {
+export function apiRouter(services: Services, routes: Route[], answerOnThread: AnswerOnThread) {
   const router = Router();
   for (const route of routes) {
     const prepare =
       route.access.needs === 'nothing' ? [readPublicJson] : [authenticate(services), readJson];
-    router[route.method](route.path, prepare, answer(services, route));
+    router[route.method](route.path, prepare, answer(services, route, answerOnThread));
   }
   return router;
 }

@@ -9,6 +9,7 @@ import type { Settings } from '../settings';
 import { apiRouter } from './apiRouter';
 import { errorHandler } from './errorHandler';
 import { notFound } from './errors';
+import type { AnswerOnThread } from './movedRequest';
 import { describeApi } from './openApi';
 import type { Route } from './route';
 
@@ -53,7 +54,7 @@ function requestLog({ logger }: Services) {
   });
 }
 
-export function createApp(services: Services, features: Served[]) {
+export function createApp(services: Services, features: Served[], answerOnThread: AnswerOnThread) {
   const app = express();
   app.set('trust proxy', services.settings.trustedProxies);
   app.set('etag', false);
@@ -76,7 +77,7 @@ export function createApp(services: Services, features: Served[]) {
   app.get('/openapi.json', (_request, response) => {
     response.json((description ??= describeApi(routes, services.settings.publicUrl)));
   });
-  app.use(apiRouter(services, routes));
+  app.use(apiRouter(services, routes, answerOnThread));
   for (const { pages } of features) if (pages) app.use(pages(services));
 
   app.use(() => {

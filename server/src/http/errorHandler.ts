@@ -32,18 +32,20 @@ export function explain(error: unknown, logger: Logger): ApiError {
   return new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.');
 }
 
+export function replyOf({ body, details: { current } }: ApiError) {
+  return current instanceof LongReply ? current.within(body, 'current') : body;
+}
+
 export function errorHandler(logger: Logger): ErrorRequestHandler {
   return async (error, _request, response, _next) => {
-    const { status, body, details } = explain(error, logger);
+    const refusal = explain(error, logger);
+    const { status, details } = refusal;
     if (response.headersSent) {
       response.destroy();
       return;
     }
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');
     if (details.retryAfter) response.set('Retry-After', String(details.retryAfter));
-    await sendJson(
-      response.status(status),
-      details.current instanceof LongReply ? details.current.within(body, 'current') : body,
-    );
+    await sendJson(response.status(status), replyOf(refusal));
   };
 }

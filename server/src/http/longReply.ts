@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 
 /** A JSON reply that can be too long to hold in memory, and so is written a piece at a time. */
 export class LongReply<Brief = unknown> {
@@ -23,9 +23,12 @@ export class LongReply<Brief = unknown> {
 /** The JSON of an object that has fields, left open for more. */
 export const openObject = (fields: object) => `${JSON.stringify(fields).slice(0, -1)},`;
 
+export const prefersBrief = (request: Request) =>
+  /\breturn=minimal\b/.test(request.get('Prefer') ?? '');
+
 export async function sendJson(response: Response, reply: unknown) {
   if (!(reply instanceof LongReply)) response.json(reply);
-  else if (/\breturn=minimal\b/.test(response.req.get('Prefer') ?? '')) response.json(reply.brief);
+  else if (prefersBrief(response.req)) response.json(reply.brief);
   else {
     await pipeline(reply.pieces(), response.type('json')).catch((error: NodeJS.ErrnoException) => {
       // A caller who hangs up is no fault.

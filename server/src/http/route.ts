@@ -2,7 +2,7 @@ import type { Endpoint, Parsed } from '@quoin/contract/endpoint';
 import type { z } from 'zod';
 import type { Identity } from '../accessTokens';
 import type { Services } from '../services';
-import type { Access, Caller } from './access';
+import type { Access, Applicant, Caller } from './access';
 import { malformed, notFound, parse } from './errors';
 import type { FileReply } from './fileReply';
 import { admitOrRepeat } from './repeats';
@@ -22,9 +22,10 @@ export interface RouteRequest {
   receive?: () => Promise<Upload>;
   /** Told how far the project's log had got: on admission, and again after a write. */
   onPosition?(position: number): void;
+  moveToThread?(): void;
 }
 
-interface Call<Declared extends Endpoint> {
+interface Call<Declared extends Endpoint> extends Pick<Applicant, 'moveToThread'> {
   services: Services;
   params: Parsed<Declared, 'params'>;
   query: Parsed<Declared, 'query'>;
@@ -67,8 +68,15 @@ export function route<
     access,
 
     async perform(services, { user, idempotencyKey, receive, signal, onPosition, ...sent }) {
+      const { moveToThread = () => {} } = sent;
       const params = declared.params && parse(declared.params, sent.params, notFound);
-      const applicant = { user, params, query: sent.query ?? {}, body: sent.body ?? {} };
+      const applicant = {
+        user,
+        params,
+        query: sent.query ?? {},
+        body: sent.body ?? {},
+        moveToThread,
+      };
       const admit = () => admitOrRepeat(services, access, applicant, idempotencyKey);
       const { caller, requireRepeat } = await admit();
       if (caller.project) onPosition?.(caller.project.logEnd.position);
@@ -90,7 +98,7 @@ export function route<
         signal,
         onPosition,
       });
-      const call = { ...caller, services, params, query, body, file, signal, store };
+      const call = { ...caller, services, params, query, body, file, signal, store, moveToThread };
       return handle(call as Parameters<typeof handle>[0]) as Promise<Given<Declared, Reply>>;
     },
   };

@@ -12,8 +12,8 @@ const PATIENCE = { query_timeout: 15_000, connectionTimeoutMillis: 30_000 };
 /** Time for an attempt to stop, once it has been told to. */
 const STOPPING_SECONDS = 60;
 
-/** Opens the jobs' store on one connection of its own, which a busy server cannot crowd out. */
-export async function openJobQueue(
+/** The jobs' store. `open` gives it one connection of its own, which a busy server cannot crowd out. */
+export function createJobQueue(
   { settings, logger, db }: { settings: Settings; logger: Logger; db: Sequelize },
   kinds: Job<never>[],
 ) {
@@ -27,12 +27,14 @@ export async function openJobQueue(
   boss.on('error', (err) => logger.warn({ err }, 'the job queue cannot be reached'));
   const added = new EventEmitter();
 
-  // Copies that start together would otherwise deadlock over its tables.
-  await db.transaction(async (transaction) => {
-    await lockName({ db, transaction }, 'job queue');
-    await boss.start();
-    for (const { name } of kinds) await boss.createQueue(name);
-  });
+  async function open() {
+    // Copies that start together would otherwise deadlock over its tables.
+    await db.transaction(async (transaction) => {
+      await lockName({ db, transaction }, 'job queue');
+      await boss.start();
+      for (const { name } of kinds) await boss.createQueue(name);
+    });
+  }
 
   /** The job is stored with the write that causes it, and starts once that has committed. */
   async function add<Data extends object>(kind: Job<Data>, data: Data, transaction: Transaction) {
@@ -54,7 +56,7 @@ export async function openJobQueue(
     transaction.afterCommit(() => void added.emit(kind.name));
   }
 
-  return { boss, kinds, added, add };
+  return { boss, kinds, added, open, add };
 }
 
-export type JobQueue = Awaited<ReturnType<typeof openJobQueue>>;
+export type JobQueue = ReturnType<typeof createJobQueue>;

@@ -14,6 +14,7 @@ export interface ProjectScope extends Required<Connection> {
 /** One snapshot of a project, as one of its members reads it. */
 export interface ReaderScope extends ProjectScope {
   role: Role;
+  moveToThread(): void;
 }
 
 export interface Listed {
@@ -37,6 +38,8 @@ interface Stored<Shape> {
   follows?: [Topic, Affected][];
   /** Puts it after the lists. */
   isLong?: boolean;
+  /** Whether any of these is so long that it must be read on a worker thread. */
+  isHeavy?(scope: ProjectScope, ids: string[]): Promise<boolean>;
 }
 
 interface Computed<Shape> {

@@ -6,8 +6,6 @@ import type { Settings } from '../settings';
 import { createTurns } from '../turns';
 import type { Order, Outcome, Task } from './task';
 
-/** One thread is kept for tasks that are allowed no longer than this. */
-const QUICK_SECONDS = 10;
 const MOST_WAITING = 32;
 /** The phone waits 30 s for a document, and the work itself needs some of that. */
 const LONGEST_WAIT_MS = 20_000;
@@ -17,6 +15,11 @@ export type FindWorker = () => string | Promise<string>;
 
 /** A function is called only when the task's turn comes, so a large input waits in no memory. */
 type Source<Input> = NoInfer<Input> | (() => Promise<NoInfer<Input>>);
+
+const isQuick = (task: Task<never, unknown>) => task.isQuick ?? task.seconds <= 10;
+
+const readInput = <Input>(source: Source<Input>) =>
+  source instanceof Function ? source() : source;
 
 function tooHeavy({ name }: { name: string }, fault: string) {
   return new ApiError(422, 'too_heavy', `${name} ${fault}. Split it into smaller parts.`);
@@ -51,7 +54,7 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
   ) {
     const { name, seconds } = task;
     const pool = await (opened ??= open());
-    const input = source instanceof Function ? await source() : source;
+    const input = await readInput<Input>(source);
     const reason = () => tooHeavy(task, `takes longer than the ${seconds} seconds allowed`);
     const outcome = await withDeadline({ ms: seconds * 1000, reason, signal }, (stop) =>
       pool.run({ name, input }, { signal: stop }).catch((error: NodeJS.ErrnoException) => {
@@ -64,9 +67,13 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
     return outcome.output as Output;
   }
 
-  function inTurn<Result>(seconds: number, wait: AbortSignal, work: () => Promise<Result>) {
+  function inTurn<Result>(
+    task: Task<never, unknown>,
+    wait: AbortSignal,
+    work: () => Promise<Result>,
+  ) {
     const onAnyThread = () => anyTurns.take(wait, work);
-    return seconds <= QUICK_SECONDS ? onAnyThread() : longTurns.take(wait, onAnyThread);
+    return isQuick(task) ? onAnyThread() : longTurns.take(wait, onAnyThread);
   }
 
   return {
@@ -79,10 +86,10 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
       source: Source<Input>,
       signal: AbortSignal | undefined,
     ) {
-      const line = task.seconds <= QUICK_SECONDS ? anyTurns : longTurns;
+      const line = isQuick(task) ? anyTurns : longTurns;
       if (line.load >= threads + MOST_WAITING) throw busy();
       return withDeadline({ ms: LONGEST_WAIT_MS, reason: busy, signal }, (wait) =>
-        inTurn(task.seconds, wait, () => perform(task, source, signal)),
+        inTurn(task, wait, () => perform(task, source, signal)),
       );
     },
 
@@ -92,7 +99,7 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
       source: Source<Input>,
       signal: AbortSignal,
     ) {
-      return inTurn(task.seconds, signal, () => perform(task, source, signal));
+      return inTurn(task, signal, () => perform(task, source, signal));
     },
 
     async close() {
@@ -101,4 +108,11 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
   };
 }
 
-export type Workers = ReturnType<typeof createWorkers>;
+export type Workers = Omit<ReturnType<typeof createWorkers>, 'close'>;
+
+async function runHere<Input, Output>(task: Task<Input, Output>, source: Source<Input>) {
+  return (await task.load())(await readInput<Input>(source));
+}
+
+/** For code that is already on a worker thread. */
+export const thisThread: Workers = { run: runHere, runWhenFree: runHere };

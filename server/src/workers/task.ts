@@ -6,6 +6,8 @@ export interface Task<Input, Output> {
   name: string;
   /** It is stopped after this long. */
   seconds: number;
+  /** Lets it use the thread that is kept free of long work, as one of 10 seconds or less may. */
+  isQuick?: boolean;
   /** Imports the function, so that only a thread that runs it loads its libraries. */
   load(): Promise<(input: Input) => Output | Promise<Output>>;
 }

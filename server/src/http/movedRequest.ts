@@ -1,0 +1,71 @@
+import { buffer } from 'node:stream/consumers';
+import { parseJson } from '@quoin/contract/parseJson';
+import type { Services } from '../services';
+import { explain, replyOf } from './errorHandler';
+import { malformed } from './errors';
+import type { FileReply } from './fileReply';
+import { LongReply } from './longReply';
+import type { Route, RouteRequest } from './route';
+
+// Checking, pricing and writing out thousands of lines would hold up every other request. So a
+// request with a long body, or whose handler asks for it, is answered whole on a worker thread.
+
+export const LONGEST_BODY_IN_PLACE = 384 * 1024;
+
+export class MoveToThread extends Error {}
+
+export interface MovedRequest extends Pick<
+  RouteRequest,
+  'user' | 'params' | 'query' | 'body' | 'idempotencyKey'
+> {
+  prefersBrief: boolean;
+}
+
+export interface MovedAnswer {
+  status: number;
+  position?: number;
+  json?: Uint8Array;
+  file?: FileReply;
+}
+
+export type AnswerOnThread = (
+  services: Services,
+  route: Route,
+  request: MovedRequest,
+  signal: AbortSignal,
+) => Promise<MovedAnswer>;
+
+function readLongBody(bytes: Uint8Array) {
+  const body = parseJson(new TextDecoder().decode(bytes));
+  if (body instanceof Object && !Array.isArray(body)) return body;
+  throw malformed('The body is not a valid JSON object.');
+}
+
+function toJson(reply: unknown, prefersBrief: boolean) {
+  if (reply instanceof LongReply && !prefersBrief) return buffer(reply.pieces());
+  return new TextEncoder().encode(JSON.stringify(reply instanceof LongReply ? reply.brief : reply));
+}
+
+/** Leaves the main thread only bytes to send. */
+export async function answerMoved(
+  services: Services,
+  route: Route,
+  { body, prefersBrief, ...sent }: MovedRequest,
+): Promise<MovedAnswer> {
+  let position: number | undefined;
+  try {
+    const reply = await route.perform(services, {
+      ...sent,
+      body: body instanceof Uint8Array ? readLongBody(body) : body,
+      onPosition: (reached) => (position = reached),
+    });
+    const answer = { status: route.status, position };
+    if (typeof route.reply === 'string') return { ...answer, file: reply as FileReply };
+    return route.reply ? { ...answer, json: await toJson(reply, prefersBrief) } : answer;
+  } catch (error) {
+    const refusal = explain(error, services.logger);
+    // A conflict carries the current record, which can be as long as any reply.
+    if (refusal.status !== 409) throw refusal;
+    return { status: 409, position, json: await toJson(replyOf(refusal), prefersBrief) };
+  }
+}
