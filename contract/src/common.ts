@@ -68,6 +68,12 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
+export const archiveQuerySchema = pageQuerySchema.extend({
+  /** Lists those that are archived, in place of the others. */
+  archived: z.stringbool('archived must be true or false.').optional(),
+});
+export type ArchiveQuery = z.infer<typeof archiveQuerySchema>;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -16,12 +16,6 @@ export const costBookChangeSchema = z.object({
 });
 export type CostBookChange = z.infer<typeof costBookChangeSchema>;
 
-export const costBooksQuerySchema = pageQuerySchema.extend({
-  /** Lists the archived books in place of the others. */
-  archived: z.stringbool('archived must be true or false.').optional(),
-});
-export type CostBooksQuery = z.infer<typeof costBooksQuerySchema>;
-
 export const costBookSchema = z.object({
   id: z.string(),
   name: z.string(),

@@ -34,9 +34,9 @@ export const calculationKind = recordKind('calculation', 1, calculationSchema);
 /** A calculation's newest revision, under the calculation's id. */
 export const currentRevisionKind = recordKind('currentRevision', 1, revisionSchema);
 
-export const estimateSummaryKind = recordKind('estimateSummary', 1, estimateSummarySchema);
+export const estimateSummaryKind = recordKind('estimateSummary', 2, estimateSummarySchema);
 
-export const estimateKind = recordKind('estimate', 1, estimateSchema);
+export const estimateKind = recordKind('estimate', 2, estimateSchema);
 
 /** One for the project, under its id. */
 export const boqSummaryKind = recordKind(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Estimate } from '@quoin/contract/estimates';
 import type { Project } from '@quoin/contract/projects';
 import { fileForm } from '../apiClient';
+import { extensionEstimate } from './extensionEstimate';
 import type { SampleFirm } from './firm';
 import { inventItems, toCsv } from './rates/items';
 
@@ -30,9 +31,9 @@ const DRAINAGE: Take[] = [
 ];
 
 const MARKUPS = [
-  { label: 'Preliminaries', percent: '12' },
-  { label: 'Overheads', percent: '6.5' },
-  { label: 'Profit', percent: '5' },
+  { label: 'Preliminaries', kind: 'markup', percent: '12' },
+  { label: 'Overheads', kind: 'markup', percent: '6.5' },
+  { label: 'Profit', kind: 'markup', percent: '5' },
 ];
 
 export async function addEstimates({ db, admin, editor, projects }: SampleFirm) {
@@ -50,7 +51,8 @@ export async function addEstimates({ db, admin, editor, projects }: SampleFirm) 
       markups: MARKUPS,
     });
     await db.query(
-      'UPDATE estimates SET updated_at = now() - make_interval(days => $1) WHERE id = $2',
+      `UPDATE estimate_versions SET saved_at = now() - make_interval(days => $1)
+       WHERE estimate_id = $2`,
       { bind: [daysAgo, estimate.id] },
     );
     return estimate;
@@ -70,4 +72,5 @@ export async function addEstimates({ db, admin, editor, projects }: SampleFirm) 
   await save(projects.wharf, 'Variation 7: extra party walls, level 3', PARTITIONS, 6);
   await save(projects.wharf, 'Courtyard drainage diversion', DRAINAGE, 1);
   await save(projects.pumping, 'Overflow drain to the mill race', DRAINAGE, 12);
+  await editor.post('/estimates', extensionEstimate(projects.wharf.id));
 }

@@ -1,10 +1,10 @@
 import type { CostItem } from '@quoin/contract/costs';
-import type { Estimate, EstimatePreviewRequest } from '@quoin/contract/estimates';
+import type { Estimate } from '@quoin/contract/estimates';
 import { z } from 'zod';
 
 const choiceSchema = z.object({
   id: z.string(),
-  costItemId: z.string(),
+  costItemId: z.string().nullable(),
   quantity: z.string(),
   note: z.string().nullable(),
 });
@@ -26,7 +26,7 @@ export const contentSchema = choicesSchema.extend({
       description: z.string(),
       unit: z.string(),
       rate: z.string(),
-      rateDate: z.string(),
+      rateDate: z.string().nullable(),
     }),
   ),
   reprice: z.boolean(),
@@ -48,7 +48,7 @@ export function choicesOf({ name, lines, markups }: Choices): Choices {
   };
 }
 
-export function toRequest(projectId: string, id: string, content: Content): EstimatePreviewRequest {
+export function toRequest(projectId: string, id: string, content: Content) {
   return { id, projectId, ...choicesOf(content), reprice: content.reprice };
 }
 

@@ -1,11 +1,8 @@
 import { fieldMessages } from '@quoin/contract/common';
 import { decimalField, quantityField } from '@quoin/contract/decimals';
-import {
-  estimateNameField,
-  lineNoteField,
-  markupRequestSchema,
-  type MarkupRequest,
-} from '@quoin/contract/estimates';
+import { estimateNameField } from '@quoin/contract/estimates';
+import { lineNoteField } from '@quoin/contract/estimateLines';
+import { markupRequestSchema, type MarkupRequest } from '@quoin/contract/markups';
 import { writeForTyping } from '@quoin/contract/decimalText';
 import type { NumberLocale } from '@quoin/contract/numberLocale';
 import { readTypedNumber } from '@quoin/contract/typedNumber';

@@ -1,5 +1,6 @@
 import type { FieldMessages } from '@quoin/contract/common';
-import type { Estimate, EstimateLine } from '@quoin/contract/estimates';
+import type { EstimateLine } from '@quoin/contract/estimateLines';
+import type { Estimate } from '@quoin/contract/estimates';
 import type { Line } from './content';
 
 /**

@@ -16,7 +16,9 @@ import { drawChecks } from '@quoin/server/calculations/report/working';
 import { passingChanges } from '@quoin/engine/solve';
 import { calculating } from '@quoin/engine/calculate';
 import { valuesOf } from '@quoin/contract/calcChanges';
-import { price } from '@quoin/server/estimates/pricing';
+import { openItems } from '@quoin/server/estimates/bookItems';
+import { priceLines } from '@quoin/server/estimates/pricing';
+import { addUp, listResources } from '@quoin/server/estimates/totals';
 import { conflict, notFound, parse, refused } from '@quoin/server/http/errors';
 import { renderPdf } from '@quoin/server/pdf/renderPdf';
 import { now, revise, type ProjectRecords } from './records';
@@ -113,16 +115,22 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
 
   'POST /estimates'({ find, user, body }) {
     const sent = parse(estimateRequestSchema, body);
-    const { id, projectId, name, baseVersion, lines } = sent;
+    const { id, projectId, name, baseVersion } = sent;
     const { estimates, costItems } = find('project', 'editor', projectId);
     const saved = estimates.find((estimate) => estimate.id === id);
     requireVersion(baseVersion, saved?.serverVersion ?? 0, saved);
-    const book = costItems.map((item) => ({ ...item, costItemId: item.id }));
+    const lines = priceLines(sent, saved?.lines ?? [], openItems({ today: costItems }));
     const estimate: Estimate = {
       id,
       projectId,
       name,
-      ...price(sent, saved?.lines ?? [], book),
+      ...addUp(lines, sent),
+      lines,
+      resources: listResources(lines),
+      quote: sent.quote ?? {},
+      status: 'draft',
+      sentVersion: null,
+      archived: false,
       lineCount: lines.length,
       serverVersion: baseVersion + 1,
       syncState: 'synced',

@@ -1,8 +1,7 @@
-import { pageQuerySchema, pageSchema } from '../common';
+import { archiveQuerySchema, pageQuerySchema, pageSchema } from '../common';
 import {
   costBookChangeSchema,
   costBookSchema,
-  costBooksQuerySchema,
   costImportReportSchema,
   costImportSchema,
   costItemChangeSchema,
@@ -30,7 +29,7 @@ export const getCostBooks = endpoint({
   method: 'get',
   path: '/cost-books',
   summary: 'List the cost books, by name',
-  query: costBooksQuerySchema,
+  query: archiveQuerySchema,
   reply: pageSchema(costBookSchema),
 });
 

@@ -1,9 +1,8 @@
-import { idField, type PageQuery } from '@quoin/contract/common';
+import { idField, type ArchiveQuery, type PageQuery } from '@quoin/contract/common';
 import {
   newCostBookSchema,
   type CostBook as CostBookReply,
   type CostBookChange,
-  type CostBooksQuery,
   type NewCostBook,
   type ProjectCostBook,
 } from '@quoin/contract/costs';
@@ -91,7 +90,7 @@ async function pageOfBooks({ limit, cursor }: PageQuery, only: WhereOptions<Cost
   return toPage(rows, limit, ({ name, id }) => ({ name, id }), present);
 }
 
-export function listBooks(query: CostBooksQuery) {
+export function listBooks(query: ArchiveQuery) {
   return pageOfBooks(query, { archivedAt: query.archived ? { [Op.not]: null } : null });
 }
 

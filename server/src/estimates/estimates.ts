@@ -1,14 +1,40 @@
-import type { PageQuery } from '@quoin/contract/common';
+import type { ArchiveQuery, PageQuery } from '@quoin/contract/common';
 import type { Estimate as EstimateReply, EstimateSummary } from '@quoin/contract/estimates';
-import { Transaction, type Sequelize } from 'sequelize';
+import { col, Op, type FindOptions, type WhereOptions } from 'sequelize';
 import { withUserName } from '../auth/users';
+import type { Connection } from '../db/sql';
 import { notFound } from '../http/errors';
 import { pageBy } from '../http/paging';
-import { priceFromBook, readLines } from './lines';
-import { Estimate } from './models';
+import { findItems } from './findItems';
+import { readLines } from './lines';
+import { Estimate, EstimateVersion } from './models';
+import { addUp, listResources } from './totals';
 
-export function summarise(row: Estimate): EstimateSummary {
-  const { id, projectId, name, lineCount, subtotal, markups, total, serverVersion } = row;
+const IS_NEWEST = { number: { [Op.eq]: col('estimate.server_version') } };
+
+function findVersions(options: FindOptions<EstimateVersion>) {
+  const include = [withUserName('saver').include, { association: 'estimate' }];
+  return EstimateVersion.findAll({ ...options, include, raw: false });
+}
+
+export function findNewest({ transaction }: Connection, estimateId: string[]) {
+  const where: WhereOptions = { estimateId, ...IS_NEWEST };
+  return findVersions({ where, order: [['estimate', 'number', 'DESC']], transaction });
+}
+
+/** The newest, unless a number is given. */
+export async function findVersion(connection: Connection, estimateId: string, number?: number) {
+  const { transaction } = connection;
+  const [version] = await (number === undefined
+    ? findNewest(connection, [estimateId])
+    : findVersions({ where: { estimateId, number }, transaction }));
+  if (!version) throw notFound(`This estimate has no version ${number}.`);
+  return version;
+}
+
+export function summarise(version: EstimateVersion): EstimateSummary {
+  const { id, projectId, status, sentVersion, archived } = version.estimate;
+  const { name, lineCount, subtotal, markups, total, oldestRateDate } = version;
   return {
     id,
     projectId,
@@ -17,40 +43,78 @@ export function summarise(row: Estimate): EstimateSummary {
     subtotal,
     markups,
     total,
-    serverVersion,
+    oldestRateDate,
+    serverVersion: version.number,
+    status,
+    sentVersion,
+    archived,
     syncState: 'synced',
-    updatedAt: row.updatedAt.toISOString(),
-    updatedByName: row.updater.displayName,
+    updatedAt: version.savedAt.toISOString(),
+    updatedByName: version.saver.displayName,
   };
 }
 
 /** Newest first by creation, which never changes, so that no estimate slips between two pages. */
-export async function listEstimates(projectId: string, query: PageQuery) {
+export async function listEstimates(
+  connection: Connection,
+  projectId: string,
+  { archived = false, ...query }: ArchiveQuery,
+) {
   const page = pageBy('number', 'DESC', query);
-  const rows = await Estimate.findAll({ ...withUserName('updater'), ...page.where({ projectId }) });
-  return page.of(rows, summarise);
+  const rows = await Estimate.findAll(page.where({ projectId, archived }));
+  const { items: ids, nextCursor } = page.of(rows, ({ id }) => id);
+  return { items: (await findNewest(connection, ids)).map(summarise), nextCursor };
 }
 
-export function findEstimate(id: string, transaction?: Transaction) {
-  return Estimate.findByPk(id, { ...withUserName('updater'), transaction });
+/** Every estimate of a project that is not archived, newest first. */
+export async function readEstimateSummaries(connection: Connection, projectId: string) {
+  const { transaction } = connection;
+  const rows = await Estimate.findAll({ where: { projectId, archived: false }, transaction });
+  return (
+    await findNewest(
+      connection,
+      rows.map(({ id }) => id),
+    )
+  ).map(summarise);
 }
 
-export function findEstimates(id: string[], transaction: Transaction) {
-  return Estimate.findAll({ ...withUserName('updater'), where: { id }, transaction });
+export async function listVersions(estimateId: string, query: PageQuery) {
+  const page = pageBy('number', 'DESC', query);
+  return page.of(await findVersions(page.where({ estimateId })), summarise);
 }
 
-export async function withLines(row: Estimate, transaction: Transaction): Promise<EstimateReply> {
-  const summary = summarise(row);
-  const lines = await readLines(row.id, transaction);
-  return { ...summary, ...(await priceFromBook({ ...summary, lines }, lines, transaction)) };
-}
-
-/** Reads one snapshot, so that a save under way cannot put its lines under an older version. */
-export function readEstimate(db: Sequelize, id: string) {
-  const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
-  return db.transaction({ isolationLevel }, async (transaction) => {
-    const row = await findEstimate(id, transaction);
-    if (!row) throw notFound();
-    return withLines(row, transaction);
+export async function readOutline({ transaction }: Connection, version: EstimateVersion) {
+  if (version.outline) return version.outline;
+  const { estimateId, number } = version;
+  const { outline } = await EstimateVersion.findOne({
+    attributes: ['outline'],
+    where: { estimateId, number: { [Op.lt]: number }, outline: { [Op.not]: null } },
+    order: [['number', 'DESC']],
+    rejectOnEmpty: true,
+    transaction,
   });
+  return outline!;
+}
+
+/** A version as it was saved, and where the project's cost book differs from it today. */
+export async function withLines(
+  connection: Connection,
+  version: EstimateVersion,
+): Promise<EstimateReply> {
+  const summary = summarise(version);
+  const { sections, quote } = await readOutline(connection, version);
+  const lines = [...(await readLines(connection, version)).values()];
+  const book = await findItems(connection, summary.projectId, lines);
+  const sums = addUp(lines, { sections });
+  return {
+    ...sums,
+    ...summary,
+    lines: lines.map(book.flag),
+    resources: listResources(lines),
+    quote,
+  };
+}
+
+export async function readEstimate(connection: Connection, id: string, number?: number) {
+  return withLines(connection, await findVersion(connection, id, number));
 }

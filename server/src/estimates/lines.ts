@@ -1,74 +1,110 @@
-import type { Sequelize, Transaction } from 'sequelize';
-import { CostBook, CostItem } from '../costs/models';
-import { bookKey } from '../costs/search/words';
-import { Project } from '../projects/models';
-import { EstimateLine } from './models';
-import { price, type Content, type SavedLine } from './pricing';
+import { isDeepStrictEqual } from 'node:util';
+import type { EstimateLine } from '@quoin/contract/estimateLines';
+import { runSql, type Connection } from '../db/sql';
+import type { EstimateVersion } from './models';
+import { fromRuns, toRuns } from './runs';
 
-const ITEM_FIELDS = ['code', 'description', 'unit', 'rate', 'rateDate'] as const;
-const LINE_FIELDS = ['id', 'costItemId', 'quantity', 'note', ...ITEM_FIELDS] as const;
+/** What a stored line has wherever it says nothing else. */
+const USUAL = {
+  sectionId: null,
+  kind: 'measured',
+  ownRate: null,
+  dimensions: [],
+  wastePercent: null,
+  buildUp: [],
+  note: null,
+  bookChange: null,
+} satisfies Partial<EstimateLine>;
 
-export function readLines(estimateId: string, transaction?: Transaction): Promise<SavedLine[]> {
-  return EstimateLine.findAll({
-    attributes: [...LINE_FIELDS],
-    where: { estimateId },
-    order: ['position'],
-    raw: true,
-    transaction,
-  });
+/** A line by the number of its row, in the order of a version. */
+export type NumberedLines = Map<number, EstimateLine>;
+
+async function selectLines(connection: Connection, sql: string, bind: Record<string, unknown>) {
+  const rows = await runSql<{ number: number; estimate_id: string; line: EstimateLine }>(
+    connection,
+    sql,
+    bind,
+  );
+  return rows.map(({ number, estimate_id: estimateId, line }) => ({
+    number,
+    line: { ...USUAL, ...line, estimateId },
+  }));
 }
 
-export async function replaceLines(
-  db: Sequelize,
+function toStored({ estimateId: _, ...line }: EstimateLine) {
+  const usual: Record<string, unknown> = USUAL;
+  const own = Object.entries(line).filter(
+    ([name, value]) => !isDeepStrictEqual(value, usual[name]),
+  );
+  return Object.fromEntries(own);
+}
+
+export async function readLines(
+  connection: Connection,
+  { estimateId, lineRuns }: EstimateVersion,
+): Promise<NumberedLines> {
+  const numbers = fromRuns(lineRuns);
+  const rows = await selectLines(
+    connection,
+    `SELECT number, estimate_id, line FROM estimate_lines
+     WHERE estimate_id = $estimateId AND number = ANY ($numbers::integer[])`,
+    { estimateId, numbers },
+  );
+  const byNumber = new Map(rows.map(({ number, line }) => [number, line]));
+  return new Map(numbers.map((number) => [number, byNumber.get(number)!]));
+}
+
+/** Each of these lines as the estimate last saved it, in whichever version. */
+export async function readLastSaved(connection: Connection, estimateId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await selectLines(
+    connection,
+    `SELECT DISTINCT ON (id) number, estimate_id, line FROM estimate_lines
+     WHERE estimate_id = $estimateId AND id = ANY ($ids::uuid[]) ORDER BY id, number DESC`,
+    { estimateId, ids },
+  );
+  return rows.map(({ line }) => line);
+}
+
+/** For each of these cost items, the line of the project that last took it. */
+export async function readLastUses(connection: Connection, projectId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await selectLines(
+    connection,
+    `SELECT DISTINCT ON (cost_item_id) lines.number, estimate_id, line
+     FROM estimate_lines lines JOIN estimates ON estimates.id = estimate_id
+     WHERE project_id = $projectId AND cost_item_id = ANY ($ids::uuid[])
+     ORDER BY cost_item_id, estimates.number DESC, lines.number DESC`,
+    { projectId, ids },
+  );
+  return rows.map(({ line }) => line);
+}
+
+/** Stores those of a version's lines that differ from `before`, and gives its `lineRuns`. */
+export async function storeLines(
+  connection: Required<Connection>,
   estimateId: string,
-  lines: SavedLine[],
-  transaction: Transaction,
+  lines: EstimateLine[],
+  before: NumberedLines,
 ) {
-  await EstimateLine.destroy({ where: { estimateId }, transaction });
-  const columns = LINE_FIELDS.map((field) => [field, lines.map((line) => line[field])]);
-  await db.query(
-    `INSERT INTO estimate_lines (estimate_id, id, cost_item_id, quantity, note,
-       code, description, unit, rate, rate_date, position)
-     SELECT $estimateId, * FROM unnest($id::uuid[], $costItemId::uuid[], $quantity::numeric[],
-       $note::text[], $code::text[], $description::text[], $unit::text[], $rate::numeric[],
-       $rateDate::date[]) WITH ORDINALITY`,
-    { bind: { estimateId, ...Object.fromEntries(columns) }, transaction },
+  const [top] = await runSql<{ number: number | null }>(
+    connection,
+    'SELECT max(number) AS number FROM estimate_lines WHERE estimate_id = $estimateId',
+    { estimateId },
   );
-}
-
-/** Prices `content` from the project's cost book as it is today. */
-export async function priceFromBook(
-  content: Content & { projectId: string },
-  saved: SavedLine[],
-  transaction?: Transaction,
-) {
-  const options = { raw: true, transaction };
-  const project = await Project.findByPk(content.projectId, { ...options, rejectOnEmpty: true });
-  const bookId = project.costBookId;
-  if (!bookId) return price(content, saved, []);
-
-  const findItems = async (field: 'id' | 'codeKey', values: string[]) => {
-    const items = await CostItem.findAll({
-      ...options,
-      attributes: ['id', ...ITEM_FIELDS],
-      where: { bookId, [field]: [...new Set(values)] },
-    });
-    return items.map((item) => ({ ...item, costItemId: item.id }));
-  };
-
-  const named = await findItems(
-    'id',
-    content.lines.map((line) => line.costItemId),
+  const last = top?.number ?? 0;
+  const known = new Map([...before].map(([number, line]) => [line.id, { number, line }]));
+  const added: EstimateLine[] = [];
+  const numbers = lines.map((line) => {
+    const row = known.get(line.id);
+    return row && isDeepStrictEqual(row.line, line) ? row.number : last + added.push(line);
+  });
+  await runSql(
+    connection,
+    `INSERT INTO estimate_lines
+     SELECT $estimateId, $last + place, (line ->> 'id')::uuid, (line ->> 'costItemId')::uuid, line
+     FROM json_array_elements($lines) WITH ORDINALITY added (line, place)`,
+    { estimateId, last, lines: JSON.stringify(added.map(toStored)) },
   );
-  const found = new Set(named.map((item) => item.costItemId));
-  // A line from a book that the project no longer uses can be found in this one only by its code.
-  const strays = saved.filter((line) => !found.has(line.costItemId));
-  if (strays.length === 0) return price(content, saved, named);
-
-  const book = await CostBook.findByPk(bookId, { ...options, rejectOnEmpty: true });
-  const namesakes = await findItems(
-    'codeKey',
-    strays.map((line) => bookKey(book.number, line.code)),
-  );
-  return price(content, saved, [...named, ...namesakes]);
+  return toRuns(numbers);
 }

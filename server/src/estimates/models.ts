@@ -1,4 +1,6 @@
-import type { Markup } from '@quoin/contract/estimates';
+import type { EstimateStatus, SectionRequest } from '@quoin/contract/estimates';
+import type { Markup } from '@quoin/contract/markups';
+import type { QuoteDetails } from '@quoin/contract/quotes';
 import {
   DataTypes,
   Model,
@@ -16,68 +18,72 @@ export class Estimate extends Model<InferAttributes<Estimate>, InferCreationAttr
   declare projectId: string;
   /** Rises in the order that estimates were created. */
   declare number: CreationOptional<number>;
+  /** The number of its newest version. */
+  declare serverVersion: number;
+  declare status: CreationOptional<EstimateStatus>;
+  declare sentVersion: number | null;
+  declare archived: CreationOptional<boolean>;
+  /** Of the book items that its newest version charges, to tell when the book has moved under it. */
+  declare itemCodes: string[];
+}
+
+export interface Outline {
+  sections: SectionRequest[];
+  quote: QuoteDetails;
+}
+
+/** Never changes once it is saved. */
+export class EstimateVersion extends Model<InferAttributes<EstimateVersion>> {
+  declare estimateId: string;
+  declare number: number;
   declare name: string;
   declare lineCount: number;
+  /** The numbers of its rows in `estimate_lines`, as `toRuns` packs them. */
+  declare lineRuns: number[];
+  /** Null where it is that of the version before. */
+  declare outline: Outline | null;
   declare subtotal: string;
   declare markups: Markup[];
   declare total: string;
-  declare serverVersion: number;
-  declare updatedBy: string;
-  declare updatedAt: Date;
-  declare updater: NonAttribute<User>;
-}
-
-export class EstimateLine extends Model<
-  InferAttributes<EstimateLine>,
-  InferCreationAttributes<EstimateLine>
-> {
-  declare estimateId: string;
-  /** Chosen by the client, so it is unique only within its estimate. */
-  declare id: string;
-  declare position: number;
-  declare costItemId: string;
-  declare code: string;
-  declare description: string;
-  declare unit: string;
-  declare rate: string;
-  declare rateDate: string;
-  declare quantity: string;
-  declare note: string | null;
+  declare oldestRateDate: string | null;
+  declare savedBy: string;
+  declare savedAt: Date;
+  declare estimate: NonAttribute<Estimate>;
+  declare saver: NonAttribute<User>;
 }
 
 export function initModels(sequelize: Sequelize) {
-  const { DATE, DATEONLY, DECIMAL, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+  const { ARRAY, BOOLEAN, DATE, DATEONLY, DECIMAL, INTEGER, JSONB, TEXT, UUID } = DataTypes;
   Estimate.init(
     {
       id: idColumn(),
       projectId: UUID,
       number: serialColumn(),
+      serverVersion: INTEGER,
+      status: { type: TEXT, defaultValue: 'draft' },
+      sentVersion: INTEGER,
+      archived: { type: BOOLEAN, defaultValue: false },
+      itemCodes: ARRAY(TEXT),
+    },
+    { sequelize, tableName: 'estimates', defaultScope: { attributes: { exclude: ['itemCodes'] } } },
+  );
+  EstimateVersion.init(
+    {
+      estimateId: { type: UUID, primaryKey: true },
+      number: { type: INTEGER, primaryKey: true },
       name: TEXT,
       lineCount: INTEGER,
+      lineRuns: ARRAY(INTEGER),
+      outline: JSONB,
       subtotal: DECIMAL,
       markups: JSONB,
       total: DECIMAL,
-      serverVersion: INTEGER,
-      updatedBy: UUID,
-      updatedAt: DATE,
+      oldestRateDate: DATEONLY,
+      savedBy: UUID,
+      savedAt: DATE,
     },
-    { sequelize, tableName: 'estimates' },
+    { sequelize, tableName: 'estimate_versions' },
   );
-  EstimateLine.init(
-    {
-      estimateId: { type: UUID, primaryKey: true },
-      id: idColumn(),
-      position: INTEGER,
-      costItemId: UUID,
-      code: TEXT,
-      description: TEXT,
-      unit: TEXT,
-      rate: DECIMAL,
-      rateDate: DATEONLY,
-      quantity: DECIMAL,
-      note: TEXT,
-    },
-    { sequelize, tableName: 'estimate_lines' },
-  );
-  Estimate.belongsTo(User, { as: 'updater', foreignKey: 'updatedBy' });
+  EstimateVersion.belongsTo(Estimate, { as: 'estimate', foreignKey: 'estimateId' });
+  EstimateVersion.belongsTo(User, { as: 'saver', foreignKey: 'savedBy' });
 }

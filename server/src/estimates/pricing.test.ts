@@ -1,29 +1,45 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import type { MarkupRequest } from '@quoin/contract/estimates';
+import type { CostItem } from '@quoin/contract/costs';
+import type { LineRequest } from '@quoin/contract/estimateLines';
+import type { MarkupRequest } from '@quoin/contract/markups';
 import fc from 'fast-check';
-import { price, type Item } from './pricing';
+import { openItems } from './bookItems';
+import { priceLines } from './pricing';
+import { addUp, listResources } from './totals';
 
-const item = (values: Partial<Item> = {}): Item => ({
-  costItemId: 'brick',
+const item = (values: Partial<CostItem> = {}): CostItem => ({
+  id: 'brick',
   code: 'F10',
   description: 'Facing brick wall',
   unit: 'm2',
+  category: '',
   rate: '64.22',
   rateDate: '2026-05-11',
+  status: 'priced',
+  edition: 2,
   ...values,
 });
 
-function priceEach(lines: { quantity: string; rate: string }[], markups: MarkupRequest[] = []) {
-  const book = lines.map(({ rate }, n) => item({ costItemId: `item ${n}`, code: `${n}`, rate }));
-  const asked = lines.map(({ quantity }, n) => ({ id: `${n}`, costItemId: `item ${n}`, quantity }));
-  return price({ id: 'estimate', lines: asked, markups }, [], book);
+function priceEach(
+  asked: (Partial<LineRequest> & { rate?: string })[],
+  markups: MarkupRequest[] = [],
+) {
+  const today = asked.map(({ rate = '0' }, n) => item({ id: `item ${n}`, code: `${n}`, rate }));
+  const sent = asked.map((line, n) => ({ ...line, id: `${n}`, costItemId: `item ${n}` }));
+  const lines = priceLines({ id: 'estimate', lines: sent }, [], openItems({ today }));
+  return { lines, ...addUp(lines, { markups }) };
 }
 
 /** Prices a saved line of 2 m2 at 64.22 against today's book. */
-function priceSaved(book: Item[], reprice = false) {
-  const line = { id: 'line', costItemId: 'brick', quantity: '2', note: null };
-  return price({ id: 'estimate', lines: [line], reprice }, [{ ...item(), ...line }], book).lines[0];
+function priceSaved(today: CostItem[], reprice = false, choices: Partial<LineRequest> = {}) {
+  const content = {
+    id: 'estimate',
+    lines: [{ id: 'line', costItemId: 'brick', quantity: '2', ...choices }],
+  };
+  const saved = priceLines(content, [], openItems({ today: [item({ edition: 1 })] }));
+  const book = openItems({ today });
+  return book.flag(priceLines({ ...content, reprice }, saved, book)[0]);
 }
 
 test('a total is the sum of the rounded lines', () => {
@@ -62,7 +78,14 @@ test('a saved line keeps its item, and says where the book has moved', () => {
     [description, rate, rateDate, lineTotal],
     ['Facing brick wall', '64.22', '2026-05-11', '128.44'],
   );
-  assert.deepEqual(bookChange, { kind: 'rate', unit: 'm2', rate: '70.5', rateDate: '2026-09-01' });
+  assert.deepEqual(bookChange, {
+    kind: 'rate',
+    costItemId: 'brick',
+    edition: 2,
+    unit: 'm2',
+    rate: '70.5',
+    rateDate: '2026-09-01',
+  });
   assert.equal(priceSaved([item({ rate: '64.2200', rateDate: '2026-09-01' })]).bookChange, null);
 });
 
@@ -81,10 +104,73 @@ test('repricing leaves and flags a line whose unit has changed', () => {
 });
 
 test('another book reprices a line only where its code stands for the same work', () => {
-  const twin = item({ costItemId: 'other', rate: '66' });
+  const twin = item({ id: 'other', rate: '66' });
   assert.equal(priceSaved([twin], true).rate, '66');
   const { rate, bookChange } = priceSaved([{ ...twin, description: 'Kerb' }], true);
   assert.deepEqual([rate, bookChange], ['64.22', { kind: 'missing' }]);
+});
+
+test('an own rate stands beside the book’s, and repricing leaves both', () => {
+  const { rate, bookRate, bookChange } = priceSaved([item({ rate: '99' })], true, {
+    ownRate: '60',
+  });
+  assert.deepEqual([rate, bookRate, bookChange], ['60', '64.22', null]);
+});
+
+test('an item that has lost its rate is flagged, and never repriced at its last one', () => {
+  const { rate, bookChange } = priceSaved([item({ rate: '99', status: 'poa' })], true);
+  assert.deepEqual([rate, bookChange], ['64.22', { kind: 'missing' }]);
+});
+
+test('a margin is a share of the price, and a discount lowers it with either sign', () => {
+  const amountOf = (kind: MarkupRequest['kind'], percent: string) =>
+    priceEach([{ quantity: '1', rate: '1000' }], [{ label: 'A', kind, percent }]).markups[0].amount;
+  assert.deepEqual(
+    [
+      amountOf('margin', '20'),
+      amountOf('markup', '20'),
+      amountOf('discount', '5'),
+      amountOf('discount', '-5'),
+      amountOf('discount', '0'),
+    ],
+    ['250.00', '200.00', '-50.00', '-50.00', '0.00'],
+  );
+});
+
+test('dimensions are rounded once, and waste after them', () => {
+  const dimensions = [
+    { length: '6.0004', depth: '1' },
+    { length: '4.0004', depth: '1' },
+    { count: '2', length: '1.2', depth: '1.05', deduct: true },
+  ];
+  const [line] = priceEach([{ dimensions, wastePercent: '7.5', rate: '10' }]).lines;
+  assert.deepEqual(
+    [line.quantity, line.grossQuantity, line.lineTotal],
+    ['7.481', '8.042', '80.42'],
+  );
+});
+
+test('a build-up is summed exactly, and its parts add up to the line', () => {
+  const buildUp = [
+    { kind: 'labour', description: 'Bricklayer', unit: 'h', quantity: '0.33333', ownRate: '28.15' },
+    { kind: 'material', description: 'Brick', unit: 'nr', quantity: '60.00005', ownRate: '0.65' },
+  ] as const;
+  const { lines, split, subtotal } = priceEach(
+    ['12.5', '0.333'].map((quantity) => ({ quantity, buildUp: [...buildUp] })),
+  );
+  assert.deepEqual([lines[0].rate, subtotal], ['48.3833', '620.90']);
+  assert.deepEqual([split.labour, split.material, split.other], ['120.41', '500.49', '0.00']);
+  assert.deepEqual(
+    listResources(lines).map(({ description, quantity, amount }) => [
+      description,
+      quantity,
+      amount,
+    ]),
+    [
+      ['Bricklayer', '4.278', '120.41'],
+      ['Brick', '769.981', '500.49'],
+    ],
+  );
 });
 
 test('every total agrees with whole-number arithmetic', () => {

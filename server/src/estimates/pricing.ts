@@ -1,98 +1,124 @@
-import type {
-  BookChange,
-  Estimate,
-  EstimateLine,
-  EstimatePreviewRequest,
-  MarkupRequest,
-} from '@quoin/contract/estimates';
+import { netQuantity, withWaste, type DimensionRow } from '@quoin/contract/dimensions';
+import {
+  SUM_UNIT,
+  type BuildUpPart,
+  type EstimateLine,
+  type ItemChoice,
+  type LineRequest,
+  type PricedItem,
+} from '@quoin/contract/estimateLines';
+import type { EstimatePreviewRequest } from '@quoin/contract/estimates';
 import Big from 'big.js';
-import { refused } from '../http/errors';
-import { lineTotal, sumAmounts, toPlainDecimal } from '../money';
+import { refusedFields } from '../http/errors';
+import { lineTotal, toPlainDecimal } from '../money';
+import type { BookItems, ItemCopy } from './bookItems';
 
-/** What a line keeps of its cost item. */
-export type Item = Pick<
-  EstimateLine,
-  'costItemId' | 'code' | 'description' | 'unit' | 'rate' | 'rateDate'
->;
+export type Content = Pick<EstimatePreviewRequest, 'id' | 'sections' | 'lines' | 'reprice'>;
 
-export type SavedLine = Item & Pick<EstimateLine, 'id' | 'quantity' | 'note'>;
-
-export type Prices = Pick<Estimate, 'lines' | 'subtotal' | 'markups' | 'total'>;
-
-export type Content = Pick<EstimatePreviewRequest, 'id' | 'lines' | 'markups' | 'reprice'>;
-
-/** Two books can use one code for different work, so across books the words must agree too. */
-function isSameWork(kept: Item, inBook: Item) {
-  return kept.costItemId === inBook.costItemId || kept.description === inBook.description;
+function ownItem({ description = '', unit = SUM_UNIT }: ItemChoice): ItemCopy {
+  return {
+    costItemId: null,
+    edition: null,
+    code: '',
+    description,
+    unit,
+    bookRate: null,
+    rateDate: null,
+  };
 }
 
-function compare(kept: Item, today: Item | undefined): BookChange | null {
-  if (!today) return { kind: 'missing' };
-  const { unit, rate, rateDate } = today;
-  if (unit === kept.unit && Big(rate).eq(kept.rate)) return null;
-  return { kind: unit === kept.unit ? 'rate' : 'unit', unit, rate: toPlainDecimal(rate), rateDate };
+/** The exact sum of the parts, rounded once. */
+function builtUpRate(parts: BuildUpPart[]) {
+  const sum = parts.reduce((rate, part) => rate.plus(Big(part.quantity).times(part.rate)), Big(0));
+  return sum.round(4, Big.roundHalfUp).toFixed();
 }
 
-function addMarkups(subtotal: string, requested: MarkupRequest[]) {
-  let total = subtotal;
-  const markups = requested.map(({ label, percent }) => {
-    const amount = lineTotal(total, Big(percent).times('0.01'));
-    total = sumAmounts([total, amount]);
-    return { label, percent: toPlainDecimal(percent), amount };
-  });
-  return { markups, total };
-}
-
-function notInBook(indexes: number[]) {
-  const message = 'This item is not in the project’s cost book.';
-  const numbers = indexes.slice(0, 10).map((index) => index + 1);
-  const more = indexes.length > numbers.length ? ' and others' : '';
-  return refused(
-    indexes.length === 1
-      ? `The item on line ${numbers[0]} is not in the project’s cost book.`
-      : `The items on lines ${numbers.join(', ')}${more} are not in the project’s cost book.`,
-    Object.fromEntries(indexes.map((index) => [`lines.${index}.costItemId`, message])),
-  );
+/** The row as it reads after being stored, so that an unchanged one compares equal. */
+function withoutBlanks(row: DimensionRow): DimensionRow {
+  return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== undefined));
 }
 
 /**
- * A line that is already saved with the same item keeps that item as it was; any other takes it
- * from `book`, which need hold only the items that the lines name by id or by code.
+ * Gives each line its quantity, rate and total. A book item is charged as it was seen: as `saved`
+ * has it under the same line, or as the edition that the line names.
  */
-export function price(content: Content, saved: SavedLine[], book: Item[]): Prices {
+export function priceLines(content: Content, saved: EstimateLine[], book: BookItems) {
   const savedById = new Map(saved.map((line) => [line.id, line]));
-  const bookById = new Map(book.map((item) => [item.costItemId, item]));
-  const bookByCode = new Map(book.map((item) => [item.code, item]));
+  const sectionIds = new Set(content.sections?.map(({ id }) => id));
+  const faults: [field: string, message: string][] = [];
 
-  const lines: EstimateLine[] = [];
-  const unknown: number[] = [];
-  for (const [index, { id, costItemId, quantity, note }] of content.lines.entries()) {
-    const before = savedById.get(id);
-    const kept = before?.costItemId === costItemId ? before : bookById.get(costItemId);
-    if (!kept) {
-      unknown.push(index);
-      continue;
+  function priceLine(line: LineRequest, index: number): EstimateLine {
+    const before = savedById.get(line.id);
+    const refuse = (field: string, fault: string) =>
+      faults.push([`lines.${index}.${field}`, `The item on line ${index + 1} ${fault}.`]);
+
+    function priceItem(
+      choice: ItemChoice,
+      at: string,
+      kept?: ItemCopy,
+      built?: string,
+    ): PricedItem {
+      const ownRate = choice.ownRate === undefined ? null : toPlainDecimal(choice.ownRate);
+      const given = built ?? ownRate;
+      let item = choice.costItemId ? book.take(choice, kept) : ownItem(choice);
+      if (typeof item === 'string') {
+        refuse(`${at}costItemId`, item);
+        item = ownItem(choice);
+      } else if (given === null) {
+        if (content.reprice) item = book.repriced(item);
+        if (item.bookRate === null)
+          refuse(`${at}ownRate`, 'has no rate in the cost book, so it needs one of its own');
+      }
+      const { costItemId, edition, code, unit, bookRate, rateDate } = item;
+      // A new rate for the same item leaves the words that the estimate was written in.
+      const { description } =
+        costItemId && kept?.costItemId === costItemId && kept.unit === unit ? kept : item;
+      const rate = given ?? bookRate ?? '0';
+      return {
+        costItemId,
+        edition,
+        code,
+        description,
+        unit,
+        rate,
+        ownRate,
+        bookRate,
+        rateDate,
+        bookChange: null,
+      };
     }
-    const inBook = bookByCode.get(kept.code);
-    const today = inBook && isSameWork(kept, inBook) ? inBook : undefined;
-    const charged = content.reprice && today?.unit === kept.unit ? today : kept;
-    lines.push({
-      id,
-      estimateId: content.id,
-      costItemId,
-      code: kept.code,
-      description: kept.description,
-      unit: kept.unit,
-      quantity: toPlainDecimal(quantity),
-      rate: toPlainDecimal(charged.rate),
-      rateDate: charged.rateDate,
-      lineTotal: lineTotal(quantity, charged.rate),
-      note: note || null,
-      bookChange: compare(charged, today),
-    });
-  }
-  if (unknown.length > 0) throw notInBook(unknown);
 
-  const subtotal = sumAmounts(lines.map((line) => line.lineTotal));
-  return { lines, subtotal, ...addMarkups(subtotal, content.markups ?? []) };
+    if (line.sectionId && !sectionIds.has(line.sectionId)) {
+      refuse('sectionId', 'is in a section that the estimate does not have');
+    }
+    const buildUp = (line.buildUp ?? []).map((part, place) => {
+      const kept = before?.buildUp.find(({ costItemId }) => costItemId === part.costItemId);
+      const quantity = toPlainDecimal(part.quantity);
+      return { kind: part.kind, quantity, ...priceItem(part, `buildUp.${place}.`, kept) };
+    });
+    const item = priceItem(line, '', before, buildUp.length > 0 ? builtUpRate(buildUp) : undefined);
+    const dimensions = (line.dimensions ?? []).map(withoutBlanks);
+    const quantity =
+      dimensions.length > 0 ? netQuantity(dimensions) : toPlainDecimal(line.quantity ?? 1);
+    const wastePercent = line.wastePercent ? toPlainDecimal(line.wastePercent) : null;
+    const grossQuantity = wastePercent ? withWaste(quantity, wastePercent) : quantity;
+    return {
+      id: line.id,
+      estimateId: content.id,
+      sectionId: line.sectionId ?? null,
+      kind: line.kind ?? 'measured',
+      ...item,
+      quantity,
+      dimensions,
+      wastePercent,
+      grossQuantity,
+      buildUp,
+      lineTotal: lineTotal(grossQuantity, item.rate),
+      note: line.note || null,
+    };
+  }
+
+  const lines = content.lines.map(priceLine);
+  if (faults.length > 0) throw refusedFields(faults);
+  return lines;
 }

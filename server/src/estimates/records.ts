@@ -2,17 +2,19 @@ import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
 import { bookItemsTopic } from '../costs/bookUsers';
 import { sameIds, selectIds, storedRecords } from '../log/sources';
 import { bookChoiceTopic, namesTopic } from '../projects/topics';
-import { findEstimates, summarise, withLines } from './estimates';
+import { findNewest, summarise, withLines } from './estimates';
 
 const list = selectIds('SELECT id, -number AS order FROM estimates WHERE project_id = $projectId');
 
 const savedBy = selectIds(
-  'SELECT id FROM estimates WHERE project_id = $projectId AND updated_by = ANY($ids)',
+  `SELECT id FROM estimates
+   JOIN estimate_versions version ON estimate_id = id AND version.number = server_version
+   WHERE project_id = $projectId AND saved_by = ANY($ids)`,
 );
 
 const usingCodes = selectIds(
   `SELECT id FROM estimates WHERE project_id = $projectId AND EXISTS (
-     SELECT FROM estimate_lines WHERE estimate_id = estimates.id AND code = ANY($ids))`,
+     SELECT FROM unnest(item_codes) code WHERE code = ANY($ids))`,
 );
 
 export const records = [
@@ -24,10 +26,10 @@ export const records = [
       [bookItemsTopic, usingCodes],
       [bookChoiceTopic, list],
     ],
-    async read({ transaction }, ids) {
+    async read(scope, ids) {
       const found = [];
-      for (const row of await findEstimates(ids, transaction)) {
-        found.push({ id: row.id, record: await withLines(row, transaction) });
+      for (const version of await findNewest(scope, ids)) {
+        found.push({ id: version.estimateId, record: await withLines(scope, version) });
       }
       return found;
     },
@@ -36,9 +38,12 @@ export const records = [
   storedRecords(estimateSummaryKind, {
     list,
     follows: [[estimateKind, sameIds]],
-    async read({ transaction }, ids) {
-      const rows = await findEstimates(ids, transaction);
-      return rows.map((row) => ({ id: row.id, record: summarise(row), order: -row.number }));
+    async read(scope, ids) {
+      return (await findNewest(scope, ids)).map((version) => ({
+        id: version.estimateId,
+        record: summarise(version),
+        order: -version.estimate.number,
+      }));
     },
   }),
 ];

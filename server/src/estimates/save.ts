@@ -1,78 +1,105 @@
+import { bookPricedItems } from '@quoin/contract/estimateLines';
 import type {
+  EstimateChange,
   Estimate as EstimateReply,
-  EstimatePreviewRequest,
   EstimateRequest,
 } from '@quoin/contract/estimates';
 import { estimateKind } from '@quoin/contract/records';
-import type { Sequelize, Transaction } from 'sequelize';
-import { readUser } from '../auth/users';
-import { lockName } from '../db/sql';
-import { conflict, notFound } from '../http/errors';
+import { stringify } from 'safe-stable-stringify';
+import { Op } from 'sequelize';
+import { lockName, type Connection } from '../db/sql';
+import { conflict, notFound, refusedField } from '../http/errors';
 import { logChange, logDeed } from '../log/notes';
-import { findEstimate, withLines } from './estimates';
-import { priceFromBook, readLines, replaceLines } from './lines';
-import { Estimate } from './models';
+import { findVersion, summarise, withLines } from './estimates';
+import { storeLines } from './lines';
+import { Estimate, EstimateVersion } from './models';
+import { compose, findInProject } from './preview';
 
-/** The caller was admitted to `projectId`, which says nothing about an id from another project. */
-async function findInProject({ id, projectId }: EstimatePreviewRequest, transaction?: Transaction) {
-  const stored = await findEstimate(id, transaction);
-  if (stored && stored.projectId !== projectId) throw notFound();
-  return stored;
-}
+/** A row lock could not make two creates of one id take turns: there is no row yet. */
+const lockEstimate = (connection: Required<Connection>, id: string) =>
+  lockName(connection, `estimate ${id}`);
 
-async function compose(
-  userId: string,
-  request: EstimatePreviewRequest,
-  stored: Estimate | null,
-  transaction?: Transaction,
-): Promise<EstimateReply> {
-  const { id, projectId, name } = request;
-  const saved = stored ? await readLines(id, transaction) : [];
-  return {
-    id,
-    projectId,
-    name,
-    lineCount: request.lines.length,
-    ...(await priceFromBook(request, saved, transaction)),
-    serverVersion: stored?.serverVersion ?? 0,
-    syncState: 'synced',
-    updatedAt: new Date().toISOString(),
-    updatedByName: (await readUser(userId, transaction)).displayName,
-  };
-}
-
-export async function previewEstimate(userId: string, request: EstimatePreviewRequest) {
-  return compose(userId, request, await findInProject(request));
+function log(
+  { transaction }: Required<Connection>,
+  { id, projectId }: Pick<Estimate, 'id' | 'projectId'>,
+  deed: string,
+) {
+  logChange({ projectId, transaction }, estimateKind, [id]);
+  logDeed({ projectId, transaction }, deed);
 }
 
 export async function saveEstimate(
-  db: Sequelize,
+  connection: Required<Connection>,
   userId: string,
   request: EstimateRequest,
-  transaction: Transaction,
 ): Promise<EstimateReply> {
-  // A row lock could not make two creates of one id take turns: there is no row yet.
-  await lockName({ db, transaction }, `estimate ${request.id}`);
-  const stored = await findInProject(request, transaction);
-  if (!stored && request.baseVersion > 0) throw notFound();
-  if (stored && stored.serverVersion !== request.baseVersion) {
+  const { transaction } = connection;
+  const { id, projectId, name, baseVersion } = request;
+  await lockEstimate(connection, id);
+  const newest = await findInProject(connection, request);
+  if (!newest && baseVersion > 0) throw notFound();
+  if (newest && newest.number !== baseVersion) {
     throw conflict(
-      `${stored.updater.displayName} saved version ${stored.serverVersion} of this estimate first.`,
-      await withLines(stored, transaction),
+      `${newest.saver.displayName} saved version ${newest.number} of this estimate first.`,
+      await withLines(connection, newest),
     );
   }
 
-  const estimate = {
-    ...(await compose(userId, request, stored, transaction)),
-    serverVersion: request.baseVersion + 1,
-  };
-  const row = { ...estimate, updatedBy: userId, updatedAt: new Date(estimate.updatedAt) };
-  if (stored) await Estimate.update(row, { where: { id: row.id }, transaction });
-  else await Estimate.create(row, { transaction });
-  await replaceLines(db, estimate.id, estimate.lines, transaction);
+  const { estimate, lines, before, outlineBefore } = await compose(
+    connection,
+    userId,
+    request,
+    newest,
+  );
+  const serverVersion = baseVersion + 1;
+  const itemCodes = [...new Set(lines.flatMap(bookPricedItems).map(({ code }) => code))];
+  const outline = { sections: request.sections ?? [], quote: estimate.quote };
+  // Work that was queued before a colleague archived the estimate brings it back.
+  if (newest) await newest.estimate.update({ serverVersion, archived: false }, { transaction });
+  else await Estimate.create({ id, projectId, serverVersion, itemCodes }, { transaction });
+  // Writing the same long list again would leave a dead copy of it on the disk for each version.
+  await Estimate.update(
+    { itemCodes },
+    { where: { id, itemCodes: { [Op.ne]: itemCodes } }, transaction },
+  );
+  await EstimateVersion.create(
+    {
+      ...estimate,
+      estimateId: id,
+      number: serverVersion,
+      lineRuns: await storeLines(connection, id, lines, before),
+      outline: stringify(outline) === stringify(outlineBefore) ? null : outline,
+      savedBy: userId,
+      savedAt: new Date(estimate.updatedAt),
+    },
+    { returning: false, transaction },
+  );
 
-  const write = { projectId: estimate.projectId, transaction };
-  logDeed(write, `saved version ${estimate.serverVersion} of the estimate ${estimate.name}`);
-  logChange(write, estimateKind, [estimate.id]);
-  return estimate;
+  log(connection, request, `saved version ${serverVersion} of the estimate ${name}`);
+  return { ...estimate, serverVersion, archived: false };
+}
+
+export async function changeEstimate(
+  connection: Required<Connection>,
+  id: string,
+  change: EstimateChange,
+) {
+  await lockEstimate(connection, id);
+  const newest = await findVersion(connection, id);
+  const { estimate, name, number } = newest;
+  if ((change.sentVersion ?? 0) > number) {
+    throw refusedField('sentVersion', `This estimate has no version ${change.sentVersion}.`);
+  }
+
+  const { status = estimate.status, archived = estimate.archived } = change;
+  const sentBefore = change.status === 'sent' ? null : estimate.sentVersion;
+  const sentVersion = status === 'draft' ? null : (change.sentVersion ?? sentBefore ?? number);
+  const deed =
+    archived === estimate.archived
+      ? `marked version ${sentVersion ?? number} of the estimate ${name} as ${status}`
+      : `${archived ? 'archived' : 'restored'} the estimate ${name}`;
+  estimate.set({ status, sentVersion, archived });
+  if (estimate.changed()) log(connection, estimate, deed);
+  await estimate.save({ transaction: connection.transaction });
+  return summarise(newest);
 }

@@ -17,6 +17,7 @@ import * as firm from './016-firm';
 import * as calculationLinks from './017-calculation-links';
 import * as awards from './018-awards';
 import * as billTallies from './019-bill-tallies';
+import * as estimateVersions from './020-estimate-versions';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -39,4 +40,5 @@ export const migrations: { name: string; sql: string }[] = [
   calculationLinks,
   awards,
   billTallies,
+  estimateVersions,
 ];

@@ -1,4 +1,4 @@
-import type { BookChange } from '@quoin/contract/estimates';
+import type { BookChange } from '@quoin/contract/estimateLines';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';

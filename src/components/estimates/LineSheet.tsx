@@ -70,7 +70,7 @@ export function LineSheet({ line, currency, onDone, onRemove, onClose, children 
         {/* The row behind the sheet has it whole; here it must leave room for the keyboard. */}
         <Text numberOfLines={3}>{line.description}</Text>
         <Text variant="caption">
-          {`${line.code} · ${rateText(line.rate, currency, line.unit)} · ${formatDate(line.rateDate)}`}
+          {`${line.code} · ${rateText(line.rate, currency, line.unit)} · ${formatDate(line.rateDate!)}`}
         </Text>
       </Column>
       {children}

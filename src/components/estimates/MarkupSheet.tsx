@@ -1,4 +1,4 @@
-import type { MarkupRequest } from '@quoin/contract/estimates';
+import type { MarkupRequest } from '@quoin/contract/markups';
 import { Button, ButtonRow } from '@/components/Button';
 import { NumberField } from '@/components/NumberField';
 import { Sheet } from '@/components/sheets/Sheet';

@@ -1,4 +1,4 @@
-import { MAX_MARKUPS, type MarkupRequest } from '@quoin/contract/estimates';
+import { MAX_MARKUPS, type MarkupRequest } from '@quoin/contract/markups';
 import { useState } from 'react';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';

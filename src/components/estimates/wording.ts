@@ -1,4 +1,4 @@
-import type { MarkupRequest } from '@quoin/contract/estimates';
+import type { MarkupRequest } from '@quoin/contract/markups';
 import type { Line } from '@/estimates/content';
 import { formatDecimal, formatMoney, formatRate } from '@/lib/numbers';
 

@@ -193,6 +193,27 @@ export const CALLS: Record<string, Call> = {
   'POST /estimates': write(EDITORS, ({ bodies }) => ({ body: bodies.estimate() })),
   'POST /estimates/preview': read(MEMBERS, ({ bodies }) => ({ body: bodies.estimate() })),
   'GET /estimates/:id': read(MEMBERS, estimate),
+  'POST /estimates/preview-changes': read(MEMBERS, ({ estimate: saved }) => ({
+    body: { ...saved, baseVersion: 1, lines: [{ ...saved.lines[0], quantity: '7' }], removed: [] },
+  })),
+  'PATCH /estimates/:id': write(EDITORS, async ({ editor, bodies }) => ({
+    id: (await editor.post('/estimates', bodies.estimate())).id,
+    body: { status: 'sent' },
+  })),
+  'GET /estimates/:id/versions': read(MEMBERS, estimate),
+  'GET /estimates/:id/versions/:number': read(MEMBERS, (site) => ({ ...site.estimate, number: 1 })),
+  'GET /estimates/:id/comparison': read(MEMBERS, (site) => ({
+    ...site.estimate,
+    query: { from: '1', to: '1' },
+  })),
+  'GET /estimates/:id/budget': read(MEMBERS, estimate),
+  'GET /estimates/:id/quote': read(MEMBERS, estimate),
+  'GET /estimates/:id/quote.pdf': read(MEMBERS, estimate),
+  'GET /estimates/:id/quote.xlsx': read(MEMBERS, estimate),
+  'POST /projects/:id/budget-from-estimate': write(
+    APPROVERS,
+    inProject((site) => ({ estimateId: site.estimate.id })),
+  ),
   'GET /estimates/:id/export.pdf': read(MEMBERS, estimate),
   'GET /estimates/:id/export.xlsx': read(MEMBERS, estimate),
 

@@ -5,7 +5,7 @@ import { withValues } from '@quoin/contract/calcInputs';
 import { readBudget } from '../../budget/budget';
 import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '@quoin/engine/library';
-import { Estimate } from '../../estimates/models';
+import { readEstimateSummaries } from '../../estimates/estimates';
 import { summariseBills } from '../../procurement/bills';
 import { readStandings, type Standing } from '../../procurement/standings';
 import type { Subject } from '../answer';
@@ -81,12 +81,7 @@ export async function projectBriefing(subject: Subject, questions: string[]): Pr
     readBudget(subject),
     readStandings(subject),
     summariseBills(subject),
-    Estimate.findAll({
-      attributes: ['name', 'total'],
-      where: { projectId: subject.projectId },
-      order: [['number', 'DESC']],
-      raw: true,
-    }),
+    readEstimateSummaries(subject, subject.projectId),
   ]);
   const numbered = listed.map((calculation, index) => ({ ...calculation, ref: `C${index + 1}` }));
   const calculations = namedFirst(questions, mostUtilisedFirst(numbered), (it) => it.title);

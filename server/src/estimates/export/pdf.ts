@@ -1,119 +1,117 @@
-import { writeDecimal } from '@quoin/contract/decimalText';
-import type { Estimate } from '@quoin/contract/estimates';
-import { numberLocale } from '@quoin/contract/numberLocale';
+import { DIMENSIONS } from '@quoin/contract/dimensions';
+import type { EstimateLine } from '@quoin/contract/estimateLines';
+import { COST_KIND_NAMES, COST_KINDS, type Estimate } from '@quoin/contract/estimates';
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
 import { writeCalendarDate } from '../../calendarDate';
 import type { Pages } from '../../pdf/pages';
 import { renderPdf } from '../../pdf/renderPdf';
-import { COLOURS, SIZES, SMALL, small } from '../../pdf/style';
+import { SMALL, small } from '../../pdf/style';
 import { drawTable } from '../../pdf/table';
 import { drawTitleBlock, projectTitle, writeTime } from '../../pdf/titleBlock';
-import type { Span } from '../../pdf/typesetter';
+import type { Text } from '../../pdf/typesetter';
+import {
+  drawAmounts,
+  drawLines,
+  drawSums,
+  figure,
+  figureColumn,
+  grouped,
+  unitColumn,
+} from './priceTables';
+import { INTERNAL, KIND_NOTES, rateSource } from './wording';
 
-const DIGIT_WIDTH = 0.6 * SIZES.body;
-const CELL_MARGIN = 10;
-/** Anything longer would leave the descriptions no room. */
-const LONGEST_FIGURE = 21;
-const UNIT_WIDTH = { least: 40, most: 56 };
-
-const LOCALE = numberLocale('en-GB');
-
-const grouped = (decimal: string) => writeDecimal(decimal, LOCALE);
-
-const figure = (text: string): Span => ({ text, font: 'mono' });
-
-/** As wide as its longest figure, since a figure that wraps could be misread. */
-function figureColumn(title: string, figures: string[], leastWidth: number) {
-  const longest = figures.reduce((most, { length }) => Math.max(most, length), 0);
-  const width = Math.max(leastWidth, Math.min(longest, LONGEST_FIGURE) * DIGIT_WIDTH + CELL_MARGIN);
-  return { title, width, align: 'right' } as const;
+/** How a line's quantity and rate were reached, a step to a line. */
+function workingOf(
+  { dimensions, quantity, wastePercent, buildUp }: EstimateLine,
+  currency: string,
+) {
+  return [
+    ...dimensions.map((row) => {
+      const sizes = DIMENSIONS.flatMap((name) => row[name] ?? []).join(' × ');
+      return `${row.deduct ? 'Less ' : ''}${row.label ? `${row.label}: ` : ''}${sizes}`;
+    }),
+    ...(wastePercent ? [`${grouped(quantity)} + ${wastePercent}% waste`] : []),
+    ...buildUp.map(
+      (part) =>
+        `${part.description}: ${grouped(part.quantity)} ${part.unit} at ${grouped(padRate(part.rate, currency))}`,
+    ),
+  ];
 }
 
-function unitColumn({ typesetter }: Pages, units: string[]) {
-  const lines = [...new Set(units)].flatMap((unit) => typesetter.lines(unit, Infinity));
-  const widest = Math.max(UNIT_WIDTH.least, ...lines.map(({ width }) => width + CELL_MARGIN));
-  return { title: 'Unit', width: Math.min(widest, UNIT_WIDTH.most) };
+function describe(line: EstimateLine, currency: string): Text {
+  const remarks = [KIND_NOTES[line.kind], line.note].filter((remark) => remark !== null);
+  const code = line.code ? [{ text: line.code, font: 'mono', ...SMALL } as const] : [];
+  return [
+    line.description,
+    ...[...code, ...remarks.map(small)].flatMap((span, index) => [
+      small(index === 0 ? '\n' : ' · '),
+      span,
+    ]),
+    ...workingOf(line, currency).map((step) => small(`\n${step}`)),
+  ];
 }
 
-function drawSummary(pages: Pages, { subtotal, markups, total }: Estimate, currency: string) {
-  const strong = { font: 'semibold', size: SIZES.heading } as const;
+function drawSummary(pages: Pages, estimate: Estimate, currency: string) {
+  const { sections, markups, split, subtotal } = estimate;
   pages.heading('Summary');
-  drawTable(
+  drawAmounts(
     pages,
-    [{}, { align: 'right' }],
-    [
-      { cells: ['Subtotal', figure(grouped(subtotal))] },
-      ...markups.map(({ label, percent, amount }) => ({
-        cells: [[label, ` (${percent}%)`], figure(grouped(amount))],
-      })),
-      {
-        cells: [
-          { text: `Total (${currency})`, ...strong },
-          { text: grouped(total), ...strong },
-        ],
-        band: COLOURS.band,
-      },
-    ],
+    sections.map((section) => [
+      [section.name, small(section.costCode ? ` · ${section.costCode}` : '')],
+      section.subtotal,
+    ]),
   );
+  drawSums(pages, estimate, currency);
   if (markups.length > 1) {
     pages.space(4);
     pages.paragraph(small('Each mark-up applies to the subtotal and the mark-ups above it.'));
   }
+  if (split.other === subtotal) return;
+  pages.heading('Net cost by kind');
+  const kinds = COST_KINDS.filter((kind) => Number(split[kind]) !== 0);
+  drawAmounts(
+    pages,
+    kinds.map((kind) => [COST_KIND_NAMES[kind], split[kind]]),
+  );
 }
 
-function drawLines(pages: Pages, { lines, subtotal }: Estimate, currency: string) {
-  const rows = lines.map((line, index) => ({
-    ...line,
-    number: String(index + 1),
-    quantity: grouped(line.quantity),
-    rate: grouped(padRate(line.rate, currency)),
-    amount: grouped(line.lineTotal),
-  }));
-  const all = (field: 'quantity' | 'unit' | 'rate' | 'amount') => rows.map((row) => row[field]);
-
-  pages.heading('Lines');
+function drawResources(pages: Pages, { resources }: Estimate, currency: string) {
+  if (resources.length === 0) return;
+  const all = (field: 'quantity' | 'unit' | 'amount') => resources.map((row) => row[field]);
+  pages.heading('What to buy');
   drawTable(
     pages,
     [
-      figureColumn('No.', [String(lines.length)], 24),
       { title: 'Item' },
       figureColumn('Quantity', all('quantity'), 48),
       unitColumn(pages, all('unit')),
-      figureColumn(`Rate (${currency})`, all('rate'), 62),
-      figureColumn(`Amount (${currency})`, [...all('amount'), grouped(subtotal)], 72),
+      figureColumn(`Amount (${currency})`, all('amount'), 72),
     ],
-    [
-      ...rows.map((row) => ({
-        cells: [
-          { ...figure(row.number), colour: COLOURS.muted },
-          [
-            `${row.description}\n`,
-            { ...figure(row.code), ...SMALL },
-            ...(row.note ? [small(' · '), small(row.note)] : []),
-          ],
-          figure(row.quantity),
-          row.unit,
-          [figure(`${row.rate}\n`), small(writeCalendarDate(row.rateDate))],
-          figure(row.amount),
-        ],
-      })),
-      {
-        cells: ['', { text: 'Subtotal', font: 'semibold' }, '', '', '', figure(grouped(subtotal))],
-        band: COLOURS.band,
-      },
-    ],
+    resources.flatMap(({ kind, description, quantity, unit, amount }, index) => [
+      ...(kind === resources[index - 1]?.kind ? [] : [{ heading: COST_KIND_NAMES[kind] }]),
+      { cells: [description, figure(quantity), unit, figure(amount)] },
+    ]),
   );
 }
 
 export function writePdf({ estimate, project }: { estimate: Estimate; project: Project }) {
-  const { name, serverVersion, updatedAt, updatedByName } = estimate;
+  const { name, serverVersion, updatedAt, updatedByName, sections } = estimate;
+  const { currency } = project;
+  const lines = estimate.lines.map((line) => ({
+    ...line,
+    item: describe(line, currency),
+    quantity: line.grossQuantity,
+    rate: padRate(line.rate, currency),
+    rateNote: rateSource(line) ?? (line.rateDate && writeCalendarDate(line.rateDate)),
+  }));
   return renderPdf(
     {
       title: `${name}, version ${serverVersion}`,
       project,
       header: [`Version ${serverVersion} · `, name],
-      footer: `Amounts are in ${project.currency}. Each rate is as at the date below it.`,
+      footer: `Amounts are in ${currency}. Each book rate is as at the date below it.`,
+      notice: INTERNAL,
     },
     (pages) => {
       drawTitleBlock(pages, {
@@ -126,8 +124,11 @@ export function writePdf({ estimate, project }: { estimate: Estimate; project: P
           Date: writeTime(updatedAt),
         },
       });
-      drawSummary(pages, estimate, project.currency);
-      drawLines(pages, estimate, project.currency);
+      drawSummary(pages, estimate, currency);
+      pages.heading('Lines');
+      drawLines(pages, { sections, lines }, currency);
+      drawAmounts(pages, [[{ text: 'Subtotal', font: 'semibold' }, estimate.subtotal]]);
+      drawResources(pages, estimate, currency);
     },
   );
 }

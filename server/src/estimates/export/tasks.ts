@@ -11,3 +11,15 @@ export const estimateWorkbook = task({
   seconds: 60,
   load: async () => (await import('./workbook')).writeWorkbook,
 });
+
+export const quotePdf = task({
+  name: 'Making this quote’s PDF',
+  seconds: 60,
+  load: async () => (await import('./quotePdf')).writeQuotePdf,
+});
+
+export const quoteWorkbook = task({
+  name: 'Making this quote’s workbook',
+  seconds: 60,
+  load: async () => (await import('./quoteWorkbook')).writeQuoteWorkbook,
+});

@@ -1,134 +1,154 @@
-import type { Estimate } from '@quoin/contract/estimates';
+import { DIMENSIONS, rowQuantity } from '@quoin/contract/dimensions';
+import type { EstimateLine } from '@quoin/contract/estimateLines';
+import { COST_KIND_NAMES, type Estimate } from '@quoin/contract/estimates';
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
 import Big from 'big.js';
-import { printedPageHeaderFooter } from 'write-excel-file/features';
-import writeExcelFile, { type CellObject, type Row } from 'write-excel-file/node';
 import { COLOURS } from '../../pdf/style';
-import { printSetup } from './printSetup';
-
-const SHEET = 'Estimate';
+import {
+  BOLD,
+  day,
+  INDENTED,
+  number,
+  percentage,
+  text,
+  title,
+  wrapped,
+} from '../../workbook/cells';
+import { computed, rounded } from '../../workbook/formulas';
+import { startSheet, writeSheets, type Column, type Sheet } from '../../workbook/sheets';
+import { addSections, addSums, amountCell } from './pricedRows';
+import { INTERNAL, KIND_NOTES, rateSource } from './wording';
 
 /** In digits. */
 const DESCRIPTION_WIDTH = 60;
 const NOTE_WIDTH = 30;
 
-/** In points. Excel allows no taller row. */
-const LINE_HEIGHT = 13;
-const TALLEST_ROW = 409;
+const words = (heading: string, width: number): Column => ({
+  title: heading,
+  width,
+  align: 'left',
+});
+const figures = (heading: string, width = 16): Column => ({
+  title: heading,
+  width,
+  align: 'right',
+});
 
-/** A spreadsheet turns any digit after these into a zero. */
-const MOST_DIGITS = 15;
+const ITEM_COLUMNS = [
+  words('Code', 16),
+  words('Description', DESCRIPTION_WIDTH),
+  figures('Quantity'),
+  { title: 'Unit', width: 10, ...INDENTED },
+];
+const KIND_COLUMN = { title: 'Kind', width: 14, ...INDENTED };
 
-type Style = Omit<CellObject, 'value' | 'type' | 'formula'>;
-
-const TOP = { alignVertical: 'top' } as const;
-const BOLD = { fontWeight: 'bold' } as const;
-/** Keeps text clear of a figure in the column before it. */
-const INDENTED = { align: 'left', indent: 1 } as const;
-
-/** The text format keeps `=…` from becoming a formula, and `0010` a number, if it is retyped. */
-function text(value: string | null, style?: Style): CellObject | null {
-  // Older versions of Excel show a longer cell in that format as ####.
-  const format = value && value.length <= 255 ? '@' : undefined;
-  return value ? { value, type: String, format, ...TOP, ...style } : null;
+/** Adds a line's working under its name, and gives the formula that sums its column F. */
+function addWorking<Step>(
+  sheet: Sheet,
+  line: EstimateLine,
+  steps: Step[],
+  addStep: (step: Step, row: number) => void,
+) {
+  const first = sheet.add([text(line.description, BOLD)]) + 1;
+  for (const step of steps) addStep(step, sheet.nextRow());
+  return `SUM('${sheet.name}'!F${first}:F${sheet.add([]) - 1})`;
 }
 
-/** A little more than a line takes up, in digits, to allow for where its words break. */
-function widthOf(line: string) {
-  const count = (letters: RegExp) => line.match(letters)?.length ?? 0;
-  return line.length + 0.35 * count(/\p{Lu}/gu) + count(/[\u2e80-\ud7af\uff00-\uff60]/g);
+function measuredCell(sheet: Sheet, line: EstimateLine) {
+  if (line.dimensions.length === 0) return number(line.quantity);
+  const sum = addWorking(sheet, line, line.dimensions, (sizes, row) =>
+    sheet.add([
+      text([sizes.deduct && 'Deduct', sizes.label].filter(Boolean).join(': ')),
+      ...DIMENSIONS.map((name) => (sizes[name] ? number(sizes[name]) : null)),
+      computed(
+        `${sizes.deduct ? '-' : ''}PRODUCT(B${row}:E${row})`,
+        rowQuantity(sizes).prec(15).toFixed(),
+      ),
+    ]),
+  );
+  return computed(rounded(sum, 10, 3), line.quantity);
 }
 
-/** LibreOffice and the previews in mail programs do not fit a row to its text, so this does. */
-function wrapped(value: string | null, columnWidth: number, style?: Style) {
-  const lines = (value ?? '')
-    .split('\n')
-    .reduce((sum, line) => sum + (Math.ceil(widthOf(line) / columnWidth) || 1), 0);
-  const height = lines > 1 ? Math.min(lines * LINE_HEIGHT, TALLEST_ROW) : undefined;
-  return text(value, { wrap: true, height, ...style });
+function rateCell(sheet: Sheet, line: EstimateLine, currency: string) {
+  const rate = padRate(line.rate, currency);
+  if (line.buildUp.length === 0) return number(rate);
+  const sum = addWorking(sheet, line, line.buildUp, (part, row) =>
+    sheet.add([
+      text(part.code),
+      wrapped(part.description, DESCRIPTION_WIDTH),
+      number(part.quantity),
+      text(part.unit, INDENTED),
+      number(padRate(part.rate, currency)),
+      computed(
+        `C${row}*E${row}`,
+        padRate(Big(part.quantity).times(part.rate).prec(15).toFixed(), currency),
+      ),
+      text(COST_KIND_NAMES[part.kind], INDENTED),
+    ]),
+  );
+  return computed(rounded(sum, 10, 4), rate);
 }
 
-const placesOf = (decimal: string) => decimal.replace(/^-?\d+/, '').replace(/\d/g, '0');
-
-function number(decimal: string, style?: Style): CellObject | null {
-  if (Big(decimal).c.length > MOST_DIGITS) return text(decimal, { align: 'right', ...style });
-  const format = `#,##0${placesOf(decimal)}`;
-  return { value: Number(decimal), type: Number, format, ...TOP, ...style };
+function resourceSheet({ resources }: Estimate) {
+  const sheet = startSheet('To buy', [...ITEM_COLUMNS, figures('Amount', 22), KIND_COLUMN]);
+  for (const { code, description, quantity, unit, amount, kind } of resources) {
+    sheet.add([
+      text(code),
+      wrapped(description, DESCRIPTION_WIDTH),
+      number(quantity),
+      text(unit, INDENTED),
+      number(amount),
+      text(COST_KIND_NAMES[kind], INDENTED),
+    ]);
+  }
+  return sheet;
 }
 
-function percentage(percent: string) {
-  return number(Big(percent).div(100).toFixed(), { format: `0${placesOf(percent)}%` });
-}
-
-/** The writer counts days in UTC, which is also how `Date` reads a calendar date. */
-function day(date: string): CellObject {
-  return { value: new Date(date), type: Date, format: 'd mmm yyyy', ...TOP };
-}
-
-function sumRow(label: string, amount: string, percent?: string): Row {
-  const style = percent ? undefined : BOLD;
-  const rate = percent ? percentage(percent) : null;
-  return [null, text(label, style), null, null, rate, number(amount, style)];
-}
-
-export function writeWorkbook({
-  estimate,
-  project,
-}: {
-  estimate: Estimate;
-  project: Project;
-}): Promise<Uint8Array> {
+export function writeWorkbook({ estimate, project }: { estimate: Estimate; project: Project }) {
   const { code, name, currency } = project;
-  const columns = [
-    { title: 'Code', width: 16, align: 'left' },
-    { title: 'Description', width: DESCRIPTION_WIDTH, align: 'left' },
-    { title: 'Quantity', width: 16, align: 'right' },
-    { title: 'Unit', width: 10, ...INDENTED },
-    { title: 'Rate', width: 18, align: 'right' },
-    { title: 'Amount', width: 22, align: 'right' },
-    { title: 'Rate date', width: 13, align: 'right' },
-    { title: 'Note', width: NOTE_WIDTH, ...INDENTED },
-  ] as const;
+  const hasWaste = estimate.lines.some(({ wastePercent }) => wastePercent);
+  const priceColumns = [...ITEM_COLUMNS, figures('Rate', 18), figures('Amount', 22)];
   const saved = `Version ${estimate.serverVersion}, saved by ${estimate.updatedByName}`;
-  const head: Row[] = [
-    [text(estimate.name, { ...BOLD, fontSize: 16, height: 2 * LINE_HEIGHT })],
-    [text(`${code} · ${name} · ${saved} · Amounts in ${currency}`)],
-    [],
-    columns.map(({ title, width, ...style }) =>
-      text(title, { ...BOLD, ...style, backgroundColor: COLOURS.band }),
+  const sheet = startSheet(
+    'Estimate',
+    [
+      ...priceColumns,
+      figures('Rate date', 13),
+      { title: 'Note', width: NOTE_WIDTH, ...INDENTED },
+      ...(hasWaste ? [figures('Before waste'), figures('Waste', 9)] : []),
+    ],
+    [
+      [title(estimate.name)],
+      [text(`${code} · ${name} · ${saved} · Amounts in ${currency}`)],
+      [text(INTERNAL, { ...BOLD, textColor: COLOURS.warning })],
+    ],
+  );
+  const dimensions = startSheet('Dimensions', [
+    words('Line and row', DESCRIPTION_WIDTH),
+    ...['Count', 'Length', 'Width', 'Depth or height', 'Quantity'].map((heading) =>
+      figures(heading),
     ),
-  ];
-  const rows: Row[] = [
-    ...head,
-    ...estimate.lines.map((line) => [
+  ]);
+  const buildUps = startSheet('Build-ups', [...priceColumns, KIND_COLUMN]);
+
+  addSections(sheet, estimate, (line, row) => {
+    const measured = measuredCell(dimensions, line);
+    const source = rateSource(line);
+    return [
       text(line.code),
       wrapped(line.description, DESCRIPTION_WIDTH),
-      number(line.quantity),
+      line.wastePercent
+        ? computed(rounded(`I${row}*(1+J${row})`, 9, 3), line.grossQuantity)
+        : measured,
       text(line.unit, INDENTED),
-      number(padRate(line.rate, currency)),
-      number(line.lineTotal),
-      day(line.rateDate),
-      wrapped(line.note, NOTE_WIDTH, INDENTED),
-    ]),
-    [],
-    sumRow('Subtotal', estimate.subtotal),
-    ...estimate.markups.map(({ label, amount, percent }) => sumRow(label, amount, percent)),
-    sumRow('Total', estimate.total),
-  ];
-  return writeExcelFile(
-    rows,
-    {
-      sheet: SHEET,
-      columns: columns.map(({ width }) => ({ width })),
-      orientation: 'landscape',
-      stickyRowsCount: head.length,
-      printedPageFooter: { right: 'Page &P of &N' },
-    },
-    {
-      fontFamily: 'Arial',
-      fontSize: 10,
-      features: [printedPageHeaderFooter, printSetup(SHEET, head.length)],
-    },
-  ).toBuffer();
+      rateCell(buildUps, line, currency),
+      amountCell(row, line.lineTotal),
+      line.rateDate && !source ? day(line.rateDate) : text(source, { align: 'right' }),
+      wrapped([KIND_NOTES[line.kind], line.note].filter(Boolean).join('. '), NOTE_WIDTH, INDENTED),
+      ...(line.wastePercent ? [measured, percentage(line.wastePercent)] : []),
+    ];
+  });
+  addSums(sheet, estimate);
+  return writeSheets([sheet, dimensions, buildUps, resourceSheet(estimate)]);
 }

@@ -1,0 +1,66 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import { blankable, decimalSchema, textField } from './common';
+import { decimalField } from './decimals';
+
+export const MAX_DIMENSION_ROWS = 1000;
+
+export const DIMENSIONS = ['count', 'length', 'width', 'depth'] as const;
+export type Dimension = (typeof DIMENSIONS)[number];
+
+export function dimensionField(label: string) {
+  return decimalField(label, { places: 4, digits: 9, sign: 'positive' });
+}
+
+export const dimensionLabelField = textField('Label', { min: 0, max: 200 });
+
+const wholeNumberAsText = (value: unknown) => (Number.isSafeInteger(value) ? String(value) : value);
+
+export const dimensionRequestSchema = z
+  .object(
+    {
+      label: blankable(dimensionLabelField),
+      count: blankable(z.preprocess(wholeNumberAsText, dimensionField('Count'))),
+      length: blankable(dimensionField('Length')),
+      width: blankable(dimensionField('Width')),
+      depth: blankable(dimensionField('Depth')),
+      deduct: blankable(z.boolean('deduct must be true or false.')),
+    },
+    'A row of dimensions must be an object.',
+  )
+  .refine(
+    (row) => DIMENSIONS.some((name) => row[name]),
+    'Give each row of dimensions a count, a length, a width or a depth.',
+  );
+export type DimensionRequest = z.infer<typeof dimensionRequestSchema>;
+
+export const dimensionRowSchema = z.object({
+  label: z.string().optional(),
+  count: decimalSchema.optional(),
+  length: decimalSchema.optional(),
+  width: decimalSchema.optional(),
+  depth: decimalSchema.optional(),
+  deduct: z.boolean().optional(),
+});
+export type DimensionRow = z.infer<typeof dimensionRowSchema>;
+
+const toQuantity = (exact: Big) => exact.round(3, Big.roundHalfUp).toFixed();
+
+/** The exact product of a row's figures, below 0 for a deduction. */
+export function rowQuantity(row: DimensionRow) {
+  return DIMENSIONS.reduce((size, name) => size.times(row[name] ?? 1), Big(row.deduct ? -1 : 1));
+}
+
+/** Rounded once, at the end. It can be 0 or less, which no line may have. */
+export function netQuantity(rows: DimensionRow[]) {
+  return toQuantity(rows.reduce((sum, row) => sum.plus(rowQuantity(row)), Big(0)));
+}
+
+export function withWaste(quantity: string, wastePercent?: string | null) {
+  return toQuantity(
+    Big(wastePercent ?? 0)
+      .plus(100)
+      .times(quantity)
+      .times('0.01'),
+  );
+}
