@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 import { createAccessTokens } from './accessTokens';
-import { createWriteTurns } from './db/writeTurns';
+import { createConnectionTurns } from './db/connectionTurns';
 import { features } from './features';
 import { createJobQueue } from './jobs/queue';
 import { createMailer } from './mail/mailer';
@@ -22,7 +22,7 @@ export async function createServices(
     logger,
     db,
     workers,
-    writeInTurn: createWriteTurns(settings.databasePoolSize),
+    inTurn: createConnectionTurns(settings.databasePoolSize),
     sources: features.flatMap((feature) => feature.records ?? []),
     mailer: createMailer(settings),
     jobs: createJobQueue({ settings, logger, db }, jobKinds),

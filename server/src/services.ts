@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Sequelize, Transaction } from 'sequelize';
 import type { AccessTokens } from './accessTokens';
-import type { WriteTurns } from './db/writeTurns';
+import type { ConnectionTurns } from './db/connectionTurns';
 import type { Source } from './log/sources';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -12,7 +12,7 @@ export interface Services {
   settings: Settings;
   logger: Logger;
   db: Sequelize;
-  writeInTurn: WriteTurns;
+  inTurn: ConnectionTurns;
   /** Every kind of record in a project's feed. */
   sources: Source[];
   mailer: Mailer;

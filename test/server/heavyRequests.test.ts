@@ -36,6 +36,30 @@ test('a long write is stored once from a thread, and its conflict carries the re
   assert.equal(first.headers.get(POSITION_HEADER), headers.get(POSITION_HEADER));
 });
 
+test('a long estimate is read on a thread, and is not kept again with its key', async () => {
+  const saved = await editor.post('/estimates', longEstimate(), { key: 'kept' });
+  assert.deepEqual(await onThread(() => viewer.get(`/estimates/${saved.id}`)), saved);
+  const file = await onThread(() => viewer.send('GET', `/estimates/${saved.id}/export.xlsx`));
+  assert.match(file.headers.get('Content-Disposition'), /v1 Boundary wall.xlsx/);
+  assert.equal(file.body.toString('latin1', 0, 2), 'PK');
+
+  const kept = `SELECT reply FROM idempotency_keys WHERE key = 'kept'`;
+  assert.deepEqual(await server.services.db.query(kept, { plain: true }), { reply: 'null' });
+});
+
+test('the feed brings a long estimate from a thread', async () => {
+  run.mock.resetCalls();
+  const lineCounts = [];
+  for (let page; page?.more !== false;) {
+    page = await viewer.get(
+      `/projects/${project.id}/changes${page ? `?after=${page.cursor}` : ''}`,
+    );
+    lineCounts.push(...page.changes.flatMap(({ record }) => record.lines?.length ?? []));
+  }
+  assert.deepEqual(lineCounts, [4000, 4000]);
+  assert.ok(run.mock.callCount() > 0);
+});
+
 test('a long request is refused as a short one is', async () => {
   assert.equal(
     (await onThread(() => viewer.send('POST', '/estimates', longEstimate()))).status,

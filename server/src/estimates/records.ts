@@ -3,6 +3,7 @@ import { bookItemsTopic } from '../costs/bookUsers';
 import { sameIds, selectIds, storedRecords } from '../log/sources';
 import { bookChoiceTopic, namesTopic } from '../projects/topics';
 import { findNewest, summarise, withLines } from './estimates';
+import { isAnyLong } from './longEstimates';
 
 const list = selectIds('SELECT id, -number AS order FROM estimates WHERE project_id = $projectId');
 
@@ -20,6 +21,7 @@ const usingCodes = selectIds(
 export const records = [
   storedRecords(estimateKind, {
     isLong: true,
+    isHeavy: isAnyLong,
     list,
     follows: [
       [namesTopic, savedBy],

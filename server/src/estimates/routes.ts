@@ -1,5 +1,9 @@
 import * as endpoints from '@quoin/contract/endpoints/estimates';
-import { estimatePreviewSchema, type ExportFormat } from '@quoin/contract/estimates';
+import {
+  estimatePreviewSchema,
+  type Estimate as EstimateReply,
+  type ExportFormat,
+} from '@quoin/contract/estimates';
 import type { Role } from '@quoin/contract/projects';
 import { readLetterhead } from '../firm/firm';
 import { parse } from '../http/errors';
@@ -19,11 +23,15 @@ import {
 } from './estimates';
 import { estimatePdf, estimateWorkbook, quotePdf, quoteWorkbook } from './export/tasks';
 import { readLines } from './lines';
+import { onThreadIfLong } from './longEstimates';
 import { Estimate } from './models';
 import { previewChanges, previewEstimate } from './preview';
 import { toQuote } from './quote';
 import { changeEstimate, saveEstimate } from './save';
 import { makeBudget, previewBudget } from './toBudget';
+
+/** A repeat of a longer save is answered from the version that it made, which never changes. */
+const MOST_LINES_KEPT_FOR_A_REPEAT = 50;
 
 const namesProject = estimatePreviewSchema.pick({ projectId: true });
 
@@ -34,7 +42,7 @@ function memberOfNamedProject(needed: Role) {
   }));
 }
 
-const reader = member('viewer', Estimate);
+const reader = onThreadIfLong(member('viewer', Estimate));
 
 export const getEstimates = route(endpoints.getEstimates, {
   access: member('viewer'),
@@ -48,12 +56,18 @@ export const getEstimate = route(endpoints.getEstimate, {
 
 export const postEstimate = route(endpoints.postEstimate, {
   access: memberOfNamedProject('editor'),
-  handle: ({ services: { db }, user, body, store }) =>
-    store((transaction) => saveEstimate({ db, transaction }, user.id, body)),
+  async handle({ services: { db }, user, body, store }) {
+    let saved: EstimateReply | undefined;
+    const kept = await store(async (transaction) => {
+      saved = await saveEstimate({ db, transaction }, user.id, body);
+      return saved.lineCount <= MOST_LINES_KEPT_FOR_A_REPEAT ? saved : null;
+    });
+    return saved ?? kept ?? readEstimate({ db }, body.id, body.baseVersion + 1);
+  },
 });
 
 export const patchEstimate = route(endpoints.patchEstimate, {
-  access: member('editor', Estimate),
+  access: onThreadIfLong(member('editor', Estimate)),
   handle: ({ services: { db }, params, body, store }) =>
     store((transaction) => changeEstimate({ db, transaction }, params.id, body)),
 });

@@ -6,8 +6,8 @@ import { readChanges } from './readChanges';
 
 const getChanges = route(endpoints.getChanges, {
   access: member('viewer'),
-  handle: ({ services, project, query, moveToThread }) =>
-    readChanges(services, project, query, moveToThread),
+  handle: ({ services, project, query, signal, moveToThread }) =>
+    readChanges(services, project, query, { signal, moveToThread }),
 });
 
 export const feed: Feature = { routes: [getChanges] };

@@ -49,17 +49,19 @@ async function readPage(
 
 /** Each page is one snapshot, so its records agree with each other and with its `position`. */
 export async function readChanges(
-  { db, sources }: Services,
+  { db, sources, inTurn }: Services,
   { id: projectId, role, logEnd }: AdmittedProject,
   { after, maxBytes }: ChangesQuery,
-  moveToThread: () => void,
+  { signal, moveToThread }: { signal: AbortSignal | undefined; moveToThread(): void },
 ): Promise<ChangesPage> {
   const cursor = decodeCursor(sources, after);
   if (cursor && !cursor.pass && isAt(cursor, logEnd)) return toPage(sources, [], [], cursor);
 
   const pageBytes = cursor ? maxBytes : Math.min(maxBytes, FIRST_PAGE_BYTES);
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
-  return db.transaction({ isolationLevel }, (transaction) =>
-    readPage({ db, transaction, projectId, role, moveToThread }, sources, cursor, pageBytes),
+  return inTurn.snapshot(signal, () =>
+    db.transaction({ isolationLevel }, (transaction) =>
+      readPage({ db, transaction, projectId, role, moveToThread }, sources, cursor, pageBytes),
+    ),
   );
 }

@@ -24,7 +24,7 @@ interface Write {
   onPosition?(position: number): void;
 }
 
-export function storeFor({ db, sources, writeInTurn }: Services, write: Write): Store {
+export function storeFor({ db, sources, inTurn }: Services, write: Write): Store {
   const { access, caller, key, content, signal, onPosition } = write;
   const { user } = caller;
   // What a viewer may store, such as a question to the assistant, is no change to the project.
@@ -52,7 +52,7 @@ export function storeFor({ db, sources, writeInTurn }: Services, write: Write): 
     }
 
     const turn = { projectId: caller.project?.id, kind: content.method + content.path, signal };
-    const { reply, position } = await writeInTurn(turn, () => db.transaction(once));
+    const { reply, position } = await inTurn.write(turn, () => db.transaction(once));
     if (project) onPosition?.(position);
     return reply;
   };

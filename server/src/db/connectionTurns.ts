@@ -1,0 +1,44 @@
+import { withDeadline } from '../deadline';
+import { createTurns, createTurnsByKey } from '../turns';
+import { LONGEST_WAIT_MS } from './connect';
+import { NoTurnError } from './errors';
+
+interface Write {
+  projectId: string | undefined;
+  /** Writes of one kind in one project tend to wait for the same lock. */
+  kind: string;
+  signal: AbortSignal | undefined;
+}
+
+/**
+ * A transaction holds a connection, even while it waits for a lock. So each sort gets only a share
+ * of the pool, and the rest wait here, where they hold nothing.
+ */
+export function createConnectionTurns(poolSize: number) {
+  const share = (tenths: number) => Math.max(1, Math.floor((poolSize * tenths) / 10));
+  const writesOfKind = createTurnsByKey(share(3));
+  const writesOfProject = createTurnsByKey(share(5));
+  const writes = createTurns(share(7));
+  const snapshots = createTurns(share(3));
+  const all = createTurns(share(8));
+
+  function inLine<Result>(signal: Write['signal'], take: (wait: AbortSignal) => Promise<Result>) {
+    const reason = () => new NoTurnError('A transaction waited too long behind others.');
+    return withDeadline({ ms: LONGEST_WAIT_MS, reason, signal }, take);
+  }
+
+  return {
+    write: <Result>({ projectId = '', kind, signal }: Write, work: () => Promise<Result>) =>
+      inLine(signal, (wait) =>
+        writesOfKind(projectId + kind, wait, () =>
+          writesOfProject(projectId, wait, () => writes.take(wait, () => all.take(wait, work))),
+        ),
+      ),
+
+    /** For a transaction that only reads. */
+    snapshot: <Result>(signal: Write['signal'], work: () => Promise<Result>) =>
+      inLine(signal, (wait) => snapshots.take(wait, () => all.take(wait, work))),
+  };
+}
+
+export type ConnectionTurns = ReturnType<typeof createConnectionTurns>;
