@@ -53,6 +53,24 @@ test('the table of who may call what names every route, and no others', () => {
   assert.deepEqual(Object.keys(CALLS).sort(), [...routes.keys()].sort());
 });
 
+test('callers who share one look-up of roles each get their own', async () => {
+  const { perform } = routes.get('GET /projects/:id');
+  const roleOf = (caller: string) =>
+    perform(server.services, { user: clients[caller].user, params: site.project }).then(
+      ({ myRole }) => myRole,
+      ({ status }) => status,
+    );
+  const callers = ['stranger', 'approver', 'admin', 'viewer', 'editor', 'viewer'];
+  assert.deepEqual(await Promise.all(callers.map(roleOf)), [
+    404,
+    'approver',
+    404,
+    'viewer',
+    'editor',
+    'viewer',
+  ]);
+});
+
 for (const [name, call] of Object.entries(CALLS)) {
   const allowed = CALLERS.filter((caller) => !call.refusals[caller]);
   const owner = clients[allowed.at(-1)];

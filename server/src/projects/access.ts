@@ -5,7 +5,7 @@ import { requireUser, type Access, type Applicant, type Caller } from '../http/a
 import { ApiError, forbidden, notFound } from '../http/errors';
 import { Project } from './models';
 import { lockProject } from './projects';
-import { findRole, type Scoped } from './roles';
+import { findRole, readRoles, type Scoped } from './roles';
 
 type Locate = (applicant: Applicant) => { model: Scoped; id: string };
 
@@ -23,8 +23,9 @@ function requireOpen({ isReadOnly }: Member['project'], needed: Role) {
   throw new ApiError(422, PROJECT_ARCHIVED.code, PROJECT_ARCHIVED.message);
 }
 
-function findRoleAgain(connection: Connection, { user, project }: Member) {
-  return findRole(connection, user.id, { model: Project, id: project.id });
+async function findRoleAgain(connection: Connection, { user, project }: Member) {
+  const [now] = await readRoles(connection, Project, [{ userId: user.id, recordId: project.id }]);
+  return now;
 }
 
 /**
@@ -34,9 +35,10 @@ function findRoleAgain(connection: Connection, { user, project }: Member) {
 export function memberBy(needed: Role, locate: Locate): Access<Member> & { needs: Role } {
   return {
     needs: needed,
-    async admit({ db }, applicant) {
+    async admit(_services, applicant) {
       const user = requireUser(applicant);
-      const project = await findRole({ db }, user.id, locate(applicant));
+      const { model, id } = locate(applicant);
+      const project = await findRole(model, { userId: user.id, recordId: id });
       return { user, project: requireRole(project, applicant.isRepeat ? 'viewer' : needed) };
     },
     async guard(connection, caller, write) {
