@@ -21,6 +21,7 @@ import { priceLines } from '@quoin/server/estimates/pricing';
 import { addUp, listResources } from '@quoin/server/estimates/totals';
 import { conflict, notFound, parse, refused } from '@quoin/server/http/errors';
 import { renderPdf } from '@quoin/server/pdf/renderPdf';
+import { readChanges } from './feed';
 import { now, revise, type ProjectRecords } from './records';
 
 export type Kind = 'project' | 'calculations' | 'estimates' | 'rows' | 'quotations';
@@ -87,6 +88,11 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
   'GET /projects/:id/budget': ({ find }) => find('project').budget,
   'GET /projects/:id/boq-rows': ({ find, query }) =>
     page(find('project').rows.filter(({ status }) => status === (query.status ?? status))),
+
+  'GET /projects/:id/changes'({ find, user, query }) {
+    const held = find('project');
+    return readChanges(held, held.roles.get(user.id), query.after);
+  },
 
   'GET /projects/:id/cost-items'({ find, query: { q = '', unit, category } }) {
     const { project, costItems } = find('project');
@@ -185,10 +191,10 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
   },
 
   async 'POST /projects/:id/attachments'({ find, user, body, file }) {
-    const { project } = find('project', 'editor');
+    const { project, attachments } = find('project', 'editor');
     const { id = randomUUID(), ...details } = parse(newAttachmentSchema, body);
     const { width, height } = await preparePhoto(file.path);
-    return {
+    attachments.push({
       id,
       projectId: project.id,
       ...details,
@@ -199,6 +205,7 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
       uploaderName: user.displayName,
       uploadedAt: now(),
       uploadState: 'done',
-    };
+    });
+    return attachments.at(-1);
   },
 };

@@ -11,6 +11,7 @@ import {
   DISCLAIMER,
   revisionSchema,
 } from '@quoin/contract/calculations';
+import { POSITION_HEADER } from '@quoin/contract/changes';
 import { errorSchema, pageSchema } from '@quoin/contract/common';
 import { costItemPageSchema } from '@quoin/contract/costs';
 import { estimateSchema, estimateSummarySchema } from '@quoin/contract/estimates';
@@ -20,6 +21,7 @@ import { extractText } from 'unpdf';
 import type { z } from 'zod';
 import { send, type ApiClient } from '../../dev/apiClient';
 import { SMALL_JPEG } from '../support/calls/furnish';
+import { downloadAfresh } from '../support/follower';
 import { photoForm } from '../support/photos';
 import { accepting, rejecting } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
@@ -172,6 +174,22 @@ for (const [name, { url, faults, newTeam }] of Object.entries(SERVERS)) {
       await refusal(422, attach(editor, 'Not a picture'));
       const photo = await expect(201, attachmentSchema, attach(editor, SMALL_JPEG));
       assert.deepEqual([photo.category, photo.width, photo.height], ['progress', 64, 48]);
+    });
+
+    test('the feed brings the project, and then what a write has changed', async () => {
+      const { project, path, read, revise, viewer, editor } = await openProject();
+      const follower = await downloadAfresh(viewer, project.id);
+      assert.deepEqual(follower.records('project'), [await read(path, projectSchema)]);
+      assert.deepEqual(follower.records('boqSummary')[0].tallies.all, { count: 3, amount: '7200.00' });
+
+      const { body, headers } = await revise(editor);
+      const { changes, position } = await follower.readPage();
+      assert.equal(headers.get(POSITION_HEADER), String(position));
+      assert.deepEqual(follower.records('currentRevision'), [body]);
+      assert.ok(changes.every(({ type }) => type !== 'boqRow'));
+
+      const other = await openProject();
+      await refusal(410, other.viewer.send('GET', `${other.path}/changes?after=${follower.cursor}`));
     });
 
     test('a forced refusal or outage stores nothing', async () => {

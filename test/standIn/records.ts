@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@quoin/contract/accounts';
+import type { Attachment } from '@quoin/contract/attachments';
 import type { BoqRow } from '@quoin/contract/boq';
 import { governingCheck } from '@quoin/contract/calcChecks';
 import { inputValues } from '@quoin/contract/calcInputs';
 import type { CalcRevision } from '@quoin/contract/calculations';
+import type { Change } from '@quoin/contract/changes';
 import type { CostItem } from '@quoin/contract/costs';
 import type { Estimate } from '@quoin/contract/estimates';
 import type { Role } from '@quoin/contract/projects';
@@ -122,6 +124,8 @@ export function newProject(seed: Seed, author: User) {
       updatedAt: now(),
     },
     roles: new Map<string, Role>(),
+    feed: { position: 0, seenAt: new Map<string, Map<string, Change>>() },
+    attachments: [] as Attachment[],
     calculations: seed.calculations.map(({ inputs, ...named }) => {
       const calculation = { id: randomUUID(), projectId: id, ...named, ...UNLINKED, revisions: [] };
       const type = calcType(named.type);

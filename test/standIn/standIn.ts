@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@quoin/contract/accounts';
 import { MAX_PHOTO_BYTES } from '@quoin/contract/attachments';
+import { POSITION_HEADER } from '@quoin/contract/changes';
 import { roleRefusal, ROLES, type Role } from '@quoin/contract/projects';
 import { errorHandler } from '@quoin/server/http/errorHandler';
 import { forbidden, notFound, unauthorised } from '@quoin/server/http/errors';
@@ -16,22 +17,26 @@ import { newProject, type ProjectRecords, type Seed } from './records';
 /** The phone's data calls, answered from memory by the server's own rules. It needs no database. */
 export async function startStandIn() {
   const usersByToken = new Map<string, User>();
-  const repliesByKey = new Map<string, unknown>();
+  const repliesByKey = new Map<string, Awaited<ReturnType<typeof handle>>>();
   const projects: ProjectRecords[] = [];
 
-  function visitOf(user: User, { params, query, body, file }: Request) {
+  async function handle(name: string, user: User, { params, query, body, file }: Request) {
     const mine = projects.filter(({ roles }) => roles.has(user.id));
+    let asked: { feed: ProjectRecords['feed']; needs: Role } | undefined;
     function find(kind: Kind, needs: Role = 'viewer', id = params.id) {
       for (const records of mine) {
         const record = [records[kind]].flat().find((it) => it.id === id);
         if (!record) continue;
         const refusal = roleRefusal(records.roles.get(user.id), needs);
         if (refusal) throw forbidden(refusal);
+        asked = { feed: records.feed, needs };
         return { ...records, record };
       }
       throw notFound();
     }
-    return { user, params, query, body, file, mine, find } as Visit;
+    const reply = await HANDLERS[name]({ user, params, query, body, file, mine, find } as Visit);
+    if (asked && asked.needs !== 'viewer') asked.feed.position++;
+    return { reply, position: asked?.feed.position ?? 0 };
   }
 
   async function answer(name: string, request: Request, response: Response) {
@@ -40,9 +45,9 @@ export async function startStandIn() {
     try {
       if (request.is('multipart')) await receiveUpload(request, response, MAX_PHOTO_BYTES);
       const key = request.get('Idempotency-Key');
-      const reply =
-        repliesByKey.get(user.id + key) ?? (await HANDLERS[name](visitOf(user, request)));
-      if (key) repliesByKey.set(user.id + key, structuredClone(reply));
+      const { reply, position } = repliesByKey.get(user.id + key) ?? (await handle(name, user, request));
+      if (key) repliesByKey.set(user.id + key, structuredClone({ reply, position }));
+      response.set(POSITION_HEADER, String(position));
       if (Buffer.isBuffer(reply)) response.type('pdf');
       response.status(CREATING.test(name) ? 201 : 200).send(reply);
     } finally {

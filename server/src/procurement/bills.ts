@@ -36,7 +36,7 @@ function readGroups(scope: Scope) {
 }
 
 /** The file's own amounts are summed and then rounded once, as the file's total is. */
-function talliesOf(groups: Group[]): BoqTallies {
+export function talliesOf(groups: Group[]): BoqTallies {
   const tally = (chosen: Group[]) => ({
     count: chosen.reduce((sum, { count }) => sum + count, 0),
     amount: sumAmounts(chosen.map(({ amount }) => amount)),
