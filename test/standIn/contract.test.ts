@@ -180,7 +180,10 @@ for (const [name, { url, faults, newTeam }] of Object.entries(SERVERS)) {
       const { project, path, read, revise, viewer, editor } = await openProject();
       const follower = await downloadAfresh(viewer, project.id);
       assert.deepEqual(follower.records('project'), [await read(path, projectSchema)]);
-      assert.deepEqual(follower.records('boqSummary')[0].tallies.all, { count: 3, amount: '7200.00' });
+      assert.deepEqual(follower.records('boqSummary')[0].tallies.all, {
+        count: 3,
+        amount: '7200.00',
+      });
 
       const { body, headers } = await revise(editor);
       const { changes, position } = await follower.readPage();
@@ -189,7 +192,10 @@ for (const [name, { url, faults, newTeam }] of Object.entries(SERVERS)) {
       assert.ok(changes.every(({ type }) => type !== 'boqRow'));
 
       const other = await openProject();
-      await refusal(410, other.viewer.send('GET', `${other.path}/changes?after=${follower.cursor}`));
+      await refusal(
+        410,
+        other.viewer.send('GET', `${other.path}/changes?after=${follower.cursor}`),
+      );
     });
 
     test('a forced refusal or outage stores nothing', async () => {

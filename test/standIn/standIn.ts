@@ -45,7 +45,8 @@ export async function startStandIn() {
     try {
       if (request.is('multipart')) await receiveUpload(request, response, MAX_PHOTO_BYTES);
       const key = request.get('Idempotency-Key');
-      const { reply, position } = repliesByKey.get(user.id + key) ?? (await handle(name, user, request));
+      const { reply, position } =
+        repliesByKey.get(user.id + key) ?? (await handle(name, user, request));
       if (key) repliesByKey.set(user.id + key, structuredClone({ reply, position }));
       response.set(POSITION_HEADER, String(position));
       if (Buffer.isBuffer(reply)) response.type('pdf');

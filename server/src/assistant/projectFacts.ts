@@ -1,10 +1,11 @@
 import type { BoqTallies } from '@quoin/contract/boq';
 import type { BudgetFigures, BudgetLine } from '@quoin/contract/budget';
+import type { PackageSummary } from '@quoin/contract/packages';
+import type { QuotationSummary } from '@quoin/contract/quotations';
 import Big from 'big.js';
 import { Calculation } from '../calculations/models';
 import { toAmount } from '../money';
 import type { Scope } from '../procurement/scope';
-import { awaitsDecision, type BidStanding, type Standing } from '../procurement/standings';
 import { Project } from '../projects/models';
 import { point, type Subject } from './answer';
 import type { Wording } from './wording';
@@ -61,7 +62,7 @@ export function leastLeftFirst(lines: BudgetLine[]) {
 }
 
 /** `£10.00 over budget, with £110.00 committed or spent against £100.00` */
-export function budgetStanding(figures: BudgetFigures, { money }: ProjectWording) {
+export function budgetVerdict(figures: BudgetFigures, { money }: ProjectWording) {
   const margin = money(toAmount(Big(figures.variance).abs()));
   const side = isOverrun(figures) ? 'over' : 'under';
   return `${margin} ${side} budget, with ${money(figures.used)} committed or spent against ${money(figures.budget)}`;
@@ -69,7 +70,7 @@ export function budgetStanding(figures: BudgetFigures, { money }: ProjectWording
 
 export function budgetPoint(line: BudgetLine, words: ProjectWording) {
   const text = line.isBudgeted
-    ? budgetStanding(line, words)
+    ? budgetVerdict(line, words)
     : `${words.money(line.used)} committed or spent, with no budget`;
   return point(`${line.costCode} ${line.name}`.trim(), `${text}.`, {
     tone: isOverrun(line) ? 'danger' : 'success',
@@ -87,16 +88,16 @@ export function reviewPoint({ imported, flagged }: BoqTallies, { counted, money 
 }
 
 export function bidPrice(
-  { total, levelledTotal, missingLines }: BidStanding,
+  { total, levelledTotal, missingCount }: QuotationSummary,
   { counted, money }: ProjectWording,
 ) {
-  if (missingLines === 0) return money(total);
-  const gaps = counted(missingLines, 'line', 'lines');
+  if (missingCount === 0) return money(total);
+  const gaps = counted(missingCount, 'line', 'lines');
   return `${money(levelledTotal)} levelled (${money(total)} quoted, ${gaps} not priced)`;
 }
 
 /** `bids` come by rank. One that was rejected is no longer on offer, however low. */
-function contest(bids: BidStanding[], words: ProjectWording) {
+function contest(bids: QuotationSummary[], words: ProjectWording) {
   const [leader, next] = bids.filter(({ status }) => status !== 'rejected');
   const [lowest] = bids;
   if (!lowest) return 'It has no quotations.';
@@ -117,10 +118,17 @@ function contest(bids: BidStanding[], words: ProjectWording) {
   return `${leader.supplierName} is lowest at ${price}. That is ${lead} ${rival}.${undercut}`;
 }
 
-export function undecidedFirst(standings: Standing[]) {
-  return standings.toSorted((a, b) => Number(awaitsDecision(b)) - Number(awaitsDecision(a)));
+export function awaitsDecision({ quotations }: PackageSummary) {
+  return quotations.some(({ status }) => status === 'received');
 }
 
-export function packagePoint({ id, name, bids }: Standing, words: ProjectWording) {
+export function undecidedFirst(packages: PackageSummary[]) {
+  return packages.toSorted((a, b) => Number(awaitsDecision(b)) - Number(awaitsDecision(a)));
+}
+
+export function packagePoint(
+  { id, name, quotations: bids }: PackageSummary,
+  words: ProjectWording,
+) {
   return point(name, contest(bids, words), { link: { to: 'package', id } });
 }

@@ -14,7 +14,11 @@ interface Enquiry {
   recordId: string;
 }
 
-export async function readRoles(connection: Connection, model: Scoped, enquiries: readonly Enquiry[]) {
+export async function readRoles(
+  connection: Connection,
+  model: Scoped,
+  enquiries: readonly Enquiry[],
+) {
   const projectId =
     model === Project
       ? 'asked.record_id'
@@ -45,10 +49,13 @@ const loaders = new Map<Scoped, DataLoader<Enquiry, AdmittedProject | undefined>
 export function findRole(model: Scoped, enquiry: Enquiry) {
   const loader =
     loaders.get(model) ??
-    new DataLoader((enquiries: readonly Enquiry[]) => readRoles({ db: model.sequelize! }, model, enquiries), {
-      cache: false,
-      batchScheduleFn: setImmediate,
-    });
+    new DataLoader(
+      (enquiries: readonly Enquiry[]) => readRoles({ db: model.sequelize! }, model, enquiries),
+      {
+        cache: false,
+        batchScheduleFn: setImmediate,
+      },
+    );
   loaders.set(model, loader);
   return loader.load(enquiry);
 }

@@ -92,11 +92,11 @@ export async function makeItPass(subject: Subject): Promise<Answer> {
   if (checks.length === 0)
     return { blocks: [paragraph('This calculation has no checks to pass.')] };
 
-  const standing = `Revision ${calculation.currentRevision} ${words.verdictOn(checks)}.`;
+  const verdict = `Revision ${calculation.currentRevision} ${words.verdictOn(checks)}.`;
   if (checks.every(({ pass }) => pass)) {
     const advice = waitingEdits
-      ? paragraph(standing, 'Ask again once your edit has synced.')
-      : paragraph('It already passes, so there is nothing to change.', standing);
+      ? paragraph(verdict, 'Ask again once your edit has synced.')
+      : paragraph('It already passes, so there is nothing to change.', verdict);
     return { blocks: [advice] };
   }
 
@@ -105,11 +105,11 @@ export async function makeItPass(subject: Subject): Promise<Answer> {
     calculation.links.some(({ input }) => input === key);
   const remedies = await workers.run(remedySearch, calculation, undefined);
   const [usual, ...others] = remedies.filter(({ changes }) => !changes.some(isLinked));
-  if (!usual) return { blocks: [paragraph(standing), noRemedy(type)] };
+  if (!usual) return { blocks: [paragraph(verdict), noRemedy(type)] };
 
   const { summary, proposal } = await propose(calculation, valuesOf(usual), words);
   return {
-    blocks: [paragraph(standing, summary), ...otherRemedies(type, usual, others, words)],
+    blocks: [paragraph(verdict, summary), ...otherRemedies(type, usual, others, words)],
     proposal,
   };
 }

@@ -1,11 +1,12 @@
 import type { Point, RecordLink } from '@quoin/contract/assistant';
 import { readBudget } from '../../budget/budget';
 import { summariseBills } from '../../procurement/bills';
-import { awaitsDecision, readStandings } from '../../procurement/standings';
+import { readPackages } from '../../procurement/packages';
 import { paragraph, point, type Answer, type Subject } from '../answer';
 import {
+  awaitsDecision,
   budgetPoint,
-  budgetStanding,
+  budgetVerdict,
   calculationPoint,
   isFailing,
   isOverrun,
@@ -32,11 +33,11 @@ function firstOf(points: Point[], most: number, link: RecordLink) {
 }
 
 export async function needsAttention(subject: Subject): Promise<Answer> {
-  const [{ words }, calculations, budget, standings, { tallies }] = await Promise.all([
+  const [{ words }, calculations, budget, packages, { tallies }] = await Promise.all([
     readProject(subject),
     readCalculations(subject),
     readBudget(subject),
-    readStandings(subject),
+    readPackages(subject),
     summariseBills(subject),
   ]);
   const failing = mostUtilisedFirst(calculations.filter(isFailing));
@@ -45,9 +46,9 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
   const overruns = leastLeftFirst(budget.lines.filter(isOverrun)).map((line) =>
     budgetPoint(line, words),
   );
-  const undecided = standings
+  const undecided = packages
     .filter(awaitsDecision)
-    .map((standing): Point => ({ ...packagePoint(standing, words), tone: 'warning' }));
+    .map((one): Point => ({ ...packagePoint(one, words), tone: 'warning' }));
   const unreviewed = tallies.imported.count;
 
   const concerns: Parameters<Wording['counted']>[] = [
@@ -77,7 +78,7 @@ export async function budgetOverruns(subject: Subject): Promise<Answer> {
   const [tightest] = lines;
   if (!tightest) return { blocks: [paragraph('This project has no budget or spending yet.')] };
 
-  const overall = `The project as a whole is ${budgetStanding(budget.totals, words)}.`;
+  const overall = `The project as a whole is ${budgetVerdict(budget.totals, words)}.`;
   const overruns = lines.filter(isOverrun).map((line) => budgetPoint(line, words));
   if (overruns.length === 0) {
     const lead = paragraph('No cost code is over budget.', overall, 'This one has the least left:');
@@ -93,12 +94,14 @@ export async function budgetOverruns(subject: Subject): Promise<Answer> {
 }
 
 export async function lowestQuotations(subject: Subject): Promise<Answer> {
-  const [{ words }, standings] = await Promise.all([readProject(subject), readStandings(subject)]);
-  if (standings.length === 0) return { blocks: [paragraph('This project has no quotations yet.')] };
+  const [{ words }, packages] = await Promise.all([readProject(subject), readPackages(subject)]);
+  if (packages.length === 0) return { blocks: [paragraph('This project has no quotations yet.')] };
 
-  const undecided = standings.filter(awaitsDecision).length;
-  const hasGaps = standings.some(({ bids }) => bids.some(({ missingLines }) => missingLines > 0));
-  const points = undecidedFirst(standings).map((standing) => packagePoint(standing, words));
+  const undecided = packages.filter(awaitsDecision).length;
+  const hasGaps = packages.some(({ quotations }) =>
+    quotations.some(({ missingCount }) => missingCount > 0),
+  );
+  const points = undecidedFirst(packages).map((one) => packagePoint(one, words));
   return {
     blocks: [
       paragraph(

@@ -2,17 +2,18 @@ import type { Point } from '@quoin/contract/assistant';
 import type { BoqTallies } from '@quoin/contract/boq';
 import type { BudgetFigures } from '@quoin/contract/budget';
 import { withValues } from '@quoin/contract/calcInputs';
+import type { PackageSummary } from '@quoin/contract/packages';
 import { readBudget } from '../../budget/budget';
 import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '@quoin/engine/library';
 import { readEstimateSummaries } from '../../estimates/estimates';
 import { summariseBills } from '../../procurement/bills';
-import { readStandings, type Standing } from '../../procurement/standings';
+import { readPackages } from '../../procurement/packages';
 import type { Subject } from '../answer';
 import {
   bidPrice,
   budgetPoint,
-  budgetStanding,
+  budgetVerdict,
   calculationPoint,
   isFailing,
   leastLeftFirst,
@@ -51,7 +52,7 @@ function spendingText({ commitments, actuals }: BudgetFigures, { money }: Projec
   return `Commitments ${money(commitments)}, actuals ${money(actuals)}.`;
 }
 
-function packageLine({ name, bids }: Standing, words: ProjectWording) {
+function packageLine({ name, quotations: bids }: PackageSummary, words: ProjectWording) {
   const offers = bids
     .filter(({ status }, index) => index < LOWEST_BIDS || status === 'accepted')
     .map((bid) => `${quoted(bid.supplierName)} ${bidPrice(bid, words)} ${bid.status}`);
@@ -75,11 +76,11 @@ async function inputsSection({ id, ref }: NamedCalculation): Promise<Section> {
 }
 
 export async function projectBriefing(subject: Subject, questions: string[]): Promise<Briefing> {
-  const [{ name, code, words }, listed, budget, standings, bills, estimates] = await Promise.all([
+  const [{ name, code, words }, listed, budget, tendered, bills, estimates] = await Promise.all([
     readProject(subject),
     readCalculations(subject),
     readBudget(subject),
-    readStandings(subject),
+    readPackages(subject),
     summariseBills(subject),
     readEstimateSummaries(subject, subject.projectId),
   ]);
@@ -87,7 +88,7 @@ export async function projectBriefing(subject: Subject, questions: string[]): Pr
   const calculations = namedFirst(questions, mostUtilisedFirst(numbered), (it) => it.title);
   const failing = calculations.filter(isFailing);
   const stale = calculations.filter(({ outOfDate }) => outOfDate);
-  const packages = namedFirst(questions, undecidedFirst(standings), (it) => it.name);
+  const packages = namedFirst(questions, undecidedFirst(tendered), (it) => it.name);
   const costCodes = namedFirst(
     questions,
     leastLeftFirst(budget.lines),
@@ -113,7 +114,7 @@ export async function projectBriefing(subject: Subject, questions: string[]): Pr
         share: 0.4,
       },
       {
-        heading: `Budget: ${budgetStanding(budget.totals, words)}. ${spendingText(budget.totals, words)}`,
+        heading: `Budget: ${budgetVerdict(budget.totals, words)}. ${spendingText(budget.totals, words)}`,
         lines: costCodes.map(
           (it) => `${pointLine(budgetPoint(it, words))} ${spendingText(it, words)}`,
         ),
