@@ -18,6 +18,8 @@ interface Declaration {
   status?: number;
   /** A JSON reply's schema, a file's content type, or nothing. */
   reply?: z.ZodType | string;
+  /** The reply without its long parts, for a caller who sends `Prefer: return=minimal`. */
+  brief?: z.ZodType;
 }
 
 export interface Endpoint extends Declaration {
@@ -48,7 +50,12 @@ export type Sent<Declared, Name extends Part> =
 export type Parsed<Declared, Name extends Part> =
   Declared extends Record<Name, infer Schema> ? z.output<Schema> : undefined;
 
-export type JsonReply<Declared> = Declared extends { reply: z.ZodType<infer Json> } ? Json : void;
+/** The phone always asks for the brief reply, where there is one. */
+export type JsonReply<Declared> = Declared extends { brief: z.ZodType<infer Brief> }
+  ? Brief
+  : Declared extends { reply: z.ZodType<infer Json> }
+    ? Json
+    : void;
 
 /** An endpoint's path with its parameters filled in. */
 export function pathOf<Declared extends Endpoint>(

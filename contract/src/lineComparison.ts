@@ -120,9 +120,8 @@ export interface LineFilter {
   view: (typeof LINE_VIEWS)[number];
 }
 
-/** The view that an offer puts its line in. A zero may be a gap in disguise, so it goes with those. */
-function viewOf({ doubt, isSetAside }: ComparedOffer) {
-  if (!doubt || isSetAside) return undefined;
+/** The view that a doubt puts its line in. A zero may be a gap in disguise, so it goes with those. */
+export function viewOf(doubt: NonNullable<ComparedOffer['doubt']>) {
   return doubt === 'gap' || doubt === 'zero' ? 'gaps' : 'flags';
 }
 
@@ -133,7 +132,9 @@ export function filterLines(
 ) {
   const textOf = (line: PackageLine) => searchTextOf({ ...line, ref: line.boqRef });
   const { exact, loose } = searchRows(lines, search, textOf);
+  const isInView = ({ doubt, isSetAside }: ComparedOffer) =>
+    doubt && !isSetAside && viewOf(doubt) === view;
   return exact
     .concat(loose)
-    .filter((line) => view === 'all' || compare(line).offers.some((one) => viewOf(one) === view));
+    .filter((line) => view === 'all' || compare(line).offers.some(isInView));
 }

@@ -4,7 +4,7 @@ import { boqRowSchema, boqSummarySchema } from './boq';
 import { budgetSchema } from './budget';
 import { calculationSchema, revisionSchema } from './calculations';
 import { estimateSchema, estimateSummarySchema } from './estimates';
-import { packageLinesSchema, packageSchema } from './packages';
+import { packageLinesSchema, packageSummarySchema } from './packages';
 import { projectSchema } from './projects';
 import { quotationPricesSchema } from './quotations';
 
@@ -47,7 +47,7 @@ export const boqSummaryKind = recordKind(
 
 export const boqRowKind = recordKind('boqRow', 1, boqRowSchema);
 
-export const packageKind = recordKind('package', 2, packageSchema);
+export const packageKind = recordKind('package', 3, packageSummarySchema);
 
 /** Under the package's id. `digest` tells whether it goes with the package's record. */
 export const packageLinesKind = recordKind(

@@ -5,12 +5,15 @@ import { choicesFor, tenderOf, weighAward } from './award';
 const held = {
   id: 'frame',
   version: 3,
+  recommendedQuotationId: 'birch',
+  alternates: [{ name: 'Canopy', isTaken: false }],
   quotations: ['ash', 'birch', 'cedar'].map((id, index) => ({
     id,
     rank: index + 1,
     levelledTotal: `${index + 1}.00`,
     status: 'received',
     reason: null,
+    pricedCount: 1,
   })),
 };
 const queued = (decision, quotationId, more = {}) => ({
@@ -19,6 +22,7 @@ const queued = (decision, quotationId, more = {}) => ({
   payload: {
     packageId: 'frame',
     quotationId,
+    total: '1.00',
     decision,
     reason: decision === 'reject' ? 'Late' : undefined,
   },
@@ -44,9 +48,24 @@ test('a conflict shows the package as the server has it, and blocks new decision
   assert.deepEqual(choicesFor(tender, tender.quotations[0]), { accept: false, reject: false });
 });
 
-test('an award names those it rejects, and the cheapest rival still in the running', () => {
+test('an award names those it rejects, and the recommended quotation that it passes over', () => {
   const tender = tenderOf(held, [queued('reject', 'ash')]);
-  const [ash, birch, cedar] = tender.quotations;
-  assert.deepEqual(weighAward(tender, cedar), { toReject: [birch], cheaper: birch });
-  assert.equal(weighAward(tender, ash).cheaper, undefined);
+  const [, birch, cedar] = tender.quotations;
+  assert.deepEqual(weighAward(tender, cedar), {
+    toReject: [birch],
+    isRecommended: false,
+    passedOver: birch,
+  });
+  assert.equal(weighAward(tender, birch).passedOver, undefined);
+  assert.equal(
+    weighAward(tenderOf(held, [queued('reject', 'birch')]), cedar).passedOver,
+    undefined,
+  );
+});
+
+test('nothing can be accepted while a choice of alternate has yet to move the totals', () => {
+  const payload = { decision: 'alternate', packageId: 'frame', name: 'Canopy', isTaken: true };
+  const tender = tenderOf(held, [queued('', '', { payload })]);
+  assert.equal(tender.alternates[0].isTaken, true);
+  assert.deepEqual(choicesFor(tender, tender.quotations[0]), { accept: false, reject: true });
 });

@@ -1,24 +1,79 @@
-import type { BoqRow, BoqStatus, BoqSummary } from '@quoin/contract/boq';
+import type { BoqRow, BoqStatus, BoqSummary, BoqTallies } from '@quoin/contract/boq';
 import { DECIDED_STATUS } from '@quoin/contract/decisions';
-import { matchesSearch } from '@/lib/matchesSearch';
+import { searchRows, searchTextOf } from '@quoin/contract/rowSearch';
+import Big from 'big.js';
 import type { QueuedRowDecision } from './boqDecisionWrite';
 import { mergeChanges } from './heldRows';
 
 export interface RowFilter {
   status: BoqStatus | 'all';
+  /** Empty for every section. */
+  section: string;
   onlyFlagged: boolean;
   search: string;
 }
 
-export const NO_FILTER: RowFilter = { status: 'all', onlyFlagged: false, search: '' };
+export const NO_FILTER: RowFilter = { status: 'all', section: '', onlyFlagged: false, search: '' };
 
-export function filterRows(rows: BoqRow[], { status, onlyFlagged, search }: RowFilter) {
-  return rows.filter(
+type QueuedByRow = ReadonlyMap<string, QueuedRowDecision>;
+
+/** A row's status once its waiting decision is counted. */
+function statusOf(row: BoqRow, queued: QueuedRowDecision | undefined) {
+  return queued?.state === 'pending' ? DECIDED_STATUS[queued.payload.decision] : row.status;
+}
+
+/** Worked out once for each row, and not for each letter that is typed. */
+const searchTexts = new WeakMap<BoqRow, string>();
+
+function textOf(row: BoqRow) {
+  const text = searchTexts.get(row) ?? searchTextOf(row);
+  searchTexts.set(row, text);
+  return text;
+}
+
+/** `best` are the rows that the search fits exactly, if there are any, and `others` the looser. */
+export function filterRows(rows: BoqRow[], queued: QueuedByRow, filter: RowFilter) {
+  const { status, section, onlyFlagged, search } = filter;
+  const chosen = rows.filter(
     (row) =>
-      (status === 'all' || row.status === status) &&
-      (!onlyFlagged || row.flag) &&
-      (!search || matchesSearch(`${row.ref}|${row.description}|${row.section ?? ''}`, search)),
+      (status === 'all' || statusOf(row, queued.get(row.id)) === status) &&
+      (!section || row.section === section) &&
+      (!onlyFlagged || row.flag),
   );
+  const { exact, loose } = searchRows(chosen, search, textOf);
+  // Once the exact rows are decided, a filter hides them. The loose ones do not take their place.
+  const isPhrase = loose.length === 0 || searchRows(rows, search, textOf).exact.length > 0;
+  return isPhrase ? { best: exact, others: loose } : { best: loose, others: [] };
+}
+
+export const sectionsOf = (rows: BoqRow[]) => [
+  ...new Set(rows.flatMap(({ section }) => section ?? [])),
+];
+
+/** The sum of the server's own amounts, for showing what a decision covers. */
+export function sumOfRows(rows: BoqRow[]) {
+  return rows.reduce((sum, { amount }) => sum.plus(amount ?? 0), Big(0)).toFixed(2);
+}
+
+/** The server's tallies or, while decisions wait to sync, those of the rows as they will be. */
+export function talliesWith(tallies: BoqTallies, rows: BoqRow[], queued: QueuedByRow) {
+  const moving = rows.filter((row) => statusOf(row, queued.get(row.id)) !== row.status);
+  const tally = (status: BoqStatus) => {
+    const leaving = moving.filter((row) => row.status === status);
+    const joining = moving.filter((row) => statusOf(row, queued.get(row.id)) === status);
+    const count = tallies[status].count + joining.length - leaving.length;
+    const amount = Big(tallies[status].amount).plus(sumOfRows(joining)).minus(sumOfRows(leaving));
+    return { count, amount: count > 0 ? amount.toFixed(2) : '0.00' };
+  };
+  return {
+    pendingCount: moving.length,
+    tallies: {
+      ...tallies,
+      imported: tally('imported'),
+      accepted: tally('accepted'),
+      rejected: tally('rejected'),
+    },
+  };
 }
 
 interface BillHeading {
@@ -58,7 +113,7 @@ export function queuedByRow(items: QueuedRowDecision[]) {
 /** What can still be done with a row, once its waiting decision is counted. */
 export function choicesFor(row: BoqRow, queued: QueuedRowDecision | undefined) {
   if (queued && queued.state !== 'pending') return { accept: false, reject: false };
-  const status = queued ? DECIDED_STATUS[queued.payload.decision] : row.status;
+  const status = statusOf(row, queued);
   const accept = status !== 'accepted' && row.status !== 'accepted';
   return { accept, reject: status === 'imported' };
 }

@@ -1,5 +1,5 @@
 import type { RecordKind } from '@quoin/contract/records';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useOnline } from '@/services/useServices';
@@ -76,4 +76,25 @@ export function useRecord<Shape>(
 ): Held<Shape> {
   const { entries, ...held } = useEntries(kind, projectId, id);
   return { ...held, data: entries?.get(id)?.record ?? undefined };
+}
+
+/** Several records of a kind that is kept apart, in the order of `ids`. */
+export function useRecordsById<Shape>(kind: RecordKind<Shape>, projectId: string, ids: string[]) {
+  const { records, cache } = useWorkspace();
+  useEffect(() => {
+    for (const id of ids) void records.entriesOf(kind, projectId, id);
+  }, [records, kind, projectId, ids]);
+
+  return useQueries(
+    {
+      queries: ids.map((id) =>
+        queryOptions<Entries<Shape>>({
+          queryKey: recordsKey(records.groupOf(kind, projectId, id)),
+          queryFn: skipToken,
+        }),
+      ),
+      combine: (all) => ids.map((id, place) => all[place]?.data?.get(id)?.record ?? undefined),
+    },
+    cache.client,
+  );
 }

@@ -17,22 +17,26 @@ async function tender(team: Team) {
 test('Acceptance 7: Accept quotation', async ({ page, team, open }) => {
   const { office } = await tender(team);
   await open(team.approver, `${office.path}?tab=quotations`);
-  await expect(page.getByText('1 incomplete')).toBeVisible();
+  await expect(page.getByText('2 with unsettled lines')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Substructure' }).click();
-  await expect(group(page, 'Birch, line A, £8.00, £800.00, lowest')).toBeVisible();
-  await expect(group(page, 'Cedar, line C, Included')).toBeVisible();
+  await expect(group(page, 'The recommendation')).toContainText(
+    /Ash.*£6,700.00.*£700.00 below Birch/,
+  );
   await expectAccessible(page);
 
   await button(page, 'Accept Birch').click();
-  await expect(page.getByRole('dialog')).toContainText(/incomplete.*\(B\).*not the lowest/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /not priced \(B\), worth £6,400.00.*not the recommended/,
+  );
+  await button(page, 'Accept quotation').click();
+  await expect(page.getByText('The reason must have 3–300 characters.')).toBeVisible();
   await button(page, 'Cancel').click();
   await button(page, 'Accept Ash').click();
   await expect(page.getByRole('dialog')).toContainText(/rejects 2 other quotations.*Birch.*Cedar/);
   await button(page, 'Accept quotation').click();
   await expect(page.getByText('Awarded to Ash', { exact: true })).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Ranking' }).click();
   await expect(group(page, 'Ash')).toContainText('Accepted');
   for (const name of ['Birch', 'Cedar']) {
     await expect(group(page, name)).toContainText(/Rejected.*Other quotation accepted/);
@@ -78,6 +82,42 @@ test('an offline award that a revised price overtakes is a conflict, and can be 
   await expect(page.getByText('Awarded to Ash', { exact: true })).toBeVisible();
 });
 
+test('a gap is found, settled and awarded on offline, with its reason', async ({
+  page,
+  context,
+  team,
+  open,
+}) => {
+  const { office, route } = await tender(team);
+  await open(team.approver, route);
+  await page.getByRole('tab', { name: 'Side by side' }).click();
+  const lowest = group(page, 'Birch, line A, £8.00, £800.00, lowest');
+  await expect(lowest).toBeVisible();
+  await expectAccessible(page);
+  await context.setOffline(true);
+
+  await page.getByRole('radio', { name: 'Gaps' }).click();
+  await expect(lowest).toBeHidden();
+  await button(page, 'Birch, line B, Not priced, £6,400.00 allowed').click();
+  await field(page, 'Your allowance').fill('5000');
+  await field(page, 'Note').fill('By our own gang');
+  await button(page, 'Settle line').click();
+  await expect(button(page, /^Birch, line B.*£5,000.00 allowed, Settled/)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Ranking' }).click();
+  await button(page, 'Accept Birch').click();
+  await field(page, 'Reason').fill('Cheapest with our gang');
+  await button(page, 'Accept quotation').click();
+  await context.setOffline(false);
+  await expect(page.getByText('Awarded to Birch', { exact: true })).toBeVisible();
+  const [{ award, quotations }] = await office.packages();
+  expect([award.total, award.reason, quotations[0].levelledTotal]).toEqual([
+    '1000.00',
+    'Cheapest with our gang',
+    '6000.00',
+  ]);
+});
+
 test('a whole bill is reviewed offline, and a colleague’s decision is never overwritten', async ({
   page,
   context,
@@ -98,21 +138,24 @@ test('a whole bill is reviewed offline, and a colleague’s decision is never ov
   await button(page, 'Reject row').click();
   await expect(group(page, 'Row R103')).toContainText('Reject pending');
 
-  await page.getByRole('searchbox').fill('R9');
+  await page.getByRole('searchbox').fill('Block 1');
   await button(page, 'Select rows').click();
-  await button(page, 'Select all 11').click();
-  await button(page, 'Accept 11 rows').click();
+  await button(page, 'Select all 25').click();
+  for (const name of ['Quotations', 'BOQ']) await page.getByRole('tab', { name }).click();
+  await button(page, 'Accept 25 rows').click();
+  await expect(page.getByRole('dialog')).toContainText(/in Block 1.*£4,375.00/);
   await button(page, 'Accept rows').click();
+  await expect(page.getByRole('radio', { name: 'To review 77' })).toBeVisible();
   await expect(page.getByText('2 to sync')).toBeVisible();
 
-  await team.admin.post(`/boq-rows/${rows[8].id}/decision`, rejecting(1));
+  await team.admin.post(`/boq-rows/${rows[1].id}/decision`, rejecting(1));
   await context.setOffline(false);
-  await expect(group(page, 'Decision not applied')).toContainText('has already rejected row R9.');
-  await button(page, 'Accept the other 10').click();
+  await expect(group(page, 'Decision not applied')).toContainText('has already rejected row R2.');
+  await button(page, 'Accept the other 24').click();
   await button(page, 'Accept rows').click();
-  await expect(page.getByRole('radio', { name: 'Accepted 10' })).toBeVisible();
-  await expect(group(page, 'Row R9')).toContainText('Too dear');
-  expect((await office.rows('status=rejected')).map(({ ref }) => ref)).toEqual(['R9', 'R103']);
+  await expect(page.getByRole('radio', { name: 'Accepted 24' })).toBeVisible();
+  await expect(group(page, 'Row R2')).toContainText('Too dear');
+  expect((await office.rows('status=rejected')).map(({ ref }) => ref)).toEqual(['R2', 'R103']);
 });
 
 test('an overrun stands out, and a tap shows how its variance is made up', async ({
@@ -150,11 +193,15 @@ test('ten-digit rates stay whole and in view on a small phone with large text', 
   await crampScreen(page);
   await open(team.approver, `${office.path}/packages/${packageId}`);
 
+  await button(page, 'Accept Birch').click();
+  await expect(page.getByRole('dialog')).toContainText('against £4,000,000,000.00');
+  await expectWholeSums(page);
+  await button(page, 'Cancel').click();
+
+  await page.getByRole('tab', { name: 'Side by side' }).click();
   const head = group(page, /^Ash, rank 1/);
   await expect(head).toContainText('Lowest');
   await expect(head).toBeInViewport({ ratio: 1 });
-  await button(page, 'Accept Birch').click();
-  await expect(page.getByRole('dialog')).toContainText('against £4,000,000,000.00');
   await expectWholeSums(page);
 });
 

@@ -112,5 +112,27 @@ test('making one overtaken decision again does not carry a later award past the 
   await site.queueBecomes('conflict', 'pending');
   await site.decideBid(ash, 3, 'No insurance', phone.items[0].id);
   await site.queueBecomes('conflict');
+  assert.equal(phone.items[0].lastError, 'Birch revised its quotation.');
   assert.equal((await office.packages())[0].status, 'open');
+});
+
+test('an award does not follow the user’s own choice of alternate to a total never shown', async (t) => {
+  const { team, office, phone, ...site } = await setUp(t);
+  const ash = await team.admin.post(`${office.path}/quotations`, {
+    packageName: 'Footings',
+    supplierName: 'Ash',
+    lines: [
+      { boqRef: 'A', rate: '9' },
+      { boqRef: 'C', rate: '4', alternate: 'Membrane' },
+    ],
+  });
+  await site.setOffline(true);
+  const payload = { ...ash, decision: 'alternate', name: 'Membrane', isTaken: true };
+  await phone.workspace.queue.submit(quoteDecisionWrite, { ...ash, baseVersion: 1, payload });
+  await site.decideBid(ash, 1);
+
+  await site.setOffline(false);
+  await site.queueBecomes('conflict');
+  const [{ status, quotations }] = await office.packages();
+  assert.deepEqual([status, quotations[0].total], ['open', '1100.00']);
 });

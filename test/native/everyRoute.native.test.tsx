@@ -63,7 +63,7 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [ESTIMATE]: ['£144.50', { 'Mark-ups (1)': '£14.45' }],
   [`${ESTIMATE}/conflict`]: ['Nothing to resolve'],
   [`${PROJECT}/costs`]: ['Reinforcement bar, 16 mm'],
-  [`${PROJECT}/packages/[packageId]`]: ['Not priced', { Ranking: '1 line not priced' }],
+  [`${PROJECT}/packages/[packageId]`]: ['Recommended', { 'Side by side': 'Not priced' }],
   [`${PROJECT}/photos/[photoId]`]: ['Pad F3 before the pour'],
   [`${PROJECT}/photos/new`]: ['Nothing left to add'],
   [`${PROJECT}/assistant`]: ['Ask about this project'],

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Rect } from 'react-native-svg';
-import { budgetLineKind, budgetTotalsKind, packageKind } from '@quoin/contract/records';
+import {
+  budgetLineKind,
+  budgetTotalsKind,
+  packageKind,
+  packageLinesKind,
+  quotationPricesKind,
+} from '@quoin/contract/records';
 import { NOT_FOLLOWED } from '@/sync/feedState';
 import { recordsKey } from '@/sync/recordStore';
 import { projectsQuery } from '@/sync/storedQuery';
@@ -21,10 +27,13 @@ const project = {
 let site: Site;
 
 /** Shows the screens these records as they are, with only the fields that a test needs. */
-function hold({ type }, records: Record<string, object>) {
+function hold({ type }, records: Record<string, object>, apartId?: string) {
   const { cache, stored } = site.phone.workspace;
   const entries = Object.entries(records).map(([id, record]) => [id, { id, record }] as const);
-  cache.client.setQueryData(recordsKey({ projectId: 'wharf', type }), new Map(entries));
+  cache.client.setQueryData(
+    recordsKey({ projectId: 'wharf', type, id: apartId }),
+    new Map(entries),
+  );
   stored.setState({ wharf: { feed: { ...NOT_FOLLOWED, wholeTypes: [type] } } });
 }
 
@@ -44,35 +53,32 @@ afterEach(() => {
 });
 
 test('a screen reader hears whose rate each cell holds, and what accepting would reject', async () => {
-  const row = {
-    id: 'A',
-    ref: 'A',
-    description: 'Trenches',
-    kind: 'measured',
-    quantity: '100',
-    unit: 'm',
-  };
-  const bids = Object.entries({ Ash: '9', Birch: '10' }).map(([id, rate]) => ({
-    id,
-    rates: new Map([['A', rate]]),
-  }));
-  const { lines, ranked } = level([row], bids);
-  const quotations = ranked.map(({ bid: { id }, ...prices }) => ({
-    id,
-    supplierName: id,
-    status: 'received',
-    ...prices,
-  }));
-  hold(packageKind, {
-    dig: { id: 'dig', name: 'Groundworks', version: 2, status: 'open', lines, quotations },
+  const row = { id: 'A', ref: 'A', description: 'Trenches', quantity: '100', unit: 'm' };
+  const { lines, ranked, ...figures } = level({
+    rows: [{ ...row, rate: null, amount: null, alternate: null }],
+    bids: Object.entries({ Ash: '9', Birch: '10' }).map(([id, rate]) => ({
+      ...{ id, isSetAside: false, adjustments: [], settlements: {} },
+      quoted: { A: { rate } },
+    })),
+    takenAlternates: [],
   });
+  const received = { status: 'received', receivedAt: project.updatedAt, adjustments: [] };
+  const quotations = ranked.map((bid) => ({ ...bid, ...received, supplierName: bid.id }));
+  const named = { id: 'dig', projectId: 'wharf', name: 'Groundworks', version: 2, status: 'open' };
+  for (const { id, prices } of ranked) hold(quotationPricesKind, { [id]: prices }, id);
+  hold(packageLinesKind, { dig: lines }, 'dig');
+  hold(packageKind, { dig: { ...named, ...figures, quotations } });
 
   renderApp(site.phone.core, '/projects/wharf/packages/dig');
+  const accept = await screen.findByRole('button', { name: 'Accept Birch' });
+  await act(async () => void fireEvent.press(accept));
+  expect(await screen.findByText('This is not the recommended quotation')).toBeOnTheScreen();
+  expect(screen.getByText('This rejects 1 other quotation:')).toBeOnTheScreen();
+
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Cancel' })));
+  await act(async () => void fireEvent.press(screen.getByText('Side by side')));
   const cell = await screen.findByLabelText('Ash, line A, £9.00, £900.00, lowest');
   expect(cell.props.accessible).toBe(true);
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Accept Birch' })));
-  expect(await screen.findByText('This is not the lowest')).toBeOnTheScreen();
-  expect(screen.getByText('This rejects 1 other quotation:')).toBeOnTheScreen();
 });
 
 test('the native chart draws a budget as its share of an overrun', async () => {

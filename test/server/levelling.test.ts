@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import type { Package } from '@quoin/contract/packages';
 import { keepUp } from '@quoin/server/procurement/upkeep';
+import { followerOf } from '../support/follower';
 import { accepting, BILL, buyingOffice, rejecting } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 
@@ -144,4 +145,21 @@ test('a package takes the budget’s spelling of a cost code, without overtaking
   assert.deepEqual(await change({ costCode: 'g10' }), ['Substructure', 'G10', 1]);
   assert.deepEqual(await change({ name: 'Footings' }), ['Footings', 'G10', 1]);
   assert.deepEqual(await change({ costCode: null }), ['Footings', null, 1]);
+});
+
+test('a decision costs the feed no line or rate, and a revision only that supplier’s', async () => {
+  const { office, approver, project } = await setUp();
+  const ash = await office.quote('Ash', { A: '9', B: '140' });
+  const birch = await office.quote('Birch', { A: '10' });
+  const follower = followerOf(approver, project.id);
+  await follower.catchUp();
+  const sent = async () =>
+    (await follower.catchUp()).flatMap(({ type }) => (type === 'project' ? [] : type));
+
+  await office.quote('Birch', { A: '11' });
+  assert.deepEqual(await sent(), ['package', 'quotationPrices']);
+  await approver.post(`/quotations/${ash.id}/decision`, rejecting(3));
+  await approver.post(`/quotations/${birch.id}/decision`, accepting(4));
+  assert.deepEqual(await sent(), ['package']);
+  assert.equal(follower.records('package')[0].lines, undefined);
 });

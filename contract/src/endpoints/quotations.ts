@@ -8,9 +8,17 @@ import {
   lineSettlementSchema,
   packageChangeSchema,
   packageSchema,
+  packageSummarySchema,
 } from '../packages';
 import { quotationImportReportSchema, quotationImportSchema } from '../quotationImports';
-import { MAX_QUOTATION_DOCUMENT_BYTES, newQuotationSchema, quotationSchema } from '../quotations';
+import {
+  MAX_QUOTATION_DOCUMENT_BYTES,
+  newQuotationSchema,
+  quotationSchema,
+  quotationSummarySchema,
+} from '../quotations';
+
+const GIVES_PACKAGE = { reply: packageSchema, brief: packageSummarySchema };
 
 export const getPackages = endpoint({
   method: 'get',
@@ -18,13 +26,14 @@ export const getPackages = endpoint({
   summary: 'List a project’s packages by name, with their quotations levelled and ranked',
   query: pageQuerySchema,
   reply: pageSchema(packageSchema),
+  brief: pageSchema(packageSummarySchema),
 });
 
 export const getPackage = endpoint({
   method: 'get',
   path: '/packages/:id',
   summary: 'Read a package',
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const patchPackage = endpoint({
@@ -32,7 +41,7 @@ export const patchPackage = endpoint({
   path: '/packages/:id',
   summary: 'Rename a package, or give it a cost code',
   body: packageChangeSchema,
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const postQuotation = endpoint({
@@ -42,6 +51,7 @@ export const postQuotation = endpoint({
   body: newQuotationSchema,
   status: 201,
   reply: quotationSchema,
+  brief: quotationSummarySchema,
 });
 
 export const postQuotationImport = endpoint({
@@ -58,7 +68,7 @@ export const putQuotationDocument = endpoint({
   path: '/quotations/:id/document',
   summary: 'Attach the supplier’s own document: a PDF, a workbook or a JPEG',
   upload: { maxBytes: MAX_QUOTATION_DOCUMENT_BYTES },
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const getQuotationDocument = endpoint({
@@ -73,7 +83,7 @@ export const postQuotationDecision = endpoint({
   path: '/quotations/:id/decision',
   summary: 'Reject a quotation, or accept it and reject the others in its package',
   body: decisionSchema,
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const postLineSettlement = endpoint({
@@ -81,7 +91,7 @@ export const postLineSettlement = endpoint({
   path: '/quotations/:id/settlements',
   summary: 'Confirm a line of a quotation, set an allowance for it, or take either back',
   body: lineSettlementSchema,
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const postAlternateChoice = endpoint({
@@ -89,28 +99,28 @@ export const postAlternateChoice = endpoint({
   path: '/packages/:id/alternate-choices',
   summary: 'Take an alternate in, or leave it out, for every supplier',
   body: alternateChoiceSchema,
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const postQuotationWithdraw = endpoint({
   method: 'post',
   path: '/quotations/:id/withdraw',
   summary: 'Withdraw an undecided quotation',
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const postPackageReopen = endpoint({
   method: 'post',
   path: '/packages/:id/reopen',
   summary: 'Make every quotation in a package undecided again',
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 export const postPackageWithdraw = endpoint({
   method: 'post',
   path: '/packages/:id/withdraw',
   summary: 'Withdraw a package that has no decided quotation',
-  reply: packageSchema,
+  ...GIVES_PACKAGE,
 });
 
 const awardReport = (format: ExportFormat) =>

@@ -113,6 +113,14 @@ td.word {
   white-space: normal;
 }
 
+td.supplier .note {
+  white-space: normal;
+}
+
+td.supplier a {
+  font-family: Inter, system-ui, sans-serif;
+}
+
 .table .section th {
   background: var(--page);
   color: var(--text);

@@ -36,17 +36,17 @@ interface Call<Declared extends Endpoint> extends Pick<Applicant, 'moveToThread'
   store: Store;
 }
 
-type Answer<Declared extends Endpoint> = Declared extends { reply: z.ZodType<infer Json> }
-  ? Json
-  : Declared extends { reply: string }
-    ? FileReply
-    : void;
+type Answer<Declared extends Endpoint> = Declared extends { brief: z.ZodType<infer Brief> }
+  ? LongReply<Brief>
+  : Declared extends { reply: z.ZodType<infer Json> }
+    ? Json
+    : Declared extends { reply: string }
+      ? FileReply
+      : void;
 
-type Given<Declared extends Endpoint, Reply> = Reply extends LongReply ? Reply : Answer<Declared>;
-
-interface Handling<Declared extends Endpoint, Admitted extends Caller, Reply> {
+interface Handling<Declared extends Endpoint, Admitted extends Caller> {
   access: Access<Admitted>;
-  handle(call: Admitted & Call<Declared>): Reply | Promise<Reply>;
+  handle(call: Admitted & Call<Declared>): Answer<Declared> | Promise<Answer<Declared>>;
 }
 
 export interface Route<Reply = unknown> extends Endpoint {
@@ -55,14 +55,10 @@ export interface Route<Reply = unknown> extends Endpoint {
 }
 
 /** Serves an endpoint. Roles, validation, idempotency and its description all follow from this. */
-export function route<
-  Declared extends Endpoint,
-  Admitted extends Caller,
-  Reply extends Answer<Declared> | LongReply,
->(
+export function route<Declared extends Endpoint, Admitted extends Caller>(
   declared: Declared,
-  { access, handle }: Handling<Declared, Admitted, Reply>,
-): Route<Given<Declared, Reply>> {
+  { access, handle }: Handling<Declared, Admitted>,
+): Route<Answer<Declared>> {
   return {
     ...declared,
     access,
@@ -99,7 +95,7 @@ export function route<
         onPosition,
       });
       const call = { ...caller, services, params, query, body, file, signal, store, moveToThread };
-      return handle(call as Parameters<typeof handle>[0]) as Promise<Given<Declared, Reply>>;
+      return handle(call as Parameters<typeof handle>[0]);
     },
   };
 }

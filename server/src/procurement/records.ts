@@ -1,5 +1,4 @@
-import { json } from 'node:stream/consumers';
-import type { Package as Whole, PackageLines } from '@quoin/contract/packages';
+import type { PackageLines } from '@quoin/contract/packages';
 import type { QuotationPrices } from '@quoin/contract/quotations';
 import {
   boqRowKind,
@@ -16,7 +15,7 @@ import { BoqRow, Package } from './models';
 import { NOT_WITHDRAWN, summarisePackages } from './packages';
 import { rowPresenter } from './rows';
 import type { Scope } from './scope';
-import { readSheetTexts, wholePackage } from './sheets';
+import { readSheetTexts } from './sheets';
 
 const packagesDecidedBy = selectIds(
   'SELECT package_id AS id FROM quotations WHERE project_id = $projectId AND reviewed_by = ANY($ids)',
@@ -47,19 +46,12 @@ const livePackages = selectIds(
 
 export const records = [
   storedRecords(packageKind, {
-    isLong: true,
     list: livePackages,
     follows: [[namesTopic, packagesDecidedBy]],
     async read(scope, id) {
       const where = { id, ...NOT_WITHDRAWN };
       const rows = await Package.findAll({ where, raw: true, transaction: scope.transaction });
-      const summaries = await summarisePackages(scope, rows);
-      return Promise.all(
-        summaries.map(async (one) => ({
-          id: one.id,
-          record: (await json(wholePackage(scope)(one).pieces())) as Whole,
-        })),
-      );
+      return (await summarisePackages(scope, rows)).map((record) => ({ id: record.id, record }));
     },
   }),
 

@@ -1,10 +1,13 @@
 import type { BoqTallies } from '@quoin/contract/boq';
+import { useState } from 'react';
 import { formatDecimal, formatMoney } from '@/lib/numbers';
+import { plural } from '@/lib/plural';
 import type { RowFilter } from '@/procurement/billReview';
 import { Chip } from '../Chip';
 import { Column, Row } from '../Layout';
 import { SearchField } from '../SearchField';
 import { Segments } from '../Segments';
+import { OptionSheet } from '../sheets/OptionSheet';
 import { Text } from '../Text';
 
 const STATUSES = [
@@ -16,6 +19,9 @@ const STATUSES = [
 
 interface BillFiltersProps {
   tallies: BoqTallies;
+  /** How many rows the tallies count under a decision that has not synced. */
+  pendingCount: number;
+  sections: string[];
   currency: string;
   filter: RowFilter;
   onChange: (filter: RowFilter) => void;
@@ -27,13 +33,17 @@ interface BillFiltersProps {
 
 export function BillFilters({
   tallies,
+  pendingCount,
+  sections,
   currency,
   filter,
   onChange,
   onSelect,
   note,
 }: BillFiltersProps) {
-  const { status, onlyFlagged, search } = filter;
+  const { status, section, onlyFlagged, search } = filter;
+  const [isPicking, setPicking] = useState(false);
+  const offersSections = sections.length > 1 || section !== '';
   const offersFlagged = tallies.flagged.count > 0 || onlyFlagged;
   return (
     <>
@@ -52,8 +62,16 @@ export function BillFilters({
           value={search}
           onChangeText={(typed) => onChange({ ...filter, search: typed })}
         />
-        {(offersFlagged || onSelect) && (
+        {(offersSections || offersFlagged || onSelect) && (
           <Row wrap>
+            {offersSections && (
+              <Chip
+                picker
+                label={section || 'Section'}
+                selected={section !== ''}
+                onPress={() => setPicking(true)}
+              />
+            )}
             {offersFlagged && (
               <Chip
                 icon="flag-outline"
@@ -72,7 +90,22 @@ export function BillFilters({
           <Text variant="figure">{formatMoney(tallies[status].amount, currency)}</Text>
         </Row>
         <Text variant="caption">{note}</Text>
+        {pendingCount > 0 && (
+          <Text
+            variant="caption"
+            tone="warning"
+          >{`Counting ${plural(pendingCount, 'pending decision')}.`}</Text>
+        )}
       </Column>
+      {isPicking && (
+        <OptionSheet
+          title="Section"
+          options={['', ...sections].map((value) => ({ value, label: value || 'Every section' }))}
+          value={section}
+          onChange={(chosen) => onChange({ ...filter, section: chosen })}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,20 +1,28 @@
 import type { BoqRow, BoqSummary } from '@quoin/contract/boq';
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { useDeferredValue, useState } from 'react';
+import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import {
   choicesFor,
   filterRows,
   NO_FILTER,
   queuedByRow,
+  sectionsOf,
+  sumOfRows,
+  talliesWith,
   underHeadings,
   type BillEntry,
+  type RowFilter,
 } from '@/procurement/billReview';
 import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
+import { useReviewPlace } from '@/procurement/reviewPlaces';
 import { useQueueItems } from '@/sync/useQueue';
 import type { Held } from '@/sync/useRecords';
+import { SPACE } from '@/theme';
 import { RoleNotice } from '../decisions/RoleNotice';
 import { EmptyState } from '../EmptyState';
+import { Column } from '../Layout';
 import { ListBody } from '../ListBody';
 import { Notice } from '../Notice';
 import { SectionLabel } from '../SectionLabel';
@@ -31,6 +39,8 @@ const WEB_ONLY = 'BOQs are created on the web.';
 /** Without a limit, every row that a long jump mounts on its way would stay mounted. */
 const SPARE_ROWS = 20;
 
+const LOOSER = { id: 'looser', heading: 'Other rows with these words' };
+
 const keyOf = ({ id }: BillEntry) => id;
 const typeOf = (entry: BillEntry) => ('heading' in entry ? 'heading' : 'row');
 
@@ -46,18 +56,26 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
   const hasStalled = held.error !== null;
   const items = useQueueItems(boqDecisionWrite, { projectId: project.id });
   const { accept, reject, reasonSheet } = useRowDecisions(project);
-  const selection = useRowSelection();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const selection = useRowSelection(project.id);
+  const [{ filter }, changePlace] = useReviewPlace(project.id);
+  const setFilter = (next: RowFilter) => changePlace({ filter: next });
   const [resolvingId, setResolvingId] = useState<string>();
   const applied = useDeferredValue(filter);
 
-  const shown = filterRows(rows, applied);
   const queued = queuedByRow(items);
+  const { best, others } = filterRows(rows, queued, applied);
+  const entries = [
+    ...underHeadings(best, summary.bills),
+    ...(others.length > 0 ? [LOOSER] : []),
+    ...underHeadings(others, summary.bills),
+  ];
   const stuck = items.filter(({ state }) => state !== 'pending');
   const resolving = stuck.find(({ id }) => id === resolvingId);
   const isOpen = (row: BoqRow) => choicesFor(row, queued.get(row.id)).accept;
   const maySelect = hasRole(project.myRole, 'approver') && !selection.isOn && rows.some(isOpen);
-  const found = `${plural(shown.length, 'row')} found. The total also counts those hidden.`;
+  const isNarrowed = applied.search || applied.section || applied.onlyFlagged;
+  const found = () =>
+    `${plural(best.length, 'row')} found, worth ${formatMoney(sumOfRows(best), project.currency)}.`;
 
   const header = (
     <>
@@ -68,12 +86,13 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
         <>
           <RoleNotice role={project.myRole} />
           <BillFilters
-            tallies={summary.tallies}
+            {...talliesWith(summary.tallies, rows, queued)}
+            sections={sectionsOf(rows)}
             currency={project.currency}
             filter={filter}
             onChange={setFilter}
             onSelect={maySelect ? () => selection.select([]) : undefined}
-            note={applied.search || applied.onlyFlagged ? found : WEB_ONLY}
+            note={isNarrowed ? found() : WEB_ONLY}
           />
         </>
       )}
@@ -90,13 +109,13 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
   return (
     <>
       <ListBody
-        data={underHeadings(shown, summary.bills)}
+        data={entries}
         keyExtractor={keyOf}
         getItemType={typeOf}
         maxItemsInRecyclePool={SPARE_ROWS}
         renderItem={({ item: entry }) =>
           'heading' in entry ? (
-            <SectionLabel>{entry.heading}</SectionLabel>
+            <Heading entry={entry} />
           ) : (
             <BillRow
               project={project}
@@ -120,7 +139,7 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
             <SelectionBar
               selection={selection}
               open={rows.filter(isOpen)}
-              undecided={shown.filter((row) => choicesFor(row, queued.get(row.id)).reject)}
+              undecided={best.filter((row) => choicesFor(row, queued.get(row.id)).reject)}
               onAccept={accept}
             />
           )
@@ -134,6 +153,15 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
         </Sheet>
       )}
     </>
+  );
+}
+
+function Heading({ entry }: { entry: typeof LOOSER }) {
+  if (entry !== LOOSER) return <SectionLabel>{entry.heading}</SectionLabel>;
+  return (
+    <Column style={{ marginTop: SPACE.lg }}>
+      <Notice icon="search-outline" title={entry.heading} message="Select all leaves these out." />
+    </Column>
   );
 }
 

@@ -1,8 +1,11 @@
 import type { BoqRow } from '@quoin/contract/boq';
+import { formatMoney } from '@/lib/numbers';
+import { sumOfRows } from '@/procurement/billReview';
 import { listRefs, nameRows } from '@/procurement/boqDecisionWrite';
 import { Card } from '../Card';
 import { DecisionStatus } from '../decisions/DecisionStatus';
 import { confirm } from '../dialogs/dialogs';
+import { Column } from '../Layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { RowFacts } from './RowFacts';
@@ -20,16 +23,22 @@ export function confirmRows(rows: BoqRow[], currency: string) {
         <DecisionStatus record={{ ...only, isPending: false }} />
       </Card>
     ) : (
-      <SelectionNotes rows={rows} />
+      <SelectionNotes rows={rows} currency={currency} />
     ),
   });
 }
 
-function SelectionNotes({ rows }: { rows: BoqRow[] }) {
+function SelectionNotes({ rows, currency }: { rows: BoqRow[]; currency: string }) {
+  const sections = [...new Set(rows.map(({ section }) => section))];
+  const place = sections.length > 1 ? `${sections.length} sections` : sections[0];
   const flagged = rows.filter(({ flag }) => flag);
   const rejected = rows.filter(({ status }) => status === 'rejected');
   return (
     <>
+      <Column gap="none">
+        <Text variant="caption">{place ? `Their sum, in ${place}` : 'Their sum'}</Text>
+        <Text variant="figureLarge">{formatMoney(sumOfRows(rows), currency)}</Text>
+      </Column>
       <Text variant="code" tone="text">
         {listRefs(rows)}
       </Text>

@@ -1,10 +1,11 @@
 import type { BoqRow } from '@quoin/contract/boq';
-import { useState } from 'react';
 import { feel } from '@/lib/haptics';
+import { useReviewPlace } from '@/procurement/reviewPlaces';
 
 /** A tick is for the version that was ticked: a row that changes afterwards loses it. */
-export function useRowSelection() {
-  const [ticks, setTicks] = useState<ReadonlyMap<string, number>>();
+export function useRowSelection(projectId: string) {
+  const [{ ticks }, change] = useReviewPlace(projectId);
+  const setTicks = (next: typeof ticks) => change({ ticks: next });
   const has = ({ id, version }: BoqRow) => ticks?.get(id) === version;
   return {
     isOn: ticks !== undefined,

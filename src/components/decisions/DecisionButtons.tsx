@@ -20,7 +20,7 @@ export function DecisionButtons({
   onAccept,
   onReject,
 }: DecisionButtonsProps) {
-  if (!choices.accept) return null;
+  if (!choices.accept && !choices.reject) return null;
   return (
     <ButtonRow compact>
       {choices.reject && (
@@ -32,13 +32,15 @@ export function DecisionButtons({
           onPress={onReject}
         />
       )}
-      <Button
-        variant={isFavoured ? 'primary' : 'secondary'}
-        label="Accept"
-        spokenLabel={`Accept ${subject}`}
-        disabled={disabled}
-        onPress={onAccept}
-      />
+      {choices.accept && (
+        <Button
+          variant={isFavoured ? 'primary' : 'secondary'}
+          label="Accept"
+          spokenLabel={`Accept ${subject}`}
+          disabled={disabled}
+          onPress={onAccept}
+        />
+      )}
     </ButtonRow>
   );
 }

@@ -1,27 +1,46 @@
+import { viewOf, type LineFilter } from '@quoin/contract/lineComparison';
 import { View } from 'react-native';
 import { formatDate } from '@/lib/dates';
-import { formatMoney } from '@/lib/numbers';
-import { plural } from '@/lib/plural';
-import type { Bid } from '@/procurement/award';
+import { signOf } from '@/lib/decimalSign';
+import { choicesFor, type Bid } from '@/procurement/award';
 import { defineStyles, RADIUS, SPACE, useLargeText } from '@/theme';
 import { Card } from '../Card';
+import { DecisionButtons } from '../decisions/DecisionButtons';
 import { DecisionStatus } from '../decisions/DecisionStatus';
 import { Column, Row } from '../Layout';
-import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { BidButtons } from './BidButtons';
+import { BidDocument } from './BidDocument';
 import { BidRank } from './BidRank';
+import { BidSums } from './BidSums';
+import { Cautions } from './Cautions';
+import { Terms } from './Terms';
 import type { Comparing } from './useBidDecisions';
 
-export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
+interface BidCardProps extends Comparing {
+  bid: Bid;
+  onShowLines: (filter: Partial<LineFilter>) => void;
+}
+
+export function BidCard({
+  bid,
+  onShowLines,
+  tender,
+  write,
+  isApprover,
+  accept,
+  reject,
+}: BidCardProps) {
   const styles = useStyles();
   const largeText = useLargeText();
-  const { project, tender } = comparing;
-  const money = (amount: string) => formatMoney(amount, project.currency);
-  const dearest = Number(tender.quotations.at(-1)?.levelledTotal);
+  const dearest = Math.max(...tender.quotations.map(({ levelledTotal }) => Number(levelledTotal)));
   const widthOf = (amount: string) =>
     `${dearest > 0 ? Math.max(0, (100 * Number(amount)) / dearest) : 0}%` as const;
-  const gaps = bid.missingRefs.length;
+  const [doubted] = bid.unsettled;
+  const review = doubted && {
+    label: 'Show the lines',
+    spokenLabel: `Show the lines unsettled for ${bid.supplierName}`,
+    onPress: () => onShowLines({ view: viewOf(doubted.doubt) }),
+  };
 
   return (
     <Card
@@ -29,35 +48,40 @@ export function BidCard({ bid, ...comparing }: Comparing & { bid: Bid }) {
       tone={bid.status === 'accepted' && !bid.isPending ? 'success' : undefined}
     >
       <Row gap="md">
-        {!largeText && (
+        {!largeText && !bid.isSetAside && (
           <View style={styles.rank}>
             <Text variant="label">{String(bid.rank)}</Text>
           </View>
         )}
         <Column fill gap="none">
           <Text variant="strong">
-            {largeText ? `${bid.rank}. ${bid.supplierName}` : bid.supplierName}
+            {largeText && !bid.isSetAside ? `${bid.rank}. ${bid.supplierName}` : bid.supplierName}
           </Text>
           <Text variant="caption">{`Received ${formatDate(bid.receivedAt)}`}</Text>
         </Column>
       </Row>
       <Row spread wrap>
-        <Text variant="figureLarge">{money(bid.levelledTotal)}</Text>
-        <BidRank bid={bid} currency={project.currency} />
+        <Text variant="figureLarge">{write.money(bid.levelledTotal)}</Text>
+        <BidRank bid={bid} write={write} />
       </Row>
       <View style={styles.track}>
         <View style={[styles.quoted, { width: widthOf(bid.total) }]} />
-        {gaps > 0 && <View style={[styles.allowance, { width: widthOf(bid.allowance) }]} />}
+        {signOf(bid.allowance) > 0 && (
+          <View style={[styles.allowance, { width: widthOf(bid.allowance) }]} />
+        )}
       </View>
-      {gaps > 0 && (
-        <Notice
-          tone="warning"
-          title={`${plural(gaps, 'line')} not priced`}
-          message={`Quoted ${money(bid.total)}, plus ${money(bid.allowance)} at the highest rival rates.`}
-        />
-      )}
+      <BidSums bid={bid} write={write} />
+      <Terms bid={bid} />
+      {!bid.isSetAside && <Cautions bid={bid} write={write} action={review} />}
+      {bid.document && <BidDocument id={bid.id} name={bid.document.name} />}
       <DecisionStatus record={bid} />
-      <BidButtons bid={bid} {...comparing} />
+      <DecisionButtons
+        subject={bid.supplierName}
+        choices={choicesFor(tender, bid)}
+        disabled={!isApprover}
+        onAccept={() => accept(bid)}
+        onReject={() => reject(bid)}
+      />
     </Card>
   );
 }

@@ -1,22 +1,20 @@
-import { formatMoney } from '@/lib/numbers';
+import type { MoneyWriter } from '@quoin/contract/awardWords';
 import type { Bid } from '@/procurement/award';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
-export function LowestMark() {
+/** "Lowest", or how far a levelled total is above it. Only a sound quotation's mark is green. */
+export function BidRank({ bid, write }: { bid: Bid; write: MoneyWriter }) {
+  if (bid.isSetAside) return null;
+  if (bid.rank > 1) return <Text variant="code">{`+${write.money(bid.aboveLowest)}`}</Text>;
+  const tone = bid.isSound ? 'success' : 'warning';
   return (
     <Row gap="xs">
-      <Icon name="arrow-down-circle" size={15} tone="success" />
-      <Text variant="label" tone="success">
+      <Icon name={bid.isSound ? 'arrow-down-circle' : 'warning'} size={15} tone={tone} />
+      <Text variant="label" tone={tone}>
         Lowest
       </Text>
     </Row>
   );
-}
-
-/** "Lowest", or how far a levelled total is above it. */
-export function BidRank({ bid, currency }: { bid: Bid; currency: string }) {
-  if (bid.rank === 1) return <LowestMark />;
-  return <Text variant="code">{`+${formatMoney(bid.aboveLowest, currency)}`}</Text>;
 }

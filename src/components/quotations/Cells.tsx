@@ -1,47 +1,46 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Bid } from '@/procurement/award';
-import { RADIUS, usePalette, type Tone } from '@/theme';
+import { RADIUS, SIZE, usePalette, type Tone } from '@/theme';
 import { RoomContext } from '../Room';
+import { Tappable } from '../Tappable';
 import { CELL_PADDING, COLUMN_GAP, type Table } from './useTable';
 
-interface CellsProps {
-  table: Table;
-  /** What a screen reader says after the supplier's name. Left out for cells that hold buttons. */
-  spoken?: (bid: Bid) => string;
-  toneOf?: (bid: Bid) => Tone | undefined;
-  children: (bid: Bid) => ReactNode;
+/** A row of one `Cell` for each supplier. */
+export function Cells({ children }: { children: ReactNode }) {
+  return <View style={styles.cells}>{children}</View>;
 }
 
-/** One cell for each supplier. */
-export function Cells({ table, spoken, toneOf, children }: CellsProps) {
-  const { wash } = usePalette();
-  return (
-    <View style={styles.cells}>
-      {table.bids.map((bid) => {
-        const tone = toneOf?.(bid);
-        return (
-          <View
-            key={bid.id}
-            role="group"
-            accessible={Boolean(spoken)}
-            aria-label={spoken ? `${bid.supplierName}, ${spoken(bid)}` : bid.supplierName}
-            style={[
-              spoken ? styles.words : styles.controls,
-              { width: table.columnWidth, backgroundColor: tone && wash[tone] },
-            ]}
-          >
-            <RoomContext value={table.columnWidth - 2 * CELL_PADDING}>{children(bid)}</RoomContext>
-          </View>
-        );
-      })}
+interface CellProps {
+  table: Table;
+  /** What a screen reader says. */
+  spoken: string;
+  tone?: Tone;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+export function Cell({ table: { columnWidth }, spoken, tone, onPress, children }: CellProps) {
+  const { wash, outline } = usePalette();
+  const style = [styles.cell, { width: columnWidth, backgroundColor: tone && wash[tone] }];
+  const content = <RoomContext value={columnWidth - 2 * CELL_PADDING}>{children}</RoomContext>;
+  return onPress ? (
+    <Tappable aria-label={spoken} onPress={onPress} style={[style, { borderColor: outline }]}>
+      {content}
+    </Tappable>
+  ) : (
+    <View role="group" accessible aria-label={spoken} style={style}>
+      {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', gap: COLUMN_GAP },
-  // A lone Accept stays level with the others, and never takes the place of Reject.
-  controls: { justifyContent: 'flex-end', paddingRight: 2 * CELL_PADDING },
-  words: { padding: CELL_PADDING, borderRadius: RADIUS.badge },
+  cell: {
+    minHeight: SIZE.target,
+    padding: CELL_PADDING - 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.badge,
+  },
 });

@@ -1,23 +1,19 @@
+import type { LineFilter } from '@quoin/contract/lineComparison';
 import type { Project } from '@quoin/contract/projects';
 import { useState } from 'react';
 import type { Tender } from '@/procurement/award';
-import { SPACE } from '@/theme';
-import { RoleNotice } from '../decisions/RoleNotice';
-import { Column } from '../Layout';
-import { ListBody } from '../ListBody';
 import { Screen } from '../Screen';
-import { OfflineBanner } from '../sync/OfflineBanner';
 import { TabStrip } from '../TabStrip';
-import { Text } from '../Text';
 import type { Parent } from '../TopBar';
-import { BidCard } from './BidCard';
+import { EVERY_LINE } from './LineFilters';
 import { RateTable } from './RateTable';
-import { StuckAward } from './StuckAward';
+import { ShareAward } from './ShareAward';
+import { Summary } from './Summary';
 import { useBidDecisions } from './useBidDecisions';
 
 const VIEWS = [
-  { value: 'table', label: 'Side by side' },
   { value: 'ranking', label: 'Ranking' },
+  { value: 'table', label: 'Side by side' },
 ];
 
 interface ComparisonProps {
@@ -28,46 +24,35 @@ interface ComparisonProps {
 }
 
 export function Comparison({ project, tender, back, onRefresh }: ComparisonProps) {
-  const [view, setView] = useState('table');
-  const { reasonSheet, ...decide } = useBidDecisions(project, tender);
-  const comparing = { project, tender, ...decide };
-  const notices = (
-    <>
-      <OfflineBanner projectId={project.id} />
-      <StuckAward {...comparing} />
-      {tender.status === 'open' && <RoleNotice role={project.myRole} />}
-    </>
-  );
+  const [view, setView] = useState('ranking');
+  const [filter, setFilter] = useState(EVERY_LINE);
+  const { comparing, sheet } = useBidDecisions(project, tender);
+
+  function showLines(wanted: Partial<LineFilter>) {
+    setFilter({ ...EVERY_LINE, ...wanted });
+    setView('table');
+  }
+
   return (
     <Screen
       compact
       title={tender.name}
       back={back}
+      actions={
+        tender.award && (
+          <ShareAward id={tender.award.id} title={`${project.code} Award of ${tender.name}`} />
+        )
+      }
       pinned={
         <TabStrip label="Views of the package" options={VIEWS} value={view} onChange={setView} />
       }
     >
       {view === 'table' ? (
-        <RateTable comparing={comparing} notices={notices} onRefresh={onRefresh} />
+        <RateTable comparing={comparing} filter={filter} onFilter={setFilter} />
       ) : (
-        <ListBody
-          spaced
-          data={tender.quotations}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <BidCard bid={item} {...comparing} />}
-          header={
-            <Column style={{ marginTop: SPACE.sm }}>
-              {notices}
-              <Text variant="caption">
-                Ranked by levelled total: a line that a supplier left out counts at the highest
-                rival rate.
-              </Text>
-            </Column>
-          }
-          onRefresh={onRefresh}
-        />
+        <Summary comparing={comparing} onShowLines={showLines} onRefresh={onRefresh} />
       )}
-      {reasonSheet}
+      {sheet}
     </Screen>
   );
 }

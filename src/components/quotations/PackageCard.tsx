@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
-import { leaderOf, winnerOf, type Tender } from '@/procurement/award';
+import { recommendedOf, winnerOf, type Tender } from '@/procurement/award';
 import { packageLink } from '@/procurement/links';
 import { defineStyles, SPACE } from '@/theme';
 import { Badge } from '../Badge';
@@ -13,28 +13,29 @@ import { Text } from '../Text';
 
 export function PackageCard({ tender, currency }: { tender: Tender; currency: string }) {
   const styles = useStyles();
-  const { id, projectId, name, lines, quotations } = tender;
+  const { id, projectId, name, lineCount, quotations } = tender;
   const winner = winnerOf(tender);
-  const leader = leaderOf(tender);
-  const incomplete = quotations.filter(({ missingRefs }) => missingRefs.length > 0).length;
-  const leaderCaption = leader?.rank === 1 ? 'Lowest levelled total' : 'Lowest not rejected';
+  const leader = winner ?? recommendedOf(tender);
+  const inDoubt = quotations.filter(
+    ({ unsettled, status }) => unsettled.length > 0 && status === 'received',
+  ).length;
   return (
     <Card onPress={() => router.navigate(packageLink(projectId, id))}>
       <CardHead>
         <Text variant="heading">{name}</Text>
-        <Text variant="caption">{`${plural(quotations.length, 'supplier')} · ${plural(lines.length, 'line')}`}</Text>
+        <Text variant="caption">{`${plural(quotations.length, 'supplier')} · ${plural(lineCount, 'line')}`}</Text>
       </CardHead>
       <Row wrap>
         <StateBadge tender={tender} />
-        {!winner && incomplete > 0 && <Badge tone="warning" label={`${incomplete} incomplete`} />}
+        {!winner && inDoubt > 0 && (
+          <Badge tone="warning" label={`${inDoubt} with unsettled lines`} />
+        )}
       </Row>
       {leader && (
         <Column gap="none" style={styles.leader}>
-          <Text variant="caption">{winner ? 'Accepted quotation' : leaderCaption}</Text>
+          <Text variant="caption">{winner ? 'Accepted quotation' : 'Recommended'}</Text>
           <Text variant="strong">{leader.supplierName}</Text>
-          <Text variant="figure">
-            {formatMoney(winner?.total ?? leader.levelledTotal, currency)}
-          </Text>
+          <Text variant="figure">{formatMoney(leader.total, currency)}</Text>
         </Column>
       )}
     </Card>
@@ -45,7 +46,8 @@ function StateBadge({ tender }: { tender: Tender }) {
   if (tender.stuck) return <SyncBadge state={tender.stuck.state} />;
   if (tender.quotations.some(({ isPending }) => isPending)) return <SyncBadge state="pending" />;
   if (winnerOf(tender)) return <Badge tone="success" label="Awarded" />;
-  if (!leaderOf(tender)) return <Badge tone="danger" icon="close-circle" label="All rejected" />;
+  if (tender.quotations.every(({ status }) => status === 'rejected'))
+    return <Badge tone="danger" icon="close-circle" label="All rejected" />;
   return <Badge tone="accent" icon="ellipse-outline" label="To award" />;
 }
 

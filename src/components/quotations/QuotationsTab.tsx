@@ -1,5 +1,5 @@
 import type { Project } from '@quoin/contract/projects';
-import type { Package } from '@quoin/contract/packages';
+import type { PackageSummary } from '@quoin/contract/packages';
 import { packageKind } from '@quoin/contract/records';
 import { tenderOf } from '@/procurement/award';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
@@ -10,7 +10,7 @@ import { ListBody } from '../ListBody';
 import { QueryContent } from '../sync/QueryContent';
 import { PackageCard } from './PackageCard';
 
-const openFirst = (a: Package, b: Package) =>
+const openFirst = (a: PackageSummary, b: PackageSummary) =>
   Number(b.status === 'open') - Number(a.status === 'open') || a.name.localeCompare(b.name);
 
 export function QuotationsTab({ project }: { project: Project }) {

@@ -1,26 +1,35 @@
-import type { ReactNode } from 'react';
+import { filterLines } from '@quoin/contract/lineComparison';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
-import { plural } from '@/lib/plural';
-import { winnerOf } from '@/procurement/award';
-import { Card } from '../Card';
-import { DecisionStatus } from '../decisions/DecisionStatus';
+import { useRates, type Rates } from '@/procurement/useRates';
+import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
-import { SectionLabel } from '../SectionLabel';
-import { Text } from '../Text';
-import { BidButtons } from './BidButtons';
-import { LowestMark } from './BidRank';
-import { Cells } from './Cells';
+import { QueryContent } from '../sync/QueryContent';
+import { EVERY_LINE, LineFilters, type LineFiltersProps } from './LineFilters';
 import { LineRates } from './LineRates';
 import { Pinned } from './Pinned';
+import { StuckAward } from './StuckAward';
 import { SupplierHeads } from './SupplierHeads';
-import { TableTotals } from './TableTotals';
 import type { Comparing } from './useBidDecisions';
 import { useTable } from './useTable';
+import { WaitingNotice } from './WaitingNotice';
 
-interface RateTableProps {
+interface RateTableProps extends LineFiltersProps {
   comparing: Comparing;
-  notices: ReactNode;
+}
+
+export function RateTable(props: RateTableProps) {
+  const query = useRates(props.comparing.tender);
+  return (
+    <QueryContent query={query} what="the rates">
+      {(rates) => <Columns rates={rates} onRefresh={query.refetch} {...props} />}
+    </QueryContent>
+  );
+}
+
+interface ColumnsProps extends RateTableProps {
+  rates: Rates;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -28,36 +37,33 @@ interface RateTableProps {
  * A column for each supplier. A line's description runs across the screen above its rates, since a
  * column of its own would leave a phone room for only one supplier.
  */
-export function RateTable({ comparing, notices, onRefresh }: RateTableProps) {
-  const { project, tender } = comparing;
-  const table = useTable(tender.quotations, project.currency);
+function Columns({ comparing, rates, filter, onFilter, onRefresh }: ColumnsProps) {
+  const { tender, write, settle } = comparing;
+  const table = useTable(tender.quotations, rates.prices, write);
   const { scrolled } = table;
   const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.x));
-  const winner = winnerOf(tender);
+  const applied = useDeferredValue(filter);
+  const lines = filterLines(rates.lines, rates.compare, applied);
 
   const header = (
-    <>
-      <Pinned table={table}>
-        {notices}
-        {winner && (
-          <Card>
-            <Text variant="strong">{`${winner.isPending ? 'To be awarded' : 'Awarded'} to ${winner.supplierName}`}</Text>
-            <DecisionStatus record={winner} />
-          </Card>
-        )}
-      </Pinned>
-      <TableTotals table={table} />
-      {!winner && !tender.stuck && (
-        <Cells table={table}>{(bid) => <BidButtons bid={bid} {...comparing} />}</Cells>
-      )}
-      <Pinned table={table}>
-        <SectionLabel
-          trailing={
-            table.overflows ? <Text variant="caption">Swipe for more</Text> : <LowestMark />
-          }
-        >{`Rates from ${plural(table.bids.length, 'supplier')}`}</SectionLabel>
-      </Pinned>
-    </>
+    <Pinned table={table}>
+      <StuckAward {...comparing} />
+      <WaitingNotice tender={tender} />
+      <LineFilters filter={filter} onFilter={onFilter} />
+    </Pinned>
+  );
+  const empty = (
+    <Pinned table={table}>
+      <EmptyState
+        icon="search-outline"
+        title="No lines match"
+        action={{
+          variant: 'secondary',
+          label: 'Show all lines',
+          onPress: () => onFilter(EVERY_LINE),
+        }}
+      />
+    </Pinned>
   );
 
   return (
@@ -65,16 +71,20 @@ export function RateTable({ comparing, notices, onRefresh }: RateTableProps) {
       horizontal
       bounces={false}
       persistentScrollbar
+      keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={onScroll}
     >
       <View style={{ width: table.width + 2 * table.gutter }}>
         <SupplierHeads table={table} />
         <ListBody
-          data={tender.lines}
-          keyExtractor={({ boqRef }) => boqRef}
-          renderItem={({ item }) => <LineRates table={table} line={item} />}
+          data={lines}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <LineRates table={table} line={item} compared={rates.compare(item)} onOpen={settle} />
+          )}
           header={header}
+          empty={empty}
           onRefresh={onRefresh}
         />
       </View>

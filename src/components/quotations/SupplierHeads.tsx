@@ -1,58 +1,72 @@
 import { View } from 'react-native';
-import { formatMoney } from '@/lib/numbers';
-import type { Bid } from '@/procurement/award';
+import { shortNames } from '@/procurement/shortNames';
 import { defineStyles, SPACE, useLargeText } from '@/theme';
-import { DecisionBadge } from '../decisions/DecisionStatus';
 import { Text } from '../Text';
 import { BidRank } from './BidRank';
-import { Cells } from './Cells';
+import { Cell, Cells } from './Cells';
 import type { Table } from './useTable';
+
+const DECIDED = {
+  received: undefined,
+  accepted: { word: 'Accepted', waiting: 'Accept pending', tone: 'success' },
+  rejected: { word: 'Rejected', waiting: 'Reject pending', tone: 'danger' },
+} as const;
 
 /** Stays above the rates as they scroll, so it is kept short. The ranking has the names in full. */
 export function SupplierHeads({ table }: { table: Table }) {
   const styles = useStyles();
   const largeText = useLargeText();
-  const largeNameLines = (bid: Bid) => (bid.missingRefs.length > 0 ? 1 : 2);
-  const totalOf = (bid: Bid) => formatMoney(bid.levelledTotal, table.currency);
+  const { bids, write } = table;
+  const names = shortNames(bids.map(({ supplierName }) => supplierName));
   return (
     <View style={[styles.heads, { paddingHorizontal: table.gutter }]}>
-      <Cells
-        table={table}
-        toneOf={({ missingRefs }) => (missingRefs.length > 0 ? 'warning' : 'neutral')}
-        spoken={(bid) =>
-          `rank ${bid.rank}, levelled total ${totalOf(bid)}, ${bid.status}${bid.isPending ? ' once synced' : ''}`
-        }
-      >
-        {(bid) => (
-          <>
-            <View style={styles.name}>
-              <Text variant="label" numberOfLines={largeText ? largeNameLines(bid) : 3}>
-                {bid.supplierName}
+      <Cells>
+        {bids.map((bid, place) => {
+          const total = write.money(bid.levelledTotal);
+          const decided = DECIDED[bid.status];
+          const spoken = `${bid.supplierName}, rank ${bid.rank}, levelled total ${total}, ${bid.status}`;
+          return (
+            <Cell
+              key={bid.id}
+              table={table}
+              tone="neutral"
+              spoken={spoken + (bid.isPending ? ' once synced' : '')}
+            >
+              <View style={styles.name}>
+                <Text variant="label" numberOfLines={largeText ? 1 : 3}>
+                  {names[place]}
+                </Text>
+                {decided && (
+                  <Text variant="tag" tone={bid.isPending ? 'warning' : decided.tone}>
+                    {bid.isPending ? decided.waiting : decided.word}
+                  </Text>
+                )}
+              </View>
+              {bid.levelledTotal !== bid.total && (
+                <Text variant="tag" tone="warning">
+                  Levelled to
+                </Text>
+              )}
+              <Text variant="code" tone="text">
+                {total}
               </Text>
-            </View>
-            {bid.missingRefs.length > 0 && (
-              <Text variant="tag" tone="warning">
-                Levelled to
-              </Text>
-            )}
-            <Text variant="code" tone="text">
-              {totalOf(bid)}
-            </Text>
-            <BidRank bid={bid} currency={table.currency} />
-          </>
-        )}
+              {bid.isSetAside ? (
+                <Text variant="caption">Not ranked</Text>
+              ) : (
+                <BidRank bid={bid} write={write} />
+              )}
+            </Cell>
+          );
+        })}
       </Cells>
-      <Cells table={table}>{(bid) => <DecisionBadge record={bid} />}</Cells>
     </View>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
   heads: {
-    gap: SPACE.xs,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.xs,
-    marginBottom: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    marginBottom: SPACE.sm,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },

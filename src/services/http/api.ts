@@ -65,6 +65,7 @@ export function createApi(http: Http, credentials: AccessSource, clock: Clock) {
       const headers = {
         Authorization: `Bearer ${access.token}`,
         'Idempotency-Key': call.idempotencyKey,
+        Prefer: endpoint.brief && 'return=minimal',
       };
       try {
         return await send({ ...requestOf(endpoint, call), headers });

@@ -16,9 +16,9 @@ const healthSchema = z.object({ status: z.literal('ok') });
 export type Reader<Data> = (response: AxiosResponse<unknown>) => Data | undefined;
 
 /** Reads the JSON that an endpoint promises, or its lack of any. */
-export function replyOf<Declared extends Endpoint>({ reply, status }: Declared) {
+export function replyOf<Declared extends Endpoint>({ reply, brief, status }: Declared) {
   const read: Reader<unknown> = (response) => {
-    if (typeof reply === 'object') return reply.safeParse(response.data).data;
+    if (typeof reply === 'object') return (brief ?? reply).safeParse(response.data).data;
     return response.status === status ? null : undefined;
   };
   return read as Reader<JsonReply<Declared>>;

@@ -30,7 +30,7 @@ function usualCost(own: ComparedOffer, { offers }: ComparedLine) {
     .map(({ price }) => toCents(price?.amount))
     .filter(Boolean)
     .sort((a, b) => Number(a - b));
-  return amounts[Math.floor((amounts.length - 1) / 2)] ?? 0n;
+  return amounts[Math.floor((amounts.length - 1) / 2)];
 }
 
 export interface LineInDoubt {
@@ -51,7 +51,7 @@ export function doubtOn(
 
   let cost: bigint | undefined;
   if (doubt === 'amountDiffers') cost = toCents(price?.expectedAmount);
-  else cost = doubt === 'farBelow' ? usualCost(offer, compared) : likelyCost(line, compared);
+  else cost = (price && usualCost(offer, compared)) ?? likelyCost(line, compared);
   const worth = cost === undefined ? undefined : magnitude(cost - toCents(price?.amount));
   return { doubt, boqRef: line.boqRef, worth };
 }
