@@ -112,15 +112,15 @@ export function summedOver(
   const variables = columns.map(
     ({ symbol, unit }, slot) => [symbol!, { slot, unit, given: true }] as const,
   );
-  const { evaluate, substitute } = compileExpression(term, new Map(variables));
+  const expression = compileExpression(term, new Map(variables));
   return function* find(sheet) {
     const rows = sheet.rows(key).map((row) => columns.map((column) => Number(row[column.key])));
     return {
-      value: rows.reduce((sum, cells) => sum + evaluate(cells), 0),
+      value: rows.reduce((sum, cells) => sum + expression.evaluate(cells), 0),
       derive: () => ({
         formula: `Σ(${term})`,
         substitution: rows
-          .map((cells) => substitute(({ slot }) => asGiven(cells[slot]!)))
+          .map((cells) => expression.substitute(({ slot }) => asGiven(cells[slot]!)))
           .join(' + '),
       }),
     };

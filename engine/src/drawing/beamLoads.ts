@@ -148,7 +148,7 @@ export function loadsFigure(layout: Layout, uniform: Pair, reactions: Pair[]) {
   if (showsPlaces) drawChain(sketch, layout, stops, 32);
   return sketch.finish(
     'loads',
-    'Loads and reactions: unfactored G + Q, with self-weight',
+    'Unfactored G + Q, with self-weight',
     describe(layout, uniform, reactions),
   );
 }

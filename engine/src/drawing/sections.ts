@@ -54,7 +54,7 @@ export function steelSection(sheet: Sheet) {
     'section',
     sheet.text('{section} in {grade}, mm'),
     sheet.text(
-      'An I-section {h} mm deep and {b} mm wide, with {t_f} mm flanges and a {t_w} mm web.',
+      'An I-section {h} mm deep and {b} mm wide, with flanges of {t_f} mm and a web of {t_w} mm.',
     ),
   );
 }

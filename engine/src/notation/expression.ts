@@ -26,7 +26,7 @@ export interface Expression {
 export const DEGREE = Math.PI / 180;
 
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const TOKEN = new RegExp(`log₁₀|\\p{L}+′?(?:${SUBSCRIPT.source})?|\\d+(?:\\.\\d+)?|.`, 'gu');
+const TOKEN = new RegExp(`log₁₀|[A-Za-zΑ-ω]+′?(?:${SUBSCRIPT.source})?|\\d+(?:\\.\\d+)?|.`, 'g');
 const SPELT_OUT: Record<string, string> = { '·': ' × ', '/': ' / ' };
 
 const FUNCTIONS = new Map([
@@ -108,21 +108,27 @@ function operandText(figure: string, { unit }: Variable) {
 
 /** Reads arithmetic as a standard prints it: `0.035·k^1.5·√f_ck`, `w_Ed·L²/8`, `tan(45° + φ/2)`. */
 export function compileExpression(text: string, variables: Variables): Expression {
+  const constant = Number(text);
+  if (constant >= 0) return { text, uses: [], evaluate: () => constant, substitute: () => text };
+
   const tokens = text.match(TOKEN) ?? [];
   const parts = tokens.map((token) => variables.get(token) ?? SPELT_OUT[token] ?? token);
   const significant = tokens.filter((token) => token !== ' ');
-  return {
+  const code = translate(text, significant, variables);
+  const expression: Expression = {
     text,
     uses: [...new Set(parts.filter((part) => typeof part !== 'string'))],
     // The solver works a formula thousands of times, and a tree of closures takes twice as long.
-    // Formulas come only from the types' own files, never from a request.
-    evaluate: new Function(
-      'values',
-      `return ${translate(text, significant, variables)}`,
-    ) as Evaluate,
+    // Formulas come only from the types' own files, never from a request. Each is compiled when it
+    // is first worked, since a phone needs few of them.
+    evaluate(values) {
+      expression.evaluate = new Function('values', `return ${code}`) as Evaluate;
+      return expression.evaluate(values);
+    },
     substitute: (figureOf) =>
       parts
         .map((part) => (typeof part === 'string' ? part : operandText(figureOf(part), part)))
         .join(''),
   };
+  return expression;
 }

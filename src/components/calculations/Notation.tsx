@@ -4,13 +4,13 @@ import { useTextScale } from '@/theme';
 
 const SUBSCRIPT_SIZE = 12;
 
-/** A symbol or formula, with its subscripts set small. A power is `small` throughout. */
-export function Notation({ children, small }: { children: string; small?: boolean }) {
+/** A symbol or formula, with its subscripts set small. */
+export function Notation({ children }: { children: string }) {
   const fontSize = SUBSCRIPT_SIZE * useTextScale();
   return (
     <Text>
       {splitSubscripts(children).map(({ text, subscript }, index) =>
-        subscript || small ? (
+        subscript ? (
           <Text key={index} style={{ fontSize }}>
             {text}
           </Text>

@@ -2,7 +2,7 @@ import { intermediateForms } from '@quoin/contract/calcTrace';
 import type { Derivation } from '@quoin/contract/calculations';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { Formula } from './Formula';
+import { Formula } from './formula/Formula';
 import { Notation } from './Notation';
 
 interface WorkingProps {

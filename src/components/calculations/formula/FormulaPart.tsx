@@ -1,8 +1,9 @@
-import { setFormula, type Part } from '@quoin/contract/calcFormula';
+import type { Part } from '@quoin/contract/calcFormula';
+import { splitSubscripts } from '@quoin/contract/calcTrace';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { defineStyles, usePalette } from '@/theme';
-import { Notation } from './Notation';
+import { Text } from '@/components/Text';
+import { defineStyles, usePalette, useTextScale } from '@/theme';
 
 const SIGNS = {
   root: 'M0.5 13L2.5 12L5 19L10 0',
@@ -33,22 +34,28 @@ function TallSign({ sign }: { sign: keyof typeof SIGNS }) {
   );
 }
 
-const LONGEST_UNBROKEN = 10;
+/** Small type, above or below the line. */
+function Script({ text, place }: { text: string; place: 'power' | 'subscript' }) {
+  const scale = useTextScale();
+  const size = { fontSize: Math.max(10, 12 * scale), lineHeight: 14 * scale };
+  return <Text style={[size, useStyles()[place]]}>{text}</Text>;
+}
 
-function FormulaPart({ part }: { part: Part }) {
+export function FormulaPart({ part }: { part: Part }) {
   const styles = useStyles();
   if (typeof part === 'string') {
-    // A sign or a short name keeps its width, and its longer neighbour wraps.
     return (
-      <View style={part.length > LONGEST_UNBROKEN && styles.row}>
-        <Notation>{part}</Notation>
+      <View style={styles.row}>
+        {splitSubscripts(part).map(({ text, subscript }, index) =>
+          subscript ? <Script key={index} text={text} place="subscript" /> : <Text key={index}>{text}</Text>,
+        )}
       </View>
     );
   }
   switch (part.kind) {
     case 'row':
       return (
-        <View style={[styles.row, part.wraps && styles.wraps]}>
+        <View style={styles.row}>
           {part.parts.map((each, index) => (
             <FormulaPart key={index} part={each} />
           ))}
@@ -80,32 +87,17 @@ function FormulaPart({ part }: { part: Part }) {
         </View>
       );
     case 'power':
-      return (
-        <View style={styles.power}>
-          <Notation small>{part.text}</Notation>
-        </View>
-      );
+      return <Script text={part.text} place="power" />;
   }
 }
 
-/** `symbol = formula`, with its fractions stacked and its roots drawn. It wraps between terms. */
-export function Formula({ symbol, formula }: { symbol?: string; formula: string }) {
-  const right: Part = { kind: 'row', parts: ['=\u00a0', setFormula(formula)], wraps: false };
-  const parts = symbol ? [`${symbol}\u00a0`, right] : [right];
-  return (
-    <View accessible role="math" aria-label={`${symbol ?? ''} = ${formula}`.trim()}>
-      <FormulaPart part={{ kind: 'row', parts, wraps: true }} />
-    </View>
-  );
-}
-
 const useStyles = defineStyles(({ text }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },
-  wraps: { flexWrap: 'wrap', rowGap: 2 },
-  fraction: { alignItems: 'center', flexShrink: 1, maxWidth: '100%', paddingHorizontal: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fraction: { alignItems: 'center', paddingHorizontal: 2 },
   bar: { alignSelf: 'stretch', height: 1, marginVertical: 2, backgroundColor: text },
   sign: { alignSelf: 'stretch', width: 10 },
   cover: { position: 'absolute' },
-  underRoot: { flexShrink: 1, paddingHorizontal: 2, borderTopWidth: 1, borderColor: text },
-  power: { alignSelf: 'flex-start', marginTop: -4 },
+  underRoot: { paddingHorizontal: 2, borderTopWidth: 1, borderColor: text },
+  power: { alignSelf: 'flex-start' },
+  subscript: { alignSelf: 'flex-end' },
 }));
