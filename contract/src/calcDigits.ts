@@ -11,6 +11,7 @@ export function toDigits(value: number, digits = READING_DIGITS) {
   const wanted = digits - 1 - Math.floor(Math.log10(Math.abs(value)));
   const decimals = Math.min(Math.max(wanted, 0), MOST_DECIMALS);
   const text = value.toFixed(decimals);
+  if (!text.endsWith('0')) return text;
   if (Number(text) === 0) return '0';
   return decimals === 0 ? text : text.replace(/\.?0+$/, '');
 }
@@ -26,6 +27,7 @@ const TYPED_DIGITS = 8;
 
 /** An input's number: just as it was typed, or rounded where a link brought it. */
 export function asGiven(value: number, digits = READING_DIGITS) {
+  if (Number.isInteger(value)) return String(value);
   const isTyped = Number(value.toPrecision(TYPED_DIGITS)) === value;
-  return toDigits(value, isTyped ? EXACT_DIGITS : digits);
+  return toDigits(value, isTyped ? TYPED_DIGITS : digits);
 }

@@ -28,6 +28,12 @@ function compileCases({ cases, source }: StepDeclaration | CheckDeclaration, wor
   }));
 }
 
+function tabulatedBy(cases: Case[]) {
+  const slot = cases[0]?.condition?.slots[0];
+  const isTable = cases.every(({ condition }, index) => condition?.option === index && condition.slots[0] === slot);
+  return isTable ? slot : undefined;
+}
+
 /** Compiles a declaration. A formula that cannot be read stops the server as it starts. */
 export function defineType(declaration: TypeDeclaration): CalcType {
   const { type, version, discipline, summary, design, pairs = [], refuse = [] } = declaration;
@@ -57,14 +63,15 @@ export function defineType(declaration: TypeDeclaration): CalcType {
 
   for (const [section, members] of Object.entries(declaration.steps)) {
     for (const step of members) {
-      const { symbol, unit, between } = step;
+      const { key, label, symbol, unit, source, between, roundUp, load, isAnswer, find } = step;
       const variable = { slot: inputs.length + steps.length, unit, given: false };
       const onlyIf = guardOf(step);
       // Only a step that is searched for may mention itself.
       if (between) introduce(symbol, variable);
       const cases = compileCases(step, words);
       if (!between) introduce(symbol, variable);
-      steps.push({ ...step, section, variable, onlyIf, cases });
+      // Every step has every field, since the solver is much slower on objects of mixed shapes.
+      steps.push({ key, label, symbol, unit, source, between, roundUp, load, isAnswer, find, section, variable, onlyIf, cases, tabulatedBy: tabulatedBy(cases) });
     }
   }
 

@@ -51,6 +51,8 @@ interface Worked {
   label: string;
   onlyIf: Condition | undefined;
   cases: Case[];
+  /** The slot of the input whose options its cases follow one for one, so that none need be tried. */
+  tabulatedBy?: number;
 }
 
 export interface Step extends Worked, StepOptions {
@@ -107,7 +109,8 @@ function slotValue({ options }: CalcInput, value: InputValues[string]) {
   return options ? options.indexOf(String(value)) : Number(value);
 }
 
-function caseThatApplies(cases: Case[], values: Values) {
+function caseThatApplies({ cases, tabulatedBy }: Step | Check, values: Values) {
+  if (tabulatedBy !== undefined) return cases[values[tabulatedBy]!];
   for (const each of cases) if (!each.condition || each.condition.holds(values)) return each;
   return undefined;
 }
@@ -115,7 +118,7 @@ function caseThatApplies(cases: Case[], values: Values) {
 const applies = ({ onlyIf }: Step | Check, values: Values) => !onlyIf || onlyIf.holds(values);
 
 export function caseOf(step: Step | Check, values: Values) {
-  return applies(step, values) ? caseThatApplies(step.cases, values) : undefined;
+  return applies(step, values) ? caseThatApplies(step, values) : undefined;
 }
 
 export function slotsUsedBy({ onlyIf, cases }: Step | Check) {
@@ -252,7 +255,7 @@ export class Sheet {
   /** A check that does not apply is 0. */
   utilisation(check: Check, values = this.values) {
     if (!applies(check, values)) return 0;
-    return caseThatApplies(check.cases, values)?.formula.evaluate(values) ?? NaN;
+    return caseThatApplies(check, values)?.formula.evaluate(values) ?? NaN;
   }
 
   /** The checks that apply. */

@@ -49,7 +49,7 @@ export function evenly(from: number, to: number, count: number) {
 
 /** Angles are in radians, clockwise from the right. */
 export function arc([x, y]: Point, radius: number, from: number, to: number): Point[] {
-  return evenly(from, to, 2 + Math.ceil(8 * Math.abs(to - from))).map((angle) => [
+  return evenly(from, to, 2 + Math.ceil(1.5 * Math.sqrt(radius) * Math.abs(to - from))).map((angle) => [
     x + radius * Math.cos(angle),
     y + radius * Math.sin(angle),
   ]);
@@ -76,14 +76,12 @@ export function thinned(points: readonly Point[]) {
     const point = points[index]!;
     const next = points[index + 1];
     if (next) {
-      const [ax, ay, bx, by] = [
-        point[0] - last[0],
-        point[1] - last[1],
-        next[0] - point[0],
-        next[1] - point[1],
-      ];
-      const goesOn = ax * bx + ay * by >= 0;
-      if (goesOn && Math.abs(ax * by - ay * bx) <= 0.04 * Math.hypot(ax + bx, ay + by)) continue;
+      const ax = point[0] - last[0];
+      const ay = point[1] - last[1];
+      const bx = next[0] - point[0];
+      const by = next[1] - point[1];
+      const isStraight = (ax * by - ay * bx) ** 2 <= 0.04 ** 2 * ((ax + bx) ** 2 + (ay + by) ** 2);
+      if (isStraight && ax * bx + ay * by >= 0) continue;
     }
     kept.push(point);
   }

@@ -3,9 +3,12 @@ import { type Figure, type Ink, type PenName } from '@quoin/contract/calcFigure'
 import { arc, type Box, evenly, type Point, thinned, WIDTH } from './geometry';
 import { type Label, LINE_HEIGHT, placeLabels, type Side, widthOf } from './labels';
 
-type Shape = { pen: PenName } & (
-  { points: Point[]; isClosed: boolean } | { centre: Point; radius: number }
-);
+interface Shape {
+  pen: PenName;
+  points: Point[];
+  /** Path data that goes on from the last point, and is relative to it. */
+  rest: string;
+}
 
 const MARGIN = 3;
 const TICK = 3;
@@ -17,14 +20,10 @@ export const brief = (value: number) =>
 
 const tenths = (value: number) => Math.round(value * 10) / 10;
 
-function pathOf(shape: Shape, drop: number) {
-  if ('points' in shape) {
-    const points = shape.points.map((point) => `${tenths(point[0])} ${tenths(point[1] + drop)}`);
-    return `M${points.join('L')}${shape.isClosed ? 'Z' : ''}`;
-  }
-  const r = tenths(shape.radius);
-  const half = `a${r} ${r} 0 1 0`;
-  return `M${tenths(shape.centre[0] - r)} ${tenths(shape.centre[1] + drop)}${half} ${2 * r} 0${half} ${-2 * r} 0Z`;
+function pathOf({ points, rest }: Shape, drop: number) {
+  let path = '';
+  for (const point of points) path += `${path ? 'L' : 'M'}${tenths(point[0])} ${tenths(point[1] + drop)}`;
+  return path + rest;
 }
 
 /** A figure as it is drawn. It is `WIDTH` wide, and as high as what is put on it. */
@@ -45,13 +44,13 @@ export class Sketch {
 
   line(pen: PenName, ...through: Point[]) {
     const points = thinned(through);
-    this.shapes.push({ pen, points, isClosed: false });
+    this.shapes.push({ pen, points, rest: '' });
     this.occupy(pen, points);
   }
 
   polygon(pen: PenName, ...corners: Point[]) {
     const points = thinned(corners);
-    this.shapes.push({ pen, points, isClosed: true });
+    this.shapes.push({ pen, points, rest: 'Z' });
     this.occupy(pen, [...points, points[0]!]);
   }
 
@@ -60,8 +59,10 @@ export class Sketch {
   }
 
   circle(pen: PenName, centre: Point, radius: number) {
-    this.shapes.push({ pen, centre, radius });
-    this.occupy(pen, thinned(arc(centre, radius, 0, 2 * Math.PI)));
+    const r = tenths(radius);
+    const rest = `a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
+    this.shapes.push({ pen, points: [[centre[0] - r, centre[1]]], rest });
+    this.occupy(pen, arc(centre, radius, 0, 2 * Math.PI));
   }
 
   arrow(pen: PenName, from: Point, to: Point, head = 6) {
@@ -73,12 +74,15 @@ export class Sketch {
     this.polygon(pen, to, [x + 0.35 * dy, y - 0.35 * dx], [x - 0.35 * dy, y + 0.35 * dx]);
   }
 
-  /** A band of small downward arrows. */
+  /** A band of small downward arrows. They lie inside it, so labels need avoid only the band. */
   lineLoad(band: Box) {
+    const { left, top, right, bottom } = band;
     this.box('diagram', band);
-    const count = Math.floor((band.right - band.left) / 22) + 2;
-    for (const x of evenly(band.left, band.right, count))
-      this.arrow('load', [x, band.top], [x, band.bottom - 1], 3);
+    for (const x of evenly(left, right, Math.floor((right - left) / 22) + 2)) {
+      const rest = `v${tenths(bottom - top - 4)}h1l-1 3l-1 -3h1Z`;
+      this.shapes.push({ pen: 'load', points: [[x, top]], rest });
+    }
+    this.strokes.push([[left, (top + bottom) / 2], [right, (top + bottom) / 2]]);
   }
 
   label(text: string, at: Point, side: Side, ink: Ink = 'line', optional = false) {

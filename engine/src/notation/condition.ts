@@ -13,6 +13,8 @@ export interface Vocabulary {
 
 export interface Condition {
   slots: number[];
+  /** Where it asks only whether one input has one option: that option's index. */
+  option?: number;
   holds: (values: Values) => boolean;
   explain: (values: Values) => string;
 }
@@ -62,6 +64,7 @@ function compileOptionTest(text: string, { inputs }: Vocabulary): Condition {
   return {
     slots: [slot],
     holds: (values) => accepted.includes(values[slot]!),
+    option: accepted.length === 1 ? accepted[0] : undefined,
     explain: (values) => `${input.label}: ${describeValue(input, options[values[slot]!])}`,
   };
 }
