@@ -4,7 +4,9 @@ import { textField } from './common';
 
 /** A longer list would bury the message. */
 const MOST_OPTIONS_NAMED = 10;
-const nameField = textField('A name', { min: 0, max: 200 });
+const TEXT_LENGTH = { min: 0, max: 200 };
+/** Building a schema is slow, so one that names the field is built only to refuse. */
+const anyText = textField('', TEXT_LENGTH);
 
 /** Whether a field counts, given the values beside it: the other inputs, or the rest of its row. */
 export function isShown({ shownIf }: CalcField, beside: Record<string, unknown>) {
@@ -37,7 +39,8 @@ export function inputProblem(input: CalcField, value: unknown): string | undefin
   const { label, unit, min, max, whole, options } = input;
   if (options) return optionProblem(label, options, value);
   if (typeof input.value === 'string') {
-    return nameField.safeParse(value).error?.issues[0]?.message;
+    if (anyText.safeParse(value).success) return undefined;
+    return textField(label, TEXT_LENGTH).safeParse(value).error?.issues[0]?.message;
   }
 
   const range =

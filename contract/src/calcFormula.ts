@@ -87,7 +87,8 @@ function setInLine(tokens: Token[], stacks: boolean): Part {
       };
     if (typeof token === 'string') {
       const digit = SUPERSCRIPTS.indexOf(token);
-      if (digit >= 0 && typeof before === 'object' && isTall(within(before.inside))) return { kind: 'power', text: String(digit) };
+      if (digit >= 0 && typeof before === 'object' && isTall(within(before.inside)))
+        return { kind: 'power', text: String(digit) };
       // A line may end before a sign, but not after it.
       return token === ', ' ? token : token.replace(/ $/, '\u00a0');
     }

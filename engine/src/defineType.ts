@@ -30,7 +30,9 @@ function compileCases({ cases, source }: StepDeclaration | CheckDeclaration, wor
 
 function tabulatedBy(cases: Case[]) {
   const slot = cases[0]?.condition?.slots[0];
-  const isTable = cases.every(({ condition }, index) => condition?.option === index && condition.slots[0] === slot);
+  const isTable = cases.every(
+    ({ condition }, index) => condition?.option === index && condition.slots[0] === slot,
+  );
   return isTable ? slot : undefined;
 }
 
@@ -71,7 +73,23 @@ export function defineType(declaration: TypeDeclaration): CalcType {
       const cases = compileCases(step, words);
       if (!between) introduce(symbol, variable);
       // Every step has every field, since the solver is much slower on objects of mixed shapes.
-      steps.push({ key, label, symbol, unit, source, between, roundUp, load, isAnswer, find, section, variable, onlyIf, cases, tabulatedBy: tabulatedBy(cases) });
+      steps.push({
+        key,
+        label,
+        symbol,
+        unit,
+        source,
+        between,
+        roundUp,
+        load,
+        isAnswer,
+        find,
+        section,
+        variable,
+        onlyIf,
+        cases,
+        tabulatedBy: tabulatedBy(cases),
+      });
     }
   }
 

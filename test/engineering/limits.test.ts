@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { startingValues } from '@quoin/contract/calcInputs';
 import { STEEL_SECTIONS } from '@quoin/engine/clauses/steelSections';
 import { calcType } from '@quoin/engine/library';
 import fc from 'fast-check';
@@ -213,4 +214,11 @@ test('joists hand down a line load, and a concrete beam a point load', () => {
     [joists.G_base, joists.Q_base, beam.G_base, beam.Q_base],
     ['1.324', '2.85', '57.38', '30'],
   );
+});
+
+test('a project’s national choices give a type its starting values', () => {
+  const start = (key, choices) => startingValues(calcType(key).inputs, choices);
+  assert.deepEqual(start('steel-beam', 'UK'), { fyRule: 'EN10025', eta: 1 });
+  assert.deepEqual(start('rc-beam', 'UK'), { alphaCc: 0.85 });
+  assert.deepEqual(start('masonry-wall', 'recommended'), { kRule: 'EN', creepLimit: 15 });
 });

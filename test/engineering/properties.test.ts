@@ -3,10 +3,10 @@ import { describe, test } from 'node:test';
 import { formatUtilisation } from '@quoin/contract/calcChecks';
 import { figureSchema, LABEL_SIZE, LETTER_WIDTH } from '@quoin/contract/calcFigure';
 import { setFormula } from '@quoin/contract/calcFormula';
-import { inputProblems, inputValues } from '@quoin/contract/calcInputs';
+import { inputProblems, inputValues, startingValues } from '@quoin/contract/calcInputs';
 import { calculationSheet, SUBSCRIPT } from '@quoin/contract/calcTrace';
 import { calculate } from '@quoin/engine/calculate';
-import { CALC_TYPES } from '@quoin/engine/library';
+import { CALC_TYPES, memberOf } from '@quoin/engine/library';
 import { FONTS } from '@quoin/server/pdf/fonts';
 import { canDraw } from '@quoin/server/pdf/openFont';
 import fc from 'fast-check';
@@ -17,12 +17,20 @@ const SYMBOL = new RegExp(`\\p{L}+′?(?:${SUBSCRIPT.source})?`, 'gu');
 const BUILT_IN = ['π', 'Σ', 'min', 'max', 'exp', 'ln', 'log', 'sin', 'cos', 'tan', 'atan'];
 
 for (const type of CALC_TYPES) {
-  function always(numRuns, holds) {
-    const inputs = fc.oneof({ weight: 3, arbitrary: anyInputs(type) }, nearDefaults(type));
-    fc.assert(
-      fc.property(inputs, (values) => holds(calculate(type, values))),
-      { seed: 1992, numRuns: runsFor(type, numRuns) },
-    );
+  // Every property is tried on the same revisions, since working them out takes most of the time.
+  const inputs = fc.oneof({ weight: 3, arbitrary: anyInputs(type) }, nearDefaults(type));
+  let revisions;
+  function always(runs, holds) {
+    revisions ??= fc
+      .sample(inputs, { seed: 1992, numRuns: runsFor(type, 300) })
+      .map((values) => calculate(type, values));
+    for (const revision of revisions.slice(0, runsFor(type, runs))) {
+      try {
+        holds(revision);
+      } catch (cause) {
+        throw new Error(`Fails for ${JSON.stringify(inputValues(revision.inputs))}`, { cause });
+      }
+    }
   }
 
   describe(type.type, () => {
@@ -30,6 +38,18 @@ for (const type of CALC_TYPES) {
       const defaults = inputValues(type.inputs);
       assert.deepEqual(inputProblems(type.inputs, defaults), {});
       assert.equal(verdictOn(type, defaults), true);
+    });
+
+    test('has national choices that are in range', () => {
+      for (const choices of ['recommended', 'UK']) {
+        assert.deepEqual(inputProblems(type.inputs, startingValues(type.inputs, choices)), {});
+      }
+    });
+
+    test('names its member from its inputs alone', () => {
+      always(20, (revision) =>
+        assert.match(memberOf(type, inputValues(revision.inputs)), /^(?!.*NaN).*\d/),
+      );
     });
 
     test('names only its own inputs as design inputs and in refusals', () => {

@@ -107,7 +107,8 @@ test('reports can share a document, each with its firm, checker and photos', asy
   const bytes = await renderPdf({ title: 'Both', project, header: '', footer: '' }, (pages) => {
     drawReport(pages, { ...unchecked, checked: { name: 'Amara Okafor', at }, photos });
     pages.turn();
-    drawReport(pages, unchecked);
+    // As release 1.1.0 saved it, with no figures.
+    drawReport(pages, { ...unchecked, revision: { ...revision, figures: [] } });
   });
   const { text: pages } = await extractText(new Uint8Array(bytes));
   assertPrints(pages[0], [

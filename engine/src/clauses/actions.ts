@@ -43,7 +43,7 @@ export function handedDown(where: string, unit: string, permanent: string, varia
 export const LOAD_COMBINATION =
   'Loads combine as 1.35 G + 1.5 Q, to EN 1990 (6.10). The member’s own weight is added.';
 
-export const RECOMMENDED_VALUES = 'Recommended values, with no national annex.';
+export const RECOMMENDED_VALUES = 'Recommended values, except where an input sets another.';
 
 /** For a simply supported span L under g_k, q_k and its own weight g_sw. */
 export const simpleSpanActions = [

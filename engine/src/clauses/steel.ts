@@ -24,7 +24,10 @@ function sectionsByWeight() {
     new Map(DIMENSIONS.map(([symbol], slot) => [symbol, { slot, unit: 'mm', given: true }])),
   );
   return Object.entries(STEEL_SECTIONS)
-    .map(([name, row]) => ({ name, area: area.evaluate(DIMENSIONS.map(([symbol]) => row[symbol])) }))
+    .map(([name, row]) => ({
+      name,
+      area: area.evaluate(DIMENSIONS.map(([symbol]) => row[symbol])),
+    }))
     .sort((a, b) => a.area - b.area)
     .map(({ name, area }) => ({ section: name, weight: Number((area * KG_PER_M_MM2).toFixed(1)) }));
 }

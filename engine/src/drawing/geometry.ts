@@ -49,10 +49,9 @@ export function evenly(from: number, to: number, count: number) {
 
 /** Angles are in radians, clockwise from the right. */
 export function arc([x, y]: Point, radius: number, from: number, to: number): Point[] {
-  return evenly(from, to, 2 + Math.ceil(1.5 * Math.sqrt(radius) * Math.abs(to - from))).map((angle) => [
-    x + radius * Math.cos(angle),
-    y + radius * Math.sin(angle),
-  ]);
+  return evenly(from, to, 2 + Math.ceil(1.5 * Math.sqrt(radius) * Math.abs(to - from))).map(
+    (angle) => [x + radius * Math.cos(angle), y + radius * Math.sin(angle)],
+  );
 }
 
 export function roundedCorners(box: Box, radius: number): Point[] {

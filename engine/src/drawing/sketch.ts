@@ -22,7 +22,8 @@ const tenths = (value: number) => Math.round(value * 10) / 10;
 
 function pathOf({ points, rest }: Shape, drop: number) {
   let path = '';
-  for (const point of points) path += `${path ? 'L' : 'M'}${tenths(point[0])} ${tenths(point[1] + drop)}`;
+  for (const point of points)
+    path += `${path ? 'L' : 'M'}${tenths(point[0])} ${tenths(point[1] + drop)}`;
   return path + rest;
 }
 
@@ -82,7 +83,10 @@ export class Sketch {
       const rest = `v${tenths(bottom - top - 4)}h1l-1 3l-1 -3h1Z`;
       this.shapes.push({ pen: 'load', points: [[x, top]], rest });
     }
-    this.strokes.push([[left, (top + bottom) / 2], [right, (top + bottom) / 2]]);
+    this.strokes.push([
+      [left, (top + bottom) / 2],
+      [right, (top + bottom) / 2],
+    ]);
   }
 
   label(text: string, at: Point, side: Side, ink: Ink = 'line', optional = false) {

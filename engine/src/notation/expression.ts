@@ -109,7 +109,8 @@ function operandText(figure: string, { unit }: Variable) {
 /** Reads arithmetic as a standard prints it: `0.035·k^1.5·√f_ck`, `w_Ed·L²/8`, `tan(45° + φ/2)`. */
 export function compileExpression(text: string, variables: Variables): Expression {
   const constant = Number(text);
-  if (constant >= 0) return { text, uses: [], evaluate: () => constant, substitute: () => text };
+  if (/^\d+(\.\d+)?$/.test(text))
+    return { text, uses: [], evaluate: () => constant, substitute: () => text };
 
   const tokens = text.match(TOKEN) ?? [];
   const parts = tokens.map((token) => variables.get(token) ?? SPELT_OUT[token] ?? token);

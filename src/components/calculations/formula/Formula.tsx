@@ -12,7 +12,9 @@ const MOST_SHRINKING = 0.75;
 const SAFE_SHARE = 0.95;
 
 const termsOf = (part: Part): Part[] =>
-  typeof part === 'object' && part.kind === 'row' && part.wraps ? part.parts.flatMap(termsOf) : [part];
+  typeof part === 'object' && part.kind === 'row' && part.wraps
+    ? part.parts.flatMap(termsOf)
+    : [part];
 
 /** The places of the terms that go on each line. */
 function linesOf(widths: number[], room: number) {
@@ -36,23 +38,33 @@ function MeasuredFormula({ terms }: { terms: Part[] }) {
   const [fullWidth, setFullWidth] = useState(0);
   const isMeasured = widths.every(Boolean);
   const widest = Math.max(...widths);
-  const shrink = isMeasured && widest > room ? Math.max(MOST_SHRINKING, (SAFE_SHARE * room) / widest) : 1;
+  const shrink =
+    isMeasured && widest > room ? Math.max(MOST_SHRINKING, (SAFE_SHARE * room) / widest) : 1;
   const lines = linesOf(widths, isMeasured ? (SAFE_SHARE * room) / shrink : Infinity);
   const goesOn = isMeasured && fullWidth > room + 1;
 
   function keepWidth(place: number, width: number) {
-    setWidths((known) => (known[place] ? known : known.map((each, at) => (at === place ? width : each))));
+    setWidths((known) =>
+      known[place] ? known : known.map((each, at) => (at === place ? width : each)),
+    );
   }
 
   return (
     <Row gap="none">
-      <ScrollView horizontal focusable={goesOn} onContentSizeChange={(width) => setFullWidth(width)}>
+      <ScrollView
+        horizontal
+        focusable={goesOn}
+        onContentSizeChange={(width) => setFullWidth(width)}
+      >
         <TextScaleContext value={textScale * shrink}>
           <Column gap="xs">
             {lines.map((line, index) => (
               <Row key={index} gap="none">
                 {line.map((place) => (
-                  <View key={place} onLayout={({ nativeEvent }) => keepWidth(place, nativeEvent.layout.width)}>
+                  <View
+                    key={place}
+                    onLayout={({ nativeEvent }) => keepWidth(place, nativeEvent.layout.width)}
+                  >
                     <FormulaPart part={terms[place]!} />
                   </View>
                 ))}
@@ -72,8 +84,10 @@ function MeasuredFormula({ terms }: { terms: Part[] }) {
  */
 export function Formula({ symbol = '', formula }: { symbol?: string; formula: string }) {
   const lead = `${symbol} =`.trim();
-  const [first = '', ...rest] = termsOf(setFormula(formula));
-  const terms: Part[] = [{ kind: 'row', parts: [`${lead}\u00a0`, first], wraps: false }, ...rest];
+  const terms = termsOf(setFormula(formula));
+  // Alone on the first line, a leading number would read as the answer.
+  const opening = terms.splice(0, /^−?[\d.]+$/.test(String(terms[0])) ? 2 : 1);
+  terms.unshift({ kind: 'row', parts: [`${lead}\u00a0`, ...opening], wraps: false });
   return (
     <View accessible role="math" aria-label={`${lead} ${formula}`}>
       <MeasuredFormula key={`${useTextScale()} ${formula}`} terms={terms} />

@@ -47,7 +47,11 @@ export function FormulaPart({ part }: { part: Part }) {
     return (
       <View style={styles.row}>
         {splitSubscripts(part).map(({ text, subscript }, index) =>
-          subscript ? <Script key={index} text={text} place="subscript" /> : <Text key={index}>{text}</Text>,
+          subscript ? (
+            <Script key={index} text={text} place="subscript" />
+          ) : (
+            <Text key={index}>{text}</Text>
+          ),
         )}
       </View>
     );
