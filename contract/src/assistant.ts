@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { sameValue } from './calcChanges';
+import { inputValues } from './calcInputs';
 import {
   calcInputSchema,
   checkSummarySchema,
   inputValuesSchema,
   outcomeSchema,
+  summariseCheck,
+  type CalcRevision,
   type InputValues,
 } from './calculations';
 import { idField, pageQuerySchema, textField, timeSchema } from './common';
@@ -138,6 +141,19 @@ export function isOutOfDate(
 
 export function holdsProposal(values: InputValues, { changes }: Pick<Proposal, 'changes'>) {
   return changes.every(({ key, to }) => sameValue(values[key], to));
+}
+
+/**
+ * The proposal as a revision has applied it, if that brought in its values. An edit that has been
+ * through a conflict no longer names its proposal, and may well have another outcome.
+ */
+export function appliedBy(proposal: Proposal, before: InputValues, revision: CalcRevision) {
+  const { calculationId, number, inputs, checks } = revision;
+  const isBroughtIn =
+    holdsProposal(inputValues(inputs), proposal) && !holdsProposal(before, proposal);
+  if (calculationId !== proposal.calculationId || !isBroughtIn) return undefined;
+  const saved = { revision: number, checks: checks.map(summariseCheck) };
+  return { proposalState: 'applied', proposal: { ...proposal, saved } } as const;
 }
 
 export function proposedValues({ changes }: Pick<Proposal, 'changes'>): InputValues {

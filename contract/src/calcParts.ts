@@ -1,11 +1,22 @@
-import { sameValue } from './calcChanges';
+import { inputChanges, sameValue, type InputChange } from './calcChanges';
+import { inputValues } from './calcInputs';
 import { linkKey, sameFigure, type CalcLink } from './calcLinks';
-import type { InputValue, InputValues, TableRow } from './calcTypes';
+import { fieldsOf } from './calcTables';
+import type { CalcInput, InputValue, InputValues, TableRow } from './calcTypes';
 
 /** All that a person sets in a calculation. */
 export interface CalcState {
   values: InputValues;
   links: CalcLink[];
+}
+
+interface LinkedInputs {
+  inputs: CalcInput[];
+  links: CalcLink[];
+}
+
+export function stateOf({ inputs, links }: LinkedInputs): CalcState {
+  return { values: inputValues(inputs), links };
 }
 
 /** What two people can change without meeting: a plain input or a table's row, with its links. */
@@ -61,4 +72,27 @@ export function changedParts(before: CalcState, after: CalcState) {
   const [was, is] = [partsOf(before), partsOf(after)];
   const keys = new Set([...is.keys(), ...was.keys()]);
   return [...keys].filter((key) => !samePart(was.get(key), is.get(key)));
+}
+
+/** The values that differ, and then each input that has been linked, unlinked or linked elsewhere. */
+export function changesWithLinks(before: LinkedInputs, after: LinkedInputs): InputChange[] {
+  const relinked = fieldsOf(after.inputs).flatMap(({ key, label, group }) => {
+    const own = ({ links }: LinkedInputs) => links.filter(({ input }) => input === key);
+    const keys = (side: LinkedInputs) => own(side).map(linkKey).sort().join();
+    if (keys(before) === keys(after)) return [];
+
+    const titles = (side: LinkedInputs) =>
+      own(side)
+        .map(({ title }) => title)
+        .join(' + ') || 'None';
+    const input = {
+      key: `${key} link`,
+      label: `${label}: Link`,
+      value: titles(after),
+      unit: '',
+      group,
+    };
+    return { input, from: titles(before), to: titles(after) };
+  });
+  return [...inputChanges(before.inputs, after.inputs), ...relinked];
 }

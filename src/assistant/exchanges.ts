@@ -1,4 +1,4 @@
-import type { AssistantMessage } from '@quoin/contract/assistant';
+import { newQuestionSchema, type AssistantMessage } from '@quoin/contract/assistant';
 import { z } from 'zod';
 
 /** A question that this phone has asked and holds no reply to. Its id is its Idempotency-Key. */
@@ -7,6 +7,9 @@ export const openQuestionSchema = z.object({
   text: z.string(),
   /** A quick question's key. */
   question: z.string().optional(),
+  // Kept as they were when it was asked, since every repeat must be the same request.
+  numbers: newQuestionSchema.shape.numbers,
+  waitingEdits: newQuestionSchema.shape.waitingEdits,
 });
 export type OpenQuestion = z.infer<typeof openQuestionSchema>;
 

@@ -5,9 +5,9 @@ import { proposalStatus } from './proposalStatus';
 function status({ state = 'open', span = 6, depth = 550, queued = [], role = 'editor' } = {}) {
   const proposal = { changes: [{ key: 'span', from: 6, to: 7 }], base: { span: 6, depth: 550 } };
   const inputs = Object.entries({ span, depth }).map(([key, value]) => ({ key, value }));
-  const edits = queued.map((payload) => ({ payload }));
+  const edits = queued.map((payload) => ({ payload: { base: proposal.base, ...payload } }));
   const message = { id: 'mine', proposal, proposalState: state };
-  return proposalStatus(message, { revision: { inputs }, edits, role }).is;
+  return proposalStatus(message, { revision: { inputs, links: [] }, edits, role }).is;
 }
 
 test('is out of date once any other input has moved, here or on the server', () => {
@@ -25,6 +25,7 @@ test('is out of date once the revision or a waiting edit has another value', () 
 
 test('is not put out of date by its own edit', () => {
   assert.equal(status({ queued: [{ changes: { span: 7 }, proposalId: 'mine' }] }), 'queued');
+  assert.equal(status({ depth: 600, queued: [{ changes: { span: 7 } }] }), 'queued');
   assert.equal(status({ state: 'applied', span: 7 }), 'applied');
 });
 

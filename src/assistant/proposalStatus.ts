@@ -1,8 +1,13 @@
-import { isOutOfDate, type AssistantMessage, type Proposal } from '@quoin/contract/assistant';
+import {
+  holdsProposal,
+  isOutOfDate,
+  type AssistantMessage,
+  type Proposal,
+} from '@quoin/contract/assistant';
 import { inputValues } from '@quoin/contract/calcInputs';
 import type { CalcRevision } from '@quoin/contract/calculations';
 import { hasRole, type Role } from '@quoin/contract/projects';
-import { inputsAfter, type QueuedEdit } from '@/calculations/revisionWrite';
+import { startAfter, type QueuedEdit } from '@/calculations/edits';
 
 export type ProposalMessage = Pick<AssistantMessage, 'id' | 'proposalState'> & {
   proposal: Proposal;
@@ -19,12 +24,15 @@ export function proposalStatus(
 ): ProposalStatus {
   if (proposalState === 'applied' || proposalState === 'discarded') return { is: proposalState };
 
-  const edit = edits.find(({ payload }) => payload.proposalId === id);
+  const edit = edits.find(({ payload: { proposalId, changes } }) =>
+    proposalId ? proposalId === id : holdsProposal(changes, proposal),
+  );
   if (edit) return { is: 'queued', edit };
 
-  const versions = [revision.inputs, inputsAfter(revision, edits)].map(inputValues);
-  const { number } = revision;
-  if (versions.some((values) => isOutOfDate(proposal, { number, values })))
+  const { number, inputs } = revision;
+  const versions = [inputValues(inputs), startAfter(revision, edits).shown.values];
+  if (versions.some((values) => isOutOfDate(proposal, { number, values }))) {
     return { is: 'outOfDate' };
+  }
   return { is: hasRole(role, 'editor') ? 'open' : 'readOnly' };
 }

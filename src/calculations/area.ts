@@ -1,8 +1,11 @@
 import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
+import { changeWrite } from './changeWrite';
+import { nationalChoicesWrite } from './nationalChoicesWrite';
 import { revisionWrite } from './revisionWrite';
+import { updateWrite } from './updateWrite';
 
 export const calculations: Area = {
   records: [{ kind: calculationKind }, { kind: currentRevisionKind, apart: true }],
-  writes: [revisionWrite],
+  writes: [revisionWrite, changeWrite, updateWrite, nationalChoicesWrite],
 };

@@ -30,9 +30,19 @@ export const calculationTypesLink = (projectId: string): Href => ({
   params: { projectId },
 });
 
-export const newCalculationLink = (projectId: string, type: string): Href => ({
+export const newCalculationLink = (projectId: string, type: string, copyOf?: string): Href => ({
   pathname: '/projects/[projectId]/calculations/new/[type]',
-  params: { projectId, type },
+  params: { projectId, type, copyOf },
+});
+
+export const loadPathLink = (projectId: string): Href => ({
+  pathname: '/projects/[projectId]/calculations/load-path',
+  params: { projectId },
+});
+
+export const updateLink = (projectId: string): Href => ({
+  pathname: '/projects/[projectId]/calculations/update',
+  params: { projectId },
 });
 
 /** Where an edit that has not synced is seen, or mended if it is stuck. */

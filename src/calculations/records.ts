@@ -1,5 +1,4 @@
-import { governingCheck } from '@quoin/contract/calcChecks';
-import type { CalcRevision, Calculation } from '@quoin/contract/calculations';
+import type { CalcRevision } from '@quoin/contract/calculations';
 import {
   getCalculationTypes,
   getRevision,
@@ -27,16 +26,4 @@ export const revisionQuery = (projectId: string, id: string, number: number) =>
 export function holdRevision(cache: Cache, projectId: string, revision: CalcRevision) {
   const query = revisionQuery(projectId, revision.calculationId, revision.number);
   return cache.update(query, () => revision);
-}
-
-/** A calculation as a new revision leaves it, to show until the feed brings it. */
-export function withRevision(calculation: Calculation, revision: CalcRevision): Calculation {
-  const governing = governingCheck(revision.checks) ?? null;
-  return {
-    ...calculation,
-    currentRevision: revision.number,
-    status: governing?.pass === false ? 'failing' : 'ok',
-    governing,
-    updatedAt: revision.createdAt,
-  };
 }

@@ -1,34 +1,50 @@
-import type { Calculation, InputValues, NewCalculation } from '@quoin/contract/calculations';
-import {
-  postCalculation,
-  postPreview,
-  postSolve,
-  postTypePreview,
-  postTypeSolve,
-} from '@quoin/contract/endpoints/calculations';
+import type { Calculation } from '@quoin/contract/calculations';
 import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
-import { useRef } from 'react';
-import { useDebounce } from 'use-debounce';
-import { useDevice, useOnline } from '@/services/useServices';
-import { put } from '@/sync/keptKind';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useProject } from '@/projects/useProjects';
+import { useQueueItems } from '@/sync/useQueue';
 import { useRecord, useRecords } from '@/sync/useRecords';
-import { useLive, useStored } from '@/sync/useStored';
+import { useStored } from '@/sync/useStored';
 import { useWorkspace } from '@/sync/useWorkspace';
-import { revisionQuery } from './records';
+import { changeWrite } from './changeWrite';
+import { listCalculations } from './listing';
+import { nationalChoicesWrite } from './nationalChoicesWrite';
+import { calculationTypesQuery, revisionQuery } from './records';
+import { revisionWrite } from './revisionWrite';
 
-const TYPING_PAUSE_MS = 250;
+/** They change only when the server is upgraded. */
+const TYPES_FRESH_MS = 60 * 60_000;
 
-/** What inputs are tried against: a saved calculation, or a type that has none yet. */
-export type Trial = { projectId: string } & ({ id: string } | { type: string });
+/** The types as the server last described them. */
+export function useServerTypes() {
+  const { cache } = useWorkspace();
+  const lasting = { staleTime: TYPES_FRESH_MS, gcTime: Infinity };
+  return useQuery({ ...cache.options(calculationTypesQuery), ...lasting }, cache.client);
+}
 
-/** A stored name: drafts made by every release are found by it. */
-export const draftNameOf = (trial: Trial) =>
-  trial.projectId +
-  ('id' in trial ? `/calculations/${trial.id}` : `/calculation-types/${trial.type}`);
+/** Null where the project has made none, and undefined until the phone has the project. */
+export function useNationalChoices(projectId: string) {
+  const saved = useProject(projectId)?.nationalChoices;
+  const queued = useQueueItems(nationalChoicesWrite, { projectId }).at(-1);
+  return queued?.state === 'pending' ? queued.payload.nationalChoices : saved;
+}
+
+/** A project's calculations, archived ones too, as its records and the queue leave them. */
+export function useCalculations(projectId: string) {
+  const { data: saved, ...held } = useRecords(calculationKind, projectId);
+  const edits = useQueueItems(revisionWrite, { projectId });
+  const changes = useQueueItems(changeWrite, { projectId });
+  const listed = useMemo(
+    () => listCalculations(saved ?? [], edits, changes),
+    [saved, edits, changes],
+  );
+  return { ...held, data: saved || listed.length > 0 ? listed : undefined };
+}
 
 /** One calculation, and the project's list that it is read from. */
 export function useCalculation(projectId: string, calculationId: string | undefined) {
-  const list = useRecords(calculationKind, projectId);
+  const list = useCalculations(projectId);
   return { list, calculation: list.data?.find(({ id }) => id === calculationId) };
 }
 
@@ -44,49 +60,4 @@ export function useRevision(calculation: Calculation, number: number) {
   const query = revisionQuery(calculation.projectId, calculation.id, number);
   const earlier = useStored(query, { enabled: !isCurrent });
   return isCurrent ? current : earlier;
-}
-
-/** The server's outcome for exactly these inputs. A reply to earlier ones is never given. */
-export function usePreview(trial: Trial, inputs: InputValues | undefined) {
-  const online = useOnline();
-  const typed = JSON.stringify(inputs);
-  const [paused] = useDebounce(typed, TYPING_PAUSE_MS);
-  const { data, error } = useLive(
-    [trial.projectId, trial, 'preview', typed],
-    (api, signal) => {
-      const call = { body: { inputs: inputs! }, signal };
-      return 'id' in trial
-        ? api.call(postPreview, { ...call, params: trial })
-        : api.call(postTypePreview, { ...call, params: trial });
-    },
-    { enabled: online && inputs !== undefined && paused === typed, staleTime: Infinity },
-  );
-  return { outcome: data, error };
-}
-
-export function useSolution(trial: Trial, inputs: InputValues, vary: string) {
-  return useLive([trial.projectId, trial, 'solve', inputs, vary], (api, signal) => {
-    const call = { body: { inputs, vary }, signal };
-    return 'id' in trial
-      ? api.call(postSolve, { ...call, params: trial })
-      : api.call(postTypeSolve, { ...call, params: trial });
-  });
-}
-
-/** Trying again with the same values uses the same key, so a lost reply makes one calculation. */
-export function useCreateCalculation(projectId: string) {
-  const { api, feed } = useWorkspace();
-  const { ids } = useDevice();
-  const keys = useRef(new Map<string, string>());
-
-  return async function create(values: NewCalculation) {
-    const content = JSON.stringify(values);
-    const idempotencyKey = keys.current.get(content) ?? ids.uuid();
-    keys.current.set(content, idempotencyKey);
-    const call = { params: { id: projectId }, body: values, idempotencyKey };
-    const { reply, position } = await api.write(postCalculation, call);
-    await feed.enterReply(projectId, [put(calculationKind, reply.id, reply)], position);
-    void feed.catchUp(projectId);
-    return reply;
-  };
 }

@@ -80,6 +80,20 @@ test('the preview follows the typing, and a late reply is never shown', async ({
   expect(await beam.history()).toEqual([6]);
 });
 
+test('a preview that fails is asked for again, with a trial in the meantime', async ({
+  page,
+  server,
+  team,
+  open,
+}) => {
+  server.faults.set({ kind: 'serverError', path: 'preview' });
+  await open(team.editor, `${(await addBeam(team)).route}/edit`);
+  await expect(shown(page, 'Trial on this phone')).toBeVisible();
+  server.faults.set();
+  await expect(shown(page, 'Trial on this phone')).toHaveCount(0);
+  await expect(button(page, /^Preview: .* pass$/)).toBeVisible();
+});
+
 test('a new steel beam is made to pass by the solver, and exists only once saved', async ({
   page,
   team,

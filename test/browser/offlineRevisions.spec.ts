@@ -161,3 +161,25 @@ test('a revision saved while the form is open is met as a conflict, each time', 
   await expect(button(page, 'Share PDF')).toBeEnabled();
   expect(await beam.history()).toEqual([6, 6, 5]);
 });
+
+test('a draft that a colleague has overtaken meets a conflict, which may leave nothing to send', async ({
+  page,
+  team,
+  open,
+}) => {
+  const beam = await addBeam(team);
+  await open(team.editor, `${beam.route}/edit`);
+  await spanField(page).fill('7');
+  await noteField(page).fill('Tape says so');
+  await expect.poll(() => storedText(page)).toContain('Tape says so');
+  await team.approver.post(beam.revisions, { inputs: { span: 6.4 }, note: 'Grid', baseVersion: 1 });
+
+  await page.goto(beam.route);
+  await expect(shown(page, 'Revision 2')).toBeVisible();
+  await button(page, 'Edit inputs').click();
+  await button(page, 'Save').click();
+  await page.getByRole('radio', { name: 'Revision 2: 6.4 m' }).click();
+  await button(page, 'Resubmit').click();
+  await expect(button(page, 'Share PDF')).toBeEnabled();
+  expect(await beam.history()).toEqual([6, 6.4]);
+});

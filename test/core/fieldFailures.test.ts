@@ -217,5 +217,6 @@ check('a colleague’s revision comes back whole with the conflict', async (site
     baseVersion: 1,
   });
   assert.equal((await site.edit('Longer')).status, 'conflict');
-  assert.deepEqual(site.phone.items[0].current, theirs);
+  const { since, ...current } = site.phone.items[0].current;
+  assert.deepEqual([current, since.length], [theirs, 1]);
 });

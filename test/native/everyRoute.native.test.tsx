@@ -58,6 +58,8 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${CALCULATION}/revisions/[number]`]: ['Inputs since revision 1'],
   [`${CALCULATION}/edit`]: [/^(Pass|Fail)$/],
   [`${CALCULATION}/conflict`]: ['Nothing to resolve'],
+  [`${PROJECT}/calculations/load-path`]: [/from Beam B1$/],
+  [`${PROJECT}/calculations/update`]: ['None would fail.'],
   [`${PROJECT}/calculations/new`]: ['Timber'],
   [`${PROJECT}/calculations/new/[type]`]: [/^(Pass|Fail)$/],
   [ESTIMATE]: ['£144.50', { 'Mark-ups (1)': '£14.45' }],
@@ -70,10 +72,10 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
 };
 
 /** A route, the buttons that open a sheet there, and a text in it. */
-const SHEETS: [string, (string | RegExp)[], string][] = [
+const SHEETS: [string, (string | RegExp)[], string | RegExp][] = [
   [`${CALCULATION}/edit`, [/^Preview/], 'Nothing is saved yet'],
   [`${CALCULATION}/edit`, ['Find a value that passes'], 'Design choices'],
-  [`${PROJECT}/calculations/new/[type]`, [/^Section: /], 'IPE100'],
+  [`${PROJECT}/calculations/new/[type]`, [/^Section: /], /Lightest that passes first/],
   [ESTIMATE, [/Facing brick/], 'Update line'],
   [ESTIMATE, ['More', 'Rename'], 'Estimate name'],
   [ESTIMATE, ['Share'], 'Spreadsheet'],

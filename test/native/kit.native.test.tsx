@@ -48,9 +48,7 @@ test.each([
   [{ value: 6, min: -20 }, 'decimal', true],
 ])('the input %j gets a keypad that can type it', (declared, inputMode, hasSignKey) => {
   const input = { key: 'x', label: 'X', unit: '', group: 'Beam', ...declared };
-  render(
-    <InputField input={input} text="" isChanged={false} error={undefined} onChange={() => {}} />,
-  );
+  render(<InputField field={input} text="" onType={() => {}} />);
   expect(screen.getByLabelText('X').props.inputMode).toBe(inputMode);
   expect(screen.queryByLabelText('Change sign') !== null).toBe(hasSignKey);
 });

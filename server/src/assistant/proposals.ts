@@ -1,4 +1,4 @@
-import { holdsProposal, isOutOfDate, type Proposal } from '@quoin/contract/assistant';
+import { appliedBy, holdsProposal, isOutOfDate, type Proposal } from '@quoin/contract/assistant';
 import { inputChanges, sameValue } from '@quoin/contract/calcChanges';
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
 import { MAX_NOTE_LENGTH, summariseCheck } from '@quoin/contract/calculations';
@@ -89,21 +89,17 @@ function refusalOf(message: Message | null, { before, revision }: SavedEdit) {
     : 'The inputs must include every value that the proposal suggests.';
 }
 
-/**
- * Marks as applied each of the author's open proposals whose values an edit brings in. One that has
- * been through a conflict no longer names its proposal, and may well have another outcome.
- */
+/** Marks as applied the proposal that an edit names, or else each of its author's that it fulfils. */
 export async function settleProposals(scope: AuthorScope, edit: SavedEdit) {
   const { authorId: userId, projectId, transaction } = scope;
   const { before, revision, proposalId: id } = edit;
   const refusal = id && refusalOf(await lockMessage({ id, userId }, transaction), edit);
   if (refusal) throw refusedField('proposalId', refusal);
 
-  const { calculationId, number, inputs, checks } = revision;
   const open = await Message.findAll({
     where: {
       userId,
-      contextId: [calculationId, projectId],
+      contextId: [revision.calculationId, projectId],
       proposalState: 'open',
       ...(id && { id }),
     },
@@ -111,14 +107,8 @@ export async function settleProposals(scope: AuthorScope, edit: SavedEdit) {
     transaction,
   });
   for (const message of open) {
-    const { proposal } = message;
-    if (proposal?.calculationId !== calculationId || holdsProposal(before, proposal)) continue;
-    if (!holdsProposal(inputValues(inputs), proposal)) continue;
-    const saved = { revision: number, checks: checks.map(summariseCheck) };
-    await message.update(
-      { proposalState: 'applied', proposal: { ...proposal, saved } },
-      { transaction },
-    );
+    const applied = message.proposal && appliedBy(message.proposal, before, revision);
+    if (applied) await message.update(applied, { transaction });
   }
 }
 

@@ -1,5 +1,4 @@
-import { inputValues } from '@quoin/contract/calcInputs';
-import { changedParts } from '@quoin/contract/calcParts';
+import { changedParts, stateOf } from '@quoin/contract/calcParts';
 import type { CurrentRevision, RevisionStep } from '@quoin/contract/calculations';
 import { calcType } from '@quoin/engine/library';
 import { Op, type Transaction } from 'sequelize';
@@ -20,13 +19,14 @@ async function stepsSince(calculation: Calculation, baseVersion: number, transac
     transaction,
   });
   // An input that a type has gained since a revision stood at its default there.
-  const stateOf = (row?: Pick<Revision, 'inputs' | 'links'>) => ({
-    values: inputValues([...calcType(type).inputs, ...(row?.inputs ?? [])]),
-    links: row?.links ?? [],
-  });
+  const stateAt = (row?: Pick<Revision, 'inputs' | 'links'>) =>
+    stateOf({
+      inputs: [...calcType(type).inputs, ...(row?.inputs ?? [])],
+      links: row?.links ?? [],
+    });
   return rows
     .map(({ inputs, links, createdAt, ...step }, index): RevisionStep => {
-      const changed = changedParts(stateOf(rows[index - 1]), stateOf({ inputs, links }));
+      const changed = changedParts(stateAt(rows[index - 1]), stateAt({ inputs, links }));
       return { ...step, createdAt: createdAt.toISOString(), changed };
     })
     .filter(({ number }) => number > first);

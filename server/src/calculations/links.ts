@@ -86,9 +86,12 @@ export function withLinks(type: CalcType, inputs: InputValues, links: LiveLink[]
 /** A value that was sent for a linked input would be lost. A cell may hold its place with 0. */
 export function refuseTypingOver(type: CalcType, typed: InputValues, linked: InputValues) {
   const [sent = [], kept = []] = [typed, linked].map((it) => fieldsOf(withValues(type.inputs, it)));
-  const lost = sent.filter(
-    ({ key, value }, index) => value !== kept[index]?.value && (value !== 0 || key in typed),
-  );
+  const lost = sent.filter(({ key, value }, index) => {
+    const isPlaceholder = value === 0 && !(key in typed);
+    return (
+      typeof value === 'number' && !isPlaceholder && !sameFigure(value, Number(kept[index]?.value))
+    );
+  });
   const advice = 'is linked. To set it by hand, send links without its own.';
   refuse(Object.fromEntries(lost.map(({ key, label }) => [key, `${label} ${advice}`])));
 }

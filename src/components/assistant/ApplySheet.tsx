@@ -1,16 +1,13 @@
 import { proposedValues } from '@quoin/contract/assistant';
-import { inputValues } from '@quoin/contract/calcInputs';
-import { noteField, type InputValues } from '@quoin/contract/calculations';
+import { noteField, type CalcRevision } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ProposalMessage, ProposalStatus } from '@/assistant/proposalStatus';
-import { inputsAfter } from '@/calculations/revisionWrite';
-import { useCalculation, usePreview } from '@/calculations/useCalculations';
+import { editBetween, startAfter } from '@/calculations/edits';
 import { ignore } from '@/lib/tasks';
-import { useOnline } from '@/services/useServices';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { Button } from '../Button';
-import { NoPreview } from '../calculations/form/PreviewStrip';
+import { KeyChecks } from '../calculations/KeyChecks';
 import { useSaveEdit } from '../calculations/useSaveEdit';
 import type { OpenCalculation } from '../calculations/WithCalculation';
 import { Card } from '../Card';
@@ -18,9 +15,10 @@ import { Notice } from '../Notice';
 import { Sheet } from '../sheets/Sheet';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
-import { OutOfDate, ProposedChanges, ProposedOutcome } from './ProposedChanges';
+import { OutOfDate, ProposedChanges } from './ProposedChanges';
 
 export interface OpenProposal extends OpenCalculation {
+  revision: CalcRevision;
   message: ProposalMessage;
   status: ProposalStatus;
 }
@@ -29,9 +27,9 @@ export function ApplySheet({
   message,
   status,
   onClose,
-  ...open
+  calculation,
+  revision,
 }: OpenProposal & { onClose: () => void }) {
-  const { calculation, revision, edits } = open;
   const { id: calculationId, projectId, title } = calculation;
   const { proposal } = message;
   const { refresh, queue } = useWorkspace();
@@ -41,18 +39,23 @@ export function ApplySheet({
   const [isSaving, setSaving] = useState(false);
 
   // A colleague may have saved since the phone last looked.
-  const { refetch } = useCalculation(projectId, calculationId).list;
-  useEffect(() => void refetch(), [refetch]);
+  useEffect(() => void refresh(projectId), [refresh, projectId]);
 
-  const base = inputValues(inputsAfter(revision, edits));
-  const changes = proposedValues(proposal);
   const { data: note, error } = noteField.safeParse(typed);
 
   async function save() {
     if (!note) return;
     setSaving(true);
-    const payload = { calculationId, title, base, changes, note, proposalId: message.id };
-    const refused = await saveEdit({ projectId, baseVersion: revision.number, payload }, (link) => {
+    const { baseVersion, shown } = startAfter(revision, calculation.edits);
+    const made = { ...shown, values: { ...shown.values, ...proposedValues(proposal) } };
+    const payload = {
+      calculationId,
+      title,
+      note,
+      proposalId: message.id,
+      ...editBetween(shown, made),
+    };
+    const refused = await saveEdit({ projectId, baseVersion, payload }, (link) => {
       onClose();
       if (link) router.navigate(link);
     });
@@ -76,7 +79,14 @@ export function ApplySheet({
       {status.is === 'outOfDate' ? (
         <OutOfDate />
       ) : (
-        <FreshOutcome {...open} inputs={{ ...base, ...changes }} />
+        <Card>
+          <Text variant="caption">{`Computed on revision ${revision.number}, saved by ${revision.authorName}`}</Text>
+          <KeyChecks
+            checks={proposal.checks}
+            before={proposal.checksBefore}
+            doubt={calculation.doubt}
+          />
+        </Card>
       )}
       <TextField
         multiline
@@ -93,26 +103,5 @@ export function ApplySheet({
         onPress={save}
       />
     </Sheet>
-  );
-}
-
-function FreshOutcome({
-  calculation: { id, projectId },
-  revision,
-  edits,
-  inputs,
-}: OpenCalculation & { inputs: InputValues }) {
-  const online = useOnline();
-  const { outcome, error } = usePreview({ projectId, id }, inputs);
-  if (!outcome) return <NoPreview problem={online ? error?.message : undefined} />;
-
-  const waiting = edits.length > 0 ? ', with your edits that have not synced' : '';
-  return (
-    <Card>
-      <Text variant="caption">
-        {`Computed on revision ${revision.number}, saved by ${revision.authorName}${waiting}`}
-      </Text>
-      <ProposedOutcome checks={outcome.checks} before={revision.checks} />
-    </Card>
   );
 }

@@ -4,8 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { discardProposal } from '@/assistant/chat';
+import type { QueuedEdit } from '@/calculations/edits';
 import { calculationLink } from '@/calculations/links';
-import type { QueuedEdit } from '@/calculations/revisionWrite';
 import { useOnline } from '@/services/useServices';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { Badge } from '../Badge';
@@ -32,6 +32,13 @@ export function ProposalActions(open: OpenProposal) {
         />
       )}
       {status.is === 'discarded' && <Badge icon="close-circle-outline" label="Discarded" />}
+      {status.is === 'queued' && status.edit.state === 'conflict' && (
+        <Notice
+          tone="warning"
+          title="Out of date"
+          message="Another revision was saved first. Resolve the conflict to see the merged result."
+        />
+      )}
       {status.is === 'queued' && <Taken calculation={calculation} edit={status.edit} />}
       {status.is === 'applied' && <Taken calculation={calculation} />}
       {isConfirming && <ApplySheet {...open} onClose={() => setConfirming(false)} />}

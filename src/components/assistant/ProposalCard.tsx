@@ -1,66 +1,51 @@
-import type { Calculation } from '@quoin/contract/calculations';
-import type { ReactNode } from 'react';
-import {
-  proposalStatus,
-  type ProposalMessage,
-  type ProposalStatus,
-} from '@/assistant/proposalStatus';
-import { revisionWrite } from '@/calculations/revisionWrite';
+import { proposalStatus, type ProposalMessage } from '@/assistant/proposalStatus';
 import { useCalculation, useCurrentRevision } from '@/calculations/useCalculations';
 import { useProject } from '@/projects/useProjects';
-import { useQueueItems } from '@/sync/useQueue';
 import { defineStyles, RADIUS, SPACE } from '@/theme';
+import { KeyChecks } from '../calculations/KeyChecks';
 import { Card } from '../Card';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 import { ProposalActions } from './ProposalActions';
-import { ProposedChanges, ProposedOutcome } from './ProposedChanges';
+import { ProposedChanges } from './ProposedChanges';
 
-interface MessageProps {
+export function ProposalCard({
+  projectId,
+  message,
+}: {
+  projectId: string;
   message: ProposalMessage;
-}
-
-export function ProposalCard({ projectId, message }: MessageProps & { projectId: string }) {
-  const { calculation } = useCalculation(projectId, message.proposal.calculationId);
-  if (!calculation) return <Summary message={message} />;
-  return <WithActions message={message} calculation={calculation} />;
-}
-
-function WithActions({ message, calculation }: MessageProps & { calculation: Calculation }) {
-  const revision = useCurrentRevision(calculation).data;
-  const edits = useQueueItems(revisionWrite, { record: calculation.id });
-  const role = useProject(calculation.projectId)?.myRole;
-  if (!revision || !role) return <Summary message={message} />;
-
-  const open = { calculation, revision, edits, role };
-  const status = proposalStatus(message, open);
-  return (
-    <Summary message={message} status={status}>
-      <ProposalActions {...open} message={message} status={status} />
-    </Summary>
-  );
-}
-
-interface SummaryProps extends MessageProps {
-  /** Unknown until the phone has the calculation. */
-  status?: ProposalStatus;
-  children?: ReactNode;
-}
-
-function Summary({ message: { proposal, proposalState }, status, children }: SummaryProps) {
+}) {
   const styles = useStyles();
-  const state = status?.is ?? proposalState;
+  const { proposal } = message;
+  const { calculationId: id, saved } = proposal;
+  const { calculation } = useCalculation(projectId, id);
+  const revision = useCurrentRevision({ projectId, id }).data;
+  const role = useProject(projectId)?.myRole;
+
+  // Until the phone has the calculation, it cannot tell what may be done.
+  const open = calculation && revision && role && { calculation, revision, role };
+  const status = open && proposalStatus(message, { ...open, edits: open.calculation.edits });
+  const isOnOffer = status?.is === 'open' || status?.is === 'readOnly';
+  const checks = isOnOffer ? proposal.checks : saved?.checks;
+  const isCurrent = isOnOffer || saved?.revision === calculation?.currentRevision;
+
   return (
-    <Card label="Proposal" tone={state === 'open' ? 'accent' : undefined} style={styles.card}>
+    <Card label="Proposal" tone={status?.is === 'open' ? 'accent' : undefined} style={styles.card}>
       <Column gap="none">
         <Text variant="strong">{`Proposal on revision ${proposal.revision}`}</Text>
         <Text variant="caption">{proposal.calculationTitle}</Text>
       </Column>
       <ProposedChanges proposal={proposal} />
-      {state !== 'discarded' && state !== 'outOfDate' && (
-        <ProposedOutcome checks={proposal.checks} before={proposal.checksBefore} />
+      {saved && <Text variant="caption">{`As saved in revision ${saved.revision}`}</Text>}
+      {checks && (
+        <KeyChecks
+          checks={checks}
+          before={proposal.checksBefore}
+          doubt={isCurrent ? calculation?.doubt : undefined}
+        />
       )}
-      {children}
+      {open && status && <ProposalActions {...open} message={message} status={status} />}
     </Card>
   );
 }

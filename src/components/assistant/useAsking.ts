@@ -1,11 +1,18 @@
+import { newQuestionSchema } from '@quoin/contract/assistant';
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { z } from 'zod';
 import { sendQuestion, type Chat } from '@/assistant/chat';
 import { openQuestionSchema, type OpenQuestion } from '@/assistant/exchanges';
+import { revisionWrite } from '@/calculations/revisionWrite';
+import { PHONE_LOCALE } from '@/lib/numbers';
 import { useDevice } from '@/services/useServices';
 import { DRAFT_PAUSE_MS, useDraft } from '@/sync/useDraft';
+import { useQueueItems } from '@/sync/useQueue';
 import { useWorkspace } from '@/sync/useWorkspace';
+
+/** Marks that the server would refuse are left out, rather than leave every question unanswered. */
+const NUMBER_MARKS = newQuestionSchema.shape.numbers.safeParse(PHONE_LOCALE).data;
 
 const unsentSchema = z.object({ typed: z.string(), asked: z.array(openQuestionSchema) });
 
@@ -18,7 +25,10 @@ export type Asking = ReturnType<typeof useAsking>;
 
 /** What is being typed, and the questions that have no reply yet. Both outlast a restart. */
 export function useAsking(chat: Chat, draft: ChatDraft, answeredIds: (string | null)[]) {
-  const { api, cache } = useWorkspace();
+  const workspace = useWorkspace();
+  const waitingEdits = useQueueItems(revisionWrite, chat).filter(
+    ({ payload }) => (chat.calculationId ?? payload.calculationId) === payload.calculationId,
+  ).length;
   const { ids } = useDevice();
   const [typed, setTyped] = useState(draft.initial?.typed ?? '');
   const [asked, setAsked] = useState(draft.initial?.asked ?? []);
@@ -39,7 +49,7 @@ export function useAsking(chat: Chat, draft: ChatDraft, answeredIds: (string | n
     const note = (attempt: 'waiting' | Error) =>
       setAttempts((others) => ({ ...others, [question.id]: attempt }));
     note('waiting');
-    sendQuestion(api, cache, chat, question).catch(note);
+    sendQuestion(workspace, chat, question).catch(note);
   }
 
   return {
@@ -50,8 +60,8 @@ export function useAsking(chat: Chat, draft: ChatDraft, answeredIds: (string | n
     isWaiting: open.some(({ id }) => attempts[id] === 'waiting'),
     retry: send,
 
-    ask(content: Omit<OpenQuestion, 'id'>) {
-      const question = { id: ids.uuid(), ...content };
+    ask(content: Pick<OpenQuestion, 'text' | 'question'>) {
+      const question = { id: ids.uuid(), ...content, numbers: NUMBER_MARKS, waitingEdits };
       setAsked([...open, question]);
       send(question);
     },

@@ -1,29 +1,55 @@
-import type { Calculation } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { calculationLink } from '@/calculations/links';
-import { revisionWrite } from '@/calculations/revisionWrite';
+import type { Listed } from '@/calculations/listing';
+import { useCurrentRevision } from '@/calculations/useCalculations';
 import { Card } from '@/components/Card';
 import { CardHead } from '@/components/CardHead';
 import { Text } from '@/components/Text';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
-import { useQueueItems } from '@/sync/useQueue';
-import { EditBadge } from './badges';
+import { DoubtBadge, EditBadge } from './badges';
+import { KeyResults } from './KeyResults';
 import { UtilisationBar } from './UtilisationBar';
+import { engineText } from './wording';
 
-export function CalculationCard({ calculation }: { calculation: Calculation }) {
-  const { id, projectId, title, typeName, currentRevision, updatedAt, governing } = calculation;
-  const [edit] = useQueueItems(revisionWrite, { record: id });
+export function CalculationCard({ calculation }: { calculation: Listed }) {
+  const { id, projectId, title, typeName, member, currentRevision, updatedAt } = calculation;
+  const [edit] = calculation.edits;
+  const revision = currentRevision > 0 ? `Rev\u00a0${currentRevision}` : 'New';
   const now = useNow();
   return (
     <Card onPress={() => router.navigate(calculationLink(projectId, id))}>
       <CardHead>
         <Text variant="strong">{title}</Text>
-        <Text variant="caption">
-          {`${typeName} · Rev\u00a0${currentRevision} · ${formatAgo(updatedAt, now)}`}
-        </Text>
+        {member && !edit ? (
+          <Text variant="caption" tone="text">
+            {engineText(member)}
+          </Text>
+        ) : null}
+        <Text variant="caption">{`${typeName} · ${revision} · ${formatAgo(updatedAt, now)}`}</Text>
       </CardHead>
-      {edit ? <EditBadge edit={edit} /> : governing && <UtilisationBar check={governing} />}
+      {edit ? <EditBadge edit={edit} /> : <Headline calculation={calculation} />}
     </Card>
+  );
+}
+
+function Headline({ calculation }: { calculation: Listed }) {
+  const { governing, doubt } = calculation;
+  return (
+    <>
+      {governing ? (
+        <UtilisationBar check={governing} doubt={doubt} />
+      ) : (
+        <Loads calculation={calculation} />
+      )}
+      {doubt && !governing?.pass && <DoubtBadge doubt={doubt} />}
+    </>
+  );
+}
+
+function Loads({ calculation }: { calculation: Listed }) {
+  const revision = useCurrentRevision(calculation).data;
+  return (
+    revision?.number === calculation.currentRevision && <KeyResults results={revision.results} />
   );
 }

@@ -1,25 +1,31 @@
+import { hasMoved } from '@quoin/contract/calcLinks';
 import { hasRole } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { changeWrite } from '@/calculations/changeWrite';
 import { calculationsLink, editLink, revisionLink } from '@/calculations/links';
-import { inputsAfter, revisionWrite } from '@/calculations/revisionWrite';
+import type { Listed } from '@/calculations/listing';
+import { revisionWrite } from '@/calculations/revisionWrite';
 import { Badge } from '@/components/Badge';
 import type { ButtonProps } from '@/components/Button';
 import { LinkRow } from '@/components/LinkRow';
 import { Notice } from '@/components/Notice';
+import { AssistantButton } from '@/components/projects/AssistantButton';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionLabel } from '@/components/SectionLabel';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
+import { useQueueItems } from '@/sync/useQueue';
 import { useWorkspace } from '@/sync/useWorkspace';
-import { AssistantButton } from '../projects/AssistantButton';
-import { EditBadge, VerdictBadge } from './badges';
+import { EditBadge, VerdictBadges } from './badges';
+import { CalculationMenu, useChange } from './CalculationMenu';
 import { History } from './History';
-import { QueuedEdits } from './QueuedEdits';
+import { FailedWrite, QueuedEdits, QueuedInputs } from './QueuedEdits';
 import { ReportBar } from './ReportBar';
-import { Inputs, PARTS } from './RevisionParts';
+import { PARTS } from './RevisionParts';
+import { UpdateNotice } from './UpdateNotice';
 import { WithCalculation, type CalculationParams, type OpenCalculation } from './WithCalculation';
 
 const TABS = [...PARTS, { value: 'history', label: 'History' }];
@@ -29,20 +35,23 @@ export function CalculationScreen(params: CalculationParams) {
 }
 
 function Detail(open: OpenCalculation) {
-  const { calculation, revision, edits, role } = open;
-  const { projectId } = calculation;
+  const { calculation, revision, role } = open;
+  const { projectId, doubt } = calculation;
   const { refresh } = useWorkspace();
   const [tab, setTab] = useState('checks');
-  const [edit] = edits;
-  const isReadOnly = !edit && !hasRole(role, 'editor');
+  const [edit] = calculation.edits;
+  const canEdit = hasRole(role, 'editor');
+  const isReadOnly = !edit && !canEdit;
 
   const summary = edit ? (
     <EditBadge edit={edit} />
   ) : (
-    <>
-      <VerdictBadge pass={revision.checks.every(({ pass }) => pass)} />
-      <Badge label={`Revision ${revision.number}`} />
-    </>
+    revision && (
+      <>
+        <VerdictBadges checks={revision.checks} doubt={doubt} />
+        <Badge label={`Revision ${revision.number}`} />
+      </>
+    )
   );
   const footer = (
     <>
@@ -53,8 +62,8 @@ function Detail(open: OpenCalculation) {
       )}
       <ReportBar
         calculation={calculation}
-        number={edit ? undefined : revision.number}
-        mainAction={{ ...nextStep(open), disabled: isReadOnly }}
+        number={edit ? undefined : revision?.number}
+        mainAction={{ ...nextStep(calculation), disabled: isReadOnly }}
       />
     </>
   );
@@ -66,19 +75,18 @@ function Detail(open: OpenCalculation) {
       summary={summary}
       banner={<OfflineBanner projectId={projectId} />}
       back={{ label: 'Calculations', href: calculationsLink(projectId) }}
-      actions={<AssistantButton projectId={projectId} calculationId={calculation.id} />}
+      actions={
+        <>
+          {revision && <AssistantButton projectId={projectId} calculationId={calculation.id} />}
+          {canEdit && <CalculationMenu calculation={calculation} />}
+        </>
+      }
       pinned={
         <TabStrip label="Parts of the calculation" options={TABS} value={tab} onChange={setTab} />
       }
     >
       <ScrollBody key={tab} footer={footer} onRefresh={() => refresh(projectId)}>
-        {revision.number < calculation.currentRevision && (
-          <Notice
-            tone="warning"
-            title={`Superseded by revision ${calculation.currentRevision}`}
-            message="That revision has not reached this phone yet."
-          />
-        )}
+        <Notices {...open} />
         <TabContent tab={tab} {...open} />
       </ScrollBody>
     </Screen>
@@ -86,34 +94,78 @@ function Detail(open: OpenCalculation) {
 }
 
 /** An edit that is stuck holds back any later one, so it has to be dealt with first. */
-function nextStep({ calculation, edits }: OpenCalculation): ButtonProps {
+function nextStep({ id, projectId, edits }: Listed): ButtonProps {
   const stuck = edits.find(({ state }) => state !== 'pending');
-  const link = stuck ? revisionWrite.route(stuck) : editLink(calculation.projectId, calculation.id);
+  const link = stuck ? revisionWrite.route(stuck) : editLink(projectId, id);
   const onPress = () => router.navigate(link);
   return stuck?.state === 'conflict'
     ? { icon: 'git-compare-outline', label: 'Resolve', onPress }
     : { icon: 'create-outline', label: 'Edit inputs', onPress };
 }
 
-function TabContent({ tab, calculation, revision, edits }: OpenCalculation & { tab: string }) {
-  const { id, projectId } = calculation;
-  const part = PARTS.find(({ value }) => value === tab);
-  if (part && edits.length === 0) return <part.Part revision={revision} />;
-  if (tab === 'inputs') return <Inputs revision={revision} edited={inputsAfter(revision, edits)} />;
+function whatMoved({ links }: Listed) {
+  const titles = new Set(links.filter(hasMoved).map(({ title }) => title));
+  const source = [...titles].join(' and ') || 'higher up the load path';
+  return `What it takes from ${source} has changed. These results are for the old values.`;
+}
+
+function Notices({ calculation, revision, role }: OpenCalculation) {
+  const { id, projectId, currentRevision, archived } = calculation;
+  const change = useChange(calculation);
+  const changes = useQueueItems(changeWrite, { record: id });
+  const failed = changes.find(({ state }) => state !== 'pending');
+  const canEdit = hasRole(role, 'editor');
+  const restore = { label: 'Restore', onPress: () => change({ archived: false }, 'Restored') };
   return (
     <>
-      <QueuedEdits revision={revision} edits={edits} />
-      <SectionLabel>{part ? 'Before your edit' : 'Revisions'}</SectionLabel>
-      {part ? (
+      {failed && <FailedWrite item={failed} />}
+      {revision && revision.number < currentRevision && (
+        <Notice
+          tone="warning"
+          title={`Superseded by revision ${currentRevision}`}
+          message="That revision has not reached this phone yet."
+        />
+      )}
+      {archived ? (
+        <Notice
+          icon="archive-outline"
+          message="This calculation is archived."
+          action={canEdit ? restore : undefined}
+        />
+      ) : (
+        <UpdateNotice
+          projectId={projectId}
+          calculations={[calculation]}
+          canEdit={canEdit}
+          reason={whatMoved(calculation)}
+        />
+      )}
+    </>
+  );
+}
+
+function TabContent({ tab, ...open }: OpenCalculation & { tab: string }) {
+  const { calculation, revision } = open;
+  const { id, projectId, edits, doubt } = calculation;
+  const part = PARTS.find(({ value }) => value === tab);
+  const isEdited = edits.length > 0;
+  if (part && revision && !isEdited) {
+    return <part.Part projectId={projectId} revision={revision} doubt={doubt} />;
+  }
+  if (tab === 'inputs') return <QueuedInputs {...open} />;
+  return (
+    <>
+      {isEdited && <QueuedEdits {...open} />}
+      {revision && <SectionLabel>{part ? 'Before your edit' : 'Revisions'}</SectionLabel>}
+      {revision && part && (
         <LinkRow
           icon="document-text-outline"
           title={`Revision ${revision.number}`}
           subtitle="Its checks, results and report"
           onPress={() => router.navigate(revisionLink(projectId, id, revision.number))}
         />
-      ) : (
-        <History projectId={projectId} newest={revision} />
       )}
+      {revision && !part && <History projectId={projectId} newest={revision} doubt={doubt} />}
     </>
   );
 }

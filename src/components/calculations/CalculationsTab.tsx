@@ -1,30 +1,116 @@
 import { hasRole, type Project } from '@quoin/contract/projects';
-import { calculationKind } from '@quoin/contract/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { calculationTypesLink } from '@/calculations/links';
+import { calculationTypesLink, loadPathLink } from '@/calculations/links';
+import type { Listed } from '@/calculations/listing';
+import { useCalculations, useServerTypes } from '@/calculations/useCalculations';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { Column, Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { SearchField } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { matchesSearch } from '@/lib/matchesSearch';
-import { useRecords } from '@/sync/useRecords';
 import { CalculationCard } from './CalculationCard';
+import { UpdateNotice } from './UpdateNotice';
 
 /** A shorter list is quicker to scan than to search. */
 const LEAST_TO_SEARCH = 10;
 
+const inUse = ({ archived }: Listed) => !archived;
+
+/** Each is offered only while it would find something. */
+const FILTERS: Record<string, (calculation: Listed) => boolean> = {
+  Failing: (one) => inUse(one) && one.status === 'failing',
+  'To update': (one) => inUse(one) && one.outOfDate,
+  Archived: ({ archived }) => archived,
+};
+
 export function CalculationsTab({ project }: { project: Project }) {
-  const query = useRecords(calculationKind, project.id);
+  const query = useCalculations(project.id);
+  // Fetched while there is a signal, for the forms and trials that will have none.
+  useServerTypes();
+  return (
+    <QueryContent query={query} what="the calculations">
+      {(all) => <List project={project} all={all} onRefresh={query.refetch} />}
+    </QueryContent>
+  );
+}
+
+interface ListProps {
+  project: Project;
+  all: Listed[];
+  onRefresh: () => Promise<unknown>;
+}
+
+function List({ project, all, onRefresh }: ListProps) {
   const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<string>();
   const canEdit = hasRole(project.myRole, 'editor');
   const create = () => router.navigate(calculationTypesLink(project.id));
 
-  const empty = search ? (
+  const filters = Object.entries(FILTERS)
+    .map(([label, keeps]) => ({ label, found: all.filter(keeps) }))
+    .filter(({ found }) => found.length > 0);
+  const filter = filters.find(({ label }) => label === chosen);
+  const current = all.filter(inUse);
+  const hasLinks = current.some(({ links }) => links.length > 0);
+
+  const chips = (hasLinks || filters.length > 0) && (
+    <Row wrap>
+      {hasLinks && (
+        <Chip
+          icon="git-merge-outline"
+          label="Load path"
+          onPress={() => router.navigate(loadPathLink(project.id))}
+        />
+      )}
+      {filters.map(({ label, found }) => (
+        <Chip
+          key={label}
+          label={`${label} ${found.length}`}
+          selected={label === filter?.label}
+          onPress={() => setChosen(label === filter?.label ? undefined : label)}
+        />
+      ))}
+    </Row>
+  );
+  const searchField = all.length >= LEAST_TO_SEARCH && (
+    <SearchField label="Search calculations" value={search} onChangeText={setSearch} />
+  );
+
+  return (
+    <ListBody
+      spaced
+      data={(filter?.found ?? current)
+        .filter((one) => matchesSearch(`${one.title} ${one.typeName} ${one.member}`, search))
+        .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <CalculationCard calculation={item} />}
+      header={
+        (chips || searchField) && (
+          <Column>
+            <UpdateNotice projectId={project.id} calculations={current} canEdit={canEdit} />
+            {searchField}
+            {chips}
+          </Column>
+        )
+      }
+      empty={<Empty isSearching={search !== ''} canEdit={canEdit} />}
+      onRefresh={onRefresh}
+      floatingAction={
+        canEdit ? { icon: 'add', label: 'New calculation', onPress: create } : undefined
+      }
+    />
+  );
+}
+
+function Empty({ isSearching, canEdit }: { isSearching: boolean; canEdit: boolean }) {
+  return isSearching ? (
     <EmptyState
       icon="search-outline"
       title="No calculation matches"
-      message="Try part of its title or its type."
+      message="Try part of its title, its type or its section."
     />
   ) : (
     <EmptyState
@@ -36,30 +122,5 @@ export function CalculationsTab({ project }: { project: Project }) {
           : 'They appear here once an editor of this project saves one.'
       }
     />
-  );
-
-  return (
-    <QueryContent query={query} what="the calculations">
-      {(calculations) => (
-        <ListBody
-          spaced
-          data={calculations
-            .filter(({ title, typeName }) => matchesSearch(`${title} ${typeName}`, search))
-            .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CalculationCard calculation={item} />}
-          header={
-            calculations.length >= LEAST_TO_SEARCH && (
-              <SearchField label="Search calculations" value={search} onChangeText={setSearch} />
-            )
-          }
-          empty={empty}
-          onRefresh={query.refetch}
-          floatingAction={
-            canEdit ? { icon: 'add', label: 'New calculation', onPress: create } : undefined
-          }
-        />
-      )}
-    </QueryContent>
   );
 }

@@ -1,41 +1,54 @@
-import { checkChanges, inputChanges, type InputChange } from '@quoin/contract/calcChanges';
+import { checkChanges, type InputChange } from '@quoin/contract/calcChanges';
+import { changesWithLinks } from '@quoin/contract/calcParts';
 import type { CalcRevision } from '@quoin/contract/calculations';
+import type { Doubt } from '@/calculations/listing';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { UtilisationBar } from './UtilisationBar';
-import { valueText } from './wording';
+import { engineText, valueText } from './wording';
+
+/** A whole row that came or went has its cells in words, which are too long to stand as a figure. */
+const isRow = ({ input }: InputChange) => typeof input.value === 'string' && !input.options;
+
+export function InputChangeRows({ changes }: { changes: InputChange[] }) {
+  return changes.map((change) => {
+    const { input, from, to } = change;
+    const shift = [from, to].map((value) => valueText({ ...input, unit: '' }, value)).join(' → ');
+    const shown = isRow(change) ? { subtitle: engineText(shift) } : { figure: shift };
+    return <ListRow key={input.key} title={input.label} unit={input.unit} {...shown} />;
+  });
+}
 
 export function InputChanges({ changes }: { changes: InputChange[] }) {
   if (changes.length === 0) return <Text tone="neutral">No input changes.</Text>;
   return (
     <Card rows>
-      {changes.map(({ input, from, to }) => (
-        <ListRow
-          key={input.key}
-          title={input.label}
-          figure={[from, to].map((value) => valueText({ ...input, unit: '' }, value)).join(' → ')}
-          unit={input.unit}
-        />
-      ))}
+      <InputChangeRows changes={changes} />
     </Card>
   );
 }
 
-export function Changes({ before, after }: { before: CalcRevision; after: CalcRevision }) {
+interface ChangesProps {
+  before: CalcRevision;
+  after: CalcRevision;
+  doubt?: Doubt;
+}
+
+export function Changes({ before, after, doubt }: ChangesProps) {
   const checks = checkChanges(before.checks, after.checks);
   return (
     <>
       <SectionLabel>{`Inputs since revision ${before.number}`}</SectionLabel>
-      <InputChanges changes={inputChanges(before.inputs, after.inputs)} />
+      <InputChanges changes={changesWithLinks(before, after)} />
       <SectionLabel>{`Checks since revision ${before.number}`}</SectionLabel>
       {checks.length === 0 ? (
         <Text tone="neutral">Every check reads the same.</Text>
       ) : (
         <Card>
           {checks.map(({ from, to }) => (
-            <UtilisationBar key={to.key} before={from} check={to} />
+            <UtilisationBar key={to.key} before={from} check={to} doubt={doubt} />
           ))}
         </Card>
       )}

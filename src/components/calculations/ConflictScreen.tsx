@@ -1,48 +1,54 @@
-import { inputChanges } from '@quoin/contract/calcChanges';
-import { inputValues, withValues } from '@quoin/contract/calcInputs';
+import { withValues } from '@quoin/contract/calcInputs';
+import { changesWithLinks } from '@quoin/contract/calcParts';
+import { noteField } from '@quoin/contract/calculations';
 import type { Href } from 'expo-router';
 import { useState } from 'react';
-import { changedEntries } from '@/calculations/inputsForm';
+import { readConflict, type Conflict } from '@/calculations/conflict';
+import { madeBy, type QueuedEdit } from '@/calculations/edits';
 import { calculationLink } from '@/calculations/links';
-import { compareWithRevision, type QueuedEdit } from '@/calculations/revisionWrite';
+import { usePreview, useSubject } from '@/calculations/useEngine';
 import { Button, ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionLabel } from '@/components/SectionLabel';
-import { CHANGED_BY } from '@/components/sync/changedBy';
 import { useDiscardItem } from '@/components/sync/useDiscardItem';
+import { TextField } from '@/components/TextField';
 import { toast } from '@/components/Toast';
 import { useLeave } from '@/components/useLeave';
-import { VersionComparison, type ComparedRow } from '@/components/VersionComparison';
-import { mergeVersions, type Side } from '@/sync/merge';
+import type { Side } from '@/sync/merge';
 import { useWorkspace } from '@/sync/useWorkspace';
+import { TrialBadge } from './badges';
 import { InputChanges } from './Changes';
+import { ConflictRows } from './ConflictRows';
+import { KeyResults } from './KeyResults';
+import { KeyChecks } from './KeyChecks';
+import { NoAnswer } from './NoAnswer';
 import { useSaveEdit } from './useSaveEdit';
 import { WithCalculation, type CalculationParams, type OpenCalculation } from './WithCalculation';
-import { valueText } from './wording';
 
 export function ConflictScreen({ item, ...params }: CalculationParams & { item?: string }) {
   return (
-    <WithCalculation {...params}>{(open) => <Conflict {...open} itemId={item} />}</WithCalculation>
+    <WithCalculation {...params}>{(open) => <Opened {...open} itemId={item} />}</WithCalculation>
   );
 }
 
-function Conflict({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
-  const { id, projectId, title } = open.calculation;
+function Opened({ itemId, calculation, revision }: OpenCalculation & { itemId?: string }) {
+  const { id, projectId, title, edits } = calculation;
   const link = calculationLink(projectId, id);
   // Fixed as the screen opens: a pick must never come to mean a value that the user has not seen.
-  const [{ edit, revision }] = useState(() => ({
-    edit: open.edits.find((one) => one.id === itemId && one.state === 'conflict'),
-    revision: open.revision,
-  }));
+  const [{ edit, conflict }] = useState(() => {
+    const found = edits.find((one) => one.id === itemId && one.state === 'conflict');
+    return { edit: found, conflict: found && readConflict(found, revision) };
+  });
   const leave = useLeave(link);
 
   return (
     <Screen title="Conflict" subtitle={title} back={{ label: 'Back', href: link }}>
-      {edit ? (
-        <Resolution edit={edit} revision={revision} leave={leave} />
+      {edit && conflict ? (
+        <Resolution calculation={calculation} edit={edit} conflict={conflict} leave={leave} />
       ) : (
         <ScrollBody>
           <EmptyState
@@ -56,52 +62,49 @@ function Conflict({ itemId, ...open }: OpenCalculation & { itemId?: string }) {
   );
 }
 
-interface ResolutionProps extends Pick<OpenCalculation, 'revision'> {
+interface ResolutionProps extends Pick<OpenCalculation, 'calculation'> {
   edit: QueuedEdit;
+  conflict: Conflict;
   leave: (nextConflict?: Href) => void;
 }
 
-function Resolution({ edit, revision, leave }: ResolutionProps) {
-  const { user } = useWorkspace();
+function Resolution({ calculation, edit, conflict, leave }: ResolutionProps) {
+  const { id: calculationId, projectId, title, doubt } = calculation;
+  const { latest } = conflict;
+  const { queue } = useWorkspace();
   const saveEdit = useSaveEdit(edit.id);
   const discardItem = useDiscardItem();
   const [picks, setPicks] = useState<Record<string, Side>>({});
+  const [typed, setTyped] = useState(edit.payload.note);
   const [isSending, setSending] = useState(false);
 
-  const { current, payload, projectId } = edit;
-  const latest = current && current.number > revision.number ? current : revision;
-  const compared = compareWithRevision(payload, latest);
-  const entries = mergeVersions(compared, picks);
-  const merged = entries && withValues(latest.inputs, Object.fromEntries(entries));
-
-  const rows = latest.inputs.flatMap((input): ComparedRow[] => {
-    const row = compared.find(({ key }) => key === input.key);
-    if (!row || row.change === 'none') return [];
-    const [mine, theirs] = [
-      valueText(withValues([input], { [input.key]: row.mine ?? input.value })[0]!),
-      valueText(input),
-    ];
-    return [{ key: row.key, label: input.label, mine, theirs, changedBy: CHANGED_BY[row.change] }];
-  });
+  const subject = useSubject(calculation, latest);
+  const inputs = subject.inputs ?? latest.inputs;
+  const merged = conflict.merge(picks);
+  const isEmpty = merged !== undefined && Object.keys(merged.changes).length === 0 && !merged.links;
+  const made = merged && !isEmpty ? madeBy(merged) : undefined;
+  const preview = usePreview(subject, made?.values);
+  const { data: note, error } = noteField.safeParse(typed);
 
   async function resubmit() {
-    if (!merged) return;
-    const base = inputValues(latest.inputs);
-    const { calculationId, title, note } = payload;
-    const changes = changedEntries(base, inputValues(merged));
+    if (!merged || !note) return;
+    const payload = { calculationId, title, note, ...merged };
     setSending(true);
-    const refusal = await saveEdit(
-      {
-        projectId,
-        baseVersion: latest.number,
-        payload: { calculationId, title, note, base, changes },
-      },
-      leave,
-    );
+    const refusal = await saveEdit({ projectId, baseVersion: latest.number, payload }, leave);
     setSending(false);
     if (refusal) toast(refusal.message, 'danger');
     // The merged edit is stored by now, and is mended in the form like any other that failed.
     if (refusal?.status === 'failed') leave();
+  }
+
+  async function close() {
+    try {
+      await queue.discard(edit.id);
+    } catch {
+      return toast('It is still in Settings.', 'danger');
+    }
+    leave();
+    toast('Nothing to send');
   }
 
   async function discard() {
@@ -111,34 +114,53 @@ function Resolution({ edit, revision, leave }: ResolutionProps) {
   const footer = (
     <ButtonRow>
       <Button variant="secondary" label="Discard mine" disabled={isSending} onPress={discard} />
-      <Button label="Resubmit" busy={isSending} disabled={!merged} onPress={resubmit} />
+      <Button
+        label="Resubmit"
+        busy={isSending}
+        disabled={!isEmpty && (!merged || !note)}
+        onPress={isEmpty ? close : resubmit}
+      />
     </ButtonRow>
   );
 
   return (
     <ScrollBody footer={footer}>
-      <VersionComparison
-        mine={{
-          title: 'Your edit',
-          who: user.displayName,
-          when: edit.createdAt,
-          note: payload.note,
-        }}
-        theirs={{
-          title: `Revision ${latest.number}`,
-          who: latest.authorName,
-          when: latest.createdAt,
-          note: latest.note,
-        }}
-        rows={rows}
+      <ConflictRows
+        edit={edit}
+        conflict={conflict}
+        inputs={inputs}
         picks={picks}
         onPick={(key, side) => setPicks({ ...picks, [key]: side })}
       />
       <SectionLabel>{`To resubmit on top of revision ${latest.number}`}</SectionLabel>
-      {merged ? (
-        <InputChanges changes={inputChanges(latest.inputs, merged)} />
-      ) : (
+      {!merged && (
         <Notice tone="warning" message="Pick a value wherever you both changed an input." />
+      )}
+      {isEmpty && (
+        <Notice
+          title="Nothing to send"
+          message="It has all these values already, so Resubmit only closes your edit."
+        />
+      )}
+      {made && (
+        <>
+          <InputChanges
+            changes={changesWithLinks(latest, { ...made, inputs: withValues(inputs, made.values) })}
+          />
+          <Card label="Merged result">
+            {preview.isTrial && <TrialBadge />}
+            {!preview.answer && <NoAnswer worked={preview} />}
+            {preview.answer?.checks.length === 0 && <KeyResults results={preview.answer.results} />}
+            <KeyChecks checks={preview.answer?.checks ?? []} before={latest.checks} doubt={doubt} />
+          </Card>
+          <TextField
+            multiline
+            label="Revision note"
+            error={error?.issues[0]?.message}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </>
       )}
     </ScrollBody>
   );

@@ -3,6 +3,7 @@ import type { CalcRevision } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { revisionLink } from '@/calculations/links';
+import type { Doubt } from '@/calculations/listing';
 import { historyQuery, holdRevision } from '@/calculations/records';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -18,11 +19,13 @@ import { utilisationText } from './wording';
 interface HistoryProps {
   projectId: string;
   newest: CalcRevision;
+  /** Concerns the newest revision alone. */
+  doubt?: Doubt;
   cursor?: string;
 }
 
 /** One page of revisions, followed by the next once the user asks for it. */
-export function History({ projectId, newest, cursor }: HistoryProps) {
+export function History({ projectId, newest, doubt, cursor }: HistoryProps) {
   const { cache } = useWorkspace();
   const query = useStored(historyQuery(projectId, newest.calculationId, cursor));
   const [showsOlder, setShowsOlder] = useState(false);
@@ -41,7 +44,12 @@ export function History({ projectId, newest, cursor }: HistoryProps) {
   return (
     <>
       {revisions.map((revision) => (
-        <HistoryRow key={revision.id} revision={revision} onPress={() => open(revision)} />
+        <HistoryRow
+          key={revision.id}
+          revision={revision}
+          doubt={revision.id === newest.id ? doubt : undefined}
+          onPress={() => open(revision)}
+        />
       ))}
       {revisions.at(-1)?.number !== 1 && (
         <QueryContent query={query} what="the earlier revisions">
@@ -63,7 +71,13 @@ export function History({ projectId, newest, cursor }: HistoryProps) {
   );
 }
 
-function HistoryRow({ revision, onPress }: { revision: CalcRevision; onPress: () => void }) {
+interface HistoryRowProps {
+  revision: CalcRevision;
+  doubt: Doubt | undefined;
+  onPress: () => void;
+}
+
+function HistoryRow({ revision, doubt, onPress }: HistoryRowProps) {
   const governing = governingCheck(revision.checks);
   return (
     <LinkRow
@@ -74,7 +88,7 @@ function HistoryRow({ revision, onPress }: { revision: CalcRevision; onPress: ()
       <Text>{revision.note}</Text>
       {governing && (
         <Row wrap>
-          <VerdictBadge pass={governing.pass} />
+          <VerdictBadge pass={governing.pass} doubt={doubt} />
           <Text variant="caption">{`${governing.label} ${utilisationText(governing)}`}</Text>
         </Row>
       )}

@@ -1,104 +1,66 @@
+import { startingValues } from '@quoin/contract/calcInputs';
+import type { CalcState } from '@quoin/contract/calcParts';
 import type { CalculationType } from '@quoin/contract/calculations';
-import { router } from 'expo-router';
-import { Fragment } from 'react';
-import { calculationLink, calculationsLink, newCalculationLink } from '@/calculations/links';
-import { calculationTypesQuery } from '@/calculations/records';
-import { useCreateCalculation } from '@/calculations/useCalculations';
-import type { IconName } from '@/components/Icon';
-import { LinkRow } from '@/components/LinkRow';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { SectionLabel } from '@/components/SectionLabel';
-import { QueryContent } from '@/components/sync/QueryContent';
-import { toast } from '@/components/Toast';
-import { useLeave } from '@/components/useLeave';
-import { ApiError } from '@/services/http/apiError';
-import { useOnline } from '@/services/useServices';
-import { useStored } from '@/sync/useStored';
-import { InputsForm } from './form/InputsForm';
-import type { Entered } from './form/useInputsForm';
+import { useState } from 'react';
+import { newDraftName } from '@/calculations/drafts';
+import { startAfter } from '@/calculations/edits';
+import { calculationsLink } from '@/calculations/links';
+import { useNationalChoices } from '@/calculations/useCalculations';
+import { useSubject, useTypes } from '@/calculations/useEngine';
+import { MissingProject } from '@/components/projects/MissingProject';
+import { useDevice } from '@/services/useServices';
+import { Editor } from './form/Editor';
+import { TypesScreen } from './TypesScreen';
+import { WithCalculation } from './WithCalculation';
 
-const DISCIPLINE_ICONS: Partial<Record<string, IconName>> = {
-  Concrete: 'cube-outline',
-  Steel: 'grid-outline',
-  Ground: 'layers-outline',
-  Timber: 'hammer-outline',
-  Services: 'git-network-outline',
-};
+export type NewCalculationParams = { projectId: string; type: string; copyOf?: string };
 
-/** The list of types, or the form of the chosen `type`. */
-export function NewCalculationScreen({ projectId, type }: { projectId: string; type?: string }) {
-  const query = useStored(calculationTypesQuery);
-  const online = useOnline();
-  const chosen = query.data?.find((one) => one.type === type);
-  if (chosen) return <FirstRevision projectId={projectId} chosen={chosen} />;
+export function NewCalculationScreen(params: NewCalculationParams) {
+  const { projectId, type, copyOf } = params;
+  const choices = useNationalChoices(projectId);
+  const chosen = useTypes()?.find((one) => one.type === type);
+  if (!chosen) return <TypesScreen projectId={projectId} />;
+  if (choices === undefined) return <MissingProject />;
 
+  if (!copyOf) {
+    const values = choices ? startingValues(chosen.inputs, choices) : {};
+    return <FirstRevision {...params} chosen={chosen} title="" shown={{ values, links: [] }} />;
+  }
   return (
-    <Screen
-      title="Choose a type"
-      back={{ label: 'Calculations', href: calculationsLink(projectId) }}
-    >
-      <ScrollBody>
-        {!online && (
-          <Notice
-            tone="warning"
-            icon="cloud-offline-outline"
-            message="A new calculation needs a connection."
-          />
-        )}
-        <QueryContent query={query} what="the calculation types">
-          {(types) =>
-            [...new Set(types.map(({ discipline }) => discipline))].map((discipline) => (
-              <Fragment key={discipline}>
-                <SectionLabel>{discipline}</SectionLabel>
-                {types
-                  .filter((one) => one.discipline === discipline)
-                  .map((one) => (
-                    <LinkRow
-                      key={one.type}
-                      icon={DISCIPLINE_ICONS[discipline] ?? 'calculator-outline'}
-                      title={one.name}
-                      subtitle={one.summary}
-                      onPress={() => router.replace(newCalculationLink(projectId, one.type))}
-                    />
-                  ))}
-              </Fragment>
-            ))
-          }
-        </QueryContent>
-      </ScrollBody>
-    </Screen>
+    <WithCalculation projectId={projectId} calculationId={copyOf}>
+      {({ calculation, revision }) => (
+        <FirstRevision
+          {...params}
+          chosen={chosen}
+          title={`Copy of ${calculation.title}`}
+          shown={startAfter(revision, calculation.edits).shown}
+        />
+      )}
+    </WithCalculation>
   );
 }
 
-function FirstRevision({ projectId, chosen }: { projectId: string; chosen: CalculationType }) {
-  const create = useCreateCalculation(projectId);
-  const leave = useLeave(calculationsLink(projectId));
+interface FirstRevisionProps extends NewCalculationParams {
+  chosen: CalculationType;
+  title: string;
+  shown: CalcState;
+}
 
-  async function save(entered: Entered, release: () => void) {
-    const created = await create({ ...entered, type: chosen.type }).catch((error: unknown) => {
-      if (error instanceof ApiError) return error;
-      throw error;
-    });
-    if (created instanceof ApiError) return created;
-
-    release();
-    toast('Revision 1 saved');
-    leave(calculationLink(projectId, created.id));
-    return undefined;
-  }
-
+function FirstRevision({ projectId, type, copyOf, chosen, title, shown }: FirstRevisionProps) {
+  const { ids } = useDevice();
+  const [calculationId] = useState(() => ids.uuid());
+  const subject = useSubject({ projectId, type });
+  const back = { label: 'Calculations', href: calculationsLink(projectId) };
   return (
-    <InputsForm
-      purpose="create"
-      subtitle={chosen.name}
-      back={{ label: 'Calculations', href: calculationsLink(projectId) }}
-      trial={{ projectId, type: chosen.type }}
-      scope={chosen}
-      inputs={chosen.inputs}
-      typed={{ note: 'First issue' }}
-      onSave={save}
+    <Editor
+      frame={{ purpose: 'create', subtitle: chosen.name, back, scope: chosen }}
+      subject={{ ...subject, inputs: chosen.inputs }}
+      draftName={newDraftName(projectId, type, copyOf)}
+      calculationId={calculationId}
+      title={title}
+      note="First issue"
+      creates={{ type, typeName: chosen.name }}
+      start={{ baseVersion: 0, shown }}
     />
   );
 }

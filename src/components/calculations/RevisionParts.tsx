@@ -1,8 +1,9 @@
 import { formatUtilisation, governingFirst } from '@quoin/contract/calcChecks';
-import { inputGroups, inputValues, withUnit } from '@quoin/contract/calcInputs';
+import { withUnit } from '@quoin/contract/calcInputs';
 import { calculationSheet } from '@quoin/contract/calcTrace';
-import type { CalcCheck, CalcInput, CalcRevision } from '@quoin/contract/calculations';
+import type { CalcCheck, CalcRevision } from '@quoin/contract/calculations';
 import { Fragment } from 'react';
+import type { Doubt } from '@/calculations/listing';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -11,13 +12,18 @@ import { Text } from '@/components/Text';
 import { formatDecimal } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import { Disclosure } from './Disclosure';
+import { Figures } from './figure/Figures';
+import { KeyResults } from './KeyResults';
+import { InputList } from './InputList';
 import { ScopeCard } from './ScopeCard';
 import { UtilisationBar } from './UtilisationBar';
-import { valueText, verdictTone } from './wording';
+import { verdictTone } from './wording';
 import { Working } from './Working';
 
-interface PartProps {
+export interface PartProps {
+  projectId: string;
   revision: CalcRevision;
+  doubt?: Doubt;
 }
 
 export const PARTS = [
@@ -27,11 +33,17 @@ export const PARTS = [
   { value: 'trace', label: 'Trace', Part: Trace },
 ];
 
-function CheckRow({ check, startsOpen }: { check: CalcCheck; startsOpen?: boolean }) {
+interface CheckRowProps {
+  check: CalcCheck;
+  doubt?: Doubt;
+  startsOpen?: boolean;
+}
+
+function CheckRow({ check, doubt, startsOpen }: CheckRowProps) {
   return (
     <Disclosure
       startsOpen={startsOpen}
-      summary={(chevron) => <UtilisationBar check={check} trailing={chevron} />}
+      summary={(chevron) => <UtilisationBar check={check} doubt={doubt} trailing={chevron} />}
     >
       <Working
         symbol="Utilisation"
@@ -42,16 +54,27 @@ function CheckRow({ check, startsOpen }: { check: CalcCheck; startsOpen?: boolea
   );
 }
 
-function Checks({ revision: { checks, scope } }: PartProps) {
+function Checks({ revision: { checks, results, figures, scope }, doubt }: PartProps) {
   const [governing, ...others] = governingFirst(checks);
   const passing = checks.filter(({ pass }) => pass).length;
-  const tally = <Text variant="caption">{`${passing} of ${checks.length} pass`}</Text>;
+  const answers = results.filter(({ isAnswer }) => isAnswer || !governing);
+  const tally = doubt ? 'On the old values' : `${passing} of ${checks.length} pass`;
   return (
     <>
-      <SectionLabel trailing={tally}>Governing check</SectionLabel>
+      <Figures figures={figures.slice(0, 1)} />
       {governing && (
-        <Card rows tone={verdictTone(governing)}>
-          <CheckRow check={governing} startsOpen />
+        <>
+          <SectionLabel trailing={<Text variant="caption">{tally}</Text>}>
+            Governing check
+          </SectionLabel>
+          <Card rows tone={verdictTone(governing, doubt)}>
+            <CheckRow check={governing} doubt={doubt} startsOpen />
+          </Card>
+        </>
+      )}
+      {answers.length > 0 && (
+        <Card>
+          <KeyResults results={answers} />
         </Card>
       )}
       {others.length > 0 && (
@@ -59,43 +82,19 @@ function Checks({ revision: { checks, scope } }: PartProps) {
           <SectionLabel>Other checks</SectionLabel>
           <Card rows>
             {others.map((check) => (
-              <CheckRow key={check.key} check={check} />
+              <CheckRow key={check.key} check={check} doubt={doubt} />
             ))}
           </Card>
         </>
       )}
+      <Figures figures={figures.slice(1)} />
       <ScopeCard scope={scope} />
     </>
   );
 }
 
-/** `edited` stands in for the revision's own inputs, with each change marked. */
-export function Inputs({
-  revision,
-  edited = revision.inputs,
-}: PartProps & { edited?: CalcInput[] }) {
-  const saved = inputValues(revision.inputs);
-  return inputGroups(edited).map(({ title, inputs }) => (
-    <Fragment key={title}>
-      <SectionLabel>{title}</SectionLabel>
-      <Card rows>
-        {inputs.map((input) => {
-          const was = saved[input.key];
-          const isEdited = !Array.isArray(was) && was !== input.value;
-          return (
-            <ListRow
-              key={input.key}
-              title={input.label}
-              figure={valueText({ ...input, unit: '' })}
-              unit={input.unit}
-              figureTone={isEdited ? 'accent' : undefined}
-              figureNote={isEdited ? `Was ${valueText(input, was)}` : undefined}
-            />
-          );
-        })}
-      </Card>
-    </Fragment>
-  ));
+function Inputs({ projectId, revision: { inputs, links } }: PartProps) {
+  return <InputList projectId={projectId} inputs={inputs} links={links} />;
 }
 
 function Results({ revision }: PartProps) {

@@ -1,6 +1,6 @@
-import type { CalcRevision, Calculation } from '@quoin/contract/calculations';
 import { useState } from 'react';
 import { calculationLink } from '@/calculations/links';
+import type { Listed } from '@/calculations/listing';
 import { revisionQuery } from '@/calculations/records';
 import { useRevision } from '@/calculations/useCalculations';
 import { Badge } from '@/components/Badge';
@@ -14,10 +14,10 @@ import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
 import { useStored } from '@/sync/useStored';
-import { VerdictBadge } from './badges';
+import { VerdictBadges } from './badges';
 import { Changes } from './Changes';
 import { ReportBar } from './ReportBar';
-import { PARTS } from './RevisionParts';
+import { PARTS, type PartProps } from './RevisionParts';
 import { WithCalculation, type CalculationParams } from './WithCalculation';
 
 const TABS = [{ value: 'changes', label: 'Changes' }, ...PARTS];
@@ -30,15 +30,16 @@ export function RevisionScreen({ number, ...params }: CalculationParams & { numb
   );
 }
 
-function Revision({ calculation, number }: { calculation: Calculation; number: number }) {
+function Revision({ calculation, number }: { calculation: Listed; number: number }) {
   const { id, projectId, title, currentRevision } = calculation;
   const query = useRevision(calculation, number);
   const [tab, setTab] = useState('changes');
-  const part = PARTS.find(({ value }) => value === tab);
+  const Part = PARTS.find(({ value }) => value === tab)?.Part ?? Account;
+  const doubt = number === currentRevision ? calculation.doubt : undefined;
 
   const summary = query.data && (
     <>
-      <VerdictBadge pass={query.data.checks.every(({ pass }) => pass)} />
+      <VerdictBadges checks={query.data.checks} doubt={doubt} />
       {number < currentRevision ? (
         <Badge tone="warning" label={`Superseded by revision ${currentRevision}`} />
       ) : (
@@ -63,13 +64,7 @@ function Revision({ calculation, number }: { calculation: Calculation; number: n
         footer={<ReportBar calculation={calculation} number={query.data?.number} />}
       >
         <QueryContent query={query} what="this revision">
-          {(revision) =>
-            part ? (
-              <part.Part revision={revision} />
-            ) : (
-              <Account projectId={projectId} revision={revision} />
-            )
-          }
+          {(revision) => <Part projectId={projectId} revision={revision} doubt={doubt} />}
         </QueryContent>
       </ScrollBody>
     </Screen>
@@ -77,7 +72,7 @@ function Revision({ calculation, number }: { calculation: Calculation; number: n
 }
 
 /** Who saved the revision and why, and what it changed. */
-function Account({ projectId, revision }: { projectId: string; revision: CalcRevision }) {
+function Account({ projectId, revision, doubt }: PartProps) {
   const { calculationId, number, note, authorName, createdAt } = revision;
   const hasEarlier = number > 1;
   const earlier = useStored(revisionQuery(projectId, calculationId, number - 1), {
@@ -92,7 +87,7 @@ function Account({ projectId, revision }: { projectId: string; revision: CalcRev
       </Card>
       {hasEarlier && (
         <QueryContent query={earlier} what="the revision before it">
-          {(before) => <Changes before={before} after={revision} />}
+          {(before) => <Changes before={before} after={revision} doubt={doubt} />}
         </QueryContent>
       )}
     </>

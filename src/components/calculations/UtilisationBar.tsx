@@ -1,5 +1,6 @@
 import type { CheckSummary as Check } from '@quoin/contract/calculations';
 import type { ReactNode } from 'react';
+import type { Doubt } from '@/calculations/listing';
 import { Column, Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
@@ -11,13 +12,14 @@ interface UtilisationBarProps {
   check: Check;
   /** The same check before a change, to show beside it. */
   before?: Check;
+  doubt?: Doubt;
   trailing?: ReactNode;
 }
 
 /** A reading that would leave the label less than this moves under it. */
 const LEAST_LABEL_WIDTH = 96;
 
-export function UtilisationBar({ check, before, trailing }: UtilisationBarProps) {
+export function UtilisationBar({ check, before, doubt, trailing }: UtilisationBarProps) {
   const flexBasis = LEAST_LABEL_WIDTH * useTextScale();
   return (
     <Column gap="sm">
@@ -25,7 +27,7 @@ export function UtilisationBar({ check, before, trailing }: UtilisationBarProps)
         <Text style={{ flexBasis, flexGrow: 1 }}>{check.label}</Text>
         <Row wrap>
           <Text variant="figure">{utilisationShift(before, check)}</Text>
-          <VerdictBadge pass={check.pass} />
+          <VerdictBadge pass={check.pass} doubt={doubt} />
           {trailing}
         </Row>
       </Row>
@@ -33,7 +35,7 @@ export function UtilisationBar({ check, before, trailing }: UtilisationBarProps)
         label={`${check.label} utilisation`}
         value={check.utilisation}
         valueText={utilisationText(check)}
-        tone={verdictTone(check)}
+        tone={verdictTone(check, doubt)}
       />
     </Column>
   );

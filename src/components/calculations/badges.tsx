@@ -1,10 +1,37 @@
-import type { QueuedEdit } from '@/calculations/revisionWrite';
-import { Badge } from '@/components/Badge';
+import type { CheckSummary } from '@quoin/contract/calculations';
+import type { QueuedEdit } from '@/calculations/edits';
+import type { Doubt } from '@/calculations/listing';
+import { Badge, type BadgeProps } from '@/components/Badge';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { verdictTone } from './wording';
 
-export function VerdictBadge({ pass }: { pass: boolean }) {
+const DOUBTS: Record<Doubt, BadgeProps> = {
+  outOfDate: { label: 'Out of date', icon: 'refresh-circle' },
+  editAbove: { label: 'May change', icon: 'time' },
+};
+
+export function DoubtBadge({ doubt }: { doubt: Doubt }) {
+  return <Badge tone="warning" {...DOUBTS[doubt]} />;
+}
+
+export function VerdictBadge({ pass, doubt }: { pass: boolean; doubt?: Doubt }) {
+  if (pass && doubt) return <DoubtBadge doubt={doubt} />;
   return <Badge tone={verdictTone({ pass })} label={pass ? 'Pass' : 'Fail'} />;
+}
+
+/** A whole revision's verdict. One that checks nothing has none. */
+export function VerdictBadges({ checks, doubt }: { checks: CheckSummary[]; doubt?: Doubt }) {
+  const pass = checks.every((check) => check.pass);
+  return (
+    <>
+      {doubt && <DoubtBadge doubt={doubt} />}
+      {checks.length > 0 && !(pass && doubt) && <VerdictBadge pass={pass} />}
+    </>
+  );
+}
+
+export function TrialBadge() {
+  return <Badge tone="accent" icon="phone-portrait-outline" label="Trial on this phone" />;
 }
 
 // A bare "Failed" could be read as a failing design.

@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
+import type { RevisionEdit } from '@/calculations/edits';
 import { conflictLink } from '@/calculations/links';
-import { revisionWrite, type RevisionEdit } from '@/calculations/revisionWrite';
+import { revisionWrite } from '@/calculations/revisionWrite';
 import { announceSave } from '@/components/sync/announceSave';
 import type { Write } from '@/sync/queueItem';
 import { useSubmit } from '@/sync/useQueue';

@@ -1,4 +1,5 @@
 import { startEstimating } from '../../support/estimates';
+import { link } from '../../support/loadPath';
 import { photoForm, plain } from '../../support/photos';
 import { buyingOffice } from '../../support/procurement';
 import { startTestServer } from '../../support/testServer';
@@ -15,6 +16,11 @@ const { path } = office;
 const calculation = await editor.post(`${path}/calculations`, {
   title: 'Beam B1',
   type: 'rc-beam',
+});
+await editor.post(`${path}/calculations`, {
+  title: 'Column C1',
+  type: 'steel-column',
+  links: [link('nEd', calculation, 'vEd')],
 });
 await editor.post(`/calculations/${calculation.id}/revisions`, {
   inputs: { span: 6.5 },

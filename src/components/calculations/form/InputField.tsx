@@ -1,43 +1,52 @@
 import { describeValue } from '@quoin/contract/calcInputs';
 import type { CalcInput } from '@quoin/contract/calculations';
 import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
+import type { Typed } from '@/calculations/inputsForm';
+import type { FieldProps } from '@/components/FieldFrame';
+import { IconButton } from '@/components/IconButton';
 import { NumberField } from '@/components/NumberField';
+import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { TextField } from '@/components/TextField';
-import { ChoiceField } from '../../sheets/ChoiceField';
-import { valueText } from '../wording';
 
-interface InputFieldProps {
-  /** Holds the value that the form started from. */
-  input: CalcInput;
+export interface FieldState extends Pick<FieldProps, 'error' | 'changed'> {
+  field: CalcInput;
+}
+
+interface InputFieldProps extends FieldState {
   text: string;
-  isChanged: boolean;
-  error: string | undefined;
-  onChange: (key: string, text: string) => void;
+  onType: (typed: Typed) => void;
+  /** Offers to take the value from another calculation. */
+  onLink?: (key: string) => void;
+}
+
+function Field({ field, text, onType, onLink, ...state }: InputFieldProps) {
+  const { key, label, help, unit, options, min = -Infinity } = field;
+  const frame = { label, help, value: text, ...state };
+  const change = (next: string) => onType({ [key]: next });
+  if (options) {
+    const choices = options.map((value) => ({ value, label: describeValue(field, value) }));
+    return <ChoiceField {...frame} options={choices} onChange={change} />;
+  }
+  if (typeof field.value === 'string') return <TextField {...frame} onChangeText={change} />;
+  return (
+    <NumberField
+      {...frame}
+      unit={unit}
+      signed={min < 0}
+      selectTextOnFocus
+      onChangeText={change}
+      trailing={
+        onLink && (
+          <IconButton variant="quiet" icon="link" label="Add a link" onPress={() => onLink(key)} />
+        )
+      }
+    />
+  );
 }
 
 /** Memoised, so that a keystroke draws one field again and not twenty. */
-export const InputField = memo(function InputField({
-  input,
-  text,
-  isChanged,
-  error,
-  onChange,
-}: InputFieldProps) {
-  const { key, label, help, unit, options, min = -Infinity } = input;
-  const field = {
-    label,
-    help,
-    error,
-    value: text,
-    changed: isChanged && `Was ${valueText(input)}`,
-  };
-  const change = (next: string) => onChange(key, next);
-  if (options) {
-    const choices = options.map((value) => ({ value, label: describeValue(input, value) }));
-    return <ChoiceField {...field} options={choices} onChange={change} />;
-  }
-  if (typeof input.value === 'string') return <TextField {...field} onChangeText={change} />;
-  return (
-    <NumberField {...field} unit={unit} signed={min < 0} selectTextOnFocus onChangeText={change} />
-  );
-});
+export const InputField = memo(
+  Field,
+  ({ field: was, ...before }, { field, ...after }) => shallow(was, field) && shallow(before, after),
+);

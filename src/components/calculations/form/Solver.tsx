@@ -1,8 +1,9 @@
+import { valuesOf } from '@quoin/contract/calcChanges';
 import { governingCheck } from '@quoin/contract/calcChecks';
-import { inputValues } from '@quoin/contract/calcInputs';
-import type { CalcInput, Solution } from '@quoin/contract/calculations';
+import { isShown } from '@quoin/contract/calcInputs';
+import type { CalcInput, InputValues, Solution } from '@quoin/contract/calculations';
 import { useState } from 'react';
-import { useSolution, type Trial } from '@/calculations/useCalculations';
+import { useSolution } from '@/calculations/useEngine';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -11,9 +12,12 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Sheet } from '@/components/sheets/Sheet';
+import { TrialBadge } from '../badges';
 import { InputChanges } from '../Changes';
+import { NoAnswer } from '../NoAnswer';
 import { UtilisationBar } from '../UtilisationBar';
 import { valueText } from '../wording';
+import type { Editing } from './useInputsForm';
 
 export const SOLVE_ACTION = {
   icon: 'color-wand-outline',
@@ -21,27 +25,30 @@ export const SOLVE_ACTION = {
 } as const;
 
 interface SolverProps {
-  trial: Trial;
-  /** Holding the values now in the form. */
-  inputs: CalcInput[];
-  onUse: (solved: CalcInput) => void;
+  editing: Editing;
+  onUse: (values: InputValues) => void;
   onClose: () => void;
 }
 
-/** Asks which input may change, and offers the server's nearest passing value for it. */
-export function Solver({ trial, inputs, onUse, onClose }: SolverProps) {
+/** Asks which input may change, and offers its nearest passing value, with a second if need be. */
+export function Solver({ editing, onUse, onClose }: SolverProps) {
   const [varied, setVaried] = useState<CalcInput>();
   if (varied) {
     return (
       <Sheet key={varied.key} title={SOLVE_ACTION.label} subtitle={varied.label} onClose={onClose}>
-        <Search trial={trial} inputs={inputs} varied={varied} onUse={onUse} />
+        <Search editing={editing} varied={varied} onUse={onUse} />
         <Button variant="quiet" label="Try another input" onPress={() => setVaried(undefined)} />
       </Sheet>
     );
   }
+
+  const { values, links } = editing.state;
+  const free = editing.inputs.filter(
+    (one) => !one.table && isShown(one, values) && !links.some(({ input }) => input === one.key),
+  );
   const groups = [
-    { title: 'Design choices', members: inputs.filter(({ design }) => design) },
-    { title: 'Facts and assumptions', members: inputs.filter(({ design }) => !design) },
+    { title: 'Design choices', members: free.filter(({ design }) => design) },
+    { title: 'Facts and assumptions', members: free.filter(({ design }) => !design) },
   ];
   return (
     <Sheet title={SOLVE_ACTION.label} subtitle="Which input may change?" onClose={onClose}>
@@ -68,22 +75,32 @@ export function Solver({ trial, inputs, onUse, onClose }: SolverProps) {
 
 type SearchProps = Omit<SolverProps, 'onClose'> & { varied: CalcInput };
 
-function Search({ trial, inputs, varied, onUse }: SearchProps) {
-  const { data, error, refetch } = useSolution(trial, inputValues(inputs), varied.key);
-  if (data) return <Answer solution={data} varied={varied} onUse={onUse} />;
-  if (!error)
-    return <Notice icon="hourglass-outline" message="Trying the values that can be built…" />;
+function Search(props: SearchProps) {
+  const { subject, state } = props.editing;
+  const worked = useSolution(subject, state.values, props.varied.key);
+  if (!worked.answer)
+    return <NoAnswer worked={worked} waiting="Trying the values that can be built…" />;
   return (
-    <Notice tone="danger" message={error.message} action={{ label: 'Retry', onPress: refetch }} />
+    <>
+      {worked.isTrial && <TrialBadge />}
+      <Answer {...props} solution={worked.answer} />
+    </>
   );
 }
 
-function Answer({
-  solution: { value, checks },
-  varied,
-  onUse,
-}: Pick<SearchProps, 'varied' | 'onUse'> & { solution: Solution }) {
-  if (value === null) {
+function Answer({ solution, editing, varied, onUse }: SearchProps & { solution: Solution }) {
+  const { value, together } = solution;
+  const { doubt } = editing.sources;
+  if (value === varied.value) {
+    const caveat = doubt ? ', but on linked values that are not the latest' : '';
+    const message = `Every check already passes with ${valueText(varied)}${caveat}.`;
+    return <Notice tone={doubt ? 'warning' : 'success'} message={message} />;
+  }
+  const remedy =
+    value === null
+      ? together
+      : { ...solution, changes: [{ key: varied.key, from: varied.value, to: value }] };
+  if (!remedy) {
     return (
       <Notice
         tone="warning"
@@ -92,20 +109,24 @@ function Answer({
       />
     );
   }
-  if (value === varied.value) {
-    return (
-      <Notice tone="success" message={`Every check already passes with ${valueText(varied)}.`} />
-    );
-  }
+
+  const changes = remedy.changes.flatMap(({ key, from, to }) => {
+    const input = editing.inputs.find((one) => one.key === key);
+    return input ? { input, from, to } : [];
+  });
+  const governing = governingCheck(remedy.checks);
   return (
     <>
-      <InputChanges changes={[{ input: varied, from: varied.value, to: value }]} />
-      <Card>
-        <UtilisationBar check={governingCheck(checks)!} />
-      </Card>
+      {together && <Notice message="It cannot do it alone, but these two can together." />}
+      <InputChanges changes={changes} />
+      {governing && (
+        <Card>
+          <UtilisationBar check={governing} doubt={doubt} />
+        </Card>
+      )}
       <Button
-        label={`Use ${valueText(varied, value)}`}
-        onPress={() => onUse({ ...varied, value })}
+        label={`Use ${changes.map(({ input, to }) => valueText(input, to)).join(' and ')}`}
+        onPress={() => onUse(valuesOf(remedy))}
       />
     </>
   );

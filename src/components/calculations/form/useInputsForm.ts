@@ -1,11 +1,14 @@
-import type { CalcInput, InputValues } from '@quoin/contract/calculations';
+import type { CalcLink } from '@quoin/contract/calcLinks';
+import type { CalcState } from '@quoin/contract/calcParts';
+import type { CalcInput } from '@quoin/contract/calculations';
 import type { FieldMessages } from '@quoin/contract/common';
 import { useFormik } from 'formik';
-import { useState } from 'react';
-import { readForm, type Purpose, type Typed } from '@/calculations/inputsForm';
-import { usePreview, type Trial } from '@/calculations/useCalculations';
+import { useMemo, useState } from 'react';
+import { readForm, type Form, type Purpose, type Typed } from '@/calculations/inputsForm';
+import { usePreview, type Subject } from '@/calculations/useEngine';
 import { feel } from '@/lib/haptics';
 import { PHONE_LOCALE } from '@/lib/numbers';
+import { useSources } from './useSources';
 
 export interface Refusal {
   message: string;
@@ -13,61 +16,80 @@ export interface Refusal {
 }
 
 export interface Entered {
-  inputs: InputValues;
+  state: CalcState;
   note: string;
   title: string;
 }
 
 interface InputsFormOptions {
   purpose: Purpose;
-  trial: Trial;
-  inputs: CalcInput[];
-  initial: Typed;
+  subject: Subject;
+  calculationId: string;
+  /** Holding the values that the form was opened on. */
+  start: CalcInput[];
+  initial: Form;
   /** Why the server refused `initial`, where the form reopens a failed edit. */
   refusal?: Refusal;
   onSave: (entered: Entered) => Promise<Refusal | undefined>;
 }
 
-/** The form's text, its faults from all three sources, and the server's preview of it. */
-export function useInputsForm({
-  purpose,
-  trial,
-  inputs,
-  initial,
-  refusal,
-  onSave,
-}: InputsFormOptions) {
-  const read = (typed: Typed) => readForm(purpose, inputs, typed, PHONE_LOCALE);
+/** The form's text and links, its faults from all three sources, and the preview of it. */
+export function useInputsForm(options: InputsFormOptions) {
+  const { purpose, subject, calculationId, start, initial, refusal, onSave } = options;
+  const read = (form: Form) => readForm(purpose, start, form, PHONE_LOCALE);
   const [refused, setRefused] = useState({ refusal, of: JSON.stringify(initial) });
 
   const formik = useFormik({
     initialValues: initial,
-    validate: (typed) => read(typed).errors,
-    async onSubmit(typed) {
-      const { note = '', title = '' } = typed;
+    validate: (form) => read(form).errors,
+    // Formik would validate a moment after each change, and Save must never be a moment out of date.
+    validateOnChange: false,
+    async onSubmit(form) {
+      const { note = '', title = '' } = form.typed;
       const answer = await onSave({
-        inputs: read(typed).values,
+        state: read(form).state,
         note: note.trim(),
         title: title.trim(),
       });
-      setRefused({ refusal: answer, of: JSON.stringify(typed) });
+      setRefused({ refusal: answer, of: JSON.stringify(form) });
       if (answer) feel('refused');
     },
   });
 
-  // Formik validates a moment after each change, and Save must never be a moment out of date.
-  const { values, errors, isComplete } = read(formik.values);
-  const preview = usePreview(trial, isComplete ? values : undefined);
+  const { values: form, setFieldValue } = formik;
+  const actions = useMemo(
+    () => ({
+      type(typed: Typed) {
+        for (const [key, text] of Object.entries(typed))
+          void setFieldValue(`typed["${key}"]`, text);
+      },
+      setLinks: (links: CalcLink[]) => void setFieldValue('links', links),
+    }),
+    [setFieldValue],
+  );
+
+  const { inputs, state, errors, problem } = read(form);
+  const preview = usePreview(subject, problem ? undefined : state.values);
+  const sources = useSources(subject.projectId, calculationId, state.links);
   const blocking = { ...preview.error?.fields, ...errors };
-  const currentRefusal = refused.of === JSON.stringify(formik.values) ? refused.refusal : undefined;
+  const currentRefusal = refused.of === JSON.stringify(form) ? refused.refusal : undefined;
 
   return {
-    formik,
-    values,
-    isComplete,
+    ...actions,
+    subject,
+    sources,
+    start,
+    form,
+    inputs,
+    state,
+    problem,
     preview,
     refusal: currentRefusal,
     errors: { ...currentRefusal?.fields, ...blocking },
     canSave: Object.keys(blocking).length === 0,
+    isSaving: formik.isSubmitting,
+    save: () => formik.handleSubmit(),
   };
 }
+
+export type Editing = ReturnType<typeof useInputsForm>;

@@ -1,25 +1,28 @@
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import type { Typed } from '@/calculations/inputsForm';
+import type { Draft, Opening } from '@/calculations/drafts';
 import { useLeaveGuard } from '@/components/dialogs/useLeaveGuard';
 import { DRAFT_PAUSE_MS, type useDraft } from '@/sync/useDraft';
 
-export type TypingDraft = ReturnType<typeof useDraft<Typed>>;
+export type TypingDraft = ReturnType<typeof useDraft<Draft>>;
 
 /**
- * Keeps what has been typed through a restart, and asks before it is left behind. Gives the
- * function to call once it is saved.
+ * Keeps a form that has been typed in through a restart, and asks before it is left behind. Gives
+ * the function to call once it is saved.
  */
-export function useKeptTyping(typing: Typed, draft: TypingDraft, onDiscard?: () => void) {
-  const isDirty = Object.keys(typing).length > 0;
+export function useKeptTyping(
+  kept: Opening | undefined,
+  draft: TypingDraft,
+  onDiscard: () => void,
+) {
   const [isDropped, setDropped] = useState(false);
   const keep = useDebouncedCallback(
-    () => (isDirty && !isDropped ? draft.save(typing) : draft.clear()),
+    () => (kept && !isDropped ? draft.save({ kept }) : draft.clear()),
     DRAFT_PAUSE_MS,
   );
 
-  const content = JSON.stringify(typing);
-  useEffect(() => void keep(), [keep, content]);
+  const form = kept?.form;
+  useEffect(() => void keep(), [keep, form]);
 
   function drop() {
     setDropped(true);
@@ -27,9 +30,9 @@ export function useKeptTyping(typing: Typed, draft: TypingDraft, onDiscard?: () 
     void draft.clear();
   }
 
-  const allowLeaving = useLeaveGuard(isDirty, () => {
+  const allowLeaving = useLeaveGuard(kept !== undefined, () => {
     drop();
-    onDiscard?.();
+    onDiscard();
   });
 
   return function release() {

@@ -1,7 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewCalculationScreen } from '@/components/calculations/NewCalculationScreen';
+import {
+  NewCalculationScreen,
+  type NewCalculationParams,
+} from '@/components/calculations/NewCalculationScreen';
 
 export default function NewCalculationRoute() {
-  const { projectId, type } = useLocalSearchParams<{ projectId: string; type: string }>();
-  return <NewCalculationScreen projectId={projectId} type={type} />;
+  const { projectId, type, copyOf } = useLocalSearchParams<NewCalculationParams>();
+  return <NewCalculationScreen projectId={projectId} type={type} copyOf={copyOf} />;
 }

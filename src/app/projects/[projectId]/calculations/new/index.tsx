@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewCalculationScreen } from '@/components/calculations/NewCalculationScreen';
+import { TypesScreen } from '@/components/calculations/TypesScreen';
 
 export default function CalculationTypesRoute() {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  return <NewCalculationScreen projectId={projectId} />;
+  return <TypesScreen projectId={projectId} />;
 }

@@ -1,0 +1,90 @@
+import { titleField, type CalculationChange } from '@quoin/contract/calculations';
+import { sourceIds } from '@quoin/contract/loadPath';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { changeWrite } from '@/calculations/changeWrite';
+import { newCalculationLink } from '@/calculations/links';
+import type { Listed } from '@/calculations/listing';
+import { useCalculations } from '@/calculations/useCalculations';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/sheets/Sheet';
+import { SheetItem } from '@/components/sheets/SheetItem';
+import { announceSave } from '@/components/sync/announceSave';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/sync/useQueue';
+
+export function useChange({ id: calculationId, projectId, title }: Listed) {
+  const submit = useSubmit(changeWrite);
+  return async function make(change: CalculationChange, done: string) {
+    const payload = { calculationId, title, change };
+    const result = await submit({ projectId, baseVersion: 0, payload });
+    announceSave(result, () => done);
+    return !('message' in result);
+  };
+}
+
+export function CalculationMenu({ calculation }: { calculation: Listed }) {
+  const { id, projectId, title, type, archived } = calculation;
+  const change = useChange(calculation);
+  const [sheet, setSheet] = useState<'menu' | 'rename'>();
+  const close = () => setSheet(undefined);
+  const carrier = useCalculations(projectId).data?.find(
+    (other) => !other.archived && sourceIds(other).includes(id),
+  );
+
+  function copy() {
+    close();
+    router.navigate(newCalculationLink(projectId, type, id));
+  }
+
+  function toggleArchived() {
+    close();
+    void change({ archived: !archived }, archived ? 'Restored' : 'Archived');
+  }
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setSheet('menu')} />
+      {sheet === 'menu' && (
+        <Sheet title="Calculation" subtitle={title} onClose={close}>
+          <SheetItem icon="pencil-outline" label="Rename" onPress={() => setSheet('rename')} />
+          <SheetItem icon="copy-outline" label="Copy to a new calculation" onPress={copy} />
+          <SheetItem
+            icon={archived ? 'arrow-undo-outline' : 'archive-outline'}
+            label={archived ? 'Restore' : 'Archive'}
+            disabledReason={carrier && !archived ? `${carrier.title} draws on it.` : undefined}
+            onPress={toggleArchived}
+          />
+        </Sheet>
+      )}
+      {sheet === 'rename' && <RenameSheet calculation={calculation} onClose={close} />}
+    </>
+  );
+}
+
+function RenameSheet({ calculation, onClose }: { calculation: Listed; onClose: () => void }) {
+  const change = useChange(calculation);
+  const [typed, setTyped] = useState(calculation.title);
+  const { data: title, error } = titleField.safeParse(typed);
+
+  async function rename() {
+    if (!title) return;
+    if (title === calculation.title || (await change({ title }, 'Renamed'))) onClose();
+  }
+
+  return (
+    <Sheet title="Rename calculation" dirty={title !== calculation.title} onClose={onClose}>
+      <TextField
+        label="Title"
+        autoFocus
+        selectTextOnFocus
+        value={typed}
+        error={error?.issues[0]?.message}
+        onChangeText={setTyped}
+        onSubmitEditing={rename}
+      />
+      <Button label="Rename" disabled={!title} onPress={rename} />
+    </Sheet>
+  );
+}

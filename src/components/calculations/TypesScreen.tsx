@@ -1,0 +1,84 @@
+import { nationalChoicesSchema, type NationalChoices } from '@quoin/contract/calculations';
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+import { calculationsLink, newCalculationLink } from '@/calculations/links';
+import { NATIONAL_LABELS, nationalChoicesWrite } from '@/calculations/nationalChoicesWrite';
+import { useNationalChoices } from '@/calculations/useCalculations';
+import { useTypes } from '@/calculations/useEngine';
+import type { IconName } from '@/components/Icon';
+import { LinkRow } from '@/components/LinkRow';
+import { LoadingState } from '@/components/LoadingState';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SectionLabel } from '@/components/SectionLabel';
+import { ChoiceField } from '@/components/sheets/ChoiceField';
+import { announceSave } from '@/components/sync/announceSave';
+import { useSubmit } from '@/sync/useQueue';
+
+const DISCIPLINE_ICONS: Partial<Record<string, IconName>> = {
+  Loads: 'download-outline',
+  Concrete: 'cube-outline',
+  Steel: 'grid-outline',
+  Masonry: 'apps-outline',
+  Ground: 'layers-outline',
+  Timber: 'hammer-outline',
+  Services: 'git-network-outline',
+};
+
+export function TypesScreen({ projectId }: { projectId: string }) {
+  const types = useTypes();
+  const disciplines = [...new Set(types?.map(({ discipline }) => discipline))];
+  return (
+    <Screen
+      title="Choose a type"
+      back={{ label: 'Calculations', href: calculationsLink(projectId) }}
+    >
+      <ScrollBody>
+        <NationalChoicesField projectId={projectId} />
+        {!types && <LoadingState label="Loading the calculation types" />}
+        {disciplines.map((discipline) => (
+          <Fragment key={discipline}>
+            <SectionLabel>{discipline}</SectionLabel>
+            {types
+              ?.filter((one) => one.discipline === discipline)
+              .map((one) => (
+                <LinkRow
+                  key={one.type}
+                  icon={DISCIPLINE_ICONS[discipline] ?? 'calculator-outline'}
+                  title={one.name}
+                  subtitle={one.summary}
+                  onPress={() => router.replace(newCalculationLink(projectId, one.type))}
+                />
+              ))}
+          </Fragment>
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function NationalChoicesField({ projectId }: { projectId: string }) {
+  const chosen = useNationalChoices(projectId) ?? undefined;
+  const submit = useSubmit(nationalChoicesWrite);
+
+  async function choose(nationalChoices: NationalChoices) {
+    const payload = { projectId, nationalChoices };
+    announceSave(
+      await submit({ projectId, baseVersion: 0, payload }),
+      () => 'Set for this project',
+    );
+  }
+
+  return (
+    <ChoiceField
+      label="National choices"
+      help="Set once. New calculations in this project start from them."
+      options={nationalChoicesSchema.options.map((value) => ({
+        value,
+        label: NATIONAL_LABELS[value],
+      }))}
+      value={chosen}
+      onChange={choose}
+    />
+  );
+}
