@@ -96,7 +96,7 @@ export default defineConfig([
     ignores: [
       '**/*.test.*',
       // These still hold a circle.
-      'server/src/{imports,office}/**',
+      'server/src/office/**',
     ],
     plugins: { quoin: { rules: { 'no-circles': noCircles(import.meta.dirname, SHIPPED) } } },
     rules: { 'quoin/no-circles': 'error' },

@@ -22,6 +22,7 @@ export const IMPORT_FIELD_NAMES = {
   quantity: 'quantity',
   unit: 'unit',
   rate: 'rate',
+  per: 'per',
   amount: 'amount',
   rateDate: 'rate date',
 } as const;
@@ -96,15 +97,19 @@ export const importOptionsSchema = z.object({
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
-export const skippedRowSchema = z.object({
+const listedRowSchema = z.object({
   /** Null in a CSV file. */
   sheet: z.string().nullable(),
   row: z.int(),
-  reason: z.string(),
   description: z.string(),
-  /** What the row comes to in the file; in a cost book, its rate. */
+  /** What the row comes to; in a cost book its rate, and in a tabulation the lowest supplier's. */
   amount: decimalSchema.nullable(),
+  /** The highest supplier's, where they differ. */
+  highest: decimalSchema.optional(),
 });
+export type ListedRow = z.infer<typeof listedRowSchema>;
+
+export const skippedRowSchema = listedRowSchema.extend({ reason: z.string() });
 export type SkippedRow = z.infer<typeof skippedRowSchema>;
 
 export const importReadingSchema = z.object({
@@ -112,6 +117,7 @@ export const importReadingSchema = z.object({
   tables: z.array(
     z.object({
       sheet: z.string().nullable(),
+      /** 0 where the table has none. */
       headerRow: z.int(),
       /** Our field to the file's heading. */
       columns: z.partialRecord(z.enum(IMPORT_FIELDS), z.string()),
@@ -138,6 +144,8 @@ export const importReportSchema = z.object({
   mismatch: z.string().nullable(),
   /** In a dry run, a token for the import's effect. */
   confirm: z.string().optional(),
+  /** The first 1,000 of the rows that are counted. */
+  counted: z.array(listedRowSchema),
   skipped: z.array(skippedRowSchema),
   reading: importReadingSchema,
 });

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 /** A folder of the server's own. This file and the built bundle both lie one level down. */
-export function serverFolder(name: 'views' | 'public' | 'workers') {
+export function serverFolder(name: 'views' | 'public') {
   return fileURLToPath(new URL(`../${name}`, import.meta.url));
 }
 

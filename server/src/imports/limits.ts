@@ -9,8 +9,11 @@ export const IMPORT_LIMITS = {
   columns: 500,
   cells: 6_500_000,
   sheets: 500,
+  characters: 120_000_000,
   /** Items of one bill or tabulation. */
   billRows: 100_000,
+  /** In all the rows of a bill or tabulation as stored, where each repeats its headings. */
+  billCharacters: 40_000_000,
 } as const;
 
 /** The most characters of each text field. */
@@ -25,3 +28,6 @@ export const TEXT_LIMITS = {
 
 /** How many of a file's first rows its report shows. */
 export const PREVIEW_ROWS = 20;
+
+/** How many of the rows counted its report lists, for the user to leave any out. */
+export const COUNTED_ROWS_LISTED = 1000;

@@ -1,16 +1,22 @@
-import { lineTotal, sumAmounts, toPlainDecimal } from '../money';
-import { saysSummary } from './cells/words';
-import { refuseUnacceptedDifference } from './difference';
+import { sumAmounts } from '../money';
+import { balanceOf } from './difference';
+import { type Account, reconcile } from './account/reconcile';
+import { cellText } from './cells/text';
+import { isMeasure } from './cells/words';
 import { Findings } from './findings';
 import { billColumns } from './layout/billColumns';
 import { chooseGrids, narrowed } from './layout/chooseGrids';
 import { columnsFor, type Grid } from './layout/grid';
-import { eachPaced } from './pacing';
+import { isSummarySheet, summariesOf } from './layout/summaries';
+import { IMPORT_LIMITS } from './limits';
+import { billRow } from './work/billRows';
 import { findDecimalMark } from './rows/decimalMark';
+import type { PricedTable } from './rows/line';
+import { readLines } from './rows/readLines';
 import { makeRefsUnique } from './rows/refs';
 import { Table } from './rows/table';
-import { readWorkRows, type WorkRow } from './rows/workRows';
-import type { BillFile, FileBillRow, ReadOptions } from './types';
+import { readWorkRows } from './work/workRows';
+import type { BillFile, ReadOptions } from './types';
 
 const priceCount = (grid: Grid) =>
   columnsFor(grid, 'rate', 'amount').flatMap(({ figures }) => figures.filter(Boolean)).length;
@@ -24,58 +30,79 @@ function isBlankForm(grid: Grid, rivals: Grid[]): boolean {
     rivals.filter((rival) => priceCount(rival) > 5 * prices).flatMap(descriptions),
   );
   const own = descriptions(grid);
-  return own.filter((text) => priced.has(text)).length > 0.8 * own.length;
+  return (
+    prices < own.length / 2 && own.filter((text) => priced.has(text)).length > 0.8 * own.length
+  );
 }
+
+const measuresWork = (grid: Grid) =>
+  columnsFor(grid, 'unit').some(({ sample }) => sample.some((cell) => isMeasure(cellText(cell))));
 
 function billGrids(grids: Grid[]) {
   return narrowed(
     grids,
-    (grid) => !saysSummary(grid.sheet.name ?? '') || columnsFor(grid, 'unit').length > 0,
+    (grid) => !isSummarySheet(grid.sheet) || measuresWork(grid),
     (grid) => columnsFor(grid, 'rate', 'amount').length > 0,
     (grid, rivals) => !isBlankForm(grid, rivals),
   );
 }
 
-function billRows(table: Table, { source, item, prices }: WorkRow): FileBillRow[] {
-  return prices.map(({ kind, rate, amount }) => {
-    const quantity = item.quantity ?? (kind === 'lumpSum' ? '1' : null);
-    const isSummed = kind === 'measured' || kind === 'lumpSum';
-    if (amount !== null || rate === null || quantity === null || !isSummed)
-      return { kind, rate, amount, ...item };
-    if (table.fields.amount)
-      table.findings.note('A missing amount was worked out as quantity × rate', item);
-    return {
-      kind,
-      rate,
-      amount: table.bounded(source, 'amount', undefined, toPlainDecimal(lineTotal(quantity, rate))),
-      ...item,
-    };
+function pricedTable(table: Table): PricedTable {
+  const { rate, amount } = table.fields;
+  if (!rate && !amount)
+    table.findings.note('No column was read as the rate, so the bill is unpriced');
+  return readLines(table, [{ rate, amount }]);
+}
+
+/** A summary belongs to these bills only if it repeats some figure of theirs. */
+function sumsUp({ lines }: PricedTable, { verdicts }: Account): boolean {
+  return lines.some((line) => {
+    const verdict = verdicts.get(line);
+    return verdict?.role === 'summary' || verdict?.copies;
   });
 }
 
+function reconcileWithSummaries(bills: PricedTable[], summaries: PricedTable[]) {
+  const accountOf = (tables: PricedTable[]) =>
+    reconcile(
+      tables.flatMap(({ lines }) => lines),
+      1,
+    );
+  const account = accountOf([...bills, ...summaries]);
+  const related = summaries.filter((summary) => sumsUp(summary, account));
+  const tables = [...bills, ...related];
+  return { tables, account: related.length < summaries.length ? accountOf(tables) : account };
+}
+
 export async function readBill(path: string, options: ReadOptions): Promise<BillFile> {
-  const findings = new Findings();
-  const grids = await chooseGrids(path, options, findings, billGrids);
-  const tables = grids.map((grid) => new Table(grid, billColumns(grid, options.columns), findings));
+  const opened = await chooseGrids(path, options, billGrids);
+  const { grids, sheets } = opened;
+  const findings = new Findings(options, opened, IMPORT_LIMITS.billCharacters);
+  const bills = grids.map((grid) => new Table(grid, billColumns(grid, options.columns), findings));
   findings.decimal =
     options.decimal ??
-    (await findDecimalMark(
-      tables.map(({ grid, fields }) => ({
+    findDecimalMark(
+      bills.map(({ grid, fields }) => ({
         grid,
         numbers: [fields.quantity, fields.rate, fields.amount],
       })),
-    ));
+    );
+  const summaries = summariesOf(sheets, grids).map(
+    ({ grid, fields }) => new Table(grid, fields, findings, true),
+  );
+  const { tables, account } = reconcileWithSummaries(
+    bills.map(pricedTable),
+    summaries.map(pricedTable),
+  );
 
-  const rows: FileBillRow[] = [];
-  for (const table of tables) {
-    const { rate, amount } = table.fields;
-    if (!rate && !amount) findings.note('No column was read as the rate, so the bill is unpriced');
-    const workRows = await readWorkRows(table, [{ rate, amount }]);
-    await eachPaced(workRows, (row) => rows.push(...billRows(table, row)));
-  }
-  if (tables.length > 1) for (const row of rows) row.section ??= row.sheet;
+  findings.tablesRead(tables.map(({ table }) => table));
+  const rows = tables
+    .flatMap((table) => readWorkRows(table, account))
+    .flatMap((row) => (row.isOption ? [] : row.prices.map((price) => billRow(row, price))));
+  if (bills.length > 1) for (const row of rows) row.section ??= row.sheet;
   makeRefsUnique(rows);
-  const report = findings.report(rows.length, sumAmounts(rows.map(({ amount }) => amount ?? 0)));
-  refuseUnacceptedDifference(report, options);
-  return { rows, report };
+  for (const row of rows)
+    findings.count(row, row.description, () => (row.amount ? [row.amount] : []));
+  const total = sumAmounts(rows.map(({ amount }) => amount ?? 0));
+  return { rows, report: findings.report(rows.length, balanceOf(total, account.stated[0])) };
 }

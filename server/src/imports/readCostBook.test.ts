@@ -7,7 +7,7 @@ import { csvFile, fileOf, refusalOf, xlsxFile } from '../../../test/support/tabl
 import { readCostBook } from './readCostBook';
 
 const HEADER = 'code,description,unit,rate';
-const read = (path: string, options = {}) => readCostBook(path, options);
+const read = (path: string, options = {}) => readCostBook(path, { currency: 'GBP', ...options });
 const column = async (field: string, path: string, options = {}) =>
   (await read(path, options)).items.map((item) => item[field]);
 
@@ -49,6 +49,10 @@ test('a clean file reads with no options, and the report says how', async () => 
     statedTotal: null,
     difference: null,
     mismatch: null,
+    counted: [
+      { sheet: null, row: 2, description: 'Concrete', amount: '142.51' },
+      { sheet: null, row: 3, description: 'Total station', amount: '4.50' },
+    ],
     skipped: [],
     reading: {
       tables: [{ sheet: null, headerRow: 1, columns, headings }],
@@ -60,17 +64,18 @@ test('a clean file reads with no options, and the report says how', async () => 
 });
 
 test('headings are known in other words and languages, under title rows', async () => {
-  for (const header of [
-    'ITEM NO.;Particulars;UoM;Unit Price (£)',
-    'item_code;item_name;unit_of_measure;rate_inr',
-    'Item;Name of materials;Per;Rate (Rs.)',
-    'CÓDIGO ;DESCRIÇÃO DO SERVIÇO;UNIDADE;CUSTO MÉDIO R$',
-    'Art.-Nr.;Bezeichnung;ME;Einheitspreis in €',
-    'Référence;Désignation;Unité;Prix unitaire HT',
-    'Код;Наименование работ;Ед. изм.;Цена, руб.',
+  for (const [header, currency] of [
+    ['ITEM NO.;Particulars;UoM;Unit Price (£)', 'GBP'],
+    ['item_code;item_name;unit_of_measure;rate_inr', 'INR'],
+    ['Item;Name of materials;Per;Rate (Rs.)', 'INR'],
+    ['CÓDIGO ;DESCRIÇÃO DO SERVIÇO;UNIDADE;CUSTO MÉDIO R$', 'BRL'],
+    ['Art.-Nr.;Bezeichnung;ME;Einheitspreis in €', 'EUR'],
+    ['Référence;Désignation;Unité;Prix unitaire HT', 'EUR'],
+    ['Код;Наименование работ;Ед. изм.;Цена, руб.', 'RUB'],
   ]) {
     const { items } = await read(
       csvFile('Rates, 2026', 'Date:;11.05.2026', '', header, 'A1;Sand, washed, 0/4;t;1.234,5'),
+      { currency },
     );
     assert.deepEqual(
       items.map(({ row, code, description, unit, rate }) => [row, code, description, unit, rate]),
@@ -164,6 +169,7 @@ test('rows that are not priced items are skipped and reported, and a rate of 0 i
         ['F', 'Extra for curved work', 'm', '10%'],
       ],
     }),
+    { acceptDifference: '11.00' },
   );
   assert.deepEqual(
     items.map(({ code, rate, category }) => [code, rate, category]),
@@ -261,7 +267,7 @@ test('a file with nothing to import is refused', async () => {
   assert.match((await refusalOf(read(csvFile(HEADER)))).message, /no items/);
   assert.match(
     (await refusalOf(read(csvFile('A,Sand,t,1', 'B,Lime,t,2')))).message,
-    /No header row/,
+    /no header row/,
   );
 });
 

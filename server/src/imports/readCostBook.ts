@@ -1,7 +1,9 @@
 import Big from 'big.js';
 
 import { toAmount } from '../money';
-import { isNumber } from './cells/numbers';
+import { leeway } from './account/books';
+import { balanceOf } from './difference';
+import { isNumber, isPercentage } from './cells/numbers';
 import { isErrorText } from './cells/text';
 import { isTotalName, saysTotal } from './cells/words';
 import { type Row, UNCALCULATED } from './files/sheet';
@@ -10,13 +12,12 @@ import { chooseGrids, narrowed } from './layout/chooseGrids';
 import { hasFigures } from './layout/contents';
 import { costColumns } from './layout/costColumns';
 import { columnsFor, type Grid } from './layout/grid';
-import { eachPaced } from './pacing';
 import { quoted, spotName } from './refusals';
 import { findDecimalMark } from './rows/decimalMark';
 import { Outline } from './rows/outline';
 import { RateDates } from './rows/rateDates';
 import { withRepeatMark } from './rows/refs';
-import { cellIn, Table } from './rows/table';
+import { Table } from './rows/table';
 import type { CostBookFile, FileCostItem, ReadOptions } from './types';
 
 function costBookGrids(grids: Grid[]) {
@@ -33,16 +34,32 @@ function whyNoRate(table: Table, row: Row): string {
   return `It has no rate: the cell holds ${quoted(text)}.`;
 }
 
-async function readItems(
-  table: Table,
-  dates: RateDates,
-  add: (item: FileCostItem) => void,
-  unpriced: CostBookFile['unpriced'],
-) {
+/** The price of one unit, unless that would lose digits: then the unit says how many the rate buys. */
+function pricePerUnit(table: Table, row: Row, rate: string) {
+  const columns = { rate: table.fields.rate };
+  const [count, unit] = [table.per(row, columns), table.unit(row, [columns])];
+  if (count === 1) return { rate, unit };
+  const each = Big(rate).div(count);
+  if (!each.round(4).eq(each)) return { rate, unit: `${count} ${unit || 'nr'}` };
+  table.findings.note(`A rate per ${count} was turned into a rate for one`, table.place(row));
+  return { rate: each.toFixed(), unit };
+}
+
+/** What the tables of one file have given so far. */
+interface Gathered extends Pick<CostBookFile, 'unpriced' | 'otherCodes'> {
+  byCode: Map<string, FileCostItem>;
+  dates: RateDates;
+}
+
+/** Reads a table's items, and gives the sum of its rates if it ends with that and no other total. */
+function readItems(table: Table, { byCode, dates, unpriced, otherCodes }: Gathered) {
   const { findings, fields, grid } = table;
   const sheet = grid.sheet.name;
-  const skip = (row: number, reason: string) => findings.skip({ sheet, row }, reason);
-  const outline = new Outline('costBook', ({ row }) => skip(row, SKIPPED.noRate));
+  const outline = new Outline('costBook', ({ row, ref, text }) => {
+    findings.skip({ sheet, row }, SKIPPED.noRate, text);
+    if (ref) unpriced.push({ code: ref, description: text, unit: '' });
+  });
+  const totals: { figure: number; items: number }[] = [];
 
   // Sub-items with no code of their own share their parent's, and are told apart as refs are.
   const uses = new Map<string, number>();
@@ -52,89 +69,115 @@ async function readItems(
     return use > 1 ? withRepeatMark(code, use) : code;
   }
 
-  await table.eachRow((row) => {
-    const code = table.identifier(row, 'code');
+  table.requireCurrency([{ rate: fields.rate }]);
+  table.eachRow((row) => {
+    const written = table.identifier(row, 'code');
     const text = table.text(row, 'description');
     const unit = table.text(row, 'unit');
+    const choice = findings.choices.of(table.place(row));
     // "10%" is an extra on other items, and has no price of its own.
-    const cell = cellIn(row, fields.rate);
-    const isPercentage = typeof cell === 'string' && cell.endsWith('%');
-    const rate = isPercentage ? undefined : table.number(row, 'rate', fields.rate);
-    if (!unit || !(code || text)) {
-      const words = row.cells.filter(
-        (cell): cell is string => typeof cell === 'string' && !isNumber(cell),
+    const cell = table.cell(row, fields.rate);
+    const skip = (reason: string, code = '') => {
+      const figure = isPercentage(cell) ? undefined : table.rough(cell);
+      findings.skip(
+        table.place(row),
+        reason,
+        text || written,
+        figure === undefined ? [] : [figure],
       );
-      const isTotal = code && text ? isTotalName(text) || isTotalName(code) : words.some(saysTotal);
-      if (isTotal || (rate && !code && !text)) return skip(row.number, SKIPPED.total);
-      if (!table.text(row, 'rate') || !(code || text)) {
+      if (code) otherCodes.push(code);
+    };
+    if (choice === 'skip' && written) return skip(SKIPPED.chosen, written);
+    const rate = isPercentage(cell) ? undefined : table.number(row, 'rate', fields.rate);
+
+    if ((!unit && choice !== 'keep') || !(written || text)) {
+      const words = row.cells.filter(
+        (each): each is string => typeof each === 'string' && !isNumber(each),
+      );
+      const isTotal =
+        written && text ? isTotalName(text) || isTotalName(written) : words.some(saysTotal);
+      if (isTotal || (rate && !written && !text)) {
+        if (rate) totals.push({ figure: Number(rate), items: byCode.size });
+        return skip(SKIPPED.total);
+      }
+      if (cell === undefined || !(written || text)) {
         const isLoneCode = !text && !/\p{L}{3}/u.test(words.join(' '));
-        if (isLoneCode) return skip(row.number, SKIPPED.noRate);
+        if (isLoneCode) return skip(SKIPPED.noRate, written);
         return outline.addText({
           row: row.number,
-          ref: text && code,
+          ref: text && written,
           text: text || words.join(' '),
         });
       }
     }
-    const placed = outline.addItem(code, text);
-    if (rate === undefined && code) unpriced.push({ code, description: placed.description, unit });
-    if (rate === undefined) return skip(row.number, whyNoRate(table, row));
-    if (!placed.ref) return skip(row.number, SKIPPED.noCode);
-    if (!placed.description) return skip(row.number, SKIPPED.noDescription);
-    add({
+    const { ref, description, section } = outline.addItem(written, text);
+    if (rate === undefined) {
+      if (written) unpriced.push({ code: ref, description, unit });
+      return skip(whyNoRate(table, row));
+    }
+    if (!ref) return skip(SKIPPED.noCode);
+    if (!description) return skip(SKIPPED.noDescription, ref);
+    const code = table.checked(row, 'code', ref === written ? ref : subItemCode(ref));
+    const isStruck = [fields.description, fields.rate].some(
+      (column) => column && row.struck?.includes(column.index),
+    );
+    if (choice === 'skip') return skip(SKIPPED.chosen, code);
+    if (isStruck && choice !== 'keep') return skip(SKIPPED.struck, code);
+    const first = byCode.get(code);
+    if (first)
+      return skip(`Its code ${quoted(code)} repeats that of ${spotName(first)}, which was kept.`);
+
+    const price = pricePerUnit(table, row, rate);
+    byCode.set(code, {
       sheet,
       row: row.number,
-      code: table.checked(row, 'code', placed.ref === code ? code : subItemCode(placed.ref)),
-      description: table.checked(row, 'description', placed.description),
-      unit: table.checked(row, 'unit', unit),
-      category: table.checked(row, 'category', table.text(row, 'category')) || placed.section,
-      rate,
+      code,
+      description: table.checked(row, 'description', description),
+      unit: table.checked(row, 'unit', price.unit),
+      category:
+        table.checked(row, 'category', table.text(row, 'category') || (section ?? '')) || null,
+      rate: price.rate,
       rateDate: fields.rateDate ? dates.collect(table, row) : null,
     });
   });
   outline.end();
+  const [total, ...others] = totals;
+  return total?.items === byCode.size && others.length === 0 ? total.figure : undefined;
 }
 
 export async function readCostBook(path: string, options: ReadOptions): Promise<CostBookFile> {
-  const findings = new Findings();
-  const grids = await chooseGrids(path, options, findings, costBookGrids);
+  const opened = await chooseGrids(path, options, costBookGrids);
+  const { grids } = opened;
+  const findings = new Findings(options, opened);
   const tables = grids.map((grid) => new Table(grid, costColumns(grid, options.columns), findings));
   findings.decimal =
     options.decimal ??
-    (await findDecimalMark(tables.map(({ grid, fields }) => ({ grid, numbers: [fields.rate] }))));
+    findDecimalMark(tables.map(({ grid, fields }) => ({ grid, numbers: [fields.rate] })));
+  findings.tablesRead(tables);
 
-  const dates = new RateDates();
-  const unpriced: CostBookFile['unpriced'] = [];
-  const byCode = new Map<string, FileCostItem>();
-  for (const table of tables) {
-    await readItems(
-      table,
-      dates,
-      (item) => {
-        const first = byCode.get(item.code);
-        if (first)
-          findings.skip(
-            item,
-            `Its code ${quoted(item.code)} repeats that of ${spotName(first)}, which was kept.`,
-          );
-        else byCode.set(item.code, item);
-      },
-      unpriced,
-    );
-  }
+  const gathered: Gathered = {
+    byCode: new Map(),
+    dates: new RateDates(),
+    unpriced: [],
+    otherCodes: [],
+  };
+  const [stated, ...others] = tables.map((table) => readItems(table, gathered));
+  const { byCode, dates, unpriced, otherCodes } = gathered;
 
   const items = [...byCode.values()];
-  const days = await dates.resolve(options.dateOrder);
+  const days = dates.resolve(options.dateOrder);
   let total = Big(0);
-  await eachPaced(items, (item) => {
+  for (const item of items) {
     item.rateDate &&= days.get(item.rateDate) ?? null;
     if (tables.length > 1) item.category ??= item.sheet;
     total = total.plus(item.rate);
-  });
+    findings.count(item, item.description, () => [item.rate]);
+  }
+  const own = stated && others.length === 0 ? { amount: stated, leeway: leeway(stated, 0) } : null;
   return {
     items,
     unpriced: unpriced.filter(({ code }) => !byCode.has(code)),
-    otherCodes: [],
-    report: findings.report(items.length, toAmount(total)),
+    otherCodes: otherCodes.filter((code) => !byCode.has(code)),
+    report: findings.report(items.length, balanceOf(toAmount(total), own)),
   };
 }

@@ -9,7 +9,7 @@ import { readBill } from './readBill';
 import { readQuotations } from './readQuotations';
 
 async function read(path: string, options = {}) {
-  const file = await readQuotations(path, options);
+  const file = await readQuotations(path, { currency: 'GBP', ...options });
   const totals = file.suppliers.map(({ name, total }) => `${name} ${total}`);
   return { ...file, totals, rates: file.rows.map(({ rates }) => rates) };
 }
@@ -44,7 +44,7 @@ test('a clean file has a supplier for each named column, and an incomplete one i
   ]);
   assert.equal(report.total, '144.50');
   assert.deepEqual(
-    (await readBill(path, {})).rows.map(({ rate }) => rate),
+    (await readBill(path, { currency: 'GBP' })).rows.map(({ rate }) => rate),
     [null, null, null],
   );
 });
@@ -81,10 +81,10 @@ test('the user can choose and rename the suppliers', async () => {
 });
 
 test('a tabulation read as the bill asks whose rates it takes', async () => {
-  const { choices } = await refusalOf(readBill(TABULATION, {}));
+  const { choices } = await refusalOf(readBill(TABULATION, { currency: 'GBP' }));
   assert.equal(choices.at(-1), NO_COLUMN);
   const bills = await Promise.all(
-    choices.map((rate) => readBill(TABULATION, { columns: { rate } })),
+    choices.map((rate) => readBill(TABULATION, { currency: 'GBP', columns: { rate } })),
   );
   assert.deepEqual(
     bills.map(({ report }) => report.total),
@@ -98,7 +98,10 @@ test("a bill that takes an empty estimate's rates does not take a bidder's amoun
     `Ref,Description,Unit,Qty,${PAIR},${PAIR}`,
     '1,Sand,t,2,,,3,6',
   );
-  assert.equal((await readBill(path, { columns: { rate: 'Estimate' } })).report.total, '0.00');
+  assert.equal(
+    (await readBill(path, { currency: 'GBP', columns: { rate: 'Estimate' } })).report.total,
+    '0.00',
+  );
 });
 
 test('suppliers are told from other columns however they are headed', async () => {
@@ -234,7 +237,7 @@ test('a supplier is not taken for the ref, in the quotations or in their bill', 
   const path = csvFile('Description,Unit,Qty,Ash,Code Red', 'Sand,t,2,3,4');
   const suppliers = (await refusalOf(read(path))).choices.map((column) => ({ column }));
   const { totals, rows } = await read(path, { columns: { suppliers } });
-  const bill = await readBill(path, { columns: { suppliers } });
+  const bill = await readBill(path, { currency: 'GBP', columns: { suppliers } });
   assert.deepEqual(
     [totals, rows[0].ref, bill.rows[0].ref],
     [['Ash 6.00', 'Code Red 8.00'], '1', '1'],

@@ -90,10 +90,12 @@ export interface FileSupplier {
 }
 
 export interface FileQuotationRow extends WorkItem, Place {
-  /** One for each supplier, in their order. Null is not priced; "0" is included. */
+  /** One for each supplier, in their order. Each is for one unit. Null where there is at most an amount. */
   rates: (string | null)[];
   /** Each supplier's own amount for the file's quantity, where the file gives one. */
   amounts: (string | null)[];
+  /** What each supplier wrote in place of a price. */
+  said: ('included' | 'excluded' | null)[];
 }
 
 export interface QuotationFile {

@@ -12,8 +12,8 @@ export interface FileLine {
   row: Pick<PackageRow, 'id' | 'ref' | 'kind' | 'quantity' | 'unit' | 'rate' | 'alternate'>;
 }
 
-function entryAt({ rates, amounts }: FileQuotationRow, column: number): Entry {
-  return { rate: rates[column], amount: amounts[column] };
+function entryAt({ rates, amounts, said }: FileQuotationRow, column: number): Entry {
+  return { status: said[column] ?? undefined, rate: rates[column], amount: amounts[column] };
 }
 
 /** What the supplier in one column of a file offers, at the bill's quantities. */

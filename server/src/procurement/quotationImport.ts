@@ -7,7 +7,7 @@ import { ApiError, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
 import { matchToBill } from '../imports/matchToBill';
 import { readQuotations } from '../imports/readQuotations';
-import { lowestTotal } from '../imports/rows/tabulate';
+import { lowestTotal } from '../imports/work/tabulate';
 import type { FileQuotationRow, QuotationFile } from '../imports/types';
 import { findAlternateLines, ownLineFinder, type AlternateLine } from './alternates';
 import { matchToHeldBill, matchRows, type Match } from './billChoice';
@@ -143,7 +143,9 @@ async function planImport(scope: Scope, upload: Upload) {
       ...placeOf(fileRow),
       alternate: row.alternate ?? '',
     })),
-    unmatched: match.unmatched.filter(({ rates }) => rates.some(Boolean)).map(placeOf),
+    unmatched: match.unmatched
+      .filter(({ rates, amounts }) => [...rates, ...amounts].some(Boolean))
+      .map(placeOf),
   };
   const effect = () => [
     report,

@@ -1,13 +1,8 @@
 import type { DecimalMark } from '@quoin/contract/imports';
 import Big from 'big.js';
 
-import type { Cell } from '../files/sheet';
-
-const LOCAL_CURRENCIES =
-  'Rs|Re|Rp|RM|R|kr|zł|Kč|Ft|lei|лв|руб|р|грн|Ksh|Kshs|Tsh|Ush|Tk|S/|Fr|SFr|TL|Dh|Dhs|SR|QR|KD|元|円|원';
-
-/** The source of a pattern for a currency's sign, code or local abbreviation. */
-export const CURRENCY = `(?:[A-Z]{0,3}\\p{Sc}|${Intl.supportedValuesOf('currency').join('|')}|${LOCAL_CURRENCIES})`;
+import type { Cell, FormattedNumber } from '../files/sheet';
+import { CURRENCY } from './currency';
 
 const CURRENCY_BEFORE = new RegExp(
   `^([-+(]? ?)${CURRENCY}(?:(?<=\\p{L})\\.)? ?(?=[-+(.,\\d])`,
@@ -70,9 +65,24 @@ export function markShown(text: string): DecimalMark | 'either' | undefined {
   return withPoint ? '.' : ',';
 }
 
+/** The number that a formatted cell shows: 36 for 36:00, and none for a date. */
+export function numberShown({ value, format: { kind } }: FormattedNumber): number | undefined {
+  return kind === 'date' ? undefined : kind === 'hours' ? value * 24 : value;
+}
+
+/** 36.5 for the text 36:30. */
+export function hoursIn(cell: Cell): number | undefined {
+  const time = typeof cell === 'string' && /^(\d+):([0-5]\d)(?::([0-5]\d))?$/.exec(cell);
+  return time ? Number(time[1]) + Number(time[2]) / 60 + Number(time[3] ?? 0) / 3600 : undefined;
+}
+
+export function isPercentage(cell: Cell): boolean {
+  return typeof cell === 'object' ? cell.format.kind === 'percent' : /\d ?%\)?$/.test(String(cell));
+}
+
 /** A cell's size under either mark, for telling what a column holds. Never for money. */
 export function roughNumberWith(likelier: DecimalMark, cell: Cell): number | undefined {
-  if (typeof cell === 'object') return cell.format.isDate ? undefined : cell.value;
+  if (typeof cell === 'object') return numberShown(cell);
   if (typeof cell !== 'string') return cell;
   const plain = parseNumber(cell, likelier) ?? parseNumber(cell, likelier === '.' ? ',' : '.');
   return plain === undefined ? undefined : Number(plain);

@@ -9,15 +9,28 @@ export function plainNumber(value: number): string {
   return text.length <= 15 && !text.includes('e') ? text : Big(value.toPrecision(15)).toFixed();
 }
 
-/** A cell as a person reads it, with the zeros that its format shows: 0010, 2.10. */
-export function cellText(cell: Cell): string {
+/** A cell as its sheet shows it, with the zeros of its format: 0010, 2.10. */
+export function shownText(cell: Cell): string {
   if (cell === undefined || typeof cell === 'string') return cell ?? '';
   if (typeof cell === 'number') return plainNumber(cell);
   const plain = plainNumber(cell.value);
-  const pattern = cell.format.isDate ? 'yyyy-mm-dd' : cell.format.pattern;
-  const shown = format(pattern, cell.value, { throws: false, invalid: plain, nbsp: false });
+  if (cell.format.kind === 'money') return plain;
+  if (cell.format.kind === 'percent') return `${plainNumber(cell.value * 100)}%`;
+  const shown = format(cell.format.pattern, cell.value, {
+    throws: false,
+    invalid: plain,
+    nbsp: false,
+  });
   const hidesDigits = /^\d+(\.\d+)?$/.test(shown) && Math.abs(Number(shown) - cell.value) < 1;
   return hidesDigits && Number(shown) !== Number(plain) ? plain : shown;
+}
+
+const ISO_DATE = { kind: 'date', pattern: 'yyyy-mm-dd' } as const;
+
+/** As `shownText`, with every date in one form. */
+export function cellText(cell: Cell): string {
+  const isDate = typeof cell === 'object' && cell.format.kind === 'date';
+  return shownText(isDate ? { value: cell.value, format: ISO_DATE } : cell);
 }
 
 /** Lower-case words without accents or punctuation, for comparing text. */
@@ -44,7 +57,7 @@ export function anyPhrase(list: string): RegExp {
 /** Tests whether text is one of a comma-separated list, however it is spaced or punctuated. */
 export function oneOf(list: string): (text: string) => boolean {
   const known = new Set(phrases(list).map((phrase) => phrase.replaceAll(' ', '')));
-  return (text) => text.length < 60 && known.has(folded(text).replaceAll(' ', ''));
+  return (text) => text !== '' && text.length < 60 && known.has(folded(text).replaceAll(' ', ''));
 }
 
 export function isCapitals(text: string): boolean {

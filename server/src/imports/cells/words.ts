@@ -1,4 +1,4 @@
-import { CURRENCY } from './numbers';
+import { CURRENCY } from './currency';
 import { anyPhrase, folded, isErrorText, oneOf } from './text';
 
 const LUMP_SUM_UNITS = `item, sum, ls, l sum, lump, lump sum, ps, prov sum, provisional sum, pc sum, lot, job,
@@ -13,12 +13,19 @@ export const isUnit =
   unid, ud, u, st, stk, h, hr, hour, day, week, wk, month, mes, ft, lf, lft, sf, sft, sqft, cft, sy, sys, cy, cys,
   lb, gal, acre, mile, bag, roll, sheet, шт, м, м2, м3, т, кг`);
 
+const isCount = oneOf('nr, no, nos, ea, each, u, un, st, stk');
+
+/** A unit of length, weight, time or the like, which no summary has. */
+export const isMeasure = (unit: string) => isUnit(unit) && !isLumpSumUnit(unit) && !isCount(unit);
+
 const INCLUDED = anyPhrase(`inc, incl, incld, incls, included, inclusive, deemed, foc, f.o.c,
   free of charge, no charge, inkl, incluido, incluso, inclus, compris`);
 
 export const saysIncluded = (text: string) => folded(text).search(INCLUDED) === 0;
 
-export const saysRateOnly = oneOf('rate only, rates only, ro, qro, nur ep, nep, pm, pour memoire');
+export const saysRateOnly = oneOf(
+  'rate only, rates only, ro, qro, nur ep, nur e-preis, nur einheitspreis, nep, pm, pour memoire',
+);
 
 const isNothingWord = oneOf(`n/a, nil, none, null, nan, tba, tbc, tbd, poa, on request, nb, nq, nic,
   price on application, unpriced, excl, excluded, omit, omitted, deleted, void, varies, prov,
@@ -31,6 +38,11 @@ const BLANK_TO_FILL = new RegExp(`^${CURRENCY}?[-\\u2010-\\u2015_.…*? ]*${CURR
 export const saysNothing = (text: string) =>
   BLANK_TO_FILL.test(text) || EXCUSE.test(text) || isNothingWord(text);
 
+export const saysExcluded = (text: string) =>
+  /^(excl|no (bid|quote|offer)|not (incl|quoted|offered)|by others|n\.?i\.?c\b|declined|regret)/i.test(
+    text,
+  );
+
 /** What people write where a quantity or price is rightly left empty. */
 export const standsForEmpty = (text: string) =>
   saysNothing(text) || saysIncluded(text) || saysRateOnly(text) || isLumpSumUnit(text);
@@ -41,7 +53,8 @@ const NUMBER_WORDS =
 
 /** Words that hide no figure. A unit is none: it shows that the row has slipped sideways. */
 export function isRemark(text: string): boolean {
-  const hasFigure = /\p{Nd}/u.test(text) || NUMBER_WORDS.test(folded(text));
+  const isReference = /^\D*\b(refer|see|as per|part of|deleted|omitted|moved)\b/i.test(text);
+  const hasFigure = !isReference && (/\p{Nd}/u.test(text) || NUMBER_WORDS.test(folded(text)));
   return /\p{L}{2}/u.test(text) && !hasFigure && !isUnit(text) && !isErrorText(text);
 }
 
@@ -54,23 +67,19 @@ const CARRIED =
   anyPhrase(`carried forward, carried fwd, carry forward, carried over, brought forward,
   brought fwd, to summary, to collection, to general summary, to main summary, to grand summary,
   to final summary, to bill summary, to form of tender, c/fwd, b/fwd, à reporter`);
-const TOTAL = anyPhrase(`${TOTAL_NAMES}, from page, c/f, b/f, tender sum, contract sum`);
+const TOTAL = anyPhrase(`${TOTAL_NAMES}, from page, c/f, b/f, tender sum, contract sum,
+  tender price, contract price, bid price, tender amount, bid amount, net amount, angebotssumme, nettosumme, bruttosumme`);
 
 export const saysCarried = (text: string) => text.length < 160 && CARRIED.test(folded(text));
 
 export const saysTotal = (text: string) =>
   text.length < 160 && (TOTAL.test(folded(text)) || isTotalName(text) || saysCarried(text));
 
-const ADDITIONS = anyPhrase(
-  'vat, gst, sales tax, tax, bdi, iva, tva, mwst, ust, btw, ндс, discount',
-);
-
-/** What a file adds to its total, or takes off it, after the last item. */
-export const saysAddition = (text: string) => ADDITIONS.test(folded(text));
-
 const SUMMARIES =
   anyPhrase(`summary, recapitulation, recap, general abstract, gen abstract, resumo, resumen,
   récapitulatif, zusammenstellung, riepilogo`);
+
+export const isSummaryName = oneOf('collection, summary');
 
 export const saysSummary = (text: string) =>
   text.length < 80 &&

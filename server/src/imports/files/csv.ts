@@ -1,15 +1,15 @@
+import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
 import Papa from 'papaparse';
 
 import { tooLarge } from '../../http/errors';
-import { headerScore } from '../layout/headings';
 import { IMPORT_LIMITS } from '../limits';
-import { NOT_A_SPREADSHEET, unreadable } from '../refusals';
-import { rowCounter } from './rowCounter';
-import type { Row, Sheet } from './sheet';
+import { unreadable } from '../refusals';
+import { rowLimiter } from './rowLimiter';
+import type { Row, SheetsOfFile } from './sheet';
 import { textCell } from './textCell';
-import { encodingOf, textChunks } from './textFile';
+import { encodingOf, isUnicode, textChunks } from './textFile';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Chunks are 64 kB, so a row that spans this many is a quotation mark left open. */
@@ -19,17 +19,11 @@ const MAX_LINES = 4 * IMPORT_LIMITS.rows;
 const BAD_QUOTES =
   'a quotation mark is not closed, or stands alone inside quoted text. Write " inside a cell as "".';
 
-/** The separator that makes a header of some row. Counting alone is misled by decimal commas. */
+/** The parser judges by ten lines, so it is spared the titles, which are not split into cells. */
 function separatorOf(opening: string): string {
-  const scores = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(opening, { delimiter, preview: 60 });
-    return Math.max(0, ...data.map((fields) => headerScore(fields.map(textCell))));
-  });
-  const best = Math.max(...scores);
-  const guess = { delimitersToGuess: SEPARATORS, skipEmptyLines: 'greedy', preview: 60 } as const;
-  return (
-    (best > 1 && SEPARATORS[scores.indexOf(best)]) || Papa.parse(opening, guess).meta.delimiter
-  );
+  const table = opening.split('\n', 200).filter((line) => line.split(/[,;\t|](?! )/).length > 2);
+  const guess = { delimitersToGuess: SEPARATORS, skipEmptyLines: 'greedy', preview: 1 } as const;
+  return Papa.parse(table.join('\n') || opening, guess).meta.delimiter;
 }
 
 /** Exports write ="0010" so that a spreadsheet keeps the zeros. */
@@ -37,13 +31,13 @@ function fieldCell(field: string) {
   return textCell(field.startsWith('="') && field.endsWith('"') ? field.slice(2, -1) : field);
 }
 
-export async function readCsv(path: string): Promise<Sheet> {
-  const encoding = await encodingOf(path);
-  if (!encoding) throw unreadable(NOT_A_SPREADSHEET);
-  const source = Readable.from(textChunks(path, encoding));
+export async function readCsv(path: string, givenEncoding?: string): Promise<SheetsOfFile> {
+  const bytes = await readFile(path);
+  const encoding = encodingOf(bytes, givenEncoding);
+  const source = Readable.from(textChunks(bytes, encoding));
   const rows: Row[] = [];
   const garbledRows: number[] = [];
-  const count = rowCounter();
+  const makeRow = rowLimiter();
   let lines = 0;
   let chunksInRow = 0;
 
@@ -56,11 +50,9 @@ export async function readCsv(path: string): Promise<Sheet> {
     }
     for (const fields of data) {
       if (++lines > MAX_LINES) throw tooLarge('The file has too many empty lines. Remove them.');
-      const cells = fields.map(fieldCell);
-      cells.length = cells.findLastIndex((cell) => cell !== undefined) + 1;
-      if (cells.length === 0) continue;
-      count(cells.length);
-      rows.push({ number: lines, cells, fields: fields.length });
+      const row = makeRow(lines, fields.map(fieldCell));
+      if (!row) continue;
+      rows.push({ ...row, fields: fields.length });
       if (fields.some((field) => field.includes('\ufffd'))) garbledRows.push(lines);
     }
   }
@@ -78,6 +70,8 @@ export async function readCsv(path: string): Promise<Sheet> {
   } finally {
     source.destroy();
   }
-  const codePage = /^(ascii|utf)/i.test(encoding) ? undefined : encoding;
-  return { name: null, rows, garbledRows, codePage };
+  const note = isUnicode(encoding)
+    ? undefined
+    : `The text was read as ${encoding}. If a letter or sign looks wrong, save the file as .xlsx or "CSV UTF-8"`;
+  return { sheets: [{ name: null, rows, garbledRows }], names: [], note };
 }

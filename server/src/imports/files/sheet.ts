@@ -1,7 +1,11 @@
-/** A number whose format matters: it may be a date, or a code with zeros such as 0010. */
+/** A format that bears on what a number means. A `code` may show zeros, as in 0010. */
+export type NumberFormat =
+  | { kind: 'date' | 'code' | 'percent' | 'hours'; pattern: string }
+  | { kind: 'money'; sign: string };
+
 export interface FormattedNumber {
   value: number;
-  format: { pattern: string; isDate: boolean };
+  format: NumberFormat;
 }
 
 /** Text is trimmed and never empty. An error is its text, such as #REF!, as in a CSV file. */
@@ -15,6 +19,10 @@ export interface Row {
   cells: Cell[];
   /** In a CSV file, how many fields the line has, empty ones too. */
   fields?: number;
+  /** The columns whose cells are struck through. */
+  struck?: number[];
+  /** Whether it had cells past the last column that is read. */
+  isCut?: boolean;
 }
 
 export interface Sheet {
@@ -24,12 +32,12 @@ export interface Sheet {
   hiddenRows?: number[];
   /** Rows with bytes that stand for no character. */
   garbledRows?: number[];
-  /** The encoding of a CSV file that is not Unicode, which its bytes can only suggest. */
-  codePage?: string;
 }
 
 export interface SheetsOfFile {
   sheets: Sheet[];
   /** Every sheet of a workbook, read or not. */
   names: string[];
+  /** What the user should know of how this kind of file is read. */
+  note?: string;
 }

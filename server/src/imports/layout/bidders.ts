@@ -1,4 +1,4 @@
-import { CURRENCY } from '../cells/numbers';
+import { CURRENCY } from '../cells/currency';
 import { anyPhrase, folded } from '../cells/text';
 import type { Row } from '../files/sheet';
 import { highest } from './contents';

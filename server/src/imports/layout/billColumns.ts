@@ -15,7 +15,7 @@ import {
   wordiness,
 } from './contents';
 import type { Column, Grid } from './grid';
-import { DOUBTFUL, WORDED } from './headings';
+import { DOUBTFUL, NAMED, WORDED } from './headings';
 import { offeredColumns } from './offers';
 import { pickDescription, pickIdentifier, pickUnit } from './textColumns';
 
@@ -40,7 +40,15 @@ function quantityColumn(picker: ColumnPicker) {
   throw picker.question('quantity', 'more than one column could be the quantity.', filled);
 }
 
-export const WORK_FIELDS = ['ref', 'code', 'section', 'description', 'unit', 'quantity'] as const;
+export const WORK_FIELDS = [
+  'ref',
+  'code',
+  'section',
+  'description',
+  'unit',
+  'per',
+  'quantity',
+] as const;
 
 /** Picks the columns that describe the work, which bills and quotations share. */
 export function pickWork(picker: ColumnPicker): void {
@@ -73,8 +81,9 @@ function rateColumn(picker: ColumnPicker) {
     .meaning('rate', WORDED)
     .filter(({ parts }) => !namesCompany(parts.at(-1) ?? ''));
   const priced = headed.filter(hasFigures);
-  if (priced.length === 1) return priced[0];
-  const [proven] = provenPair(picker) ?? [];
+  const [only] = priced.length === 1 ? priced : [];
+  if (only?.meanings.rate === NAMED) return only;
+  const [proven = only] = provenPair(picker) ?? [];
   if (proven) return proven;
   if (priced.length > 1)
     throw picker.question('rate', 'more than one column could be the rate.', priced);
@@ -83,7 +92,9 @@ function rateColumn(picker: ColumnPicker) {
   // Several columns under firms' names are quotations, and leave the bill itself unpriced.
   const offered = offeredColumns(picker);
   const doubtful = picker.meaning('rate', DOUBTFUL).filter(({ heading }) => !namesCompany(heading));
-  if (offered.length !== 1 && !doubtful.some(hasFigures)) return undefined;
+  const hasUnheaded =
+    offered.length === 0 && picker.free().some((column) => !column.heading && isNumeric(column));
+  if (offered.length !== 1 && !doubtful.some(hasFigures) && !hasUnheaded) return undefined;
   throw picker.question('rate', 'no column is plainly the rate.', picker.free().filter(isNumeric));
 }
 
@@ -138,7 +149,10 @@ export function billColumns(grid: Grid, given: ImportOptions['columns']): Fields
   });
   pickWork(picker);
   picker.finish();
-  if (picker.isOpen('quantity') && offeredColumns(picker).some((column) => !column.meanings.rate)) {
+  if (
+    picker.isOpen('quantity') &&
+    offeredColumns(picker).some(({ meanings }) => !meanings.rate && !meanings.unit)
+  ) {
     throw picker.question(
       'quantity',
       'no column was found for the quantity.',

@@ -1,11 +1,10 @@
 import { ALL_SHEETS, type ImportOptions } from '@quoin/contract/imports';
-import { setImmediate } from 'node:timers/promises';
 
 import { readSheets } from '../files/readSheets';
-import type { Findings } from '../findings';
+import type { SheetsOfFile } from '../files/sheet';
 import { askSheet, quoted, quotedList, unreadable } from '../refusals';
 import type { Grid } from './grid';
-import { findGrid } from './header';
+import { findGrid, headerlessGrid } from './header';
 
 /** Applies each test in turn, unless it would leave nothing. */
 export function narrowed(
@@ -31,13 +30,10 @@ function askWhichTable(grids: Grid[]) {
 export async function chooseGrids(
   path: string,
   options: ImportOptions,
-  findings: Findings,
   likeliest: (grids: Grid[]) => Grid[],
-): Promise<Grid[]> {
-  const { sheets, names } = await readSheets(
-    path,
-    options.sheet === ALL_SHEETS ? undefined : options.sheet,
-  );
+): Promise<SheetsOfFile & { grids: Grid[] }> {
+  const sheet = options.sheet === ALL_SHEETS ? undefined : options.sheet;
+  const { sheets, names, note } = await readSheets(path, { ...options, sheet });
   const only = { sheet: sheets.length === 1 ? sheets[0]?.name : null };
   if (sheets.every(({ rows }) => rows.length === 0)) {
     throw unreadable(only.sheet ? `Sheet ${quoted(only.sheet)} is empty.` : 'The file is empty.');
@@ -45,12 +41,8 @@ export async function chooseGrids(
   const givenHeadings = Object.values(options.columns ?? {}).flatMap((given) =>
     Array.isArray(given) ? given.map(({ column }) => column) : (given ?? []),
   );
-  const found: Grid[] = [];
-  for (const sheet of sheets) {
-    const grid = findGrid(sheet, givenHeadings);
-    if (grid) found.push(grid);
-    await setImmediate();
-  }
+  const headed = sheets.flatMap((each) => findGrid(each, givenHeadings) ?? []);
+  const found = headed.length > 0 ? headed : sheets.flatMap((each) => headerlessGrid(each) ?? []);
   if (found.length === 0) {
     throw unreadable(
       `No header row was found${only.sheet ? ` in sheet ${quoted(only.sheet)}` : ''}. Put a row of column headings, such as Description, Unit and Rate, above the items.`,
@@ -60,6 +52,5 @@ export async function chooseGrids(
   const grids =
     found.length > 1 ? likeliest(narrowed(found, ({ body }) => body.length > 0)) : found;
   if (grids.length > 1 && options.sheet === undefined) throw askWhichTable(grids);
-  findings.sheetsRead(names, grids);
-  return grids;
+  return { grids, sheets, names, note };
 }

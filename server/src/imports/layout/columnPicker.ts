@@ -7,13 +7,15 @@ import {
 
 import { cellText, folded } from '../cells/text';
 import { quoted, quotedList, unreadable } from '../refusals';
-import { type Column, columnLetter, type Grid } from './grid';
+import { type Column, columnLetter, type Grid, topOf } from './grid';
 import { LOOSE } from './headings';
+import { summed } from './rateParts';
 
 export type Fields = Partial<Record<ImportField, Column>>;
 
-/** The columns that a user may mean by a label, a heading, a bidder's name or a letter. */
-export function columnsCalled({ columns }: Grid, name: string): Column[] {
+/** The columns that a user may mean by a label, a heading, a bidder's name, a letter, or "E + G". */
+export function columnsCalled(grid: Grid, name: string): Column[] {
+  const columns = [...grid.columns, ...grid.parts];
   const same = (text = '') => text !== '' && folded(text) === folded(name);
   const [, letter] = /(?:^|\bcolumn )([A-Z]{1,2})\)?$/i.exec(name) ?? [];
   const tests: ((column: Column) => boolean)[] = [
@@ -21,9 +23,14 @@ export function columnsCalled({ columns }: Grid, name: string): Column[] {
     ({ label, heading }) => same(label) || same(heading),
     ({ owner }) => same(owner),
     ({ parts }) => parts.some(same),
-    ({ index }) => columnLetter(index) === letter?.toUpperCase(),
+    ({ index, addends }) =>
+      !addends && !name.includes('+') && columnLetter(index) === letter?.toUpperCase(),
   ];
-  return tests.map((test) => columns.filter(test)).find((found) => found.length > 0) ?? [];
+  const found = tests.map((test) => columns.filter(test)).find(({ length }) => length > 0);
+  if (found || !name.includes('+')) return found ?? [];
+  const addends = name.split('+').map((part) => columnsCalled(grid, part.trim()));
+  const sum = addends.every(({ length }) => length === 1) && summed(addends.flat());
+  return sum ? [sum] : [];
 }
 
 /** A column to choose from a list, with one of its values to know it by. */
@@ -106,8 +113,8 @@ export class ColumnPicker {
     const choices = columns.map(columnChoice);
     if (!this.required.includes(field)) choices.push({ value: NO_COLUMN, label: `No ${name}` });
     return unreadable(
-      `${cause} Choose the ${name} column from ${quotedList(labels)}.`,
-      { sheet: this.grid.sheet.name, row: this.grid.header.number },
+      `${this.grid.header.number ? cause : 'the table has no header row.'} Choose the ${name} column from ${quotedList(labels)}.`,
+      topOf(this.grid),
       { option: 'columns', field, prompt: `Which column holds the ${name}?`, choices },
     );
   }

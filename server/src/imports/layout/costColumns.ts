@@ -28,7 +28,7 @@ function rateColumn(picker: ColumnPicker) {
 
 export function costColumns(grid: Grid, given: ImportOptions['columns']): Fields {
   const picker = new ColumnPicker(grid, given, ['description', 'rate', 'code']);
-  picker.obey(['code', 'description', 'unit', 'category', 'rate', 'rateDate']);
+  picker.obey(['code', 'description', 'unit', 'category', 'rate', 'per', 'rateDate']);
   pickDescription(picker);
   pickIdentifier(picker, 'code');
   pickUnit(picker);

@@ -14,6 +14,8 @@ export interface Column {
   /** A name that no other column of the table has. */
   label: string;
   meanings: Meanings;
+  /** Where it stands for the sum of several columns, those. */
+  addends?: Column[];
   /** Its cells in the grid's sample rows, empty ones too. */
   sample: Cell[];
   /** The rough number in each of those cells. */
@@ -23,11 +25,19 @@ export interface Column {
 /** A sheet whose header has been found. */
 export interface Grid {
   sheet: Sheet;
+  /** Row 0, with no cells, where the table has none. */
   header: Row;
   /** The rows over the header. */
   titles: Row[];
   columns: Column[];
+  /** Columns that hold only a part of a price, and are read only if the user chooses them. */
+  parts: Column[];
   body: Row[];
+}
+
+/** Where a table starts, for a question about its columns. */
+export function topOf({ sheet, header, body }: Grid) {
+  return { sheet: sheet.name, row: header.number || body[0]?.number };
 }
 
 /** The columns whose headings could mean any of these fields. */

@@ -2,12 +2,17 @@ import { isNumber, roughNumberWith } from '../cells/numbers';
 import { cellText, folded } from '../cells/text';
 import { saysNothing } from '../cells/words';
 import type { Row, Sheet } from '../files/sheet';
+import { pastLimit } from '../refusals';
+import { IMPORT_LIMITS } from '../limits';
 import { nameOwners } from './bidders';
 import { type Column, columnLetter, type Grid } from './grid';
 import { headerScore, type Meanings, meaningsOf, NAMED } from './headings';
+import { withPartsSummed } from './rateParts';
 import { likelyMark, sampleOf } from './sample';
 
 const ROWS_SEARCHED = 300;
+/** A cell with this many empty columns before it is no part of the table. */
+const WIDEST_GAP = 8;
 
 const isNamed = (meanings: Meanings) => Object.values(meanings).includes(NAMED);
 const hasNumbers = (row: Row) => row.cells.some(isNumber);
@@ -18,10 +23,10 @@ export function isHeaderRow(row: Row): boolean {
   return headerScore(row.cells, NAMED) >= (hasNumbers(row) ? 3 : 2);
 }
 
-/** The rows of figures that stand under an earlier header, above the one that was taken. */
+/** An earlier header and its rows, above the one that was taken. */
 export function earlierTable({ titles }: Grid): Row[] {
   const start = titles.findIndex((row) => !hasNumbers(row) && isHeaderRow(row));
-  return start < 0 ? [] : titles.slice(start).filter(hasNumbers);
+  return start < 0 ? [] : titles.slice(start);
 }
 
 function headerIndex(rows: Row[], givenHeadings: string[]): number {
@@ -99,9 +104,10 @@ function numbersColumns(row: Row | undefined): boolean {
 }
 
 function label(columns: Column[]) {
-  const names = columns.map(({ heading, owner }) =>
-    owner && !heading.includes(owner) ? `${owner}: ${heading}` : heading,
-  );
+  const names = columns.map(({ heading, owner, addends, label }) => {
+    const name = addends ? label : heading;
+    return owner && !name.includes(owner) ? `${owner}: ${name}` : name;
+  });
   columns.forEach((column, at) => {
     const name = names[at];
     const letter = columnLetter(column.index);
@@ -114,10 +120,27 @@ function label(columns: Column[]) {
 
 /** Finds a sheet's header. `givenHeadings` are those that the user has named. */
 export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefined {
+  return gridAt(sheet, sheet.rows, headerIndex(sheet.rows, givenHeadings));
+}
+
+/** A table with no header, or too little of one to know it by, starts at its first row of figures. */
+export function headerlessGrid(sheet: Sheet): Grid | undefined {
   const { rows } = sheet;
-  const at = headerIndex(rows, givenHeadings);
+  const widest = Math.max(0, ...rows.slice(0, ROWS_SEARCHED).map((row) => texts(row).length));
+  const first = rows.findIndex(
+    (row) => hasNumbers(row) && texts(row).length > Math.max(1, widest / 2),
+  );
+  if (first < 0) return undefined;
+  const hasHalf = headerScore(rows[first - 1]?.cells ?? [], NAMED) > 0;
+  return hasHalf
+    ? gridAt(sheet, rows, first - 1)
+    : gridAt(sheet, rows.toSpliced(first, 0, { number: 0, cells: [] }), first);
+}
+
+function gridAt(sheet: Sheet, rows: Row[], at: number): Grid | undefined {
   const [above, header, below] = [rows[at - 1], rows[at], rows[at + 1]];
   if (!header) return undefined;
+  if (header.isCut && header.cells.length === IMPORT_LIMITS.columns) throw pastLimit('columns');
   const second = continuesHeader(header, below) ? below : undefined;
   const end = at + (second ? 2 : 1);
   const body = rows.slice(numbersColumns(rows[end]) ? end + 1 : end);
@@ -128,7 +151,7 @@ export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefine
     if (second) return stacked(top, second, index);
     const own = cellText(top.cells[index]);
     // The row above counts where it completes a heading, or heads a column that has no other.
-    if (above && index > 0 && !hasNumbers(above)) {
+    if (above && top.number > 0 && index > 0 && !hasNumbers(above)) {
       const both = stacked(above, top, index);
       const { rate, amount, quantity } = meaningsOf(both[0] ?? '');
       const headsFigures = [rate, amount, quantity].includes(NAMED) && !both[0]?.endsWith(':');
@@ -139,7 +162,7 @@ export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefine
   }
 
   const width = Math.max(...[header, second ?? header, ...sample].map(({ cells }) => cells.length));
-  const columns = Array.from({ length: width }, (_, index): Column => {
+  const used = Array.from({ length: width }, (_, index): Column => {
     const parts = partsAt(header, index);
     return {
       index,
@@ -151,9 +174,14 @@ export function findGrid(sheet: Sheet, givenHeadings: string[]): Grid | undefine
       figures: sample.map(({ cells }) => roughNumberWith(mark, cells[index])),
     };
   }).filter((column) => column.heading || column.sample.some((cell) => cell !== undefined));
+  const stray = used.findIndex(
+    ({ index }, at) =>
+      at > 0 && index >= header.cells.length && index - (used[at - 1]?.index ?? 0) > WIDEST_GAP,
+  );
+  const { columns, parts } = withPartsSummed(stray < 0 ? used : used.slice(0, stray));
 
   const titles = rows.slice(0, at);
   nameOwners(columns, second ? [...titles, header] : titles);
-  label(columns);
-  return { sheet, header, titles, columns, body };
+  label([...columns, ...parts]);
+  return { sheet, header, titles, columns, parts, body };
 }

@@ -1,6 +1,6 @@
 import type { ImportField } from '@quoin/contract/imports';
 
-import { CURRENCY } from '../cells/numbers';
+import { CURRENCY } from '../cells/currency';
 import { anyPhrase, folded, phrases } from '../cells/text';
 import type { Cell } from '../files/sheet';
 import { HEADING_NAMES, HEADING_WORDS, LOOSE_HEADINGS, NOT_THE_RATE } from './vocabulary';

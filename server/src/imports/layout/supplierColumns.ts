@@ -6,7 +6,7 @@ import type { QuotationOptions } from '../types';
 import { namesCompany } from './bidders';
 import { columnChoice, type ColumnPicker, columnsCalled } from './columnPicker';
 import { doubtfulColumns } from './doubts';
-import type { Column, Grid } from './grid';
+import { type Column, type Grid, topOf } from './grid';
 import { type Offer, unlikelyOffer } from './offers';
 
 function askSuppliers(grid: Grid, cause: string, offers: Offer[], others: Column[] = []) {
@@ -15,7 +15,7 @@ function askSuppliers(grid: Grid, cause: string, offers: Offer[], others: Column
   const labels = columns.map(({ label }) => label);
   return unreadable(
     `${cause} Choose the suppliers' columns from ${quotedList(labels)}.`,
-    { sheet: grid.sheet.name, row: grid.header.number },
+    topOf(grid),
     {
       option: 'columns',
       field: 'suppliers',
@@ -78,7 +78,7 @@ export function chooseSuppliers(picker: ColumnPicker, offers: Offer[], options: 
       const prompt = 'Whose quotation is this?';
       throw unreadable(
         "the file does not say whose rates these are. Give the supplier's name.",
-        { sheet: grid.sheet.name, row: grid.header.number, column: offer.rate.label },
+        { ...topOf(grid), column: offer.rate.label },
         { option: 'supplierName', prompt, choices: [] },
       );
     }

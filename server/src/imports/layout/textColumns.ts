@@ -1,3 +1,5 @@
+import { perMeant } from '../cells/per';
+import { cellText, oneOf } from '../cells/text';
 import type { ColumnPicker } from './columnPicker';
 import { highest, isEmpty, isNumeric, unitShare, variety, wordiness } from './contents';
 import { type Column, isUnknown } from './grid';
@@ -20,6 +22,24 @@ export function pickDescription(picker: ColumnPicker): void {
   });
 }
 
+const headsPer = oneOf(
+  'per, rate per, price per, priced per, price unit, rate unit, per unit, je, pro',
+);
+
+/** The column that says how many units a rate is for, where that is not always one. */
+function perColumn(picker: ColumnPicker) {
+  const isPer = (text: string) => text === '1' || !/\d/.test(text) || !!perMeant(text);
+  return picker.free().find(({ heading, meanings, sample }) => {
+    const texts = sample.map(cellText);
+    return (
+      meanings.per ??
+      (headsPer(heading) &&
+        texts.every(isPer) &&
+        texts.some((text) => text === '1' || perMeant(text)))
+    );
+  });
+}
+
 export function pickUnit(picker: ColumnPicker): void {
   picker.pick('unit', () => {
     const headed = highest(
@@ -32,6 +52,7 @@ export function pickUnit(picker: ColumnPicker): void {
     const isBetter = unheaded && unitShare(unheaded) > Math.max(0.5, toBeat);
     return isBetter ? unheaded : headed;
   });
+  picker.pick('per', () => perColumn(picker));
 }
 
 /** A bill's ref or a cost item's code; either heading serves where the other is missing. */
@@ -41,6 +62,8 @@ export function pickIdentifier(picker: ColumnPicker, field: 'ref' | 'code'): voi
   picker.pick(field, () => {
     const own = picker.surest(field, isUsed);
     const columns = own.length > 0 ? own : picker.meaning(other, WORDED).filter(isUsed);
-    return field === 'ref' ? columns[0] : highest(columns, variety);
+    const start = picker.fields.description?.index ?? 0;
+    const unheaded = picker.free().find(({ heading, index }) => !heading && index === start - 1);
+    return field === 'ref' ? (columns[0] ?? unheaded) : highest(columns, variety);
   });
 }

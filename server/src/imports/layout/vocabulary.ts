@@ -31,6 +31,7 @@ export const HEADING_NAMES: Record<ImportField, string> = {
     all-in rate, wgt avg, wtd avg, weighted avg, weighted average, preço, preço unitário, custo, custo unitário,
     valor unitário, precio, precio unitario, p unit, prix, prix unitaire, pu, pu ht, preis, ep, prezzo, prezzo unitario,
     prijs, pris, à-pris, cena, fiyat, harga, цена, 单价, 综合单价, 単価, السعر, سعر الوحدة`,
+  per: 'price basis, rate basis, per qty, price qty, pe, preiseinheit',
   amount: `amount, amt, total, total price, price total, total cost, cost total, total amount, line total, item total, subtotal,
     extension, ext, extended, extended price, ext price, value, sum, preço total, valor total, custo total, precio total,
     importe, parcial, montant, prix total, gesamtpreis, gesamt, gesamtbetrag, gp, betrag, summe, importo, totale, bedrag,
@@ -79,6 +80,11 @@ export const LOOSE_HEADINGS: Partial<Record<ImportField, string>> = {
 /** A price that is only a part of the rate, or a bound on it. */
 export const NOT_THE_RATE = `low, lowest, high, highest, min, minimum, max, maximum, old, previous, prior, labour, labor,
   material, materials, plant, equipment, mão de obra, vat rate, tax rate, gst rate, exchange, discount, change, %`;
+
+/** The parts that some files split each price into. */
+export const RATE_PARTS = `supply, install, installation, fix, fixing, lay, laying, erect, erection, commissioning,
+  labour, labor, material, materials, plant, equipment, subcontract, lohn, gerät, lieferung, montage, fourniture,
+  pose, suministro, instalación, mano de obra, mão de obra`;
 
 /** Words that make any heading the client's own estimate. */
 export const ESTIMATE_WORDS = `estimate, estimates, estimated, engineer's, eng est, engr est, opinion of, opcc,

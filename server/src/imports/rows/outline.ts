@@ -88,6 +88,11 @@ export class Outline {
     };
   }
 
+  /** Ends the headings that have had items. */
+  endUsed(): void {
+    this.closeWhile(({ used }) => used);
+  }
+
   end(): void {
     this.closeWhile(() => true);
   }

@@ -3,7 +3,6 @@ import { format, parseISO } from 'date-fns';
 import { type DateOrder, parseDate } from '../cells/dates';
 import { saysNothing } from '../cells/words';
 import type { Row } from '../files/sheet';
-import { eachPaced } from '../pacing';
 import { quoted, unreadable } from '../refusals';
 import type { Table } from './table';
 
@@ -23,16 +22,16 @@ export class RateDates {
   }
 
   /** Each collected text as YYYY-MM-DD. */
-  async resolve(given: DateOrder | undefined): Promise<Map<string, string>> {
+  resolve(given: DateOrder | undefined): Map<string, string> {
     const seen = [...this.firstSeen];
     let order = given;
-    await eachPaced(seen, ([text]) => {
+    for (const [text] of seen) {
       const fitting = order ? [] : ORDERS.filter((each) => parseDate(text, each));
       if (fitting.length === 1) order = fitting[0];
-    });
+    }
 
     const dates = new Map<string, string>();
-    await eachPaced(seen, ([text, { table, row }]) => {
+    for (const [text, { table, row }] of seen) {
       const date = parseDate(text, order ?? 'dmy');
       const other = parseDate(text, order ?? 'mdy');
       const spot = { ...table.place(row), column: table.fields.rateDate?.label };
@@ -60,7 +59,7 @@ export class RateDates {
         );
       }
       dates.set(text, date);
-    });
+    }
     return dates;
   }
 }

@@ -1,16 +1,26 @@
 import { IMPORT_FIELD_NAMES, type ImportField } from '@quoin/contract/imports';
 import Big from 'big.js';
 
-import { isNumber, parseNumber } from '../cells/numbers';
-import { cellText, folded, isErrorText, plainNumber } from '../cells/text';
+import { currencyOfCell, currencyOfHeading, currencyOfTitle } from '../cells/currency';
+import {
+  hoursIn,
+  isNumber,
+  isPercentage,
+  numberShown,
+  parseNumber,
+  roughNumberWith,
+} from '../cells/numbers';
+import { perMeant, perSaid } from '../cells/per';
+import { cellText, folded, isErrorText, oneOf, plainNumber, shownText } from '../cells/text';
+import { isRemark, standsForEmpty } from '../cells/words';
 import { type Cell, type Row, UNCALCULATED } from '../files/sheet';
-import { type Findings, SKIPPED } from '../findings';
+import type { Findings } from '../findings';
 import type { Fields } from '../layout/columnPicker';
+import { hasFigures } from '../layout/contents';
 import type { Column, Grid } from '../layout/grid';
-import { earlierTable, isHeaderRow } from '../layout/header';
+import { isHeaderRow } from '../layout/header';
 import { meaningsOf } from '../layout/headings';
 import { TEXT_LIMITS } from '../limits';
-import { eachPaced } from '../pacing';
 import { quoted, unreadable } from '../refusals';
 import type { Place } from '../types';
 
@@ -21,31 +31,112 @@ const NUMBER_RULES = {
 };
 export type NumberField = keyof typeof NUMBER_RULES;
 
-const MARK_NAMES = { '.': 'point', ',': 'comma' };
-
-export function cellIn(row: Row, column: Column | undefined): Cell {
-  return column && row.cells[column.index];
+/** One party's prices. */
+export interface PriceColumns {
+  rate?: Column;
+  amount?: Column;
 }
+
+const headsCurrency = oneOf('currency, curr, ccy, währung, devise, moneda, moeda, valuta');
+
+const MARK_NAMES = { '.': 'point', ',': 'comma' };
 
 /** A grid whose columns are known: gives its rows, and their cells as checked values. */
 export class Table {
   private lastRef = '';
 
+  private readonly currencyColumn?: Column;
+
   constructor(
     readonly grid: Grid,
     readonly fields: Fields,
     readonly findings: Findings,
+    /** It sums up other tables, and may add to them. */
+    readonly isSummary = false,
   ) {
-    findings.tableRead(grid, fields);
-    for (const row of earlierTable(grid)) findings.skip(this.place(row), SKIPPED.earlierTable);
+    this.currencyColumn = grid.columns.find(({ heading }) => headsCurrency(heading));
   }
 
   /** Visits the rows under the header, apart from repeats of the header itself. */
-  eachRow(visit: (row: Row) => void): Promise<void> {
-    return eachPaced(this.grid.body, (row, index) => {
-      this.refuseExtraFields(row, this.grid.body[index + 1] ?? this.grid.body[index - 1]);
+  eachRow(visit: (row: Row) => void): void {
+    this.grid.body.forEach((row, index, body) => {
+      this.refuseExtraFields(row, body[index + 1] ?? body[index - 1]);
       if (!this.repeatsHeader(row)) visit(row);
     });
+  }
+
+  /** A column's cell. For the parts of a price it is their sum, or the part that cannot be added. */
+  cell(row: Row, column: Column | undefined): Cell {
+    if (!column?.addends) return column && row.cells[column.index];
+    let sum: Big | undefined;
+    let words: Cell;
+    for (const part of column.addends) {
+      const cell = row.cells[part.index];
+      const [value, text] = [this.decimal(cell), cellText(cell)];
+      if (value) sum = Big(value).plus(sum ?? 0);
+      else if (standsForEmpty(text) || isRemark(text)) words ??= cell;
+      else return cell;
+    }
+    return sum?.toNumber() ?? words;
+  }
+
+  /** A cell's size, to check sums by. Never for money that is stored. */
+  rough(cell: Cell): number | undefined {
+    const { decimal } = this.findings;
+    if (typeof cell !== 'string') return roughNumberWith(decimal, cell);
+    return (
+      roughNumberWith(decimal, cell) ??
+      hoursIn(cell) ??
+      roughNumberWith(decimal, perSaid(cell)?.before)
+    );
+  }
+
+  /** How many units the row's rate is for. Where there is an amount, it has the last word. */
+  per(row: Row, { rate, amount }: PriceColumns): number {
+    const [cell, unit] = [this.cell(row, rate), this.text(row, 'unit')];
+    const [, described = ''] =
+      /(?:\(|\b(?:rate|priced?) )(per [^)]{2,12})\)?$/i.exec(
+        this.text(row, 'description').slice(-30),
+      ) ?? [];
+    const said =
+      (typeof cell === 'string' ? perSaid(cell) : undefined) ??
+      perMeant(this.text(row, 'per')) ??
+      perSaid(unit) ??
+      perSaid(described) ??
+      perSaid(rate?.heading ?? '');
+    const count = unit === '%' ? 100 : (said ?? perMeant(unit))?.count;
+    if (!count) return 1;
+    const quantity = this.cell(row, this.fields.quantity);
+    const product = (this.rough(quantity) ?? 0) * (this.rough(cell) ?? 0);
+    const sum = this.rough(this.cell(row, amount));
+    if (product && sum) return Math.abs(product / sum) > Math.sqrt(count) ? count : 1;
+    return said || (unit === '%' && product !== 0 && !isPercentage(quantity) && !isPercentage(cell))
+      ? count
+      : 1;
+  }
+
+  /** The row's unit, less any "per 1000" that its rates have been divided by. */
+  unit(row: Row, prices: PriceColumns[]): string {
+    const unit = this.text(row, 'unit');
+    const per = perMeant(unit);
+    return per && prices.some((columns) => this.per(row, columns) > 1) ? per.rest || 'nr' : unit;
+  }
+
+  /** Refuses prices that a heading or a title puts in another currency. Cells are checked as they are read. */
+  requireCurrency(prices: PriceColumns[]): void {
+    const { titles, header } = this.grid;
+    const columns = prices
+      .flatMap(({ rate, amount }) => [rate ?? [], amount ?? []].flat())
+      .filter(hasFigures);
+    for (const column of columns) {
+      for (const text of [column.owner ?? '', column.heading, column.label]) {
+        this.requireSign(currencyOfHeading(text), header, column);
+      }
+    }
+    if (columns.every(({ label }) => currencyOfHeading(label))) return;
+    for (const title of titles) {
+      this.requireSign(currencyOfTitle(title.cells.map(cellText).filter(Boolean).join(' ')), title);
+    }
   }
 
   place(row: Row): Place {
@@ -57,13 +148,17 @@ export class Table {
   }
 
   text(row: Row, field: ImportField): string {
-    return cellText(cellIn(row, this.fields[field]));
+    return cellText(this.cell(row, this.fields[field]));
   }
 
   /** A ref or code. Call it for each row in turn: the number 2.1, straight after 2.9, is 2.10. */
   identifier(row: Row, field: 'ref' | 'code'): string {
-    const cell = cellIn(row, this.fields[field]);
-    let text = cellText(cell).slice(0, TEXT_LIMITS[field] + 1);
+    const cell = this.cell(row, this.fields[field]);
+    let text = shownText(cell).slice(0, TEXT_LIMITS[field] + 1);
+    if (field === 'ref' && isErrorText(text)) {
+      this.findings.note('A ref that holds an error was read as empty', this.place(row));
+      return '';
+    }
     if (typeof cell === 'number' && /\.\d$/.test(text)) {
       const [whole, last] = this.lastRef.split('.');
       if (`${text}0` === `${whole}.${Number(last) + 1}`) text += '0';
@@ -86,12 +181,18 @@ export class Table {
 
   /** The cell's number, or undefined where it holds anything else. */
   number(row: Row, field: NumberField, column: Column | undefined): string | undefined {
-    const cell = cellIn(row, column);
-    if (cell === undefined || (typeof cell === 'object' && cell.format.isDate)) return undefined;
+    const cell = this.cell(row, column);
+    if (cell === undefined) return undefined;
+    const hours = field === 'quantity' ? hoursIn(cell) : undefined;
     const value =
-      typeof cell === 'string'
-        ? parseNumber(cell, this.findings.decimal)
-        : plainNumber(typeof cell === 'number' ? cell : cell.value);
+      this.decimal(hours ?? cell) ??
+      (field === 'rate' ? this.decimal(perSaid(cellText(cell))?.before) : undefined);
+    if (value && value !== '0' && field !== 'quantity') {
+      if (typeof cell === 'object' && cell.format.kind === 'hours') return undefined;
+      for (const each of [...(column?.addends ?? [column]), this.currencyColumn]) {
+        this.requireSign(currencyOfCell(this.cell(row, each)), row, each);
+      }
+    }
     return value && this.bounded(row, field, column, value);
   }
 
@@ -112,16 +213,32 @@ export class Table {
 
   /** The refusal for a cell that should have held a number. */
   notANumber(row: Row, column: Column | undefined) {
-    const cell = cellIn(row, column);
+    const cell = this.cell(row, column);
     const text = cellText(cell);
     let cause = `${quoted(text)} is not a number.`;
     if (isErrorText(text)) cause = errorCause(text);
-    if (typeof cell === 'object')
-      cause = `the cell holds a date, ${text}, where a number should be.`;
-    if (isNumber(cell)) {
+    if (typeof cell === 'object') {
+      cause = `the cell holds a ${cell.format.kind === 'date' ? 'date' : 'time'}, ${text}, where a number should be.`;
+    } else if (isNumber(cell)) {
       cause = `${quoted(text)} does not fit the decimal ${MARK_NAMES[this.findings.decimal]} that the file is read with. Write all its numbers one way.`;
     }
     return this.refusal(row, column, cause);
+  }
+
+  private decimal(cell: Cell): string | undefined {
+    if (typeof cell === 'string') return parseNumber(cell, this.findings.decimal);
+    const value = typeof cell === 'object' ? numberShown(cell) : cell;
+    return value === undefined ? undefined : plainNumber(value);
+  }
+
+  private requireSign(sign: string | undefined, row: Row, column?: Column) {
+    if (!sign || this.findings.isOwnCurrency(sign)) return;
+    const { currency } = this.findings.options;
+    throw this.refusal(
+      row,
+      column,
+      `the prices are in ${sign}, and must be in ${currency}. Convert them, or correct the sign.`,
+    );
   }
 
   /** An unquoted separator, as in 1,250.00, would move every cell after it along by one. */
@@ -129,7 +246,9 @@ export class Table {
     const expected = this.grid.header.fields ?? Infinity;
     if ((row.fields ?? 0) <= expected) return;
     const splitsNumber = () => /\t\D{0,4}\d{1,3}\t\d[\d.]*\t/.test(`${row.cells.join('\t')}\t`);
-    if (row.cells.length > expected || (row.fields !== neighbour?.fields && splitsNumber())) {
+    const spills = row.cells.slice(expected, expected + 2).some((cell) => cell !== undefined);
+    if (!spills && row.cells.length > expected) return;
+    if (spills || (row.fields !== neighbour?.fields && splitsNumber())) {
       const cause = `it has ${row.fields} cells, but the header has ${expected}. Put quotation marks round any cell that holds the separator.`;
       throw this.refusal(row, undefined, cause);
     }
@@ -137,7 +256,7 @@ export class Table {
 
   private repeatsHeader(row: Row): boolean {
     const { quantity, rate, amount } = this.fields;
-    if ([rate, quantity, amount].some((column) => isNumber(cellIn(row, column)))) return false;
+    if ([rate, quantity, amount].some((column) => isNumber(this.cell(row, column)))) return false;
     const used = (Object.entries(this.fields) as [ImportField, Column][]).filter(([field]) =>
       this.text(row, field),
     );

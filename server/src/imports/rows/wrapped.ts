@@ -1,5 +1,5 @@
 import { isPreamble, namesPart } from '../cells/words';
-import type { Line } from './lines';
+import type { Line } from './line';
 import { isSubRef, isUnder, subMark } from './refs';
 
 /** Each line that has a ref, with the lines under it that have none. */

@@ -27,7 +27,11 @@ const OPTIONS = [
   'sheet',
   'decimal',
   'dateOrder',
+  'encoding',
+  'rows',
   'keepRates',
+  'wholeEdition',
+  'alikeCodes',
 ];
 
 export const columnField = (field: string) => `column.${field}`;

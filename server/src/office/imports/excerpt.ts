@@ -11,7 +11,7 @@ const MOST_COLUMNS = 40;
 export async function readExcerpt(path: string, { sheet, row }: Spot) {
   if (!row) return undefined;
   // A file can be refused at a row because it cannot be split into rows at all.
-  const file = await readSheets(path, sheet ?? undefined).catch(() => undefined);
+  const file = await readSheets(path, { sheet: sheet ?? undefined }).catch(() => undefined);
   const all = file?.sheets[0]?.rows ?? [];
   const at = all.findIndex(({ number }) => number === row);
   if (at < 0) return undefined;

@@ -30,17 +30,20 @@ async function listParts(zip: yauzl.ZipFile) {
 /** Opens a workbook's zip archive for as long as `read` takes. */
 export async function withArchive<Result>(
   path: string,
-  read: (readPart: ReadPart) => Promise<Result>,
+  read: (readPart: ReadPart, has: (name: string) => boolean) => Promise<Result>,
 ): Promise<Result> {
   let opened: yauzl.ZipFile | undefined;
   try {
     const zip = (opened = await yauzl.openPromise(path, { autoClose: false }));
     const parts = await listParts(zip);
-    return await read(async (name, listener) => {
-      const entry = parts.get(name.toLowerCase());
-      if (!entry) throw new Error(`The archive has no ${name}.`);
-      await parseXml(await zip.openReadStreamPromise(entry), listener);
-    });
+    return await read(
+      async (name, listener) => {
+        const entry = parts.get(name.toLowerCase());
+        if (!entry) throw new Error(`The archive has no ${name}.`);
+        await parseXml(await zip.openReadStreamPromise(entry), listener);
+      },
+      (name) => parts.has(name),
+    );
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw unreadable(

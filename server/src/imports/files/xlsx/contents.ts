@@ -2,8 +2,6 @@ import { posix } from 'node:path';
 
 import { decodeXML } from 'entities';
 
-import { IMPORT_LIMITS } from '../../limits';
-import { pastLimit } from '../../refusals';
 import { textCell } from '../textCell';
 import type { ReadPart } from './archive';
 import { isTrue } from './xml';
@@ -53,7 +51,6 @@ export async function readContents(readPart: ReadPart) {
   const main = roots.find(({ type }) => type === 'officeDocument')?.part ?? 'xl/workbook.xml';
   const relations = await readRelations(readPart, main);
   const { sheets, startsIn1904 } = await readSheetList(readPart, main);
-  if (sheets.length > IMPORT_LIMITS.sheets) throw pastLimit('sheets');
   return {
     sheets: sheets.flatMap(({ name, id, hidden }): SheetEntry[] => {
       const relation = relations.find((each) => each.id === id && each.type === 'worksheet');

@@ -1,31 +1,33 @@
 import { IMPORT_LIMITS } from '../../limits';
+import { mergeSpreader } from '../mergedCells';
+import { numberCell } from '../numberFormat';
+import type { RowMaker } from '../rowLimiter';
 import { type Cell, type Row, type Sheet, UNCALCULATED } from '../sheet';
-import { columnIndex } from './addresses';
+import { columnIndex, parseRange } from './addresses';
 import type { ReadPart } from './archive';
-import { mergeSpreader } from './mergedCells';
-import type { NumberFormats } from './numberFormats';
 import { ValueText, workbookText } from './strings';
+import type { CellStyle } from './styles';
 import { type Attributes, isTrue } from './xml';
-
-const DAYS_FROM_1900_TO_1904 = 1462;
 
 export interface Workbook {
   readPart: ReadPart;
   strings: (string | undefined)[];
-  formats: NumberFormats;
+  styles: CellStyle[];
   startsIn1904: boolean;
-  count: (width: number) => void;
+  makeRow: RowMaker;
 }
 
-function cellValue(raw: string, { t: type, s: style }: Attributes, book: Workbook): Cell {
+function cellValue(
+  raw: string,
+  type: string | undefined,
+  style: CellStyle | undefined,
+  book: Workbook,
+): Cell {
   if (type === 's') return book.strings[Number(raw)];
   if (type === 'b') return raw === '1' ? 'TRUE' : 'FALSE';
   const value = type === undefined || type === 'n' ? Number(raw) : NaN;
   if (!Number.isFinite(value)) return workbookText(raw);
-  const format = book.formats[Number(style ?? 0)];
-  if (!format) return value;
-  const shift = format.isDate && book.startsIn1904 ? DAYS_FROM_1900_TO_1904 : 0;
-  return { value: value + shift, format };
+  return numberCell(value, style?.format, book.startsIn1904);
 }
 
 export async function readWorksheet(book: Workbook, name: string, part: string): Promise<Sheet> {
@@ -35,6 +37,7 @@ export async function readWorksheet(book: Workbook, name: string, part: string):
   let row: Attributes = {};
   let cell: Attributes = {};
   let cells: Cell[] = [];
+  let struck: number[] | undefined;
   let number = 0;
   let column = -1;
   let hasFormula = false;
@@ -44,17 +47,20 @@ export async function readWorksheet(book: Workbook, name: string, part: string):
     const raw = valueText.take();
     // A formula whose result is empty text is typed as text; one never worked out is not.
     const blank = hasFormula && cell.t !== 'str' ? UNCALCULATED : undefined;
-    const value = raw === '' ? blank : cellValue(raw, cell, book);
-    if (value !== undefined) cells[column] = value;
+    const style = book.styles[Number(cell.s ?? 0)];
+    const value = raw === '' ? blank : cellValue(raw, cell.t, style, book);
+    if (value === undefined) return;
+    // One place stands for all those that are too far off to be read.
+    cells[Math.min(column, IMPORT_LIMITS.columns)] = value;
+    if (style?.isStruck) (struck ??= []).push(column);
   }
 
   function endRow() {
-    if (cells.length === 0) return;
-    book.count(cells.length);
-    // The copy has none of the spare room that a growing array keeps.
-    rows.push({ number, cells: cells.slice() });
-    if (isTrue(row.hidden)) hiddenRows.push(number);
+    const made = book.makeRow(number, cells);
+    if (made) rows.push(struck ? { ...made, struck } : made);
+    if (made && isTrue(row.hidden)) hiddenRows.push(number);
     cells = [];
+    struck = undefined;
   }
 
   await book.readPart(part, {
@@ -74,7 +80,7 @@ export async function readWorksheet(book: Workbook, name: string, part: string):
       } else if (element === 'mergeCell') {
         // A sheet lists its merged cells after all its rows.
         spreadMerge ??= mergeSpreader(rows);
-        spreadMerge(attributes().ref ?? '');
+        spreadMerge(parseRange(attributes().ref ?? ''));
       }
     },
     text: (text) => valueText.text(text),

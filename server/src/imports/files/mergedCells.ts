@@ -1,19 +1,23 @@
-import { IMPORT_LIMITS } from '../../limits';
-import type { Row } from '../sheet';
-import { parseRange } from './addresses';
+import { IMPORT_LIMITS } from '../limits';
+import type { Row } from './sheet';
+
+interface Merge {
+  column: number;
+  top: number;
+  bottom: number;
+}
 
 /**
  * Gives a function to call with each merged range of these rows. Text merged down over several
  * priced rows, such as a category, belongs to each of them. A row with no figure of its own is only
  * the second line of a tall item, and gets nothing.
  */
-export function mergeSpreader(rows: Row[]): (range: string) => void {
+export function mergeSpreader(rows: Row[]): (merge: Merge) => void {
   const byNumber: (Row | undefined)[] = [];
   for (const row of rows) byNumber[row.number] = row;
   let cellsCovered = 0;
 
-  return (range) => {
-    const { column, top, bottom } = parseRange(range);
+  return ({ column, top, bottom }) => {
     const text = byNumber[top]?.cells[column];
     if (typeof text !== 'string') return;
     for (const row of byNumber.slice(top + 1, bottom + 1)) {

@@ -1,0 +1,12 @@
+import type { FileBillRow } from '../types';
+import { amountOf, type Price } from './prices';
+import type { WorkRow } from './workRows';
+
+export function billRow({ line: { table, row }, item }: WorkRow, price: Price): FileBillRow {
+  const amount = amountOf(price, item.quantity);
+  if (amount !== price.amount && table.fields.amount) {
+    table.findings.note('A missing amount was worked out as quantity × rate', item);
+  }
+  const { kind, rate } = price;
+  return { kind, rate, amount: amount && table.bounded(row, 'amount', undefined, amount), ...item };
+}
