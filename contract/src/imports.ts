@@ -13,6 +13,16 @@ export const MAX_IMPORT_BYTES = 120 * 2 ** 20;
 
 export const MAX_FILE_SUPPLIERS = 100;
 
+/** The encodings that are offered by name. `encoding` takes any other too. */
+export const ENCODING_NAMES: Record<string, string> = {
+  'Windows-1252': 'Western European',
+  'Windows-1250': 'Central European',
+  'Windows-1257': 'Baltic',
+  'Windows-1254': 'Turkish',
+  'Windows-1251': 'Cyrillic',
+  'UTF-8': 'Unicode',
+};
+
 export const IMPORT_FIELD_NAMES = {
   ref: 'ref',
   code: 'code',
@@ -128,6 +138,8 @@ export const importReadingSchema = z.object({
   /** Every sheet of the workbook; empty for a CSV file. */
   sheets: z.array(z.string()),
   decimal: decimalMarkSchema,
+  /** The encoding of a CSV file that is not Unicode. */
+  codePage: z.string().optional(),
   /** Sentences on whatever was not taken just as it stood. */
   notes: z.array(z.string()),
 });

@@ -66,6 +66,7 @@ export const quotationImportReportSchema = importReportSchema.extend({
       quantity: decimalSchema.nullable(),
       /** In the order of `suppliers`. */
       rates: z.array(decimalSchema.nullable()),
+      amounts: z.array(decimalSchema.nullable()),
     }),
   ),
   /** Rows that match the bill but do not say the same. */

@@ -30,7 +30,7 @@ test('a preview stores nothing, and confirming it twice stores it once', async (
   const page = await preview('bills', [BILL_HEADER, ...BILL, ',Total,,,,7200.00']);
   assert.match(
     page.text,
-    /£7,200\.00.*A total or subtotal, not an item\. Row 5.*Excavate trenches/,
+    /£7,200\.00.*It adds up.*Row 5 · A total or subtotal, not an item\..*Excavate trenches/,
   );
   assert.deepEqual(await rows(), []);
 
@@ -72,9 +72,9 @@ test('a refused file shows its cause beside its row, and can be read by another 
     'A,Dig,2,m3,10,7',
     'B,Lintels,4,nr,#REF!,20',
   ]);
-  assert.match(root.querySelector('[role=alert]').text, /row 3, column "Rate"/);
+  assert.match(root.querySelector('.banner.danger').text, /row 3, column "Rate"/);
   assert.match(root.querySelector('tr.danger').text, /Lintels.*#REF!/s);
-  assert.match((await press('Continue', { 'Rate column': 'Column F' })).text, /Total £94\.00/);
+  assert.match((await press('Continue', { 'Rate column': 'Column F' })).text, /Counted £94\.00/);
 });
 
 test('a file that is no spreadsheet, or none at all, is refused with the name kept', async () => {
@@ -93,7 +93,7 @@ test('the user ticks and names the suppliers of a tabulation, which becomes the 
     'A,Excavate trenches,100,m3,10,9,11,12',
     'B,Concrete in foundations,40,m3,150,140,155,160',
   ]);
-  const ticks = page.root.querySelectorAll('[type=checkbox]');
+  const ticks = page.root.querySelectorAll('[name^="supplier."]');
   assert.deepEqual(
     ticks.map((tick) => tick.hasAttribute('checked')),
     [false, true, true, true],

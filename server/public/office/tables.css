@@ -155,6 +155,39 @@ td.entry {
   padding-block: 6px;
 }
 
+.tick {
+  min-width: 9rem;
+}
+
+td.tick {
+  padding-block: 0;
+}
+
+.tick .field .choice {
+  padding-inline: 0;
+  border: 0;
+  background: none;
+  white-space: nowrap;
+}
+
+.fold > summary {
+  padding: 12px 16px;
+  border: 1px solid var(--hairline);
+  border-radius: 10px;
+  background: var(--surface);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.fold > summary .muted {
+  margin-left: 8px;
+  font-weight: 400;
+}
+
+.fold[open] > summary {
+  margin-bottom: 12px;
+}
+
 .figure input {
   text-align: right;
 }
@@ -211,6 +244,10 @@ td.entry {
   .table.stacks td.code:not(.entry) {
     justify-content: start;
     gap: 8px;
+  }
+
+  .table.stacks td.tick::before {
+    content: none;
   }
 
   .stacks tr.section {

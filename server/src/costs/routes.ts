@@ -1,7 +1,8 @@
 import * as endpoints from '@quoin/contract/endpoints/costs';
 import { administrator } from '../http/access';
 import { route } from '../http/route';
-import { readCostBook } from '../imports/readCostBook';
+import { readInPool } from '../imports/readInPool';
+import * as readers from '../imports/tasks';
 import { importInTurn } from '../imports/turns';
 import { member } from '../projects/access';
 import {
@@ -64,10 +65,15 @@ export const patchCostItem = route(endpoints.patchCostItem, {
 
 export const postCostImport = route(endpoints.postCostImport, {
   access: administrator,
-  async handle({ services: { db }, user, params, body, file, store }) {
+  async handle(call) {
+    const { user, params, body, file, store } = call;
+    const { db } = call.services;
     const book = await readBook(params.id);
     return importInTurn(file, async () => {
-      const read = await readCostBook(file.path, { ...body, currency: book.currency });
+      const read = await readInPool(call, readers.costBook, file.path, {
+        ...body,
+        currency: book.currency,
+      });
       if (body.dryRun) return previewImport(db, book.id, read, body);
       const source = { bookId: book.id, fileName: file.name, importedBy: user.id };
       return store((transaction) => importItems({ db, transaction }, source, read, body));

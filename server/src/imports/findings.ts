@@ -17,25 +17,10 @@ import type { Fields } from './layout/columnPicker';
 import type { Grid } from './layout/grid';
 import { earlierTable } from './layout/header';
 import { COUNTED_ROWS_LISTED, IMPORT_LIMITS } from './limits';
+import { SKIPPED } from './reasons';
 import { offerToLeaveOut, quotedList, shortened, spotName, unreadable } from './refusals';
 import { RowChoices, rowKey } from './rowChoices';
 import type { Place, ReadOptions } from './types';
-
-export const SKIPPED = {
-  total: 'A total or subtotal, not an item.',
-  summary: 'A line of a summary, not an item.',
-  sectionTotal: 'A heading that carries the total of its items.',
-  tax: 'Tax on the total, which stays out.',
-  option: 'An option, alternate or omitted row, which is not summed.',
-  struck: 'It is struck out.',
-  remark: 'A figure that is no part of the total.',
-  chosen: 'You chose to leave it out.',
-  text: 'Text with no quantity, unit or price.',
-  earlierTable: 'It is in another table, above the header.',
-  noRate: 'It has no rate.',
-  noCode: 'It has no code.',
-  noDescription: 'It has no description.',
-} as const;
 
 const LONGEST_LISTED = 200;
 
@@ -52,7 +37,6 @@ function listed({ sheet, row }: Place, text: string, amounts: (string | number)[
 /** What one import goes by, and what its report will say, as the file is read. */
 export class Findings {
   decimal: DecimalMark = '.';
-  private readonly sheets: string[];
   readonly choices: RowChoices;
   readonly isOwnCurrency: (sign: string) => boolean;
   private readonly tables: ImportReading['tables'] = [];
@@ -64,11 +48,10 @@ export class Findings {
 
   constructor(
     readonly options: ReadOptions,
-    { names, note }: SheetsOfFile,
+    private readonly file: SheetsOfFile,
     private readonly mostCharacters: number = IMPORT_LIMITS.characters,
   ) {
-    this.sheets = names;
-    if (note) this.note(note);
+    if (file.note) this.note(file.note);
     this.choices = new RowChoices(options.rows);
     this.isOwnCurrency = signsOf(options.currency);
   }
@@ -105,7 +88,7 @@ export class Findings {
   tablesRead(tables: { grid: Grid; fields: Fields; isSummary: boolean }[]): void {
     const isRead = (name: string | null, asSummary = false) =>
       tables.some(({ grid, isSummary }) => grid.sheet.name === name && (isSummary || !asSummary));
-    const unread = this.sheets.filter((name) => !isRead(name));
+    const unread = this.file.names.filter((name) => !isRead(name));
     if (unread.length > 0) this.note(`Sheets not read: ${quotedList(unread)}`);
     for (const { grid, fields } of tables.filter(({ isSummary }) => !isSummary)) {
       this.tableRead(grid, fields);
@@ -115,7 +98,8 @@ export class Findings {
 
   /** Refuses a file that gave nothing, which could only empty what is there, or that does not add up. */
   report(imported: number, balance: Balance): ImportReport {
-    const { tables, sheets, decimal, counted, errors } = this;
+    const { tables, decimal, counted, errors } = this;
+    const { names: sheets, codePage } = this.file;
     if (errors.first)
       throw offerToLeaveOut(errors.first, errors.places.map(rowKey), this.choices.given);
     const order = new Map<string | null, number>(sheets.map((name, index) => [name, index]));
@@ -132,7 +116,13 @@ export class Findings {
       const others = count > 1 ? `, and ${(count - 1).toLocaleString('en')} more` : '';
       return first ? `${text} (${spotName(first)}${others}).` : `${text}.`;
     });
-    return { imported, ...balance, counted, skipped, reading: { tables, sheets, decimal, notes } };
+    return {
+      imported,
+      ...balance,
+      counted,
+      skipped,
+      reading: { tables, sheets, decimal, ...(codePage && { codePage }), notes },
+    };
   }
 
   private tableRead({ sheet, header, columns, parts, body }: Grid, fields: Fields): void {

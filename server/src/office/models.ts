@@ -9,7 +9,7 @@ import {
 } from 'sequelize';
 import { User } from '../auth/models';
 import { idColumn } from '../db/columns';
-import type { Answers } from './imports/answers';
+import type { Texts } from './forms';
 
 /** One signed-in browser. */
 export class OfficeSession extends Model<
@@ -23,6 +23,19 @@ export class OfficeSession extends Model<
   declare notice: CreationOptional<string | null>;
   declare expiresAt: Date;
   declare user: NonAttribute<User>;
+}
+
+export interface Supplier {
+  column: string;
+  name?: string;
+}
+
+/** All that a user has said about a file. What is not here, the importer works out. */
+export interface Answers {
+  options: Texts;
+  /** Our field to the file's heading. */
+  columns: Texts;
+  suppliers?: Supplier[];
 }
 
 /** An upload that waits between its preview and its import. */

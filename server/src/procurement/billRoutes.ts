@@ -2,7 +2,8 @@ import * as endpoints from '@quoin/contract/endpoints/boq';
 import { billImportSchema } from '@quoin/contract/boq';
 import { parse } from '../http/errors';
 import { route } from '../http/route';
-import { readBill } from '../imports/readBill';
+import { readInPool } from '../imports/readInPool';
+import * as readers from '../imports/tasks';
 import { importInTurn } from '../imports/turns';
 import { member } from '../projects/access';
 import { storeBill } from './billImport';
@@ -49,7 +50,7 @@ export const postBoqImport = route(endpoints.postBoqImport, {
     importInTurn(call.file, async () => {
       const { body, file } = call;
       const name = body.name || parse(billImportSchema, { name: file.name }).name || 'Bill';
-      const bill = await readBill(file.path, {
+      const bill = await readInPool(call, readers.bill, file.path, {
         ...body,
         currency: await currencyOf(scopeOf(call)),
       });

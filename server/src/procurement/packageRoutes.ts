@@ -36,7 +36,7 @@ export const postQuotationImport = route(endpoints.postQuotationImport, {
   access: member('approver'),
   handle: (call) =>
     importInTurn(call.file, async () => {
-      const upload = await readUpload(scopeOf(call), call.file.path, call.body);
+      const upload = await readUpload(call, scopeOf(call), call.file.path, call.body);
       if (call.body.dryRun) return previewImport(scopeOf(call), upload);
       return storeAlone(call, (scope) => importQuotations(scope, upload));
     }),

@@ -6,7 +6,8 @@ import {
 import { ApiError, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
 import { matchToBill } from '../imports/matchToBill';
-import { readQuotations } from '../imports/readQuotations';
+import { readInPool, type Uploader } from '../imports/readInPool';
+import * as readers from '../imports/tasks';
 import { lowestTotal } from '../imports/work/tabulate';
 import type { FileQuotationRow, QuotationFile } from '../imports/types';
 import { findAlternateLines, ownLineFinder, type AlternateLine } from './alternates';
@@ -28,11 +29,21 @@ async function needsNewBill({ projectId, transaction }: Scope, { bill }: Quotati
 }
 
 /** Reading is slow, so it is all done before the transaction begins. */
-export async function readUpload(scope: Scope, path: string, options: QuotationImport) {
+export async function readUpload(
+  uploader: Uploader,
+  scope: Scope,
+  path: string,
+  options: QuotationImport,
+) {
   const supplierName = options.supplierName || undefined;
   const currency = await currencyOf(scope);
   const withBill = await needsNewBill(scope, options);
-  const file = await readQuotations(path, { ...options, currency, supplierName, withBill });
+  const file = await readInPool(uploader, readers.quotations, path, {
+    ...options,
+    currency,
+    supplierName,
+    withBill,
+  });
   return { options, file, asBill: file.asBill };
 }
 
@@ -133,8 +144,8 @@ async function planImport(scope: Scope, upload: Upload) {
     candidates: file.candidates,
     suppliers,
     firstRows: file.rows.slice(0, PREVIEW_ROWS).map((row) => {
-      const { unit, quantity, rates } = row;
-      return { ...placeOf(row), unit, quantity, rates };
+      const { unit, quantity, rates, amounts } = row;
+      return { ...placeOf(row), unit, quantity, rates, amounts };
     }),
     differing: match.matches.flatMap(({ fileRow, billRow: { ref: boqRef }, differences }) =>
       differences.length > 0 ? { ...placeOf(fileRow), boqRef, differences } : [],

@@ -293,6 +293,7 @@ const asRepeat: Way = (at, entry, around) => {
 function rowsHeaded(party: number, worth: number, { entries, index }: Surroundings) {
   // Sums among the rows may be lump sums, or the totals of lesser headings.
   let [leaves, measured, rounding] = [0, 0, 0];
+  const ref = entries[index]?.line.ref ?? '';
   let nearest = { count: 0, gap: worth };
   for (let count = 1; count < ROWS_LOOKED_AHEAD; count++) {
     const [under, next] = [entries[index + count]?.line, entries[index + count + 1]];
@@ -301,7 +302,8 @@ function rowsHeaded(party: number, worth: number, { entries, index }: Surroundin
     if (under.form === 'work') measured += own;
     if (under.form === 'work' || !isUnder(next?.line.ref ?? '', under.ref)) leaves += own;
     rounding += under.rounding;
-    if (next?.line.form === 'work' && !next.startsRun) continue;
+    const leavesHeading = isUnder(under.ref, ref) && !isUnder(next?.line.ref ?? '', ref);
+    if (next?.line.form === 'work' && !next.startsRun && !leavesHeading) continue;
     for (const gap of [worth - leaves, worth - measured]) {
       if (Math.abs(gap) <= leeway(worth, rounding)) return { count, gap: 0 };
       if (Math.abs(gap) < Math.abs(nearest.gap)) nearest = { count, gap };

@@ -70,8 +70,9 @@ export async function readCsv(path: string, givenEncoding?: string): Promise<She
   } finally {
     source.destroy();
   }
-  const note = isUnicode(encoding)
-    ? undefined
-    : `The text was read as ${encoding}. If a letter or sign looks wrong, save the file as .xlsx or "CSV UTF-8"`;
-  return { sheets: [{ name: null, rows, garbledRows }], names: [], note };
+  const codePage = isUnicode(encoding) ? undefined : encoding;
+  const note =
+    codePage &&
+    `The text was read as ${codePage}. If a letter or sign looks wrong, choose another encoding`;
+  return { sheets: [{ name: null, rows, garbledRows }], names: [], codePage, note };
 }

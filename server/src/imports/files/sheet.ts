@@ -38,6 +38,8 @@ export interface SheetsOfFile {
   sheets: Sheet[];
   /** Every sheet of a workbook, read or not. */
   names: string[];
+  /** The encoding of a CSV file that is not Unicode, which its bytes can only suggest. */
+  codePage?: string;
   /** What the user should know of how this kind of file is read. */
   note?: string;
 }

@@ -1,17 +1,10 @@
+import { ENCODING_NAMES } from '@quoin/contract/imports';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 
 import { NOT_A_SPREADSHEET, quoted, unreadable } from '../refusals';
 
 const WESTERN = 'Windows-1252';
-const CODE_PAGE_NAMES: Record<string, string> = {
-  [WESTERN]: 'Western European',
-  'Windows-1250': 'Central European',
-  'Windows-1257': 'Baltic',
-  'Windows-1254': 'Turkish',
-  'Windows-1251': 'Cyrillic',
-  'UTF-8': 'Unicode',
-};
 const CHUNK_BYTES = 64 * 1024;
 
 /** In bytes read one to a character: a word that is not plain ASCII. */
@@ -23,7 +16,7 @@ const OTHER_SCRIPT = /[^\P{L}\p{Script=Latin}]{3}/u;
 
 /** The question to ask, unless no word of the file reads differently in any likely code page. */
 function askEncoding(bytes: Buffer, named: string) {
-  const encodings = [...new Set([WESTERN, named, ...Object.keys(CODE_PAGE_NAMES)])];
+  const encodings = [...new Set([WESTERN, named, ...Object.keys(ENCODING_NAMES)])];
   const words = [...new Set(bytes.toString('latin1').match(ACCENTED_WORD))]
     .filter((word) => !WESTERN_SIGN.test(word))
     .map((word) => encodings.map((each) => iconv.decode(Buffer.from(word, 'latin1'), each)));
@@ -35,7 +28,7 @@ function askEncoding(bytes: Buffer, named: string) {
   const choices = encodings.flatMap((value, at) => {
     const word = readings[at] ?? '';
     const isNew = readings.indexOf(word) === at && !word.includes('\ufffd');
-    return isNew ? { value, word, label: `${word} (${CODE_PAGE_NAMES[value] ?? value})` } : [];
+    return isNew ? { value, word, label: `${word} (${ENCODING_NAMES[value] ?? value})` } : [];
   });
   const ways = choices.slice(0, 2).map(({ word }) => quoted(word));
   const values = choices.map(({ value }) => quoted(value));

@@ -33,7 +33,8 @@ export async function chooseGrids(
   likeliest: (grids: Grid[]) => Grid[],
 ): Promise<SheetsOfFile & { grids: Grid[] }> {
   const sheet = options.sheet === ALL_SHEETS ? undefined : options.sheet;
-  const { sheets, names, note } = await readSheets(path, { ...options, sheet });
+  const file = await readSheets(path, { ...options, sheet });
+  const { sheets } = file;
   const only = { sheet: sheets.length === 1 ? sheets[0]?.name : null };
   if (sheets.every(({ rows }) => rows.length === 0)) {
     throw unreadable(only.sheet ? `Sheet ${quoted(only.sheet)} is empty.` : 'The file is empty.');
@@ -52,5 +53,5 @@ export async function chooseGrids(
   const grids =
     found.length > 1 ? likeliest(narrowed(found, ({ body }) => body.length > 0)) : found;
   if (grids.length > 1 && options.sheet === undefined) throw askWhichTable(grids);
-  return { grids, sheets, names, note };
+  return { ...file, grids };
 }

@@ -4,7 +4,7 @@ import type { Role } from '../account/moves';
 import type { Account, Verdict } from '../account/reconcile';
 import { cellText, isErrorText, plainNumber, startsLowerCase } from '../cells/text';
 import { isLumpSumUnit, namesPart } from '../cells/words';
-import { SKIPPED } from '../findings';
+import { SKIPPED } from '../reasons';
 import type { Place, WorkItem } from '../types';
 import { hasMoney, type Line, type PricedTable } from '../rows/line';
 import { Outline } from '../rows/outline';

@@ -1,5 +1,6 @@
 import {
   ALL_SHEETS,
+  ENCODING_NAMES,
   IMPORT_FIELD_NAMES,
   NO_COLUMN,
   type ImportField,
@@ -8,7 +9,8 @@ import {
 } from '@quoin/contract/imports';
 import type { SupplierColumn } from '../../imports/types';
 import type { Texts } from '../forms';
-import { columnField, fingerprint, tickedSuppliers, type Answers } from './answers';
+import type { Answers } from '../models';
+import { columnField, fingerprint, tickedSuppliers } from './answers';
 
 type Choice = [value: string, label: string];
 
@@ -20,6 +22,11 @@ const DATE_ORDERS: Choice[] = [
   ['dmy', 'Day first'],
   ['mdy', 'Month first'],
 ];
+
+const CODE_PAGES: Choice[] = Object.entries(ENCODING_NAMES).map(([value, name]) => [
+  value,
+  `${name} (${value})`,
+]);
 
 /** What a dry run found, or what it asked. */
 interface Trial {
@@ -43,7 +50,7 @@ function list(name: string, label: string, choices: Choice[], given?: string, fo
 
 function readingLists(fields: readonly ImportField[], answers: Answers, trial: Trial) {
   const { reading, letters = [] } = trial;
-  const { sheet, decimal, dateOrder, supplierName } = answers.options;
+  const { sheet, decimal, dateOrder, encoding, supplierName } = answers.options;
   const { tables = [], sheets = [] } = reading ?? {};
   const [table] = tables;
   const sheetChoices: Choice[] = [...sheets.map(asChoice), [ALL_SHEETS, 'Every sheet']];
@@ -60,8 +67,12 @@ function readingLists(fields: readonly ImportField[], answers: Answers, trial: T
   return [
     sheets.length > 1 || sheet ? [list('sheet', 'Sheet', sheetChoices, sheet, sheetRead)] : [],
     fields.filter((field) => columns.length > 0 || answers.columns[field]).map(columnList),
+    table?.columns.per || answers.columns.per ? [columnList('per')] : [],
     table || decimal ? [list('decimal', 'Decimal mark', MARKS, decimal, reading?.decimal)] : [],
     dateOrder ? [list('dateOrder', 'Dates', DATE_ORDERS, dateOrder)] : [],
+    encoding || reading?.codePage
+      ? [list('encoding', 'Letters', CODE_PAGES, encoding, reading?.codePage)]
+      : [],
     supplierName && !table ? [{ name: 'supplierName', label: 'Supplier' }] : [],
   ].flat();
 }
@@ -80,6 +91,8 @@ function supplierTicks({ suppliers = [] }: Answers, { candidates, question }: Tr
 
 function questionField({ option, field, prompt, choices }: ImportQuestion) {
   if (field === 'suppliers') return undefined;
+  const [only] = choices;
+  if (option === 'rows') return { name: option, type: 'checkbox', ...only };
   const radios = choices.length > 0 && choices.map(({ value, label }) => [value, label]);
   return { name: field ? columnField(field) : option, label: prompt, radios, required: true };
 }
@@ -91,7 +104,8 @@ export function answerForm(fields: readonly ImportField[], answers: Answers, tri
   const ticks = supplierTicks(answers, trial);
 
   const values: Texts = { ...answers.options, previewed: fingerprint(answers) };
-  for (const field of fields) values[columnField(field)] = answers.columns[field];
+  for (const [field, column] of Object.entries(answers.columns))
+    values[columnField(field)] = column;
   ticks.forEach(({ column, name, chosen }, index) => {
     values[`supplier.${index}`] = chosen ? column : undefined;
     values[`named.${index}`] = name ?? undefined;

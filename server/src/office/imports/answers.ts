@@ -3,19 +3,8 @@ import { stringify } from 'safe-stable-stringify';
 import { hashSecret } from '../../auth/secrets';
 import { refused } from '../../http/errors';
 import type { Texts } from '../forms';
-
-export interface Supplier {
-  column: string;
-  name?: string;
-}
-
-/** All that a user has said about a file. What is not here, the importer works out. */
-export interface Answers {
-  options: Texts;
-  /** Our field to the file's heading. */
-  columns: Texts;
-  suppliers?: Supplier[];
-}
+import type { Answers, Supplier } from '../models';
+import { tickedRows } from './rowTicks';
 
 const NO_ANSWERS: Answers = { options: {}, columns: {} };
 
@@ -66,10 +55,15 @@ function billAnswers(typed: Texts): Texts {
 }
 
 export function readAnswers(typed: Texts, earlier = NO_ANSWERS): Answers {
-  const said = { ...typed, ...billAnswers(typed) };
+  const said: Texts = {
+    ...typed,
+    ...billAnswers(typed),
+    rows: tickedRows(typed, earlier.options.rows),
+  };
   const options = updated(earlier.options, OPTIONS, (name) => said[name]);
-  // Another sheet has other columns.
-  if (options.sheet !== earlier.options.sheet) return { options, columns: {} };
+  // Another sheet has other columns and rows.
+  if (options.sheet !== earlier.options.sheet)
+    return { options: { ...options, rows: undefined }, columns: {} };
 
   const fields = Object.keys(IMPORT_FIELD_NAMES);
   const columns = updated(earlier.columns, fields, (field) => typed[columnField(field)]);

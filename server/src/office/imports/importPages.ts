@@ -4,15 +4,16 @@ import { Router } from 'express';
 import { ApiError } from '../../http/errors';
 import type { Route } from '../../http/route';
 import { IMPORT_LIMITS, MEGABYTE } from '../../imports/limits';
+import { readInPool } from '../../imports/readInPool';
 import type { Spot } from '../../imports/refusals';
+import * as readers from '../../imports/tasks';
 import type { StagedFile } from '../models';
 import { page, type Audience, type Outcome } from '../page';
 import { queryString } from '../paging';
 import type { Visit } from '../visit';
 import { answerForm } from './answerForm';
 import { fingerprint, readAnswers, toImportFields } from './answers';
-import { readExcerpt } from './excerpt';
-import { groupSkipped } from './skippedRows';
+import { rowLists } from './rowTicks';
 import { fileOf, findStagedFile, markImported, stageFile } from './stagedFiles';
 
 interface ImportKind<Admitted extends Visit, Report> {
@@ -48,17 +49,20 @@ export function importPages<Admitted extends Visit, Report extends ImportReport>
     try {
       const report = await send(visit, staged, { dryRun: 'true' });
       const form = answerForm(kind.fields, staged.answers, report);
-      return { ...form, report, skipped: groupSkipped(report.skipped) };
+      return { ...form, report, ...rowLists(report) };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { data: question } = importQuestionSchema.safeParse(error.details.question);
       const { path } = fileOf(visit.services.settings, staged);
-      const excerpt = await readExcerpt(path, error.details as Spot);
-      const form = answerForm(
-        kind.fields,
-        staged.answers,
-        question ? { question } : { letters: excerpt?.letters },
-      );
+      const { sheet, row } = error.details as Spot;
+      const { encoding } = staged.answers.options;
+      const excerpt = row
+        ? await readInPool(visit, readers.excerpt, path, { sheet, row, encoding })
+        : null;
+      const form = answerForm(kind.fields, staged.answers, {
+        question,
+        letters: question && question.option !== 'rows' ? [] : excerpt?.letters,
+      });
       // The message ends by listing the choices, for callers that have no page to show them on.
       const cause = error.message.replace(/^(.+[.?]) Choose .+$/s, '$1');
       return { ...form, excerpt, ...(question ? { question, cause } : { error: error.body }) };

@@ -6,9 +6,8 @@ import { Op } from 'sequelize';
 import { notFound } from '../../http/errors';
 import type { UploadedFile } from '../../http/upload';
 import type { Settings } from '../../settings';
-import { StagedFile } from '../models';
+import { StagedFile, type Answers } from '../models';
 import type { Visit } from '../visit';
-import type { Answers } from './answers';
 
 const KEPT_HOURS = 24;
 const MOST_KEPT_FOR_A_USER = 10;
