@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { readItemsAsSeen } from '@quoin/server/costs/pastItems';
 import { costBookForm, giveCostBook, type BookRow } from '../support/costBooks';
+import { officeBrowser } from '../support/officeBrowser';
 import { startTestServer, unique } from '../support/testServer';
 
 const server = await startTestServer();
@@ -194,4 +195,24 @@ test('an archived book is offered to no other project, and still serves its own'
 
   await admin.patch(path, { archived: false });
   assert.equal((await send(FIRST)).status, 200);
+});
+
+test('the office imports a whole edition after a question, undoes it, and edits an item', async () => {
+  const { admin, path, rates } = await openBook();
+  const browser = officeBrowser(server);
+  const form = await browser.signIn(admin.user.email, `/office${path}/import`);
+  const file = new File(
+    ['Code,Description,Unit,Rate\n10,Granite kerb laid,m,1250.50\n'],
+    'new.csv',
+  );
+  const asked = await form.press('Preview', { File: file, 'The file holds': 'true' });
+  const preview = await asked.press('Continue', { alikeCodes: 'same' });
+  assert.match(preview.text, /Losing their rate ?2/);
+  const book = await preview.press('Import 1 item');
+  assert.deepEqual(await rates(), ['0010 1250.5 priced']);
+
+  const question = await (await book.follow('History')).follow('Undo new.csv');
+  await question.press('Undo import');
+  await (await book.follow('0010')).press('Save item', { 'Rate in GBP': '£46.20' });
+  assert.deepEqual(await rates(), ['0010 46.2 priced', 'lab-30 28 priced', 'R1 1.38 priced']);
 });

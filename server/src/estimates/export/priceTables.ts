@@ -118,7 +118,7 @@ export function drawSums(
     [
       [{ text: 'Subtotal', font: 'semibold' }, subtotal],
       ...markups.map((markup): [Text, string] => [
-        [markup.label, percentNote(markup)],
+        [markup.label, ` (${percentNote(markup)})`],
         markup.amount,
       ]),
     ],

@@ -29,8 +29,8 @@ export function rateSource({ buildUp, ownRate }: EstimateLine) {
 }
 
 export function percentNote({ kind, percent }: Markup) {
-  if (kind === 'margin') return ` (${percent}% of the price)`;
-  return ` (${kind === 'discount' ? percent.replace('-', '') : percent}%)`;
+  if (kind === 'margin') return `${percent}% of the price`;
+  return `${kind === 'discount' ? percent.replace('-', '') : percent}%`;
 }
 
 export function quoteFacts({ quote, project }: QuoteFile) {

@@ -1,4 +1,5 @@
 import { isListed } from '@quoin/contract/costs';
+import { writeForTyping } from '@quoin/contract/decimalText';
 import {
   getBookItems,
   getCostBook,
@@ -93,15 +94,21 @@ export const costItem = page({
     if (item.bookId !== visit.book.id) throw notFound('That cost item is not in this book.');
     const { description, unit, category } = item;
     const status = isListed(item) ? item.status : 'retired';
-    const stored = { description, unit, category, status, rate: visit.write.decimal(item.rate) };
+    const stored = {
+      description,
+      unit,
+      category,
+      status,
+      rate: writeForTyping(item.rate, visit.locale),
+    };
     // After a conflict the page lists the other change, so the next save is made knowing it.
     const values = { ...(typed ?? stored), baseEdition: String(item.edition) };
     return { ...aboutBook(visit), item, values };
   },
-  async submit({ call, params, locale, bookAddress }, typed) {
+  async submit({ call, params, locale, book, bookAddress }, typed) {
     const body = {
       ...typed,
-      ...readNumbers(typed, ['rate'], locale),
+      ...readNumbers(typed, ['rate'], locale, book.currency),
       rateDate: typed.rateDate || undefined,
       baseEdition: Number(typed.baseEdition),
     };
