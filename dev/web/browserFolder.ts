@@ -1,4 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
+import { isFileOfType } from '@/lib/fileTypes';
 import type { OpenFolder } from '@/services/device/folder';
 import { STORAGE_FULL_KEY } from './settings';
 
@@ -59,6 +60,28 @@ export const openBrowserFolder: OpenFolder = (place, folderName) => {
     async moveIn(uri, name) {
       await write(name, await (await fetch(uri)).arrayBuffer());
       URL.revokeObjectURL(uri);
+    },
+
+    async download(name, { url, headers, signal, onProgress, type }) {
+      let bytes: Uint8Array<ArrayBuffer>;
+      try {
+        const response = await fetch(url, { headers, signal });
+        if (!response.ok) return response.status;
+        const watch = new TransformStream({
+          transform(chunk, output) {
+            onProgress();
+            output.enqueue(chunk);
+          },
+        });
+        bytes = new Uint8Array(await new Response(response.body?.pipeThrough(watch)).arrayBuffer());
+      } catch {
+        return 'cut';
+      }
+      if (!isFileOfType(bytes, type)) return 'wrongType';
+      return write(name, bytes).then(
+        () => 'stored' as const,
+        () => 'noRoom' as const,
+      );
     },
 
     attach: async (name, form) => form.append('file', await open(name)),

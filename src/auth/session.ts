@@ -4,7 +4,7 @@ import { ApiError, isApiError } from '@/services/http/apiError';
 import type { Services } from '@/services/services';
 import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
 import { openWorkspace, type Area } from '@/sync/workspace';
-import { SIGN_OUT_CLEAN_UPS } from './cleanUps';
+import { signOutCleanUps } from './cleanUps';
 import { createCredentials, type Credentials } from './credentials';
 import { readProfile, writeProfile, type Profile } from './profile';
 import { createSessionStore, NO_SESSION, type SessionState } from './sessionStore';
@@ -80,9 +80,8 @@ export function createSession(services: Services, areas: Area[]) {
   }
 
   async function erase({ user }: Profile) {
-    const cleanUps = [...SIGN_OUT_CLEAN_UPS, ...areas.flatMap((area) => area.onSignOut ?? [])];
     const results = await Promise.allSettled(
-      cleanUps.map(async (cleanUp) => cleanUp(device, user.id)),
+      signOutCleanUps(areas).map(async (cleanUp) => cleanUp(device, user.id)),
     );
     const isClean = results.every(({ status }) => status === 'fulfilled');
     if (isClean) await storage.remove([PROFILE_KEY]).catch(ignore);
@@ -112,11 +111,16 @@ export function createSession(services: Services, areas: Area[]) {
       try {
         await begin(await flow.exchange(grant));
       } catch (error) {
-        const notice = isApiError(error, 'unreachable') ? NOTICES.offline : NOTICES.notFinished;
-        show('signedOut', { notice, canUnlock });
+        const isOffline = isApiError(error, 'unreachable') && !(await http.connection.check());
+        show('signedOut', { notice: isOffline ? NOTICES.offline : NOTICES.notFinished, canUnlock });
       }
     });
   }
+
+  http.connection.store.subscribe(({ online }) => {
+    if (online && store.getState().notice === NOTICES.offline)
+      store.setState({ notice: undefined });
+  });
 
   return {
     store,

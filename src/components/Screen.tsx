@@ -23,6 +23,8 @@ interface ScreenProps {
   summary?: ReactNode;
   /** An `OfflineBanner`, under the summary. */
   banner?: ReactNode;
+  /** The one thing under the title that takes taps. */
+  link?: ReactNode;
   back?: Parent;
   /** `IconButton`s, at the right of the bar. */
   actions?: ReactNode;
@@ -42,6 +44,7 @@ export function Screen({
   subtitle,
   summary,
   banner,
+  link,
   back,
   actions,
   pinned,
@@ -84,8 +87,12 @@ export function Screen({
       <View style={[styles.stage, isCollapsed && !pinned && styles.ruled]}>
         <Animated.View pointerEvents="box-none" style={compact ? undefined : [styles.header, lift]}>
           {!compact && (
-            <View style={styles.untouchable} onLayout={whenMeasured(setTitleHeight)}>
-              <Animated.View style={[styles.titles, sides, fade]}>
+            <Animated.View
+              pointerEvents="box-none"
+              style={[styles.heading, sides, fade]}
+              onLayout={whenMeasured(setTitleHeight)}
+            >
+              <View style={styles.titles}>
                 <Text
                   role="heading"
                   aria-hidden={isCollapsed}
@@ -102,8 +109,9 @@ export function Screen({
                 ) : null}
                 {summary ? <Row wrap>{summary}</Row> : null}
                 {banner}
-              </Animated.View>
-            </View>
+              </View>
+              {link}
+            </Animated.View>
           )}
           {pinned ? (
             <View style={[styles.pinned, sides]} onLayout={whenMeasured(setPinnedHeight)}>
@@ -132,9 +140,9 @@ const useStyles = defineStyles((palette) => ({
   stage: { flex: 1, overflow: 'hidden', borderTopWidth: 1, borderColor: palette.page },
   ruled: { borderColor: palette.hairline },
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: LAYER.header },
+  heading: { paddingBottom: SPACE.md },
   // A drag that starts on the title reaches the list beneath it.
-  untouchable: { pointerEvents: 'none' },
-  titles: { gap: SPACE.sm, paddingBottom: SPACE.md },
+  titles: { gap: SPACE.sm, pointerEvents: 'none' },
   title: { letterSpacing: -0.4 },
   subtitle: { marginTop: -SPACE.xs },
   pinned: { gap: SPACE.sm, paddingBottom: SPACE.xs, backgroundColor: palette.page },

@@ -31,3 +31,9 @@ export function formatRate(rate: string, currency: string) {
 export function formatForTyping(value: Decimal) {
   return writeForTyping(value, PHONE_LOCALE);
 }
+
+export function formatBytes(bytes: number) {
+  return bytes < 1e6
+    ? `${formatDecimal(Math.ceil(bytes / 1e3))}\u00a0KB`
+    : `${formatDecimal((bytes / 1e6).toFixed(1))}\u00a0MB`;
+}

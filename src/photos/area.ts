@@ -1,13 +1,15 @@
 import { attachmentKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
-import { openImages } from './imageCache';
+import { deletionWrite } from './deletionWrite';
+import { fullImages, openImages, thumbnails } from './images';
 import { openIntake } from './intake';
-import { clearPhotoFiles } from './photoFiles';
+import { unsentFolder } from './photoFiles';
 import { photoWrite } from './photoWrite';
 
 export const photos: Area = {
   records: [{ kind: attachmentKind }],
-  writes: [photoWrite],
+  files: [thumbnails, fullImages],
+  writes: [photoWrite, deletionWrite],
   parts: [openImages, openIntake],
-  onSignOut: clearPhotoFiles,
+  onSignOut: (device, userId) => unsentFolder(device, userId).clear(),
 };

@@ -6,7 +6,7 @@ import { createTurns, ignore, singleFlight } from '@/lib/tasks';
 import type { PhotoSource, PickedImage } from '@/services/device/camera';
 import type { Workspace } from '@/sync/workspace';
 import { isOfKind } from '@/sync/writeKind';
-import { openImages } from './imageCache';
+import { openImages } from './images';
 import { originalName, shotOfName, unsentFolder, uploadName, type Shot } from './photoFiles';
 import { photoWrite, type NewPhoto } from './photoWrite';
 import { PREPARATION_PROBLEMS, prepareUpload } from './prepareUpload';
@@ -136,21 +136,16 @@ export function openIntake(workspace: Workspace) {
   }
 
   /** Resolves as soon as the photo is stored, or with the reason that it is not. */
-  function enqueue(projectId: string, payload: NewPhoto) {
-    let unsubscribe = ignore;
-    return new Promise<string | undefined>((resolve, reject) => {
-      unsubscribe = queue.store.subscribe(() => isQueued(payload.id) && resolve(undefined));
-      queue
-        .submit(photoWrite, { projectId, baseVersion: 0, payload })
-        .then((result) => resolve(result.status === 'notStored' ? result.message : undefined))
-        .catch(reject);
-    }).finally(() => unsubscribe());
+  async function enqueue(projectId: string, payload: NewPhoto) {
+    const result = await queue.add(photoWrite, { projectId, baseVersion: 0, payload });
+    return result.status === 'notStored' ? result.message : undefined;
   }
 
   async function add(projectId: string, category: Category, captions: Record<string, string>) {
     const photos = waitingIn(projectId).filter(({ id }) => id in captions);
     for (const photo of photos) if (!photo.uri) await prepare(photo);
 
+    const added = new Set<string>();
     for (const { id, takenAt, uri } of waitingIn(projectId)) {
       const caption = captions[id]?.trim();
       if (!uri || caption === undefined) continue;
@@ -160,8 +155,9 @@ export function openIntake(workspace: Workspace) {
           ? await enqueue(projectId, { id, category, caption, takenAt })
           : MESSAGES.queueFull;
       if (problem) note(id, { problem });
+      else added.add(id);
     }
-    change((all) => all.filter(({ id }) => !isQueued(id)));
+    change((all) => all.filter(({ id }) => !added.has(id)));
     return waitingIn(projectId).length;
   }
 

@@ -1,4 +1,3 @@
-import { IMAGE_SIZES, type ImageSize } from '@quoin/contract/attachments';
 import type { Device } from '@/services/device/device';
 
 /** What is known of a photo from the moment that it is taken. */
@@ -27,14 +26,4 @@ export function shotOfName(name: string): Shot | undefined {
 /** Holds the photos that the server does not have yet. */
 export function unsentFolder(device: Device, userId: string) {
   return device.openFolder('documents', `photos-${userId}`);
-}
-
-/** Holds copies of the server's images. */
-export function imageFolder(device: Device, userId: string, size: ImageSize) {
-  return device.openFolder('cache', `${size}-images-${userId}`);
-}
-
-export async function clearPhotoFiles(device: Device, userId: string) {
-  await unsentFolder(device, userId).clear();
-  for (const size of IMAGE_SIZES) await imageFolder(device, userId, size).clear();
 }

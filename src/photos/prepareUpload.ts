@@ -1,7 +1,8 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '@quoin/contract/attachments';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MB, PHOTO_LONG_EDGE_PX } from '@quoin/contract/attachments';
 import type { Camera } from '@/services/device/camera';
 import type { Folder } from '@/services/device/folder';
 import { originalName, uploadName, type Shot } from './photoFiles';
+import { mayBeTransparent, onWhite } from './transparency';
 
 export const PREPARATION_PROBLEMS = {
   noImage: 'This file is not an image that Quoin can read. Discard it and choose another.',
@@ -13,6 +14,29 @@ export const PREPARATION_PROBLEMS = {
 const endsWhole = (jpeg: Uint8Array) =>
   jpeg[jpeg.length - 2] === 0xff && jpeg[jpeg.length - 1] === 0xd9;
 
+/** Most PNGs are screenshots. A small copy shows quickly that there is nothing to do. */
+const TRIAL_EDGE_PX = 256;
+
+/** A JPEG made from a transparent image would have black behind it. Gives the address to shrink. */
+async function withoutTransparency(shot: Shot, original: string, folder: Folder, camera: Camera) {
+  // While the original is there, the upload's name holds nothing that counts.
+  const scratch = uploadName(shot);
+  async function whitened(longEdge: number) {
+    const png = await camera.toPng(original, longEdge);
+    if (!png) return undefined;
+    await folder.moveIn(png, scratch);
+    return onWhite(await folder.read(scratch));
+  }
+
+  const opaque =
+    mayBeTransparent(await folder.read(originalName(shot))) &&
+    (await whitened(TRIAL_EDGE_PX)) &&
+    (await whitened(PHOTO_LONG_EDGE_PX));
+  if (!opaque) return original;
+  await folder.write(scratch, opaque);
+  return (await folder.uri(scratch)) ?? original;
+}
+
 /**
  * Replaces a photo's original with the JPEG to upload, unless that has been done. If it cannot, it
  * leaves the original and gives the reason.
@@ -22,7 +46,7 @@ export async function prepareUpload(shot: Shot, folder: Folder, camera: Camera) 
   try {
     const original = await folder.uri(originalName(shot));
     if (!original) return undefined;
-    const shrunk = await camera.shrink(original);
+    const shrunk = await camera.shrink(await withoutTransparency(shot, original, folder, camera));
     if (!shrunk) return noImage;
 
     await folder.moveIn(shrunk, uploadName(shot));

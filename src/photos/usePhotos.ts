@@ -7,21 +7,28 @@ import { useQueueItems } from '@/sync/useQueue';
 import { useRecords } from '@/sync/useRecords';
 import { useLive } from '@/sync/useStored';
 import { useWorkspace } from '@/sync/useWorkspace';
+import { deletionWrite } from './deletionWrite';
 import { mergePhotos, type Photo } from './gallery';
-import { openImages } from './imageCache';
+import { openImages } from './images';
 import { openIntake } from './intake';
 import { photoWrite } from './photoWrite';
 
 /** Long enough for a tile to change places. A file that stays out of sight may be dropped. */
 const ADDRESS_KEPT_MS = 2000;
 
-/** A project's photos, with those still in the queue among them. */
+/** A project's photos, as they will be once the queue has been sent. */
 export function usePhotos(projectId: string) {
   const { user } = useWorkspace();
   const query = useRecords(attachmentKind, projectId);
   const uploads = useQueueItems(photoWrite, { projectId });
+  const deletions = useQueueItems(deletionWrite, { projectId });
   const { data } = query;
-  const photos = useMemo(() => mergePhotos(data ?? [], uploads, user), [data, uploads, user]);
+  const photos = useMemo(() => {
+    const going = deletions
+      .filter(({ state }) => state === 'pending')
+      .map(({ payload }) => payload.id);
+    return mergePhotos(data ?? [], uploads, user).filter(({ id }) => !going.includes(id));
+  }, [data, uploads, deletions, user]);
   return { query, photos };
 }
 

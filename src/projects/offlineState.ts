@@ -1,23 +1,30 @@
 import { holdsEverything } from '@/sync/feedState';
+import type { FilesState } from '@/sync/projectFiles';
 import type { StoredProject } from '@/sync/storedProjects';
 
 export interface OfflineState {
-  is: 'ready' | 'storing' | 'noRoom' | 'notReady';
-  /** How much of a download has come. */
+  is: 'ready' | 'storing' | 'storingFiles' | 'noRoom' | 'notReady';
+  /** How much has come of what is being stored. */
   percent?: number;
 }
 
+const percentOf = (done: number, left: number) => done && Math.floor((100 * done) / (done + left));
+
+function filesState({ needed, missing, isFetching, isShortOfRoom }: FilesState): OfflineState {
+  if (missing === 0) return { is: 'ready' };
+  if (isFetching) return { is: 'storingFiles', percent: percentOf(needed - missing, missing) };
+  return { is: isShortOfRoom ? 'noRoom' : 'notReady' };
+}
+
+/** A project is ready when all its records are on disk and can be read, and so are its thumbnails. */
 export function offlineStateOf(
   stored: StoredProject | undefined,
+  files: FilesState | undefined,
   { isFetching }: { isFetching: boolean },
 ): OfflineState {
   if (stored?.isShortOfRoom) return { is: 'noRoom' };
-  if (stored && holdsEverything(stored.feed)) return { is: 'ready' };
+  if (stored && holdsEverything(stored.feed)) return files ? filesState(files) : { is: 'storing' };
   const { cursor, download } = stored?.feed ?? {};
   if (!isFetching || (cursor && !download)) return { is: 'notReady' };
-  const { received = 0, remaining = 0 } = download ?? {};
-  return {
-    is: 'storing',
-    percent: received && Math.floor((100 * received) / (received + remaining)),
-  };
+  return { is: 'storing', percent: download && percentOf(download.received, download.remaining) };
 }

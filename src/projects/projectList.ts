@@ -13,13 +13,14 @@ export async function removeFromPhone({ feed, cache }: Workspace, projectId: str
 
 /** Keeps the list of projects and the stored projects in step with each other. */
 export function followProjectList(workspace: Workspace) {
-  const { cache, records, stored } = workspace;
+  const { cache, records, stored, files } = workspace;
 
   cache.onFetched(projectsQuery, (list) => {
     const listed = new Set([NO_PROJECT, ...list.map(({ id }) => id)]);
     for (const [id, held] of Object.entries(stored.getState())) {
       if (held && !listed.has(id)) removeFromPhone(workspace, id).catch(ignore);
     }
+    void files.removeProjects((id) => !listed.has(id));
   });
 
   async function enterInList(id: string) {

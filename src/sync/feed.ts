@@ -1,17 +1,20 @@
-import { MAX_CHANGES_BYTES, type Change, type ChangesPage } from '@quoin/contract/changes';
+import { DEFAULT_CHANGES_BYTES, MAX_CHANGES_BYTES, type Change, type ChangesPage } from '@quoin/contract/changes';
 import { getChanges } from '@quoin/contract/endpoints/changes';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/lib/clock';
+import { ignore } from '@/lib/tasks';
 import type { Api } from '@/services/http/api';
 import { isApiError } from '@/services/http/apiError';
 import type { Connection } from '@/services/http/connection';
-import { afterPage, startedAgain } from './feedState';
+import { afterPage, downloading, startedAgain } from './feedState';
 import type { RecordStore } from './recordStore';
 import type { StoredProjects } from './storedProjects';
 
 const SMALLEST_PAGE_BYTES = 30_000;
 /** A page that came this quickly could have been twice as long. */
 const QUICK_PAGE_MS = 5000;
+/** Checking a whole page in one go would leave taps unanswered for seconds. */
+const CHANGES_AT_ONCE = 500;
 /** While nothing changes, the time of the last look reaches the disk only this often. */
 const CHECK_SAVED_EVERY_MS = 5 * 60_000;
 
@@ -36,8 +39,10 @@ interface Run {
   request: AbortController;
   /** Someone has asked since the page on its way was sent for. */
   isAskedAgain: boolean;
-  /** The positions of the records that replies have brought since then. */
+  /** The positions of the records that replies have brought during this run. */
   replied: Map<string, number>;
+  /** The next page, which is sent for while the one before it is being stored. */
+  ahead?: { after: string; page: Promise<ChangesPage> };
 }
 
 const keyOf = ({ type, id }: Change) => `${type}/${id}`;
@@ -51,9 +56,12 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
   const { writing } = records;
   const store = createStore<Partial<Record<string, FeedActivity>>>(() => ({}));
   const runs = new Map<string, Run>();
-  let maxBytes = MAX_CHANGES_BYTES;
+  const listeners: ((projectId: string) => void)[] = [];
+  let maxBytes = DEFAULT_CHANGES_BYTES;
 
-  async function fetchPage(id: string, after: string | undefined, signal: AbortSignal) {
+  async function fetchPage(id: string, after: string | undefined, run: Run) {
+    const { signal } = run.request;
+    run.isAskedAgain = false;
     connection.requireOnline();
     const startedAt = clock.now();
     try {
@@ -78,7 +86,10 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
   async function enterPage(projectId: string, page: ChangesPage, { replied }: Run) {
     const { cursor, download, checkedAt = 0 } = stored.feedOf(projectId);
     const isNewest = (change: Change) => page.position >= (replied.get(keyOf(change)) ?? 0);
-    await writing.apply(projectId, page.changes.filter(isNewest), page.position);
+    const changes = page.changes.filter(isNewest);
+    while (changes.length > 0) {
+      await writing.apply(projectId, changes.splice(0, CHANGES_AT_ONCE), page.position);
+    }
     if (download && !page.more) await writing.dropBefore(projectId, download.from);
 
     const now = clock.now();
@@ -90,35 +101,40 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
     if (!page.more && page.changes.length > 0) await writing.tidy(projectId);
   }
 
-  /** Where the next page starts. With no cursor, a download starts here. */
-  async function nextPlace(projectId: string, run: Run) {
-    run.replied.clear();
-    run.isAskedAgain = false;
-    const feed = stored.feedOf(projectId);
-    if (feed.cursor === undefined) {
-      const download = { from: stored.batches.nextNumber(), received: 0, remaining: 0 };
-      return { feed, begun: { ...feed, download, unreadableTypes: [] } };
+  /** Gives undefined where the server no longer knows the cursor. */
+  async function pageAfter(projectId: string, cursor: string | undefined, run: Run) {
+    const { ahead } = run;
+    run.ahead = undefined;
+    try {
+      const page = await (ahead && ahead.after === cursor ? ahead.page : fetchPage(projectId, cursor, run));
+      if (page.more) run.ahead = { after: page.cursor, page: fetchPage(projectId, page.cursor, run) };
+      run.ahead?.page.catch(ignore);
+      return page;
+    } catch (error) {
+      if (hasStatus(error, 410) && cursor !== undefined) return undefined;
+      throw error;
     }
-    return { feed };
   }
 
   /** Says whether there is more to fetch. */
   async function takePage(projectId: string, run: Run) {
-    const { signal } = run.request;
-    const { feed, begun } = await stored.inTurn(() => nextPlace(projectId, run));
-    const page = await fetchPage(projectId, feed.cursor, signal).catch((error: unknown) => {
-      if (!hasStatus(error, 410) || feed.cursor === undefined) throw error;
-    });
+    const { cursor, from } = await stored.inTurn(async () => ({
+      cursor: stored.feedOf(projectId).cursor,
+      from: stored.batches.nextNumber(),
+    }));
+    const page = await pageAfter(projectId, cursor, run);
 
     return stored.inTurn(async () => {
-      if (signal.aborted) return false;
+      const feed = stored.feedOf(projectId);
+      if (run.request.signal.aborted) return false;
       // A stored record has proved unreadable meanwhile.
-      if (stored.feedOf(projectId).cursor !== feed.cursor) return true;
+      if (feed.cursor !== cursor) return true;
       if (!page) {
+        run.replied.clear();
         stored.setFeed(projectId, startedAgain(feed));
         return true;
       }
-      if (begun) stored.setFeed(projectId, begun);
+      if (cursor === undefined) stored.setFeed(projectId, downloading(feed, from));
       await enterPage(projectId, page, run);
       return page.more;
     });
@@ -137,6 +153,9 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
     }
     runs.delete(projectId);
     show(false, failure);
+    if (!failure && !run.request.signal.aborted) {
+      for (const listener of listeners) listener(projectId);
+    }
   }
 
   /** Resolves once the phone holds all that had happened when it was called, or has failed to. */
@@ -156,6 +175,7 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
   return {
     store,
     catchUp,
+    onCaughtUp: (listener: (projectId: string) => void) => void listeners.push(listener),
 
     /** As `catchUp`, but shares a look that is already on its way. */
     look: (projectId: string) => runs.get(projectId)?.done ?? catchUp(projectId),

@@ -25,6 +25,10 @@ export function startedAgain(state: FeedState): FeedState {
   return { ...state, cursor: undefined, download: undefined, position: NOT_FOLLOWED.position };
 }
 
+export function downloading(state: FeedState, from: number): FeedState {
+  return { ...state, download: { from, received: 0, remaining: 0 }, unreadableTypes: [] };
+}
+
 export const withTypes = (held: string[], more: string[]) => [...new Set([...held, ...more])];
 
 export function afterPage(

@@ -1,4 +1,5 @@
-import { createTurns, ignore } from '@/lib/tasks';
+import { getWrite } from '@quoin/contract/endpoints/accounts';
+import { createTurns, ignore, singleFlight } from '@/lib/tasks';
 import type { Written } from '@/services/http/api';
 import type { Documents } from '@/services/storage/documents';
 import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
@@ -6,7 +7,7 @@ import { createDoubleTapGuard } from './doubleTap';
 import type { Feed } from './feed';
 import { createOutcomes, type Submitted } from './outcomes';
 import type { QueueItem, Write } from './queueItem';
-import { afterFailure, resubmitted, sharesRecordWith, UNTRIED } from './queueRules';
+import { afterAsking, afterFailure, resubmitted, sharesRecordWith, UNTRIED } from './queueRules';
 import { createSender, type SenderParts } from './sender';
 import { openStoredQueue } from './storedQueue';
 import type { WriteKind } from './writeKind';
@@ -31,7 +32,7 @@ export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
 /** The one path of every write: stored on the phone, then sent, then removed. */
 export async function openQueue(parts: QueueParts) {
-  const { connection, clock, context, feed } = parts;
+  const { api, connection, clock, context, feed } = parts;
   const { device } = context;
   const stored = await openStoredQueue(parts.documents, context.userId, parts.kinds);
   const { store, kindOf } = stored;
@@ -41,6 +42,9 @@ export async function openQueue(parts: QueueParts) {
   /** A form that was opened before one of these was accepted still names the version before it. */
   let lately: { item: QueueItem; reply: unknown }[] = [];
   const listeners: { kind: string; listener: AcceptedListener }[] = [];
+  /** The items made in this run that have yet to leave the phone. */
+  const neverSent = new Set<string>();
+  store.subscribe(({ sending }) => sending && neverSent.delete(sending.id));
   let closed = false;
 
   const release = (item: QueueItem) => kindOf(item).release?.(item, context).catch(ignore);
@@ -85,7 +89,7 @@ export async function openQueue(parts: QueueParts) {
     if (!item) return;
     const tried = afterFailure(item, kindOf(item), error);
     await stored.note(tried);
-    if (tried.state === 'pending') return;
+    if (tried.state === 'pending' || tried.isOutcomeUnknown) return;
     // The phone's copy of the record, or of the user's role, has proved to be out of date.
     feed.catchUpIfHeld(item.projectId);
   }
@@ -111,21 +115,35 @@ export async function openQueue(parts: QueueParts) {
     };
   }
 
-  async function enqueue<Reply>(
-    kind: WriteKind,
-    write: Write,
-    replaces?: string,
-  ): Promise<Submitted<Reply>> {
+  async function add(kind: WriteKind, write: Write, replaces?: string): Promise<Submitted<never>> {
+    if (closed) return { status: 'notStored', message: CLOSED_MESSAGE };
     const itemId = await inTurn(async () => {
-      const item = newItem(kind, write);
+      const item = newItem(kindOf({ kind: kind.name }), write);
       const old = stored.find(replaces);
-      if (!old || old.state === 'pending') return stored.add(item).then(() => item.id, ignore);
-      return stored.replace(resubmitted(old, item)).then(() => old.id, ignore);
+      if (old && old.state !== 'pending') {
+        return stored.replace(resubmitted(old, item)).then(() => old.id, ignore);
+      }
+      neverSent.add(item.id);
+      return stored.add(item).then(() => item.id, ignore);
     });
     if (!itemId) return { status: 'notStored', message: STORAGE_FULL_MESSAGE };
     sender.run();
-    return outcomes.waitFor(itemId);
+    return { status: 'queued', itemId };
   }
+
+  /** Asks the server what became of the writes that were never answered. */
+  const settle = singleFlight(async () => {
+    for (const item of stored.items().filter(({ isOutcomeUnknown }) => isOutcomeUnknown)) {
+      const answer = await api
+        .call(getWrite, { params: { key: item.idempotencyKey } })
+        .catch(ignore);
+      if (!answer) return;
+      await whileOpen(async () => {
+        if (stored.find(item.id) === item) await stored.note(afterAsking(item, answer.stored));
+      });
+      sender.run();
+    }
+  });
 
   async function retryWhere(isChosen: (item: QueueItem) => boolean) {
     await whileOpen(async () => {
@@ -138,7 +156,13 @@ export async function openQueue(parts: QueueParts) {
 
   return {
     store,
-    wake: sender.wake,
+    settle,
+    wake() {
+      sender.wake();
+      void settle();
+    },
+    mayHaveArrived: ({ id, state, isOutcomeUnknown = false }: QueueItem) =>
+      state === 'pending' ? !neverSent.has(id) : isOutcomeUnknown,
     describe: (item: QueueItem) => kindOf(item).describe(item.payload),
     route: (item: QueueItem) => kindOf(item).route(item),
 
@@ -147,16 +171,19 @@ export async function openQueue(parts: QueueParts) {
      * `replaces` if that is failed or in conflict. A pending one may have reached the server
      * already, so the write goes in behind it.
      */
-    async submit<Payload, Reply>(
-      { name }: WriteKind<Payload, Reply>,
+    submit: <Payload, Reply>(
+      kind: WriteKind<Payload, Reply>,
       write: Write<NoInfer<Payload>>,
       replaces?: string,
-    ): Promise<Submitted<Reply>> {
-      if (closed) return { status: 'notStored', message: CLOSED_MESSAGE };
-      return doubleTap.once(JSON.stringify([name, write, replaces]), () =>
-        enqueue<Reply>(kindOf({ kind: name }), write, replaces),
-      );
-    },
+    ) =>
+      doubleTap.once<Submitted<Reply>>(JSON.stringify([kind.name, write, replaces]), async () => {
+        const added = await add(kind, write, replaces);
+        return added.status === 'queued' ? outcomes.waitFor<Reply>(added.itemId) : added;
+      }),
+
+    /** The two halves of `submit`, for a caller that must not wait for the reply, or not yet. */
+    add: <Payload>(kind: WriteKind<Payload>, write: Write<NoInfer<Payload>>) => add(kind, write),
+    outcomeOf: outcomes.waitFor,
 
     /** Lets an area act on the outcome of another's write, before the item leaves the queue. */
     onAccepted<Payload, Reply>(

@@ -19,6 +19,8 @@ export interface QueueItem<Payload = unknown, Current = unknown> extends Write<P
   state: 'pending' | 'failed' | 'conflict';
   attempts: number;
   lastError?: string;
+  /** It has failed for want of an answer, so the server may have stored it all the same. */
+  isOutcomeUnknown?: boolean;
   /** The server's message for each field that it refused. */
   fields?: FieldMessages;
   /** In a conflict, the record as the server then had it. */

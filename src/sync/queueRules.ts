@@ -6,10 +6,14 @@ const BACKOFF_MS = [5000, 30_000, 120_000, 600_000];
 
 export const MAX_ATTEMPTS = BACKOFF_MS.length + 1;
 
+const UNKNOWN = ' It is not yet known whether it was saved. Quoin will ask the server.';
+const NOT_SAVED = ' The server has since said that it was not saved.';
+
 export const UNTRIED = {
   state: 'pending',
   attempts: 0,
   lastError: undefined,
+  isOutcomeUnknown: undefined,
   fields: undefined,
   current: undefined,
 } satisfies Partial<QueueItem>;
@@ -47,7 +51,15 @@ export function afterFailure(item: QueueItem, kind: WriteKind, error: unknown): 
   if (error.kind === 'conflict') {
     return { ...tried, state: 'conflict', current: kind.current?.safeParse(error.current).data };
   }
-  return { ...tried, state: attempts < MAX_ATTEMPTS ? 'pending' : 'failed' };
+  if (attempts < MAX_ATTEMPTS) return tried;
+  return { ...tried, state: 'failed', isOutcomeUnknown: true, lastError: lastError + UNKNOWN };
+}
+
+/** The item once the server has said whether it holds it. If it does, sending gets the first reply. */
+export function afterAsking(item: QueueItem, isStored: boolean): QueueItem {
+  if (isStored) return { ...item, ...UNTRIED };
+  const lastError = item.lastError?.replace(UNKNOWN, NOT_SAVED);
+  return { ...item, isOutcomeUnknown: undefined, lastError };
 }
 
 /**

@@ -130,10 +130,7 @@ export function createRecordStore(kinds: KeptKind[], stored: StoredProjects, cli
     await stored.retire(projectId, due);
   }
 
-  stored.store.subscribe((now, before) => {
-    const dropped = Object.keys(before).filter((id) => before[id] && !now[id]);
-    for (const projectId of dropped) void inTurn(() => reloadShown(projectId));
-  });
+  stored.onDropped((projectId) => void inTurn(() => reloadShown(projectId)));
 
   const entriesOf = <Shape>(kind: RecordKind<Shape>, projectId: string, id?: string) =>
     inTurn(() => load(groupOf(kind, projectId, id))) as Promise<Entries<Shape>>;

@@ -54,6 +54,7 @@ export async function openStoredProjects(
   const batches = openBatches(documents, `${root}records/`, firstNumber);
   const store = createStore<Partial<Record<string, StoredProject>>>(() => ({}));
   const unsavedFeeds = new Set<string>();
+  const dropListeners: ((projectId: string) => void)[] = [];
   const inTurn = createTurns();
 
   const feedOf = (projectId: string) => feeds.get(projectId) ?? NOT_FOLLOWED;
@@ -81,6 +82,7 @@ export async function openStoredProjects(
     unsavedFeeds.delete(projectId);
     await batches.remove(batches.of(projectId));
     store.setState({ [projectId]: undefined });
+    for (const listener of dropListeners) listener(projectId);
   }
 
   async function dropOtherUsers() {
@@ -145,6 +147,7 @@ export async function openStoredProjects(
     feedOf,
     save,
     drop,
+    onDropped: (listener: (projectId: string) => void) => void dropListeners.push(listener),
 
     /** Takes effect at once, and reaches the disk with the next `save` if it `isWorthSaving`. */
     setFeed(projectId: string, feed: FeedState, { isWorthSaving = true } = {}) {

@@ -21,6 +21,7 @@ const storedItemSchema = z.object({
   state: z.enum(['pending', 'failed', 'conflict']),
   attempts: z.number(),
   lastError: z.string().optional(),
+  isOutcomeUnknown: z.boolean().optional(),
   fields: z.record(z.string(), z.string()).optional(),
   current: z.unknown().optional(),
   createdAt: z.string(),

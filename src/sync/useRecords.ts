@@ -1,5 +1,5 @@
 import type { RecordKind } from '@quoin/contract/records';
-import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useOnline } from '@/services/useServices';
@@ -23,12 +23,17 @@ export interface Held<Data> {
   refetch(): Promise<unknown>;
 }
 
+const feedKey = (projectId: string) => [projectId, 'feed'];
+
+export const isOnScreen = (client: QueryClient, projectId: string) =>
+  client.getQueryCache().find({ queryKey: feedKey(projectId), type: 'active' }) !== undefined;
+
 /** Follows a project's feed while the screen is open and the app is in front. */
 export function useFeed(projectId: string) {
   const { feed, cache, refresh } = useWorkspace();
   const { isFetchedAfterMount, isFetching } = useQuery(
     {
-      queryKey: [projectId, 'feed'],
+      queryKey: feedKey(projectId),
       queryFn: () => feed.look(projectId).then(() => null),
       staleTime: FRESH_MS,
       refetchInterval: useOnline() && LOOK_EVERY_MS,

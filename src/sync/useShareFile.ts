@@ -3,14 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { FILE_TYPES, fileName, type FileType } from '@/lib/fileTypes';
 import type { Files, SharedFile } from '@/services/device/device';
-import type { Call } from '@/services/http/call';
+import type { ServerFile } from '@/services/http/api';
 import { useDevice } from '@/services/useServices';
 import { useWorkspace } from './useWorkspace';
 
-export interface ServerFile<Declared extends Endpoint = Endpoint> {
-  endpoint: Declared;
-  call: Call<Declared>;
-  type: FileType;
+export interface Report<Declared extends Endpoint = Endpoint> extends ServerFile<Declared> {
   /** Becomes the file's name. */
   title: string;
 }
@@ -36,10 +33,10 @@ export function useShareFile() {
   const download = useRef<AbortController>(undefined);
   useEffect(() => () => download.current?.abort(), []);
 
-  async function share({ endpoint, call, type, title }: ServerFile) {
+  async function share({ endpoint, call, type, title }: Report) {
     download.current?.abort();
     download.current = new AbortController();
-    const bytes = await api.download(endpoint, { ...call, signal: download.current.signal }, type);
+    const bytes = await api.report(endpoint, { ...call, signal: download.current.signal }, type);
     await shareBytes(files, title, type, bytes);
   }
 

@@ -10,6 +10,7 @@ import { withPriority } from '@/services/storage/unsentWork';
 import { createCache, type Cache } from './cache';
 import { createFeed, type Feed } from './feed';
 import type { KeptKind } from './keptKind';
+import { createProjectFiles, type FileKind, type ProjectFiles } from './projectFiles';
 import { openQueue, type Queue } from './queue';
 import { createRecordStore, type RecordStore } from './recordStore';
 import { openStoredProjects, type StoredProjects } from './storedProjects';
@@ -25,10 +26,11 @@ type OpenPart<Opened extends Part = Part> = (workspace: Workspace) => Opened | P
 /** What one area of the app hands to the machinery. */
 export interface Area {
   records?: KeptKind[];
+  files?: FileKind[];
   writes?: WriteKind[];
   /** Opened in order, before the queue sends anything. */
   parts?: OpenPart[];
-  /** Removes what the area keeps for a user outside the queue, drafts and records. */
+  /** Removes what the area keeps for a user outside the queue, drafts, records and files. */
   onSignOut?(device: Device, userId: string): Promise<unknown>;
 }
 
@@ -39,6 +41,7 @@ export interface Workspace extends Services {
   cache: Cache;
   records: RecordStore;
   feed: Feed;
+  files: ProjectFiles;
   /** What the phone holds of each project. */
   stored: StoredProjects['store'];
   queue: Queue;
@@ -80,6 +83,15 @@ export async function openWorkspace(
     clock,
     onNotFound: () => client.query({ ...cache.options(projectsQuery), staleTime: 0 }).catch(ignore),
   });
+  const files = createProjectFiles({
+    kinds: areas.flatMap((area) => area.files ?? []),
+    device,
+    userId: user.id,
+    api,
+    records,
+    stored,
+    feed,
+  });
   const upgrade = () => upgradeStored({ documents, userId: user.id, kinds, stored, records });
   stored.inTurn(upgrade).catch(ignore);
 
@@ -102,6 +114,7 @@ export async function openWorkspace(
     cache,
     records,
     feed,
+    files,
     stored: stored.store,
     queue,
     drafts: createDrafts(unsentWork, user.id),
@@ -110,7 +123,7 @@ export async function openWorkspace(
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       await Promise.all(
-        [credentials, queue, feed, ...parts.values()].map((part) => part.close?.()),
+        [credentials, queue, feed, files, ...parts.values()].map((part) => part.close?.()),
       );
       await documents.close();
       client.clear();
@@ -122,6 +135,8 @@ export async function openWorkspace(
 
   const wake = () => connection.isOnline() && queue.wake();
   const subscriptions = [connection.store.subscribe(wake), device.network.onForeground(wake)];
+  cache.onFetched(projectsQuery, queue.settle);
+  feed.onCaughtUp(queue.settle);
   queue.wake();
   return workspace;
 }

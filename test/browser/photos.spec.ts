@@ -187,3 +187,21 @@ test('a grid under an open photo keeps to the tiles that it had', async ({ page,
   expect(tiles).toBeGreaterThan(0);
   expect(tiles).toBeLessThan(30);
 });
+
+test('a transparent PNG has white behind it', async ({ page, open, team }) => {
+  const layer = (width: number, background: string) =>
+    sharp({ create: { width, height: 300, channels: 4, background } }).png();
+  const sketch = layer(600, '#00000000').composite([
+    { input: await layer(200, '#000000').toBuffer(), left: 200, top: 0 },
+    { input: await layer(200, '#00000080').toBuffer(), left: 400, top: 0 },
+  ]);
+  await open(team.editor, tabOf(team));
+  await addPhotos(page, 'Choose from library', await sketch.toBuffer());
+  await page.getByRole('radio', { name: 'Document' }).click();
+  await button(page, 'Save photo').click();
+  await expect(button(page, /^Document photo/)).toContainText('Done');
+
+  const [{ id }] = (await team.viewer.get(photosOf(team))).items;
+  const greys = await sharp(await team.viewer.get(`/attachments/${id}/image`)).greyscale().raw().toBuffer();
+  expect([100, 300, 500].map((x) => Math.round(greys[x] / 16))).toEqual([16, 0, 8]);
+});

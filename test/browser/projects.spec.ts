@@ -1,4 +1,6 @@
+import { photoForm, plain } from '../support/photos';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/locators';
 
 test('projects load after a failure, can be searched, and open offline', async ({
   page,
@@ -29,4 +31,42 @@ test('projects load after a failure, can be searched, and open offline', async (
   await page.goto('/');
   await expect(page.getByText(/^Offline · data from/)).toBeVisible();
   await expect(card).toContainText('Ready offline');
+});
+
+test('an open project shows a colleague’s work with no pull, and its archiving', async ({ page, open, team }) => {
+  const path = `/projects/${team.project.id}`;
+  await page.clock.install();
+  await open(team.editor, path);
+  await expect(page.getByText('No calculations yet')).toBeVisible();
+  await expect(button(page, 'New calculation')).toBeVisible();
+
+  await team.approver.post(`${path}/calculations`, { title: 'Lintel L4', type: 'rc-beam' });
+  await team.approver.post(`${path}/archive`);
+  await page.clock.fastForward(8000);
+  await expect(button(page, /Lintel L4/)).toBeVisible({ timeout: 5000 });
+  await expect(page.getByText('Archived · view only')).toBeVisible();
+  await expect(button(page, 'New calculation')).toBeHidden();
+
+  await page.goto('/');
+  await button(page, 'Show 1 archived project').click();
+  await expect(page.getByRole('button', { name: team.project.name })).toBeVisible();
+});
+
+test('what could not sync leads to Settings, where a project can be taken off the phone', async ({ page, open, server, team }) => {
+  const { id, name } = team.project;
+  const photo = await team.editor.post(`/projects/${id}/attachments`, photoForm(await plain(64, 48).jpeg().toBuffer()));
+  server.faults.set({ kind: 'forbidden', method: 'POST', path: 'deletions' });
+  await open(team.editor, `/projects/${id}/photos/${photo.id}`);
+  await button(page, 'Delete photo').click();
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button').filter({ hasText: 'OK' }).click();
+
+  await page.goto(`/projects/${id}`);
+  await button(page, /1 could not sync/).click();
+  await expect(page.getByText(/^Records \d+\sKB · images \d+\sKB/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, `Remove ${name} from this phone`).click();
+  await button(page, 'Remove').click();
+  await button(page, /1 waiting to sync/).click();
+  await expect(page.getByText('Open a project to store it')).toBeVisible();
 });

@@ -46,7 +46,8 @@ async function setUp(t: TestContext, { rowCount = 60, maxBytes = 8000 } = {}) {
   return {
     ...{ team, projectId, office, rows, beam, network, clock, phone, stored },
     catchUp: () => phone.workspace.feed.catchUp(projectId),
-    offlineState: (isFetching = false) => offlineStateOf(stored(), { isFetching }),
+    offlineState: (isFetching = false) =>
+      offlineStateOf(stored(), { needed: 0, missing: 0 }, { isFetching }),
     revision: () => phone.workspace.records.get(currentRevisionKind, projectId, beam.id),
     revise: (baseVersion: number) =>
       team.editor.post(`/calculations/${beam.id}/revisions`, {

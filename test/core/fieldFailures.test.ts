@@ -10,7 +10,16 @@ import { openSignIn } from '../support/signInForms';
 import { startTestServer } from '../support/testServer';
 import { createFakeClock } from './support/fakeClock';
 import { createPhone, until } from './support/phone';
-import { clear, createNetwork, noSignal, only, REFRESHES, SAVES } from './support/site';
+import {
+  clear,
+  createNetwork,
+  noSignal,
+  only,
+  REFRESHES,
+  SAVES,
+  replyLost,
+  type Link,
+} from './support/site';
 
 // The ways in which field apps lose work, each with the real core against the real server.
 const server = await startTestServer();
@@ -220,3 +229,37 @@ check('a colleague’s revision comes back whole with the conflict', async (site
   const { since, ...current } = site.phone.items[0].current;
   assert.deepEqual([current, since.length], [theirs, 1]);
 });
+
+/** Uses up an edit's five attempts, and then lets the phone reach the server again. */
+async function failFiveTimes(site: Awaited<ReturnType<typeof setUp>>, fate: Link) {
+  const { queue, feed } = site.phone.workspace;
+  site.network.link = only(SAVES, fate);
+  await site.edit('Longer');
+  for (let attempt = 1; attempt < 5; attempt++) {
+    await until(queue.store, ({ backoff }) => backoff);
+    await site.clock.advance(queue.store.getState().backoff.until - site.clock.now());
+  }
+  await until(queue.store, ({ items }) => items[0].state === 'failed');
+  assert.match(site.phone.items[0].lastError, /not yet known/);
+  site.network.link = clear;
+  await feed.catchUp(site.projectId);
+}
+
+check(
+  'after five lost replies an edit is not yet known, and the next contact finds it saved',
+  async (site) => {
+    await failFiveTimes(site, replyLost);
+    await site.drained();
+    assert.deepEqual(await site.saved(), ['Longer']);
+  },
+);
+
+check(
+  'an edit that never arrived is then known not to be saved, and waits for the user',
+  async (site) => {
+    await failFiveTimes(site, noSignal);
+    await until(site.phone.workspace.queue.store, ({ items }) => !items[0].isOutcomeUnknown);
+    assert.match(site.phone.items[0].lastError, /was not saved/);
+    assert.deepEqual([site.phone.items[0].state, await site.saved()], ['failed', []]);
+  },
+);

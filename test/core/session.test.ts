@@ -233,3 +233,12 @@ test('a sign-out that is killed at any step either never began or is finished', 
   }
   assert.equal(outcomes.size, 2);
 });
+
+test('the notice that signing in needs a connection goes when the connection comes', async () => {
+  const site = await createSite({ signedIn: false });
+  await site.connect(noSignal);
+  await site.signIn();
+  assert.match(site.phone.session.notice, /needs a connection/);
+  await site.connect(clear);
+  assert.equal(site.phone.session.notice, undefined);
+});

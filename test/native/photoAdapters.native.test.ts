@@ -1,9 +1,14 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { systemClock } from '@/lib/clock';
 import { expoCamera } from '@/services/device/expoCamera';
 import { openExpoFolder } from '@/services/device/expoFolder';
+import { createExpoNetwork } from '@/services/device/expoNetwork';
+import { createHttp } from '@/services/http/http';
 
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -139,6 +144,29 @@ describe('a folder', () => {
     expect(await folder.names()).toEqual([]);
   });
 
+  test.each([
+    ['stored', BYTES, undefined],
+    ['wrongType', new TextEncoder().encode('<html>'), undefined],
+    ['cut', BYTES.slice(0, 3), 'unexpected end of stream'],
+    [401, undefined, 'Unable to download a file: response has status: 401'],
+    [404, undefined, 'Unable to download a file: response has status 404'],
+  ])('reports a download as %s, and keeps only a whole file', async (result, bytes, failure) => {
+    let temporary;
+    jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1e9);
+    jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file: any) => {
+      temporary = file.uri;
+      if (bytes) file.write(bytes);
+      if (failure) throw new Error(failure);
+      return file;
+    });
+    const folder = openExpoFolder('cache', `downloads-${result}`);
+    expect(await folder.download('a.jpg', { url: 'https://quoin.test/a', type: 'jpg' })).toBe(
+      result,
+    );
+    expect(await folder.names()).toEqual(result === 'stored' ? ['a.jpg'] : []);
+    expect(new File(temporary).exists).toBe(false);
+  });
+
   test('keeps the old file whole when a write fails', async () => {
     const folder = openExpoFolder('cache', 'images');
     await folder.write('a.jpg', BYTES.slice(2));
@@ -151,4 +179,16 @@ describe('a folder', () => {
     expect(await folder.names()).toEqual(['a.jpg']);
     expect(await folder.facts('a.jpg')).toMatchObject({ bytes: 4 });
   });
+});
+
+test('an upload’s progress counts each byte once', () => {
+  const http = createHttp(
+    'https://quoin.test',
+    createExpoNetwork('https://quoin.test'),
+    systemClock,
+  );
+  const loaded = Platform.OS === 'android' ? 1500 : 750;
+  expect(http.bytesSent({ loaded: Math.min(loaded, 1000), total: 1000, event: { loaded } })).toBe(
+    750,
+  );
 });

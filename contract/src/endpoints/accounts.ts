@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   nameChangeSchema,
   refreshRequestSchema,
@@ -5,6 +6,7 @@ import {
   tokensSchema,
   userSchema,
 } from '../accounts';
+import { textField } from '../common';
 import { endpoint } from '../endpoint';
 
 export const postToken = endpoint({
@@ -43,4 +45,12 @@ export const patchMe = endpoint({
   summary: 'Change the signed-in user’s name',
   body: nameChangeSchema,
   reply: userSchema,
+});
+
+export const getWrite = endpoint({
+  method: 'get',
+  path: '/me/writes/:key',
+  summary: 'Say whether the caller’s write with this Idempotency-Key was stored',
+  params: z.object({ key: textField('The key', { max: 255 }) }),
+  reply: z.object({ stored: z.boolean() }),
 });

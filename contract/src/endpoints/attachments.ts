@@ -5,7 +5,7 @@ import {
   newAttachmentSchema,
 } from '../attachments';
 import { pageQuerySchema, pageSchema } from '../common';
-import { endpoint } from '../endpoint';
+import { endpoint, idParams } from '../endpoint';
 
 export const getAttachments = endpoint({
   method: 'get',
@@ -37,4 +37,11 @@ export const deleteAttachment = endpoint({
   method: 'delete',
   path: '/attachments/:id',
   summary: 'Delete a photo that the caller added',
+});
+
+export const postAttachmentDeletion = endpoint({
+  method: 'post',
+  path: '/projects/:id/attachment-deletions',
+  summary: 'Delete one of the caller’s photos, even if its upload has yet to arrive',
+  body: idParams,
 });

@@ -6,15 +6,16 @@ import {
 } from '@quoin/contract/attachments';
 import { idField, type PageQuery } from '@quoin/contract/common';
 import { attachmentKind } from '@quoin/contract/records';
-import { Op, type Transaction } from 'sequelize';
+import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { z } from 'zod';
 import { withUserName } from '../auth/users';
+import { runSql } from '../db/sql';
 import { keepFiles, releaseFiles } from '../files/store';
 import { forbidden, notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { logChange, logDeed } from '../log/notes';
 import type { Services } from '../services';
-import { Attachment } from './models';
+import { Attachment, WithdrawnUpload } from './models';
 
 type Upload = NewAttachment &
   Pick<Attachment, 'projectId' | 'uploadedBy' | 'blobKey' | 'digest' | 'width' | 'height'>;
@@ -83,11 +84,21 @@ export async function readBlobKey(id: string) {
   return blobKey;
 }
 
+/** An upload and its deletion can arrive together, before there is a row to lock. */
+async function lockPhoto(db: Sequelize, id: string, transaction: Transaction) {
+  await runSql({ db, transaction }, 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [id]);
+}
+
 /** The same user sending the same file under the same id gets the photo that they first made. */
 export async function addAttachment(
+  { db }: Services,
   { id = randomUUID(), takenAt, ...upload }: Upload,
   transaction: Transaction,
 ) {
+  await lockPhoto(db, id, transaction);
+  const withdrawal = { where: { id, userId: upload.uploadedBy }, transaction };
+  if (await WithdrawnUpload.findOne(withdrawal)) throw refusedField('id', DELETED_MESSAGE);
+
   await Attachment.bulkCreate([{ ...upload, id, takenAt: new Date(takenAt) }], {
     ignoreDuplicates: true,
     transaction,
@@ -130,4 +141,17 @@ export async function deletePhoto(
   await row.update({ deletedAt: new Date(), caption: '' }, { transaction });
   await releaseFiles(services, row.blobKey, transaction);
   logPhoto(row, 'deleted', transaction);
+}
+
+/** Deletes a photo if it is there, and otherwise refuses the user's upload of it from now on. */
+export async function withdrawPhoto(
+  services: Services,
+  { id, projectId, userId }: { id: string; projectId: string; userId: string },
+  transaction: Transaction,
+) {
+  await lockPhoto(services.db, id, transaction);
+  const row = await Attachment.findOne({ where: { id, projectId }, transaction });
+  if (!row)
+    await WithdrawnUpload.bulkCreate([{ id, userId }], { ignoreDuplicates: true, transaction });
+  else if (!row.deletedAt) await deletePhoto(services, id, userId, transaction);
 }

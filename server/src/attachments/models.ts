@@ -32,6 +32,12 @@ export class Attachment extends Model<
   declare uploader: NonAttribute<User>;
 }
 
+/** A photo that its owner deleted before its upload had arrived. */
+export class WithdrawnUpload extends Model<InferAttributes<WithdrawnUpload>> {
+  declare id: string;
+  declare userId: string;
+}
+
 export function initModels(sequelize: Sequelize) {
   const { DATE, INTEGER, TEXT, UUID } = DataTypes;
   Attachment.init(
@@ -50,6 +56,10 @@ export function initModels(sequelize: Sequelize) {
       deletedAt: DATE,
     },
     { sequelize, tableName: 'attachments' },
+  );
+  WithdrawnUpload.init(
+    { id: { type: UUID, primaryKey: true }, userId: { type: UUID, primaryKey: true } },
+    { sequelize, tableName: 'withdrawn_uploads' },
   );
   Attachment.belongsTo(User, { as: 'uploader', foreignKey: 'uploadedBy' });
 }

@@ -3,7 +3,13 @@ import { filePath } from '../files/disk';
 import { withNewFiles } from '../files/store';
 import { route } from '../http/route';
 import { member } from '../projects/access';
-import { addAttachment, deletePhoto, listAttachments, readBlobKey } from './attachments';
+import {
+  addAttachment,
+  deletePhoto,
+  listAttachments,
+  readBlobKey,
+  withdrawPhoto,
+} from './attachments';
 import { imageName, preparePhoto } from './images';
 import { Attachment } from './models';
 
@@ -19,7 +25,9 @@ export const postAttachment = route(endpoints.postAttachment, {
     const origin = { projectId: project.id, uploadedBy: user.id, digest: file.digest };
     const files = { [imageName('full')]: images.full, [imageName('thumb')]: images.thumb };
     return withNewFiles(services, files, (blobKey) =>
-      store((transaction) => addAttachment({ ...body, ...size, ...origin, blobKey }, transaction)),
+      store((transaction) =>
+        addAttachment(services, { ...body, ...size, ...origin, blobKey }, transaction),
+      ),
     );
   },
 });
@@ -35,4 +43,12 @@ export const deleteAttachment = route(endpoints.deleteAttachment, {
   access: member('editor', Attachment),
   handle: ({ services, user, params, store }) =>
     store((transaction) => deletePhoto(services, params.id, user.id, transaction)),
+});
+
+export const postAttachmentDeletion = route(endpoints.postAttachmentDeletion, {
+  access: member('editor'),
+  handle: ({ services, user, project, body: { id }, store }) =>
+    store((transaction) =>
+      withdrawPhoto(services, { id, projectId: project.id, userId: user.id }, transaction),
+    ),
 });

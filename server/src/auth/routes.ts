@@ -1,5 +1,6 @@
 import * as endpoints from '@quoin/contract/endpoints/accounts';
 import { anyone, signedIn } from '../http/access';
+import { isStored } from '../http/idempotency';
 import { route } from '../http/route';
 import { redeemGrant } from './grants';
 import { endSession, refreshSession } from './sessions';
@@ -23,4 +24,11 @@ export const postSignOut = route(endpoints.postSignOut, {
 export const getMe = route(endpoints.getMe, {
   access: signedIn,
   handle: ({ user }) => readUser(user.id),
+});
+
+export const getWrite = route(endpoints.getWrite, {
+  access: signedIn,
+  handle: async ({ services, user, params: { key } }) => ({
+    stored: await isStored(services.db, { userId: user.id, key }),
+  }),
 });

@@ -18,6 +18,7 @@ import * as calculationLinks from './017-calculation-links';
 import * as awards from './018-awards';
 import * as billTallies from './019-bill-tallies';
 import * as estimateVersions from './020-estimate-versions';
+import * as withdrawnUploads from './021-withdrawn-uploads';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -41,4 +42,5 @@ export const migrations: { name: string; sql: string }[] = [
   awards,
   billTallies,
   estimateVersions,
+  withdrawnUploads,
 ];

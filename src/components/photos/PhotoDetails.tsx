@@ -7,6 +7,7 @@ import { Badge } from '../Badge';
 import { Button, ButtonRow } from '../Button';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
+import { failureTitle } from '../sync/failureTitle';
 import { Text } from '../Text';
 import { UploadBadge } from './UploadBadge';
 
@@ -27,7 +28,11 @@ export function PhotoDetails({ photo, onShare, onDiscard, children }: PhotoDetai
       {upload?.lastError && (
         <Notice
           tone={hasFailed ? 'danger' : 'warning'}
-          title={hasFailed ? 'Not uploaded, but safe on this phone' : 'Quoin will try again'}
+          title={
+            hasFailed
+              ? failureTitle(upload, 'Not uploaded, but safe on this phone')
+              : 'Quoin will try again'
+          }
           message={upload.lastError}
         >
           <ButtonRow compact>

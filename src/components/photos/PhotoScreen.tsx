@@ -9,7 +9,6 @@ import { BodyFrame } from '../BodyFrame';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { MissingRecord } from '../sync/MissingRecord';
-import { toast } from '../Toast';
 import { goBack } from '../TopBar';
 import { PhotoDetails } from './PhotoDetails';
 import { PhotoPager } from './PhotoPager';
@@ -66,7 +65,6 @@ export function PhotoScreen({ projectId, photoId, category }: PhotoScreenProps) 
     setChoice({ id: unwanted.id, successor: neighbour?.id });
     remove.mutate(unwanted, {
       onSuccess() {
-        toast('Photo deleted');
         if (!neighbour) goBack(back.href);
       },
     });

@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { photoTitle } from '@/photos/categories';
-import { deletePhoto } from '@/photos/deletePhoto';
+import { deletePhoto } from '@/photos/deletionWrite';
 import type { Photo } from '@/photos/gallery';
-import { openImages } from '@/photos/imageCache';
+import { openImages } from '@/photos/images';
 import { useDevice } from '@/services/useServices';
 import { shareBytes } from '@/sync/useShareFile';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { confirm, inform } from '../dialogs/dialogs';
+import { toast } from '../Toast';
 
 export function confirmRemoval({ upload }: Photo) {
   return confirm({
@@ -28,7 +29,11 @@ export function usePhotoActions() {
   const workspace = useWorkspace();
   const { files } = useDevice();
   return {
-    remove: usePhotoAction('Could not delete the photo', (photo) => deletePhoto(workspace, photo)),
+    remove: usePhotoAction('Could not delete the photo', async (photo) => {
+      const result = await deletePhoto(workspace.queue, photo);
+      if ('message' in result) throw new Error(result.message);
+      toast(result.status === 'synced' ? 'Photo deleted' : 'Deletion waiting to sync');
+    }),
     share: usePhotoAction('Could not share the photo', async (photo) =>
       shareBytes(files, photoTitle(photo), 'jpg', await workspace.part(openImages).bytes(photo)),
     ),

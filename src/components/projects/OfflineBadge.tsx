@@ -3,7 +3,8 @@ import { Badge } from '../Badge';
 
 const BADGES = {
   ready: { label: 'Ready offline', tone: 'success' },
-  storing: { label: 'Storing…', tone: 'accent', icon: 'cloud-download' },
+  storing: { label: 'Storing', tone: 'accent', icon: 'cloud-download' },
+  storingFiles: { label: 'Storing images', tone: 'accent', icon: 'cloud-download' },
   noRoom: { label: 'No room to store', tone: 'warning' },
   notReady: { label: 'Not ready offline', tone: 'warning' },
 } as const;
@@ -18,5 +19,7 @@ export function OfflineBadge({ projectId, onlyWhenReady }: OfflineBadgeProps) {
   const state = useOfflineState(projectId);
   if (!state || (onlyWhenReady && state.is !== 'ready')) return null;
   const badge = BADGES[state.is];
-  return <Badge {...badge} label={state.percent ? `Storing ${state.percent}%` : badge.label} />;
+  return (
+    <Badge {...badge} label={state.percent ? `${badge.label} ${state.percent}%` : badge.label} />
+  );
 }

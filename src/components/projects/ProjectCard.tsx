@@ -8,8 +8,8 @@ import { CardHead } from '../CardHead';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { OfflineBadge } from './OfflineBadge';
+import { PendingBadge, StuckBadge } from './queueBadges';
 import { RoleBadge } from './RoleBadge';
-import { WaitingBadge } from './WaitingBadge';
 
 export function ProjectCard({ project }: { project: Project }) {
   const now = useNow();
@@ -25,9 +25,10 @@ export function ProjectCard({ project }: { project: Project }) {
         <Text variant="heading">{project.name}</Text>
       </CardHead>
       <Row wrap>
-        <RoleBadge role={project.myRole} />
+        <RoleBadge project={project} />
         <OfflineBadge projectId={project.id} onlyWhenReady />
-        <WaitingBadge projectId={project.id} />
+        <PendingBadge projectId={project.id} />
+        <StuckBadge projectId={project.id} />
       </Row>
     </Card>
   );

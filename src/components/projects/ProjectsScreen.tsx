@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { matchesSearch } from '@/lib/matchesSearch';
+import { plural } from '@/lib/plural';
 import { useProjects } from '@/projects/useProjects';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { ListBody } from '../ListBody';
@@ -16,6 +18,27 @@ export function ProjectsScreen() {
   const query = useProjects();
   const [search, setSearch] = useState('');
   const hasProjects = Boolean(query.data?.length);
+
+  const [showsArchived, setShowsArchived] = useState(false);
+  const found = (query.data ?? []).filter(({ code, name }) =>
+    matchesSearch(`${code} ${name}`, search),
+  );
+  const live = found.filter(({ archivedAt }) => !archivedAt);
+  const archived = found.filter(({ archivedAt }) => archivedAt);
+  const canFold = !search && archived.length > 0;
+
+  const fold = canFold ? (
+    <Button
+      variant="quiet"
+      icon="archive-outline"
+      label={
+        showsArchived
+          ? 'Hide archived projects'
+          : `Show ${plural(archived.length, 'archived project')}`
+      }
+      onPress={() => setShowsArchived(!showsArchived)}
+    />
+  ) : null;
 
   const empty = hasProjects ? (
     <EmptyState
@@ -55,10 +78,10 @@ export function ProjectsScreen() {
       }
     >
       <QueryContent query={query} what="your projects">
-        {(projects) => (
+        {() => (
           <ListBody
             spaced
-            data={projects.filter(({ code, name }) => matchesSearch(`${code} ${name}`, search))}
+            data={canFold && !showsArchived ? live : [...live, ...archived]}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <ProjectCard project={item} />}
             onRefresh={query.refetch}
@@ -68,7 +91,8 @@ export function ProjectsScreen() {
                 <QueueLink />
               </>
             }
-            empty={empty}
+            empty={canFold ? undefined : empty}
+            ListFooterComponent={fold}
           />
         )}
       </QueryContent>

@@ -1,4 +1,4 @@
-import type { Role } from '@quoin/contract/projects';
+import type { Project, Role } from '@quoin/contract/projects';
 import { Badge, type BadgeProps } from '../Badge';
 
 const BADGES: Record<Role, BadgeProps> = {
@@ -7,6 +7,11 @@ const BADGES: Record<Role, BadgeProps> = {
   approver: { label: 'Approver', icon: 'shield-checkmark' },
 };
 
-export function RoleBadge({ role }: { role: Role }) {
-  return <Badge {...BADGES[role]} />;
+/** What the user may do in a project. */
+export function RoleBadge({ project: { myRole, archivedAt } }: { project: Project }) {
+  return archivedAt ? (
+    <Badge label="Archived · view only" icon="archive" />
+  ) : (
+    <Badge {...BADGES[myRole]} />
+  );
 }

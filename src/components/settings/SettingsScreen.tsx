@@ -18,6 +18,7 @@ import { AccountCard } from './AccountCard';
 import { BiometricsCard } from './BiometricsCard';
 import { QueueItemCard } from './QueueItemCard';
 import { SignOutButton } from './SignOutButton';
+import { StoredProjects } from './StoredProjects';
 
 export function SettingsScreen() {
   const { serverUrl } = useServices();
@@ -52,6 +53,7 @@ export function SettingsScreen() {
         <BiometricsCard />
         <SignOutButton />
       </Column>
+      <StoredProjects />
       <Column gap="xs" align="center">
         <QuoinMark size={40} />
         <Text variant="label">Quoin {Constants.expoConfig?.version}</Text>

@@ -5,8 +5,8 @@ import { useFeed } from '@/sync/useRecords';
 import { AssistantButton } from '../projects/AssistantButton';
 import { MissingProject, PROJECTS } from '../projects/MissingProject';
 import { OfflineBadge } from '../projects/OfflineBadge';
+import { PendingBadge, StuckLink } from '../projects/queueBadges';
 import { RoleBadge } from '../projects/RoleBadge';
-import { WaitingBadge } from '../projects/WaitingBadge';
 import { Screen } from '../Screen';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { TabStrip } from '../TabStrip';
@@ -28,11 +28,12 @@ function OpenProject({ project, tab }: { project: Project; tab?: string }) {
       back={PROJECTS}
       summary={
         <>
-          <RoleBadge role={project.myRole} />
+          <RoleBadge project={project} />
           <OfflineBadge projectId={project.id} />
-          <WaitingBadge projectId={project.id} />
+          <PendingBadge projectId={project.id} />
         </>
       }
+      link={<StuckLink projectId={project.id} />}
       banner={<OfflineBanner projectId={project.id} />}
       actions={<AssistantButton projectId={project.id} />}
       pinned={

@@ -6,7 +6,10 @@ import { discardAfterAsking } from './discardAfterAsking';
 export function useDiscardItem() {
   const { queue } = useWorkspace();
   return function discardItem(item: QueueItem) {
-    const message = `“${queue.describe(item).title}” has not synced. Once discarded, it cannot be brought back.`;
+    const { title } = queue.describe(item);
+    const message = queue.mayHaveArrived(item)
+      ? `“${title}” will not be sent again. If it has already reached the server, it stays there.`
+      : `“${title}” has not synced. Once discarded, it cannot be brought back.`;
     return discardAfterAsking({ title: 'Discard this change?', message }, () =>
       queue.discard(item.id),
     );

@@ -18,12 +18,17 @@ export interface Camera {
    * file is no image. Rejects when the JPEG cannot be written.
    */
   shrink(uri: string): Promise<string | undefined>;
+  /** As `shrink`, but gives a PNG, which keeps what is transparent. */
+  toPng(uri: string, longEdge: number): Promise<string | undefined>;
   openSettings(): Promise<void>;
 }
 
 /** The size to shrink an image to, or undefined if it is small enough. */
-export function uploadSize({ width, height }: { width: number; height: number }) {
-  const ratio = PHOTO_LONG_EDGE_PX / Math.max(width, height);
+export function uploadSize(
+  { width, height }: { width: number; height: number },
+  longEdge = PHOTO_LONG_EDGE_PX,
+) {
+  const ratio = longEdge / Math.max(width, height);
   const shrink = (side: number) => Math.max(1, Math.round(side * ratio));
   return ratio < 1 ? { width: shrink(width), height: shrink(height) } : undefined;
 }

@@ -42,6 +42,8 @@ export interface Ids {
 
 export interface Network {
   adapter: CreateAxiosDefaults['adapter'];
+  /** How many times the platform counts each byte in an upload's progress. */
+  uploadCounts: number;
   /** A hint to look again. Only an answer from the server proves a connection. */
   onChange(listener: () => void): Unsubscribe;
   onForeground(listener: () => void): Unsubscribe;

@@ -1,5 +1,10 @@
-import { PHOTO_QUALITY } from '@quoin/contract/attachments';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { PHOTO_LONG_EDGE_PX, PHOTO_QUALITY } from '@quoin/contract/attachments';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+  type SaveOptions,
+} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import { ignore } from '@/lib/tasks';
@@ -27,6 +32,27 @@ function isRefusal(error: unknown) {
   );
 }
 
+async function render(uri: string, longEdge: number, options: SaveOptions) {
+  const context = ImageManipulator.manipulate(uri);
+  let image: ImageRef | void = undefined;
+  try {
+    // The picker's width and height may be those before turning upright. A rendering's are not.
+    image = await context.renderAsync().catch(ignore);
+    if (!image) return undefined;
+    const size = uploadSize(image, longEdge);
+    if (size) {
+      const whole = image;
+      image = await context.resize(size).renderAsync();
+      whole.release();
+    }
+    return (await image.saveAsync(options)).uri;
+  } finally {
+    // A decoded photo takes 50 MB or more, which the garbage collector is in no hurry to free.
+    image?.release();
+    context.release();
+  }
+}
+
 export const expoCamera: Camera = {
   async pick(source) {
     const result = await launch(source).catch((error: unknown) => {
@@ -40,26 +66,9 @@ export const expoCamera: Camera = {
     return (result && 'assets' in result && result.assets) || [];
   },
 
-  async shrink(uri) {
-    const context = ImageManipulator.manipulate(uri);
-    let image: ImageRef | void = undefined;
-    try {
-      // The picker's width and height may be those before turning upright. A rendering's are not.
-      image = await context.renderAsync().catch(ignore);
-      if (!image) return undefined;
-      const size = uploadSize(image);
-      if (size) {
-        const whole = image;
-        image = await context.resize(size).renderAsync();
-        whole.release();
-      }
-      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri;
-    } finally {
-      // A decoded photo takes 50 MB or more, which the garbage collector is in no hurry to free.
-      image?.release();
-      context.release();
-    }
-  },
+  shrink: (uri) =>
+    render(uri, PHOTO_LONG_EDGE_PX, { format: SaveFormat.JPEG, compress: PHOTO_QUALITY }),
+  toPng: (uri, longEdge) => render(uri, longEdge, { format: SaveFormat.PNG }),
 
   openSettings: () => Linking.openSettings(),
 };

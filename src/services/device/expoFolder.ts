@@ -1,9 +1,30 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { FILE_TYPES } from '@/lib/fileTypes';
-import type { OpenFolder } from './folder';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { FILE_TYPES, isFileOfType, type FileType } from '@/lib/fileTypes';
+import type { Downloaded, OpenFolder } from './folder';
 
 /** Writing is synchronous, so one name serves every file on its way in. */
 const UNFINISHED = '.unfinished';
+
+const NEARLY_FULL_BYTES = 10 * 2 ** 20;
+
+/** Counts from 0 in each run, so that what a killed run left is written over. */
+let downloadCount = 0;
+
+function startsAs(type: FileType, file: File) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return isFileOfType(handle.readBytes(FILE_TYPES[type].signature.length), type);
+  } finally {
+    handle.close();
+  }
+}
+
+/** The library gives a refusal's status only in its message. */
+function causeOf(error: unknown): Downloaded {
+  const [, status] = /status:? (\d{3})/.exec(String(error)) ?? [];
+  if (status) return Number(status);
+  return Paths.availableDiskSpace < NEARLY_FULL_BYTES ? 'noRoom' : 'cut';
+}
 
 export const openExpoFolder: OpenFolder = (place, folderName) => {
   const folder = () => new Directory(place === 'cache' ? Paths.cache : Paths.document, folderName);
@@ -41,6 +62,22 @@ export const openExpoFolder: OpenFolder = (place, folderName) => {
     },
 
     moveIn: async (uri, name) => new File(uri).moveSync(destination(name), { overwrite: true }),
+
+    async download(name, { url, type, ...options }) {
+      const file = new File(Paths.cache, `download-${downloadCount++}`);
+      let isStored = false;
+      try {
+        await File.downloadFileAsync(url, file, { ...options, idempotent: true });
+        if (!startsAs(type, file)) return 'wrongType';
+        file.moveSync(destination(name), { overwrite: true });
+        isStored = true;
+        return 'stored';
+      } catch (error) {
+        return causeOf(error);
+      } finally {
+        if (!isStored && file.exists) file.delete();
+      }
+    },
 
     async attach(name, form) {
       const part = { uri: new File(folder(), name).uri, name, type: FILE_TYPES.jpg.mimeType };

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Network } from './device';
 
 export function createExpoNetwork(serverUrl: string): Network {
@@ -9,6 +9,8 @@ export function createExpoNetwork(serverUrl: string): Network {
   return {
     // Only XMLHttpRequest streams a file from its address and reports an upload's progress.
     adapter: 'xhr',
+    // React Native's ProgressRequestBody counts each block, and then each byte of it again.
+    uploadCounts: Platform.OS === 'android' ? 2 : 1,
     onChange: (listener) => NetInfo.addEventListener(() => listener()),
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {

@@ -4,12 +4,13 @@ import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import type { Clock } from '@/lib/clock';
 import { isFileOfType, type FileType } from '@/lib/fileTypes';
-import { ignore } from '@/lib/tasks';
-import { ApiError, isApiError } from './apiError';
+import type { Download, Downloaded } from '../device/folder';
+import { ApiError, isApiError, kindOfStatus } from './apiError';
 import type { AnyCall, Call, ItemOf, ListEndpoint } from './call';
 import { replyOf, requestOf, TIMEOUT_MS, type Http, type Reader } from './http';
+import { untilStalled } from './stall';
 
-const DOWNLOAD_TIMEOUT_MS = 30_000;
+const REPORT_TIMEOUT_MS = 30_000;
 const SOCKET_BUFFER_BYTES = 500_000;
 const SLOWEST_BYTES_PER_MS = 5;
 
@@ -21,6 +22,12 @@ export interface Written<Reply> {
   reply: Reply;
   /** Of the write in its project's log, or 0 if the server does not say. */
   position: number;
+}
+
+export interface ServerFile<Declared extends Endpoint = Endpoint> {
+  endpoint: Declared;
+  call: Call<Declared>;
+  type: FileType;
 }
 
 export interface Upload {
@@ -102,7 +109,6 @@ export function createApi(http: Http, credentials: AccessSource, clock: Clock) {
       return items;
     },
 
-    /** Takes as long as it needs, and gives up only once it has stopped moving. */
     async upload<Declared extends Endpoint>(
       endpoint: Declared,
       call: Call<Declared> & AnyCall,
@@ -113,35 +119,43 @@ export function createApi(http: Http, credentials: AccessSource, clock: Clock) {
         data.append(field, String(value));
       await attach(data);
 
-      return authorised(endpoint, call, async (common) => {
-        const stall = new AbortController();
-        const abort = () => stall.abort();
-        let cancelTimer = clock.after(TIMEOUT_MS, abort);
-        let noteProgress = ({ loaded, progress = 0 }: AxiosProgressEvent) => {
-          cancelTimer();
-          cancelTimer = clock.after(stallMs(loaded), abort);
-          onProgress(progress);
-        };
-        if (call.signal?.aborted) abort();
-        call.signal?.addEventListener('abort', abort);
-        const request: AxiosRequestConfig = {
-          ...common,
-          data,
-          timeout: 0,
-          signal: stall.signal,
-          onUploadProgress: (event) => noteProgress(event),
-        };
-        try {
-          return await http.send(request, writtenOf(endpoint));
-        } finally {
-          noteProgress = ignore;
-          cancelTimer();
-        }
+      return authorised(endpoint, call, (request) =>
+        untilStalled(clock, call.signal, (signal, moved) => {
+          function onUploadProgress(event: AxiosProgressEvent) {
+            const sent = http.bytesSent(event);
+            if (moved(stallMs(sent))) onProgress(Math.min(sent / (event.total ?? Infinity), 1));
+          }
+          const upload = { data, timeout: 0, signal, onUploadProgress };
+          return http.send({ ...request, ...upload }, writtenOf(endpoint));
+        }),
+      );
+    },
+
+    /** Has `save` fetch a stored file to the disk, unless that has no room for it. */
+    async downloadWith(
+      save: (download: Download) => Promise<Downloaded>,
+      { endpoint, call, type }: ServerFile,
+    ) {
+      const { connection } = http;
+      connection.requireOnline();
+      return authorised(endpoint, call, async (request) => {
+        const wasServerThere = connection.watch();
+        const url = http.urlOf(request);
+        const headers = { Authorization: String(request.headers?.Authorization) };
+        const result = await untilStalled(clock, call.signal, (signal, moved) =>
+          save({ url, headers, type, signal, onProgress: () => moved() }),
+        );
+        if (result === 'stored' || result === 'noRoom') return;
+        const isServer = !call.signal?.aborted && (await wasServerThere());
+        if (!isServer || result === 'cut') throw new ApiError('unreachable');
+        if (result === 'wrongType') throw new ApiError('fault');
+        throw new ApiError(kindOfStatus(result), { status: result });
       });
     },
 
-    download<Declared extends Endpoint>(endpoint: Declared, call: Call<Declared>, type: FileType) {
-      const asBytes = { responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS } as const;
+    /** For a file that the server makes when asked, which it may refuse with a reason. */
+    report<Declared extends Endpoint>(endpoint: Declared, call: Call<Declared>, type: FileType) {
+      const asBytes = { responseType: 'arraybuffer', timeout: REPORT_TIMEOUT_MS } as const;
       return authorised(endpoint, call, (request) =>
         http.send({ ...request, ...asBytes }, ({ data }) => {
           const bytes = new Uint8Array(data as ArrayBuffer);

@@ -1,6 +1,6 @@
 import { errorSchema } from '@quoin/contract/common';
 import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import type { Clock } from '@/lib/clock';
 import type { Network } from '../device/device';
@@ -84,6 +84,10 @@ export function createHttp(serverUrl: string, network: Network, clock: Clock) {
   return {
     connection,
     send,
+    urlOf: (request: AxiosRequestConfig) => client.getUri(request),
+    /** axios caps its own count at the total, so this starts from the platform's. */
+    bytesSent: ({ loaded, event }: AxiosProgressEvent): number =>
+      (event?.loaded ?? loaded) / network.uploadCounts,
     /** For the calls that need no token. */
     call: <Declared extends Endpoint>(endpoint: Declared, call: Call<Declared>) =>
       send(requestOf(endpoint, call), replyOf(endpoint)),

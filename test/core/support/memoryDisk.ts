@@ -1,8 +1,10 @@
+import axios, { type AxiosAdapter } from 'axios';
+import { isFileOfType } from '@/lib/fileTypes';
 import type { PickedImage } from '@/services/device/camera';
 import type { OpenFolder } from '@/services/device/folder';
 
 /** A phone's files by path. `home` begins every address, and changes when iOS updates the app. */
-export function createMemoryDisk() {
+export function createMemoryDisk(adapter?: AxiosAdapter) {
   const files = new Map<string, { bytes: Uint8Array<ArrayBuffer>; modifiedAt: number }>();
   let serial = 0;
 
@@ -32,6 +34,19 @@ export function createMemoryDisk() {
       async moveIn(uri, name) {
         files.set(at + name, open(pathOf(uri)));
         files.delete(pathOf(uri));
+      },
+      async download(name, { url, headers, signal, onProgress, type }) {
+        const { origin: baseURL, pathname, search } = new URL(url);
+        const request = { baseURL, adapter, headers, signal, onDownloadProgress: onProgress };
+        const reply = await axios
+          .get(pathname + search, { ...request, responseType: 'arraybuffer', validateStatus: null })
+          .catch(() => undefined);
+        if (reply?.status !== 200) return reply?.status ?? 'cut';
+        const bytes = new Uint8Array(reply.data);
+        if (!isFileOfType(bytes, type)) return 'wrongType';
+        if (disk.usedBytes() + bytes.length > disk.capacityBytes) return 'noRoom';
+        write(at + name, bytes);
+        return 'stored';
       },
       attach: async (name, form) => form.append('file', new Blob([open(at + name).bytes]), name),
       remove: async (name) => void files.delete(at + name),

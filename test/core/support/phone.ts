@@ -26,7 +26,7 @@ export function createPhone({
   adapter = axios.getAdapter('http'),
   clock = systemClock,
 }: PhoneOptions) {
-  const disk = createMemoryDisk();
+  const disk = createMemoryDisk(adapter);
   let life = { isOver: true, events: new EventEmitter(), timers: new Set<() => void>() };
 
   function launch() {
@@ -76,6 +76,7 @@ export function createPhone({
       },
       network: {
         adapter: mortal(adapter),
+        uploadCounts: 1,
         onChange: listen('network'),
         onForeground: listen('foreground'),
       },

@@ -73,6 +73,7 @@ export const CALLS: Record<string, Call> = {
   'POST /auth/refresh': session(ANYONE, newSession),
   'POST /auth/sign-out': session(ANYONE, newSession),
   'GET /me': read(SIGNED_IN),
+  'GET /me/writes/:key': read(SIGNED_IN, () => ({ key: unique() })),
   'PATCH /me': write(SIGNED_IN, () => ({ body: { displayName: unique() } })),
 
   'GET /projects': read(SIGNED_IN, list),
@@ -328,6 +329,14 @@ export const CALLS: Record<string, Call> = {
   'POST /projects/:id/attachments': write(
     EDITORS,
     inProject(() => photoForm(SMALL_JPEG)),
+  ),
+  'POST /projects/:id/attachment-deletions': write(
+    EDITORS,
+    async ({ add, project }, caller) => ({
+      id: project.id,
+      body: { id: (await add.photo(caller)).id },
+    }),
+    403,
   ),
   'GET /attachments/:id/image': read(MEMBERS, ({ photo }) => photo),
   'DELETE /attachments/:id': write(EDITORS, ({ add }, caller) => add.photo(caller), 403),

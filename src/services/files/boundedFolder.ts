@@ -1,5 +1,5 @@
 import { createTurns, ignore } from '@/lib/tasks';
-import type { Folder } from '@/services/device/folder';
+import type { Download, Folder } from '../device/folder';
 
 /** A folder that stays within a budget by dropping the files that were used longest ago. */
 export function boundedFolder(folder: Folder, budgetBytes: number) {
@@ -31,23 +31,44 @@ export function boundedFolder(folder: Folder, budgetBytes: number) {
     sizes?.delete(name);
   }
 
+  async function makeRoomFor(bytes: number) {
+    sizes ??= await measure();
+    let excess = [...sizes.values()].reduce((a, b) => a + b, bytes - budgetBytes);
+    for (const [oldest, size] of sizes) {
+      if (excess <= 0) break;
+      await remove(oldest);
+      excess -= size;
+    }
+  }
+
   return {
     uri(name: string) {
       noteUse(name);
       return folder.uri(name);
     },
 
+    names: folder.names,
     read: folder.read,
+
+    bytesWhere: (isCounted: (name: string) => boolean) =>
+      inTurn(async () => {
+        sizes ??= await measure();
+        return [...sizes].reduce((sum, [name, bytes]) => sum + (isCounted(name) ? bytes : 0), 0);
+      }),
+
+    async download(name: string, download: Download) {
+      const result = await folder.download(name, download);
+      await inTurn(async () => {
+        if (closed) return remove(name);
+        noteUse(name, (await folder.facts(name))?.bytes);
+        return makeRoomFor(0);
+      });
+      return result;
+    },
 
     write: (name: string, bytes: Uint8Array<ArrayBuffer>) =>
       whileOpen(async () => {
-        sizes ??= await measure();
-        let excess = [...sizes.values()].reduce((a, b) => a + b, bytes.length - budgetBytes);
-        for (const [oldest, size] of sizes) {
-          if (excess <= 0) break;
-          await remove(oldest);
-          excess -= size;
-        }
+        await makeRoomFor(bytes.length);
         await folder.write(name, bytes);
         noteUse(name, bytes.length);
       }),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createMemoryDisk } from '../../test/core/support/memoryDisk';
+import { createMemoryDisk } from '../../../test/core/support/memoryDisk';
 import { boundedFolder } from './boundedFolder';
 
 const TEN_BYTES = new Uint8Array(10);
