@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 /** Lets every promise that is ready run to its next real wait. */
 export const settle = () => setImmediate();
 
-export function createFakeClock() {
+export function createFakeClock(untilQuiet: () => Promise<unknown> = settle) {
   let now = Date.UTC(2027, 0, 4);
   const timers = new Set<{ at: number; task: () => void }>();
 
@@ -20,7 +20,7 @@ export function createFakeClock() {
     async advance(ms: number) {
       const until = now + ms;
       for (;;) {
-        await settle();
+        await untilQuiet();
         const [next] = [...timers].sort((a, b) => a.at - b.at);
         if (!next || next.at > until) break;
         timers.delete(next);

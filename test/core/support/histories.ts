@@ -1,8 +1,7 @@
 import fc from 'fast-check';
+import { FATES } from './fates';
 import { CALCULATIONS, FIRST_VALUES } from './modelServer';
 
-/** What can happen to one request. A `late` one times out and reaches the server afterwards. */
-export const FATES = ['clear', 'slow', 'dropped', 'replyLost', 'late', 'busy', 'portal'] as const;
 
 const calculation = fc.constantFrom(CALCULATIONS[0], ...CALCULATIONS);
 const input = fc.constantFrom(...Object.keys(FIRST_VALUES));

@@ -5,9 +5,10 @@ import { revisionWrite } from '@/calculations/revisionWrite';
 import { sendable } from '@/sync/queueRules';
 import { recordsKey } from '@/sync/recordStore';
 import { settle } from './fakeClock';
-import { histories, type FATES } from './histories';
-import { CALCULATIONS, PROJECT, refusal, valuesOf } from './modelServer';
-import { clear, createSite, loginPage, noSignal, replyLost, SAVES, type Link } from './site';
+import { linkOf } from './fates';
+import { histories } from './histories';
+import { CALCULATIONS, PROJECT, valuesOf } from './modelServer';
+import { clear, createSite, SAVES } from './site';
 
 interface Edit {
   calculation: string;
@@ -27,23 +28,6 @@ async function play(history: any[], tally: ReturnType<typeof newTally>) {
   const edits = new Map<string, Edit>();
   const openForms = new Map<string, object>();
   const list = recordsKey({ projectId: PROJECT, type: calculationKind.type });
-  const pause = (ms: number) => new Promise<void>((resolve) => clock.after(ms, resolve));
-
-  const fates: Record<(typeof FATES)[number], Link> = {
-    clear,
-    replyLost,
-    dropped: noSignal,
-    portal: loginPage(),
-    busy: () => refusal(503),
-    slow: (_request, deliver) =>
-      pause(2000)
-        .then(deliver)
-        .finally(() => pause(2000)),
-    late(request, deliver) {
-      void pause(40_000).then(deliver);
-      return pause(20_000).then(() => noSignal(request, deliver));
-    },
-  };
 
   function watchQueue() {
     const look = ({ items }) => {
@@ -125,8 +109,7 @@ async function play(history: any[], tally: ReturnType<typeof newTally>) {
       void phone.workspace.queue.discard(item.id);
     },
     network({ fates: names }) {
-      let turn = 0;
-      void site.connect((...args) => fates[names[turn++ % names.length]](...args));
+      void site.connect(linkOf(names, clock));
     },
     killSoon({ steps: left }) {
       phone.onStep = () => void (--left === 0 && steps.restart());

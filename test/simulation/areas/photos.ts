@@ -1,0 +1,43 @@
+import { attachmentKind } from '@quoin/contract/records';
+import assert from 'node:assert/strict';
+import { deletePhoto } from '@/photos/deletionWrite';
+import { mergePhotos } from '@/photos/gallery';
+import { openIntake } from '@/photos/intake';
+import { photoWrite } from '@/photos/photoWrite';
+import { isOfKind } from '@/sync/writeKind';
+import { JPEG } from '../../core/support/photographer';
+import { photoForm } from '../../support/photos';
+import type { SetUp } from '../play';
+
+export const photos: SetUp = async ({ project, editor }) => {
+  const path = `/projects/${project.id}/attachments`;
+  const deleted = new Set<string>();
+
+  return {
+    writes: {
+      async attachment({ phone, workspace }) {
+        const intake = workspace.part(openIntake);
+        phone.camera.pick = async () => [{ uri: phone.disk.temporary(JPEG) }];
+        await intake.pick(project.id, 'camera');
+        const captions = intake.store.getState().waiting.map(({ id }) => [id, 'Pad F3']);
+        await intake.add(project.id, 'progress', Object.fromEntries(captions));
+      },
+
+      async attachmentDeletion({ phone, workspace: { records, queue, user }, choose, onceStored }) {
+        const uploads = phone.items.filter((item) => isOfKind(item, photoWrite));
+        const shown = mergePhotos(await records.list(attachmentKind, project.id), uploads, user);
+        const photo = choose(shown.filter(({ uploadedBy }) => uploadedBy === user.id));
+        if (!photo) return;
+        onceStored(() => deleted.add(photo.id));
+        await deletePhoto(queue, photo);
+      },
+    },
+
+    rivals: { addPhoto: () => editor.post(path, photoForm(JPEG)) },
+
+    async checkAtEnd() {
+      const { items } = await editor.get(path);
+      assert.ok(!items.some(({ id }) => deleted.has(id)), 'a deleted photo stays deleted');
+    },
+  };
+};
