@@ -1,4 +1,9 @@
-import { DEFAULT_CHANGES_BYTES, MAX_CHANGES_BYTES, type Change, type ChangesPage } from '@quoin/contract/changes';
+import {
+  DEFAULT_CHANGES_BYTES,
+  MAX_CHANGES_BYTES,
+  type Change,
+  type ChangesPage,
+} from '@quoin/contract/changes';
 import { getChanges } from '@quoin/contract/endpoints/changes';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/lib/clock';
@@ -106,8 +111,11 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
     const { ahead } = run;
     run.ahead = undefined;
     try {
-      const page = await (ahead && ahead.after === cursor ? ahead.page : fetchPage(projectId, cursor, run));
-      if (page.more) run.ahead = { after: page.cursor, page: fetchPage(projectId, page.cursor, run) };
+      const page = await (ahead && ahead.after === cursor
+        ? ahead.page
+        : fetchPage(projectId, cursor, run));
+      if (page.more)
+        run.ahead = { after: page.cursor, page: fetchPage(projectId, page.cursor, run) };
       run.ahead?.page.catch(ignore);
       return page;
     } catch (error) {

@@ -202,6 +202,9 @@ test('a transparent PNG has white behind it', async ({ page, open, team }) => {
   await expect(button(page, /^Document photo/)).toContainText('Done');
 
   const [{ id }] = (await team.viewer.get(photosOf(team))).items;
-  const greys = await sharp(await team.viewer.get(`/attachments/${id}/image`)).greyscale().raw().toBuffer();
+  const greys = await sharp(await team.viewer.get(`/attachments/${id}/image`))
+    .greyscale()
+    .raw()
+    .toBuffer();
   expect([100, 300, 500].map((x) => Math.round(greys[x] / 16))).toEqual([16, 0, 8]);
 });

@@ -33,7 +33,11 @@ test('projects load after a failure, can be searched, and open offline', async (
   await expect(card).toContainText('Ready offline');
 });
 
-test('an open project shows a colleague’s work with no pull, and its archiving', async ({ page, open, team }) => {
+test('an open project shows a colleague’s work with no pull, and its archiving', async ({
+  page,
+  open,
+  team,
+}) => {
   const path = `/projects/${team.project.id}`;
   await page.clock.install();
   await open(team.editor, path);
@@ -52,9 +56,17 @@ test('an open project shows a colleague’s work with no pull, and its archiving
   await expect(page.getByRole('button', { name: team.project.name })).toBeVisible();
 });
 
-test('what could not sync leads to Settings, where a project can be taken off the phone', async ({ page, open, server, team }) => {
+test('what could not sync leads to Settings, where a project can be taken off the phone', async ({
+  page,
+  open,
+  server,
+  team,
+}) => {
   const { id, name } = team.project;
-  const photo = await team.editor.post(`/projects/${id}/attachments`, photoForm(await plain(64, 48).jpeg().toBuffer()));
+  const photo = await team.editor.post(
+    `/projects/${id}/attachments`,
+    photoForm(await plain(64, 48).jpeg().toBuffer()),
+  );
   server.faults.set({ kind: 'forbidden', method: 'POST', path: 'deletions' });
   await open(team.editor, `/projects/${id}/photos/${photo.id}`);
   await button(page, 'Delete photo').click();

@@ -24,7 +24,10 @@ export async function judge(watched: Map<string, Watched>, stored: Map<string, u
     .map(({ item }) => item);
   arrived.forEach((item, index) => {
     for (const later of arrived.slice(index + 1).filter(sharesRecordWith(item))) {
-      assert.ok(made.indexOf(later.id) > made.indexOf(item.id), `a ${item.kind} overtook a ${later.kind}`);
+      assert.ok(
+        made.indexOf(later.id) > made.indexOf(item.id),
+        `a ${item.kind} overtook a ${later.kind}`,
+      );
     }
   });
 }

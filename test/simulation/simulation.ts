@@ -114,7 +114,9 @@ async function play(server: TestServer, history, tally: Tally) {
       const { feed } = user.phone.workspace;
       const storedBefore = wire.stored.size;
       let isCaughtUp = false;
-      void feed.catchUp(projectId).then(() => (isCaughtUp = !feed.store.getState()[projectId].error));
+      void feed
+        .catchUp(projectId)
+        .then(() => (isCaughtUp = !feed.store.getState()[projectId].error));
       await wire.untilQuiet();
       const isStill = user.phone.isRunning && wire.stored.size === storedBefore;
       if (isCaughtUp && isStill && isReady(user)) await assertEqualToServer(user);

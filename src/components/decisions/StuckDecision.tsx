@@ -4,6 +4,7 @@ import { useWorkspace } from '@/sync/useWorkspace';
 import { Button, ButtonRow, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { Column } from '../Layout';
+import { failureTitle } from '../sync/failureTitle';
 import { SyncBadge } from '../sync/SyncBadge';
 import { useDiscardItem } from '../sync/useDiscardItem';
 import { Text } from '../Text';
@@ -21,14 +22,14 @@ export function StuckDecision({ item, again, children }: StuckDecisionProps) {
   const discard = useDiscardItem();
   const { title, detail } = queue.describe(item);
   return (
-    <Card tone="danger" label="Decision not applied">
+    <Card tone="danger" label={failureTitle(item, 'Decision not applied')}>
       <SyncBadge state={item.state} />
       <Text role="alert" variant="strong">
         {item.lastError}
       </Text>
       {children}
       <Column gap="none">
-        <Text variant="caption">Your decision was not applied:</Text>
+        <Text variant="caption">{failureTitle(item, 'Your decision was not applied')}:</Text>
         <Text>{title}</Text>
         <Text variant="caption">{detail}</Text>
       </Column>

@@ -86,7 +86,12 @@ function StoredRow({ project, checkedAt }: { project: Project; checkedAt: number
         />
       }
     >
-      <Row wrap><OfflineBadge projectId={id} />{checkedAt !== undefined && <Text variant="caption">Checked {formatAgo(checkedAt, now)}</Text>}</Row>
+      <Row wrap>
+        <OfflineBadge projectId={id} />
+        {checkedAt !== undefined && (
+          <Text variant="caption">Checked {formatAgo(checkedAt, now)}</Text>
+        )}
+      </Row>
     </ListRow>
   );
 }

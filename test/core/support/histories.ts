@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { FATES } from './fates';
 import { CALCULATIONS, FIRST_VALUES } from './modelServer';
 
-
 const calculation = fc.constantFrom(CALCULATIONS[0], ...CALCULATIONS);
 const input = fc.constantFrom(...Object.keys(FIRST_VALUES));
 const step = (weight: number, type: string, values = {}) => ({

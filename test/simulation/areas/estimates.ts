@@ -17,7 +17,9 @@ export const estimates: SetUp = async (team) => {
         const editing = part(openEditing);
         const name = `Wall ${serial}`;
         onceStored((stored) => assert.equal(stored.name, name));
-        await editing.change({ projectId: project.id, estimateId: saved.id, saved }, () => ({ name }));
+        await editing.change({ projectId: project.id, estimateId: saved.id, saved }, () => ({
+          name,
+        }));
         await editing.save(saved.id);
       },
     },

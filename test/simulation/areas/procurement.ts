@@ -31,7 +31,13 @@ export const procurement: SetUp = async (team) => {
         const seen = choose(await workspace.records.list(packageKind, project.id));
         if (!seen) return;
         const { id: quotationId, supplierName, total } = choose(seen.quotations);
-        const bid = { packageId: seen.id, packageName: seen.name, quotationId, supplierName, total };
+        const bid = {
+          packageId: seen.id,
+          packageName: seen.name,
+          quotationId,
+          supplierName,
+          total,
+        };
         await submit(quoteDecisionWrite, seen.version, { ...bid, ...choose(VERDICTS) });
       },
     },
