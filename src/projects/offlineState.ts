@@ -24,7 +24,7 @@ export function offlineStateOf(
 ): OfflineState {
   if (stored?.isShortOfRoom) return { is: 'noRoom' };
   if (stored && holdsEverything(stored.feed)) return files ? filesState(files) : { is: 'storing' };
-  const { cursor, download } = stored?.feed ?? {};
-  if (!isFetching || (cursor && !download)) return { is: 'notReady' };
+  const { cursor, download, isPartWay } = stored?.feed ?? {};
+  if (!isFetching || (cursor && !isPartWay)) return { is: 'notReady' };
   return { is: 'storing', percent: download && percentOf(download.received, download.remaining) };
 }

@@ -180,6 +180,9 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
     return run.done;
   }
 
+  // Two projects that do not both fit would otherwise push each other out for ever.
+  stored.onDropped((projectId) => runs.get(projectId)?.request.abort());
+
   return {
     store,
     catchUp,
@@ -208,10 +211,7 @@ export function createFeed({ records, stored, api, connection, clock, onNotFound
       }),
 
     /** Removes a project from the phone. Its unsent work stays. */
-    drop(projectId: string) {
-      runs.get(projectId)?.request.abort();
-      return stored.inTurn(() => stored.drop(projectId));
-    },
+    drop: (projectId: string) => stored.inTurn(() => stored.drop(projectId)),
 
     async close() {
       for (const { request } of runs.values()) request.abort();

@@ -9,6 +9,8 @@ export const feedStateSchema = z.object({
   position: z.int(),
   /** A download that is under way. Batches numbered below `from` are dropped when it ends. */
   download: z.object({ from: z.int(), received: z.int(), remaining: z.int() }).optional(),
+  /** The last page said that there was more, so the records may be of different times. */
+  isPartWay: z.boolean().optional(),
   /** The kinds of which the phone has been given every record. */
   wholeTypes: z.array(z.string()),
   /** The kinds of which it has met a record that it cannot read. */
@@ -36,21 +38,16 @@ export function afterPage(
   page: ChangesPage,
   { types, now }: { types: string[]; now: number },
 ): FeedState {
-  const { cursor, remaining, position } = page;
-  const finished = types.filter((type) => !page.toCome.includes(type));
-  const wholeTypes = withTypes(state.wholeTypes, finished);
-  if (!page.more) return { ...state, cursor, wholeTypes, position, checkedAt: now };
+  const { cursor, remaining, position, more } = page;
+  const wholeTypes = types.filter((type) => !page.toCome.includes(type));
+  const next = { ...state, cursor, wholeTypes, isPartWay: more };
+  if (!more) return { ...next, position, checkedAt: now };
   const received = (download?.received ?? 0) + page.changes.length;
-  return {
-    ...state,
-    cursor,
-    wholeTypes,
-    download: download && { ...download, received, remaining },
-  };
+  return { ...next, download: download && { ...download, received, remaining } };
 }
 
-export function holdsEverything({ cursor, download, unreadableTypes }: FeedState) {
-  return cursor !== undefined && !download && unreadableTypes.length === 0;
+export function holdsEverything({ cursor, download, isPartWay, unreadableTypes }: FeedState) {
+  return cursor !== undefined && !download && !isPartWay && unreadableTypes.length === 0;
 }
 
 export function holdsAllOf(type: string, { wholeTypes, unreadableTypes }: FeedState) {

@@ -123,6 +123,16 @@ test('storing writes little more than the records, a look writes nothing, and a 
   await site.assertEqualToServer();
 });
 
+test('a bill whose new issue has only partly come is not called whole', async (t) => {
+  const site = await setUp(t);
+  await site.catchUp();
+  await site.office.importBill(longBill(60).map((line) => line.replace('12.50', '14.00')));
+  site.cutAfter(1);
+  await site.catchUp();
+  assert.equal(holdsAllOf(boqRowKind.type, site.stored().feed), false);
+  assert.equal(site.offlineState().is, 'notReady');
+});
+
 test('a page that left the server before a write does not undo that write', async (t) => {
   const site = await setUp(t, { maxBytes: 1e6 });
   let pages = 0;
