@@ -41,7 +41,7 @@ export function createSender(
     onProgress(0);
     let position = 0;
     function replyIn<Reply>(written: Written<Reply>) {
-      position = written.position;
+      position ||= written.position;
       return written.reply;
     }
     const reply = await stored.kindOf(item).send(item, {

@@ -1,5 +1,11 @@
 import type { RecordKind } from '@quoin/contract/records';
-import { queryOptions, skipToken, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  skipToken,
+  useQueries,
+  useQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useOnline } from '@/services/useServices';

@@ -21,7 +21,7 @@ export interface UserTurn extends Turn {
 
 /** What one area adds to a history. */
 export interface Play {
-  /** A way for a user to make each of the area's kinds of write, by the kind's name. */
+  /** A way for a user to make each of the area's kinds of write. */
   writes: Record<string, (turn: UserTurn) => Promise<unknown>>;
   /** What others do meanwhile, straight on the server. A refusal is no fault. */
   rivals: Record<string, (turn: Turn) => Promise<unknown>>;

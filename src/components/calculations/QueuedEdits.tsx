@@ -11,6 +11,7 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Sheet } from '@/components/sheets/Sheet';
+import { failureTitle } from '@/components/sync/failureTitle';
 import { useDiscardItem } from '@/components/sync/useDiscardItem';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
@@ -25,7 +26,7 @@ export function FailedWrite({ item }: { item: QueueItem }) {
   const { queue } = useWorkspace();
   const discard = useDiscardItem();
   return (
-    <Notice tone="danger" title="The server did not take it" message={item.lastError}>
+    <Notice tone="danger" title={failureTitle(item)} message={item.lastError}>
       <ButtonRow compact>
         <Button variant="secondary" label="Discard" onPress={() => discard(item)} />
         <Button variant="secondary" label="Retry" onPress={() => queue.retry(item.id)} />

@@ -7,23 +7,32 @@ import { photoWrite } from '@/photos/photoWrite';
 import { isOfKind } from '@/sync/writeKind';
 import { JPEG } from '../../core/support/photographer';
 import { photoForm } from '../../support/photos';
-import type { SetUp } from '../play';
+import type { SetUp, UserTurn } from '../play';
 
 export const photos: SetUp = async ({ project, editor }) => {
   const path = `/projects/${project.id}/attachments`;
   const deleted = new Set<string>();
 
+  async function attachment({ phone, workspace }: UserTurn) {
+    const intake = workspace.part(openIntake);
+    phone.camera.pick = async () => [{ uri: phone.disk.temporary(JPEG) }];
+    await intake.pick(project.id, 'camera');
+    const captions = intake.store.getState().waiting.map(({ id }) => [id, 'Pad F3']);
+    await intake.add(project.id, 'progress', Object.fromEntries(captions));
+  }
+
   return {
     writes: {
-      async attachment({ phone, workspace }) {
-        const intake = workspace.part(openIntake);
-        phone.camera.pick = async () => [{ uri: phone.disk.temporary(JPEG) }];
-        await intake.pick(project.id, 'camera');
-        const captions = intake.store.getState().waiting.map(({ id }) => [id, 'Pad F3']);
-        await intake.add(project.id, 'progress', Object.fromEntries(captions));
-      },
+      attachment,
 
-      async attachmentDeletion({ phone, workspace: { records, queue, user }, choose, onceStored }) {
+      async attachmentDeletion(turn) {
+        const {
+          phone,
+          workspace: { records, queue, user },
+          choose,
+          onceStored,
+        } = turn;
+        if (choose([true, false])) await attachment(turn);
         const uploads = phone.items.filter((item) => isOfKind(item, photoWrite));
         const shown = mergePhotos(await records.list(attachmentKind, project.id), uploads, user);
         const photo = choose(shown.filter(({ uploadedBy }) => uploadedBy === user.id));

@@ -105,7 +105,7 @@ function Opened({ draft, ...props }: EditorProps & { draft: TypingDraft }) {
     calculationId,
     start: startInputs,
     initial: opening.form,
-    refusal: failed && { message: failed.lastError ?? '', fields: failed.fields },
+    refusal: failed && { ...failed, message: failed.lastError ?? '' },
     onSave: save,
   });
 

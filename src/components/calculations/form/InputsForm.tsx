@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { failureTitle } from '@/components/sync/failureTitle';
 import { TextField } from '@/components/TextField';
 import type { Parent } from '@/components/TopBar';
 import { PHONE_LOCALE } from '@/lib/numbers';
@@ -86,7 +87,7 @@ export function InputsForm({ editing, children, ...frame }: InputsFormProps) {
     </>
   );
   const refusalNotice = refusal && (
-    <Notice tone="danger" title="Not saved" message={refusal.message} />
+    <Notice tone="danger" title={failureTitle(refusal, 'Not saved')} message={refusal.message} />
   );
 
   // Large text would leave no room to type above a full bar, so there most of it scrolls, and

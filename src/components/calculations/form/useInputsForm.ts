@@ -11,6 +11,7 @@ import { PHONE_LOCALE } from '@/lib/numbers';
 import { useSources } from './useSources';
 
 export interface Refusal {
+  isOutcomeUnknown?: boolean;
   message: string;
   fields?: FieldMessages;
 }
