@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@quoin/contract/accounts';
 import { newQuestionSchema } from '@quoin/contract/assistant';
 import { newAttachmentSchema } from '@quoin/contract/attachments';
-import { DISCLAIMER, newRevisionSchema } from '@quoin/contract/calculations';
+import {
+  calculationChangeSchema,
+  DISCLAIMER,
+  newCalculationSchema,
+  newRevisionSchema,
+} from '@quoin/contract/calculations';
 import { DECIDED_STATUS, decisionSchema } from '@quoin/contract/decisions';
 import { estimateRequestSchema, type Estimate } from '@quoin/contract/estimates';
 import type { Role } from '@quoin/contract/projects';
@@ -22,7 +27,7 @@ import { addUp, listResources } from '@quoin/server/estimates/totals';
 import { conflict, notFound, parse, refused } from '@quoin/server/http/errors';
 import { renderPdf } from '@quoin/server/pdf/renderPdf';
 import { readChanges } from './feed';
-import { now, revise, type ProjectRecords } from './records';
+import { now, revise, UNLINKED, type ProjectRecords } from './records';
 
 export type Kind = 'project' | 'calculations' | 'estimates' | 'rows' | 'quotations';
 
@@ -72,7 +77,7 @@ function decide({ user, body }: Visit, subject: { version: number; status: strin
 }
 
 /** The calls that answer 201. */
-export const CREATING = /^POST .*\/(revisions|messages|attachments)$/;
+export const CREATING = /^POST .*\/(calculations|revisions|messages|attachments)$/;
 
 export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
   'GET /projects': ({ user, mine }) => page(mine.map((records) => withRole(user, records))),
@@ -109,6 +114,26 @@ export const HANDLERS: Record<string, (visit: Visit) => unknown> = {
       { title: scope.name, project, header: `Revision ${number}`, footer: DISCLAIMER },
       (pages) => drawChecks(pages, checks),
     );
+  },
+
+  /** It takes no links. */
+  async 'POST /projects/:id/calculations'({ find, user, body }) {
+    const { project, calculations } = find('project', 'editor');
+    const { id = randomUUID(), title, type, inputs, note } = parse(newCalculationSchema, body);
+    const calculation = { id, projectId: project.id, title, type, ...UNLINKED, revisions: [] };
+    revise(
+      calculation,
+      user,
+      await withInputs(calculation, inputs, calculating),
+      note ?? 'First issue.',
+    );
+    calculations.push(calculation);
+    return presentCalculation(calculation);
+  },
+
+  'PATCH /calculations/:id'({ find, body }) {
+    const { record } = find('calculations', 'editor');
+    return presentCalculation(Object.assign(record, parse(calculationChangeSchema, body)));
   },
 
   async 'POST /calculations/:id/revisions'({ find, user, body }) {

@@ -79,6 +79,18 @@ for (const [name, { url, faults, newTeam }] of Object.entries(SERVERS)) {
       await refusal(401, send('GET', url + path));
     });
 
+    test('a calculation is created under its sender’s id, and archived', async () => {
+      const { beam, editor } = await openProject();
+      const body = { id: randomUUID(), title: 'Lintel', type: 'steel-beam' };
+      const list = `/projects/${beam.projectId}/calculations`;
+      const created = await expect(201, calculationSchema, editor.send('POST', list, body));
+      const change = { archived: true };
+      assert.deepEqual(await editor.patch(`/calculations/${body.id}`, change), {
+        ...created,
+        ...change,
+      });
+    });
+
     test('a revision is computed, numbered and reported, and a stale one conflicts', async () => {
       const { read, beam, revisions, revise, numbers, editor, viewer } = await openProject();
       await refusal(403, revise(viewer));

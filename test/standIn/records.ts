@@ -4,7 +4,7 @@ import type { Attachment } from '@quoin/contract/attachments';
 import type { BoqRow } from '@quoin/contract/boq';
 import { governingCheck } from '@quoin/contract/calcChecks';
 import { inputValues } from '@quoin/contract/calcInputs';
-import type { CalcRevision } from '@quoin/contract/calculations';
+import { summariseCheck, type CalcRevision } from '@quoin/contract/calculations';
 import type { Change } from '@quoin/contract/changes';
 import type { CostItem } from '@quoin/contract/costs';
 import type { Estimate } from '@quoin/contract/estimates';
@@ -51,7 +51,7 @@ export function revise(calculation, author: User, calculated: Calculated, note: 
   calculation.revisions.unshift(revision);
   calculation.currentRevision = revision.number;
   calculation.inputValues = inputValues(revision.inputs);
-  calculation.governing = governingCheck(revision.checks);
+  calculation.governing = governingCheck(revision.checks.map(summariseCheck)) ?? null;
   calculation.updatedAt = new Date();
   return revision;
 }
