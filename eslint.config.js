@@ -93,11 +93,7 @@ export default defineConfig([
   },
   {
     files: SHIPPED.map((folder) => `${folder}/**/*.{ts,tsx}`),
-    ignores: [
-      '**/*.test.*',
-      // These still hold a circle.
-      'server/src/office/**',
-    ],
+    ignores: ['**/*.test.*'],
     plugins: { quoin: { rules: { 'no-circles': noCircles(import.meta.dirname, SHIPPED) } } },
     rules: { 'quoin/no-circles': 'error' },
   },

@@ -26,7 +26,7 @@ export type TestCell =
   | number
   | null
   | { value?: number; format?: string; formula?: string; error?: string }
-  | { inline: string };
+  | { inline: string; isStruck?: boolean };
 
 export interface TestSheet {
   name?: string;
@@ -49,7 +49,10 @@ function relationsXml(targets: [type: string, target: string][]) {
 /** Written by hand, since workbook writers offer no error cells, hidden sheets or stale formulas. */
 export function workbookBytes(sheets: TestSheet[], { date1904 = false } = {}): Uint8Array {
   const strings = new Map<string, number>();
-  const formats = new Map([['General', 0]]);
+  const formats = new Map([
+    ['General', 0],
+    ['@', 1],
+  ]);
   const indexIn = (list: Map<string, number>, key: string) =>
     list.get(key) ?? list.set(key, list.size).size - 1;
 
@@ -59,7 +62,7 @@ export function workbookBytes(sheets: TestSheet[], { date1904 = false } = {}): U
     if (typeof cell === 'string')
       return `<c r="${address}" t="s"><v>${indexIn(strings, cell)}</v></c>`;
     if ('inline' in cell)
-      return `<c r="${address}" t="inlineStr"><is><t>${escaped(cell.inline)}</t></is></c>`;
+      return `<c r="${address}" t="inlineStr" s="${cell.isStruck ? 1 : 0}"><is><t>${escaped(cell.inline)}</t></is></c>`;
     const kind = cell.error ? 't="e"' : `s="${indexIn(formats, cell.format ?? 'General')}"`;
     const formula = cell.formula ? `<f>${cell.formula}</f>` : '';
     return `<c r="${address}" ${kind}>${formula}<v>${cell.error ?? cell.value ?? ''}</v></c>`;
@@ -79,7 +82,9 @@ export function workbookBytes(sheets: TestSheet[], { date1904 = false } = {}): U
   const numberFormats = [...formats].map(
     ([code, id]) => `<numFmt numFmtId="${164 + id}" formatCode="${escaped(code)}"/>`,
   );
-  const styles = [...formats.values()].map((id) => `<xf numFmtId="${164 + id}"/>`);
+  const styles = [...formats.values()].map(
+    (id) => `<xf numFmtId="${164 + id}" fontId="${id === 1 ? 1 : 0}"/>`,
+  );
   const texts = [...strings.keys()].map((text) => `<si><t>${escaped(text)}</t></si>`);
   Object.assign(parts, {
     '_rels/.rels': relationsXml([['officeDocument', 'xl/workbook.xml']]),
@@ -89,7 +94,7 @@ export function workbookBytes(sheets: TestSheet[], { date1904 = false } = {}): U
       ['sharedStrings', '/xl/sharedStrings.xml'],
     ]),
     'xl/workbook.xml': `<workbook><workbookPr date1904="${date1904}"/><sheets>${entries.join('')}</sheets></workbook>`,
-    'xl/styles.xml': `<styleSheet><numFmts>${numberFormats.join('')}</numFmts><cellXfs>${styles.join('')}</cellXfs></styleSheet>`,
+    'xl/styles.xml': `<styleSheet><numFmts>${numberFormats.join('')}</numFmts><fonts><font/><font><strike/></font></fonts><cellXfs>${styles.join('')}</cellXfs></styleSheet>`,
     'xl/sharedStrings.xml': `<sst>${texts.join('')}</sst>`,
   });
   const bytes = Object.entries(parts).map(([name, xml]) => [name, Buffer.from(xml)]);

@@ -26,10 +26,10 @@ const LONGEST_LISTED = 200;
 
 /** `amounts` has one for each party that gives the row any. */
 function listed({ sheet, row }: Place, text: string, amounts: (string | number)[]): ListedRow {
-  const sorted = amounts
-    .toSorted((a, b) => Number(a) - Number(b))
-    .map((each) => toAmount(typeof each === 'number' ? plainNumber(each) : each));
-  const [amount = null, highest] = [sorted[0], sorted.at(-1)];
+  const sorted = amounts.toSorted((a, b) => Number(a) - Number(b));
+  const [amount = null, highest] = [...new Set([sorted[0], sorted.at(-1)])].map((each) =>
+    each === undefined ? undefined : toAmount(typeof each === 'number' ? plainNumber(each) : each),
+  );
   const description = shortened(text, LONGEST_LISTED);
   return { sheet, row, description, amount, ...(highest && highest !== amount && { highest }) };
 }

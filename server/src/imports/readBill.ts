@@ -7,7 +7,8 @@ import { Findings } from './findings';
 import { billColumns } from './layout/billColumns';
 import { chooseGrids, narrowed } from './layout/chooseGrids';
 import { columnsFor, type Grid } from './layout/grid';
-import { isSummarySheet, summariesOf } from './layout/summaries';
+import { earlierTable } from './layout/header';
+import { closingSummary, isSummarySheet, summariesIn } from './layout/summaries';
 import { IMPORT_LIMITS } from './limits';
 import { billRow } from './work/billRows';
 import { findDecimalMark } from './rows/decimalMark';
@@ -54,13 +55,16 @@ function pricedTable(table: Table): PricedTable {
   return readLines(table, [{ rate, amount }]);
 }
 
-/** A summary belongs to these bills only if it repeats some figure of theirs. */
+/** A summary elsewhere belongs to these bills only if it repeats some figure of theirs. */
 function sumsUp({ lines }: PricedTable, { verdicts }: Account): boolean {
   return lines.some((line) => {
     const verdict = verdicts.get(line);
     return verdict?.role === 'summary' || verdict?.copies;
   });
 }
+
+const follows = (grid: Grid, bill: Grid) =>
+  grid.sheet.name === bill.sheet.name && grid.header.number > bill.header.number;
 
 function reconcileWithSummaries(bills: PricedTable[], summaries: PricedTable[]) {
   const accountOf = (tables: PricedTable[]) =>
@@ -69,7 +73,11 @@ function reconcileWithSummaries(bills: PricedTable[], summaries: PricedTable[]) 
       1,
     );
   const account = accountOf([...bills, ...summaries]);
-  const related = summaries.filter((summary) => sumsUp(summary, account));
+  const related = summaries.filter(
+    (summary) =>
+      sumsUp(summary, account) ||
+      bills.some((bill) => follows(summary.table.grid, bill.table.grid)),
+  );
   const tables = [...bills, ...related];
   return { tables, account: related.length < summaries.length ? accountOf(tables) : account };
 }
@@ -78,7 +86,19 @@ export async function readBill(path: string, options: ReadOptions): Promise<Bill
   const opened = await chooseGrids(path, options, billGrids);
   const { grids, sheets } = opened;
   const findings = new Findings(options, opened, IMPORT_LIMITS.billCharacters);
-  const bills = grids.map((grid) => new Table(grid, billColumns(grid, options.columns), findings));
+  const others = sheets.filter(
+    (sheet) => isSummarySheet(sheet) && !grids.some((grid) => grid.sheet === sheet),
+  );
+  const bills = grids.map((grid) => {
+    const fields = billColumns(grid, options.columns);
+    const closing = closingSummary(grid, fields);
+    others.push(...[earlierTable(grid), closing].map((rows) => ({ name: grid.sheet.name, rows })));
+    return new Table(
+      { ...grid, body: grid.body.slice(0, grid.body.length - closing.length) },
+      fields,
+      findings,
+    );
+  });
   findings.decimal =
     options.decimal ??
     findDecimalMark(
@@ -87,7 +107,7 @@ export async function readBill(path: string, options: ReadOptions): Promise<Bill
         numbers: [fields.quantity, fields.rate, fields.amount],
       })),
     );
-  const summaries = summariesOf(sheets, grids).map(
+  const summaries = summariesIn(others).map(
     ({ grid, fields }) => new Table(grid, fields, findings, true),
   );
   const { tables, account } = reconcileWithSummaries(

@@ -17,6 +17,7 @@ import { quoted, spotName } from './refusals';
 import { findDecimalMark } from './rows/decimalMark';
 import { Outline } from './rows/outline';
 import { RateDates } from './rows/rateDates';
+import { singleUnit, unitsPerRate } from './rows/ratePer';
 import { withRepeatMark } from './rows/refs';
 import { Table } from './rows/table';
 import type { CostBookFile, FileCostItem, ReadOptions } from './types';
@@ -38,8 +39,9 @@ function whyNoRate(table: Table, row: Row): string {
 /** The price of one unit, unless that would lose digits: then the unit says how many the rate buys. */
 function pricePerUnit(table: Table, row: Row, rate: string) {
   const columns = { rate: table.fields.rate };
-  const [count, unit] = [table.per(row, columns), table.unit(row, [columns])];
-  if (count === 1) return { rate, unit };
+  const count = unitsPerRate(table, row, columns);
+  if (count === 1) return { rate, unit: table.text(row, 'unit') };
+  const unit = singleUnit(table, row, [columns]);
   const each = Big(rate).div(count);
   if (!each.round(4).eq(each)) return { rate, unit: `${count} ${unit || 'nr'}` };
   table.findings.note(`A rate per ${count} was turned into a rate for one`, table.place(row));
@@ -119,9 +121,11 @@ function readItems(table: Table, { byCode, dates, unpriced, otherCodes }: Gather
     if (!ref) return skip(SKIPPED.noCode);
     if (!description) return skip(SKIPPED.noDescription, ref);
     const code = table.checked(row, 'code', ref === written ? ref : subItemCode(ref));
-    const isStruck = [fields.description, fields.rate].some(
-      (column) => column && row.struck?.includes(column.index),
-    );
+    const isStruck =
+      row.struck &&
+      [fields.description, fields.rate].some(
+        (column) => column && row.struck?.includes(column.index),
+      );
     if (choice === 'skip') return skip(SKIPPED.chosen, code);
     if (isStruck && choice !== 'keep') return skip(SKIPPED.struck, code);
     const first = byCode.get(code);

@@ -3,7 +3,7 @@ import { balanceOf } from './difference';
 import { oneOf } from './cells/text';
 import { Findings } from './findings';
 import { pickWork, WORK_FIELDS } from './layout/billColumns';
-import { chooseGrids, narrowed } from './layout/chooseGrids';
+import { chooseGrids, narrowed, type OpenedFile } from './layout/chooseGrids';
 import { ColumnPicker } from './layout/columnPicker';
 import { hasFigures, isEmpty, isNumeric } from './layout/contents';
 import { columnsFor, type Grid } from './layout/grid';
@@ -29,7 +29,7 @@ function quotationGrids(grids: Grid[]) {
   );
 }
 
-function openTable(grid: Grid, options: QuotationOptions, findings: Findings) {
+function openTable(grid: Grid, options: QuotationOptions, findings: Findings, asAmounts: boolean) {
   const picker = new ColumnPicker(grid, options.columns, []);
   picker.obey(WORK_FIELDS);
   pickWork(picker);
@@ -65,7 +65,13 @@ function openTable(grid: Grid, options: QuotationOptions, findings: Findings) {
   return {
     grid,
     table: new Table(grid, fields, findings),
-    chosen,
+    chosen: chosen.map(({ name, rate, amount, hasOnlyAmounts }) => ({
+      name,
+      column: rate.label,
+      ...(hasOnlyAmounts || (asAmounts && !amount && !rate.meanings.rate)
+        ? { rate: undefined, amount: rate }
+        : { rate, amount }),
+    })),
     estimate: options.withBill
       ? offers.find(({ isEstimate }, at) => isEstimate && !candidates[at]?.chosen)
       : undefined,
@@ -76,14 +82,10 @@ function openTable(grid: Grid, options: QuotationOptions, findings: Findings) {
   };
 }
 
-export async function readQuotations(
-  path: string,
-  options: QuotationOptions,
-): Promise<QuotationFile> {
-  const opened = await chooseGrids(path, options, quotationGrids);
-  const { grids } = opened;
+/** `asAmounts` takes a column under a bare name for the supplier's amounts, and not their rates. */
+function readTables(opened: OpenedFile, options: QuotationOptions, asAmounts: boolean) {
   const findings = new Findings(options, opened, IMPORT_LIMITS.billCharacters);
-  const tables = grids.map((grid) => openTable(grid, options, findings));
+  const tables = opened.grids.map((grid) => openTable(grid, options, findings, asAmounts));
   findings.decimal = options.decimal ?? findDecimalMark(tables);
   findings.tablesRead(tables.map(({ table }) => table));
 
@@ -92,7 +94,29 @@ export async function readQuotations(
     for (const row of lists.flatMap(({ rows, alternates }) => [...rows, ...alternates]))
       row.section ??= row.sheet;
   }
-  const { billRows, balance, ...file } = tabulate(lists);
+  return { findings, tables, ...tabulate(lists) };
+}
+
+function readingThatAddsUp(opened: OpenedFile, options: QuotationOptions) {
+  const asRates = readTables(opened, options, false);
+  const hasBareName = asRates.tables.some(({ chosen }) =>
+    chosen.some(({ rate, amount }) => !amount && !rate?.meanings.rate),
+  );
+  if (!asRates.balance.mismatch || !hasBareName) return asRates;
+  const asAmounts = readTables(opened, options, true);
+  if (asAmounts.balance.mismatch || asAmounts.balance.statedTotal === null) return asRates;
+  asAmounts.findings.note(
+    "The suppliers' columns were read as amounts, since those add up to their totals",
+  );
+  return asAmounts;
+}
+
+export async function readQuotations(
+  path: string,
+  options: QuotationOptions,
+): Promise<QuotationFile> {
+  const opened = await chooseGrids(path, options, quotationGrids);
+  const { findings, tables, billRows, balance, ...file } = readingThatAddsUp(opened, options);
 
   const byColumn = new Map(
     tables.flatMap((table) => table.candidates).map((each) => [each.column, each]),

@@ -48,10 +48,11 @@ export function recentMarks(last: Mark, most: number): Book[][] {
   return [...marks, last.books.map(() => EMPTY_BOOK)];
 }
 
-/** What a total may hold besides the rows counted under it. */
+/** What a total may hold besides the rows counted under it, and whether it may leave out their tax. */
 export interface Latitude {
   options: boolean;
   repeats: boolean;
+  omitsTax: boolean;
 }
 
 /** One party's book after a total of the rows since `from`, and by how much the total misses. */
@@ -71,7 +72,9 @@ function settle(book: Book, from: Book, figure: number, may: Latitude) {
     uncovered: Math.min(book.uncovered, from.uncovered),
   });
 
-  const extras = may.options || since('rows') === 0 ? [0, tax, apart, apart + tax] : [0, tax];
+  const taxes = may.omitsTax ? [0, tax] : [tax];
+  const holdsOptions = apart !== 0 && (may.options || since('rows') === 0);
+  const extras = holdsOptions ? [...taxes, ...taxes.map((each) => each + apart)] : taxes;
   for (const extra of extras) {
     // A total may carry an earlier total's mistake forward, or not.
     const net = figure - extra;

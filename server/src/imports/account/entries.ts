@@ -22,7 +22,7 @@ export interface Entry {
   isInTurn: boolean;
   /** No measured work follows it. */
   isAfterWork: boolean;
-  /** It is the file's last total, and claims to hold everything. */
+  /** It is the file's last total, before or after tax, and claims to hold everything. */
   isFinal: boolean;
   /** As a total, it may hold options besides the work. */
   mayHoldOptions: boolean;
@@ -65,9 +65,18 @@ function markFinal(entries: Entry[], summaries: number) {
     return;
   if (last.option?.isMarked && !wording.saysWhole(last.words)) return;
   last.isFinal = last.words ? claimsAll(last, totals, entries, summaries) : totals.length === 1;
+  const net = entries
+    .slice(0, entries.indexOf(last))
+    .findLast(({ words }) => !wording.namesTax(words));
+  if (net?.line.saysTotal && net.isAfterWork && wording.saysWithTax(last.words)) {
+    net.isFinal = last.isFinal && wording.saysWhole(net.words);
+  }
 }
 
-const NO_CLUES = {
+const plainEntry = (line: Line, startsRun: boolean): Entry => ({
+  line,
+  isPlain: true,
+  startsRun,
   words: '',
   inSummary: false,
   refersBack: false,
@@ -76,7 +85,7 @@ const NO_CLUES = {
   isFinal: false,
   mayHoldOptions: false,
   factors: [],
-};
+});
 
 /** The lines that hold money, with their clues, and those without it that stand in a summary. */
 export function entriesOf(lines: Line[]): { entries: Entry[]; summaryText: Set<Line> } {
@@ -93,9 +102,7 @@ export function entriesOf(lines: Line[]): { entries: Entry[]; summaryText: Set<L
     const option = options.of(line) ?? ownOption(line);
     const starts = startsRun || before?.line.form !== line.form;
     const isAmongWork = line.hasUnit && !line.saysTotal && !inSummary && (before?.isPlain ?? true);
-    if (isAmongWork && !option && !line.isOneSum) {
-      return { ...NO_CLUES, line, isPlain: true, startsRun: starts };
-    }
+    if (isAmongWork && !option && !line.isOneSum) return plainEntry(line, starts);
     const words = wording.wordsOf(line.label);
     const isCited = wording.citesPage(words) || wording.citesPart(words);
     const couldRefer = !!before && !isAmongWork && !line.isMeasured;
@@ -108,7 +115,6 @@ export function entriesOf(lines: Line[]): { entries: Entry[]; summaryText: Set<L
     if (!line.hasUnit && !line.saysTotal && (isWorded || refersBack)) options.doubt();
     const lent = above && !above.saysTotal && !above.hasUnit && !above.ref ? above : undefined;
     return {
-      ...NO_CLUES,
       line,
       isPlain: line.hasUnit && !isDoubted && !isWorded && !line.percents,
       startsRun: starts || (refersBack && !before?.refersBack),
@@ -116,6 +122,8 @@ export function entriesOf(lines: Line[]): { entries: Entry[]; summaryText: Set<L
       inSummary,
       refersBack,
       isInTurn: areAlike(line.ref, before?.line.ref ?? '') || (line.ref !== '' && startsRun),
+      isAfterWork: false,
+      isFinal: false,
       mayHoldOptions: hasBaseTotal || wording.mentionsOption(words),
       factors: [
         ...factorsOf(line, words),
@@ -155,7 +163,7 @@ export function entriesOf(lines: Line[]): { entries: Entry[]; summaryText: Set<L
       entries.push(entry);
       if (!line.description && !line.saysTotal) options.heading(line.label);
       if (line.saysTotal) sections.heading(line.label);
-      hasBaseTotal ||= line.saysTotal && wording.saysBase(entry.words);
+      hasBaseTotal ||= line.form === 'sum' && wording.saysBase(entry.words);
       sections.priced();
       startsRun = false;
     } else {

@@ -96,7 +96,8 @@ const toCents = (amount: number) => Math.round(amount * 100) / 100;
 function itemDoubt(entry: Entry): number {
   const { line, words, isInTurn, inSummary, refersBack } = entry;
   if (isUnnamed(entry)) return line.form === 'work' ? USUAL : LAST_RESORT;
-  if (!line.saysTotal) return inSummary && refersBack ? UNLIKELY : USUAL;
+  const isTax = wording.namesTax(words) && wording.isOnlyTax(words);
+  if (!line.saysTotal) return isTax || (inSummary && refersBack) ? UNLIKELY : USUAL;
   // "B, Total demolition of the shed" takes its turn among the items.
   const isNamedSo = !isTotalName(words) && !saysCarried(words) && !wording.saysWhole(words);
   return isInTurn && isNamedSo && !inSummary && !refersBack ? USUAL : LAST_RESORT;
@@ -173,14 +174,22 @@ const asTotalOfRowsAbove: Way = ({ books, mark, lastRole }, entry, { entries, in
   const marks = recentMarks(mark, isFinal ? 0 : claims ? MARKS_UNDER_A_TOTAL : MARKS_OTHERWISE);
   const hidesTax = wording.saysWithTax(words) && books.every(({ tax }) => tax === 0);
   const figures = line.worths.map((worth) => (hidesTax ? worth / (1 + (line.share ?? 0)) : worth));
-  const may = { options: entry.mayHoldOptions, repeats: false };
+  const may = {
+    options: entry.mayHoldOptions,
+    repeats: false,
+    omitsTax: !wording.saysWithTax(words),
+  };
   const total = asTotal(books, marks, figures, may);
 
   const moves: Move[] = [];
   if (total && (claims || total.wrong < 0.5)) {
     const isStriking = (total.rows > 1 && lastRole !== 'total') || line.worths.some(isDistinctive);
-    const closesWork = !line.ref && isStriking && !isAddition(entry);
-    const doubt = claims || entry.refersBack || closesWork ? LIKELY : POSSIBLE;
+    const closesWork =
+      !line.ref && isStriking && !(entry.inSummary && entry.refersBack) && !isAddition(entry);
+    const doubt =
+      claims || (entry.refersBack && !entry.inSummary && !line.ref) || closesWork
+        ? LIKELY
+        : POSSIBLE;
     const isWrong = total.wrong > 0;
     moves.push({ role: 'total', doubt: doubt + WRONG * total.wrong, books: total.books, isWrong });
   }
@@ -352,12 +361,18 @@ const asRemark: Way = ({ books, closing, lastTotal }, entry, { entries, index })
   return line.worths.some(Boolean) ? [] : [{ role: 'remark', doubt: POSSIBLE, books }];
 };
 
-const WAYS = [asTotalOfRowsAbove, asRepeat, asTotalOfRowsBelow, asTax, asItem, asOption, asRemark];
+const OTHER_WAYS = [asRepeat, asTax, asItem, asOption, asRemark];
 
 /** Every way in which a reading could take its next row. */
 export function movesFor(at: Position, entry: Entry, around: Surroundings): Move[] {
   const { isStruck, worths } = entry.line;
   if (isStruck)
     return [{ role: 'struck', doubt: LIKELY, books: adding(at.books, 'apart', worths) }];
-  return WAYS.flatMap((way) => way(at, entry, around));
+  const totals = asTotalOfRowsAbove(at, entry, around);
+  // A row that calls itself a total, or is numbered over the next, and adds up, leaves nothing to weigh.
+  if (totals[0]?.doubt === LIKELY && itemDoubt(entry) === LAST_RESORT) return totals;
+  const heads = asTotalOfRowsBelow(at, entry, around);
+  const isParent = isUnder(around.entries[around.index + 1]?.line.ref ?? '', entry.line.ref);
+  if (heads[0]?.doubt === LIKELY && isParent) return heads;
+  return [...totals, ...heads, ...OTHER_WAYS.flatMap((way) => way(at, entry, around))];
 }

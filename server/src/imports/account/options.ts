@@ -41,7 +41,10 @@ export class OptionHeadings {
 }
 
 function groupNamed(text: string): OptionGroup | undefined {
-  if (!/opt|opci|alt|addit|pos|varia|omit|delet|cancel|not |exclu|nic|entf/i.test(text))
+  if (
+    text.length < 3 ||
+    !/opt|opci|alt|addit|pos|varia|omit|delet|cancel|not |exclu|nic|entf/i.test(text)
+  )
     return undefined;
   const words = wording.wordsOf(text);
   const isMarked = wording.marksOption(text) || wording.marksOmission(text);

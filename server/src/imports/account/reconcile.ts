@@ -134,7 +134,7 @@ function search(lines: Line[], parties: number): Account {
 function openingSummary(lines: Line[]): number {
   const opening = lines.slice(0, LONGEST_OPENING_SUMMARY);
   const first = opening.findIndex(hasMoney);
-  if (opening[first]?.saysTotal) return first + 1;
+  if (opening[first]?.saysTotal && !/brought|b\/f/i.test(opening[first].label)) return first + 1;
   const isTitled = opening.slice(0, Math.max(first, 0)).some(({ label }) => saysSummary(label));
   const names = new Set<string>();
   for (const [index, line] of opening.entries()) {

@@ -1,4 +1,5 @@
 import type { Cell } from '../files/sheet';
+import { remembered } from './remembered';
 
 /** Abbreviations that are neither a code nor a sign, with the currencies that use each. */
 const ABBREVIATIONS = `Rs Re: INR PKR LKR NPR MUR SCR, Rp: IDR, RM: MYR, R: ZAR, kr: SEK NOK DKK ISK, zł: PLN,
@@ -57,10 +58,10 @@ export function signsOf(currency: string): (sign: string) => boolean {
     codes.includes(currency) ? sign : [],
   );
   const own = new Set([currency, ...symbols, ...abbreviations].map((sign) => sign.toUpperCase()));
-  return (written) => {
+  return remembered((written) => {
     const sign = written.normalize('NFKC').toUpperCase();
     const [, country, symbol] = /^([A-Z]*)(\p{Sc})$/u.exec(sign.replace('¢', '₵')) ?? [];
     const isSymbol = !!symbol && symbols.some((each) => each.endsWith(symbol));
     return own.has(sign) || (isSymbol && currency.startsWith(country ?? ''));
-  };
+  });
 }

@@ -3,6 +3,7 @@ import Big from 'big.js';
 
 import type { Cell, FormattedNumber } from '../files/sheet';
 import { CURRENCY } from './currency';
+import { remembered } from './remembered';
 
 const CURRENCY_BEFORE = new RegExp(
   `^([-+(]? ?)${CURRENCY}(?:(?<=\\p{L})\\.)? ?(?=[-+(.,\\d])`,
@@ -35,15 +36,7 @@ function withoutDressing(text: string): string {
     .replace(CURRENCY_AFTER, '');
 }
 
-/** The plain decimal that text such as `(£1,055.00)` stands for, if it is one under this mark. */
-export function parseNumber(text: string, mark: DecimalMark): string | undefined {
-  const bare = BARE[mark].exec(text);
-  if (bare) {
-    const fraction = bare[2]?.replace(/0+$/, '');
-    return fraction ? `${bare[1]}.${fraction}` : bare[1];
-  }
-  if (!couldBeNumber(text)) return undefined;
-
+function parseDressed(text: string, mark: DecimalMark): string | undefined {
   const [, before, body = '', exponent = '', percent, after] =
     SHAPE.exec(withoutDressing(text)) ?? [];
   const [, whole = '', , fraction = ''] = DIGITS[mark].exec(body) ?? [];
@@ -53,6 +46,21 @@ export function parseNumber(text: string, mark: DecimalMark): string | undefined
     .times(sign === '-' || sign === '()' ? -1 : 1)
     .times(percent ? '0.01' : 1)
     .toFixed();
+}
+
+const DRESSED = {
+  '.': remembered((text) => parseDressed(text, '.')),
+  ',': remembered((text) => parseDressed(text, ',')),
+};
+
+/** The plain decimal that text such as `(£1,055.00)` stands for, if it is one under this mark. */
+export function parseNumber(text: string, mark: DecimalMark): string | undefined {
+  const bare = BARE[mark].exec(text);
+  if (bare) {
+    const fraction = bare[2]?.replace(/0+$/, '');
+    return fraction ? `${bare[1]}.${fraction}` : bare[1];
+  }
+  return couldBeNumber(text) ? DRESSED[mark](text) : undefined;
 }
 
 /** The decimal mark that this text proves; `either` for 1,250, which is a number both ways. */
@@ -77,13 +85,15 @@ export function hoursIn(cell: Cell): number | undefined {
 }
 
 export function isPercentage(cell: Cell): boolean {
-  return typeof cell === 'object' ? cell.format.kind === 'percent' : /\d ?%\)?$/.test(String(cell));
+  if (typeof cell === 'string') return cell.includes('%') && /\d ?%\)?$/.test(cell);
+  return typeof cell === 'object' && cell.format.kind === 'percent';
 }
 
 /** A cell's size under either mark, for telling what a column holds. Never for money. */
 export function roughNumberWith(likelier: DecimalMark, cell: Cell): number | undefined {
   if (typeof cell === 'object') return numberShown(cell);
   if (typeof cell !== 'string') return cell;
+  if (likelier === '.' && BARE['.'].test(cell)) return Number(cell);
   const plain = parseNumber(cell, likelier) ?? parseNumber(cell, likelier === '.' ? ',' : '.');
   return plain === undefined ? undefined : Number(plain);
 }

@@ -1,3 +1,5 @@
+import { remembered } from './remembered';
+
 const COUNTS = '10{1,3}|1[,. ]000|hundred|thousand|mil|milheiro|millar|cento';
 const PER = new RegExp(
   `(?:\\bper\\b|\\bje\\b|\\bpor\\b|/) ?(${COUNTS})(?![\\d.,]\\d|\\d|\\p{L}{4})`,
@@ -29,7 +31,7 @@ function found(pattern: RegExp, text: string): Per | undefined {
 }
 
 /** From "650 per 1000", "12.50/100" or "nr (per thousand)". */
-export const perSaid = (text: string) => found(PER, text);
+export const perSaid = remembered((text) => found(PER, text));
 
 /** As `perSaid`, and also from "1000 nr". */
-export const perMeant = (text: string) => perSaid(text) ?? found(BARE, text);
+export const perMeant = remembered((text) => perSaid(text) ?? found(BARE, text));

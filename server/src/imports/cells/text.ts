@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { format } from 'numfmt';
 
 import type { Cell } from '../files/sheet';
+import { remembered } from './remembered';
 
 /** A spreadsheet shows 15 digits; those after them are the noise of binary arithmetic. */
 export function plainNumber(value: number): string {
@@ -34,14 +35,14 @@ export function cellText(cell: Cell): string {
 }
 
 /** Lower-case words without accents or punctuation, for comparing text. */
-export function folded(text: string): string {
-  return text
+export const folded = remembered((text) =>
+  text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase()
     .replace(/[^\p{L}\p{M}\p{N}%#]+/gu, ' ')
-    .trim();
-}
+    .trim(),
+);
 
 /** The folded phrases of a comma-separated list. */
 export function phrases(list: string): string[] {
@@ -57,7 +58,7 @@ export function anyPhrase(list: string): RegExp {
 /** Tests whether text is one of a comma-separated list, however it is spaced or punctuated. */
 export function oneOf(list: string): (text: string) => boolean {
   const known = new Set(phrases(list).map((phrase) => phrase.replaceAll(' ', '')));
-  return (text) => text !== '' && text.length < 60 && known.has(folded(text).replaceAll(' ', ''));
+  return remembered((text) => text.length < 60 && known.has(folded(text).replaceAll(' ', '')));
 }
 
 export function isCapitals(text: string): boolean {

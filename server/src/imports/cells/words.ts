@@ -66,7 +66,7 @@ export const isTotalName = oneOf(`${TOTAL_NAMES}, sum, say, say rs, c/f, b/f`);
 const CARRIED =
   anyPhrase(`carried forward, carried fwd, carry forward, carried over, brought forward,
   brought fwd, to summary, to collection, to general summary, to main summary, to grand summary,
-  to final summary, to bill summary, to form of tender, c/fwd, b/fwd, à reporter`);
+  to final summary, to bill summary, to form of tender, carried to tender, c/fwd, b/fwd, à reporter`);
 const TOTAL = anyPhrase(`${TOTAL_NAMES}, from page, c/f, b/f, tender sum, contract sum,
   tender price, contract price, bid price, tender amount, bid amount, net amount, angebotssumme, nettosumme, bruttosumme`);
 

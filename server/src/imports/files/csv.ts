@@ -52,7 +52,8 @@ export async function readCsv(path: string, givenEncoding?: string): Promise<She
       if (++lines > MAX_LINES) throw tooLarge('The file has too many empty lines. Remove them.');
       const row = makeRow(lines, fields.map(fieldCell));
       if (!row) continue;
-      rows.push({ ...row, fields: fields.length });
+      row.fields = fields.length;
+      rows.push(row);
       if (fields.some((field) => field.includes('\ufffd'))) garbledRows.push(lines);
     }
   }

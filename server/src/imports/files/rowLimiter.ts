@@ -20,7 +20,10 @@ export function rowLimiter(): RowMaker {
     use('rows', 1);
     use('cells', cells.length);
     // A workbook keeps a text once, however many cells show it.
-    for (const cell of cells) if (typeof cell === 'string') use('characters', cell.length);
+    use(
+      'characters',
+      cells.reduce((sum: number, cell) => sum + (typeof cell === 'string' ? cell.length : 0), 0),
+    );
     return isCut ? { number, cells, isCut } : { number, cells };
   };
 }

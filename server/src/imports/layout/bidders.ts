@@ -26,6 +26,7 @@ const PLACEHOLDER =
   /^(apparent |low |\d\w\w )*(bid|bidder|contractor|supplier|vendor|tenderer)( no)?[ #\d]*$/;
 const RATE_WORDS =
   /^(unit[ _])?(rate|price|cost)s?[ _:(/–-]+|[ _:(/–-]+(unit[ _])?(rate|price|cost)s?[ .()]*$/i;
+const AMOUNT_WORDS = /^amount[ _:(/–-]+|[ _:(/–-]+(amount|total)[ .()]*$/i;
 const MONEY_UNIT = new RegExp(` ?(\\(${CURRENCY}\\)|\\p{Sc})$`, 'u');
 const TITLE_ROWS_SEARCHED = 15;
 
@@ -52,6 +53,9 @@ export function namesStatistic(name: string): boolean {
 
 export const isRateColumn = ({ meanings }: Column) => (meanings.rate ?? 0) >= WORDED;
 
+const isAmountColumn = ({ meanings, heading }: Column) =>
+  meanings.amount === NAMED || (!!meanings.amount && AMOUNT_WORDS.test(withoutMoneyUnit(heading)));
+
 function couldBeName(cell: unknown): cell is string {
   return (
     typeof cell === 'string' &&
@@ -74,15 +78,16 @@ export function withoutMoneyUnit(heading: string): string {
 
 /** Acme, from "Acme unit price" or "Rate (Acme)". */
 function nameInHeading({ heading, meanings }: Column): string | undefined {
-  if (meanings.rate === NAMED) return undefined;
-  if (/^\w+ (&|and) /.test(heading) && !/(rate|price|cost)\W*$/i.test(heading)) return heading;
-  const name = withoutMoneyUnit(heading).replace(RATE_WORDS, '');
+  if ((meanings.rate ?? meanings.amount) === NAMED) return undefined;
+  if (/^\w+ (&|and) /.test(heading) && !/(rate|price|cost|amount|total)\W*$/i.test(heading))
+    return heading;
+  const name = withoutMoneyUnit(heading).replace(meanings.rate ? RATE_WORDS : AMOUNT_WORDS, '');
   return name.includes('(') ? name : name.replace(/\)$/, '');
 }
 
 /** Where a table has several rate columns, finds whose each one is. */
 export function nameOwners(columns: Column[], rowsAbove: Row[]): void {
-  const rates = columns.filter(isRateColumn);
+  const rates = columns.filter(columns.some(isRateColumn) ? isRateColumn : isAmountColumn);
   const [first, second] = rates;
   if (first?.parts.length === 2 && first.meanings.rate === NAMED && !second) {
     first.owner = first.parts.slice(0, 1).filter(couldBeName).find(namesCompany);

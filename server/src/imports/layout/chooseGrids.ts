@@ -6,6 +6,8 @@ import { askSheet, quoted, quotedList, unreadable } from '../refusals';
 import type { Grid } from './grid';
 import { findGrid, headerlessGrid } from './header';
 
+export type OpenedFile = SheetsOfFile & { grids: Grid[] };
+
 /** Applies each test in turn, unless it would leave nothing. */
 export function narrowed(
   grids: Grid[],
@@ -31,7 +33,7 @@ export async function chooseGrids(
   path: string,
   options: ImportOptions,
   likeliest: (grids: Grid[]) => Grid[],
-): Promise<SheetsOfFile & { grids: Grid[] }> {
+): Promise<OpenedFile> {
   const sheet = options.sheet === ALL_SHEETS ? undefined : options.sheet;
   const file = await readSheets(path, { ...options, sheet });
   const { sheets } = file;

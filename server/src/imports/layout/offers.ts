@@ -22,6 +22,8 @@ import { NAMED } from './headings';
 export interface Offer {
   rate: Column;
   amount?: Column;
+  /** The column under `rate` is headed as amounts, and the file has no rates. */
+  hasOnlyAmounts?: boolean;
   name: string | null;
   isEstimate: boolean;
   /** Whether it has prices, and a heading that does not say they are something else. */
@@ -80,6 +82,18 @@ function likelyOffers(picker: ColumnPicker): Offer[] {
     const isOtherField = (ref ?? code ?? quantity ?? rateDate) && !namesCompany(column.heading);
     return isRateColumn(column) || (hasFigures(column) && !isOtherField);
   });
+  if (rates.every((column) => column.meanings.amount && !isFirmNamedTotal(column, picker.grid))) {
+    return [...rates, ...amounts].filter(hasFigures).map((rate) => {
+      const isEstimate = namesEstimate(rate.owner ?? '');
+      return {
+        rate,
+        hasOnlyAmounts: true,
+        name: rate.owner ?? null,
+        isEstimate,
+        isBid: !isEstimate,
+      };
+    });
+  }
   return rates.map((rate, at) => {
     const end = rates[at + 1]?.index ?? Infinity;
     const amount = amounts.find(
@@ -119,6 +133,6 @@ export function findOffers(picker: ColumnPicker): Offer[] {
 /** The free columns of figures that stand under a name of some kind. */
 export function offeredColumns(picker: ColumnPicker): Column[] {
   return likelyOffers(picker)
-    .filter(({ isBid, rate }) => isBid && rate.heading)
+    .filter(({ isBid, rate, hasOnlyAmounts }) => isBid && rate.heading && !hasOnlyAmounts)
     .map(({ rate }) => rate);
 }

@@ -29,8 +29,12 @@ export function summed(addends: Column[]): Column | undefined {
   return { ...first, addends, label, figures, sample: figures };
 }
 
-function fieldOf(column: Column): 'rate' | 'amount' | undefined {
+function fieldAmong(all: Column[], column: Column): 'rate' | 'amount' | undefined {
   const { meanings, heading } = column;
+  // "Labour cost" is an amount where it follows "Labour unit cost".
+  const before = all[all.indexOf(column) - 1];
+  const isSecond = before?.meanings.rate && partOf(column) && partOf(before) === partOf(column);
+  if (isSecond && meanings.rate && partyOf(before) === partyOf(column)) return 'amount';
   if (meanings.rate ?? meanings.amount) return meanings.rate ? 'rate' : 'amount';
   return partOf(column) === folded(withoutCurrency(heading)) && hasFigures(column)
     ? 'rate'
@@ -54,6 +58,7 @@ function runsOfParts(columns: Column[]): Column[][] {
 /** The columns, with the parts of each price replaced by their sum, or by the file's own column for it. */
 export function withPartsSummed(all: Column[]): { columns: Column[]; parts: Column[] } {
   const hasQuantity = all.some(({ meanings }) => meanings.quantity);
+  const fieldOf = (column: Column) => fieldAmong(all, column);
   const replaced = new Map<Column, Column | undefined>();
   for (const field of ['rate', 'amount'] as const) {
     for (const run of runsOfParts(all.filter((column) => fieldOf(column) === field))) {

@@ -1,10 +1,12 @@
+import { isNumber } from '../cells/numbers';
 import { cellText } from '../cells/text';
-import { saysSummary } from '../cells/words';
-import type { Sheet } from '../files/sheet';
+import { isMeasure, saysSummary } from '../cells/words';
+import type { Row, Sheet } from '../files/sheet';
 import type { Fields } from './columnPicker';
 import { hasFigures, highest, wordiness } from './contents';
 import { type Column, columnsFor, type Grid } from './grid';
-import { earlierTable, findGrid, headerlessGrid } from './header';
+import { findGrid, headerlessGrid } from './header';
+import { headerScore, meaningsOf, NAMED } from './headings';
 
 const LONGEST_SUMMARY = 300;
 const TITLE_ROWS = 8;
@@ -21,13 +23,28 @@ export function isSummarySheet({ name, rows }: Sheet): boolean {
 
 const largest = ({ figures }: Column) => Math.max(0, ...figures.map((figure) => figure ?? 0));
 
-/** The summaries that stand beside or over the bill's own tables, the most general last. */
-export function summariesOf(sheets: Sheet[], bills: Grid[]): { grid: Grid; fields: Fields }[] {
-  const beside = sheets.filter(
-    (sheet) => isSummarySheet(sheet) && !bills.some((bill) => bill.sheet === sheet),
+/** The rows at the end of a bill that stand under a header with its amounts in another column. */
+export function closingSummary({ body }: Grid, { amount, rate }: Fields): Row[] {
+  const lastMeasured = body.findLastIndex(({ cells }) =>
+    cells.some((cell) => isMeasure(cellText(cell))),
   );
-  const over = bills.map((bill) => ({ name: bill.sheet.name, rows: earlierTable(bill) }));
-  return [...over, ...beside]
+  const tail = body.slice(Math.max(lastMeasured + 1, body.length - LONGEST_SUMMARY));
+  const start = tail.findIndex((row) => {
+    const column = row.cells.findLastIndex((cell) => meaningsOf(cellText(cell)).amount === NAMED);
+    return (
+      column > 0 &&
+      column !== (amount ?? rate)?.index &&
+      !row.cells.some(isNumber) &&
+      headerScore(row.cells) > 1 &&
+      headerScore(row.cells) < 4
+    );
+  });
+  return lastMeasured < 0 || start < 0 ? [] : tail.slice(start);
+}
+
+/** Those of these tables that could be summaries, with their columns, the most general last. */
+export function summariesIn(tables: Sheet[]): { grid: Grid; fields: Fields }[] {
+  return tables
     .flatMap((sheet) => {
       const grid = findGrid(sheet, []) ?? headerlessGrid(sheet);
       if (!grid) return [];

@@ -11,6 +11,7 @@ export interface Line {
   label: string;
   /** `work` is measured or marked as work; `sum` has only a sum of money; `text` has neither. */
   form: 'work' | 'sum' | 'text';
+  /** In a table without units, a quantity and a rate stand for one. */
   hasUnit: boolean;
   /** In metres, tonnes, hours or the like. */
   isMeasured: boolean;
@@ -21,6 +22,8 @@ export interface Line {
   worths: number[];
   /** How far rounding may have moved those. */
   rounding: number;
+  /** How many units each party's rate is for, where any is for more than one. */
+  unitsPerRate?: number[];
   /** Each party's percentage, where any gives one in place of money. */
   percents?: number[];
   /** A percentage that the row shows anywhere. */

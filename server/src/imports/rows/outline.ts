@@ -29,6 +29,7 @@ interface Entry extends TextRow {
 export class Outline {
   private readonly open: Entry[] = [];
   private lastOwnRef = '';
+  private lastSection: { headings: Entry[]; name: string | null } = { headings: [], name: null };
 
   constructor(
     private readonly kind: 'bill' | 'costBook',
@@ -79,12 +80,18 @@ export class Outline {
     const leadIns = start < 0 ? [] : this.open.slice(start);
     const headings = this.open.slice(0, this.open.length - leadIns.length);
     const parentRef = leadIns.findLast((entry) => entry.ref && !isSubRef(entry.ref))?.ref;
-    const mark = ref ? (subMark(ref) ?? ref.replace('.', '')) : subMark(description);
-    const section = headings.map(({ text }) => text.replace(/ ?:-?$/, '')).join(' › ');
+    const mark = !parentRef
+      ? undefined
+      : ref
+        ? (subMark(ref) ?? ref.replace('.', ''))
+        : subMark(description);
     return {
       ref: isSubItem && parentRef ? `${parentRef}${mark ? `(${mark})` : ''}` : ref,
-      description: [...leadIns.map(({ text }) => text), description].join(' ').trim(),
-      section: section.slice(-TEXT_LIMITS[this.kind === 'bill' ? 'section' : 'category']) || null,
+      description:
+        start < 0
+          ? description
+          : [...leadIns.map(({ text }) => text), description].join(' ').trim(),
+      section: this.sectionOf(headings),
     };
   }
 
@@ -95,6 +102,19 @@ export class Outline {
 
   end(): void {
     this.closeWhile(() => true);
+  }
+
+  private sectionOf(headings: Entry[]): string | null {
+    const last = this.lastSection;
+    if (
+      headings.length === last.headings.length &&
+      headings.every((each, at) => each === last.headings[at])
+    )
+      return last.name;
+    const path = headings.map(({ text }) => text.replace(/ ?:-?$/, '')).join(' › ');
+    const name = path.slice(-TEXT_LIMITS[this.kind === 'bill' ? 'section' : 'category']) || null;
+    this.lastSection = { headings, name };
+    return name;
   }
 
   /** Capital letters mark sub-items only where the items themselves are numbered. */

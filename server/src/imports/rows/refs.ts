@@ -12,6 +12,7 @@ export function isSubRef(ref: string): boolean {
 
 /** 2.1.4 is under 2.1 and under 2.00, and B3 is under B. */
 export function isUnder(ref: string, parent: string): boolean {
+  if (!parent) return false;
   const stem = parent.replace(/([. -]0+)*\.?$/, '');
   if (!stem || ref === parent || !ref.startsWith(stem)) return false;
   return (/\d$/.test(stem) ? /^(\W+\w|[a-z])/i : /^(\W+\w|\d)/).test(ref.slice(stem.length));

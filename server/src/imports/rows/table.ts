@@ -2,22 +2,15 @@ import { IMPORT_FIELD_NAMES, type ImportField } from '@quoin/contract/imports';
 import Big from 'big.js';
 
 import { currencyOfCell, currencyOfHeading, currencyOfTitle } from '../cells/currency';
-import {
-  hoursIn,
-  isNumber,
-  isPercentage,
-  numberShown,
-  parseNumber,
-  roughNumberWith,
-} from '../cells/numbers';
-import { perMeant, perSaid } from '../cells/per';
+import { hoursIn, isNumber, numberShown, parseNumber, roughNumberWith } from '../cells/numbers';
+import { perSaid } from '../cells/per';
 import { cellText, folded, isErrorText, oneOf, plainNumber, shownText } from '../cells/text';
 import { isRemark, standsForEmpty } from '../cells/words';
 import { type Cell, type Row, UNCALCULATED } from '../files/sheet';
 import type { Findings } from '../findings';
 import type { Fields } from '../layout/columnPicker';
 import { hasFigures } from '../layout/contents';
-import type { Column, Grid } from '../layout/grid';
+import { type Column, columnsFor, type Grid } from '../layout/grid';
 import { isHeaderRow } from '../layout/header';
 import { meaningsOf } from '../layout/headings';
 import { TEXT_LIMITS } from '../limits';
@@ -46,6 +39,8 @@ export class Table {
   private lastRef = '';
 
   private readonly currencyColumn?: Column;
+  /** Some programs save 0 as every formula's result. */
+  private readonly unworkedAmounts: Column[];
 
   constructor(
     readonly grid: Grid,
@@ -54,6 +49,7 @@ export class Table {
     /** It sums up other tables, and may add to them. */
     readonly isSummary = false,
   ) {
+    this.unworkedAmounts = columnsFor(grid, 'amount').filter((column) => !hasFigures(column));
     this.currencyColumn = grid.columns.find(({ heading }) => headsCurrency(heading));
   }
 
@@ -67,7 +63,10 @@ export class Table {
 
   /** A column's cell. For the parts of a price it is their sum, or the part that cannot be added. */
   cell(row: Row, column: Column | undefined): Cell {
-    if (!column?.addends) return column && row.cells[column.index];
+    if (!column) return undefined;
+    const own = row.cells[column.index];
+    if (this.unworkedAmounts.includes(column) && this.rough(own) === 0) return undefined;
+    if (!column.addends) return own;
     let sum: Big | undefined;
     let words: Cell;
     for (const part of column.addends) {
@@ -89,37 +88,6 @@ export class Table {
       hoursIn(cell) ??
       roughNumberWith(decimal, perSaid(cell)?.before)
     );
-  }
-
-  /** How many units the row's rate is for. Where there is an amount, it has the last word. */
-  per(row: Row, { rate, amount }: PriceColumns): number {
-    const [cell, unit] = [this.cell(row, rate), this.text(row, 'unit')];
-    const [, described = ''] =
-      /(?:\(|\b(?:rate|priced?) )(per [^)]{2,12})\)?$/i.exec(
-        this.text(row, 'description').slice(-30),
-      ) ?? [];
-    const said =
-      (typeof cell === 'string' ? perSaid(cell) : undefined) ??
-      perMeant(this.text(row, 'per')) ??
-      perSaid(unit) ??
-      perSaid(described) ??
-      perSaid(rate?.heading ?? '');
-    const count = unit === '%' ? 100 : (said ?? perMeant(unit))?.count;
-    if (!count) return 1;
-    const quantity = this.cell(row, this.fields.quantity);
-    const product = (this.rough(quantity) ?? 0) * (this.rough(cell) ?? 0);
-    const sum = this.rough(this.cell(row, amount));
-    if (product && sum) return Math.abs(product / sum) > Math.sqrt(count) ? count : 1;
-    return said || (unit === '%' && product !== 0 && !isPercentage(quantity) && !isPercentage(cell))
-      ? count
-      : 1;
-  }
-
-  /** The row's unit, less any "per 1000" that its rates have been divided by. */
-  unit(row: Row, prices: PriceColumns[]): string {
-    const unit = this.text(row, 'unit');
-    const per = perMeant(unit);
-    return per && prices.some((columns) => this.per(row, columns) > 1) ? per.rest || 'nr' : unit;
   }
 
   /** Refuses prices that a heading or a title puts in another currency. Cells are checked as they are read. */
@@ -171,6 +139,7 @@ export class Table {
   checked(row: Row, field: keyof typeof TEXT_LIMITS, text: string): string {
     const limit = TEXT_LIMITS[field];
     if (isErrorText(text)) throw this.refusal(row, this.fields[field], errorCause(text));
+    this.findings.keepText(text);
     if (text.length <= limit) return text;
     throw this.refusal(
       row,
@@ -189,7 +158,8 @@ export class Table {
       (field === 'rate' ? this.decimal(perSaid(cellText(cell))?.before) : undefined);
     if (value && value !== '0' && field !== 'quantity') {
       if (typeof cell === 'object' && cell.format.kind === 'hours') return undefined;
-      for (const each of [...(column?.addends ?? [column]), this.currencyColumn]) {
+      const own = column?.addends ?? [column];
+      for (const each of this.currencyColumn ? [...own, this.currencyColumn] : own) {
         this.requireSign(currencyOfCell(this.cell(row, each)), row, each);
       }
     }
@@ -247,7 +217,7 @@ export class Table {
     if ((row.fields ?? 0) <= expected) return;
     const splitsNumber = () => /\t\D{0,4}\d{1,3}\t\d[\d.]*\t/.test(`${row.cells.join('\t')}\t`);
     const spills = row.cells.slice(expected, expected + 2).some((cell) => cell !== undefined);
-    if (!spills && row.cells.length > expected) return;
+    if (!spills && (row.isCut || row.cells.length > expected)) return;
     if (spills || (row.fields !== neighbour?.fields && splitsNumber())) {
       const cause = `it has ${row.fields} cells, but the header has ${expected}. Put quotation marks round any cell that holds the separator.`;
       throw this.refusal(row, undefined, cause);

@@ -8,5 +8,7 @@ export function billRow({ line: { table, row }, item }: WorkRow, price: Price): 
     table.findings.note('A missing amount was worked out as quantity × rate', item);
   }
   const { kind, rate } = price;
-  return { kind, rate, amount: amount && table.bounded(row, 'amount', undefined, amount), ...item };
+  const { sheet, ref, section, description, unit, quantity } = item;
+  if (amount) table.bounded(row, 'amount', undefined, amount);
+  return { kind, rate, amount, sheet, row: row.number, ref, section, description, unit, quantity };
 }

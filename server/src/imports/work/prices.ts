@@ -8,7 +8,7 @@ import { type Row, UNCALCULATED } from '../files/sheet';
 import type { Column } from '../layout/grid';
 import type { BillRowKind, WorkItem } from '../types';
 import type { Line } from '../rows/line';
-import { kindSaid } from '../rows/readLines';
+import { kindSaid } from '../rows/money';
 import type { NumberField, PriceColumns, Table } from '../rows/table';
 
 export interface Price {
@@ -43,9 +43,15 @@ export function readQuantity({ table, row }: Line, [columns]: PriceColumns[]) {
   return figure(table, row, 'quantity', table.fields.quantity);
 }
 
-export function readPrice(line: Line, columns: PriceColumns, { unit, quantity }: WorkItem): Price {
+export function readPrice(
+  line: Line,
+  columns: PriceColumns,
+  party: number,
+  { unit, quantity }: WorkItem,
+): Price {
   const { table, row } = line;
-  const [rateCell, amountCell] = [table.cell(row, columns.rate), table.cell(row, columns.amount)];
+  const rateCell = table.cell(row, columns.rate);
+  const amountCell = table.cell(row, columns.amount);
   const said = kindSaid(table, row, columns);
   // "10%" beside a sum of money says how that was reached, and is not its rate.
   const hasNoRate =
@@ -59,13 +65,14 @@ export function readPrice(line: Line, columns: PriceColumns, { unit, quantity }:
     (rate !== null && quantity !== null) ||
     (amountCell === UNCALCULATED && (rate ?? quantity) !== null);
   const hasNoAmount =
-    isPercentage(amountCell) || (canDoWithout && isErrorText(cellText(amountCell)));
+    isPercentage(amountCell) ||
+    (canDoWithout && typeof amountCell === 'string' && isErrorText(amountCell));
   let amount = hasNoAmount ? null : figure(table, row, 'amount', columns.amount);
 
   if (rateCell === UNCALCULATED && amount && quantity && quantity !== '0') {
     rate = table.bounded(row, 'rate', undefined, Big(amount).div(quantity).toFixed());
   } else if (rate !== null) {
-    const per = table.per(row, columns);
+    const per = line.unitsPerRate?.[party] ?? 1;
     if (per > 1) {
       const each = Big(rate).div(per).toFixed();
       table.findings.note(`A rate per ${per} was turned into a rate for one`, table.place(row));

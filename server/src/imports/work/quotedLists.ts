@@ -15,7 +15,7 @@ import { readWorkRows, type WorkRow } from './workRows';
 /** A table of bids whose columns are known. */
 export interface BidTable {
   table: Table;
-  chosen: (PriceColumns & { name: string; rate: Column })[];
+  chosen: (PriceColumns & { name: string; column: string })[];
   /** The engineer's estimate, where the rows are wanted as a bill too. */
   estimate?: PriceColumns;
   /** The column that names the bidder, where each bid has rows of its own. */
@@ -63,9 +63,9 @@ function bidsIn(tables: BidTable[]): Bids[] {
       own.lines.push(line);
     }
     byBidder.forEach((own, bidder) => {
-      const suppliers = chosen.map(({ name, rate }) => ({
+      const suppliers = chosen.map(({ name, column }) => ({
         name: bidder || name,
-        column: rate.label,
+        column,
       }));
       const key = suppliers.map(({ name }) => name).join('\n');
       all.set(key, { suppliers, sources: [...(all.get(key)?.sources ?? []), own] });

@@ -77,15 +77,21 @@ export function tabulate(lists: QuotedList[]) {
   makeRefsUnique([...all.rows, ...all.alternates]);
 
   const accounts = [...all.bidders].map(([name, { column, adjustments, stated }]) => {
-    const amounts = all.rows.flatMap(({ prices, quantity }) => {
+    let sum = Big(sumAmounts(adjustments.map(({ amount }) => amount)));
+    let pricedRows = 0;
+    for (const { prices, quantity } of all.rows) {
       const price = prices.get(name);
-      return price && (price.rate ?? price.amount) ? toAmount(amountOf(price, quantity) ?? 0) : [];
-    });
-    const total = sumAmounts([...amounts, ...adjustments.map(({ amount }) => amount)]);
+      if (!price || (price.rate ?? price.amount) === null) continue;
+      sum = Big(amountOf(price, quantity) ?? 0)
+        .round(2)
+        .plus(sum);
+      pricedRows++;
+    }
+    const total = toAmount(sum);
     return {
       column,
       name,
-      pricedRows: amounts.length,
+      pricedRows,
       adjustments,
       ...balanceOf(total, stated, name),
     };

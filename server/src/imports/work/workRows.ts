@@ -8,6 +8,7 @@ import { SKIPPED } from '../reasons';
 import type { Place, WorkItem } from '../types';
 import { hasMoney, type Line, type PricedTable } from '../rows/line';
 import { Outline } from '../rows/outline';
+import { singleUnit } from '../rows/ratePer';
 import { type Price, readPrice, readQuantity } from './prices';
 import type { Table } from '../rows/table';
 import { unpricedRole } from './unpriced';
@@ -33,7 +34,7 @@ function readItem(line: Line, { prices }: PricedTable, outline: Outline, ownSect
   if (!description && table.fields.description)
     throw table.refusal(row, table.fields.description, 'the item has no description.');
   const quantityText = table.text(row, 'quantity');
-  const unit = table.unit(row, prices) || (isLumpSumUnit(quantityText) ? quantityText : '');
+  const unit = singleUnit(table, row, prices) || (isLumpSumUnit(quantityText) ? quantityText : '');
   const sections = section?.includes(ownSection) ? [section] : [ownSection, section];
   return {
     sheet: table.grid.sheet.name,
@@ -101,11 +102,11 @@ export function readWorkRows(source: PricedTable, account: Account): WorkRow[] {
 
   function take(line: Line, verdict: Verdict | undefined, isOption: boolean) {
     const item = readItem(line, source, outline, section);
-    const prices = source.prices.map((columns) => readPrice(line, columns, item));
+    const prices = source.prices.map((columns, party) => readPrice(line, columns, party, item));
     const read = verdict?.amounts
       ? reworked(item, line, verdict.amounts, verdict.copies)
       : { item, prices };
-    rows.push({ line, verdict, isOption, ...read });
+    rows.push({ line, verdict, isOption, item: read.item, prices: read.prices });
     itemEndsAt = line.row.number;
   }
 

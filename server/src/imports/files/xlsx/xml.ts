@@ -33,7 +33,7 @@ export async function parseXml(source: AsyncIterable<Buffer>, listener: XmlListe
       listener.open(localName(name), attributes);
     })
     .on('closeTag', (name) => listener.close?.(localName(name)))
-    .on('text', (text) => listener.text?.(decodeXML(text)))
+    .on('text', (text) => listener.text?.(text.includes('&') ? decodeXML(text) : text))
     .on('cdata', (text) => listener.text?.(text));
   for await (const bytes of source) {
     bytesInElement += bytes.length;
