@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { changedParts, stateOf } from '@quoin/contract/calcParts';
+import fc from 'fast-check';
 import { readConflict } from './conflict';
 import { withDraft } from './drafts';
-import { advanced, editBetween, startAfter } from './edits';
+import { advanced, editBetween, startAfter, without } from './edits';
 
 const FIRST = { span: 6, h: 550, loads: [{ id: 'post', gk: 10 }] };
 
@@ -45,6 +47,16 @@ test('a discarded edit’s change is neither blamed on a colleague nor brought b
     ['loads.post', 'mine', undefined],
   ]);
   assert.deepEqual(conflict.merge({}).changes, { loads: [] });
+});
+
+test('a row that a discarded edit added does not go with the next edit of its table', () => {
+  const [heavier, added] = [
+    { id: 'post', gk: 20 },
+    { id: 'added', gk: 1 },
+  ];
+  const first = edit({ loads: [...FIRST.loads, added] });
+  const second = edit({ loads: [heavier, added] }, revision(1), [first]);
+  assert.deepEqual(without(second.payload, first.payload).changes, { loads: [heavier] });
 });
 
 test('an edit behind one that hides a colleague’s value meets a conflict of its own', () => {
@@ -98,4 +110,63 @@ test('a restored draft keeps its own revision once an input has moved', () => {
     changed: { span: '7' },
   });
   assert.deepEqual(older.form.typed, { span: '7', h: '550' });
+});
+
+/** One user's queue and a colleague, with no network to slow it. Every value set is a new one. */
+function playOut(moves: { move: string; key: string; keepsMine: boolean }[]) {
+  const saved = [revision(1)];
+  let held = saved[0];
+  let queue = [];
+  const seen = new Set();
+
+  const valuesNow = () => stateOf(saved.at(-1)).values;
+  const save = (changes) => saved.push(revision(saved.length + 1, { ...valuesNow(), ...changes }));
+  const stepTo = (one) => ({
+    ...one,
+    changed: changedParts(stateOf(saved[one.number - 2]), stateOf(one)),
+  });
+
+  const plays = {
+    rival: (changes) => save(changes),
+    look: () => (held = saved.at(-1)),
+    edit(changes) {
+      const made = edit(changes, held, queue);
+      for (const value of [made.payload.base, changes].flatMap(Object.values)) seen.add(value);
+      queue.push({ ...made, seen: new Set(seen) });
+    },
+    discard() {
+      const [first, ...rest] = queue;
+      queue = rest.map((one) => ({ ...one, payload: without(one.payload, first.payload) }));
+    },
+    send(_changes, keepsMine) {
+      const [first, ...rest] = queue;
+      if (!first) return;
+      if (first.baseVersion < saved.length) return resolve(first, keepsMine ? 'mine' : 'theirs');
+      for (const key in first.payload.changes) assert.ok(first.seen.has(valuesNow()[key]), key);
+      save(first.payload.changes);
+      held = saved.at(-1);
+      queue = rest.map((one) => advanced(one, first, held) ?? one);
+    },
+  };
+
+  function resolve(first, side) {
+    const conflict = conflictOf(first, saved.at(-1), ...saved.slice(first.baseVersion).map(stepTo));
+    for (const { theirs } of conflict.rows) seen.add(theirs.value);
+    const merged = conflict.merge({ span: side, h: side });
+    if (Object.keys(merged.changes).length === 0) return plays.discard();
+    const payload = { ...first.payload, ...merged };
+    queue[0] = { baseVersion: saved.length, payload, seen: new Set(seen) };
+  }
+
+  moves.forEach(({ move, key, keepsMine }, turn) => plays[move]({ [key]: 1000 + turn }, keepsMine));
+}
+
+test('in any order of events, no revision overwrites a value that its author had not seen', () => {
+  const move = fc.record({
+    move: fc.constantFrom('edit', 'edit', 'send', 'send', 'rival', 'look', 'discard'),
+    key: fc.constantFrom('span', 'h'),
+    keepsMine: fc.boolean(),
+  });
+  const histories = fc.array(move, { maxLength: 30, size: 'max' });
+  fc.assert(fc.property(histories, playOut), { seed: 16, numRuns: 3000 });
 });

@@ -130,3 +130,15 @@ export function advanced(
   const moved = { ...payload, ...content, creates: undefined };
   return { ...later, baseVersion: revision.number, payload: moved };
 }
+
+/** A table goes whole, so a waiting edit would otherwise bring a discarded one's rows back. */
+export function without(later: RevisionEdit, discarded: RevisionEdit) {
+  // The later edit of a new calculation goes on to create it, with all that its form showed.
+  if (later.calculationId !== discarded.calculationId || discarded.creates) return undefined;
+  const replay = (edit: Content, onto: CalcState) => madeBy(rebased(edit, onto).content);
+  const meanwhile = editBetween(madeBy(discarded), shownTo(later));
+  const made = replay(later, replay(meanwhile, shownTo(discarded)));
+  // What it changes itself keeps the value that its form showed, and so can still clash.
+  const shown = replay(editBetween(madeBy(later), shownTo(later)), made);
+  return { ...later, ...editBetween(shown, made) };
+}

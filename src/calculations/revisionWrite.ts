@@ -12,6 +12,7 @@ import {
   NOT_SYNCED,
   revisionEditSchema,
   rivalSchema,
+  without,
   type QueuedEdit,
   type RevisionEdit,
 } from './edits';
@@ -88,6 +89,7 @@ export const revisionWrite: WriteKind<RevisionEdit, Reply, NonNullable<QueuedEdi
   },
 
   advance: advanced,
+  without,
 
   async changes({ created, ...revision }, { projectId }, { records }) {
     const { calculationId: id, number } = revision;

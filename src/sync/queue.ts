@@ -84,6 +84,15 @@ export async function openQueue(parts: QueueParts) {
     for (const erased of await stored.retire(item)) await release(erased);
   }
 
+  /** They have waited behind it, so none has been sent as it is. */
+  async function takeOutOfLaterWrites(discarded: QueueItem) {
+    for (const later of stored.items().filter(sharesRecordWith(discarded))) {
+      const isBehind = later.kind === discarded.kind && later.position > discarded.position;
+      const payload = isBehind && kindOf(later).without?.(later.payload, discarded.payload);
+      if (payload) await stored.note({ ...later, payload });
+    }
+  }
+
   async function noteFailure({ id }: QueueItem, error: unknown) {
     const item = stored.find(id);
     if (!item) return;
@@ -201,6 +210,7 @@ export async function openQueue(parts: QueueParts) {
       whileOpen(async () => {
         const item = stored.find(id);
         if (!item) return;
+        await takeOutOfLaterWrites(item);
         await stored.erase(id);
         stored.hide(id);
         sender.forget(id);

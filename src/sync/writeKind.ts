@@ -48,6 +48,8 @@ export interface WriteKind<Payload = unknown, Reply = unknown, Current = unknown
     accepted: Write<Payload>,
     reply: Reply,
   ): Write<Payload> | undefined;
+  /** Takes out of a later write, of the same kind and record, what it owes to a `discarded` one. */
+  without?(later: Payload, discarded: Payload): Payload | undefined;
   /** The records that the reply holds, which are stored before the item leaves the queue. */
   changes(reply: Reply, write: Write<Payload>, context: WriteContext): Change[] | Promise<Change[]>;
   /** Frees what the write holds outside the queue, once it is accepted or discarded. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { revisionWrite } from '@/calculations/revisionWrite';
 import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
 import { recordsKey } from '@/sync/recordStore';
 import { settle } from './support/fakeClock';
@@ -186,6 +187,24 @@ test('discarding an item lets those behind it go', async () => {
     await site.restart();
     assert.deepEqual([site.saved(), states(site)], [['Second'], []]);
   }
+});
+
+test('an edit behind a discarded one no longer builds on it, after a restart too', async () => {
+  const site = await createSite();
+  await site.connect(noSignal);
+  await site.edit('First', { changes: { span: 7 } });
+  const [first] = site.phone.items;
+  const payload = {
+    ...first.payload,
+    base: { ...first.payload.base, span: 7 },
+    changes: { bars: 4 },
+  };
+  await site.phone.workspace.queue.submit(revisionWrite, { ...first, payload });
+
+  await site.phone.workspace.queue.discard(first.id);
+  await site.restart();
+  const [{ base, changes }] = site.phone.items.map((item) => item.payload);
+  assert.deepEqual([base.span, changes], [6, { bars: 4 }]);
 });
 
 test('a conflict keeps the other version for reading with no signal', async () => {

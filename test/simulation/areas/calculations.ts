@@ -1,9 +1,11 @@
+import { inputChanges } from '@quoin/contract/calcChanges';
 import { inputValues } from '@quoin/contract/calcInputs';
 import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
 import { postUpdate } from '@quoin/contract/endpoints/calculations';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { changeWrite } from '@/calculations/changeWrite';
+import { readConflict } from '@/calculations/conflict';
 import { editBetween, startAfter } from '@/calculations/edits';
 import { nationalChoicesWrite } from '@/calculations/nationalChoicesWrite';
 import { revisionWrite } from '@/calculations/revisionWrite';
@@ -35,26 +37,58 @@ export const calculations: SetUp = async ({ project, editor }) => {
     return choose(held.filter(({ type }) => type === TYPE.type));
   }
 
+  /** By user, each value that a form or a conflict has put before them. No two turns set the same. */
+  const shownTo = new Map<string, unknown[]>();
+
+  function checkOverwritesOnlySeen({ workspace, onceStored }: UserTurn, shown: unknown[], changes) {
+    const seen = [...(shownTo.get(workspace.user.id) ?? []), ...shown, ...Object.values(changes)];
+    shownTo.set(workspace.user.id, seen);
+    onceStored(async ({ calculationId, number, inputs }) => {
+      const before = await editor.get(`/calculations/${calculationId}/revisions/${number - 1}`);
+      assert.deepEqual(inputValues(inputs), { ...inputValues(before.inputs), ...changes });
+      for (const { input, from } of inputChanges(before.inputs, inputs)) {
+        assert.ok(seen.includes(from), `revision ${number} overwrote ${input.key} unseen`);
+      }
+    });
+  }
+
+  const editsOn = ({ phone }: UserTurn) =>
+    phone.items.filter((item) => isOfKind(item, revisionWrite));
+
   return {
     writes: {
       async revision(turn) {
-        const { phone, workspace, choose, serial, submit, onceStored } = turn;
+        const { workspace, choose, serial, submit } = turn;
         const { id, title } = (await chooseBeam(turn)) ?? {};
-        const seen = id && (await workspace.records.get(currentRevisionKind, project.id, id));
-        if (!seen) return;
-        const edits = phone.items
-          .filter((item) => isOfKind(item, revisionWrite))
-          .filter(({ payload }) => payload.calculationId === id);
-        const { baseVersion, shown } = startAfter(seen, edits);
-        const [input, value] = [choose(INPUTS), 4 + serial / 20];
-        const edit = editBetween(shown, { ...shown, values: { ...shown.values, [input]: value } });
-        onceStored(({ inputs }) => assert.equal(inputValues(inputs)[input], value));
+        const held = id && (await workspace.records.get(currentRevisionKind, project.id, id));
+        if (!held) return;
+        const edits = editsOn(turn).filter(({ payload }) => payload.calculationId === id);
+        const { baseVersion, shown } = startAfter(held, edits);
+        const changes = { [choose(INPUTS)]: 4 + serial / 20 };
+        const edit = editBetween(shown, { ...shown, values: { ...shown.values, ...changes } });
+        checkOverwritesOnlySeen(turn, Object.values(shown.values), edit.changes);
         await submit(revisionWrite, baseVersion, {
           calculationId: id,
           title,
           note: 'Site',
           ...edit,
         });
+      },
+
+      async resolution(turn) {
+        const item = editsOn(turn).find(({ state }) => state === 'conflict');
+        if (!item) return;
+        const { latest, rows, merge } = readConflict(item, undefined);
+        const side = turn.choose(['mine', 'theirs'] as const);
+        const merged = merge(Object.fromEntries(rows.map(({ key }) => [key, side])));
+        const theirs = rows.map((row) => row.theirs?.value);
+        checkOverwritesOnlySeen(turn, theirs, merged.changes);
+        const write = {
+          ...item,
+          baseVersion: latest.number,
+          payload: { ...item.payload, ...merged },
+        };
+        await turn.workspace.queue.submit(revisionWrite, write, item.id);
       },
 
       newCalculation: ({ serial, submit }) =>
