@@ -75,22 +75,21 @@ export function openFont(path: string, options: Options = {}): OpenFont {
   const emsOf = ({ positions }: Shaped) =>
     positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0) / unitsPerEm;
 
+  /** PDFKit scales the positions in place to thousandths of an em, and expects their sum. */
   function layout(word: string) {
     const run = shaped(word);
-    return {
-      glyphs: run.glyphs,
-      // PDFKit scales the positions in place to thousandths of an em, and expects their sum.
-      positions: run.positions.map(({ xAdvance, yAdvance, xOffset, yOffset }) => ({
-        xAdvance,
-        yAdvance,
-        xOffset,
-        yOffset,
-      })),
-      advanceWidth: 1000 * emsOf(run),
-    };
+    const positions = unitsPerEm === 1000 ? run.positions : run.positions.map((each) => ({ ...each }));
+    return { glyphs: run.glyphs, positions, advanceWidth: 1000 * emsOf(run) };
   }
 
-  const widthOf = (word: string) => emsOf(shaped(word));
+  const widths = new Map<string, number>();
+
+  function widthOf(word: string) {
+    if (widths.size >= MOST_WORDS_KEPT) widths.clear();
+    if (!widths.has(word)) widths.set(word, emsOf(shaped(word)));
+    return widths.get(word)!;
+  }
+
   return Object.assign(font, { layout, widthOf, isRightToLeft });
 }
 

@@ -51,7 +51,7 @@ export class Pages {
   }
 
   place(lines: Line[], box: Box, align?: Align) {
-    this.paint(() => this.typesetter.draw(lines, box, align));
+    this.paint(this.typesetter.prepare(lines, box, align));
   }
 
   /** Turns the page unless `height` still fits on this one. */

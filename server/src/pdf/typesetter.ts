@@ -1,3 +1,4 @@
+import type { BatchedDocument } from './batchedDocument';
 import { leftToRight } from './direction';
 import { FONTS, type FontName } from './fonts';
 import { canJoin, lettersOf, runsOf, type Run } from './runs';
@@ -33,6 +34,12 @@ interface Piece {
   width: number;
   /** Cut from a word, so its shape and width may change beside its neighbours. */
   isLetter?: boolean;
+}
+
+interface Placed extends Pick<Run, 'text' | 'font'> {
+  style: Style;
+  x: number;
+  y: number;
 }
 
 export interface Line {
@@ -76,14 +83,9 @@ export class Typesetter {
   substituted = false;
 
   constructor(
-    private readonly doc: PDFKit.PDFDocument,
+    private readonly doc: BatchedDocument,
     private readonly hanFamily: HanFamily,
   ) {}
-
-  private select({ font }: Run, { size }: Style) {
-    // PDFKit takes a parsed font, which its separately published types do not know.
-    return this.doc.font(font as unknown as PDFKit.Mixins.PDFFontSource, size);
-  }
 
   private measure(run: Run, style: Style): Piece {
     return { run, style, width: style.size * run.font.widthOf(run.text.replace('\n', '')) };
@@ -193,21 +195,29 @@ export class Typesetter {
     return [this.arrange(first)];
   }
 
-  draw(lines: Line[], box: Box, align: Align = 'left') {
+  /** Gives the function that draws the lines. It holds little, as a long document keeps them all. */
+  prepare(lines: Line[], box: Box, align: Align = 'left') {
+    const placed: Placed[] = [];
     let top = box.y;
-    let colour: string | undefined;
     for (const line of lines) {
       let x = (line.align ?? align) === 'right' ? box.x + box.width - line.width : box.x;
       for (const { run, style, width } of line.pieces) {
         const y = top + 0.75 * line.height + style.drop;
-        this.select(run, style);
-        if (style.colour !== colour) this.doc.fillColor((colour = style.colour));
-        // PDFKit would measure the text twice more for a space at its end.
-        const text = run.level === 0 ? run.text.trimEnd() : run.text;
-        this.doc.text(text, x, y, { lineBreak: false, baseline: 'alphabetic' });
+        placed.push({ text: run.text, font: run.font, style, x, y });
         x += width;
       }
       top += line.height;
+    }
+    return () => this.draw(placed);
+  }
+
+  private draw(placed: Placed[]) {
+    let colour: string | undefined;
+    for (const { text, font, style, x, y } of placed) {
+      // PDFKit takes a parsed font, which its separately published types do not know.
+      this.doc.font(font as unknown as PDFKit.Mixins.PDFFontSource, style.size);
+      if (style.colour !== colour) this.doc.fillColor((colour = style.colour));
+      this.doc.placeText(text, x, y);
     }
   }
 }
