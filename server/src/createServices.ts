@@ -13,7 +13,7 @@ export async function createServices(
   settings: Settings,
   logger: Logger,
   db: Sequelize,
-  workers: Services['workers'],
+  threads: Pick<Services, 'workers' | 'answerOnThread'>,
 ) {
   for (const feature of features) feature.initModels?.(db);
   const jobKinds = features.flatMap((feature) => feature.jobs ?? []);
@@ -21,7 +21,7 @@ export async function createServices(
     settings,
     logger,
     db,
-    workers,
+    ...threads,
     inTurn: createConnectionTurns(settings.databasePoolSize),
     sources: features.flatMap((feature) => feature.records ?? []),
     mailer: createMailer(settings),

@@ -5,7 +5,7 @@ import { createServices } from './createServices';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { features } from './features';
-import { answerOnThread } from './heavyRequests/answerOnThread';
+import { threadAnswerer } from './heavyRequests/answerOnThread';
 import { createApp } from './http/app';
 import { runJobs } from './jobs/runner';
 import { createLogger } from './logger';
@@ -34,7 +34,10 @@ export async function openServer(
   const db = await connect(settings);
   await migrate(db, logger);
   const workers = createWorkers(settings.workers, logger, findWorker);
-  const services = await createServices(settings, logger, db, workers);
+  const services = await createServices(settings, logger, db, {
+    workers,
+    answerOnThread: threadAnswerer(settings, workers),
+  });
   await services.jobs.open();
   for (const email of settings.adminEmails) await findOrInviteUser(email);
   for (const feature of features) await feature.prepare?.(services);
@@ -42,7 +45,7 @@ export async function openServer(
   const stopUpkeep = scheduleUpkeep(services);
 
   return {
-    app: createApp(services, features, answerOnThread),
+    app: createApp(services, features),
     services,
     async close() {
       await Promise.all([stopUpkeep(), stopJobs()]);

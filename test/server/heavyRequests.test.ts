@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, mock, test } from 'node:test';
 import { POSITION_HEADER } from '@quoin/contract/changes';
+import { readAllPages } from '../../dev/apiClient';
 import { startEstimating } from '../support/estimates';
 import { finishJobs } from '../support/jobs';
+import { buyingOffice, longBill } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -69,6 +71,18 @@ test('a long request is refused as a short one is', async () => {
   const unnamed = await editor.send('POST', '/estimates', { ...longEstimate(), name: '' });
   assert.deepEqual([unnamed.status, Object.keys(unnamed.body.fields)], [422, ['name']]);
   assert.equal((await editor.send('POST', '/estimates', [longEstimate()])).status, 400);
+});
+
+test('a long bill is planned and stored on a thread, and refused there in the same words', async () => {
+  const office = buyingOffice({ admin, project });
+  const { status, body } = await onThread(() => office.sendBill(longBill(2000)));
+  assert.equal(status, 200, body.message);
+  assert.equal((await readAllPages(admin, `${office.path}/boq-rows`)).length, 2000);
+
+  const faulty = ['X,Excavate,ten,m3,1.00,'];
+  const short = await office.sendBill([...faulty, ...longBill(20)]);
+  const long = await onThread(() => office.sendBill([...faulty, ...longBill(2000)]));
+  assert.deepEqual([long.status, long.body], [422, short.body]);
 });
 
 test('a write on a thread can leave a job', async () => {

@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { runUpkeep } from '@quoin/server/upkeep';
 import pg from 'pg';
 import { fileForm } from '../../dev/apiClient';
+import { furnishProject } from '../support/calls/furnish';
 import { accepting, BILL_HEADER, buyingOffice, longBill } from '../support/procurement';
 import { startUpload } from '../support/slowUpload';
 import { startTestServer } from '../support/testServer';
@@ -58,6 +59,23 @@ test('writes that wait for a lock leave connections for everyone else', async ()
     replies.map(({ status }) => status),
     Array(30).fill(200),
   );
+});
+
+test('a page of the feed needs no second connection, for which ten at once would wait for ever', async (t) => {
+  const { project, viewer } = await furnishProject(server);
+  const strays: string[] = [];
+  let isInSnapshot = false;
+  t.after(() => (db.options.logging = false));
+  db.options.logging = (sql: string) => {
+    if (/REPEATABLE READ|COMMIT/.test(sql)) isInSnapshot = !sql.includes('COMMIT');
+    else if (isInSnapshot && sql.startsWith('Executing (default)')) strays.push(sql);
+  };
+  for (let page; page?.more !== false;) {
+    page = await viewer.get(
+      `/projects/${project.id}/changes${page ? `?after=${page.cursor}` : ''}`,
+    );
+  }
+  assert.deepEqual(strays, []);
 });
 
 test('an upload does not land if its sender is removed while it is under way', async () => {

@@ -15,8 +15,8 @@ export interface Applicant {
   /** The write is already stored, so it needs no more than a reader's role. */
   isRepeat?: boolean;
   /**
-   * Starts an API request again on a worker thread, by throwing. Call it on meeting a very long
-   * record, before storing anything. It does nothing on that thread, or for an upload or a page.
+   * Starts the request again on a worker thread, by throwing. Call it on meeting a long record or
+   * file, before storing anything. It does nothing on that thread, or for a page without an upload.
    */
   moveToThread(): void;
 }

@@ -5,7 +5,8 @@ import { whenCallerLeaves } from './callerLeft';
 import { malformed, unauthorised } from './errors';
 import { sendFile, type FileReply } from './fileReply';
 import { prefersBrief, sendJson } from './longReply';
-import { LONGEST_BODY_IN_PLACE, MoveToThread, type AnswerOnThread } from './movedRequest';
+import { LONGEST_BODY_IN_PLACE } from './movedRequest';
+import { hereOrOnThread } from './moveToThread';
 import type { Route } from './route';
 import { discardUpload, receiveUpload } from './upload';
 
@@ -18,10 +19,6 @@ const readJson: RequestHandler = (request, response, next) => {
   (isLong ? keepJsonAsBytes : parseJson)(request, response, next);
 };
 
-function moveToThread() {
-  throw new MoveToThread();
-}
-
 function authenticate({ accessTokens }: Services): RequestHandler {
   return async (request, response, next) => {
     const [, token] = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
@@ -31,7 +28,7 @@ function authenticate({ accessTokens }: Services): RequestHandler {
   };
 }
 
-function answer(services: Services, route: Route, answerOnThread: AnswerOnThread): RequestHandler {
+function answer(services: Services, route: Route): RequestHandler {
   const { upload } = route;
   return async (request, response) => {
     const isUnread = request.body === undefined && Number(request.get('Content-Length')) > 0;
@@ -48,7 +45,7 @@ function answer(services: Services, route: Route, answerOnThread: AnswerOnThread
       idempotencyKey: request.get('Idempotency-Key'),
     };
 
-    async function answerHere() {
+    async function answerHere(moveToThread: () => void) {
       const receive = upload && (() => receiveUpload(request, response, upload.maxBytes));
       const reply = await route
         .perform(services, {
@@ -56,7 +53,7 @@ function answer(services: Services, route: Route, answerOnThread: AnswerOnThread
           signal,
           receive,
           onPosition,
-          ...(!upload && { moveToThread }),
+          moveToThread,
         })
         .finally(() => discardUpload(request));
 
@@ -69,7 +66,7 @@ function answer(services: Services, route: Route, answerOnThread: AnswerOnThread
 
     async function answerElsewhere() {
       const moved = { ...sent, prefersBrief: prefersBrief(request) };
-      const { status, position, json, file } = await answerOnThread(services, route, moved, signal);
+      const { status, position, json, file } = await services.answerOnThread(route, moved, signal);
       if (position !== undefined) onPosition(position);
 
       response.status(status);
@@ -79,20 +76,17 @@ function answer(services: Services, route: Route, answerOnThread: AnswerOnThread
     }
 
     if (Buffer.isBuffer(request.body)) return answerElsewhere();
-    await answerHere().catch((error: unknown) => {
-      if (error instanceof MoveToThread) return answerElsewhere();
-      throw error;
-    });
+    await hereOrOnThread(answerHere, answerElsewhere);
   };
 }
 
 /** Serves routes as JSON over HTTP, with bearer tokens. */
-export function apiRouter(services: Services, routes: Route[], answerOnThread: AnswerOnThread) {
+export function apiRouter(services: Services, routes: Route[]) {
   const router = Router();
   for (const route of routes) {
     const prepare =
       route.access.needs === 'nothing' ? [readPublicJson] : [authenticate(services), readJson];
-    router[route.method](route.path, prepare, answer(services, route, answerOnThread));
+    router[route.method](route.path, prepare, answer(services, route));
   }
   return router;
 }

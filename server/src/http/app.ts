@@ -9,7 +9,6 @@ import type { Settings } from '../settings';
 import { apiRouter } from './apiRouter';
 import { errorHandler } from './errorHandler';
 import { notFound } from './errors';
-import type { AnswerOnThread } from './movedRequest';
 import { describeApi } from './openApi';
 import type { Route } from './route';
 
@@ -54,7 +53,7 @@ function requestLog({ logger }: Services) {
   });
 }
 
-export function createApp(services: Services, features: Served[], answerOnThread: AnswerOnThread) {
+export function createApp(services: Services, features: Served[]) {
   const app = express();
   app.set('trust proxy', services.settings.trustedProxies);
   app.set('etag', false);
@@ -77,7 +76,7 @@ export function createApp(services: Services, features: Served[], answerOnThread
   app.get('/openapi.json', (_request, response) => {
     response.json((description ??= describeApi(routes, services.settings.publicUrl)));
   });
-  app.use(apiRouter(services, routes, answerOnThread));
+  app.use(apiRouter(services, routes));
   for (const { pages } of features) if (pages) app.use(pages(services));
 
   app.use(() => {

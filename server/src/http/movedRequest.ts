@@ -1,39 +1,17 @@
 import { buffer } from 'node:stream/consumers';
 import { parseJson } from '@quoin/contract/parseJson';
 import type { Services } from '../services';
+import type { MovedAnswer, MovedRequest } from '../threadCall';
 import { explain, replyOf } from './errorHandler';
 import { malformed } from './errors';
 import type { FileReply } from './fileReply';
 import { LongReply } from './longReply';
-import type { Route, RouteRequest } from './route';
+import type { Route } from './route';
 
 // Checking, pricing and writing out thousands of lines would hold up every other request. So a
 // request with a long body, or whose handler asks for it, is answered whole on a worker thread.
 
 export const LONGEST_BODY_IN_PLACE = 384 * 1024;
-
-export class MoveToThread extends Error {}
-
-export interface MovedRequest extends Pick<
-  RouteRequest,
-  'user' | 'params' | 'query' | 'body' | 'idempotencyKey'
-> {
-  prefersBrief: boolean;
-}
-
-export interface MovedAnswer {
-  status: number;
-  position?: number;
-  json?: Uint8Array;
-  file?: FileReply;
-}
-
-export type AnswerOnThread = (
-  services: Services,
-  route: Route,
-  request: MovedRequest,
-  signal: AbortSignal,
-) => Promise<MovedAnswer>;
 
 function readLongBody(bytes: Uint8Array) {
   const body = parseJson(new TextDecoder().decode(bytes));
@@ -50,13 +28,14 @@ function toJson(reply: unknown, prefersBrief: boolean) {
 export async function answerMoved(
   services: Services,
   route: Route,
-  { body, prefersBrief, ...sent }: MovedRequest,
+  { body, upload, prefersBrief = false, ...sent }: MovedRequest,
 ): Promise<MovedAnswer> {
   let position: number | undefined;
   try {
     const reply = await route.perform(services, {
       ...sent,
       body: body instanceof Uint8Array ? readLongBody(body) : body,
+      receive: upload && (async () => upload),
       onPosition: (reached) => (position = reached),
     });
     const answer = { status: route.status, position };
@@ -65,7 +44,7 @@ export async function answerMoved(
   } catch (error) {
     const refusal = explain(error, services.logger);
     // A conflict carries the current record, which can be as long as any reply.
-    if (refusal.status !== 409) throw refusal;
+    if (refusal.status !== 409 || upload) throw refusal;
     return { status: 409, position, json: await toJson(replyOf(refusal), prefersBrief) };
   }
 }

@@ -1,3 +1,4 @@
+import { isMainThread } from 'node:worker_threads';
 import type { Endpoint, Parsed } from '@quoin/contract/endpoint';
 import type { z } from 'zod';
 import type { Identity } from '../accessTokens';
@@ -5,6 +6,7 @@ import type { Services } from '../services';
 import type { Access, Applicant, Caller } from './access';
 import { malformed, notFound, parse } from './errors';
 import type { FileReply } from './fileReply';
+import { hereOrOnThread } from './moveToThread';
 import { admitOrRepeat } from './repeats';
 import type { LongReply } from './longReply';
 import { storeFor, type Store } from './store';
@@ -94,8 +96,24 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
         signal,
         onPosition,
       });
-      const call = { ...caller, services, params, query, body, file, signal, store, moveToThread };
-      return handle(call as Parameters<typeof handle>[0]);
+      const call = { ...caller, services, params, query, body, file, signal, store };
+      const here = async (move: () => void) =>
+        handle({ ...call, moveToThread: move } as Parameters<typeof handle>[0]);
+      if (!file || !isMainThread) return here(moveToThread);
+
+      // An upload cannot be received twice, so its file goes with it.
+      return hereOrOnThread(here, async () => {
+        const moved = {
+          user,
+          idempotencyKey,
+          params: sent.params,
+          query: sent.query,
+          upload: { file, fields },
+        };
+        const { position, json } = await services.answerOnThread(declared, moved, signal);
+        if (position !== undefined) onPosition?.(position);
+        return json && JSON.parse(new TextDecoder().decode(json));
+      });
     },
   };
 }

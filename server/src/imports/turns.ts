@@ -14,3 +14,15 @@ const largeInTurn = pLimit(1);
 export function importInTurn<Report>({ size }: { size: number }, work: () => Promise<Report>) {
   return (size < LARGE_BYTES ? smallInTurn : largeInTurn)(work);
 }
+
+/** A workbook of this size can hold a few thousand rows. */
+const MOST_BYTES_IN_PLACE = MEGABYTE / 10;
+
+/** As `importInTurn`, for an import that has much to work out once its file has been read. */
+export function importOnThread<Report>(
+  { file, moveToThread }: { file: { size: number }; moveToThread(): void },
+  work: () => Promise<Report>,
+) {
+  if (file.size > MOST_BYTES_IN_PLACE) moveToThread();
+  return importInTurn(file, work);
+}

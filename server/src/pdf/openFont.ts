@@ -78,7 +78,8 @@ export function openFont(path: string, options: Options = {}): OpenFont {
   /** PDFKit scales the positions in place to thousandths of an em, and expects their sum. */
   function layout(word: string) {
     const run = shaped(word);
-    const positions = unitsPerEm === 1000 ? run.positions : run.positions.map((each) => ({ ...each }));
+    const positions =
+      unitsPerEm === 1000 ? run.positions : run.positions.map((each) => ({ ...each }));
     return { glyphs: run.glyphs, positions, advanceWidth: 1000 * emsOf(run) };
   }
 

@@ -4,7 +4,7 @@ import { parse } from '../http/errors';
 import { route } from '../http/route';
 import { readInPool } from '../imports/readInPool';
 import * as readers from '../imports/tasks';
-import { importInTurn } from '../imports/turns';
+import { importOnThread } from '../imports/turns';
 import { member } from '../projects/access';
 import { storeBill } from './billImport';
 import { effectOfBill, planBill, reportBill, type BillPlan } from './billPlan';
@@ -47,7 +47,7 @@ const previewOf = (plan: BillPlan) => toPreview(reportBill(plan), effectOfBill(p
 export const postBoqImport = route(endpoints.postBoqImport, {
   access: member('approver'),
   handle: (call) =>
-    importInTurn(call.file, async () => {
+    importOnThread(call, async () => {
       const { body, file } = call;
       const name = body.name || parse(billImportSchema, { name: file.name }).name || 'Bill';
       const bill = await readInPool(call, readers.bill, file.path, {

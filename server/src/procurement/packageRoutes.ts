@@ -1,6 +1,6 @@
 import * as endpoints from '@quoin/contract/endpoints/quotations';
 import { route } from '../http/route';
-import { importInTurn } from '../imports/turns';
+import { importOnThread } from '../imports/turns';
 import { member } from '../projects/access';
 import { decideQuotation, reopenPackage } from './awards';
 import { Package, Quotation } from './models';
@@ -35,7 +35,7 @@ export const postQuotation = route(endpoints.postQuotation, {
 export const postQuotationImport = route(endpoints.postQuotationImport, {
   access: member('approver'),
   handle: (call) =>
-    importInTurn(call.file, async () => {
+    importOnThread(call, async () => {
       const upload = await readUpload(call, scopeOf(call), call.file.path, call.body);
       if (call.body.dryRun) return previewImport(scopeOf(call), upload);
       return storeAlone(call, (scope) => importQuotations(scope, upload));
