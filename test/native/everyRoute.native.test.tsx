@@ -81,6 +81,8 @@ const SHEETS: [string, (string | RegExp)[], string | RegExp][] = [
   [ESTIMATE, ['Share'], 'Spreadsheet'],
   [`${PROJECT}/costs`, [/Wall tie/], 'Note (optional)'],
   [`${PROJECT}?tab=boq`, ['Reject row A'], 'Reason'],
+  [`${PROJECT}/packages/[packageId]`, ['Accept Birch'], 'This is not the recommended quotation'],
+  [`${PROJECT}/packages/[packageId]`, [/^Show the lines/, /^Birch, line C/], 'Settle line'],
   [`${PROJECT}?tab=budget`, [/Project variance/], 'Less commitments'],
   [`${PROJECT}?tab=photos`, ['Add photo'], 'Take photo'],
 ];

@@ -31,5 +31,5 @@ export function drawTitleBlock(pages: Pages, { kind, title, subtitle, facts }: T
   const rows = Object.entries(facts).map(([label, value]) => ({
     cells: [{ text: label, colour: COLOURS.muted }, value],
   }));
-  drawTable(pages, [{ width: 70 }, {}], rows);
+  drawTable(pages, [{ width: 80 }, {}], rows);
 }

@@ -25,18 +25,30 @@ const rowsDecidedBy = selectIds(
   'SELECT id FROM boq_rows WHERE project_id = $projectId AND reviewed_by = ANY($ids)',
 );
 
-/** Reads records from the sheets that `sql` names for some `$1` ids. */
-function sheetReader<Content>(sql: string) {
-  return async (scope: Scope, ids: string[]) => {
-    const named = await runSql<{ id: string; digest: string }>(scope, sql, [ids]);
-    const texts = await readSheetTexts(
-      scope,
-      named.map(({ digest }) => digest),
-    );
-    return named.map(({ id, digest }, place) => ({
-      id,
-      record: { ...(JSON.parse(texts[place]!) as Content), digest },
-    }));
+/** Parsing more would hold up other requests noticeably. */
+const MOST_BYTES_IN_PLACE = 384 * 1024;
+
+/** For records that are the sheets which `sql` names for some `$1` ids. */
+function fromSheets<Content>(sql: string) {
+  return {
+    isLong: true,
+    async isHeavy(scope: Scope, ids: string[]) {
+      const long = await runSql(
+        scope,
+        `SELECT id FROM (${sql}) named JOIN package_sheets USING (digest) WHERE octet_length(body) > $2`,
+        [ids, MOST_BYTES_IN_PLACE],
+      );
+      return long.length > 0;
+    },
+    async read(scope: Scope, ids: string[]) {
+      const named = await runSql<{ id: string; digest: string }>(scope, sql, [ids]);
+      const digests = named.map(({ digest }) => digest);
+      const texts = await readSheetTexts(scope, digests);
+      return named.map(({ id, digest }, place) => ({
+        id,
+        record: { ...(JSON.parse(texts[place]!) as Content), digest },
+      }));
+    },
   };
 }
 
@@ -56,21 +68,19 @@ export const records = [
   }),
 
   storedRecords(packageLinesKind, {
-    isLong: true,
     list: livePackages,
-    read: sheetReader<PackageLines>(
+    ...fromSheets<PackageLines>(
       `SELECT id, comparison->>'linesDigest' AS digest FROM packages
        WHERE id = ANY($1) AND status <> 'withdrawn'`,
     ),
   }),
 
   storedRecords(quotationPricesKind, {
-    isLong: true,
     list: selectIds(
       `SELECT quotations.id FROM packages JOIN quotations ON package_id = packages.id
        WHERE packages.project_id = $projectId AND NOT withdrawn`,
     ),
-    read: sheetReader<QuotationPrices>(
+    ...fromSheets<QuotationPrices>(
       `SELECT ranked.id, "pricesDigest" AS digest
        FROM packages, json_to_recordset(comparison->'quotations') AS ranked (id uuid, "pricesDigest" text)
        WHERE ranked.id = ANY($1) AND packages.id IN (SELECT package_id FROM quotations WHERE id = ANY($1))`,

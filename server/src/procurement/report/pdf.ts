@@ -10,7 +10,7 @@ import { drawTitleBlock, projectTitle } from '../../pdf/titleBlock';
 import type { Span } from '../../pdf/typesetter';
 import { grouped, readReport, type AwardRecord, type Report, type Supplier } from './content';
 
-/** In lines × suppliers. More would run to hundreds of pages, and the workbook has them all. */
+/** In lines × suppliers. More would run to hundreds of pages. */
 const MOST_PRICES_PRINTED = 20_000;
 const LEAST_DESCRIPTION_WIDTH = 165;
 
@@ -140,7 +140,7 @@ function drawAllRates(pages: Pages, report: Report) {
   const { length } = report.suppliers;
   if (report.lines.length * length > MOST_PRICES_PRINTED) {
     pages.heading('Rates and amounts');
-    pages.paragraph('This package has too many rates to print. Its spreadsheet has them all.');
+    pages.paragraph('This package has too many rates to print. See its spreadsheet.');
     return;
   }
   const fitting = Math.floor((pages.width - LEAST_DESCRIPTION_WIDTH) / sumColumn(report).width);

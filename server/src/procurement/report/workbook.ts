@@ -5,12 +5,16 @@ import { padRate } from '@quoin/contract/rates';
 import writeExcelFile, { type Row } from 'write-excel-file/node';
 import { COLOURS } from '../../pdf/style';
 import { BOLD, INDENTED, number, text, title, wrapped } from '../../workbook/cells';
+import { onePageWide } from '../../workbook/printSetup';
 import { readReport, type AwardRecord, type Report, type Supplier } from './content';
 
 /** In digits. */
 const WIDE = 60;
 const NAME = 32;
 const FIGURE = 18;
+
+/** In lines × suppliers. The writer holds every cell in memory. */
+const MOST_PRICES = 60_000;
 
 const BAND = { ...BOLD, backgroundColor: COLOURS.band };
 
@@ -87,8 +91,18 @@ function offerCells(offer: ComparedOffer, compared: ComparedLine, { write, proje
   ];
 }
 
+/** Every supplier or, in a very long package, the one awarded and the lowest of its rivals. */
+function chooseSuppliers({ suppliers, lines, award }: Report) {
+  const room = Math.max(2, Math.floor(MOST_PRICES / lines.length));
+  const rivals = suppliers.filter(({ id }) => id !== award.quotationId).slice(0, room - 1);
+  return suppliers.filter((each) => each.id === award.quotationId || rivals.includes(each));
+}
+
 function comparisonSheet(report: Report) {
-  const { suppliers, lines, alternateLines } = report;
+  const { lines, alternateLines } = report;
+  const suppliers = chooseSuppliers(report);
+  const isShown = report.suppliers.map((each) => suppliers.includes(each));
+  const note = isShown.includes(false) ? 'Too long for every supplier: the dearest are left out.' : null;
   const own = [
     words('Ref', 12),
     words('Description', WIDE),
@@ -102,7 +116,7 @@ function comparisonSheet(report: Report) {
       prose(line.description, WIDE),
       line.quantity === null ? null : number(line.quantity),
       text(line.unit, INDENTED),
-      ...compared.offers.flatMap((offer) => offerCells(offer, compared, report)),
+      ...compared.offers.flatMap((offer, place) => (isShown[place] ? offerCells(offer, compared, report) : [])),
     ];
   };
   const sumRow = (name: string, sumOf: (supplier: Supplier) => string): Row => [
@@ -116,7 +130,7 @@ function comparisonSheet(report: Report) {
   const sheet = sheetOf(
     'Comparison',
     [...own, ...suppliers.flatMap(() => ['Rate', 'Amount'].map(figures))],
-    [[...own.map(() => null), ...names]],
+    [[null, prose(note, WIDE), null, null, ...names]],
     [
       ...lines.map(lineRow),
       sumRow('Priced lines', ({ linesTotal }) => linesTotal),
@@ -167,5 +181,5 @@ function allowancesSheet({ suppliers }: Report) {
 export function writeWorkbook(input: AwardRecord): Promise<Uint8Array> {
   const report = readReport(input);
   const sheets = [awardSheet(report), comparisonSheet(report), allowancesSheet(report)];
-  return writeExcelFile(sheets, { fontFamily: 'Arial', fontSize: 10 }).toBuffer();
+  return writeExcelFile(sheets, { fontFamily: 'Arial', fontSize: 10, features: [onePageWide()] }).toBuffer();
 }
