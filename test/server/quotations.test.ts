@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import type { Package } from '@quoin/contract/packages';
 import { fileForm } from '../../dev/apiClient';
-import { accepting, BILL, buyingOffice, rejecting } from '../support/procurement';
+import { accepting, BILL, buyingOffice, longBill, rejecting } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -205,4 +205,64 @@ test('a file of refs and rates is totalled at the bill’s quantities, and a str
   const { status, body } = await sendFile(['Ref,Ash,Birch', 'A,9,8', 'B,-140,150']);
   assert.deepEqual([status, body.row, body.column], [422, 3, 'Ash']);
   assert.equal((await sendFile(['Ref,Ash,Birch', 'A,9,1', 'B,140,150'])).body.total, '6100.00');
+});
+
+test('a tabulation keeps its adjustments and own amounts, flags a slip, and sets an alternate apart', async () => {
+  const { office, sendFile, approver } = await setUp(null);
+  const tabulation = [
+    'Ref,Description,Unit,Qty,Ash rate,Ash amount,Birch rate,Birch amount',
+    'A,Joint seals,m,81300,Not given,618774.53,7.70,626010.00',
+    'B,Concrete,m3,50,140.00,7000.00,14.60,7300.00',
+    ',Sub-total,,,,625774.53,,633310.00',
+    ',Preliminaries,,,,9000.00,,400.00',
+    ',Tender total,,,,634774.53,,633710.00',
+    ',Alternate 1,,,,,,',
+    'C,Footway,m2,200,30,6000,40,8000',
+  ];
+  const totals = ({ quotations }: Package) =>
+    quotations.map(({ supplierName, total }) => `${supplierName} ${total}`);
+  await sendFile(tabulation);
+  await sendFile(tabulation);
+  const [held] = await office.packages();
+  assert.deepEqual(totals(held), ['Birch 633710.00', 'Ash 634774.53']);
+  assert.deepEqual(
+    [held.quotations[0].lines[1].expectedAmount, held.alternateLines.length],
+    ['730.00', 1],
+  );
+
+  const choice = { name: 'Alternate 1', isTaken: true, baseVersion: 2 };
+  const taken = await approver.post(`/packages/${held.id}/alternate-choices`, choice);
+  assert.deepEqual(totals(taken), ['Ash 640774.53', 'Birch 641710.00']);
+  assert.equal((await office.quote('Cedar', { B: '150', C: '35' }, 'Paving')).total, '14500.00');
+});
+
+test('a file’s rate in another unit does not price the bill’s row', async () => {
+  const { sendFile } = await setUp();
+  const priced = [
+    'Ref,Description,Quantity,Unit,Rate',
+    'A,Excavate trenches,100,m³,9',
+    'B,Lintels,12,nr,28',
+  ];
+  const { body } = await sendFile(priced, { supplierName: 'Ash', dryRun: 'true' });
+  assert.deepEqual([body.total, body.skipped.map(({ amount }) => amount)], ['900.00', ['336.00']]);
+  assert.equal((await sendFile(priced, { supplierName: 'Ash' })).status, 422);
+});
+
+test('an import stops if it would now replace a quotation that its preview did not', async () => {
+  const { office, sendFile } = await setUp();
+  const rates = ['Ref,Ash,Birch', 'A,9,8'];
+  const { confirm } = (await sendFile(rates, { dryRun: 'true' })).body;
+  await office.quote('Ash', { A: '7' }, 'Paving');
+  const { status, body } = await sendFile(rates, { confirm });
+  assert.equal(status, 409);
+  assert.equal((await sendFile(rates, { confirm: body.current.confirm })).status, 200);
+});
+
+test('a file cannot bring a quotation of more than 20,000 lines', async () => {
+  const { office, sendFile } = await setUp(null);
+  const priced = ['Ref,Description,Quantity,Unit,Rate,Amount', ...longBill(20_001)];
+  const { status, body } = await sendFile(priced, { supplierName: 'Ash' });
+  assert.equal(status, 422);
+  assert.match(body.message, /at most 20000/);
+  assert.deepEqual(await office.rows(), []);
 });

@@ -25,7 +25,11 @@ import type { Place, ReadOptions } from './types';
 const LONGEST_LISTED = 200;
 
 /** `amounts` has one for each party that gives the row any. */
-function listed({ sheet, row }: Place, text: string, amounts: (string | number)[]): ListedRow {
+export function listed(
+  { sheet, row }: Place,
+  text: string,
+  amounts: (string | number)[],
+): ListedRow {
   const sorted = amounts.toSorted((a, b) => Number(a) - Number(b));
   const [amount = null, highest] = [...new Set([sorted[0], sorted.at(-1)])].map((each) =>
     each === undefined ? undefined : toAmount(typeof each === 'number' ? plainNumber(each) : each),

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { runSql } from '../db/sql';
+import { matchToBill } from '../imports/matchToBill';
+import type { QuotationFile } from '../imports/types';
+import type { Match } from './billChoice';
 import { refIssuer } from './billRevision';
+import type { FileLine } from './fileOffers';
 import type { PackageRow } from './levelling/tender';
 import { isSameUnit, isSameWording } from './rewording';
 import type { Scope, WriteScope } from './scope';
 
-export type OwnRow = Omit<PackageRow, 'id' | 'rate' | 'amount' | 'alternate'>;
+const LONGEST_NAME = 200;
+
+type OwnRow = Omit<PackageRow, 'id' | 'rate' | 'amount' | 'alternate'>;
 
 export interface AlternateLine {
   rowId: string;
@@ -26,7 +32,7 @@ export async function findAlternateLines(scope: Scope, packageId: string | undef
 }
 
 /** Gives the function that finds an earlier file's line for the same work, or else makes one. */
-export function ownLineFinder(held: AlternateLine[]) {
+function ownLineFinder(held: AlternateLine[]) {
   const free = new Set(held);
   const issueRef = refIssuer(new Set(held.flatMap(({ ownRow }) => ownRow?.ref ?? [])));
   return (alternate: string, row: OwnRow) => {
@@ -39,6 +45,39 @@ export function ownLineFinder(held: AlternateLine[]) {
     }
     return { rowId: randomUUID(), alternate, ownRow: { ...row, ref: issueRef(row.ref) } };
   };
+}
+
+/** An alternate is a bill's row where that is plainly the same work, or else the package's own. */
+export function placeAlternates(
+  { alternates }: QuotationFile,
+  match: Match,
+  held: AlternateLine[],
+) {
+  const used = new Set(match.matches.map(({ billRow }) => billRow));
+  const spare = alternates.length > 0 ? match.billRows.filter((row) => !used.has(row)) : [];
+  const inBill = new Map(
+    matchToBill(alternates, spare).matches.map((one) => [one.fileRow, one.billRow]),
+  );
+  const findOwnLine = ownLineFinder(held);
+
+  return alternates.map((fileRow): FileLine & { stored: AlternateLine } => {
+    const { ref, section, description, quantity, unit } = fileRow;
+    const alternate = [...(section ?? (description || ref))].slice(0, LONGEST_NAME).join('').trim();
+    const row = inBill.get(fileRow);
+    if (row && isSameUnit(row.unit, unit) && isSameWording(row.description, description)) {
+      return { fileRow, row: { ...row, alternate }, stored: { rowId: row.id, alternate } };
+    }
+    const stored = findOwnLine(alternate, {
+      ref,
+      section,
+      description,
+      kind: 'measured',
+      quantity,
+      unit,
+    });
+    const own = { ...stored.ownRow, id: stored.rowId, rate: null, alternate: stored.alternate };
+    return { fileRow, row: own, stored };
+  });
 }
 
 export async function storeAlternateLines(

@@ -3,6 +3,7 @@ import { matchToBill } from '../imports/matchToBill';
 import type { BillMatch, FileQuotationRow } from '../imports/types';
 import { BILL_ROW_FIELDS, type BillRow } from './billRevision';
 import { Bill, BoqRow } from './models';
+import { isOtherMeasure, isSameUnit } from './rewording';
 import type { Scope } from './scope';
 
 export interface Match extends BillMatch<FileQuotationRow, BillRow> {
@@ -11,12 +12,29 @@ export interface Match extends BillMatch<FileQuotationRow, BillRow> {
   billRows: BillRow[];
 }
 
+/** One of something costs the same, whether it is called an item or a number. */
+const isOneOff = (...rows: (FileQuotationRow | BillRow)[]) =>
+  rows.every(
+    ({ quantity, unit }) =>
+      Number(quantity ?? 1) === 1 && ['nr', 'item'].some((each) => isSameUnit(unit, each)),
+  );
+
 export function matchRows(
   fileRows: FileQuotationRow[],
   billName: string | null,
   rows: BillRow[],
 ): Match {
-  return { billName, billRows: rows, ...matchToBill(fileRows, rows) };
+  // A file priced against an earlier issue must not carry a rate over a change of unit.
+  const matches = matchToBill(fileRows, rows).matches.filter(
+    ({ fileRow, billRow }) => isOneOff(fileRow, billRow) || !isOtherMeasure(fileRow, billRow),
+  );
+  const matched = new Set(matches.map(({ fileRow }) => fileRow));
+  return {
+    billName,
+    billRows: rows,
+    matches,
+    unmatched: fileRows.filter((row) => !matched.has(row)),
+  };
 }
 
 /** Two unrelated bills can share the refs 1, 2, 3. Rows are alike if their words or measure agree. */

@@ -1,7 +1,9 @@
 import { MAX_ADJUSTMENTS, MAX_QUOTATION_LINES } from '@quoin/contract/quotations';
 import { refused } from '../http/errors';
+import { listed } from '../imports/findings';
 import { unreadable } from '../imports/refusals';
 import type { FileQuotationRow, FileSupplier } from '../imports/types';
+import { lineTotal } from '../money';
 import { fromCents, sumCents, toCents } from './levelling/cents';
 import { priceOf, signProblem, toAdjustment, toQuoted, type Entry } from './levelling/prices';
 import type { PackageRow } from './levelling/tender';
@@ -14,6 +16,18 @@ export interface FileLine {
 
 function entryAt({ rates, amounts, said }: FileQuotationRow, column: number): Entry {
   return { status: said[column] ?? undefined, rate: rates[column], amount: amounts[column] };
+}
+
+/** A row that the bill lacks, with what its suppliers ask for it. */
+export function asLeftOut(fileRow: FileQuotationRow) {
+  const { ref, description, quantity, rates, amounts } = fileRow;
+  const asked = rates.flatMap(
+    (rate, column) => amounts[column] ?? (rate && quantity ? lineTotal(quantity, rate) : []),
+  );
+  return {
+    ...listed(fileRow, description, asked),
+    reason: `The bill has no row that matches ${ref}.`,
+  };
 }
 
 /** What the supplier in one column of a file offers, at the bill's quantities. */

@@ -5,22 +5,20 @@ import {
 } from '@quoin/contract/quotationImports';
 import { ApiError, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
-import { matchToBill } from '../imports/matchToBill';
 import { readInPool, type Uploader } from '../imports/readInPool';
 import * as readers from '../imports/tasks';
 import { lowestTotal } from '../imports/work/tabulate';
-import type { FileQuotationRow, QuotationFile } from '../imports/types';
-import { findAlternateLines, ownLineFinder, type AlternateLine } from './alternates';
-import { matchToHeldBill, matchRows, type Match } from './billChoice';
+import type { FileQuotationRow } from '../imports/types';
+import { findAlternateLines, placeAlternates } from './alternates';
+import { matchToHeldBill, matchRows } from './billChoice';
 import { storeBill } from './billImport';
 import { effectOfBill, planBill } from './billPlan';
 import { requireAsPreviewed, toPreview } from './confirmation';
 import { currencyOf } from './currency';
-import { offerIn, type FileLine } from './fileOffers';
+import { asLeftOut, offerIn } from './fileOffers';
 import { Bill } from './models';
 import { findPackageNamed } from './packages';
 import { planQuotations, storeQuotations } from './quotations';
-import { isSameUnit, isSameWording } from './rewording';
 import type { Scope, WriteScope } from './scope';
 
 async function needsNewBill({ projectId, transaction }: Scope, { bill }: QuotationImport) {
@@ -67,35 +65,6 @@ function placeOf({ sheet, row, ref, description }: FileQuotationRow) {
   return { sheet, row, ref, description };
 }
 
-/** An alternate is a bill's row where that is plainly the same work, or else the package's own. */
-function placeAlternates({ alternates }: QuotationFile, match: Match, held: AlternateLine[]) {
-  const used = new Set(match.matches.map(({ billRow }) => billRow));
-  const spare = alternates.length > 0 ? match.billRows.filter((row) => !used.has(row)) : [];
-  const inBill = new Map(
-    matchToBill(alternates, spare).matches.map((one) => [one.fileRow, one.billRow]),
-  );
-  const findOwnLine = ownLineFinder(held);
-
-  return alternates.map((fileRow): FileLine & { stored: AlternateLine } => {
-    const { ref, section, description, quantity, unit } = fileRow;
-    const alternate = section ?? description;
-    const row = inBill.get(fileRow);
-    if (row && isSameUnit(row.unit, unit) && isSameWording(row.description, description)) {
-      return { fileRow, row: { ...row, alternate }, stored: { rowId: row.id, alternate } };
-    }
-    const stored = findOwnLine(alternate, {
-      ref,
-      section,
-      description,
-      kind: 'measured',
-      quantity,
-      unit,
-    });
-    const own = { ...stored.ownRow, id: stored.rowId, rate: null, alternate: stored.alternate };
-    return { fileRow, row: own, stored };
-  });
-}
-
 /** What importing this file would do. It stores nothing. */
 async function planImport(scope: Scope, upload: Upload) {
   const { options, file } = upload;
@@ -129,15 +98,7 @@ async function planImport(scope: Scope, upload: Upload) {
     ...file.report,
     total: lowestTotal(suppliers),
     imported: match.matches.length,
-    skipped: file.report.skipped.concat(
-      match.unmatched.map(({ sheet, row, ref, description }) => ({
-        sheet,
-        row,
-        description,
-        amount: null,
-        reason: `The bill has no row that matches ${ref}.`,
-      })),
-    ),
+    skipped: file.report.skipped.concat(match.unmatched.map(asLeftOut)),
     packageId: plan.held?.id ?? null,
     billName: match.billName,
     createsBill: Boolean(newBill),

@@ -58,3 +58,16 @@ export function isSameWording(one: string, other: string) {
     differing.every(({ word, partner }) => isMisspelling(word, partner))
   );
 }
+
+type Work = Record<'description' | 'unit', string>;
+
+/**
+ * Whether a supplier's row is plainly in another measure than the bill's. Two units that are not
+ * known here may be one unit abbreviated in two ways, so the words must differ too.
+ */
+export function isOtherMeasure(own: Work, inBill: Work) {
+  if (!own.unit || !inBill.unit || isSameUnit(own.unit, inBill.unit)) return false;
+  const isKnown = ({ unit }: Work) => UNIT_SPELLINGS.some(([name]) => name === unitOf(unit));
+  if (isKnown(own) && isKnown(inBill)) return true;
+  return own.description !== '' && !isSameWording(own.description, inBill.description);
+}

@@ -6,8 +6,6 @@ interface DecisionButtonsProps {
   choices: { accept: boolean; reject: boolean };
   /** The screen says why, once. */
   disabled: boolean;
-  /** Accepting this one is the screen's main action. */
-  isFavoured?: boolean;
   onAccept: () => void;
   onReject: () => void;
 }
@@ -16,7 +14,6 @@ export function DecisionButtons({
   subject,
   choices,
   disabled,
-  isFavoured,
   onAccept,
   onReject,
 }: DecisionButtonsProps) {
@@ -34,7 +31,7 @@ export function DecisionButtons({
       )}
       {choices.accept && (
         <Button
-          variant={isFavoured ? 'primary' : 'secondary'}
+          variant="secondary"
           label="Accept"
           spokenLabel={`Accept ${subject}`}
           disabled={disabled}

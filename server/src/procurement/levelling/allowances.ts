@@ -9,6 +9,9 @@ import { fromCents, largest, magnitude, sumCents, toCents } from './cents';
 
 const MOST_REFS_NAMED = 5;
 
+/** Keen bids do price a line at a third of the usual. Under a fifth, it looks like a slip. */
+const SLIP_FACTOR = 5n;
+
 /** What levelling adds to one supplier's total for one line. */
 export function allowanceFor({ price, settlement }: ComparedOffer, { filler }: ComparedLine) {
   if (price?.flag) return toCents(dearerAmount(price)) - toCents(price.amount);
@@ -52,7 +55,10 @@ export function doubtOn(
   let cost: bigint | undefined;
   if (doubt === 'amountDiffers') cost = toCents(price?.expectedAmount);
   else cost = (price && usualCost(offer, compared)) ?? likelyCost(line, compared);
-  const worth = cost === undefined ? undefined : magnitude(cost - toCents(price?.amount));
+  const quoted = toCents(price?.amount);
+  if (doubt === 'farBelow' && magnitude(quoted) * SLIP_FACTOR >= magnitude(cost ?? 0n))
+    return undefined;
+  const worth = cost === undefined ? undefined : magnitude(cost - quoted);
   return { doubt, boqRef: line.boqRef, worth };
 }
 

@@ -121,6 +121,7 @@ test('the lowest is recommended only while it is valid and under 5% of it is in 
   assert.equal(choice({ A: '950', B: { status: 'included' } }), 'low');
   assert.equal(choice({ A: '0', B: '50' }), 'next');
   assert.equal(choice({ A: '0.01', B: '50' }), 'next');
+  assert.equal(choice({ A: '300', B: '50' }), 'low');
   assert.equal(choice({ A: '700', B: '200' }), 'low');
   assert.equal(choice({ A: '900', B: '50' }, { hasLapsed: true }), 'next');
 });

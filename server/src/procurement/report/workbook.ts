@@ -2,7 +2,7 @@ import { describeOffer, RECOMMENDATION_RULE } from '@quoin/contract/awardWords';
 import type { ComparedLine, ComparedOffer } from '@quoin/contract/lineComparison';
 import type { PackageLine } from '@quoin/contract/packages';
 import { padRate } from '@quoin/contract/rates';
-import writeExcelFile, { type Row } from 'write-excel-file/node';
+import writeExcelFile, { type FileContent, type Row } from 'write-excel-file/node';
 import { COLOURS } from '../../pdf/style';
 import { BOLD, INDENTED, number, text, title, wrapped } from '../../workbook/cells';
 import { onePageWide } from '../../workbook/printSetup';
@@ -102,7 +102,9 @@ function comparisonSheet(report: Report) {
   const { lines, alternateLines } = report;
   const suppliers = chooseSuppliers(report);
   const isShown = report.suppliers.map((each) => suppliers.includes(each));
-  const note = isShown.includes(false) ? 'Too long for every supplier: the dearest are left out.' : null;
+  const note = isShown.includes(false)
+    ? 'Too long for every supplier: the dearest are left out.'
+    : null;
   const own = [
     words('Ref', 12),
     words('Description', WIDE),
@@ -116,7 +118,9 @@ function comparisonSheet(report: Report) {
       prose(line.description, WIDE),
       line.quantity === null ? null : number(line.quantity),
       text(line.unit, INDENTED),
-      ...compared.offers.flatMap((offer, place) => (isShown[place] ? offerCells(offer, compared, report) : [])),
+      ...compared.offers.flatMap((offer, place) =>
+        isShown[place] ? offerCells(offer, compared, report) : [],
+      ),
     ];
   };
   const sumRow = (name: string, sumOf: (supplier: Supplier) => string): Row => [
@@ -181,5 +185,9 @@ function allowancesSheet({ suppliers }: Report) {
 export function writeWorkbook(input: AwardRecord): Promise<Uint8Array> {
   const report = readReport(input);
   const sheets = [awardSheet(report), comparisonSheet(report), allowancesSheet(report)];
-  return writeExcelFile(sheets, { fontFamily: 'Arial', fontSize: 10, features: [onePageWide()] }).toBuffer();
+  return writeExcelFile(sheets, {
+    fontFamily: 'Arial',
+    fontSize: 10,
+    features: [onePageWide<string | FileContent>()],
+  }).toBuffer();
 }
