@@ -13,7 +13,12 @@ export function useStored<Data>(query: StoredQuery<Data>, { enabled = true } = {
   return useQuery({ ...cache.options(query), enabled }, cache.client);
 }
 
-/** For an answer that needs a connection and is not kept, such as a search or a preview. */
+const ASK_AGAIN_MS = 4000;
+
+/**
+ * For an answer that needs a connection and is not kept, such as a search or a preview. After any
+ * failure but a refusal, it asks again for as long as its screen is open.
+ */
 export function useLive<Data>(
   queryKey: [projectId: string, ...rest: unknown[]],
   fetch: (api: Api, signal: AbortSignal) => Promise<Data>,
@@ -21,7 +26,13 @@ export function useLive<Data>(
 ) {
   const { api, cache } = useWorkspace();
   return useQuery<Data, ApiError>(
-    { ...options, queryKey, queryFn: ({ signal }) => fetch(api, signal) },
+    {
+      refetchInterval: ({ state: { error } }) =>
+        error !== null && error.kind !== 'refused' && ASK_AGAIN_MS,
+      ...options,
+      queryKey,
+      queryFn: ({ signal }) => fetch(api, signal),
+    },
     cache.client,
   );
 }
