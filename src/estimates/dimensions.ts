@@ -1,45 +1,86 @@
-import Big from 'big.js';
+import {
+  dimensionRequestSchema,
+  DIMENSIONS,
+  netQuantity,
+  type Dimension,
+  type DimensionRow,
+} from '@quoin/contract/dimensions';
+import type { Line } from './line';
 
-export const DIMENSIONS = [
-  { key: 'number', label: 'Number', word: 'nr' },
-  { key: 'length', label: 'Length', word: 'long' },
-  { key: 'width', label: 'Width', word: 'wide' },
-  { key: 'depth', label: 'Depth', word: 'deep' },
-] as const;
+/** For each unit of length, the ways that it, its square and its cube are written. */
+const SPELLINGS = {
+  m: [/^(m|lm|linm|rm|met(re|er)s?)$/, /^(m2|sqm|sm|qm)$/, /^(m3|cum|cbm)$/],
+  ft: [/^(ft|lf|linft|feet|foot)$/, /^(ft2|sf|sqft)$/, /^(ft3|cf|cuft)$/],
+  yd: [/^(yd|ly|yards?)$/, /^(yd2|sy|sqyd)$/, /^(yd3|cy|cuyd)$/],
+};
+const COUNTED = /^(nr|no|ea|each|items?|pcs?|sets?|pairs?|units?)$/;
 
-export type DimensionKey = (typeof DIMENSIONS)[number]['key'];
+type Labels = Partial<Record<Dimension, string>>;
 
-/** Exact decimals. One that is left out does not count. */
-export type Dimensions = Partial<Record<DimensionKey, string>>;
+const ALL_LENGTHS = { length: 'Length', width: 'Width', depth: 'Depth' };
 
-const BEFORE_REMARK = ' · ';
+/** The ways to hold a length, an area and a volume. */
+const LAYOUTS: Labels[][] = [
+  [{ length: 'Length' }],
+  [
+    { length: 'Length', width: 'Height or width' },
+    { length: 'Length', depth: 'Height or width' },
+  ],
+  [ALL_LENGTHS],
+];
 
-export function multiply(dimensions: Dimensions) {
-  const product = Object.values(dimensions).reduce((all, figure) => all.times(figure), Big(1));
-  return product.round(3, Big.roundHalfUp).toFixed();
+export interface DimensionField {
+  key: Dimension;
+  label: string;
+  /** Where the line's unit tells it. The fields that have one are filled in together. */
+  unit?: string;
 }
 
-/** "2 nr × 4.5 long × 0.6 wide · North wall" */
-export function writeNote(dimensions: Dimensions, remark: string) {
-  const figures = DIMENSIONS.filter(({ key }) => dimensions[key])
-    .map(({ key, word }) => `${dimensions[key]} ${word}`)
-    .join(' × ');
-  return [figures, remark].filter(Boolean).join(BEFORE_REMARK);
-}
-
-/** Takes a note apart again, provided that its figures still give the line's quantity. */
-export function readNote(
-  note: string,
-  quantity: string,
-): { dimensions?: Dimensions; remark: string } {
-  const [figures = '', ...rest] = note.split(BEFORE_REMARK);
-  const remark = rest.join(BEFORE_REMARK);
-  const dimensions: Dimensions = {};
-  for (const { key, word } of DIMENSIONS) {
-    const [, figure] = new RegExp(`(?:^| )(\\d+(?:\\.\\d+)?) ${word}`).exec(figures) ?? [];
-    if (figure) dimensions[key] = figure;
+function layoutsOf(lineUnit: string): { labels: Labels; unit?: string }[] {
+  const plain = lineUnit
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.^]/g, '');
+  for (const [unit, powers] of Object.entries(SPELLINGS)) {
+    const layouts = LAYOUTS[powers.findIndex((spelling) => spelling.test(plain))];
+    if (layouts) return layouts.map((labels) => ({ labels, unit }));
   }
-  const isMeasured =
-    figures !== '' && writeNote(dimensions, remark) === note && multiply(dimensions) === quantity;
-  return isMeasured ? { dimensions, remark } : { remark: note };
+  return COUNTED.test(plain) ? [{ labels: {} }] : [];
+}
+
+/** The fields that fit a unit. A row that holds other figures shows them all, so none is lost. */
+export function dimensionFields(lineUnit: string, row: DimensionRow = {}): DimensionField[] {
+  const holdsRow = ({ labels }: { labels: Labels }) =>
+    DIMENSIONS.every((key) => key === 'count' || !row[key] || key in labels);
+  const { labels, unit } = layoutsOf(lineUnit).find(holdsRow) ?? { labels: ALL_LENGTHS };
+  const lengths = Object.entries(labels) as [Dimension, string][];
+  return [
+    { key: 'count', label: 'Number' },
+    ...lengths.map(([key, label]) => ({ key, label, unit })),
+  ];
+}
+
+const NOTE_WORDS: Record<string, Dimension> = {
+  nr: 'count',
+  long: 'length',
+  wide: 'width',
+  deep: 'depth',
+};
+
+/**
+ * Release 1.1.0 kept one row in the note, as "2 nr × 4.5 long · North wall". This makes it a row
+ * again, provided that its figures still give the line's quantity.
+ */
+export function withRowFromNote(line: Line): Line {
+  if (!line.note || line.dimensions.length > 0) return line;
+  const [figures = '', ...remark] = line.note.split(' · ');
+  const entries = figures.split(' × ').map((part) => {
+    const [, figure, word = ''] = /^(\S+) (nr|long|wide|deep)$/.exec(part) ?? [];
+    return [NOTE_WORDS[word], figure];
+  });
+  if (entries.some(([key]) => !key)) return line;
+  const row = dimensionRequestSchema.safeParse(Object.fromEntries(entries)).data;
+  return row && netQuantity([row]) === line.quantity
+    ? { ...line, dimensions: [row], note: remark.join(' · ') || null }
+    : line;
 }

@@ -7,21 +7,25 @@ import type { Submitted } from '@/sync/queue';
 import type { Write } from '@/sync/queueItem';
 import type { Workspace } from '@/sync/workspace';
 import { isOfKind } from '@/sync/writeKind';
-import { choicesOf, contentOf, NO_CONTENT, sameChoices, type Content } from './content';
-import { estimateWrite, movedOnTo, type EstimateEdit } from './estimateWrite';
+import { contentOf, NO_CONTENT, sameContent, type Content } from './content';
+import { estimateWrite, movedOnTo, type EstimateEdit, type QueuedSave } from './estimateWrite';
 import { draftSchema, latestEdit, stuckSave, type Draft, type Unsynced } from './unsynced';
 
 const DRAFT_PREFIX = 'estimate/';
+const UNDO_STEPS = 50;
 
-/** An estimate, with the server's version of it unless it is new. */
+/** An estimate as a screen showed it: the server's version unless it is new, and any save behind. */
 export interface Target {
   projectId: string;
   estimateId: string;
   saved?: Estimate;
+  queued?: QueuedSave;
 }
 
 interface EditingState {
   drafts: Record<string, Draft>;
+  /** What each draft was before its latest changes, oldest first. A save or a restart ends it. */
+  earlier: Partial<Record<string, (Draft | undefined)[]>>;
   /** The last change could not be written, so it would not survive a restart. */
   isStorageFull: boolean;
 }
@@ -29,13 +33,24 @@ interface EditingState {
 export type Editing = Awaited<ReturnType<typeof openEditing>>;
 
 function editOf({ projectId, estimateId, saved }: Target, content: Content): Write<EstimateEdit> {
-  const payload = { estimateId, base: choicesOf(saved ?? NO_CONTENT), content };
+  const payload = { estimateId, base: saved ? contentOf(saved) : NO_CONTENT, content };
   return { projectId, baseVersion: saved?.serverVersion ?? 0, payload };
+}
+
+/** Work from release 1.1.0 may ask for rates that nobody has seen. Reprice offers them again. */
+function atShownRates<Edit extends Write<EstimateEdit>>(edit: Edit): Edit {
+  const { content } = edit.payload;
+  if (!content.reprice) return edit;
+  return { ...edit, payload: { ...edit.payload, content: { ...content, reprice: false } } };
 }
 
 /** One user's draft estimates, which every screen shares, and their way into the queue. */
 export async function openEditing({ drafts: disk, queue, records, clock }: Workspace) {
-  const store = createStore<EditingState>(() => ({ drafts: {}, isStorageFull: false }));
+  const store = createStore<EditingState>(() => ({
+    drafts: {},
+    earlier: {},
+    isStorageFull: false,
+  }));
   const inTurn = createTurns();
 
   function unsynced(id: string, { items } = queue.store.getState()): Unsynced {
@@ -67,21 +82,28 @@ export async function openEditing({ drafts: disk, queue, records, clock }: Works
   function dropIfQueued({ saves, draft }: Unsynced) {
     const queued = saves.at(-1);
     if (!draft || queued?.state !== 'pending') return;
-    const [a, b] = [draft.payload.content, queued.payload.content];
-    if (sameChoices(a, b) && a.reprice === b.reprice) void drop(draft.payload.estimateId);
+    if (sameContent(draft.payload.content, queued.payload.content))
+      void drop(draft.payload.estimateId);
+  }
+
+  const earlierOf = (id: string) => store.getState().earlier[id] ?? [];
+
+  function setEarlier(id: string, drafts: (Draft | undefined)[]) {
+    store.setState(({ earlier }) => ({ earlier: { ...earlier, [id]: drafts.slice(-UNDO_STEPS) } }));
   }
 
   /** An edit with no change in it yet, on top of whatever the editor shows. */
   function beginEdit(target: Target): Write<EstimateEdit> {
-    const queued = unsynced(target.estimateId).saves.at(-1);
+    const queued = unsynced(target.estimateId).saves.at(-1) ?? target.queued;
     if (!queued) return editOf(target, target.saved ? contentOf(target.saved) : NO_CONTENT);
-    return { ...queued, payload: { ...queued.payload, base: choicesOf(queued.payload.content) } };
+    return { ...queued, payload: { ...queued.payload, base: queued.payload.content } };
   }
 
   async function submit(edit: Write<EstimateEdit>): Promise<Submitted<Estimate>> {
     const id = edit.payload.estimateId;
     const { saves } = unsynced(id);
     const stuck = stuckSave({ saves });
+    setEarlier(id, []);
     if (stuck) {
       // The draft holds the work of the saves behind it until the queue has taken the new one.
       await keep(edit);
@@ -101,8 +123,8 @@ export async function openEditing({ drafts: disk, queue, records, clock }: Works
   for (const name of disk.names(DRAFT_PREFIX)) {
     const draft = await disk.read(name, draftSchema);
     if (!draft) continue;
-    show(draft);
-    dropIfQueued(unsynced(draft.payload.estimateId, queueAtStart));
+    show(atShownRates(draft));
+    dropIfQueued({ ...unsynced(draft.payload.estimateId, queueAtStart), draft });
   }
 
   return {
@@ -110,11 +132,22 @@ export async function openEditing({ drafts: disk, queue, records, clock }: Works
 
     /** Changes the draft, starting one if need be. Undoing every change leaves no draft. */
     change(target: Target, changes: (content: Content) => Partial<Content>) {
-      const edit = unsynced(target.estimateId).draft ?? beginEdit(target);
+      const id = target.estimateId;
+      const { draft } = unsynced(id);
+      const edit = atShownRates(draft ?? beginEdit(target));
       const content = { ...edit.payload.content, ...changes(edit.payload.content) };
-      return sameChoices(content, edit.payload.base) && !content.reprice
-        ? drop(target.estimateId)
+      setEarlier(id, [...earlierOf(id), draft]);
+      return sameContent(content, edit.payload.base)
+        ? drop(id)
         : keep({ ...edit, payload: { ...edit.payload, content } });
+    },
+
+    async undo(id: string) {
+      const earlier = earlierOf(id);
+      if (earlier.length === 0) return;
+      const draft = earlier.at(-1);
+      setEarlier(id, earlier.slice(0, -1));
+      await (draft ? keep(draft) : drop(id));
     },
 
     /** Gives undefined where there is nothing left to save, as after a double tap. */
@@ -122,7 +155,7 @@ export async function openEditing({ drafts: disk, queue, records, clock }: Works
       inTurn(async () => {
         const work = unsynced(id);
         const edit = (work.draft ?? stuckSave(work)) && latestEdit(work);
-        return edit && submit(edit);
+        return edit && submit(atShownRates(edit));
       }),
 
     /** Saves `merged` on top of `target.saved`, in place of all the work that conflicted with it. */
@@ -134,6 +167,7 @@ export async function openEditing({ drafts: disk, queue, records, clock }: Works
       const { saves } = unsynced(id);
       // Last first, or discarding the stuck one would let the next be sent.
       if (stuckSave({ saves })) for (const save of saves.reverse()) await queue.discard(save.id);
+      setEarlier(id, []);
       await drop(id);
     },
   };

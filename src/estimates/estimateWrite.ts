@@ -6,13 +6,14 @@ import { plural } from '@/lib/plural';
 import { put } from '@/sync/keptKind';
 import type { QueueItem, Write } from '@/sync/queueItem';
 import type { WriteKind } from '@/sync/writeKind';
-import { choicesSchema, contentSchema, sameChoices, toRequest } from './content';
+import { contentOf, contentSchema, sameContent, toRequest } from './content';
+import { fromFirstFormat } from './firstFormat';
 import { conflictLink, estimateLink } from './links';
 
 export const estimateEditSchema = z.object({
   estimateId: z.string(),
   /** What the editor showed before the first change, earlier queued saves included. */
-  base: choicesSchema,
+  base: contentSchema,
   content: contentSchema,
 });
 export type EstimateEdit = z.infer<typeof estimateEditSchema>;
@@ -24,7 +25,8 @@ export type QueuedSave = QueueItem<EstimateEdit, Estimate>;
  * the whole estimate, so moving it on to any other version would undo a colleague's work.
  */
 export function movedOnTo(write: Write<EstimateEdit>, estimate: Estimate) {
-  return write.baseVersion < estimate.serverVersion && sameChoices(write.payload.base, estimate)
+  return write.baseVersion < estimate.serverVersion &&
+    sameContent(write.payload.base, contentOf(estimate))
     ? { ...write, baseVersion: estimate.serverVersion }
     : undefined;
 }
@@ -32,7 +34,7 @@ export function movedOnTo(write: Write<EstimateEdit>, estimate: Estimate) {
 export const estimateWrite: WriteKind<EstimateEdit, Estimate, Estimate> = {
   name: 'estimate',
   payload: estimateEditSchema,
-  current: estimateSchema,
+  current: z.preprocess(fromFirstFormat, estimateSchema),
   records: ({ estimateId }) => [estimateId],
 
   send({ projectId, baseVersion, payload: { estimateId, content } }, { call }) {

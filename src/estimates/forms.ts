@@ -1,98 +1,72 @@
 import { fieldMessages } from '@quoin/contract/common';
-import { decimalField, quantityField } from '@quoin/contract/decimals';
-import { estimateNameField } from '@quoin/contract/estimates';
-import { lineNoteField } from '@quoin/contract/estimateLines';
+import { estimateNameField, sectionRequestSchema } from '@quoin/contract/estimates';
 import { markupRequestSchema, type MarkupRequest } from '@quoin/contract/markups';
-import { writeForTyping } from '@quoin/contract/decimalText';
 import type { NumberLocale } from '@quoin/contract/numberLocale';
-import { readTypedNumber } from '@quoin/contract/typedNumber';
-import type { z } from 'zod';
-import type { Line } from './content';
-import {
-  DIMENSIONS,
-  multiply,
-  readNote,
-  writeNote,
-  type DimensionKey,
-  type Dimensions,
-} from './dimensions';
+import { quoteDetailsSchema, type QuoteDetails } from '@quoin/contract/quotes';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+import { startReading } from './reading';
 
-/** What a form's text comes to. There is a value only where there are no errors. */
-export interface Reading<Value> {
-  value?: Value;
-  errors: Partial<Record<string, string>>;
+export function readNameForm({ name }: { name: string }, locale: NumberLocale) {
+  const read = startReading(locale);
+  return read.finish(read.text('name', estimateNameField, name));
 }
 
-type Measure = Pick<Line, 'quantity' | 'note'>;
-
-export type LineForm = Record<DimensionKey | 'quantity' | 'remark', string> & {
-  method: 'quantity' | 'dimensions';
-};
-
-const QUANTITY = quantityField();
-const DIMENSION = decimalField('This', { places: 6, digits: 9, sign: 'positive' });
-
-function check(rule: z.ZodType<string>, text: string) {
-  const { data, error } = rule.safeParse(text);
-  return { value: data, error: error?.issues[0]?.message };
+export function readSectionForm(form: { name: string; costCode: string }, locale: NumberLocale) {
+  const read = startReading(locale);
+  const { name, costCode } = sectionRequestSchema.shape;
+  return read.finish({
+    name: read.text('name', name, form.name),
+    costCode: read.text('costCode', costCode, form.costCode.trim()) || null,
+  });
 }
 
-function checkNumber(rule: z.ZodType<string>, text: string, locale: NumberLocale) {
-  const typed = readTypedNumber(text, locale);
-  return typed.value === undefined ? typed : check(rule, typed.value);
+/** A discount is typed with no sign, and kept below 0 as the server gives it. */
+export function readMarkupForm({ kind, ...form }: MarkupRequest, locale: NumberLocale) {
+  const read = startReading(locale);
+  const typed = read.number('percent', z.string(), form.percent);
+  const percent = kind === 'discount' && Number(typed) > 0 ? `-${typed}` : typed;
+  if (!kind) read.refuse('kind', 'Choose its kind.');
+  const { data, error } = markupRequestSchema.safeParse({ label: form.label, percent, kind });
+  for (const fault of Object.entries(error ? fieldMessages(error) : {})) read.refuse(...fault);
+  return read.finish(data!);
 }
 
-export function toLineForm({ quantity, note }: Measure, locale: NumberLocale): LineForm {
-  const { dimensions, remark } = readNote(note ?? '', quantity);
-  const typed = (figure = '') => writeForTyping(figure, locale);
-  return {
-    method: dimensions ? 'dimensions' : 'quantity',
-    quantity: typed(quantity),
-    number: typed(dimensions?.number),
-    length: typed(dimensions?.length),
-    width: typed(dimensions?.width),
-    depth: typed(dimensions?.depth),
-    remark,
-  };
+const USUAL_VALID_DAYS = 30;
+const VALID_DAYS = z.string().regex(/^\d{1,3}$/, 'Enter a whole number of days, up to 999.');
+
+const dayAfter = (now: number, days: string) =>
+  formatISO(addDays(now, Number(days)), { representation: 'date' });
+
+/** Below 0 once the date has passed. */
+export const daysUntil = (date: string, now: number) =>
+  differenceInCalendarDays(parseISO(date), now);
+
+export function toQuoteForm(details: QuoteDetails, now: number) {
+  const { client = '', reference = '', exclusions = '', terms = '', validUntil } = details;
+  const daysLeft = validUntil ? daysUntil(validUntil, now) : undefined;
+  const needsDate = daysLeft === undefined ? client === '' : daysLeft < 0;
+  const validDays = String(needsDate ? USUAL_VALID_DAYS : (daysLeft ?? ''));
+  return { client, reference, validDays, exclusions, terms };
 }
 
-/** A fault of the dimensions taken together is the error of `product`. */
-export function readLineForm(form: LineForm, locale: NumberLocale): Reading<Measure> {
-  const errors: Reading<Measure>['errors'] = {};
-  const dimensions: Dimensions = {};
-
-  function take(field: string, { value, error }: { value?: string; error?: string }) {
-    if (error) errors[field] = error;
-    return value;
-  }
-
-  function measure() {
-    const filled = DIMENSIONS.filter(({ key }) => form[key].trim() !== '');
-    if (filled.length === 0) return take('product', { error: 'Enter at least one figure.' });
-    for (const { key } of filled) {
-      dimensions[key] = take(key, checkNumber(DIMENSION, form[key], locale));
-    }
-    if (Object.keys(errors).length > 0) return undefined;
-    return take('product', check(QUANTITY, multiply(dimensions)));
-  }
-
-  const quantity =
-    form.method === 'quantity'
-      ? take('quantity', checkNumber(QUANTITY, form.quantity, locale))
-      : measure();
-  const note = take('remark', check(lineNoteField, writeNote(dimensions, form.remark.trim())));
-  const isValid = quantity !== undefined && note !== undefined;
-  return { value: isValid ? { quantity, note: note || null } : undefined, errors };
-}
-
-export function readMarkupForm(form: MarkupRequest, locale: NumberLocale): Reading<MarkupRequest> {
-  const typed = readTypedNumber(form.percent.replace(/%\s*$/, ''), locale);
-  const { data, error } = markupRequestSchema.safeParse({ ...form, percent: typed.value });
-  const errors = error ? fieldMessages(error) : {};
-  return { value: data, errors: typed.error ? { ...errors, percent: typed.error } : errors };
-}
-
-export function readNameForm({ name }: { name: string }): Reading<string> {
-  const { value, error } = check(estimateNameField, name);
-  return { value, errors: { name: error } };
+export function readQuoteForm(
+  form: ReturnType<typeof toQuoteForm>,
+  now: number,
+  locale: NumberLocale,
+) {
+  const read = startReading(locale);
+  const text = (field: Exclude<keyof typeof form, 'validDays'>) =>
+    read.text(field, quoteDetailsSchema.shape[field], form[field]) || undefined;
+  const days = read.optionalNumber('validDays', VALID_DAYS, form.validDays);
+  return read.finish<QuoteDetails>({
+    client: text('client'),
+    reference: text('reference'),
+    validUntil: days ? dayAfter(now, days) : undefined,
+    exclusions: text('exclusions'),
+    terms: text('terms'),
+  });
 }

@@ -13,8 +13,22 @@ export const conflictLink = (projectId: string, estimateId: string): Href => ({
   params: { projectId, estimateId },
 });
 
+export const versionLink = (projectId: string, estimateId: string, number: number): Href => ({
+  pathname: '/projects/[projectId]/estimates/[estimateId]/versions/[number]',
+  params: { projectId, estimateId, number },
+});
+
+export const quoteLink = (projectId: string, estimateId: string, number: number): Href => ({
+  pathname: '/projects/[projectId]/estimates/[estimateId]/versions/[number]/quote',
+  params: { projectId, estimateId, number },
+});
+
 /** Without an estimate, the first item that is added starts one. */
-export const costSearchLink = (projectId: string, estimateId?: string): Href => ({
+export const costSearchLink = (
+  projectId: string,
+  estimateId?: string,
+  sectionId?: string,
+): Href => ({
   pathname: '/projects/[projectId]/costs',
-  params: { projectId, estimateId },
+  params: { projectId, estimateId, sectionId },
 });

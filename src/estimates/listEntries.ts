@@ -1,27 +1,38 @@
 import type { EstimateSummary } from '@quoin/contract/estimates';
 import type { QueuedSave } from './estimateWrite';
+import { marksOf, type Marks, type QueuedMark } from './markWrite';
 import { lastEditedAt, latestEdit, saveStateOf, type Draft, type SaveState } from './unsynced';
 
-export interface ListEntry extends Pick<
-  EstimateSummary,
-  'id' | 'name' | 'lineCount' | 'updatedAt'
-> {
+export interface ListEntry
+  extends Marks, Pick<EstimateSummary, 'id' | 'name' | 'lineCount' | 'updatedAt'> {
   saveState: SaveState;
   /** Only where the server's version is the latest. */
   saved?: EstimateSummary;
 }
 
+interface OwnWork {
+  saves: QueuedSave[];
+  drafts: Draft[];
+  marks: QueuedMark[];
+}
+
 /** A project's estimates with this phone's own work laid over them, last changed first. */
-export function listEntries(summaries: EstimateSummary[], saves: QueuedSave[], drafts: Draft[]) {
-  const entries = new Map<string, ListEntry>(
-    summaries.map((saved) => [saved.id, { ...saved, saveState: 'synced', saved }]),
-  );
-  for (const id of new Set([...saves, ...drafts].map(({ payload }) => payload.estimateId))) {
-    const isOfEstimate = ({ payload }: Draft | QueuedSave) => payload.estimateId === id;
-    const work = { saves: saves.filter(isOfEstimate), draft: drafts.find(isOfEstimate) };
-    const { name, lines } = latestEdit(work)!.payload.content;
-    const updatedAt = lastEditedAt(work)!;
-    entries.set(id, { id, name, lineCount: lines.length, updatedAt, saveState: saveStateOf(work) });
+export function listEntries(summaries: EstimateSummary[], { saves, drafts, marks }: OwnWork) {
+  const listed = new Map(summaries.map((saved) => [saved.id, saved]));
+  const edited = [...saves, ...drafts].map(({ payload }) => payload.estimateId);
+
+  function entryOf(id: string): ListEntry {
+    const isOwn = ({ payload }: Draft | QueuedSave | QueuedMark) => payload.estimateId === id;
+    const work = { saves: saves.filter(isOwn), draft: drafts.find(isOwn) };
+    const saved = listed.get(id);
+    const known = { id, saveState: saveStateOf(work), ...marksOf(saved, marks.filter(isOwn)) };
+    const edit = latestEdit(work);
+    if (!edit) return { ...saved!, ...known, saved };
+    const { name, lines } = edit.payload.content;
+    return { ...known, name, lineCount: lines.length, updatedAt: lastEditedAt(work)! };
   }
-  return [...entries.values()].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+
+  return [...new Set([...listed.keys(), ...edited])]
+    .map(entryOf)
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
 }

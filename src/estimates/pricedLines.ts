@@ -1,29 +1,63 @@
 import type { FieldMessages } from '@quoin/contract/common';
-import type { EstimateLine } from '@quoin/contract/estimateLines';
+import {
+  bookPricedItems,
+  type BookChange,
+  type EstimateLine,
+  type PricedItem,
+} from '@quoin/contract/estimateLines';
 import type { Estimate } from '@quoin/contract/estimates';
-import type { Line } from './content';
+import { contentOf, type Content } from './content';
+import { sameLine, type Item, type Line } from './line';
 
-/**
- * Finds the server's figures for a line in its replies, of which a later one counts for more.
- * A reply about another item or quantity gives the line no total.
- */
-export function figuresFrom(replies: Estimate[]) {
-  const known = new Map<string, EstimateLine>();
-  for (const { lines } of replies) for (const line of lines) known.set(line.id, line);
+/** Some lines as the phone held them, and the server's figures for each in the same order. */
+export interface Priced {
+  asked: Line[];
+  lines: EstimateLine[];
+}
 
-  return (line: Line) => {
-    const found = known.get(line.id);
-    const priced = found?.costItemId === line.costItemId ? found : undefined;
-    return {
-      rate: (priced ?? line).rate,
-      rateDate: (priced ?? line).rateDate,
-      bookChange: priced?.bookChange ?? undefined,
-      lineTotal: priced?.quantity === line.quantity ? priced.lineTotal : undefined,
-    };
+export type PricedOf = (line: Line) => EstimateLine | undefined;
+
+/** Finds the server's figures for a line, provided that they were given for that very line. */
+export function pricedFrom({ asked, lines }: Priced): PricedOf {
+  const places = new Map(asked.map(({ id }, place) => [id, place]));
+  return (line) => {
+    const place = places.get(line.id);
+    return place !== undefined && sameLine(line, asked[place]!) ? lines[place] : undefined;
   };
 }
 
-export type LineFigures = ReturnType<ReturnType<typeof figuresFrom>>;
+export function pricedAsSaved(saved: Estimate | undefined) {
+  return pricedFrom({ asked: saved ? contentOf(saved).lines : [], lines: saved?.lines ?? [] });
+}
+
+/** All that the server needs to price `content`, given that it holds `saved`. */
+export function changedLines(saved: Content, content: Content) {
+  const before = new Map(saved.lines.map((line) => [line.id, line]));
+  const changed = content.lines.filter((line) => {
+    const old = before.get(line.id);
+    before.delete(line.id);
+    return !old || !sameLine(line, old);
+  });
+  return { changed, removed: [...before.keys()] };
+}
+
+/** Where the book has moved from a line, or from the parts of its build-up. */
+export function bookChanges(priced: EstimateLine | undefined): BookChange[] {
+  return priced ? bookPricedItems(priced).flatMap(({ bookChange }) => bookChange ?? []) : [];
+}
+
+function atShownRate<Whole extends Item>(item: Whole, priced: PricedItem | undefined): Whole {
+  if (priced?.bookChange?.kind !== 'rate') return item;
+  const { costItemId, edition, rate, rateDate } = priced.bookChange;
+  return { ...item, costItemId, edition, rate, rateDate };
+}
+
+/** Takes the new rates that `priced` shows, and no others, however the book moves afterwards. */
+export function repriced(line: Line, priced: EstimateLine | undefined): Line {
+  if (!bookChanges(priced).some(({ kind }) => kind === 'rate')) return line;
+  const buildUp = line.buildUp.map((part, place) => atShownRate(part, priced?.buildUp[place]));
+  return { ...atShownRate(line, priced), buildUp };
+}
 
 /** A refusal's messages by line id, so that each stays with its line when others are removed. */
 export function lineProblems(sent: Line[], fields: FieldMessages = {}) {

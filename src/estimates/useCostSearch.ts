@@ -1,5 +1,7 @@
 import { getCostItems, getProjectCostBook } from '@quoin/contract/endpoints/costs';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useOnline } from '@/services/useServices';
 import { useLive } from '@/sync/useStored';
 import { useWorkspace } from '@/sync/useWorkspace';
@@ -13,6 +15,18 @@ export interface CostCriteria {
 
 /** Taking a letter back shows the results before it at once. */
 const KEPT_MS = 60_000;
+
+const TYPING_PAUSE_MS = 200;
+
+/** A pasted page would make an address too long for a server to read. */
+const LONGEST_SEARCH = 500;
+
+/** A search field's text, and as `q` what it held when typing last paused. */
+export function useSearchText() {
+  const [value, onChangeText] = useState('');
+  const [q] = useDebounce(value.trim(), TYPING_PAUSE_MS);
+  return { q, field: { value, onChangeText, maxLength: LONGEST_SEARCH } };
+}
 
 export function useCostBook(projectId: string) {
   const params = { id: projectId };

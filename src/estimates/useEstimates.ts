@@ -1,5 +1,5 @@
 import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useQueueItems } from '@/sync/useQueue';
 import { useRecord, useRecords } from '@/sync/useRecords';
@@ -8,6 +8,7 @@ import { contentOf, type Content } from './content';
 import { openEditing } from './editing';
 import { estimateWrite } from './estimateWrite';
 import { listEntries } from './listEntries';
+import { marksOf, markWrite } from './markWrite';
 import { latestEdit, saveStateOf } from './unsynced';
 
 export function useEditing() {
@@ -21,9 +22,11 @@ export function useEstimateDrafts() {
 /** Drafts and queued saves show even where the server's list has never been fetched. */
 export function useEstimateList(projectId: string) {
   const { data, error, refetch } = useRecords(estimateSummaryKind, projectId);
-  const saves = useQueueItems(estimateWrite, { projectId });
-  const drafts = useEstimateDrafts().filter((draft) => draft.projectId === projectId);
-  const entries = listEntries(data ?? [], saves, drafts);
+  const entries = listEntries(data ?? [], {
+    saves: useQueueItems(estimateWrite, { projectId }),
+    marks: useQueueItems(markWrite, { projectId }),
+    drafts: useEstimateDrafts().filter((draft) => draft.projectId === projectId),
+  });
   return { data: data || entries.length > 0 ? entries : undefined, error, refetch };
 }
 
@@ -31,14 +34,13 @@ export function useEstimateList(projectId: string) {
 export function useEstimate(projectId: string, estimateId: string) {
   const editing = useEditing();
   const saves = useQueueItems(estimateWrite, { projectId, record: estimateId });
+  const queuedMarks = useQueueItems(markWrite, { projectId, record: estimateId });
   const draft = useStore(editing.store, (state) => state.drafts[estimateId]);
   const unsynced = { saves, draft };
-  const edit = latestEdit(unsynced);
 
   const listed = useRecord(estimateSummaryKind, projectId, estimateId).data;
   const held = useRecord(estimateKind, projectId, estimateId);
   const saved = held.data;
-  const savedContent = useMemo(() => saved && contentOf(saved), [saved]);
 
   return {
     projectId,
@@ -46,14 +48,24 @@ export function useEstimate(projectId: string, estimateId: string) {
     saved,
     /** A later version that the list tells of, and that the phone has yet to fetch. */
     newer: saved && listed && listed.serverVersion > saved.serverVersion ? listed : undefined,
+    marks: marksOf(listed ?? saved, queuedMarks),
+    queuedMarks,
     unsynced,
     saveState: saveStateOf(unsynced),
-    content: edit?.payload.content ?? savedContent,
+    content: latestEdit(unsynced)?.payload.content ?? (saved && contentOf(saved)),
     held,
     change: (changes: (content: Content) => Partial<Content>) =>
-      void editing.change({ projectId, estimateId, saved }, changes),
+      void editing.change({ projectId, estimateId, saved, queued: saves.at(-1) }, changes),
   };
 }
 
 export type KnownEstimate = ReturnType<typeof useEstimate>;
 export type OpenEstimate = KnownEstimate & { content: Content };
+
+/**
+ * The estimate as it was when a form opened. A colleague's save that arrives behind the form then
+ * becomes a conflict, and the form's older values cannot overwrite it unseen.
+ */
+export function useAsOpened<Known extends KnownEstimate>(estimate: Known) {
+  return useState(estimate)[0];
+}

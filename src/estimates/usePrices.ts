@@ -1,59 +1,85 @@
-import { postEstimatePreview } from '@quoin/contract/endpoints/estimates';
+import { postChangesPreview } from '@quoin/contract/endpoints/estimates';
+import type { EstimatePrices } from '@quoin/contract/estimates';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useOnline } from '@/services/useServices';
+import { useMemo, useState } from 'react';
+import { useDevice, useOnline } from '@/services/useServices';
 import { useLive } from '@/sync/useStored';
-import { toRequest, type Content } from './content';
+import { contentOf, NO_CONTENT, type Content } from './content';
 import type { Target } from './editing';
-import { figuresFrom, lineProblems } from './pricedLines';
+import { newLine, toLineRequest, type Part } from './line';
+import {
+  changedLines,
+  lineProblems,
+  pricedAsSaved,
+  pricedFrom,
+  type PricedOf,
+} from './pricedLines';
 import { isUnsaved, stuckSave } from './unsynced';
 import type { KnownEstimate } from './useEstimates';
 
-const editions = new WeakMap<Content, number>();
-let lastEdition = 0;
+const serials = new WeakMap<object, number>();
+let lastSerial = 0;
 
 /** Each change makes a new object. Numbering those spares hashing every line on each render. */
-function editionOf(content: Content) {
-  if (!editions.has(content)) editions.set(content, ++lastEdition);
-  return editions.get(content);
+function serialOf(whole: object | undefined) {
+  if (whole && !serials.has(whole)) serials.set(whole, ++lastSerial);
+  return whole && serials.get(whole);
 }
 
-/** The server's prices for unsaved content. `reply` is only ever the answer to this very content. */
+export type Totals = Omit<EstimatePrices, 'lines'>;
+
+const NOTHING_PRICED = { asked: [], lines: [] };
+
+/**
+ * The server's prices for unsaved content. Only the lines that differ from `saved` travel, and
+ * `totals` is only ever the answer to this very content.
+ */
 export function usePreview({ projectId, estimateId, saved }: Target, content: Content | undefined) {
   const online = useOnline();
+  const base = saved ? contentOf(saved) : NO_CONTENT;
+  const asked = content ?? base;
+  const { changed, removed } = useMemo(() => changedLines(base, asked), [base, asked]);
   const { data, error, isPlaceholderData, refetch } = useLive(
-    [
-      projectId,
-      'estimate preview',
-      estimateId,
-      saved?.serverVersion,
-      content && editionOf(content),
-    ],
+    [projectId, 'estimate preview', estimateId, serialOf(saved), serialOf(content)],
     async (api, signal) => {
-      const request = toRequest(projectId, estimateId, content!);
-      const reply = await api.call(postEstimatePreview, { body: request, signal });
-      return { reply, reprice: request.reprice };
+      const body = {
+        id: estimateId,
+        projectId,
+        baseVersion: saved?.serverVersion ?? 0,
+        sections: asked.sections,
+        markups: asked.markups,
+        lines: changed.map(toLineRequest),
+        removed,
+      };
+      return { ...(await api.call(postChangesPreview, { body, signal })), asked: changed };
     },
     {
       enabled: online && content !== undefined,
       placeholderData: keepPreviousData,
-      retry: (failures, { kind }) => failures < 2 && kind !== 'refused',
       staleTime: Infinity,
       gcTime: 0,
       structuralSharing: false,
     },
   );
-  const hasSameRates =
-    data !== undefined &&
-    data.reprice === content?.reprice &&
-    data.reply.serverVersion >= (saved?.serverVersion ?? 0);
-  return {
-    reply: isPlaceholderData ? undefined : data?.reply,
-    /** This reply or the one before, which still holds for the lines that have not changed. */
-    lastReply: hasSameRates ? data.reply : undefined,
-    error,
-    retry: refetch,
-  };
+
+  const asSaved = useMemo(() => pricedAsSaved(saved), [saved]);
+  // The reply before this one still holds for the lines that have not changed since.
+  const asPreviewed = useMemo(() => pricedFrom(data ?? NOTHING_PRICED), [data]);
+  const pricedOf: PricedOf = (line) => asSaved(line) ?? asPreviewed(line);
+  const totals: Totals | undefined = isPlaceholderData ? undefined : data;
+  const problems = lineProblems(changed, error?.fields);
+  return { totals, pricedOf, problems, error, retry: refetch };
+}
+
+/** The server's rate for a build-up that is still being put together. */
+export function useBuiltUpRate(projectId: string, buildUp: Part[]) {
+  const [id] = useState(useDevice().ids.uuid);
+  const content = useMemo(() => {
+    const line = newLine(id, { kind: 'lump', description: 'Build-up', buildUp });
+    return buildUp.length > 0 ? { ...NO_CONTENT, lines: [line] } : undefined;
+  }, [id, buildUp]);
+  const { pricedOf } = usePreview({ projectId, estimateId: id }, content);
+  return content && pricedOf(content.lines[0]!)?.rate;
 }
 
 export type Prices = ReturnType<typeof usePrices>;
@@ -62,21 +88,14 @@ export type Prices = ReturnType<typeof usePrices>;
 export function usePrices(estimate: KnownEstimate) {
   const { content, saved, saveState, unsynced } = estimate;
   // A queued save is priced by its own reply.
-  const needsPreview = isUnsaved(saveState);
-  const { reply, lastReply, error, retry } = usePreview(
-    estimate,
-    needsPreview ? content : undefined,
-  );
-  const asSaved = content?.reprice ? undefined : saved;
-  const figuresOf = useMemo(
-    () => figuresFrom([asSaved, lastReply].filter((known) => known !== undefined)),
-    [asSaved, lastReply],
-  );
-
-  const refused = reply ? undefined : stuckSave(unsynced);
-  const problems = new Map([
-    ...lineProblems(refused?.payload.content.lines ?? [], refused?.fields),
-    ...lineProblems(content?.lines ?? [], error?.fields),
-  ]);
-  return { totals: saveState === 'synced' ? saved : reply, figuresOf, problems, error, retry };
+  const preview = usePreview(estimate, isUnsaved(saveState) ? content : undefined);
+  const refused = preview.totals ? undefined : stuckSave(unsynced);
+  return {
+    ...preview,
+    totals: saveState === 'synced' ? saved : preview.totals,
+    problems: new Map([
+      ...lineProblems(refused?.payload.content.lines ?? [], refused?.fields),
+      ...preview.problems,
+    ]),
+  };
 }

@@ -2,12 +2,10 @@ import { readFile } from 'node:fs/promises';
 import type { Page, Route } from '@playwright/test';
 import type { Estimate } from '@quoin/contract/estimates';
 import { edited, startEstimating } from '../support/estimates';
-import { addItem, line, setQuantity, total } from './support/estimateScreens';
+import { addItem, line, routeOf, setQuantity, total } from './support/estimateScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { crampScreen, expectWholeSums } from './support/largeText';
 import { button, field, nextToastBox } from './support/locators';
-
-const routeOf = ({ projectId, id }: Estimate) => `/projects/${projectId}/estimates/${id}`;
 
 /** Holds back each POST to `path`. Calling the result waits for the next, to let it go later. */
 async function hold(page: Page, path: string) {
@@ -31,7 +29,7 @@ test('Acceptance 6: Estimate totals', async ({ page, team, open }) => {
   await button(page, 'Start estimate').click();
   await expect(total(page)).toHaveText('Total£0.00');
 
-  await hold(page, '/estimates/preview');
+  await hold(page, '/estimates/preview-changes');
   const nextSave = await hold(page, '/estimates');
   await button(page, 'Add items').click();
   await addItem(page, 'F10', '2.5');
@@ -58,7 +56,7 @@ test('a late reply never shows against newer lines', async ({ page, team, open }
   await setQuantity(page, 'F10', '2');
   await expect(total(page)).toHaveText('Total£1,378.44');
 
-  const nextPreview = await hold(page, '/estimates/preview');
+  const nextPreview = await hold(page, '/estimates/preview-changes');
   await setQuantity(page, 'F10', '3');
   const late = await nextPreview();
   await setQuantity(page, 'F10', '10');
@@ -86,8 +84,10 @@ test('a draft survives a restart, and is repriced, saved and shared', async ({
   await page.getByRole('radio', { name: 'Dimensions' }).click();
   await field(page, 'Number').fill('2');
   await field(page, 'Length').fill('4,5');
+  await field(page, 'Width').fill('1');
   await field(page, 'Depth').fill('0.6');
-  await expect(page.getByText('Quantity: 5.4 m3')).toBeVisible();
+  await expect(page.getByText('This row: 5.4 m3')).toBeVisible();
+  await button(page, 'Done').click();
   await expectAccessible(page);
   await button(page, 'Update line').click();
   await line(page, 'E30').click();
@@ -105,15 +105,16 @@ test('a draft survives a restart, and is repriced, saved and shared', async ({
   await expect(card).toContainText(/1 line.*Unsaved draft/);
   await expectAccessible(page);
   await card.click();
-  await expect(line(page, 'E10')).toContainText(
-    /2 nr × 4\.5 long × 0\.6 deep.*now £150\.00 per m3/,
-  );
+  await expect(line(page, 'E10')).toContainText(/Measured in 1 row.*now £150\.00 per m3/);
   await button(page, 'Reprice at today’s rates').click();
   await button(page, 'Save').click();
   await expect(page.getByText(/^Version 2 ·/)).toBeVisible();
   await expect(total(page)).toHaveText('Total£891.00');
 
-  for (const [format, start] of Object.entries({ PDF: '%P', Spreadsheet: 'PK' })) {
+  for (const [format, start] of Object.entries({
+    'Internal PDF': '%P',
+    'Internal spreadsheet': 'PK',
+  })) {
     await button(page, 'Share').click();
     const [file] = await Promise.all([page.waitForEvent('download'), button(page, format).click()]);
     expect((await readFile(await file.path(), 'latin1')).slice(0, 2)).toBe(start);

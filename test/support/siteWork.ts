@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { revisionWrite } from '@/calculations/revisionWrite';
-import { choicesOf, contentOf, NO_CONTENT } from '@/estimates/content';
+import { contentOf, NO_CONTENT } from '@/estimates/content';
 import { estimateWrite } from '@/estimates/estimateWrite';
 import { openIntake } from '@/photos/intake';
 import { boqDecisionWrite } from '@/procurement/boqDecisionWrite';
@@ -43,7 +43,7 @@ export async function planSiteWork(site: Furnished, phone: Phone) {
     estimate: () =>
       submit(estimateWrite, 0, {
         estimateId: randomUUID(),
-        base: choicesOf(NO_CONTENT),
+        base: NO_CONTENT,
         content: { ...contentOf(site.estimate), name },
       }),
     boqDecision: () =>

@@ -1,28 +1,43 @@
 import type { CostItem } from '@quoin/contract/costs';
+import type { Project } from '@quoin/contract/projects';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { rateText } from '@/components/estimates/wording';
 import { Column, Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { LoadingState } from '@/components/LoadingState';
 import { Notice } from '@/components/Notice';
+import { itemOf, type Item } from '@/estimates/line';
 import { useCostBook, useCostSearch } from '@/estimates/useCostSearch';
 import { useOnline } from '@/services/useServices';
 import { SPACE, usePalette } from '@/theme';
 import { CostFilter } from './CostFilter';
 
 interface CostResultsProps {
-  projectId: string;
+  project: Project;
   q: string;
-  renderItem: (item: CostItem) => ReactElement;
+  /** Shown beside the filters. */
+  chips: ReactNode;
+  renderItem: (item: Item, remark?: string) => ReactElement;
   footer: ReactNode;
+  onAddOwn?: () => void;
+  onShowUsed: () => void;
 }
 
 const NO_FILTERS = { unit: '', category: '' };
 
-export function CostResults({ projectId, q, renderItem, footer }: CostResultsProps) {
+export function CostResults({
+  project: { id: projectId, currency },
+  q,
+  chips,
+  renderItem,
+  footer,
+  onAddOwn,
+  onShowUsed,
+}: CostResultsProps) {
   const online = useOnline();
   const palette = usePalette();
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -49,7 +64,8 @@ export function CostResults({ projectId, q, renderItem, footer }: CostResultsPro
           icon="cloud-offline-outline"
           tone="warning"
           title="Cost search needs a connection"
-          message="It carries on by itself when the signal is back. Estimates on this phone can still be changed."
+          message="It carries on by itself when the signal is back. Own items, and items used before, need none."
+          action={{ label: 'Show items used before', onPress: onShowUsed }}
         />
       );
     }
@@ -82,28 +98,42 @@ export function CostResults({ projectId, q, renderItem, footer }: CostResultsPro
         title="No items match"
         message="Try fewer words, or the start of a code."
         action={
-          isFiltered ? { label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) } : undefined
+          isFiltered
+            ? { label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }
+            : onAddOwn && { label: 'Add it as an own item', icon: 'add', onPress: onAddOwn }
         }
       />
     );
   }
 
-  const header = online && hasBook && (
+  const remarkOn = ({ status, rate, unit }: CostItem) =>
+    status === 'poa'
+      ? `Price on application. Last priced ${rateText(rate, currency, unit)}`
+      : undefined;
+
+  const header = (
     <>
       <Row wrap>
-        <CostFilter
-          name="Unit"
-          choices={book.data?.units}
-          value={filters.unit}
-          onChange={(unit) => setFilters({ ...filters, unit })}
-        />
-        <CostFilter
-          name="Category"
-          choices={book.data?.categories}
-          value={filters.category}
-          onChange={(category) => setFilters({ ...filters, category })}
-        />
-        {isPlaceholderData && <ActivityIndicator aria-label="Searching" color={palette.accent} />}
+        {online && hasBook && (
+          <>
+            <CostFilter
+              name="Unit"
+              choices={book.data?.units}
+              value={filters.unit}
+              onChange={(unit) => setFilters({ ...filters, unit })}
+            />
+            <CostFilter
+              name="Category"
+              choices={book.data?.categories}
+              value={filters.category}
+              onChange={(category) => setFilters({ ...filters, category })}
+            />
+          </>
+        )}
+        {chips}
+        {online && isPlaceholderData && (
+          <ActivityIndicator aria-label="Searching" color={palette.accent} />
+        )}
       </Row>
       {mended ? (
         <Notice tone="accent" icon="search" title={`Showing results for “${mended}”`} />
@@ -122,7 +152,7 @@ export function CostResults({ projectId, q, renderItem, footer }: CostResultsPro
       ref={list}
       data={items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => renderItem(itemOf(item), remarkOn(item))}
       header={header}
       empty={items.length === 0 ? whyEmpty() : undefined}
       footer={footer}

@@ -1,34 +1,40 @@
-import type { CostItem } from '@quoin/contract/costs';
 import { Badge } from '@/components/Badge';
-import { quantityText, rateText } from '@/components/estimates/wording';
+import { heldText, rateText } from '@/components/estimates/wording';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import type { Line } from '@/estimates/content';
+import type { Item, Line } from '@/estimates/line';
 import { formatDate } from '@/lib/dates';
 
 interface CostRowProps {
-  item: CostItem;
+  item: Item & Partial<Line>;
+  remark?: string;
   currency: string;
   /** The estimate's lines of this item. */
   lines: Line[];
-  onAdd?: (item: CostItem) => void;
+  onAdd?: () => void;
 }
 
-export function heldText([first, ...rest]: Line[]) {
-  return first && rest.length === 0 ? quantityText(first) : `${rest.length + 1} lines`;
+function priceOf(
+  { buildUp, ownRate, rate, rateDate, unit }: CostRowProps['item'],
+  currency: string,
+) {
+  if (buildUp?.length) return { figure: 'Built up' };
+  const charged = ownRate ?? rate;
+  if (charged === null) return { figure: 'POA' };
+  const figureNote = ownRate === null && rateDate ? formatDate(rateDate) : 'Own rate';
+  return { figure: rateText(charged, currency), unit: unit && `/${unit}`, figureNote };
 }
 
-export function CostRow({ item, currency, lines, onAdd }: CostRowProps) {
+export function CostRow({ item, remark, currency, lines, onAdd }: CostRowProps) {
   return (
     <ListRow
       code={item.code}
       title={item.description}
-      figure={rateText(item.rate, currency)}
-      unit={item.unit && `/${item.unit}`}
-      figureNote={formatDate(item.rateDate)}
-      onPress={onAdd && (() => onAdd(item))}
+      subtitle={remark}
+      {...priceOf(item, currency)}
+      onPress={onAdd}
     >
       {lines.length > 0 && <Badge tone="success" label={`In estimate: ${heldText(lines)}`} />}
       {lines.length === 0 && onAdd && (

@@ -1,51 +1,72 @@
-import type { CostItem } from '@quoin/contract/costs';
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { Chip } from '@/components/Chip';
+import { AddLineSheet } from '@/components/estimates/line/AddLineSheet';
 import { MissingProject } from '@/components/projects/MissingProject';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { isOfItem, type Item, type Line } from '@/estimates/line';
 import { estimateLink, estimatesLink } from '@/estimates/links';
+import { useSearchText } from '@/estimates/useCostSearch';
 import { useEstimate } from '@/estimates/useEstimates';
 import { usePrices } from '@/estimates/usePrices';
 import { useProject } from '@/projects/useProjects';
 import { useDevice } from '@/services/useServices';
-import { AddItemSheet } from './AddItemSheet';
 import { CostResults } from './CostResults';
 import { CostRow } from './CostRow';
 import { EstimateBar } from './EstimateBar';
+import { UsedItems } from './UsedItems';
 
-const TYPING_PAUSE_MS = 200;
+/** Where the items go. */
+type Destination = { estimateId?: string; sectionId?: string };
 
-/** A pasted page would make an address too long for a server to read. */
-const LONGEST_SEARCH = 500;
+export type CostSearchParams = Destination & { projectId: string };
 
-export function CostSearchScreen({
-  projectId,
-  estimateId,
-}: {
-  projectId: string;
-  estimateId?: string;
-}) {
+export function CostSearchScreen({ projectId, ...destination }: CostSearchParams) {
   const project = useProject(projectId);
   if (!project) return <MissingProject />;
-  return <CostSearch project={project} estimateId={estimateId} />;
+  return <CostSearch project={project} {...destination} />;
 }
 
-function CostSearch({ project, estimateId }: { project: Project; estimateId?: string }) {
+function CostSearch({ project, estimateId, ...first }: Destination & { project: Project }) {
   const { id: projectId, currency, myRole } = project;
   const [newId] = useState(useDevice().ids.uuid);
   const isNew = estimateId === undefined;
   const estimate = useEstimate(projectId, estimateId ?? newId);
   const prices = usePrices(estimate);
-  const [typed, setTyped] = useState('');
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
-  const [chosen, setChosen] = useState<CostItem>();
+  const { q, field } = useSearchText();
+  const [showsUsed, setShowsUsed] = useState(false);
+  const [adding, setAdding] = useState<Partial<Line>>();
 
   const { content } = estimate;
+  const [lastSectionId, setLastSectionId] = useState<string | null | undefined>(first.sectionId);
+  const sectionId = lastSectionId === undefined ? content?.sections.at(-1)?.id : lastSectionId;
   const canAdd = hasRole(myRole, 'editor') && (isNew || content !== undefined);
-  const linesOf = ({ id }: CostItem) =>
-    content?.lines.filter((line) => line.costItemId === id) ?? [];
+  const typed = field.value.trim();
+  const addOwn = () => setAdding({ description: typed.charAt(0).toUpperCase() + typed.slice(1) });
+
+  const list = {
+    project,
+    q,
+    chips: (
+      <>
+        {canAdd && <Chip icon="add" label="Own item" onPress={addOwn} />}
+        <Chip label="Used before" selected={showsUsed} onPress={() => setShowsUsed(!showsUsed)} />
+      </>
+    ),
+    renderItem: (item: Item, remark?: string) => (
+      <CostRow
+        item={item}
+        remark={remark}
+        currency={currency}
+        lines={content?.lines.filter((line) => isOfItem(line, item)) ?? []}
+        onAdd={canAdd ? () => setAdding(item) : undefined}
+      />
+    ),
+    footer: content && (
+      <EstimateBar estimate={estimate} total={prices.totals?.total} currency={currency} />
+    ),
+  };
 
   return (
     <Screen
@@ -57,41 +78,25 @@ function CostSearch({ project, estimateId }: { project: Project; estimateId?: st
           : { label: 'Estimate', href: estimateLink(projectId, estimateId) }
       }
       pinned={
-        <SearchField
-          label="Search costs"
-          placeholder="Description or code"
-          autoFocus
-          maxLength={LONGEST_SEARCH}
-          value={typed}
-          onChangeText={setTyped}
-        />
+        <SearchField label="Search costs" placeholder="Description or code" autoFocus {...field} />
       }
     >
-      <CostResults
-        projectId={projectId}
-        q={q}
-        renderItem={(item) => (
-          <CostRow
-            item={item}
-            currency={currency}
-            lines={linesOf(item)}
-            onAdd={canAdd ? setChosen : undefined}
-          />
-        )}
-        footer={
-          content && (
-            <EstimateBar estimate={estimate} total={prices.totals?.total} currency={currency} />
-          )
-        }
-      />
-      {chosen && (
-        <AddItemSheet
-          item={chosen}
-          lines={linesOf(chosen)}
+      {showsUsed ? (
+        <UsedItems {...list} />
+      ) : (
+        <CostResults
+          {...list}
+          onAddOwn={canAdd ? addOwn : undefined}
+          onShowUsed={() => setShowsUsed(true)}
+        />
+      )}
+      {adding && (
+        <AddLineSheet
+          start={{ ...adding, sectionId }}
           estimate={estimate}
-          prices={prices}
-          currency={currency}
-          onClose={() => setChosen(undefined)}
+          project={project}
+          onAdded={(line) => setLastSectionId(line.sectionId)}
+          onClose={() => setAdding(undefined)}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
+import { Badge } from '@/components/Badge';
 import { Row } from '@/components/Layout';
 import { LinkRow } from '@/components/LinkRow';
 import { Text } from '@/components/Text';
@@ -9,6 +10,7 @@ import { formatAgo } from '@/lib/dates';
 import { plural } from '@/lib/plural';
 import { useNow } from '@/lib/useNow';
 import { SaveStateBadge } from './SaveStateBadge';
+import { StatusBadge } from './StatusBadge';
 import { totalText } from './wording';
 
 export function EstimateCard({ entry, project }: { entry: ListEntry; project: Project }) {
@@ -27,6 +29,8 @@ export function EstimateCard({ entry, project }: { entry: ListEntry; project: Pr
             {totalText(saved?.total, project.currency)}
           </Text>
         )}
+        <StatusBadge {...entry} version={saved?.serverVersion} />
+        {entry.archived && <Badge icon="archive" label="Archived" />}
       </Row>
     </LinkRow>
   );

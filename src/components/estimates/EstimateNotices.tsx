@@ -1,9 +1,13 @@
 import { useStore } from 'zustand';
+import { Button, ButtonRow } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { failureTitle } from '@/components/sync/failureTitle';
 import { isOvertaken, stuckSave } from '@/estimates/unsynced';
 import { useEditing } from '@/estimates/useEstimates';
 import { STORAGE_FULL_MESSAGE } from '@/services/storage/unsentWork';
 import { useOnline } from '@/services/useServices';
+import { useWorkspace } from '@/sync/useWorkspace';
+import { useMarking } from './useMarking';
 import type { Editor } from './WithEstimate';
 
 export function EstimateNotices(editor: Editor) {
@@ -17,9 +21,38 @@ export function EstimateNotices(editor: Editor) {
           message={STORAGE_FULL_MESSAGE}
         />
       )}
+      <MarkNotice {...editor} />
       <SaveNotice {...editor} />
       <PricingNotice {...editor} />
     </>
+  );
+}
+
+function MarkNotice({ estimate, isEditor }: Editor) {
+  const { queue } = useWorkspace();
+  const mark = useMarking(estimate);
+  const stuck = estimate.queuedMarks.find(({ state }) => state !== 'pending');
+  if (stuck) {
+    return (
+      <Notice
+        tone="danger"
+        title={failureTitle(stuck)}
+        message={`${queue.describe(stuck).detail}: ${stuck.lastError}`}
+      >
+        <ButtonRow compact>
+          <Button variant="secondary" label="Discard" onPress={() => queue.discard(stuck.id)} />
+          <Button variant="secondary" label="Retry" onPress={() => queue.retry(stuck.id)} />
+        </ButtonRow>
+      </Notice>
+    );
+  }
+  if (!estimate.marks.archived) return null;
+  return (
+    <Notice
+      icon="archive"
+      title="This estimate is archived"
+      action={isEditor ? { label: 'Restore', onPress: () => mark({ archived: false }) } : undefined}
+    />
   );
 }
 
@@ -27,7 +60,7 @@ function SaveNotice({ estimate: { saveState, unsynced, saved, newer } }: Editor)
   const online = useOnline();
   const reason = stuckSave(unsynced)?.lastError;
   if (saveState === 'failed')
-    return <Notice tone="danger" title="The server did not take it" message={reason} />;
+    return <Notice tone="danger" title={failureTitle(stuckSave(unsynced))} message={reason} />;
   if (saveState === 'conflict')
     return <Notice tone="danger" title="Your changes are not saved yet" message={reason} />;
   // A save that goes straight through must not make the list jump.

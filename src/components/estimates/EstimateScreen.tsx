@@ -9,13 +9,16 @@ import { estimatesLink } from '@/estimates/links';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useWorkspace } from '@/sync/useWorkspace';
+import { Breakdown } from './Breakdown';
 import { EstimateMenu } from './EstimateMenu';
 import { EstimateNotices } from './EstimateNotices';
-import { Lines } from './Lines';
+import { Lines } from './lines/Lines';
 import { Markups } from './Markups';
 import { SaveStateBadge } from './SaveStateBadge';
 import { ShareEstimate } from './ShareEstimate';
+import { StatusBadge } from './StatusBadge';
 import { TotalBar } from './TotalBar';
+import { Versions } from './versions/Versions';
 import { WithEstimate, type Editor, type EstimateParams } from './WithEstimate';
 
 export function EstimateScreen(params: EstimateParams) {
@@ -27,10 +30,10 @@ export function EstimateScreen(params: EstimateParams) {
 }
 
 function OpenEditor(editor: Editor) {
-  const { projectId, content, saved, saveState } = editor.estimate;
+  const { projectId, content, saved, saveState, marks } = editor.estimate;
   const { refresh } = useWorkspace();
   const now = useNow();
-  const [part, setPart] = useState<'lines' | 'markups'>('lines');
+  const [part, setPart] = useState<'lines' | 'markups' | 'breakdown' | 'versions'>('lines');
   const body = { footer: <TotalBar {...editor} />, onRefresh: () => refresh(projectId) };
 
   return (
@@ -40,7 +43,11 @@ function OpenEditor(editor: Editor) {
       summary={
         <>
           <SaveStateBadge saveState={saveState} />
-          {!editor.canEdit && <Badge icon="eye" label="Read-only for viewers" />}
+          <StatusBadge
+            {...marks}
+            version={saveState === 'synced' ? saved?.serverVersion : undefined}
+          />
+          {!editor.isEditor && <Badge icon="eye" label="Read-only for viewers" />}
           {saved && saveState === 'synced' && (
             <Text variant="caption">
               {`Version ${saved.serverVersion} · ${saved.updatedByName} · ${formatAgo(saved.updatedAt, now)}`}
@@ -51,7 +58,7 @@ function OpenEditor(editor: Editor) {
       banner={<OfflineBanner projectId={projectId} />}
       actions={
         <>
-          <ShareEstimate {...editor} />
+          <ShareEstimate project={editor.project} version={saved} saveState={saveState} />
           <EstimateMenu {...editor} />
         </>
       }
@@ -61,20 +68,23 @@ function OpenEditor(editor: Editor) {
           options={[
             { value: 'lines', label: `Lines (${content.lines.length})` },
             { value: 'markups', label: `Mark-ups (${content.markups.length})` },
+            { value: 'breakdown', label: 'Breakdown' },
+            { value: 'versions', label: 'Versions' },
           ]}
           value={part}
           onChange={setPart}
         />
       }
     >
-      {part === 'lines' ? (
-        <Lines editor={editor} {...body} />
-      ) : (
+      {part === 'lines' && <Lines editor={editor} {...body} />}
+      {part === 'markups' && (
         <ScrollBody {...body}>
           <EstimateNotices {...editor} />
           <Markups {...editor} />
         </ScrollBody>
       )}
+      {part === 'breakdown' && <Breakdown editor={editor} {...body} />}
+      {part === 'versions' && <Versions editor={editor} {...body} />}
     </Screen>
   );
 }

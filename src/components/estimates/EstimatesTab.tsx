@@ -2,7 +2,9 @@ import { hasRole, type Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, type ButtonProps } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { costSearchLink } from '@/estimates/links';
@@ -13,6 +15,9 @@ import { NewEstimateSheet } from './NewEstimateSheet';
 export function EstimatesTab({ project }: { project: Project }) {
   const list = useEstimateList(project.id);
   const [isNaming, setNaming] = useState(false);
+  const [wantsArchived, setWantsArchived] = useState(false);
+  const archivedCount = list.data?.filter(({ archived }) => archived).length ?? 0;
+  const showsArchived = wantsArchived && archivedCount > 0;
   const search: ButtonProps = {
     label: 'Search costs',
     icon: 'search',
@@ -25,10 +30,25 @@ export function EstimatesTab({ project }: { project: Project }) {
         {(entries) => (
           <ListBody
             spaced
-            data={entries}
+            data={entries.filter(({ archived }) => archived === showsArchived)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <EstimateCard entry={item} project={project} />}
-            header={entries.length > 0 && <Button variant="secondary" {...search} />}
+            header={
+              entries.length > 0 && (
+                <>
+                  {entries.length > archivedCount && <Button variant="secondary" {...search} />}
+                  {archivedCount > 0 && (
+                    <Row>
+                      <Chip
+                        label={`Archived ${archivedCount}`}
+                        selected={showsArchived}
+                        onPress={() => setWantsArchived(!showsArchived)}
+                      />
+                    </Row>
+                  )}
+                </>
+              )
+            }
             empty={
               <EmptyState
                 icon="receipt-outline"

@@ -1,53 +1,76 @@
-import type { BookChange } from '@quoin/contract/estimateLines';
+import { withWaste } from '@quoin/contract/dimensions';
+import { bookPricedItems, type BookChange, type EstimateLine } from '@quoin/contract/estimateLines';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import type { Line } from '@/estimates/content';
-import type { LineFigures } from '@/estimates/pricedLines';
-import { quantityText, rateText, totalText } from './wording';
+import type { Line } from '@/estimates/line';
+import { plural } from '@/lib/plural';
+import { joined, quantityText, rateText, totalText, wasteText } from './wording';
 
-interface LineRowProps extends LineFigures {
+interface LineRowProps {
   line: Line;
+  /** The server's figures for this very line. */
+  priced: EstimateLine | undefined;
   currency: string;
   /** Why the server refuses it. */
   problem?: string;
-  onPress?: (line: Line) => void;
+  onPress?: () => void;
 }
 
+const SUM_NAMES = { measured: undefined, lump: 'Lump sum', provisional: 'Provisional sum' };
+
 function describe(change: BookChange, currency: string): BadgeProps {
-  if (change.kind === 'missing') return { label: 'No longer in the cost book' };
+  if (change.kind === 'missing') return { label: 'Not priced in the cost book now' };
   const now = rateText(change.rate, currency, change.unit);
   return change.kind === 'rate'
     ? { tone: 'warning', icon: 'swap-vertical', label: `Rate is now ${now}` }
     : { tone: 'warning', label: `Unit changed: now ${now}` };
 }
 
-export function LineRow({
-  line,
-  rate,
-  lineTotal,
-  bookChange,
-  currency,
-  problem,
-  onPress,
-}: LineRowProps) {
+function workingOf(line: Line, currency: string) {
+  const { dimensions, buildUp, ownRate, rate, wastePercent } = line;
+  const departs = rate !== null && (ownRate !== null || buildUp.length > 0);
+  return joined([
+    dimensions.length > 0 && `Measured in ${plural(dimensions.length, 'row')}`,
+    wastePercent && `${quantityText(line)} + ${wasteText(line)}`,
+    buildUp.length > 0 && `Built up from ${plural(buildUp.length, 'part')}`,
+    departs && `Book rate ${rateText(rate, currency)}`,
+  ]);
+}
+
+export function LineRow({ line, priced, currency, problem, onPress }: LineRowProps) {
+  const quantity = priced?.grossQuantity ?? withWaste(line.quantity, line.wastePercent);
+  const rate = priced?.rate ?? (line.buildUp.length > 0 ? null : (line.ownRate ?? line.rate));
+  const product = joined(
+    [quantityText({ ...line, quantity }), rate && rateText(rate, currency)],
+    ' × ',
+  );
+  const sumName = SUM_NAMES[line.kind];
+
   return (
     <ListRow
       code={line.code}
       title={line.description}
-      subtitle={line.note ?? undefined}
-      onPress={onPress && (() => onPress(line))}
+      subtitle={joined([workingOf(line, currency), line.note], '\n')}
+      onPress={onPress}
     >
       <Row wrap gap="xs">
-        <Text variant="code">{`${quantityText(line)} × ${rateText(rate, currency)}`}</Text>
+        {sumName && <Badge label={sumName} />}
+        {(!sumName || quantity !== '1' || !priced) && <Text variant="code">{product}</Text>}
         <Column style={{ marginLeft: 'auto' }}>
-          <Text variant="figure" align="right" tone={lineTotal ? undefined : 'neutral'}>
-            {totalText(lineTotal, currency)}
+          <Text variant="figure" align="right" tone={priced ? undefined : 'neutral'}>
+            {totalText(priced?.lineTotal, currency)}
           </Text>
         </Column>
       </Row>
-      {bookChange && <Badge {...describe(bookChange, currency)} />}
+      {(priced ? bookPricedItems(priced) : []).map((item, index) => {
+        if (!item.bookChange) return null;
+        const { label, ...look } = describe(item.bookChange, currency);
+        return (
+          <Badge key={index} {...look} label={joined([item !== priced && item.code, label])} />
+        );
+      })}
       {problem ? <Badge tone="danger" label={problem} /> : null}
     </ListRow>
   );

@@ -5,6 +5,7 @@ import { estimateLink } from '@/estimates/links';
 import { useEditing } from '@/estimates/useEstimates';
 import { useDevice } from '@/services/useServices';
 import { NameSheet } from './NameSheet';
+import { useSaving } from './useSaving';
 
 interface NewEstimateSheetProps {
   projectId: string;
@@ -15,10 +16,15 @@ interface NewEstimateSheetProps {
 export function NewEstimateSheet({ projectId, copyOf, onClose }: NewEstimateSheetProps) {
   const editing = useEditing();
   const [estimateId] = useState(useDevice().ids.uuid);
+  const [original] = useState(copyOf);
+  const { save } = useSaving({ projectId, estimateId });
 
   function start(name: string) {
-    const content = { ...(copyOf ?? NO_CONTENT), name, reprice: false };
+    const { sections, lines, markups, quote } = original ?? NO_CONTENT;
+    const { terms, exclusions, detail } = quote;
+    const content = { name, sections, lines, markups, quote: { terms, exclusions, detail } };
     void editing.change({ projectId, estimateId }, () => content);
+    if (original) void save();
     const open = copyOf ? router.replace : router.navigate;
     open(estimateLink(projectId, estimateId));
   }
@@ -26,9 +32,9 @@ export function NewEstimateSheet({ projectId, copyOf, onClose }: NewEstimateShee
   return (
     <NameSheet
       title="New estimate"
-      subtitle={copyOf && 'The same lines and mark-ups, at today’s rates.'}
+      subtitle={copyOf && 'The same lines, rates, mark-ups and terms, with no client.'}
       name={copyOf ? `${copyOf.name} (copy)` : ''}
-      submitLabel="Start estimate"
+      submitLabel={copyOf ? 'Copy estimate' : 'Start estimate'}
       onDone={start}
       onClose={onClose}
     />

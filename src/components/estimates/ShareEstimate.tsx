@@ -1,37 +1,64 @@
 import { getEstimateExport } from '@quoin/contract/endpoints/estimates';
-import type { Estimate, ExportFormat } from '@quoin/contract/estimates';
+import type { EstimateSummary, ExportFormat } from '@quoin/contract/estimates';
+import type { Project } from '@quoin/contract/projects';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SheetItem } from '@/components/sheets/SheetItem';
 import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
+import { quoteLink } from '@/estimates/links';
+import type { SaveState } from '@/estimates/unsynced';
+import { formatMoney } from '@/lib/numbers';
 import { useOnline } from '@/services/useServices';
-import type { Editor } from './WithEstimate';
 
-const FORMATS = [
-  { type: 'pdf', icon: 'document-text-outline', label: 'PDF', detail: 'To send or print' },
-  { type: 'xlsx', icon: 'grid-outline', label: 'Spreadsheet', detail: 'XLSX, to work on further' },
+interface ShareEstimateProps {
+  project: Project;
+  /** The version that is on screen. */
+  version: EstimateSummary | undefined;
+  saveState?: SaveState;
+}
+
+const INTERNAL = [
+  {
+    type: 'pdf',
+    icon: 'lock-closed-outline',
+    label: 'Internal PDF',
+    detail: 'Shows net rates and mark-ups',
+  },
+  {
+    type: 'xlsx',
+    icon: 'grid-outline',
+    label: 'Internal spreadsheet',
+    detail: 'The same, with live formulas',
+  },
 ] as const;
 
-export function ShareEstimate({ project, estimate: { saved, saveState } }: Editor) {
+export const NEEDS_CONNECTION = 'Sharing needs a connection.';
+
+export function ShareEstimate({ project, version, saveState = 'synced' }: ShareEstimateProps) {
   const online = useOnline();
   const sharing = useShareWithRetry('Could not share the estimate');
-  const [isOpen, setOpen] = useState(false);
+  // A colleague's save that arrives behind the sheet must not change what it shares.
+  const [opened, setOpened] = useState<{ seen?: EstimateSummary }>();
+  const synced = saveState === 'synced' ? version : undefined;
+  const shared = opened?.seen ?? synced;
+  const close = () => setOpened(undefined);
+  const notSaved =
+    saveState === 'pending' ? 'Can be shared once it has synced.' : 'Save the estimate first.';
 
-  function obstacle() {
-    if (saveState === 'pending') return 'Can be shared once it has synced.';
-    if (saveState !== 'synced') return 'Save the estimate first.';
-    return online ? undefined : 'Sharing needs a connection.';
+  function openQuote({ id, serverVersion }: EstimateSummary) {
+    close();
+    router.navigate(quoteLink(project.id, id, serverVersion));
   }
 
-  function share(estimate: Estimate, type: ExportFormat) {
-    const title = `${project.code} ${estimate.name}`;
-    setOpen(false);
+  function share({ id, name, serverVersion }: EstimateSummary, type: ExportFormat) {
+    close();
     sharing.share({
       endpoint: getEstimateExport[type],
-      call: { params: { id: estimate.id } },
+      call: { params: { id }, query: { version: serverVersion } },
       type,
-      title,
+      title: `Internal ${project.code} v${serverVersion} ${name}`,
     });
   }
 
@@ -41,16 +68,30 @@ export function ShareEstimate({ project, estimate: { saved, saveState } }: Edito
         icon="share-outline"
         label="Share"
         busy={sharing.isSharing}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpened({ seen: synced })}
       />
-      {isOpen && (
-        <Sheet title="Share estimate" onClose={() => setOpen(false)}>
-          {FORMATS.map(({ type, ...words }) => (
+      {opened && (
+        <Sheet
+          title="Share estimate"
+          subtitle={
+            shared &&
+            `Version ${shared.serverVersion} · ${formatMoney(shared.total, project.currency)}`
+          }
+          onClose={close}
+        >
+          <SheetItem
+            icon="document-text-outline"
+            label="Client’s quote"
+            detail="At selling rates, on your letterhead"
+            disabledReason={shared ? undefined : notSaved}
+            onPress={() => shared && openQuote(shared)}
+          />
+          {INTERNAL.map(({ type, ...words }) => (
             <SheetItem
               key={type}
               {...words}
-              disabledReason={obstacle()}
-              onPress={() => saved && share(saved, type)}
+              disabledReason={shared ? (online ? undefined : NEEDS_CONNECTION) : notSaved}
+              onPress={() => shared && share(shared, type)}
             />
           ))}
         </Sheet>

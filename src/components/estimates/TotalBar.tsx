@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { Button, ButtonRow } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
-import { conflictLink, costSearchLink } from '@/estimates/links';
+import { costSearchLink } from '@/estimates/links';
 import { isUnsaved } from '@/estimates/unsynced';
-import { useEditing } from '@/estimates/useEstimates';
 import { useLargeText } from '@/theme';
 import { GrandTotal } from './GrandTotal';
 import { useSaving } from './useSaving';
@@ -13,12 +12,8 @@ import type { Editor } from './WithEstimate';
 export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
   const { projectId, estimateId, saveState, content } = estimate;
   const isEmpty = content.lines.length === 0;
-  const editing = useEditing();
   const largeText = useLargeText();
-  const { isSaving, follow } = useSaving();
-  const compare = () => router.navigate(conflictLink(projectId, estimateId));
-  const save = () =>
-    follow(editing.save(estimateId), ({ status }) => status === 'conflict' && compare());
+  const { isSaving, save, resolve } = useSaving(estimate);
 
   const add = {
     variant: isEmpty ? 'primary' : 'secondary',
@@ -40,7 +35,7 @@ export function TotalBar({ estimate, prices, currency, canEdit }: Editor) {
             <Button {...add} />
           )}
           {saveState === 'conflict' ? (
-            <Button label="Resolve" onPress={compare} />
+            <Button label="Resolve" onPress={resolve} />
           ) : (
             <Button
               variant={isEmpty ? 'secondary' : 'primary'}

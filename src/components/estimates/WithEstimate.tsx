@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { MissingProject } from '@/components/projects/MissingProject';
 import { MissingRecord } from '@/components/sync/MissingRecord';
 import { estimatesLink } from '@/estimates/links';
+import { isUnsaved } from '@/estimates/unsynced';
 import { useEstimate, type OpenEstimate } from '@/estimates/useEstimates';
 import { usePrices, type Prices } from '@/estimates/usePrices';
 import { useProject } from '@/projects/useProjects';
@@ -14,6 +15,8 @@ export interface Editor {
   estimate: OpenEstimate;
   prices: Prices;
   currency: string;
+  isEditor: boolean;
+  /** An archived estimate must be restored first, unless it holds work to finish. */
   canEdit: boolean;
 }
 
@@ -32,7 +35,9 @@ export function WithEstimate({ projectId, estimateId, children }: WithEstimatePr
   if (content) {
     const { currency, myRole } = project;
     const estimate = { ...known, content };
-    return children({ project, estimate, prices, currency, canEdit: hasRole(myRole, 'editor') });
+    const isEditor = hasRole(myRole, 'editor');
+    const canEdit = isEditor && (!known.marks.archived || isUnsaved(known.saveState));
+    return children({ project, estimate, prices, currency, isEditor, canEdit });
   }
   return (
     <MissingRecord

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
+import type { Estimate } from '@quoin/contract/estimates';
 import { button, field } from './locators';
+
+export const routeOf = ({ projectId, id }: Estimate) => `/projects/${projectId}/estimates/${id}`;
 
 /** A line of the editor, or a row of the search. */
 export const line = (page: Page, code: string) =>

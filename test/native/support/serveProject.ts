@@ -1,4 +1,4 @@
-import { startEstimating } from '../../support/estimates';
+import { edited, startEstimating } from '../../support/estimates';
 import { link } from '../../support/loadPath';
 import { photoForm, plain } from '../../support/photos';
 import { buyingOffice } from '../../support/procurement';
@@ -29,9 +29,9 @@ await editor.post(`/calculations/${calculation.id}/revisions`, {
 });
 
 const { create, line } = await startEstimating(team);
-const estimate = await create([line('F10', '2.25')], {
-  markups: [{ label: 'Profit', percent: '10' }],
-});
+const estimate = await create([line('F10', '2.25')]);
+const markups = [{ label: 'Profit', kind: 'markup', percent: '10' }];
+await approver.post('/estimates', edited(estimate, { markups }));
 
 await office.importBill();
 await office.quote('Ash', { A: '9', B: '140', C: '4' });

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { CostSearchScreen } from '@/components/costs/CostSearchScreen';
+import { CostSearchScreen, type CostSearchParams } from '@/components/costs/CostSearchScreen';
 
 export default function CostSearchRoute() {
-  const params = useLocalSearchParams<{ projectId: string; estimateId?: string }>();
-  return <CostSearchScreen projectId={params.projectId} estimateId={params.estimateId} />;
+  const { projectId, estimateId, sectionId } = useLocalSearchParams<CostSearchParams>();
+  return <CostSearchScreen projectId={projectId} estimateId={estimateId} sectionId={sectionId} />;
 }

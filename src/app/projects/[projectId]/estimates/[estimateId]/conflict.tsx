@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EstimateConflictScreen } from '@/components/estimates/EstimateConflictScreen';
+import { EstimateConflictScreen } from '@/components/estimates/conflict/EstimateConflictScreen';
 import type { EstimateParams } from '@/components/estimates/WithEstimate';
 
 export default function EstimateConflictRoute() {

@@ -2,23 +2,22 @@ import type { Estimate } from '@quoin/contract/estimates';
 import { useMemo, useState } from 'react';
 import { Button, ButtonRow } from '@/components/Button';
 import { ListBody } from '@/components/ListBody';
-import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { VersionComparison } from '@/components/VersionComparison';
 import { contentOf, type Content } from '@/estimates/content';
+import { listRows } from '@/estimates/lineRows';
 import { compareEstimates, mergeEstimates } from '@/estimates/mergeEstimate';
-import { figuresFrom } from '@/estimates/pricedLines';
 import { lastEditedAt, latestEdit } from '@/estimates/unsynced';
 import { usePreview } from '@/estimates/usePrices';
 import { plural } from '@/lib/plural';
 import type { Side } from '@/sync/merge';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { comparedRows } from './comparedRows';
-import { GrandTotal } from './GrandTotal';
-import { LineRow } from './LineRow';
-import { useDiscardChanges } from './useDiscardChanges';
-import type { Editor } from './WithEstimate';
+import { GrandTotal } from '../GrandTotal';
+import { PricedRow } from '../PricedRow';
+import { useDiscardChanges } from '../useDiscardChanges';
+import type { Editor } from '../WithEstimate';
 
 interface ResolutionProps extends Editor {
   latest: Estimate;
@@ -45,10 +44,9 @@ export function Resolution({
     return compareEstimates(base, content, contentOf(latest));
   });
   const merged = useMemo(() => mergeEstimates(comparison, picks), [comparison, picks]);
-  const { reply } = usePreview({ ...estimate, saved: latest }, merged);
+  const prices = usePreview({ ...estimate, saved: latest }, merged);
 
-  const figuresOf = figuresFrom(reply ? [reply] : []);
-  const rows = comparedRows(comparison);
+  const rows = comparedRows(comparison, currency);
   const unpicked = rows.filter(({ key, changedBy }) => changedBy === 'both' && !picks[key]).length;
 
   const header = (
@@ -78,16 +76,13 @@ export function Resolution({
       {merged && (
         <SectionLabel>{`To resubmit on top of version ${latest.serverVersion}`}</SectionLabel>
       )}
-      {merged?.reprice && (
-        <Notice tone="accent" icon="swap-vertical" title="Repriced at today’s rates" />
-      )}
     </>
   );
 
   const footer = (
     <>
       {merged ? (
-        <GrandTotal total={reply?.total} currency={currency} />
+        <GrandTotal total={prices.totals?.total} currency={currency} />
       ) : (
         <Text variant="label" tone="warning">
           {`Pick which to keep: ${plural(unpicked, 'choice')} left`}
@@ -108,9 +103,10 @@ export function Resolution({
     <ListBody
       header={header}
       footer={footer}
-      data={merged?.lines ?? []}
+      data={merged ? listRows(merged) : []}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <LineRow line={item} {...figuresOf(item)} currency={currency} />}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => <PricedRow row={item} prices={prices} currency={currency} />}
     />
   );
 }

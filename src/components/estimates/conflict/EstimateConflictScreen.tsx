@@ -7,8 +7,8 @@ import { estimateLink } from '@/estimates/links';
 import { stuckSave } from '@/estimates/unsynced';
 import { useEditing } from '@/estimates/useEstimates';
 import { Resolution } from './Resolution';
-import { useSaving } from './useSaving';
-import { WithEstimate, type Editor, type EstimateParams } from './WithEstimate';
+import { useSaving } from '../useSaving';
+import { WithEstimate, type Editor, type EstimateParams } from '../WithEstimate';
 
 export function EstimateConflictScreen(params: EstimateParams) {
   return <WithEstimate {...params}>{(editor) => <Conflict {...editor} />}</WithEstimate>;
@@ -17,7 +17,7 @@ export function EstimateConflictScreen(params: EstimateParams) {
 function Conflict(editor: Editor) {
   const { projectId, estimateId, content, saved, saveState, unsynced } = editor.estimate;
   const editing = useEditing();
-  const { isSaving, follow } = useSaving();
+  const { isSaving, follow } = useSaving(editor.estimate);
   const link = estimateLink(projectId, estimateId);
   const leave = () => goBack(link);
   const send = (saving: ReturnType<typeof editing.save>) =>

@@ -1,0 +1,26 @@
+import type { Project } from '@quoin/contract/projects';
+import { withLine, withoutLine } from '@/estimates/arranging';
+import type { Line } from '@/estimates/line';
+import { useAsOpened, type KnownEstimate } from '@/estimates/useEstimates';
+import { LineSheet } from './LineSheet';
+
+export interface EstimateLineSheetProps {
+  estimate: KnownEstimate;
+  project: Project;
+  line: Line;
+  onClose: () => void;
+}
+
+export function ChangeLineSheet({ estimate, project, line, onClose }: EstimateLineSheetProps) {
+  const { content, change } = useAsOpened(estimate);
+  return (
+    <LineSheet
+      line={line}
+      project={project}
+      sections={content?.sections ?? []}
+      onDone={(changed) => change((all) => withLine(all, changed))}
+      onRemove={() => change((all) => withoutLine(all, line.id))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { rowQuantity, type DimensionRow } from '@quoin/contract/dimensions';
+import { Button, ButtonRow } from '@/components/Button';
+import { NumberField } from '@/components/NumberField';
+import { Segments } from '@/components/Segments';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { dimensionFields } from '@/estimates/dimensions';
+import { readRowForm, toRowForm } from '@/estimates/lineForm';
+import { PHONE_LOCALE } from '@/lib/numbers';
+import { FieldPair } from '../FieldPair';
+import { useSheetForm } from '../useSheetForm';
+import { optionsOf, quantityText } from '../wording';
+import type { EntrySheetProps } from './useListEntry';
+
+const SIGNS = optionsOf({ add: 'Add', deduct: 'Deduct' });
+
+export function DimensionSheet({
+  entry,
+  unit,
+  onDone,
+  onRemove,
+  onClose,
+}: EntrySheetProps<DimensionRow> & { unit: string }) {
+  const fields = dimensionFields(unit, entry);
+  const form = useSheetForm(
+    toRowForm(entry, PHONE_LOCALE),
+    (values, locale) => readRowForm(values, fields, locale),
+    onDone,
+  );
+  const quantity = form.value && rowQuantity(form.value).toFixed();
+
+  return (
+    <Sheet title="Row of dimensions" dirty={form.dirty} onClose={onClose}>
+      <Segments
+        label="Add or deduct"
+        options={SIGNS}
+        value={form.values.deduct ? 'deduct' : 'add'}
+        onChange={(sign) => form.set({ deduct: sign === 'deduct' })}
+      />
+      <TextField label="Label (optional)" autoFocus={!onRemove} {...form.field('label', 'count')} />
+      <FieldPair>
+        {fields.map(({ key, ...words }, index) => (
+          <NumberField
+            key={key}
+            {...words}
+            placeholder={key === 'count' && fields.length > 1 ? '1' : undefined}
+            selectTextOnFocus
+            {...form.field(key, fields[index + 1]?.key)}
+          />
+        ))}
+      </FieldPair>
+      <Text variant="label" tone={quantity ? 'accent' : 'neutral'} aria-live="polite">
+        {quantity
+          ? `This row: ${quantityText({ quantity, unit })}`
+          : 'The figures that you fill in are multiplied.'}
+      </Text>
+      <ButtonRow>
+        {onRemove && <Button variant="danger" label="Remove row" onPress={onRemove} />}
+        <Button label="Done" onPress={form.submit} />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+/** Opens one entry of a list, or a new one, in a sheet of its own, and puts the result back. */
+export function useListEntry<Entry>(
+  list: Entry[],
+  onChange: (list: Entry[]) => void,
+  first: Entry,
+) {
+  const [open, setOpen] = useState(list.length === 0 ? { index: 0, entry: first } : undefined);
+  const onClose = () => setOpen(undefined);
+
+  function replace(index: number, ...entries: Entry[]) {
+    onClose();
+    onChange([...list.slice(0, index), ...entries, ...list.slice(index + 1)]);
+  }
+
+  return {
+    change: (index: number) => setOpen({ index, entry: list[index]! }),
+    add: (entry: Entry) => setOpen({ index: list.length, entry }),
+    sheet: open && {
+      entry: open.entry,
+      onDone: (entry: Entry) => replace(open.index, entry),
+      onRemove: open.index < list.length ? () => replace(open.index) : undefined,
+      onClose,
+    },
+  };
+}
+
+export type EntrySheetProps<Entry> = NonNullable<ReturnType<typeof useListEntry<Entry>>['sheet']>;
