@@ -81,7 +81,7 @@ test('a take-down, and a beam linked to it, are made with no signal', async ({
   await save();
 
   await page.context().setOffline(false);
-  await expect(button(page, /^Lintel/)).toContainText(/IPE360, 6 m.*Rev\s1/);
+  await expect(button(page, /^Lintel/)).toContainText(/IPE360, 6\sm.*Rev\s1/);
   const { items } = await team.editor.get(`/projects/${team.project.id}/calculations`);
   const { gk, qk } = inputValues((await deskOf(team).current(items[1])).inputs);
   expect([items.length, gk, qk, items[1].links.length]).toEqual([2, 9.1, 6, 2]);
@@ -104,7 +104,7 @@ test('a calculation is renamed, copied, archived and restored', async ({ page, t
   await expect(heading(page, 'Copy of Lintel')).toBeVisible();
 
   await page.goto(`/projects/${team.project.id}`);
-  await expect(button(page, /Lintel/)).toHaveText([/^Copy of Lintel.*5 m/]);
+  await expect(button(page, /Lintel/)).toHaveText([/^Copy of Lintel.*5\sm/]);
   await page.getByText('Archived 1').click();
   await button(page, /^Lintel/).click();
   await button(page, 'Restore').click();

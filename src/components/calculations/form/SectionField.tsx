@@ -2,6 +2,7 @@ import type { SectionChoice } from '@quoin/contract/calculations';
 import { useState } from 'react';
 import type { Doubt } from '@/calculations/listing';
 import { useSections } from '@/calculations/useEngine';
+import type { Worked } from '@/calculations/useWorked';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { OptionSheet, type OptionSheetProps } from '@/components/sheets/OptionSheet';
@@ -38,12 +39,17 @@ function toOption({ section, weight, check, ...verdict }: SectionChoice, doubt?:
   };
 }
 
+function remarkOn({ answer, isTrial, error }: Worked<unknown>) {
+  if (answer) return isTrial ? 'Trial on this phone' : 'Lightest that passes first';
+  return error ? 'They could not all be tried. The wand tries this family' : undefined;
+}
+
 function SectionSheet({ editing, ...picker }: OptionSheetProps<string> & { editing: Editing }) {
   const worked = useSections(editing.subject, editing.problem ? undefined : editing.state.values);
   // Once it shows, a list never changes under the thumb.
-  const [shown, setShown] = useState<{ tried?: SectionChoice[]; isTrial?: boolean }>();
+  const [shown, setShown] = useState<{ tried?: SectionChoice[]; remark?: string }>();
   if (!shown && (worked.answer || worked.error || worked.needsConnection)) {
-    setShown({ tried: worked.answer, isTrial: worked.isTrial });
+    setShown({ tried: worked.answer, remark: remarkOn(worked) });
   }
 
   if (!shown) {
@@ -54,13 +60,12 @@ function SectionSheet({ editing, ...picker }: OptionSheetProps<string> & { editi
       </Sheet>
     );
   }
-  const { tried = [], isTrial } = shown;
+  const { tried = [], remark } = shown;
   const untried = picker.options.filter(({ value }) => !tried.some((one) => one.section === value));
-  const order = isTrial ? 'Trial on this phone' : 'Lightest that passes first';
   return (
     <OptionSheet
       {...picker}
-      subtitle={tried.length > 0 ? `Now ${picker.value} · ${order}` : undefined}
+      subtitle={remark && `Now ${picker.value} · ${remark}`}
       options={[...tried.map((one) => toOption(one, editing.sources.doubt)), ...untried]}
     />
   );
