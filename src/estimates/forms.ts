@@ -8,7 +8,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { startReading } from './reading';
+import { startReading } from '@/lib/reading';
 
 export function readNameForm({ name }: { name: string }, locale: NumberLocale) {
   const read = startReading(locale);

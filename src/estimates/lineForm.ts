@@ -19,7 +19,7 @@ import {
 import type { NumberLocale } from '@quoin/contract/numberLocale';
 import type { DimensionField } from './dimensions';
 import type { Item, Line, Part } from './line';
-import { startReading } from './reading';
+import { startReading } from '@/lib/reading';
 
 type Reader = ReturnType<typeof startReading>;
 

@@ -9,7 +9,7 @@ import { TextField } from '@/components/TextField';
 import { readMarkupForm } from '@/estimates/forms';
 import { useAsOpened, type OpenEstimate } from '@/estimates/useEstimates';
 import { formatForTyping } from '@/lib/numbers';
-import { useSheetForm } from './useSheetForm';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 import { MARKUP_KIND_NAMES, optionsOf } from './wording';
 
 interface MarkupSheetProps {

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheets/Sheet';
 import { TextField } from '@/components/TextField';
 import { readNameForm } from '@/estimates/forms';
-import { useSheetForm } from './useSheetForm';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 
 interface NameSheetProps {
   title: string;

@@ -7,7 +7,7 @@ import { Button, ButtonRow } from '../Button';
 import { Column } from '../Layout';
 import { Notice } from '../Notice';
 import { Sheet } from '../sheets/Sheet';
-import { useSheetForm } from '../estimates/useSheetForm';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { Cautions } from './Cautions';

@@ -10,7 +10,7 @@ import { Button, ButtonRow } from '../Button';
 import { Notice } from '../Notice';
 import { NumberField } from '../NumberField';
 import { Sheet } from '../sheets/Sheet';
-import { useSheetForm } from '../estimates/useSheetForm';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 

@@ -8,8 +8,8 @@ import { TextField } from '@/components/TextField';
 import { dimensionFields } from '@/estimates/dimensions';
 import { readRowForm, toRowForm } from '@/estimates/lineForm';
 import { PHONE_LOCALE } from '@/lib/numbers';
-import { FieldPair } from '../FieldPair';
-import { useSheetForm } from '../useSheetForm';
+import { FieldPair } from '@/components/FieldPair';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 import { optionsOf, quantityText } from '../wording';
 import type { EntrySheetProps } from './useListEntry';
 

@@ -15,7 +15,7 @@ import type { Line } from '@/estimates/line';
 import { isPlainSum, readLineForm, toLineForm } from '@/estimates/lineForm';
 import { PHONE_LOCALE } from '@/lib/numbers';
 import { sectionOptions } from '../sectionOptions';
-import { useSheetForm } from '../useSheetForm';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 import { LINE_KIND_NAMES, optionsOf, quantityText } from '../wording';
 import { BookItem } from './BookItem';
 import { MeasureFields } from './MeasureFields';

@@ -2,7 +2,7 @@ import type { Project } from '@quoin/contract/projects';
 import { NumberField } from '@/components/NumberField';
 import { Segments } from '@/components/Segments';
 import type { LineForm } from '@/estimates/lineForm';
-import type { SheetForm } from '../useSheetForm';
+import type { SheetForm } from '@/components/sheets/useSheetForm';
 import { optionsOf, rateText } from '../wording';
 import { BuildUp } from './BuildUp';
 

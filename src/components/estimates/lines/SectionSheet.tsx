@@ -9,7 +9,7 @@ import { readSectionForm } from '@/estimates/forms';
 import { useAsOpened } from '@/estimates/useEstimates';
 import { plural } from '@/lib/plural';
 import { useDevice } from '@/services/useServices';
-import { useSheetForm } from '../useSheetForm';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 import type { Editor } from '../WithEstimate';
 
 interface SectionSheetProps extends Editor {

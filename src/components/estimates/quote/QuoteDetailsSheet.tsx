@@ -6,8 +6,8 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { TextField } from '@/components/TextField';
 import { readQuoteForm, toQuoteForm } from '@/estimates/forms';
 import { formatDate } from '@/lib/dates';
-import { FieldPair } from '../FieldPair';
-import { useSheetForm } from '../useSheetForm';
+import { FieldPair } from '@/components/FieldPair';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
 
 interface QuoteDetailsSheetProps {
   details: QuoteDetails;

@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import type { Reading } from '@/estimates/reading';
+import type { Reading } from '@/lib/reading';
 import { feel } from '@/lib/haptics';
 import { PHONE_LOCALE } from '@/lib/numbers';
 
