@@ -32,7 +32,7 @@ export const IMPORT_FIELD_NAMES = {
   quantity: 'quantity',
   unit: 'unit',
   rate: 'rate',
-  per: 'per',
+  per: 'per 100 or 1000',
   amount: 'amount',
   rateDate: 'rate date',
 } as const;

@@ -142,3 +142,42 @@ test('an upload is kept for its sender alone, and is swept once it has lapsed', 
   assert.match((await browser.open(url)).text, /no longer kept/);
   assert.deepEqual(await readdir(join(server.services.settings.mediaDir, 'imports')), []);
 });
+
+test('a file that does not add up is stored only once rows are ticked, or its difference accepted', async () => {
+  const { preview, rows, sendBill } = await newOffice();
+  const lines = [...BILL, ',Crane,,,,500', 'X,Option: canopy,1,nr,90,90', ',Total,,,,7200.00'];
+  const { status, body } = await sendBill(lines);
+  assert.deepEqual([status, body.code, body.difference], [422, 'total_differs', '-500.00']);
+
+  const page = await preview('bills', [BILL_HEADER, ...lines]);
+  assert.match(page.text, /own total £7,200\.00.*Counted £7,700\.00.*Row 5, “Crane”, is for just/);
+  const unaccepted = await page.press('Import 4 rows');
+  assert.match(unaccepted.text, /or accept the difference/);
+  assert.deepEqual(await rows(), []);
+
+  const mended = await unaccepted.press('Apply the ticks', { 'leave.5': 'true' });
+  assert.match(mended.text, /It adds up.*Crane Row 5 · You chose to leave it out\. £500\.00/);
+  const more = await mended.press('Apply the ticks', { 'count.5': 'true', 'count.6': 'true' });
+  await more.press('Import 5 rows', { acceptDifference: '-590.00' });
+  assert.equal((await rows()).length, 5);
+});
+
+test('rows with error cells can be left out from the refusal', async () => {
+  const { preview } = await newOffice();
+  const refused = await preview('bills', [BILL_HEADER, ...BILL, 'D,Lintels,4,nr,#REF!,']);
+  const offered = refused.root.querySelector('[name=rows]').getAttribute('value');
+  const page = await refused.press('Continue', { rows: offered });
+  assert.match(page.text, /Lintels Row 5 · You chose to leave it out.*Import 3 rows/);
+});
+
+test('numbered preliminaries that the bill lacks are an adjustment, not a stray row', async () => {
+  const { preview, importBill } = await newOffice();
+  await importBill(['A,Excavate trenches,100,m3,12,1200']);
+  const page = await preview('quotations', [
+    'Ref,Description,Quantity,Unit,Ash,Birch',
+    'A,Excavate trenches,100,m3,10,11',
+    'B,Preliminaries,1,item,300,50',
+  ]);
+  assert.match(page.text, /Ash Preliminaries: £300\.00.*Lowest total £1,150\.00/);
+  assert.doesNotMatch(page.text, /that the bill lacks/);
+});

@@ -161,6 +161,11 @@ td.entry {
 
 td.tick {
   padding-block: 0;
+  vertical-align: middle;
+}
+
+form:not(:has(.tick :checked)) .apply {
+  display: none;
 }
 
 .tick .field .choice {

@@ -233,3 +233,15 @@ test('a small file whose rows all repeat one long text is refused', async () => 
     assert.deepEqual([status, /characters/.test(message)], [413, true]);
   }
 });
+
+test('each supplier keeps its own amounts, wherever they stand', async () => {
+  for (const [headings, figures] of [
+    ['Ash amount,Ash rate,Birch amount,Birch rate', '6,3,8,4'],
+    ['Ash rate,Birch rate,Birch amount,Ash amount', '3,4,8,6'],
+  ]) {
+    assert.deepEqual(await bids(csvFile(`${WORK},${headings}`, `A,Sand,2,t,${figures}`)), [
+      'Ash 6.00',
+      'Birch 8.00',
+    ]);
+  }
+});

@@ -29,7 +29,19 @@ const ADDS_UP: [kind: string, rows: string, total: number, stated?: null][] = [
   ['a sum that is called a total', `${WORK}|,Total station hire,,,,300|,Total,,,,3800`, 3800],
   ['a sum that is called a tax', `${WORK}|,Landfill tax,,,,300|,Total,,,,3800`, 3800],
   ['a sum with no description', `${WORK}|C,Testing|,,,,,300|,Total,,,,3800`, 3800],
-  ['a total in an unknown language', `${WORK}|,Yhteensä,,,,3500`, 3500],
+  ['a total in an unknown language', `${WORK}|C,Lime,3,t,4.15,12.45|,Kokku,,,,3512.45`, 3512.45],
+  [
+    'a sum amid the work that equals the work above',
+    `${WORK}|,Piling,,,,3500|C,Lime,2,t,5,10`,
+    7010,
+    null,
+  ],
+  [
+    'a sum that has a remark’s words',
+    `${WORK}|,Subtotal,,,,3500|,Scaffold for 4 weeks,,,,400`,
+    3900,
+    null,
+  ],
   ['a total over its items', `,Total,,,,3500|${WORK}`, 3500],
   [
     'totals carried forward',
@@ -139,6 +151,8 @@ test('a file that does not add up is refused until that very difference is accep
   for (const [rows, difference] of [
     [`${WORK}|,Total,,,,3600`, '100.00'],
     [`${WORK}|,,,,,3499`, '-1.00'],
+    [`${WORK}|,Kokku,,,,3500`, '-3500.00'],
+    [`${WORK}|,Tender total,,,,3500|C,Canopy,1,nr,900,900`, '-900.00'],
     [`${WORK}|C,Crane,,,,500|,Total,,,,3500`, '-500.00'],
     [`,GROUND|${WORK}|${ROOF}|,Total,,,,1000`, '-3500.00'],
     [`${WORK}|,Subtotal,,,,3500|,Total,,,,7000`, '3500.00'],

@@ -7,6 +7,7 @@ import { ApiError, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
 import { readInPool, type Uploader } from '../imports/readInPool';
 import * as readers from '../imports/tasks';
+import { withStrayAdjustments } from '../imports/work/strayAdjustments';
 import { lowestTotal } from '../imports/work/tabulate';
 import type { FileQuotationRow } from '../imports/types';
 import { findAlternateLines, placeAlternates } from './alternates';
@@ -85,7 +86,8 @@ async function planImport(scope: Scope, upload: Upload) {
     ...alternates.map(({ stored }) => stored),
   ];
   const lines = [...base, ...alternates];
-  const offers = file.suppliers.map((supplier, column) =>
+  const quoted = withStrayAdjustments(file.suppliers, match.unmatched);
+  const offers = quoted.suppliers.map((supplier, column) =>
     offerIn(lines, held?.takenAlternates ?? [], supplier, column),
   );
   const plan = await planQuotations(scope, options.packageName, offers);
@@ -98,7 +100,7 @@ async function planImport(scope: Scope, upload: Upload) {
     ...file.report,
     total: lowestTotal(suppliers),
     imported: match.matches.length,
-    skipped: file.report.skipped.concat(match.unmatched.map(asLeftOut)),
+    skipped: file.report.skipped.concat(quoted.unmatched.map(asLeftOut)),
     packageId: plan.held?.id ?? null,
     billName: match.billName,
     createsBill: Boolean(newBill),
@@ -115,7 +117,7 @@ async function planImport(scope: Scope, upload: Upload) {
       ...placeOf(fileRow),
       alternate: row.alternate ?? '',
     })),
-    unmatched: match.unmatched
+    unmatched: quoted.unmatched
       .filter(({ rates, amounts }) => [...rates, ...amounts].some(Boolean))
       .map(placeOf),
   };

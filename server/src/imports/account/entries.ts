@@ -51,7 +51,11 @@ function claimsAll(last: Entry, totals: Entry[], entries: Entry[], summaries: nu
   const { table } = last.line;
   const isOnlyTable = entries[0]?.line.table === table;
   if (table.isSummary || (last.inSummary && summaries === 1 && isOnlyTable)) return true;
-  if (wording.saysWhole(last.words) && !wording.citesPart(last.words)) return !peer;
+  if (wording.citesPart(last.words) || wording.citesPage(last.words)) return false;
+  if (wording.saysGrand(last.words) || (wording.saysWhole(last.words) && !last.refersBack))
+    return !peer;
+  if (totals.length === 1 && !last.refersBack && last.isAfterWork && isOnlyTable)
+    return wording.isBareTotal(last.words) || /^total(?! (carried|to|c f))/.test(last.words);
   if (!isOnlyTable || !wording.isBareTotal(last.words)) return false;
   return !peer || (!!followsTotal(last) && ![peer, ...others.slice(-20)].some(followsTotal));
 }
@@ -61,10 +65,11 @@ function markFinal(entries: Entry[], summaries: number) {
     ({ line, words }) => (line.saysTotal || !(words || line.ref)) && !wording.saysRemark(words),
   );
   const last = totals.findLast(({ line }) => line.saysTotal) ?? totals.at(-1);
-  if (!last?.isAfterWork || wording.namesTax(last.words) || wording.mentionsOption(last.words))
-    return;
+  if (!last || wording.namesTax(last.words) || wording.mentionsOption(last.words)) return;
   if (last.option?.isMarked && !wording.saysWhole(last.words)) return;
-  last.isFinal = last.words ? claimsAll(last, totals, entries, summaries) : totals.length === 1;
+  last.isFinal = last.words
+    ? claimsAll(last, totals, entries, summaries)
+    : totals.length === 1 && last.isAfterWork;
   const net = entries
     .slice(0, entries.indexOf(last))
     .findLast(({ words }) => !wording.namesTax(words));
@@ -171,7 +176,7 @@ export function entriesOf(lines: Line[]): { entries: Entry[]; summaryText: Set<L
       if (inSummary) summaryText.add(line);
     }
     if (line.saysTotal && !/forward|fwd|[bc]\/f|collection/i.test(line.label)) options.close();
-    if (line.hasUnit && !inSummary && !line.saysTotal) lastWork = entries.length;
+    if (line.hasUnit && hasMoney(line) && !inSummary && !line.saysTotal) lastWork = entries.length;
   });
 
   for (const entry of entries.slice(Math.max(lastWork, 0))) entry.isAfterWork = true;

@@ -3,15 +3,20 @@ import type { StatedTotal } from '../difference';
 import { hasMoney, type Line } from '../rows/line';
 import { type Book, EMPTY_BOOK, leeway } from './books';
 import { entriesOf, type Entry } from './entries';
-import { type Move, movesFor, type Position, type Surroundings, withItems, WRONG } from './moves';
-import { sectionName, wordsOf } from '../cells/wording';
+import { movesFor } from './moves';
+import { type Move, type Position, type Surroundings, withItems, WRONG } from './way';
+import { saysAddition, sectionName, wordsOf } from '../cells/wording';
 
 const READINGS_KEPT = 40;
 const MOST_DOUBT_BEHIND = 1.5 * WRONG;
 const LONGEST_OPENING_SUMMARY = 80;
 
 /** How a row was taken. Plain measured work has none. */
-export type Verdict = Pick<Move, 'role' | 'amounts' | 'copies' | 'isWrong'> & { entry: Entry };
+export type Verdict = Pick<Move, 'role' | 'amounts' | 'copies' | 'isWrong'> & {
+  entry: Entry;
+  /** For a total: it adds up, but starts after some rows that no total has covered. */
+  startsLate: boolean;
+};
 
 export interface Account {
   verdicts: Map<Line, Verdict>;
@@ -30,6 +35,7 @@ interface Trail {
 interface Reading extends Position {
   doubt: number;
   trail?: Trail;
+  uncoveredAtTotal?: number;
 }
 
 function marked(reading: Reading): Reading {
@@ -39,12 +45,15 @@ function marked(reading: Reading): Reading {
 
 function after(reading: Reading, entry: Entry, { doubt, books, ...verdict }: Move): Reading {
   const { role } = verdict;
+  const uncovered = books[0]?.uncovered ?? 0;
+  const startsLate = role === 'total' && uncovered > (reading.uncoveredAtTotal ?? 0);
   const next: Reading = {
     books,
     mark: reading.mark,
     doubt: reading.doubt + doubt,
-    trail: { verdict: { ...verdict, entry }, before: reading.trail },
+    trail: { verdict: { ...verdict, entry, startsLate }, before: reading.trail },
     lastRole: role,
+    uncoveredAtTotal: role === 'total' ? uncovered : reading.uncoveredAtTotal,
     lastOption: entry.option,
     lastTotal: role === 'total' ? entry.line.worths : reading.lastTotal,
     closing: entry.isFinal && (role === 'total' || verdict.copies) ? books : reading.closing,
@@ -73,6 +82,21 @@ function statedTotal(book: Book, closing: Book | undefined): StatedTotal | null 
   const amount = Number((counted + drift).toPrecision(15));
   const isStated = (rows > 0 && uncovered === 0) || Math.abs(drift) > leeway(0, rounding);
   return isStated ? { amount, leeway: leeway(amount, rounding) } : null;
+}
+
+/** A last sum that doubles the file may be its total, in words that we do not know. The user must say. */
+function doubtedTotal(
+  { counted, rows, rounding }: Book,
+  party: number,
+  last?: Verdict,
+): StatedTotal | null {
+  if (last?.role !== 'item' || rows < 3) return null;
+  const { line, words, isAfterWork, startsRun } = last.entry;
+  const amount = line.worths[party] ?? 0;
+  const couldBe = startsRun && isAfterWork && !line.ref && !last.amounts && !saysAddition(words);
+  return couldBe && Math.abs(counted / amount - 2) < 0.05
+    ? { amount, leeway: leeway(amount, rounding) }
+    : null;
 }
 
 /** Follows the likeliest readings side by side, row by row, since a later total may decide. */
@@ -126,7 +150,10 @@ function search(lines: Line[], parties: number): Account {
   for (let { trail } = best; trail; trail = trail.before) {
     verdicts.set(trail.verdict.entry.line, trail.verdict);
   }
-  const stated = best.books.map((book, party) => statedTotal(book, best.closing?.[party]));
+  const stated = best.books.map(
+    (book, party) =>
+      statedTotal(book, best.closing?.[party]) ?? doubtedTotal(book, party, best.trail?.verdict),
+  );
   return { verdicts, summaryText, stated, doubt: best.doubt };
 }
 

@@ -1,7 +1,7 @@
 import { CURRENCY } from './currency';
 import { anyPhrase, folded } from './text';
 
-// What a row's words suggest that its money is. None of them decides alone: see moves.ts.
+// What a row's words suggest that its money is. None of them decides alone: see account/.
 
 const says = (list: string) => {
   const phrase = anyPhrase(list);
@@ -56,25 +56,36 @@ export const saysDeduction =
   says(`less, deduct, ddt, deduction, discount, rebate, credit, nachlass, rabatt,
   abzüglich, remise, rabais, desconto, descuento, sconto, korting, скидка`);
 
+/** What a supplier puts on top of its prices for the work, or takes off them. */
+export const saysAdjustment = (words: string) => saysOnCost(words) || saysDeduction(words);
+
 const saysOnCost =
   says(`preliminaries, prelims, preliminary, general conditions, general requirements,
-  provisional, prime cost, pc sum, pc sums, daywork, dayworks, day works, contingency, contingencies, allow,
-  allowance, add, overhead, overheads, profit, oh&p, ohp, markup, mark up, fee, fees, insurance, insurances, bond,
-  delivery, carriage, freight, shipping, transport, haulage, packing, surcharge, escalation, fluctuations,
-  adjustment, attendance, rounding, round off, bdi, zuschlag, fracht, lieferung, livraison, imprévus, imprevistos, frete`);
+  overhead, overheads, profit, oh&p, ohp, markup, mark up, insurance, insurances, bond, delivery, carriage,
+  freight, shipping, transport, haulage, packing, surcharge, escalation, fluctuations, adjustment, rounding,
+  round off, bdi, zuschlag, fracht, lieferung, livraison, frete`);
+const saysAllowance =
+  says(`provisional, prime cost, pc sum, pc sums, daywork, dayworks, day works, contingency,
+  contingencies, allow, allowance, add, fee, fees, attendance, imprévus, imprevistos`);
 
 /** Money that bills and tenders put on top of the measured work, or take off it. */
-export const saysAddition = (words: string) => saysOnCost(words) || saysDeduction(words);
+export const saysAddition = (words: string) => saysAdjustment(words) || saysAllowance(words);
 
 /** A figure about the total, and no part of it. */
 export const saysRemark =
-  says(`say, rounded, per, rank, ranking, position, variance, difference, deviation, above,
-  below, over, under, lowest, retention, deposit, advance, paid, balance, budget, estimate, area, days, weeks, months,
-  programme, period, validity, valid, score, as read, in words, tel, phone, date`);
+  says(`say, rounded, per m2, per sq, per sqm, per sf, per square, cost per, rank, ranking,
+  variance, difference, deviation, lowest, retention, score, as read, in words, lead time, validity, floor area`);
+
+/** The same, but only after the file's final total: work has these words too. */
+export const couldRemark =
+  says(`position, deposit, advance, paid, balance, budget, estimate, days, weeks, months,
+  programme, period, valid, tel, phone, date`);
+
+const WHOLE = 'grand, tender, contract, bid, quotation, quote, offer';
+export const saysGrand = says(WHOLE);
 
 /** Of a total: that it is the whole file's. */
-export const saysWhole =
-  says(`grand, tender, contract, bid, quotation, quote, offer, overall, project, final, net,
+export const saysWhole = says(`${WHOLE}, overall, project, final, net, due, payable,
   gross, ${WITH}, ${WITHOUT}, geral, general total, total general, gesamtsumme, angebotssumme, netto, brutto, ht, ttc, всего`);
 
 const withoutMoneyWords = without(
@@ -92,13 +103,17 @@ export const mentionsOption = says(OPTIONS);
 export const mentionsOmission = says(OMISSIONS);
 export const saysBase = says('base, basic');
 
+/** "Base + Alt 1" is a total, though it does not say so. */
+export const addsOptions = (label: string) =>
+  /^base\b/i.test(label) && mentionsOption(wordsOf(label));
+
 const OPTION_MARK = new RegExp(
   [
     // Alternate 1, Add Alt. No. 2, Option B
-    '^(?:(?:add|additive|deduct|deductive|bid|tender|client)\\.? )?(?:option|alternate|alternative|alt\\.?|variante) ?(?:no\\.? ?|#)?(?:\\d{1,2}|[a-z])\\b(?! ?mm)',
+    '^(?:(?:add|additive|deduct|deductive|bid|tender|client)\\.? )?(?:option|alternate|alternative|alt\\.?|variante) ?(?:no\\.? ?|[#-])?(?:\\d{1,2}|[a-z])\\b(?! ?mm)',
     // Optional: canopy, Canopy (option)
     '(?:^|[(\\[–:-] ?)(?:option(?:al|s)?|alternat(?:e|ive)s?)(?: (?:extras?|items?|works?|bids?|prices?))?(?: ?[()\\]:–]| -|$)',
-    '^optional ',
+    '^optional |^alternative (?:to|for) ',
     '\\b(?:bedarfs|eventual|alternativ|wahl)pos',
   ].join('|'),
   'i',
@@ -111,7 +126,7 @@ export const headsOptions = (heading: string) =>
   heading.length < 60 && /^(optional|alternates?|alternatives?|additive)\b/i.test(heading);
 
 export const marksOmission = (text: string) =>
-  /^(omitted|deleted|cancelled|entfällt)\b|[(\[–-] ?(omit(ted)?|deleted|cancelled|not required|entfällt)[)\]]?$/i.test(
+  /^(omitted|deleted|cancelled|entfällt)\b|[(\[–-] ?(omit(ted)?|deleted|cancelled|not required|not included[^)]*|entfällt)[)\]]?$/i.test(
     text,
   );
 

@@ -59,7 +59,8 @@ export function isRemark(text: string): boolean {
 }
 
 const TOTAL_NAMES = `total, totals, subtotal, subtotals, sub total, grand total, totale, totaal, subtotaal, sous total,
-  summe, zwischensumme, gesamtsumme, titelsumme, übertrag, soma, suma, итого, всего, razem, toplam, jumlah, 合计, 小计, 合計, 小計`;
+  summe, zwischensumme, gesamtsumme, titelsumme, übertrag, soma, suma, итого, всего, razem, gesamt, summa, yhteensä, i alt, celkem, spolu, összesen, ukupno,
+  σύνολο, الإجمالي, المجموع, tổng cộng, toplam, jumlah, 合计, 小计, 合計, 小計`;
 
 export const isTotalName = oneOf(`${TOTAL_NAMES}, sum, say, say rs, c/f, b/f`);
 
@@ -68,7 +69,8 @@ const CARRIED =
   brought fwd, to summary, to collection, to general summary, to main summary, to grand summary,
   to final summary, to bill summary, to form of tender, carried to tender, c/fwd, b/fwd, à reporter`);
 const TOTAL = anyPhrase(`${TOTAL_NAMES}, from page, c/f, b/f, tender sum, contract sum,
-  tender price, contract price, bid price, tender amount, bid amount, net amount, angebotssumme, nettosumme, bruttosumme`);
+  tender price, contract price, bid price, tender amount, bid amount, net amount, angebotssumme, nettosumme, bruttosumme,
+  amount due, amount payable, gross amount, montant ht, montant ttc`);
 
 export const saysCarried = (text: string) => text.length < 160 && CARRIED.test(folded(text));
 

@@ -24,6 +24,13 @@ function open(bytes: Buffer) {
   }
 }
 
+/** The library only roughly rebuilds an .ods file's formats, so the text saved with the cell overrules it. */
+function asShown(format: NumberFormat | undefined, shown?: string): NumberFormat | undefined {
+  if (!shown) return format;
+  if (format?.kind === 'date') return { kind: 'date', pattern: `"${shown.replaceAll('"', '')}"` };
+  return format?.kind === 'money' && !shown.includes(format.sign) ? undefined : format;
+}
+
 function cellReader(startsIn1904: boolean) {
   const formats = new Map<string, NumberFormat | undefined>();
   return ({ t: type, v: value, w: shown, f: formula, z: code = '' }: CellObject): Cell => {
@@ -32,7 +39,7 @@ function cellReader(startsIn1904: boolean) {
     if (typeof value !== 'number') return textCell(shown || String(value));
     const pattern = String(code);
     if (!formats.has(pattern)) formats.set(pattern, formatOf(pattern));
-    return numberCell(value, formats.get(pattern), startsIn1904);
+    return numberCell(value, asShown(formats.get(pattern), shown), startsIn1904);
   };
 }
 

@@ -1,4 +1,5 @@
 import { CURRENCY } from '../cells/currency';
+import { perSaid } from '../cells/per';
 import { anyPhrase, folded } from '../cells/text';
 import type { Row } from '../files/sheet';
 import { highest } from './contents';
@@ -71,9 +72,9 @@ function likeness(name: string | undefined): number {
   return namesCompany(name) || namesEstimate(name) ? 4 : 3;
 }
 
-/** Acme, from "Acme £" or "Acme (GBP)". A bare code stays: it may be part of a name. */
+/** Acme, from "Acme £", "Acme (GBP)" or "Acme (per 100)". A bare code stays: it may be part of a name. */
 export function withoutMoneyUnit(heading: string): string {
-  return heading.replace(MONEY_UNIT, '');
+  return (perSaid(heading)?.rest ?? heading).replace(MONEY_UNIT, '');
 }
 
 /** Acme, from "Acme unit price" or "Rate (Acme)". */

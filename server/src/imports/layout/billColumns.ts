@@ -149,10 +149,7 @@ export function billColumns(grid: Grid, given: ImportOptions['columns']): Fields
   });
   pickWork(picker);
   picker.finish();
-  if (
-    picker.isOpen('quantity') &&
-    offeredColumns(picker).some(({ meanings }) => !meanings.rate && !meanings.unit)
-  ) {
+  if (picker.isOpen('quantity') && offeredColumns(picker).some(({ meanings }) => !meanings.rate)) {
     throw picker.question(
       'quantity',
       'no column was found for the quantity.',

@@ -1,3 +1,4 @@
+import { folded } from '../cells/text';
 import {
   isRateColumn,
   namesCompany,
@@ -14,6 +15,7 @@ import {
   isNumeric,
   isOutOfScale,
   multiplies,
+  unitShare,
 } from './contents';
 import { type Column, type Grid, isUnknown } from './grid';
 import { NAMED } from './headings';
@@ -71,6 +73,28 @@ function isAmountOf(rate: Column, amount: Column, { grid, fields }: ColumnPicker
   return !!rate.meanings.rate && !couldCompete;
 }
 
+/** A supplier's amounts bear its name, or else stand beside its rates, on the same side for all. */
+function amountBeside(
+  rate: Column,
+  at: number,
+  rates: Column[],
+  amounts: Column[],
+  picker: ColumnPicker,
+) {
+  const [named, other] = amounts.filter(
+    ({ heading }) => rate.owner && ` ${folded(heading)} `.includes(` ${folded(rate.owner)} `),
+  );
+  if (named && !other) return named;
+  const comeFirst =
+    amounts.length === rates.length &&
+    amounts.every(({ index }, each) => index + 1 === rates[each]?.index);
+  if (comeFirst) return amounts[at];
+  const end = rates[at + 1]?.index ?? Infinity;
+  return amounts.find(
+    (column) => column.index > rate.index && column.index < end && isAmountOf(rate, column, picker),
+  );
+}
+
 /** The columns that the user named as suppliers, and every free one that reads as rates. */
 function likelyOffers(picker: ColumnPicker): Offer[] {
   const free = picker.free();
@@ -78,7 +102,8 @@ function likelyOffers(picker: ColumnPicker): Offer[] {
   const rates = picker.grid.columns.filter((column) => {
     if (picker.suppliers.includes(column)) return true;
     if (!free.includes(column) || amounts.includes(column)) return false;
-    const { ref, code, quantity, rateDate } = column.meanings;
+    const { ref, code, quantity, rateDate, unit } = column.meanings;
+    if (unit === NAMED && unitShare(column) > 0) return false;
     const isOtherField = (ref ?? code ?? quantity ?? rateDate) && !namesCompany(column.heading);
     return isRateColumn(column) || (hasFigures(column) && !isOtherField);
   });
@@ -95,11 +120,7 @@ function likelyOffers(picker: ColumnPicker): Offer[] {
     });
   }
   return rates.map((rate, at) => {
-    const end = rates[at + 1]?.index ?? Infinity;
-    const amount = amounts.find(
-      (column) =>
-        column.index > rate.index && column.index < end && isAmountOf(rate, column, picker),
-    );
+    const amount = amountBeside(rate, at, rates, amounts, picker);
     const isPlainRate =
       rate.meanings.rate === NAMED ||
       (!!rate.meanings.rate && !namesCompany(rate.heading) && (rates.length === 1 || !!amount));

@@ -1,5 +1,5 @@
 import { tooLarge } from '../../http/errors';
-import { mentionsOption, wordsOf } from '../cells/wording';
+import { addsOptions, mentionsOption, wordsOf } from '../cells/wording';
 import { isNumber, isPercentage } from '../cells/numbers';
 import { remembered } from '../cells/remembered';
 import { cellText, isErrorText } from '../cells/text';
@@ -88,7 +88,8 @@ function readLine(table: Table, row: Row, prices: PriceColumns[]): Line {
     ((quantity ?? 1) === 1 && isLumpSumUnit(unit));
   const money = figures.map((each) => moneyIn(table, row, each, quantity ?? Number(isOneSum)));
   const last = row.cells.at(-1);
-  const isTotal = namesTotal() || (!isWork && amount && isSummaryName(label));
+  const isTotal =
+    namesTotal() || (!isWork && (rate || amount) && (isSummaryName(label) || addsOptions(label)));
   // A rate that is marked "rate only" has a worth to show only if the row is an option.
   const isOption = () => mentionsOption(wordsOf(label));
   const isStruck = (column?: Column) => !!column && !!row.struck?.includes(column.index);

@@ -1,7 +1,7 @@
 import { toAmount } from '../../money';
 import { reconcile } from '../account/reconcile';
 import type { StatedTotal } from '../difference';
-import { saysAddition, saysDeduction } from '../cells/wording';
+import { saysAddition, saysAdjustment, saysDeduction } from '../cells/wording';
 import { cellText } from '../cells/text';
 import type { Column } from '../layout/grid';
 import type { FileAdjustment, FileBillRow, Place, WorkItem } from '../types';
@@ -50,6 +50,7 @@ interface Bids {
 function bidsIn(tables: BidTable[]): Bids[] {
   const all = new Map<string, Bids>();
   for (const { table, chosen, estimate, names } of tables) {
+    // The estimate is the last party. With no columns, it still shows what the quantity's cell says.
     const source = readLines(table, [...chosen, estimate ?? {}]);
     const byBidder = new Map<string, PricedTable>();
     let bidder = '';
@@ -91,12 +92,11 @@ function isAdjustment(
 ) {
   if (!verdict || verdict.amounts) return !!verdict;
   const { words, isAfterWork } = verdict.entry;
-  const isNamedSo = line.isOneSum && saysAddition(words);
-  if (line.ref)
-    return (isNamedSo && saysDeduction(words)) || (followsTotal && (isNamedSo || isAfterWork));
-  return isNamedSo
-    ? line.form === 'sum' || followsTotal || !!line.table.fields.ref
-    : line.form === 'sum' && areItemsMeasured;
+  if (followsTotal) return isAfterWork || saysAddition(words);
+  if (!line.isOneSum) return false;
+  if (line.ref) return line.form === 'sum' && saysDeduction(words) && isAfterWork;
+  const isSetApart = line.form === 'sum' || !!line.table.fields.ref;
+  return (isSetApart && saysAdjustment(words)) || (isAfterWork && areItemsMeasured);
 }
 
 function readList({ suppliers, sources }: Bids): QuotedList {

@@ -1,4 +1,4 @@
-import type { Role } from '../account/moves';
+import type { Role } from '../account/way';
 import { isOnlyTax, namesTax, wordsOf } from '../cells/wording';
 import { isCapitals } from '../cells/text';
 import { isPreamble } from '../cells/words';

@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors';
 import { toAmount, toPlainDecimal } from '../../money';
-import type { Role } from '../account/moves';
+import type { Role } from '../account/way';
 import type { Account, Verdict } from '../account/reconcile';
 import { cellText, isErrorText, plainNumber, startsLowerCase } from '../cells/text';
 import { isLumpSumUnit, namesPart } from '../cells/words';
@@ -130,19 +130,28 @@ export function readWorkRows(source: PricedTable, account: Account): WorkRow[] {
     }
     if (role === 'option') take(line, verdict, true);
     if (role !== 'text' || !label) leaveOut(line, SKIPPED[role]);
-    if (label && (role === 'text' || (role === 'sectionTotal' && !line.saysTotal))) {
+    const headsColumns =
+      account.summaryText.has(line) &&
+      row.cells.findIndex(Boolean) > (table.fields.description?.index ?? 0);
+    if (
+      label &&
+      !headsColumns &&
+      (role === 'text' || (role === 'sectionTotal' && !line.saysTotal))
+    ) {
       outline.addText({ row: row.number, ref, text: label });
     }
     // What is added after the last section's total is no part of that section.
-    if (role === 'total' && verdict?.entry.isAfterWork && verdict.entry.isFinal === false)
-      outline.endUsed();
+    if (role === 'total' && verdict?.entry.isAfterWork && !verdict.entry.isFinal) outline.endUsed();
   }
 
+  const hasWrongTotal = [...account.verdicts.values()].some(({ isWrong }) => isWrong);
   lines.forEach((line, index) => {
     const verdict = account.verdicts.get(line);
     const spot = table.place(line.row);
     const choice = findings.choices.of(spot, table.isSummary);
     if (verdict?.isWrong) findings.note('A total is not the sum of the rows read for it', spot);
+    if (verdict?.startsLate && hasWrongTotal)
+      findings.note('A total leaves out some of the rows above it', spot);
     if (choice === 'skip') return leaveOut(line, SKIPPED.chosen);
 
     const itemAbove = rows.at(-1)?.line === lines[index - 1] ? lines[index - 1] : undefined;

@@ -67,7 +67,6 @@ function readingLists(fields: readonly ImportField[], answers: Answers, trial: T
   return [
     sheets.length > 1 || sheet ? [list('sheet', 'Sheet', sheetChoices, sheet, sheetRead)] : [],
     fields.filter((field) => columns.length > 0 || answers.columns[field]).map(columnList),
-    table?.columns.per || answers.columns.per ? [columnList('per')] : [],
     table || decimal ? [list('decimal', 'Decimal mark', MARKS, decimal, reading?.decimal)] : [],
     dateOrder ? [list('dateOrder', 'Dates', DATE_ORDERS, dateOrder)] : [],
     encoding || reading?.codePage

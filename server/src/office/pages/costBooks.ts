@@ -155,7 +155,7 @@ export const importRates = importPages({
   audience: inBook,
   view: 'costBook',
   route: postCostImport,
-  fields: ['code', 'description', 'unit', 'category', 'rate', 'rateDate'],
+  fields: ['code', 'description', 'unit', 'category', 'rate', 'per', 'rateDate'],
   target: ({ book }) => book.id,
   load: aboutBook,
   outcome({ bookAddress, write: { count, decimal } }, { imported, added, updated }) {
