@@ -42,6 +42,11 @@ const ADDS_UP: [kind: string, rows: string, total: number, stated?: null][] = [
     3900,
     null,
   ],
+  [
+    'a last figure that is the subtotal and what follows it',
+    `${WORK}|,Subtotal,,,,3500|,Contingency,,,,350|,Estimated cost,,,,3850`,
+    3850,
+  ],
   ['a total over its items', `,Total,,,,3500|${WORK}`, 3500],
   [
     'totals carried forward',

@@ -66,7 +66,13 @@ function markFinal(entries: Entry[], summaries: number) {
   );
   const last = totals.findLast(({ line }) => line.saysTotal) ?? totals.at(-1);
   if (!last || wording.namesTax(last.words) || wording.mentionsOption(last.words)) return;
-  if (last.option?.isMarked && !wording.saysWhole(last.words)) return;
+  const options = entries.filter(
+    (each) => each !== last && last.option && each.option === last.option,
+  );
+  const isOfOptions = (worth: number, party: number) =>
+    worth !== 0 &&
+    Math.abs(options.reduce((left, { line }) => left - (line.worths[party] ?? 0), worth)) < 1;
+  if (last.line.worths.some(isOfOptions)) return;
   last.isFinal = last.words
     ? claimsAll(last, totals, entries, summaries)
     : totals.length === 1 && last.isAfterWork;

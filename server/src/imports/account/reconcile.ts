@@ -91,9 +91,14 @@ function doubtedTotal(
   last?: Verdict,
 ): StatedTotal | null {
   if (last?.role !== 'item' || rows < 3) return null;
-  const { line, words, isAfterWork, startsRun } = last.entry;
+  const { line, words, isAfterWork } = last.entry;
   const amount = line.worths[party] ?? 0;
-  const couldBe = startsRun && isAfterWork && !line.ref && !last.amounts && !saysAddition(words);
+  const couldBe =
+    isAfterWork &&
+    !!line.table.fields.quantity &&
+    !line.ref &&
+    !last.amounts &&
+    !saysAddition(words);
   return couldBe && Math.abs(counted / amount - 2) < 0.05
     ? { amount, leeway: leeway(amount, rounding) }
     : null;

@@ -21,7 +21,11 @@ import {
 const MARKS_UNDER_A_TOTAL = 2000;
 const ROWS_LOOKED_AHEAD = 2000;
 
-export const asTotalOfRowsAbove: Way = ({ books, mark }, entry, { entries, index }) => {
+export const asTotalOfRowsAbove: Way = (
+  { books, mark, lastRole, lastTotal },
+  entry,
+  { entries, index },
+) => {
   const { line, words, isFinal } = entry;
   const claims = line.saysTotal || (isUnnamed(entry) && line.form === 'sum');
   if ((line.hasUnit && !claims) || !line.worths.some(Boolean)) return [];
@@ -39,7 +43,11 @@ export const asTotalOfRowsAbove: Way = ({ books, mark }, entry, { entries, index
   if (total && (claims || total.wrong < 0.5)) {
     const isNamed = entry.refersBack && !entry.inSummary;
     const couldClose = !line.ref && (isNamed || !(entry.refersBack || isAddition(entry)));
-    const isLikely = claims || (couldClose && (isNamed || line.worths.some(isDistinctive)));
+    const holdsAdditions =
+      lastRole === 'tax' || (!!lastTotal && lastRole === 'item' && total.rows === books[0]?.rows);
+    const isNoChance =
+      isNamed || holdsAdditions || !line.description || line.worths.some(isDistinctive);
+    const isLikely = claims || (couldClose && isNoChance);
     const doubt = isLikely ? LIKELY : couldClose ? USUAL + A_LITTLE : POSSIBLE;
     const isWrong = total.wrong > 0;
     moves.push({ role: 'total', doubt: doubt + WRONG * total.wrong, books: total.books, isWrong });

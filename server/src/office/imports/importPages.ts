@@ -112,8 +112,8 @@ export function importPages<Admitted extends Visit, Report extends ImportReport>
       if (typed.previewed !== fingerprint(answers)) {
         return { to: visit.address, notice: CHANGED_SINCE_PREVIEW };
       }
-      const { skipUnmatched, confirm } = typed;
-      const report = await send(visit, staged, { skipUnmatched, confirm });
+      const { acceptDifference, skipUnmatched, confirm } = typed;
+      const report = await send(visit, staged, { acceptDifference, skipUnmatched, confirm });
       const outcome = kind.outcome(visit, report);
       await markImported(staged, outcome.to);
       return outcome;
