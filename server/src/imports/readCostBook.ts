@@ -52,10 +52,13 @@ function pricePerUnit(table: Table, row: Row, rate: string) {
 interface Gathered extends Pick<CostBookFile, 'unpriced' | 'otherCodes'> {
   byCode: Map<string, FileCostItem>;
   dates: RateDates;
+  /** Of the rates as the file prints them. */
+  total: Big;
 }
 
 /** Reads a table's items, and gives the sum of its rates if it ends with that and no other total. */
-function readItems(table: Table, { byCode, dates, unpriced, otherCodes }: Gathered) {
+function readItems(table: Table, gathered: Gathered) {
+  const { byCode, dates, unpriced, otherCodes } = gathered;
   const { findings, fields, grid } = table;
   const sheet = grid.sheet.name;
   const outline = new Outline('costBook', ({ row, ref, text }) => {
@@ -77,17 +80,13 @@ function readItems(table: Table, { byCode, dates, unpriced, otherCodes }: Gather
     const written = table.identifier(row, 'code');
     const text = table.text(row, 'description');
     const unit = table.text(row, 'unit');
-    const choice = findings.choices.of(table.place(row));
+    const place = table.place(row);
+    const choice = findings.choices.of(place);
     // "10%" is an extra on other items, and has no price of its own.
     const cell = table.cell(row, fields.rate);
     const skip = (reason: string, code = '') => {
       const figure = isPercentage(cell) ? undefined : table.rough(cell);
-      findings.skip(
-        table.place(row),
-        reason,
-        text || written,
-        figure === undefined ? [] : [figure],
-      );
+      findings.skip(place, reason, text || written, figure === undefined ? [] : [figure]);
       if (code) otherCodes.push(code);
     };
     if (choice === 'skip' && written) return skip(SKIPPED.chosen, written);
@@ -132,6 +131,8 @@ function readItems(table: Table, { byCode, dates, unpriced, otherCodes }: Gather
     if (first)
       return skip(`Its code ${quoted(code)} repeats that of ${spotName(first)}, which was kept.`);
 
+    gathered.total = gathered.total.plus(rate);
+    findings.count(place, description, () => [rate]);
     const price = pricePerUnit(table, row, rate);
     byCode.set(code, {
       sheet,
@@ -165,18 +166,16 @@ export async function readCostBook(path: string, options: ReadOptions): Promise<
     dates: new RateDates(),
     unpriced: [],
     otherCodes: [],
+    total: Big(0),
   };
   const [stated, ...others] = tables.map((table) => readItems(table, gathered));
-  const { byCode, dates, unpriced, otherCodes } = gathered;
+  const { byCode, dates, unpriced, otherCodes, total } = gathered;
 
   const items = [...byCode.values()];
   const days = dates.resolve(options.dateOrder);
-  let total = Big(0);
   for (const item of items) {
     item.rateDate &&= days.get(item.rateDate) ?? null;
     if (tables.length > 1) item.category ??= item.sheet;
-    total = total.plus(item.rate);
-    findings.count(item, item.description, () => [item.rate]);
   }
   const own = stated && others.length === 0 ? { amount: stated, leeway: leeway(stated, 0) } : null;
   return {

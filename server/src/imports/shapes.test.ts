@@ -245,3 +245,9 @@ test('each supplier keeps its own amounts, wherever they stand', async () => {
     ]);
   }
 });
+
+test('a cost book’s sum of rates is checked against the rates as printed', async () => {
+  const path = csvFile(BOOK.join(), 'A,Brick,per 100,65', 'B,Sand,t,9', ',,,74');
+  const { report } = await readCostBook(path, IN_EUROS);
+  assert.deepEqual([report.total, report.statedTotal], ['74.00', '74.00']);
+});

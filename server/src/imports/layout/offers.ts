@@ -88,7 +88,11 @@ function amountBeside(
   const comeFirst =
     amounts.length === rates.length &&
     amounts.every(({ index }, each) => index + 1 === rates[each]?.index);
-  if (comeFirst && isRateColumn(rate)) return amounts[at];
+  const isProven = () =>
+    amounts.some((amount, each) =>
+      extendsRate(picker.fields.quantity, rates[each] ?? rate, amount),
+    );
+  if (comeFirst && isProven()) return amounts[at];
   const end = rates[at + 1]?.index ?? Infinity;
   return amounts.find(
     (column) => column.index > rate.index && column.index < end && isAmountOf(rate, column, picker),

@@ -33,10 +33,11 @@ export class ValueText implements XmlListener {
 }
 
 /** Workbooks write a control character as _x000D_. */
+const unescaped = (raw: string) =>
+  raw.replace(/_x([0-9A-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+
 export function workbookText(raw: string): string | undefined {
-  const text = textCell(
-    raw.replace(/_x([0-9A-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16))),
-  );
+  const text = textCell(raw.includes('_x') ? unescaped(raw) : raw);
   // A slice of a string keeps the whole alive, which here would be all the workbook's XML.
   return text && Buffer.from(text).toString();
 }

@@ -47,7 +47,7 @@ export async function readWorksheet(book: Workbook, name: string, part: string):
     const raw = valueText.take();
     // A formula whose result is empty text is typed as text; one never worked out is not.
     const blank = hasFormula && cell.t !== 'str' ? UNCALCULATED : undefined;
-    const style = book.styles[Number(cell.s ?? 0)];
+    const style = book.styles[cell.s ? Number(cell.s) : 0];
     const value = raw === '' ? blank : cellValue(raw, cell.t, style, book);
     if (value === undefined) return;
     // One place stands for all those that are too far off to be read.
