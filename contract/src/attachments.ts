@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { idField, textField, timeSchema } from './common';
+import { pinSchema } from './documents';
+import { linkChangeSchema, subjectSchema } from './evidence';
 
 export const PHOTO_LONG_EDGE_PX = 2048;
 export const PHOTO_QUALITY = 0.8;
@@ -14,6 +16,14 @@ export const categorySchema = z.enum(
 export type Category = z.infer<typeof categorySchema>;
 
 export const captionField = textField('Caption', { min: 0, max: 500 });
+
+export const defectSchema = z.enum(['open', 'closed'], 'defect must be open, closed or null.');
+export type Defect = z.infer<typeof defectSchema>;
+
+export const DEFECT_NAMES: Record<Defect, string> = {
+  open: 'Open defect',
+  closed: 'Closed defect',
+};
 
 export const attachmentSchema = z.object({
   id: z.string(),
@@ -30,6 +40,9 @@ export const attachmentSchema = z.object({
   uploadedAt: timeSchema,
   /** The other states exist only on the phone. */
   uploadState: z.literal('done'),
+  defect: defectSchema.nullable().default(null),
+  pin: pinSchema.nullable().default(null),
+  links: z.array(subjectSchema).default([]),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
@@ -51,6 +64,28 @@ export const newAttachmentSchema = z.object({
     .refine((time) => /^[12]/.test(time), TAKEN_AT_MESSAGE),
 });
 export type NewAttachment = z.infer<typeof newAttachmentSchema>;
+
+/** Only what is given changes. */
+export const attachmentChangeSchema = linkChangeSchema.extend({
+  caption: captionField.optional(),
+  /** The caption that the caller saw. If it has been changed since, the answer is 409. */
+  captionWas: captionField.optional(),
+  category: categorySchema.optional(),
+  defect: defectSchema.nullable().optional(),
+  pin: pinSchema.nullable().optional(),
+});
+export type AttachmentChange = z.infer<typeof attachmentChangeSchema>;
+
+export const MAX_REPORT_PHOTOS = 100;
+
+const IDS_MESSAGE = `A report takes 1–${MAX_REPORT_PHOTOS} photos, as ids with commas between.`;
+
+export const photoReportQuerySchema = z.object({
+  ids: z
+    .string(IDS_MESSAGE)
+    .transform((ids) => [...new Set(ids.split(','))])
+    .pipe(z.array(idField('A photo id')).max(MAX_REPORT_PHOTOS, IDS_MESSAGE)),
+});
 
 export const IMAGE_SIZES = ['thumb', 'full'] as const;
 export type ImageSize = (typeof IMAGE_SIZES)[number];

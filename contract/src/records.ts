@@ -3,7 +3,10 @@ import { attachmentSchema } from './attachments';
 import { boqRowSchema, boqSummarySchema } from './boq';
 import { budgetSchema } from './budget';
 import { calculationSchema, revisionSchema } from './calculations';
+import { documentSchema } from './documents';
 import { estimateSchema, estimateSummarySchema } from './estimates';
+import { markSchema } from './marks';
+import { measurementSchema, scaleSchema } from './measurements';
 import { packageLinesSchema, packageSummarySchema } from './packages';
 import { projectSchema } from './projects';
 import { quotationPricesSchema } from './quotations';
@@ -70,3 +73,12 @@ export const budgetLineKind = recordKind('budgetLine', 1, budgetSchema.shape.lin
 export const budgetTotalsKind = recordKind('budgetTotals', 1, budgetSchema.shape.totals);
 
 export const attachmentKind = recordKind('attachment', 1, attachmentSchema);
+
+export const documentKind = recordKind('document', 1, documentSchema);
+
+export const markKind = recordKind('mark', 1, markSchema);
+
+/** Under its page's `scaleId`. */
+export const scaleKind = recordKind('scale', 1, scaleSchema);
+
+export const measurementKind = recordKind('measurement', 1, measurementSchema);

@@ -1,4 +1,5 @@
 import {
+  attachmentChangeSchema,
   attachmentSchema,
   imageQuerySchema,
   MAX_PHOTO_BYTES,
@@ -22,6 +23,14 @@ export const postAttachment = endpoint({
   upload: { maxBytes: MAX_PHOTO_BYTES },
   body: newAttachmentSchema,
   status: 201,
+  reply: attachmentSchema,
+});
+
+export const patchAttachment = endpoint({
+  method: 'patch',
+  path: '/attachments/:id',
+  summary: 'Change a photo’s caption or category, flag it as a defect, pin it or link it',
+  body: attachmentChangeSchema,
   reply: attachmentSchema,
 });
 
