@@ -1,0 +1,72 @@
+import type { Size } from '@quoin/contract/points';
+import { levelsOf, TILE_PX, tileNumber } from '@quoin/contract/tiles';
+import sharp from 'sharp';
+
+/** Red, green and blue for each pixel, row by row. */
+export interface Raster extends Size {
+  pixels: Uint8Array;
+}
+
+const SCREEN_LONG_EDGE_PX = 2048;
+/** Line work takes far less. A scan or a photograph takes more, and loses nothing of use to JPEG's kind of loss. */
+const MOST_LOSSLESS_BYTES_A_PIXEL = 0.25;
+
+export const toSharp = ({ pixels, width, height }: Raster) =>
+  sharp(pixels, { raw: { width, height, channels: 3 } });
+
+/** Measured on drawings, more effort than this saves a twentieth of the bytes and less doubles them. */
+async function encode(raster: Raster) {
+  const exact = await toSharp(raster).webp({ lossless: true, effort: 1, quality: 1 }).toBuffer();
+  if (exact.length <= MOST_LOSSLESS_BYTES_A_PIXEL * raster.width * raster.height) return exact;
+  const lossy = await toSharp(raster).webp({ effort: 0, quality: 80 }).toBuffer();
+  return lossy.length < exact.length ? lossy : exact;
+}
+
+function cutTile(from: Raster, left: number, top: number) {
+  const width = Math.min(TILE_PX, from.width - left);
+  const height = Math.min(TILE_PX, from.height - top);
+  const pixels = Buffer.allocUnsafe(3 * width * height);
+  for (let y = 0; y < height; y++) {
+    const start = 3 * ((top + y) * from.width + left);
+    pixels.set(from.pixels.subarray(start, start + 3 * width), 3 * width * y);
+  }
+  return { width, height, pixels };
+}
+
+/** Each pixel is the mean of four, so every level lines up exactly with the one above. */
+function halve({ width: fullWidth, height: fullHeight, pixels: full }: Raster): Raster {
+  const [width, height] = [Math.ceil(fullWidth / 2), Math.ceil(fullHeight / 2)];
+  const pixels = new Uint8Array(3 * width * height);
+  for (let y = 0, to = 0; y < height; y++) {
+    const down = 2 * y + 1 < fullHeight ? 3 * fullWidth : 0;
+    for (let x = 0; x < width; x++) {
+      const right = 2 * x + 1 < fullWidth ? 3 : 0;
+      for (let at = 6 * (y * fullWidth + x), end = at + 3; at < end; at++) {
+        pixels[to++] = (full[at]! + full[at + right]! + full[at + down]! + full[at + down + right]! + 2) >> 2;
+      }
+    }
+  }
+  return { width, height, pixels };
+}
+
+/** Every tile of every level, and the whole page at screen size. */
+export async function cutPyramid(sharpest: Raster) {
+  const encoded: Buffer[] = [];
+  let image: Buffer | undefined;
+  let raster = sharpest;
+  for (const level of levelsOf(sharpest).reverse()) {
+    if (level.shrink > 1) raster = halve(raster);
+    if (Math.max(level.width, level.height) <= SCREEN_LONG_EDGE_PX) image ??= await encode(raster);
+    for (let row = 0; row < level.rows; row++) {
+      for (let column = 0; column < level.columns; column++) {
+        const tile = cutTile(raster, column * TILE_PX, row * TILE_PX);
+        encoded[tileNumber(level, column, row)] = await encode(tile);
+      }
+    }
+  }
+
+  let bytes = 0;
+  const tileEnds = encoded.map(({ length }) => (bytes += length));
+  const tiles = { width: sharpest.width, height: sharpest.height, bytes };
+  return { tiles, tileEnds, joinedTiles: Buffer.concat(encoded), image: image! };
+}
