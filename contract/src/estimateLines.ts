@@ -4,8 +4,10 @@ import { decimalField, quantityField, rateField } from './decimals';
 import {
   dimensionRequestSchema,
   dimensionRowSchema,
+  drawingChangeSchema,
   MAX_DIMENSION_ROWS,
   netQuantity,
+  type DimensionRow,
 } from './dimensions';
 
 export const MAX_BUILD_UP_PARTS = 100;
@@ -99,6 +101,12 @@ export type LineRequest = z.infer<typeof lineChoiceSchema>;
 
 const netQuantityField = quantityField('The net quantity of the dimensions');
 
+/** A row that only names a measurement cannot be judged until the server has given it its figure. */
+export function netQuantityProblem(rows: DimensionRow[]) {
+  if (rows.some((row) => row.measurementId && !row.measured)) return undefined;
+  return netQuantityField.safeParse(netQuantity(rows)).error?.issues[0]?.message;
+}
+
 export const lineRequestSchema = lineChoiceSchema.superRefine((line, context) => {
   // A figure that has been refused cannot be multiplied.
   if (context.issues.length > 0) return;
@@ -110,8 +118,8 @@ export const lineRequestSchema = lineChoiceSchema.superRefine((line, context) =>
     refuseAt(context, 'ownRate', 'A line takes its own rate or a build-up, but not both.');
   }
   if (line.dimensions?.length) {
-    const [fault] = netQuantityField.safeParse(netQuantity(line.dimensions)).error?.issues ?? [];
-    if (fault) refuseAt(context, 'dimensions', fault.message);
+    const problem = netQuantityProblem(line.dimensions);
+    if (problem) refuseAt(context, 'dimensions', problem);
   } else if (!line.quantity && !isSum) {
     refuseAt(context, 'quantity', 'Quantity must be given, or measured in dimensions.');
   }
@@ -164,6 +172,7 @@ export const estimateLineSchema = pricedItemSchema.extend({
   /** Before waste. */
   quantity: decimalSchema,
   dimensions: z.array(dimensionRowSchema),
+  drawingChanges: z.array(drawingChangeSchema).optional(),
   wastePercent: decimalSchema.nullable(),
   /** With waste: the quantity that is charged. */
   grossQuantity: decimalSchema,

@@ -14,7 +14,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 /** A number keeps its marks, so that 1.10 is not 110. Other punctuation only parts words. */
 const WORD = /\p{N}+(?:[.,]\p{N}+)*|[\p{L}\p{M}]+|%/gu;
 
-function wordsOf(text: string): string[] {
+export function wordsOf(text: string): string[] {
   const plain = text
     .normalize('NFKD')
     .toLowerCase()

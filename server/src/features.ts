@@ -4,12 +4,15 @@ import { auth } from './auth/feature';
 import { budget } from './budget/feature';
 import { calculations } from './calculations/feature';
 import { costs } from './costs/feature';
+import { documents } from './documents/feature';
 import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
 import { feed } from './feed/feature';
 import { firm } from './firm/feature';
 import { fileStore } from './files/store';
 import { forgetOldKeys } from './http/idempotency';
+import { marks } from './marks/feature';
+import { measuring } from './measuring/feature';
 import { outbox } from './outbox';
 import { office } from './office/feature';
 import { procurement } from './procurement/feature';
@@ -26,10 +29,13 @@ export const features: Feature[] = [
   projects,
   calculations,
   costs,
+  documents,
+  measuring,
   estimates,
   procurement,
   budget,
   attachments,
+  marks,
   assistant,
   feed,
   office,

@@ -2,18 +2,22 @@ import { randomUUID } from 'node:crypto';
 import {
   newAttachmentSchema,
   type Attachment as AttachmentReply,
+  type AttachmentChange,
   type NewAttachment,
 } from '@quoin/contract/attachments';
 import { idField, type PageQuery } from '@quoin/contract/common';
-import { attachmentKind } from '@quoin/contract/records';
-import { Op, type Sequelize, type Transaction } from 'sequelize';
+import { attachmentKind, markKind } from '@quoin/contract/records';
+import { Op, type Sequelize, type Transaction, type WhereOptions } from 'sequelize';
 import { z } from 'zod';
 import { withUserName } from '../auth/users';
 import { runSql } from '../db/sql';
+import { requireOnPage } from '../documents/pages';
+import { linksAfter } from '../documents/subjects';
 import { keepFiles, releaseFiles } from '../files/store';
-import { forbidden, notFound, refusedField } from '../http/errors';
+import { conflict, forbidden, notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { logChange, logDeed } from '../log/notes';
+import type { ProjectScope } from '../log/sources';
 import type { Services } from '../services';
 import { Attachment, WithdrawnUpload } from './models';
 
@@ -21,6 +25,8 @@ type Upload = NewAttachment &
   Pick<Attachment, 'projectId' | 'uploadedBy' | 'blobKey' | 'digest' | 'width' | 'height'>;
 
 const DELETED_MESSAGE = 'This photo has been deleted.';
+
+const DEFECT_DEEDS = { open: 'flagged a defect in', closed: 'closed the defect in' };
 
 const positionSchema = z.tuple([newAttachmentSchema.shape.takenAt, idField()]);
 
@@ -39,6 +45,9 @@ function present(row: Attachment): AttachmentReply {
     uploaderName: row.uploader.displayName,
     uploadedAt: row.uploadedAt.toISOString(),
     uploadState: 'done',
+    defect: row.defect,
+    pin: row.pin,
+    links: row.links,
   };
 }
 
@@ -63,9 +72,14 @@ export async function listAttachments(projectId: string, { limit, cursor }: Page
   return toPage(rows, limit, ({ takenAt, id }) => [takenAt, id], present);
 }
 
-export async function readAttachments(id: string[], transaction: Transaction) {
-  const where = { id, deletedAt: null };
-  const rows = await Attachment.findAll({ ...withUserName('uploader'), where, transaction });
+/** In the order in which they were taken. */
+export async function findAttachments(where: WhereOptions, transaction?: Transaction) {
+  const rows = await Attachment.findAll({
+    ...withUserName('uploader'),
+    where: { ...where, deletedAt: null },
+    order: ['takenAt', 'id'],
+    transaction,
+  });
   return rows.map(present);
 }
 
@@ -99,7 +113,7 @@ export async function addAttachment(
   const withdrawal = { where: { id, userId: upload.uploadedBy }, transaction };
   if (await WithdrawnUpload.findOne(withdrawal)) throw refusedField('id', DELETED_MESSAGE);
 
-  await Attachment.bulkCreate([{ ...upload, id, takenAt: new Date(takenAt) }], {
+  await Attachment.bulkCreate([{ ...upload, id, takenAt: new Date(takenAt), links: [] }], {
     ignoreDuplicates: true,
     transaction,
   });
@@ -123,6 +137,31 @@ export async function addAttachment(
   return present(row);
 }
 
+export function lockKeptPhoto({ projectId, transaction }: ProjectScope, id: string) {
+  return Attachment.findOne({
+    where: { id, projectId, deletedAt: null },
+    lock: true,
+    rejectOnEmpty: notFound(DELETED_MESSAGE),
+    transaction,
+  });
+}
+
+export async function changePhoto(scope: ProjectScope, id: string, change: AttachmentChange) {
+  const { link, unlink, captionWas, ...fields } = change;
+  const { transaction } = scope;
+  const read = async () => (await findAttachments({ id }, transaction))[0]!;
+  const row = await lockKeptPhoto(scope, id);
+  if (captionWas !== undefined && row.caption !== captionWas && row.caption !== fields.caption) {
+    throw conflict('Someone else has changed this photo’s caption.', await read());
+  }
+  if (fields.pin) await requireOnPage(scope, fields.pin, [fields.pin.point]);
+
+  const links = await linksAfter(scope, row.links, { link, unlink });
+  await row.update({ ...fields, links }, { transaction });
+  logPhoto(row, fields.defect ? DEFECT_DEEDS[fields.defect] : 'changed', transaction);
+  return read();
+}
+
 export async function deletePhoto(
   services: Services,
   id: string,
@@ -138,9 +177,19 @@ export async function deletePhoto(
   if (row.uploadedBy !== userId)
     throw forbidden('Only the person who added a photo can delete it.');
 
-  await row.update({ deletedAt: new Date(), caption: '' }, { transaction });
+  await row.update({ deletedAt: new Date(), caption: '', pin: null, links: [] }, { transaction });
+  const marks = await runSql<{ id: string }>(
+    { db: services.db, transaction },
+    'DELETE FROM marks WHERE attachment_id = $1 RETURNING id',
+    [id],
+  );
   await releaseFiles(services, row.blobKey, transaction);
   logPhoto(row, 'deleted', transaction);
+  logChange(
+    { projectId: row.projectId, transaction },
+    markKind,
+    marks.map((mark) => mark.id),
+  );
 }
 
 /** Deletes a photo if it is there, and otherwise refuses the user's upload of it from now on. */

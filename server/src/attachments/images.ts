@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { refusedField } from '../http/errors';
 
 const THUMB_LONG_EDGE_PX = 480;
+const PRINTED_LONG_EDGE_PX = 1000;
 const THUMB_QUALITY = 0.7;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -39,6 +40,11 @@ function encode(source: string | Buffer, longEdge: number, quality: number) {
     .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: quality * 100 })
     .toBuffer({ resolveWithObject: true });
+}
+
+/** A stored image as a JPEG that is sharp across half a printed page. */
+export async function printedCopy(path: string) {
+  return (await smallInTurn(() => encode(path, PRINTED_LONG_EDGE_PX, THUMB_QUALITY))).data;
 }
 
 /** Checks that an upload is a whole JPEG, and makes the upright images that are kept of it. */

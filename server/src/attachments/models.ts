@@ -1,4 +1,6 @@
-import type { Category } from '@quoin/contract/attachments';
+import type { Category, Defect } from '@quoin/contract/attachments';
+import type { Pin } from '@quoin/contract/documents';
+import type { Subject } from '@quoin/contract/evidence';
 import {
   DataTypes,
   Model,
@@ -19,6 +21,9 @@ export class Attachment extends Model<
   declare projectId: string;
   declare category: Category;
   declare caption: string;
+  declare defect: Defect | null;
+  declare pin: Pin | null;
+  declare links: Subject[];
   declare blobKey: string;
   /** Of the file as it was sent, to tell a repeat from another photo under the same id. */
   declare digest: string;
@@ -39,13 +44,16 @@ export class WithdrawnUpload extends Model<InferAttributes<WithdrawnUpload>> {
 }
 
 export function initModels(sequelize: Sequelize) {
-  const { DATE, INTEGER, TEXT, UUID } = DataTypes;
+  const { DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
   Attachment.init(
     {
       id: idColumn(),
       projectId: UUID,
       category: TEXT,
       caption: TEXT,
+      defect: TEXT,
+      pin: JSONB,
+      links: JSONB,
       blobKey: UUID,
       digest: TEXT,
       width: INTEGER,

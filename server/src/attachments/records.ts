@@ -1,7 +1,7 @@
 import { attachmentKind } from '@quoin/contract/records';
 import { selectIds, storedRecords } from '../log/sources';
 import { namesTopic } from '../projects/topics';
-import { readAttachments } from './attachments';
+import { findAttachments } from './attachments';
 
 const KEPT = 'SELECT id FROM attachments WHERE project_id = $projectId AND deleted_at IS NULL';
 
@@ -10,6 +10,9 @@ export const records = [
     list: selectIds(KEPT),
     follows: [[namesTopic, selectIds(`${KEPT} AND uploaded_by = ANY($ids)`)]],
     read: async ({ transaction }, ids) =>
-      (await readAttachments(ids, transaction)).map((record) => ({ id: record.id, record })),
+      (await findAttachments({ id: ids }, transaction)).map((record) => ({
+        id: record.id,
+        record,
+      })),
   }),
 ];

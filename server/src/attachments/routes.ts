@@ -5,6 +5,7 @@ import { route } from '../http/route';
 import { member } from '../projects/access';
 import {
   addAttachment,
+  changePhoto,
   deletePhoto,
   listAttachments,
   readBlobKey,
@@ -30,6 +31,14 @@ export const postAttachment = route(endpoints.postAttachment, {
       ),
     );
   },
+});
+
+export const patchAttachment = route(endpoints.patchAttachment, {
+  access: member('editor', Attachment),
+  handle: ({ services: { db }, project, params, body, store }) =>
+    store((transaction) =>
+      changePhoto({ db, transaction, projectId: project.id }, params.id, body),
+    ),
 });
 
 export const getImage = route(endpoints.getImage, {

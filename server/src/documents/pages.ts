@@ -29,18 +29,20 @@ export async function findPage({ documentId, page }: PageRef, transaction?: Tran
   return { width, height, tileKey, tileEnds };
 }
 
-/** Refuses points unless they lie on a page of one of the project's documents. */
+/** Refuses points unless they lie on a page of one of the project's documents, which it gives. */
 export async function requireOnPage(
   { projectId, transaction }: { projectId: string; transaction: Transaction },
   ref: PageRef,
   points: Point[],
 ) {
-  if (!(await Document.count({ where: { id: ref.documentId, projectId }, transaction }))) {
-    throw refusedField('documentId', 'This project has no such document.');
-  }
+  const document = await Document.findOne({
+    where: { id: ref.documentId, projectId },
+    rejectOnEmpty: refusedField('documentId', 'This project has no such document.'),
+    transaction,
+  });
   const { width, height } = await findPage(ref, transaction);
   const size = { width: width + EDGE_ALLOWANCE, height: height + EDGE_ALLOWANCE };
-  if (points.every((point) => isOn(size, point))) return;
+  if (points.every((point) => isOn(size, point))) return document;
   throw refusedField('points', `A point lies off the page, which is ${width} × ${height}.`);
 }
 

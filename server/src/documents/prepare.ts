@@ -40,7 +40,10 @@ function finishPage(services: Services, ref: PageRef, outcome: Partial<Attribute
   const waiting = { documentId, tileKey: null, failure: null };
 
   return commit(services, documentId, async (document, transaction) => {
-    const [wasWaiting] = await DocumentPage.update(outcome, { where: { ...waiting, page }, transaction });
+    const [wasWaiting] = await DocumentPage.update(outcome, {
+      where: { ...waiting, page },
+      transaction,
+    });
     if (!wasWaiting) return;
     if (outcome.tileKey) await keepFiles(outcome.tileKey, transaction);
 
@@ -64,14 +67,19 @@ export const preparePage: Job<PageRef> = {
   ...ONE_AT_A_TIME,
   async run(services, ref, signal) {
     const file = await findFile(services, ref.documentId);
-    const { width, height } = await DocumentPage.findOne({ where: { ...ref }, rejectOnEmpty: true });
+    const { width, height } = await DocumentPage.findOne({
+      where: { ...ref },
+      rejectOnEmpty: true,
+    });
     const { image, joinedTiles, ...drawn } = await services.workers.runWhenFree(
       drawPage,
       { ...file, page: ref.page, size: { width, height } },
       signal,
     );
     const files = { [PAGE_FILES.image]: image, [PAGE_FILES.tiles]: joinedTiles };
-    await withNewFiles(services, files, (tileKey) => finishPage(services, ref, { ...drawn, tileKey }));
+    await withNewFiles(services, files, (tileKey) =>
+      finishPage(services, ref, { ...drawn, tileKey }),
+    );
   },
   giveUp: (services, ref, failure) => finishPage(services, ref, { failure }),
 };

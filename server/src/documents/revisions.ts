@@ -22,7 +22,8 @@ export const SUPERSEDED_BY = nearestRevision('>');
 export const revisionsTopic: Topic = { type: 'document revisions' };
 
 /** One lock serves a project, since a change to one document can reach its other revisions. */
-export const lockDocuments = (scope: ProjectScope) => lockName(scope, `documents ${scope.projectId}`);
+export const lockDocuments = (scope: ProjectScope) =>
+  lockName(scope, `documents ${scope.projectId}`);
 
 export async function logRevisions(scope: ProjectScope, series: string) {
   const { transaction } = scope;

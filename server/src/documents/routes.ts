@@ -36,7 +36,9 @@ export const getDocument = route(endpoints.getDocument, {
 export const patchDocument = route(endpoints.patchDocument, {
   access: member('editor', Document),
   handle: ({ services: { db }, project, params, body, store }) =>
-    store((transaction) => changeDocument({ db, transaction, projectId: project.id }, params.id, body)),
+    store((transaction) =>
+      changeDocument({ db, transaction, projectId: project.id }, params.id, body),
+    ),
 });
 
 /** Always a download of plain bytes, so that no browser runs an HTML or SVG file as this site's. */

@@ -70,7 +70,8 @@ export async function addDocument({ jobs }: Services, scope: ProjectScope, uploa
     { transaction },
   );
   await keepFiles(fileKey, transaction);
-  if (document.state === 'preparing') await jobs.add(prepareDocument, { documentId: id }, transaction);
+  if (document.state === 'preparing')
+    await jobs.add(prepareDocument, { documentId: id }, transaction);
   return logDocument(scope, document, before ? 'revised' : 'added');
 }
 

@@ -16,7 +16,11 @@ interface Row {
   matches: { page: number; text: string }[];
 }
 
-export async function listDocuments(connection: Connection, projectId: string, query: DocumentsQuery) {
+export async function listDocuments(
+  connection: Connection,
+  projectId: string,
+  query: DocumentsQuery,
+) {
   const terms = termsOf(query.q ?? '');
   if (query.q && terms.length === 0) return { items: [], nextCursor: null };
   const limit = query.q ? Math.min(query.limit, MOST_FOUND_AT_ONCE) : query.limit;
@@ -42,7 +46,10 @@ export async function listDocuments(connection: Connection, projectId: string, q
       limit,
     },
   );
-  const documents = await readDocuments(connection, rows.map(({ id }) => id));
+  const documents = await readDocuments(
+    connection,
+    rows.map(({ id }) => id),
+  );
   return toPage(
     rows.map((row, index) => ({ ...row, document: documents[index]! })),
     limit,

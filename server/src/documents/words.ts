@@ -21,5 +21,7 @@ export function excerptOf(text: string, terms: string[]) {
   const found = words.findIndex((word) => searchedWords(word).includes(longest));
   const start = Math.max(0, found - EXCERPT.wordsBefore);
   const end = start + EXCERPT.words;
-  return (start > 0 ? '…' : '') + words.slice(start, end).join(' ') + (end < words.length ? '…' : '');
+  return (
+    (start > 0 ? '…' : '') + words.slice(start, end).join(' ') + (end < words.length ? '…' : '')
+  );
 }

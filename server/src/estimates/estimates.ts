@@ -7,6 +7,7 @@ import { notFound } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { findItems } from './findItems';
 import { readLines } from './lines';
+import { findMeasurements } from './measuredRows';
 import { Estimate, EstimateVersion } from './models';
 import { addUp, listResources } from './totals';
 
@@ -96,7 +97,7 @@ export async function readOutline({ transaction }: Connection, version: Estimate
   return outline!;
 }
 
-/** A version as it was saved, and where the project's cost book differs from it today. */
+/** A version as it was saved, and where the project's cost book and drawings differ from it today. */
 export async function withLines(
   connection: Connection,
   version: EstimateVersion,
@@ -105,11 +106,12 @@ export async function withLines(
   const { sections, quote } = await readOutline(connection, version);
   const lines = [...(await readLines(connection, version)).values()];
   const book = await findItems(connection, summary.projectId, lines);
+  const measurements = await findMeasurements(connection, summary.projectId, lines);
   const sums = addUp(lines, { sections });
   return {
     ...sums,
     ...summary,
-    lines: lines.map(book.flag),
+    lines: lines.map(book.flag).map(measurements.flag),
     resources: listResources(lines),
     quote,
   };

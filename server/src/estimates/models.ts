@@ -25,6 +25,8 @@ export class Estimate extends Model<InferAttributes<Estimate>, InferCreationAttr
   declare archived: CreationOptional<boolean>;
   /** Of the book items that its newest version charges, to tell when the book has moved under it. */
   declare itemCodes: string[];
+  /** Likewise, the measurements that its rows took. */
+  declare measurementIds: CreationOptional<string[]>;
 }
 
 export interface Outline {
@@ -64,8 +66,13 @@ export function initModels(sequelize: Sequelize) {
       sentVersion: INTEGER,
       archived: { type: BOOLEAN, defaultValue: false },
       itemCodes: ARRAY(TEXT),
+      measurementIds: ARRAY(UUID),
     },
-    { sequelize, tableName: 'estimates', defaultScope: { attributes: { exclude: ['itemCodes'] } } },
+    {
+      sequelize,
+      tableName: 'estimates',
+      defaultScope: { attributes: { exclude: ['itemCodes', 'measurementIds'] } },
+    },
   );
   EstimateVersion.init(
     {

@@ -10,6 +10,7 @@ import { notFound } from '../http/errors';
 import { findNewest, findVersion, readOutline } from './estimates';
 import { findItems } from './findItems';
 import { readLastSaved, readLines, type NumberedLines } from './lines';
+import { findMeasurements } from './measuredRows';
 import type { EstimateVersion } from './models';
 import { priceLines, type Content } from './pricing';
 import { addUp, listResources } from './totals';
@@ -39,8 +40,9 @@ async function priceOver(
     lines: content.lines,
     isNew: !base,
   });
-  const lines = priceLines(content, saved, book);
-  return { before, lines, flagged: lines.map(book.flag) };
+  const measurements = await findMeasurements(connection, content.projectId, content.lines);
+  const lines = priceLines(content, saved, book, measurements);
+  return { before, lines, flagged: lines.map(book.flag).map(measurements.flag) };
 }
 
 /** The estimate as a save would give it, with its lines as they would be stored. */

@@ -1,5 +1,6 @@
 import { netQuantity, withWaste, type DimensionRow } from '@quoin/contract/dimensions';
 import {
+  netQuantityProblem,
   SUM_UNIT,
   type BuildUpPart,
   type EstimateLine,
@@ -12,6 +13,7 @@ import Big from 'big.js';
 import { refusedFields } from '../http/errors';
 import { lineTotal, toPlainDecimal } from '../money';
 import type { BookItems, ItemCopy } from './bookItems';
+import type { Measurements } from './measuredRows';
 
 export type Content = Pick<EstimatePreviewRequest, 'id' | 'sections' | 'lines' | 'reprice'>;
 
@@ -38,11 +40,23 @@ function withoutBlanks(row: DimensionRow): DimensionRow {
   return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== undefined));
 }
 
+/** What the request's own schema could not know, until its rows had their measurements' figures. */
+function measuredProblem(rows: DimensionRow[]) {
+  const taken = rows.filter((row) => row.measurementId);
+  if (taken.some((row) => !row.measured)) return 'This project has no such measurement.';
+  return taken.length > 0 ? netQuantityProblem(rows) : undefined;
+}
+
 /**
  * Gives each line its quantity, rate and total. A book item is charged as it was seen: as `saved`
  * has it under the same line, or as the edition that the line names.
  */
-export function priceLines(content: Content, saved: EstimateLine[], book: BookItems) {
+export function priceLines(
+  content: Content,
+  saved: EstimateLine[],
+  book: BookItems,
+  measurements: Measurements,
+) {
   const savedById = new Map(saved.map((line) => [line.id, line]));
   const sectionIds = new Set(content.sections?.map(({ id }) => id));
   const faults: [field: string, message: string][] = [];
@@ -97,7 +111,11 @@ export function priceLines(content: Content, saved: EstimateLine[], book: BookIt
       return { kind: part.kind, quantity, ...priceItem(part, `buildUp.${place}.`, kept) };
     });
     const item = priceItem(line, '', before, buildUp.length > 0 ? builtUpRate(buildUp) : undefined);
-    const dimensions = (line.dimensions ?? []).map(withoutBlanks);
+    const dimensions = (line.dimensions ?? []).map((row) =>
+      withoutBlanks(measurements.take(row, before?.dimensions)),
+    );
+    const problem = measuredProblem(dimensions);
+    if (problem) faults.push([`lines.${index}.dimensions`, `Line ${index + 1}: ${problem}`]);
     const quantity =
       dimensions.length > 0 ? netQuantity(dimensions) : toPlainDecimal(line.quantity ?? 1);
     const wastePercent = line.wastePercent ? toPlainDecimal(line.wastePercent) : null;

@@ -1,5 +1,6 @@
-import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
+import { estimateKind, estimateSummaryKind, measurementKind } from '@quoin/contract/records';
 import { bookItemsTopic } from '../costs/bookUsers';
+import { revisionsTopic } from '../documents/revisions';
 import { sameIds, selectIds, storedRecords } from '../log/sources';
 import { bookChoiceTopic, namesTopic } from '../projects/topics';
 import { findNewest, summarise, withLines } from './estimates';
@@ -18,6 +19,15 @@ const usingCodes = selectIds(
      SELECT FROM unnest(item_codes) code WHERE code = ANY($ids))`,
 );
 
+const usingMeasurements = selectIds(
+  'SELECT id FROM estimates WHERE project_id = $projectId AND measurement_ids && $ids::uuid[]',
+);
+
+const usingDocuments = selectIds(
+  `SELECT id FROM estimates WHERE project_id = $projectId
+   AND measurement_ids && ARRAY(SELECT id FROM measurements WHERE document_id = ANY($ids))`,
+);
+
 export const records = [
   storedRecords(estimateKind, {
     isLong: true,
@@ -27,6 +37,8 @@ export const records = [
       [namesTopic, savedBy],
       [bookItemsTopic, usingCodes],
       [bookChoiceTopic, list],
+      [measurementKind, usingMeasurements],
+      [revisionsTopic, usingDocuments],
     ],
     async read(scope, ids) {
       const found = [];

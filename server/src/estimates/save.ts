@@ -12,6 +12,7 @@ import { conflict, notFound, refusedField } from '../http/errors';
 import { logChange, logDeed } from '../log/notes';
 import { findVersion, summarise, withLines } from './estimates';
 import { storeLines } from './lines';
+import { measurementIdsOf } from './measuredRows';
 import { Estimate, EstimateVersion } from './models';
 import { compose, findInProject } from './preview';
 
@@ -58,10 +59,15 @@ export async function saveEstimate(
   if (newest) await newest.estimate.update({ serverVersion, archived: false }, { transaction });
   else await Estimate.create({ id, projectId, serverVersion, itemCodes }, { transaction });
   // Writing the same long list again would leave a dead copy of it on the disk for each version.
-  await Estimate.update(
-    { itemCodes },
-    { where: { id, itemCodes: { [Op.ne]: itemCodes } }, transaction },
-  );
+  for (const [list, values] of Object.entries({
+    itemCodes,
+    measurementIds: measurementIdsOf(lines),
+  })) {
+    await Estimate.update(
+      { [list]: values },
+      { where: { id, [list]: { [Op.ne]: values } }, transaction },
+    );
+  }
   await EstimateVersion.create(
     {
       ...estimate,

@@ -30,25 +30,39 @@ export async function readMarks(
   return rows.map((row): Found<MarkReply> => {
     const { id, projectId, shape, authorId, author, createdAt } = row;
     const made = { authorId, authorName: author.displayName, createdAt: createdAt.toISOString() };
-    return { id, order: row.position, record: { id, projectId, on: surfaceOf(row), ...shape, ...made } };
+    return {
+      id,
+      order: row.position,
+      record: { id, projectId, on: surfaceOf(row), ...shape, ...made },
+    };
   });
 }
 
 function logMark(scope: ProjectScope, { id, attachmentId, documentId }: Mark, deed: string) {
   logChange(scope, markKind, [id]);
-  if (attachmentId) logDeed(scope, `${deed} a photo`, { type: attachmentKind.type, id: attachmentId });
+  if (attachmentId)
+    logDeed(scope, `${deed} a photo`, { type: attachmentKind.type, id: attachmentId });
   else logDeed(scope, `${deed} a document`, { type: documentKind.type, id: documentId! });
 }
 
 /** A mark never changes. Sent again, it is brought back if it was deleted. */
-export async function addMark(scope: ProjectScope, { id, on, ...shape }: NewMark, authorId: string) {
+export async function addMark(
+  scope: ProjectScope,
+  { id, on, ...shape }: NewMark,
+  authorId: string,
+) {
   const { projectId, transaction } = scope;
   // A stroke may run over the edge, so its points are not checked.
-  await ('attachmentId' in on ? lockKeptPhoto(scope, on.attachmentId) : requireOnPage(scope, on, []));
+  await ('attachmentId' in on
+    ? lockKeptPhoto(scope, on.attachmentId)
+    : requireOnPage(scope, on, []));
   await lockName(scope, `mark ${id}`);
 
   const held = await Mark.findByPk(id, { transaction });
-  if (held && !isDeepStrictEqual([surfaceOf(held), held.shape], [on, JSON.parse(JSON.stringify(shape))])) {
+  if (
+    held &&
+    !isDeepStrictEqual([surfaceOf(held), held.shape], [on, JSON.parse(JSON.stringify(shape))])
+  ) {
     throw refusedField('id', 'This id cannot be used. Give the mark a new one.');
   }
   if (!held || held.deleted) {

@@ -3,7 +3,8 @@ import { selectIds, storedRecords } from '../log/sources';
 import { namesTopic } from '../projects/topics';
 import { readMarks } from './marks';
 
-const KEPT = 'SELECT id, position AS order FROM marks WHERE project_id = $projectId AND NOT deleted';
+const KEPT =
+  'SELECT id, position AS order FROM marks WHERE project_id = $projectId AND NOT deleted';
 
 export const records = [
   storedRecords(markKind, {

@@ -17,7 +17,10 @@ import type { Found, ProjectScope } from '../log/sources';
 import { Measurement } from './models';
 import { lockScale } from './scales';
 
-export async function readMeasurements(which: { id: string[] } | PageRef, transaction?: Transaction) {
+export async function readMeasurements(
+  which: { id: string[] } | PageRef,
+  transaction?: Transaction,
+) {
   const rows = await Measurement.findAll({
     ...withUserName('author'),
     where: { ...which, deleted: false },
@@ -25,10 +28,20 @@ export async function readMeasurements(which: { id: string[] } | PageRef, transa
     transaction,
   });
   return rows.map((row): Found<MeasurementReply> => {
-    const { id, projectId, documentId, page, kind, points, label, quantity, version, authorId } = row;
-    const saved = { version, authorId, authorName: row.author.displayName, savedAt: row.savedAt.toISOString() };
+    const { id, projectId, documentId, page, kind, points, label, quantity, version, authorId } =
+      row;
+    const saved = {
+      version,
+      authorId,
+      authorName: row.author.displayName,
+      savedAt: row.savedAt.toISOString(),
+    };
     const measured = { kind, points, label, quantity, unit: MEASURED_UNITS[kind] };
-    return { id, order: row.position, record: { id, projectId, documentId, page, ...measured, ...saved } };
+    return {
+      id,
+      order: row.position,
+      record: { id, projectId, documentId, page, ...measured, ...saved },
+    };
   });
 }
 
@@ -71,7 +84,10 @@ export async function saveMeasurement(
   if (held) await held.update(saved, { transaction });
   else await Measurement.create({ id, projectId, ...ref, kind, ...saved }, { transaction });
   logChange(scope, measurementKind, [id]);
-  logDeed(scope, `measured ${label && `${label} `}on ${title}`, { type: 'document', id: ref.documentId });
+  logDeed(scope, `measured ${label && `${label} `}on ${title}`, {
+    type: 'document',
+    id: ref.documentId,
+  });
   return readMeasurement(id, transaction);
 }
 

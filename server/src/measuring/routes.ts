@@ -10,13 +10,17 @@ import { setScale } from './scales';
 export const putScale = route(endpoints.putScale, {
   access: member('editor', Document),
   handle: ({ services: { db }, user, project, params, body, store }) =>
-    store((transaction) => setScale({ db, transaction, projectId: project.id }, pageOf(params), body, user.id)),
+    store((transaction) =>
+      setScale({ db, transaction, projectId: project.id }, pageOf(params), body, user.id),
+    ),
 });
 
 export const postMeasurement = route(endpoints.postMeasurement, {
   access: member('editor', Document),
   handle: ({ services: { db }, user, project, params, body, store }) =>
-    store((transaction) => saveMeasurement({ db, transaction, projectId: project.id }, pageOf(params), body, user.id)),
+    store((transaction) =>
+      saveMeasurement({ db, transaction, projectId: project.id }, pageOf(params), body, user.id),
+    ),
 });
 
 export const getMeasurement = route(endpoints.getMeasurement, {
@@ -27,5 +31,7 @@ export const getMeasurement = route(endpoints.getMeasurement, {
 export const deleteMeasurement = route(endpoints.deleteMeasurement, {
   access: member('editor', Measurement),
   handle: ({ services: { db }, project, params, store }) =>
-    store((transaction) => removeMeasurement({ db, transaction, projectId: project.id }, params.id)),
+    store((transaction) =>
+      removeMeasurement({ db, transaction, projectId: project.id }, params.id),
+    ),
 });

@@ -51,13 +51,26 @@ async function measureAgain(scope: ProjectScope, ref: PageRef, metresPerPoint: n
      WHERE measurements.id = again.id`,
     toColumns(rows.map((row) => ({ id: row.id, quantity: quantityOf(row, metresPerPoint) }))),
   );
-  logChange(scope, measurementKind, rows.map(({ id }) => id));
+  logChange(
+    scope,
+    measurementKind,
+    rows.map(({ id }) => id),
+  );
 }
 
-export async function setScale(scope: ProjectScope, ref: PageRef, request: ScaleRequest, setBy: string) {
+export async function setScale(
+  scope: ProjectScope,
+  ref: PageRef,
+  request: ScaleRequest,
+  setBy: string,
+) {
   const { baseVersion, ...basis } = request;
   const { projectId, transaction } = scope;
-  const { format, title } = await requireOnPage(scope, ref, basis.from && basis.to ? [basis.from, basis.to] : []);
+  const { format, title } = await requireOnPage(
+    scope,
+    ref,
+    basis.from && basis.to ? [basis.from, basis.to] : [],
+  );
   if (basis.ratio && format !== 'pdf') {
     throw refusedField('ratio', 'An image has no paper size. Set its scale from a known length.');
   }
@@ -70,9 +83,15 @@ export async function setScale(scope: ProjectScope, ref: PageRef, request: Scale
   }
 
   const [id, version] = [scaleId(ref), (current?.version ?? 0) + 1];
-  await Scale.upsert({ id, projectId, ...ref, basis, version, setBy, setAt: new Date() }, { transaction });
+  await Scale.upsert(
+    { id, projectId, ...ref, basis, version, setBy, setAt: new Date() },
+    { transaction },
+  );
   logChange(scope, scaleKind, [id]);
-  logDeed(scope, `set the scale of page ${ref.page} of ${title}`, { type: 'document', id: ref.documentId });
+  logDeed(scope, `set the scale of page ${ref.page} of ${title}`, {
+    type: 'document',
+    id: ref.documentId,
+  });
   await measureAgain(scope, ref, metresPerPoint);
   return (await readScales([id], transaction))[0]!;
 }

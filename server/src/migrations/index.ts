@@ -19,6 +19,7 @@ import * as awards from './018-awards';
 import * as billTallies from './019-bill-tallies';
 import * as estimateVersions from './020-estimate-versions';
 import * as withdrawnUploads from './021-withdrawn-uploads';
+import * as documents from './022-documents';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -43,4 +44,5 @@ export const migrations: { name: string; sql: string }[] = [
   billTallies,
   estimateVersions,
   withdrawnUploads,
+  documents,
 ];

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { ROLES } from '@quoin/contract/projects';
 import { Membership } from '@quoin/server/projects/models';
 import type { ApiClient } from '../../../dev/apiClient';
 import type { BookRow } from '../costBooks';
+import { addDocument, planPdf, ROOM_CORNERS, ROOM_SCALE } from '../documents';
 import { startEstimating } from '../estimates';
 import { photoForm, plain } from '../photos';
 import { accepting, buyingOffice, longBill } from '../procurement';
@@ -65,6 +67,9 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
   await approver.delete(`${path}/members/${admin.user.id}`);
   const rows = await office.importBill(longBill(counts.billRows));
   const costCode = (n: number) => `${100 + (n % counts.budgetLines)}`;
+  const document = await addDocument(approver, team.project.id, await planPdf());
+  const plan = `/documents/${document.id}/pages/1`;
+  await approver.put(`${plan}/scale`, ROOM_SCALE);
 
   const bodies = {
     project: () => ({ code: `X-${unique()}`, name: 'Mill Lane Depot', currency: 'GBP' }),
@@ -89,6 +94,12 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     }),
     order: (n = 0) => ({ costCode: costCode(n), supplierName: 'Ash', amount: '600.00' }),
     expense: (n = 0) => ({ costCode: costCode(n), description: 'Skip hire', amount: '30.00' }),
+    mark: () => ({
+      id: randomUUID(),
+      on: { documentId: document.id, page: 1 },
+      kind: 'freehand',
+      points: ROOM_CORNERS,
+    }),
     question: (contextId: string) => ({
       contextType: 'calculation',
       contextId,
@@ -102,6 +113,9 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     order: (n = 0) => approver.post(`${path}/purchase-orders`, bodies.order(n)),
     expense: (n = 0) => approver.post(`${path}/expenses`, bodies.expense(n)),
     photo: (by: ApiClient) => by.post(`${path}/attachments`, photoForm(SMALL_JPEG)),
+    mark: (by: ApiClient) => by.post(`${path}/marks`, bodies.mark()),
+    measurement: () =>
+      approver.post(`${plan}/measurements`, { kind: 'length', points: ROOM_CORNERS }),
     proposal: (by: ApiClient) => by.post('/assistant/messages', bodies.question(calculation.id)),
 
     async project() {
@@ -165,10 +179,12 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     repeat(counts.expenses, add.expense),
     repeat(counts.questions, () => add.proposal(approver)),
     approver.put(`${path}/budget`, bodies.budget()),
+    add.mark(approver),
+    add.measurement(),
   ]);
 
   const project = await approver.get(path);
   const estimate = estimates.at(-1);
-  const records = { project, calculation, estimate, rows, package: offers, photo };
+  const records = { project, calculation, estimate, rows, package: offers, photo, document };
   return { ...team, ...records, server, counts, bodies, add };
 }

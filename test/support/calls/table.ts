@@ -18,6 +18,7 @@ import {
   type Call,
   type Prepare,
 } from './call';
+import { DOCUMENT_CALLS } from './documents';
 import { OVERLOADED, SMALL_JPEG, type Furnished } from './furnish';
 
 const inProject =
@@ -340,6 +341,8 @@ export const CALLS: Record<string, Call> = {
   ),
   'GET /attachments/:id/image': read(MEMBERS, ({ photo }) => photo),
   'DELETE /attachments/:id': write(EDITORS, ({ add }, caller) => add.photo(caller), 403),
+
+  ...DOCUMENT_CALLS,
 
   'GET /assistant': read(SIGNED_IN),
   'GET /assistant/messages': read(MEMBERS, ({ calculation }) => ({

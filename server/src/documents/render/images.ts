@@ -7,11 +7,15 @@ import { formatOf } from '../formats';
 const MAX_MEGAPIXELS = { inStrips: 200, whole: 50 };
 
 export function refuseDamagedImage(): never {
-  throw refused('This image is damaged, or is not a JPEG, PNG, WebP or TIFF. Save it again, and add that.');
+  throw refused(
+    'This image is damaged, or is not a JPEG, PNG, WebP or TIFF. Save it again, and add that.',
+  );
 }
 
 const headerOf = (path: string, page: number) =>
-  sharp(path, { page: page - 1, limitInputPixels: false }).metadata().catch(refuseDamagedImage);
+  sharp(path, { page: page - 1, limitInputPixels: false })
+    .metadata()
+    .catch(refuseDamagedImage);
 
 /** A TIFF can have many pages. Only the four formats ever reach one of sharp's parsers. */
 export async function countImagePages(path: string) {

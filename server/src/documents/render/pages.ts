@@ -65,7 +65,9 @@ export async function drawPage(stored: StoredPage) {
   }
   return withPdfFile(path, async (pdf) => {
     const loaded = loadPage(pdf, page);
-    const text = textOf(pdf.lib, loaded).replace(/[\s\p{Cc}\p{Cn}]+/gu, ' ').trim();
+    const text = textOf(pdf.lib, loaded)
+      .replace(/[\s\p{Cc}\p{Cn}]+/gu, ' ')
+      .trim();
     const pyramid = await cutPyramid(rasterOf(pdf.lib, loaded, size));
     return { ...pyramid, text, words: searchedWords(text) };
   });

@@ -27,7 +27,9 @@ export function pageSizes(pdf: Pdf, count: number) {
   const { lib, document } = pdf;
   const units = new Map<string, number>();
   return Array.from({ length: count }, (_, index): Size => {
-    const [width, height] = readPair(lib, (...to) => lib.FPDF_GetPageSizeByIndex(document, index, ...to));
+    const [width, height] = readPair(lib, (...to) =>
+      lib.FPDF_GetPageSizeByIndex(document, index, ...to),
+    );
     if (!(width >= 1 && height >= 1 && Number.isFinite(width * height))) return A4;
     const unit = units.get(`${width} ${height}`) ?? userUnitOf(pdf, index + 1);
     units.set(`${width} ${height}`, unit);
@@ -52,6 +54,15 @@ export function rasterOf(lib: Pdfium, loadedPage: number, { width, height }: Siz
   const bitmap = lib.FPDFBitmap_CreateEx(width, height, THREE_BYTES_A_PIXEL, address, 3 * width);
   if (!bitmap) throw new Error(`PDFium made no bitmap of ${width} × ${height}.`);
   lib.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-  lib.FPDF_RenderPageBitmap(bitmap, loadedPage, 0, 0, width, height, 0, WITH_ANNOTATIONS | RED_FIRST);
+  lib.FPDF_RenderPageBitmap(
+    bitmap,
+    loadedPage,
+    0,
+    0,
+    width,
+    height,
+    0,
+    WITH_ANNOTATIONS | RED_FIRST,
+  );
   return { width, height, pixels: bytesAt(lib, address, 3 * width * height) };
 }

@@ -3,6 +3,7 @@ import { open, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { refused } from '../../apiError';
+import { wasm } from './webAssembly';
 
 export type Pdfium = WrappedPdfiumModule;
 
@@ -17,12 +18,13 @@ const MAX_MEMORY_MB = 512;
 /** PDFium's codes for a missing password, and for a kind of protection that it does not know. */
 const LOCKED_ERRORS = [4, 5];
 
-export const DAMAGED_PDF = 'This PDF is damaged or cut short. Save or export it again, and add that.';
+export const DAMAGED_PDF =
+  'This PDF is damaged or cut short. Save or export it again, and add that.';
 const LOCKED_PDF = 'This PDF is locked with a password. Save a copy without one, and add that.';
 const TOO_HEAVY = `This PDF needs more than the ${MAX_MEMORY_MB} MB of memory allowed for a page. Export it with smaller images.`;
 
 const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
-const compiled = await WebAssembly.compile(await readFile(wasmPath));
+const compiled = await wasm.compile(await readFile(wasmPath));
 
 async function start(onOutOfMemory: () => void) {
   const lib = await init({
@@ -35,7 +37,9 @@ async function start(onOutOfMemory: () => void) {
         emscripten_resize_heap: (bytes: number) =>
           bytes >>> 0 > MAX_MEMORY_MB * 2 ** 20 ? onOutOfMemory() : grow(bytes),
       };
-      void WebAssembly.instantiate(compiled, { ...imports, env }).then(receive);
+      void wasm
+        .instantiate<Parameters<typeof receive>[0]>(compiled, { ...imports, env })
+        .then(receive);
       return {};
     },
   });
@@ -55,7 +59,7 @@ export async function withPdfium<Result>(work: (lib: Pdfium) => Result | Promise
   try {
     return await work(lib);
   } catch (error) {
-    throw error instanceof WebAssembly.RuntimeError ? refused(DAMAGED_PDF) : error;
+    throw error instanceof wasm.RuntimeError ? refused(DAMAGED_PDF) : error;
   }
 }
 
@@ -91,7 +95,10 @@ export function openBytes(lib: Pdfium, bytes: Uint8Array) {
 }
 
 /** Only the parts of the file that `work` needs are read. */
-export async function withPdfFile<Result>(path: string, work: (pdf: Pdf) => Result | Promise<Result>) {
+export async function withPdfFile<Result>(
+  path: string,
+  work: (pdf: Pdf) => Result | Promise<Result>,
+) {
   const file = await open(path);
   return withPdfium(async (lib) => {
     const readBlock = (_owner: number, position: number, address: number, length: number) =>

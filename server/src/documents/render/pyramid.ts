@@ -42,7 +42,8 @@ function halve({ width: fullWidth, height: fullHeight, pixels: full }: Raster): 
     for (let x = 0; x < width; x++) {
       const right = 2 * x + 1 < fullWidth ? 3 : 0;
       for (let at = 6 * (y * fullWidth + x), end = at + 3; at < end; at++) {
-        pixels[to++] = (full[at]! + full[at + right]! + full[at + down]! + full[at + down + right]! + 2) >> 2;
+        pixels[to++] =
+          (full[at]! + full[at + right]! + full[at + down]! + full[at + down + right]! + 2) >> 2;
       }
     }
   }

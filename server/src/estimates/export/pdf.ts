@@ -19,16 +19,15 @@ import {
   grouped,
   unitColumn,
 } from './priceTables';
-import { INTERNAL, KIND_NOTES, rateSource } from './wording';
+import { INTERNAL, KIND_NOTES, measuredNote, rateSource } from './wording';
 
 /** How a line's quantity and rate were reached, a step to a line. */
-function workingOf(
-  { dimensions, quantity, wastePercent, buildUp }: EstimateLine,
-  currency: string,
-) {
+function workingOf(line: EstimateLine, currency: string) {
+  const { dimensions, quantity, wastePercent, buildUp } = line;
   return [
     ...dimensions.map((row) => {
-      const sizes = DIMENSIONS.flatMap((name) => row[name] ?? []).join(' × ');
+      const measured = row.measured ? [`${row.measured} ${measuredNote(line, row)}`] : [];
+      const sizes = [...measured, ...DIMENSIONS.flatMap((name) => row[name] ?? [])].join(' × ');
       return `${row.deduct ? 'Less ' : ''}${row.label ? `${row.label}: ` : ''}${sizes}`;
     }),
     ...(wastePercent ? [`${grouped(quantity)} + ${wastePercent}% waste`] : []),

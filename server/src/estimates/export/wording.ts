@@ -1,3 +1,4 @@
+import type { DimensionRow } from '@quoin/contract/dimensions';
 import type { EstimateLine, LineKind } from '@quoin/contract/estimateLines';
 import type { Markup } from '@quoin/contract/markups';
 import type { Project } from '@quoin/contract/projects';
@@ -26,6 +27,17 @@ export interface QuoteFile {
 /** Where a line's rate comes from, if not from the book. */
 export function rateSource({ buildUp, ownRate }: EstimateLine) {
   return buildUp.length > 0 ? 'Built up' : ownRate && 'Own rate';
+}
+
+/** Follows a row's measured figure: its unit, and whether the drawing still gives it. */
+export function measuredNote({ drawingChanges }: EstimateLine, row: DimensionRow) {
+  const change = drawingChanges?.find(({ measurementId }) => measurementId === row.measurementId);
+  const since = {
+    changed: `, which now gives ${change?.quantity}`,
+    removed: ', since deleted',
+    superseded: ', since superseded',
+  };
+  return `${row.measuredUnit ?? ''} (from a drawing${change ? since[change.cause] : ''})`.trim();
 }
 
 export function percentNote({ kind, percent }: Markup) {

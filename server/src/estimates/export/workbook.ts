@@ -18,7 +18,7 @@ import {
 import { computed, rounded } from '../../workbook/formulas';
 import { startSheet, writeSheets, type Column, type Sheet } from '../../workbook/sheets';
 import { addSections, addSums, amountCell } from './pricedRows';
-import { INTERNAL, KIND_NOTES, rateSource } from './wording';
+import { INTERNAL, KIND_NOTES, measuredNote, rateSource } from './wording';
 
 /** In digits. */
 const DESCRIPTION_WIDTH = 60;
@@ -62,9 +62,12 @@ function measuredCell(sheet: Sheet, line: EstimateLine) {
       text([sizes.deduct && 'Deduct', sizes.label].filter(Boolean).join(': ')),
       ...DIMENSIONS.map((name) => (sizes[name] ? number(sizes[name]) : null)),
       computed(
-        `${sizes.deduct ? '-' : ''}PRODUCT(B${row}:E${row})`,
+        `${sizes.deduct ? '-' : ''}PRODUCT(B${row}:E${row}${sizes.measured ? `,G${row}` : ''})`,
         rowQuantity(sizes).prec(15).toFixed(),
       ),
+      ...(sizes.measured
+        ? [number(sizes.measured), text(measuredNote(line, sizes), INDENTED)]
+        : []),
     ]),
   );
   return computed(rounded(sum, 10, 3), line.quantity);
@@ -126,9 +129,10 @@ export function writeWorkbook({ estimate, project }: { estimate: Estimate; proje
   );
   const dimensions = startSheet('Dimensions', [
     words('Line and row', DESCRIPTION_WIDTH),
-    ...['Count', 'Length', 'Width', 'Depth or height', 'Quantity'].map((heading) =>
+    ...['Count', 'Length', 'Width', 'Depth or height', 'Quantity', 'Measured'].map((heading) =>
       figures(heading),
     ),
+    words('', DESCRIPTION_WIDTH),
   ]);
   const buildUps = startSheet('Build-ups', [...priceColumns, KIND_COLUMN]);
 

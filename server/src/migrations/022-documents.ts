@@ -1,4 +1,4 @@
-export const name = '099-documents';
+export const name = '022-documents';
 
 export const sql = `
 CREATE TABLE documents (
