@@ -103,7 +103,7 @@ test('reports can share a document, each with its firm, checker and photos', asy
     .toBuffer();
   const firm = { name: 'Harrow & Finch', address: '14 Wharf Road', contact: '', logo: null };
   const unchecked = { firm, project, title: 'Lap L1', currentRevision: 1, revision };
-  const photos = [{ jpeg, caption: 'Starter bars', takenAt: at }];
+  const photos = [{ jpeg, width: 8, height: 6, marks: [], caption: 'Starter bars', takenAt: at }];
   const bytes = await renderPdf({ title: 'Both', project, header: '', footer: '' }, (pages) => {
     drawReport(pages, { ...unchecked, checked: { name: 'Amara Okafor', at }, photos });
     pages.turn();

@@ -29,13 +29,8 @@ function readToday(connection: Connection, projectId: string, ids: string[]) {
   );
 }
 
-/** Reads the measurements that some lines name, to fill in their rows and to flag them. */
-export async function findMeasurements(
-  connection: Connection,
-  projectId: string,
-  lines: { dimensions?: DimensionRow[] }[],
-) {
-  const found = await readToday(connection, projectId, measurementIdsOf(lines));
+/** Fills in the rows that name these measurements, and tells how each has moved since. */
+export function openMeasurements(found: Today[]) {
   const today = new Map(found.map((measurement) => [measurement.id, measurement]));
 
   function changeOf({ measurementId, measured }: DimensionRow): DrawingChange | [] {
@@ -67,4 +62,10 @@ export async function findMeasurements(
   };
 }
 
-export type Measurements = Awaited<ReturnType<typeof findMeasurements>>;
+export async function findMeasurements(
+  connection: Connection,
+  projectId: string,
+  lines: { dimensions?: DimensionRow[] }[],
+) {
+  return openMeasurements(await readToday(connection, projectId, measurementIdsOf(lines)));
+}

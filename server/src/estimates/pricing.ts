@@ -13,7 +13,7 @@ import Big from 'big.js';
 import { refusedFields } from '../http/errors';
 import { lineTotal, toPlainDecimal } from '../money';
 import type { BookItems, ItemCopy } from './bookItems';
-import type { Measurements } from './measuredRows';
+import { openMeasurements } from './measuredRows';
 
 export type Content = Pick<EstimatePreviewRequest, 'id' | 'sections' | 'lines' | 'reprice'>;
 
@@ -55,7 +55,7 @@ export function priceLines(
   content: Content,
   saved: EstimateLine[],
   book: BookItems,
-  measurements: Measurements,
+  measurements = openMeasurements([]),
 ) {
   const savedById = new Map(saved.map((line) => [line.id, line]));
   const sectionIds = new Set(content.sections?.map(({ id }) => id));

@@ -1,21 +1,25 @@
+import { drawMarkedPhoto, fitted, type MarkedPhoto } from '../../pdf/marks';
 import type { Pages } from '../../pdf/pages';
 import { small } from '../../pdf/style';
 import { writeTime } from '../../pdf/titleBlock';
 import { across, gap, put, stacked, words, type Cell } from './blocks';
 
-export interface ReportPhoto {
-  jpeg: Uint8Array;
+export interface ReportPhoto extends MarkedPhoto {
   caption: string;
   takenAt: string;
 }
 
 const HEIGHT = 184;
 
-function photoCell(pages: Pages, { jpeg, caption, takenAt }: ReportPhoto): Cell {
+function photoCell(pages: Pages, photo: ReportPhoto): Cell {
+  const { caption, takenAt } = photo;
+  const { typesetter } = pages;
   return (width) => {
-    const fit: [number, number] = [width, HEIGHT];
+    const size = fitted(photo, { width, height: HEIGHT });
     const draw = (x: number, y: number) =>
-      pages.paint((doc) => doc.image(Buffer.from(jpeg), x, y, { fit, valign: 'bottom' }));
+      pages.paint((doc) =>
+        drawMarkedPhoto({ doc, typesetter }, photo, [x, y + HEIGHT - size.height], size),
+      );
     return stacked(
       { height: HEIGHT + 3, draw },
       words(pages, caption)(width),

@@ -1,6 +1,7 @@
 import type { Role } from '@quoin/contract/projects';
 import { readLetterhead } from '../../firm/firm';
 import type { FileReply } from '../../http/fileReply';
+import { readLinkedPhotos } from '../../marks/markedFiles';
 import { readProject } from '../../projects/projects';
 import type { Services } from '../../services';
 import { findCalculation } from '../calculations';
@@ -8,7 +9,7 @@ import { readRevision } from '../revisions';
 import { reportPdf } from './tasks';
 
 export async function revisionReport(
-  { workers }: Services,
+  services: Services,
   membership: { id: string; role: Role },
   calculationId: string,
   number: number,
@@ -24,7 +25,11 @@ export async function revisionReport(
 
   const isOutOfDate = outOfDate && number === currentRevision;
   const report = { firm, project, title, currentRevision, isOutOfDate, revision, previous };
-  const bytes = await workers.run(reportPdf, report, signal);
+  const photos = await readLinkedPhotos(services, project.id, {
+    type: 'calculation',
+    id: calculationId,
+  });
+  const bytes = await services.workers.run(reportPdf, { ...report, photos }, signal);
   // The revision comes before the title, so that shortening a long name never loses it.
   return { bytes, name: `${project.code} rev ${number} ${title}.pdf` };
 }
