@@ -27,10 +27,11 @@ export function readSectionForm(form: { name: string; costCode: string }, locale
 /** A discount is typed with no sign, and kept below 0 as the server gives it. */
 export function readMarkupForm({ kind, ...form }: MarkupRequest, locale: NumberLocale) {
   const read = startReading(locale);
+  const label = read.text('label', markupRequestSchema.shape.label, form.label);
   const typed = read.number('percent', z.string(), form.percent);
   const percent = kind === 'discount' && Number(typed) > 0 ? `-${typed}` : typed;
   if (!kind) read.refuse('kind', 'Choose its kind.');
-  const { data, error } = markupRequestSchema.safeParse({ label: form.label, percent, kind });
+  const { data, error } = markupRequestSchema.safeParse({ label, percent, kind });
   for (const fault of Object.entries(error ? fieldMessages(error) : {})) read.refuse(...fault);
   return read.finish(data!);
 }

@@ -20,7 +20,7 @@ export function startReading(locale: NumberLocale) {
 
   function text(field: string, rule: Rule, typed: string) {
     const { data = '', error } = rule.safeParse(typed);
-    refuse(field, error?.issues[0]?.message);
+    if (error) refuse(field, typed.trim() === '' ? 'Fill this in.' : error.issues[0]?.message);
     return data;
   }
 

@@ -26,9 +26,14 @@ export function useSheetForm<Values extends object, Value>(
   const { values, initialValues, dirty, submitCount, setValues, submitForm } = useFormik({
     initialValues: firstValues,
     onSubmit(typed) {
-      const { value } = read(typed, PHONE_LOCALE);
-      if (value === undefined) feel('refused');
-      else onDone(value, typed);
+      const { value, errors } = read(typed, PHONE_LOCALE);
+      if (value !== undefined) return onDone(value, typed);
+      feel('refused');
+      // In a long sheet, the field at fault may be out of sight.
+      Object.keys(errors)
+        .map((name) => inputs.get(name))
+        .find(Boolean)
+        ?.focus();
     },
   });
   const [settled] = useDebounce(values, ERROR_DELAY_MS);

@@ -36,6 +36,9 @@ interface LineSheetProps {
 /** Most lines need none of these, and the sheet must leave room for the keyboard. */
 const EXTRAS = { rate: 'Rate', waste: 'Waste', note: 'Note' };
 
+/** In characters. Longer words get a box that wraps them. */
+const ONE_LINE = 30;
+
 export function LineSheet({
   line,
   project,
@@ -86,6 +89,7 @@ export function LineSheet({
         <>
           <TextField
             label="Description"
+            multiline={line.description.length > ONE_LINE}
             autoFocus={line.description === ''}
             {...form.field('description', isSum ? 'ownRate' : 'quantity')}
           />
@@ -114,6 +118,7 @@ export function LineSheet({
       {shown.note && (
         <TextField
           label="Note"
+          multiline={(line.note ?? '').length > ONE_LINE}
           help="The client never sees it."
           autoFocus={revealed === 'note'}
           {...form.field('note')}

@@ -15,6 +15,8 @@ interface QuoteDetailsSheetProps {
   onClose: () => void;
 }
 
+const SEVERAL_LINES = { multiline: true, numberOfLines: 4 };
+
 export function QuoteDetailsSheet({ details, onDone, onClose }: QuoteDetailsSheetProps) {
   const [now] = useState(Date.now);
   const form = useSheetForm(
@@ -37,7 +39,7 @@ export function QuoteDetailsSheet({ details, onDone, onClose }: QuoteDetailsShee
       <TextField
         label="Client"
         help="A name, with the address under it."
-        multiline
+        {...SEVERAL_LINES}
         {...form.field('client')}
       />
       <FieldPair>
@@ -58,10 +60,10 @@ export function QuoteDetailsSheet({ details, onDone, onClose }: QuoteDetailsShee
       <TextField
         label="Exclusions"
         help="One on each line."
-        multiline
+        {...SEVERAL_LINES}
         {...form.field('exclusions')}
       />
-      <TextField label="Terms" multiline {...form.field('terms')} />
+      <TextField label="Terms" {...SEVERAL_LINES} {...form.field('terms')} />
       <Button label="Save details" onPress={form.submit} />
     </Sheet>
   );
