@@ -43,6 +43,13 @@ export async function readBudget(scope: Scope): Promise<Budget> {
   return { lines, totals: figuresOf(total, [...spending.values()].flat()) };
 }
 
+/** A longer budget is worked out on a worker thread. */
+const MOST_LINES_IN_PLACE = 1000;
+
+export async function isLongBudget({ projectId, transaction }: Scope) {
+  return (await BudgetLine.count({ where: { projectId }, transaction })) > MOST_LINES_IN_PLACE;
+}
+
 export async function setBudget(scope: WriteScope, { lines }: BudgetRequest) {
   const { projectId, transaction } = scope;
   await adoptSpellings(scope, lines);

@@ -6,7 +6,7 @@ import { changePackage } from '../procurement/packageChanges';
 import { scopeOf, storeAlone, storeAlongside } from '../procurement/scope';
 import { wholePackage } from '../procurement/sheets';
 import { member } from '../projects/access';
-import { readBudget, setBudget } from './budget';
+import { isLongBudget, readBudget, setBudget } from './budget';
 import { mergeCostCodes, spellCostCode } from './costCodes';
 import { enterExpense, listExpenses, voidExpense } from './expenses';
 import { Expense, PurchaseOrder } from './models';
@@ -14,7 +14,10 @@ import { closeOrder, issueOrder, listOrders, orderQuotation, voidOrder } from '.
 
 export const getBudget = route(endpoints.getBudget, {
   access: member('viewer'),
-  handle: (call) => readBudget(scopeOf(call)),
+  async handle(call) {
+    if (await isLongBudget(scopeOf(call))) call.moveToThread();
+    return readBudget(scopeOf(call));
+  },
 });
 
 export const putBudget = route(endpoints.putBudget, {

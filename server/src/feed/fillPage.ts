@@ -6,7 +6,7 @@ import type { Pending } from './pending';
 // A record can be 300 bytes or 3 MB, so each read is sized by what the ones before it weighed.
 const FIRST_BATCH = 8;
 const BATCH_GROWTH = 8;
-const LARGEST_BATCH = 2000;
+const LARGEST_BATCH = 500;
 
 /** Reads records until they reach `maxBytes`. What is `left` comes after the place `last`. */
 export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes: number) {

@@ -1,5 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import type { Request, Response } from 'express';
+import { createTurns } from '../turns';
+import { whenCallerLeaves } from './callerLeft';
 
 /** A JSON reply that can be too long to hold in memory, and so is written a piece at a time. */
 export class LongReply<Brief = unknown> {
@@ -26,13 +28,27 @@ export const openObject = (fields: object) => `${JSON.stringify(fields).slice(0,
 export const prefersBrief = (request: Request) =>
   /\breturn=minimal\b/.test(request.get('Prefer') ?? '');
 
+const making = createTurns(2);
+
+/** Many long replies at once would take every connection, and most of the main thread's time. */
+async function* inTurn(pieces: AsyncIterable<string>, signal: AbortSignal) {
+  const iterator = pieces[Symbol.asyncIterator]();
+  for (;;) {
+    const next = await making.take(signal, () => iterator.next());
+    if (next.done) return;
+    yield next.value;
+  }
+}
+
 export async function sendJson(response: Response, reply: unknown) {
   if (!(reply instanceof LongReply)) response.json(reply);
   else if (prefersBrief(response.req)) response.json(reply.brief);
   else {
-    await pipeline(reply.pieces(), response.type('json')).catch((error: NodeJS.ErrnoException) => {
-      // A caller who hangs up is no fault.
-      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-    });
+    await pipeline(inTurn(reply.pieces(), whenCallerLeaves(response)), response.type('json')).catch(
+      (error: NodeJS.ErrnoException) => {
+        // A caller who hangs up is no fault.
+        if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+      },
+    );
   }
 }

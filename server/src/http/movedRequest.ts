@@ -11,7 +11,7 @@ import type { Route } from './route';
 // Checking, pricing and writing out thousands of lines would hold up every other request. So a
 // request with a long body, or whose handler asks for it, is answered whole on a worker thread.
 
-export const LONGEST_BODY_IN_PLACE = 384 * 1024;
+export const LONGEST_BODY_IN_PLACE = 256 * 1024;
 
 function readLongBody(bytes: Uint8Array) {
   const body = parseJson(new TextDecoder().decode(bytes));

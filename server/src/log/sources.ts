@@ -45,6 +45,8 @@ interface Stored<Shape> {
 interface Computed<Shape> {
   compute(scope: ProjectScope): Promise<Found<Shape>[]>;
   follows: Topic[];
+  /** Whether there are so many that the feed must work them out on a worker thread. */
+  areMany?(scope: ProjectScope): Promise<boolean>;
 }
 
 /** Where the feed finds one kind of record. */
@@ -78,16 +80,26 @@ export function storedRecords<Shape>(
  */
 export function computedRecords<Shape>(
   kind: RecordKind<Shape>,
-  { compute, follows }: Computed<NoInfer<Shape>>,
+  { compute, follows, areMany }: Computed<NoInfer<Shape>>,
 ): Source {
+  const bySnapshot = new WeakMap<ReaderScope, Found[]>();
+
+  async function list(scope: ReaderScope) {
+    if (!bySnapshot.has(scope)) {
+      if (await areMany?.(scope)) scope.moveToThread();
+      bySnapshot.set(scope, await compute(scope));
+    }
+    return bySnapshot.get(scope)!;
+  }
+
   return {
     kind,
     compute,
     follows: follows.map((topic) => [topic, theProject]),
-    list: compute,
+    list,
     async read(scope, ids) {
       const wanted = new Set(ids);
-      return (await compute(scope)).filter(({ id }) => wanted.has(id));
+      return (await list(scope)).filter(({ id }) => wanted.has(id));
     },
   };
 }
