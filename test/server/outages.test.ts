@@ -37,10 +37,10 @@ const COPIES_CONNECTIONS = `pg_stat_activity
 
 /** Lets `count` writes do all their work, and calls `strike` before any of them can commit. */
 async function inMidTransaction(count: number, begin: () => unknown, strike: () => unknown) {
-  // The last thing that a write does is to move its project's time on.
+  // A write ends by dating its project. The first waits there, and the rest behind it at the log.
   await saboteur.query('BEGIN; LOCK projects IN SHARE MODE');
   begin();
-  const waiting = `SELECT FROM ${COPIES_CONNECTIONS} AND wait_event = 'relation'`;
+  const waiting = `SELECT FROM ${COPIES_CONNECTIONS} AND wait_event_type = 'Lock'`;
   while ((await server.services.db.query(waiting))[0].length < count) await setTimeout(20);
   await strike();
   await saboteur.query('ROLLBACK');
