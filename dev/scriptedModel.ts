@@ -38,11 +38,14 @@ function findInput(data: string, words: string[]) {
   return best?.fit ? best : undefined;
 }
 
-/** Understands "… span to 7", and otherwise says what it is. */
+/** Understands "… span to 7", names a document that it is shown, and otherwise says what it is. */
 function improvise({ messages, tools }: ModelRequest) {
   const question = messages.at(-1)?.content ?? '';
   const [, what = '', value] = /^(.*) to (.+?)[.?!]*$/s.exec(question) ?? [];
   const input = tools && findInput(messages[0]?.content ?? '', wordsOf(what));
+  const [, document, page] =
+    /^## Documents.*\n- "(.+?)", (page \d+)/m.exec(messages[0]?.content ?? '') ?? [];
+  if (!input && document) return completion(`See ${document}, ${page}.`);
   if (!input) {
     return completion(
       'I am the scripted stand-in for a language model, and follow only requests such as “Change the span to 7”. Set ASSISTANT_URL and ASSISTANT_MODEL to talk to a real one.',

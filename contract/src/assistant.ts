@@ -11,6 +11,7 @@ import {
   type InputValues,
 } from './calculations';
 import { idField, pageQuerySchema, textField, timeSchema } from './common';
+import { pageRefSchema } from './documents';
 
 export const MAX_QUESTION_LENGTH = 1000;
 
@@ -53,6 +54,8 @@ const blockSchema = z.discriminatedUnion('kind', [
     text: z.string(),
     tone: z.enum(['success', 'warning', 'danger']).optional(),
     link: linkSchema.optional(),
+    /** The page that it quotes. */
+    source: pageRefSchema.optional(),
   }),
 ]);
 export type Block = z.infer<typeof blockSchema>;

@@ -2,6 +2,7 @@ import type { LocalServer } from '../localServer';
 import { addBudgets } from './budgets';
 import { addCalculations } from './calculations';
 import { addCostBook } from './costBook';
+import { addDocuments } from './documents';
 import { addEstimates } from './estimates';
 import { foundFirm } from './firm';
 import { addPhotos } from './photos';
@@ -14,5 +15,6 @@ export async function addSampleFirm(server: LocalServer) {
   await addEstimates(firm);
   await addBudgets(firm, await addProcurement(firm));
   await addPhotos(firm);
+  await addDocuments(firm);
   return firm;
 }

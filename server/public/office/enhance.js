@@ -47,3 +47,6 @@ addEventListener('keydown', (event) => {
   if (below) below.focus();
   if (search) search.click();
 });
+
+// A page that waits for the server's own work looks again.
+if (document.querySelector('[data-reload]')) setTimeout(() => location.reload(), 3000);

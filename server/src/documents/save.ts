@@ -76,7 +76,7 @@ export async function addDocument({ jobs }: Services, scope: ProjectScope, uploa
 }
 
 export async function changeDocument(scope: ProjectScope, id: string, change: DocumentChange) {
-  const { link, unlink, supersedes, ...fields } = change;
+  const { supersedes } = change;
   const { transaction } = scope;
   await lockDocuments(scope);
   const document = await Document.findByPk(id, { rejectOnEmpty: true, transaction });
@@ -87,7 +87,13 @@ export async function changeDocument(scope: ProjectScope, id: string, change: Do
     await logRevisions(scope, document.series);
     document.set(await placeAfter(scope, before));
   }
-  document.set({ ...fields, links: await linksAfter(scope, document.links, { link, unlink }) });
+  document.set({
+    title: change.title ?? document.title,
+    number: change.number ?? document.number,
+    revision: change.revision ?? document.revision,
+    archived: change.archived ?? document.archived,
+    links: await linksAfter(scope, document.links, change),
+  });
   const moved = document.archived ? 'archived' : 'restored';
   const verb = document.changed('archived') ? moved : 'changed';
   await document.set({ words: wordsOfNames(document) }).save({ transaction });

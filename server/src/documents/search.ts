@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { runSql, type Connection } from '../db/sql';
 import { readCursor, toPage } from '../http/paging';
 import { readDocuments } from './documents';
-import { excerptOf, termsOf } from './words';
+import { excerptOf, patternsOf, termsOf } from './words';
 
 const MATCHES_GIVEN = 5;
 /** Each result brings whole pages of text, from which its excerpts are cut. */
@@ -40,7 +40,7 @@ export async function listDocuments(
      ORDER BY position DESC LIMIT $limit + 1`,
     {
       projectId,
-      patterns: terms.map((term) => `%${term.replaceAll('%', '\\%')}%`),
+      patterns: patternsOf(terms),
       archived: query.archived ?? false,
       before: readCursor(query.cursor, z.int()) ?? Number.MAX_SAFE_INTEGER,
       limit,

@@ -14,6 +14,9 @@ export function termsOf(search: string) {
   return [...new Set(terms)].filter((term) => term.trim());
 }
 
+export const patternsOf = (terms: string[]) =>
+  terms.map((term) => `%${term.replaceAll('%', '\\%')}%`);
+
 /** A few words of a page, around the first place where the longest of the terms stands. */
 export function excerptOf(text: string, terms: string[]) {
   const [longest = ''] = terms.toSorted((a, b) => b.length - a.length);

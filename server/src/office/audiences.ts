@@ -1,4 +1,4 @@
-import { hasRole, roleRefusal } from '@quoin/contract/projects';
+import { hasRole, roleRefusal, type Role } from '@quoin/contract/projects';
 import { forbidden } from '../http/errors';
 import { getProject } from '../projects/routes';
 import { numberWriter } from './numbers';
@@ -25,15 +25,19 @@ export function administrators(visit: Visit) {
 export async function members(visit: Visit) {
   const project = await visit.call(getProject, visit.params.projectId);
   const mayChange = hasRole(project.myRole, 'approver') && !project.archivedAt;
+  const mayEdit = hasRole(project.myRole, 'editor') && !project.archivedAt;
   const write = numberWriter(visit.locale, project.currency);
-  return { ...visit, project, mayChange, write, home: projectAddress(project.id) };
+  return { ...visit, project, mayChange, mayEdit, write, home: projectAddress(project.id) };
 }
 
 export type ProjectVisit = Awaited<ReturnType<typeof members>>;
 
-export async function approvers(visit: Visit) {
+const membersFrom = (needed: Role) => async (visit: Visit) => {
   const admitted = await members(visit);
-  const refusal = roleRefusal(admitted.project.myRole, 'approver');
+  const refusal = roleRefusal(admitted.project.myRole, needed);
   if (refusal) throw forbidden(refusal);
   return admitted;
-}
+};
+
+export const editors = membersFrom('editor');
+export const approvers = membersFrom('approver');

@@ -67,13 +67,14 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
   }
 
   async function show(visit: Admitted, { typed, refusal }: ShownAgain = {}) {
-    const { user, isAdmin, project, home, mayChange, query }: Partial<ProjectVisit> = visit;
+    const { user, isAdmin, project, home, mayChange, mayEdit, query }: Partial<ProjectVisit> =
+      visit;
     const { session, formToken, write, response } = visit;
     const content = await load(visit, typed, refusal?.details.fields);
     const { notice } = session;
     await session.update({ notice: null });
 
-    const frame = { user, isAdmin, project, home, mayChange, query, notice };
+    const frame = { user, isAdmin, project, home, mayChange, mayEdit, query, notice };
     const guard = { token: formToken, key: typed?.key || randomUUID(), isUnsaved: Boolean(typed) };
     const form = { guard, values: typed, error: refusal?.body };
     const data = { ...frame, ...form, write, pageLinks, queryString, ...content };

@@ -10,6 +10,7 @@ import * as bills from './pages/bills';
 import * as budget from './pages/budget';
 import * as comparison from './pages/comparison';
 import * as costBooks from './pages/costBooks';
+import * as documents from './pages/documents';
 import * as estimates from './pages/estimates';
 import * as firm from './pages/firm';
 import * as members from './pages/members';
@@ -25,6 +26,7 @@ const PAGES = [
   costBooks,
   firm,
   members,
+  documents,
   estimates,
   bills,
   packages,

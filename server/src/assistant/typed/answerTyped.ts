@@ -2,6 +2,7 @@ import { withValues } from '@quoin/contract/calcInputs';
 import { withReadersMarks } from '@quoin/contract/readersMarks';
 import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '@quoin/engine/library';
+import { findPassages } from '../../documents/passages';
 import { ApiError, refused } from '../../http/errors';
 import type { Services } from '../../services';
 import { paragraph, plainText, type Answer, type Subject } from '../answer';
@@ -13,6 +14,7 @@ import { clipped, wordingWith, type Wording } from '../wording';
 import type { Briefing, NamedCalculation } from './briefing';
 import { calculationBriefing } from './calculationBriefing';
 import type { Completion } from './completion';
+import { citedPages, passageSections } from './documentPages';
 import { complete } from './modelClient';
 import { projectBriefing } from './projectBriefing';
 import { writePrompt, type Exchange } from './prompt';
@@ -104,10 +106,13 @@ export async function answerTyped(
   const briefing = await (subject.contextType === 'project'
     ? projectBriefing(forModel, [question, history[0]?.question ?? ''])
     : calculationBriefing(forModel));
+  const passages = subject.contextType === 'project' ? await findPassages(subject, question) : [];
+  briefing.sections.unshift(...passageSections(passages));
 
   const completion = await complete(requireModel(settings), logger, {
     withTool: writePrompt(briefing, { question, history }, proposalTool(subject.contextType)),
     withoutTool: () => writePrompt(briefing, { question, history }),
   });
-  return toAnswer(completion, briefing, subject.words);
+  const answer = await toAnswer(completion, briefing, subject.words);
+  return { ...answer, blocks: [...answer.blocks, ...citedPages(passages, completion.words)] };
 }
