@@ -1,8 +1,9 @@
-import { inputChanges, sameValue, type InputChange } from './calcChanges';
+import { checkChanges, inputChanges, sameValue, type InputChange } from './calcChanges';
 import { inputValues } from './calcInputs';
 import { linkKey, sameFigure, type CalcLink } from './calcLinks';
 import { fieldsOf } from './calcTables';
 import type { CalcInput, InputValue, InputValues, TableRow } from './calcTypes';
+import { summariseCheck, type CalcRevision, type ChangesSince } from './calculations';
 
 /** All that a person sets in a calculation. */
 export interface CalcState {
@@ -95,4 +96,17 @@ export function changesWithLinks(before: LinkedInputs, after: LinkedInputs): Inp
     return { input, from: titles(before), to: titles(after) };
   });
   return [...inputChanges(before.inputs, after.inputs), ...relinked];
+}
+
+type Compared = Pick<CalcRevision, 'inputs' | 'links' | 'checks'>;
+
+export function changesSince(before: Compared & { number: number }, after: Compared): ChangesSince {
+  return {
+    number: before.number,
+    inputs: changesWithLinks(before, after),
+    checks: checkChanges(before.checks, after.checks).map(({ from, to }) => ({
+      from: summariseCheck(from),
+      to: summariseCheck(to),
+    })),
+  };
 }

@@ -11,6 +11,7 @@ import {
   traceLineSchema,
 } from './calcTypes';
 import { blankable, idField, textField, timeSchema } from './common';
+import { signOffSchema } from './signOffs';
 
 export * from './calcTypes';
 
@@ -55,9 +56,26 @@ export const calculationSchema = z.object({
   /** A value that it draws on has moved, here or higher up, so `status` is for the old loads. */
   outOfDate: z.boolean().default(false),
   archived: z.boolean().default(false),
+  /** Who saved the current revision, and where its check stands. */
+  authorId: z.string().default(''),
+  signOff: signOffSchema.nullable().default(null),
   updatedAt: timeSchema,
 });
 export type Calculation = z.infer<typeof calculationSchema>;
+
+const inputChangeSchema = z.object({
+  input: calcInputSchema,
+  from: inputValueSchema,
+  to: inputValueSchema,
+});
+
+/** How a revision differs from the earlier one of this `number`. */
+const changesSinceSchema = z.object({
+  number: z.number(),
+  inputs: z.array(inputChangeSchema),
+  checks: z.array(z.object({ from: checkSummarySchema, to: checkSummarySchema })),
+});
+export type ChangesSince = z.infer<typeof changesSinceSchema>;
 
 export const revisionSchema = outcomeSchema.extend({
   id: z.string(),
@@ -73,6 +91,14 @@ export const revisionSchema = outcomeSchema.extend({
   authorId: z.string(),
   authorName: z.string(),
   createdAt: timeSchema,
+  /** Each step of its check, oldest first. Nothing else of a revision ever changes. */
+  signOffs: z.array(signOffSchema).default([]),
+  /** A user id. These three are null until it is accepted. */
+  checkedBy: z.string().nullable().default(null),
+  checkedByName: z.string().nullable().default(null),
+  checkedAt: timeSchema.nullable().default(null),
+  /** Against the last revision before it that was checked, if any was. */
+  sinceChecked: changesSinceSchema.nullable().default(null),
   syncState: z.literal('synced'),
 });
 export type CalcRevision = z.infer<typeof revisionSchema>;
@@ -157,9 +183,7 @@ export const updateSchema = z.object({
       title: z.string(),
       /** Of the new revision. */
       number: z.number(),
-      changes: z.array(
-        z.object({ input: calcInputSchema, from: inputValueSchema, to: inputValueSchema }),
-      ),
+      changes: z.array(inputChangeSchema),
       checksBefore: z.array(checkSummarySchema),
       checks: z.array(checkSummarySchema),
     }),

@@ -1,7 +1,7 @@
 import { changedParts } from '@quoin/contract/calcParts';
 import { z } from 'zod';
 import { startSchema, type Start } from './edits';
-import { formSchema, typedSchema, type Form } from './inputsForm';
+import { formSchema, typedSchema, type Form } from '@quoin/contract/calcForm';
 
 const openingSchema = z.object({ calculationId: z.string(), start: startSchema, form: formSchema });
 

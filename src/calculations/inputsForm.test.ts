@@ -4,7 +4,7 @@ import { inputValues } from '@quoin/contract/calcInputs';
 import { numberLocale } from '@quoin/contract/numberLocale';
 import { CALC_TYPES, calcType } from '@quoin/engine/library';
 import fc from 'fast-check';
-import { readForm, typedValues } from './inputsForm';
+import { readForm, typedValues } from '@quoin/contract/calcForm';
 
 const english = numberLocale('en-GB');
 const beam = calcType('timber-beam').inputs;

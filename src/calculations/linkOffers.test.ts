@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { inputValues } from '@quoin/contract/calcInputs';
 import { outcomeOf } from '@quoin/engine/calculate';
 import { calcType } from '@quoin/engine/library';
-import { linkOffers } from './linkOffers';
+import { linkOffers } from '@quoin/contract/linkOffers';
 
 function offers(taker: string, key: string, giver: string, values = {}) {
   const fields = calcType(taker).inputs;

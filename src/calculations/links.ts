@@ -25,6 +25,11 @@ export const conflictLink = (projectId: string, calculationId: string, item: str
   params: { projectId, calculationId, item },
 });
 
+export const signOffLink = (projectId: string, calculationId: string): Href => ({
+  pathname: '/projects/[projectId]/calculations/[calculationId]/sign-off',
+  params: { projectId, calculationId },
+});
+
 export const calculationTypesLink = (projectId: string): Href => ({
   pathname: '/projects/[projectId]/calculations/new',
   params: { projectId },

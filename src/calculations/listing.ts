@@ -3,6 +3,7 @@ import { idsUnder } from '@quoin/contract/loadPath';
 import type { QueueItem } from '@/sync/queueItem';
 import type { QueuedChange } from './changeWrite';
 import { madeBy, type QueuedEdit } from './edits';
+import type { QueuedSignOff } from './signOffWrite';
 
 /** Why a saved verdict may no longer hold: a linked value has moved, or a waiting edit may move it. */
 export type Doubt = 'outOfDate' | 'editAbove';
@@ -11,6 +12,8 @@ export type Doubt = 'outOfDate' | 'editAbove';
 export interface Listed extends Calculation {
   /** The user's edits that have not synced, oldest first. */
   edits: QueuedEdit[];
+  /** The user's step in its check, while that has not synced. */
+  queuedSignOff?: QueueItem<QueuedSignOff>;
   doubt?: Doubt;
 }
 
@@ -27,6 +30,8 @@ function toBeCreated({ projectId, createdAt, payload }: QueuedEdit): Calculation
     links: [],
     outOfDate: false,
     archived: false,
+    authorId: '',
+    signOff: null,
     updatedAt: createdAt,
   };
 }
@@ -45,6 +50,7 @@ export function listCalculations(
   saved: readonly Calculation[],
   edits: readonly QueuedEdit[],
   changes: readonly QueueItem<QueuedChange>[],
+  signOffs: readonly QueueItem<QueuedSignOff>[] = [],
 ): Listed[] {
   const byId = new Map<string, Listed>(saved.map((one) => [one.id, { ...one, edits: [] }]));
   for (const edit of edits) {
@@ -55,6 +61,10 @@ export function listCalculations(
   for (const { state, payload } of changes) {
     const listed = byId.get(payload.calculationId);
     if (listed && state === 'pending') byId.set(listed.id, { ...listed, ...payload.change });
+  }
+  for (const queuedSignOff of signOffs) {
+    const listed = byId.get(queuedSignOff.payload.calculationId);
+    if (listed) byId.set(listed.id, { queuedSignOff, ...listed });
   }
 
   const all = [...byId.values()];

@@ -4,6 +4,7 @@ import {
   getRevision,
   getRevisions,
 } from '@quoin/contract/endpoints/calculations';
+import { getMembers } from '@quoin/contract/endpoints/projects';
 import type { Cache } from '@/sync/cache';
 import { NO_PROJECT } from '@/sync/storedProjects';
 import { listQuery, replyQuery } from '@/sync/storedQuery';
@@ -12,6 +13,8 @@ import { listQuery, replyQuery } from '@/sync/storedQuery';
 const HISTORY_PAGE_SIZE = 10;
 
 export const calculationTypesQuery = listQuery(NO_PROJECT, getCalculationTypes, {});
+
+export const membersQuery = (id: string) => listQuery(id, getMembers, { params: { id } });
 
 /** One page of revisions, newest first. */
 export const historyQuery = (projectId: string, id: string, cursor = '') =>

@@ -4,6 +4,7 @@ import { summariseCheck, type CalcRevision, type Calculation } from '@quoin/cont
 import { getRevision, postCalculation, postRevision } from '@quoin/contract/endpoints/calculations';
 import { following, idsOutOfDate, idsUnder } from '@quoin/contract/loadPath';
 import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
+import { latestSignOff } from '@quoin/contract/signOffs';
 import { put } from '@/sync/keptKind';
 import type { WriteKind } from '@/sync/writeKind';
 import {
@@ -45,6 +46,8 @@ function withRevision(calculation: Calculation, revision: CalcRevision): Calcula
       return { ...link, latest: latest === undefined ? link.value : latest };
     }),
     archived: false,
+    authorId: revision.authorId,
+    signOff: latestSignOff(revision.signOffs),
     updatedAt: revision.createdAt,
   };
 }

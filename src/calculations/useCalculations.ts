@@ -10,8 +10,9 @@ import { useWorkspace } from '@/sync/useWorkspace';
 import { changeWrite } from './changeWrite';
 import { listCalculations } from './listing';
 import { nationalChoicesWrite } from './nationalChoicesWrite';
-import { calculationTypesQuery, revisionQuery } from './records';
+import { calculationTypesQuery, membersQuery, revisionQuery } from './records';
 import { revisionWrite } from './revisionWrite';
+import { signOffWrite } from './signOffWrite';
 
 /** They change only when the server is upgraded. */
 const TYPES_FRESH_MS = 60 * 60_000;
@@ -22,6 +23,9 @@ export function useServerTypes() {
   const lasting = { staleTime: TYPES_FRESH_MS, gcTime: Infinity };
   return useQuery({ ...cache.options(calculationTypesQuery), ...lasting }, cache.client);
 }
+
+/** The project's people, among whom a checker is chosen. */
+export const useMembers = (projectId: string) => useStored(membersQuery(projectId));
 
 /** Null where the project has made none, and undefined until the phone has the project. */
 export function useNationalChoices(projectId: string) {
@@ -35,9 +39,10 @@ export function useCalculations(projectId: string) {
   const { data: saved, ...held } = useRecords(calculationKind, projectId);
   const edits = useQueueItems(revisionWrite, { projectId });
   const changes = useQueueItems(changeWrite, { projectId });
+  const signOffs = useQueueItems(signOffWrite, { projectId });
   const listed = useMemo(
-    () => listCalculations(saved ?? [], edits, changes),
-    [saved, edits, changes],
+    () => listCalculations(saved ?? [], edits, changes, signOffs),
+    [saved, edits, changes, signOffs],
   );
   return { ...held, data: saved || listed.length > 0 ? listed : undefined };
 }

@@ -105,7 +105,8 @@ test('reports can share a document, each with its firm, checker and photos', asy
   const unchecked = { firm, project, title: 'Lap L1', currentRevision: 1, revision };
   const photos = [{ jpeg, width: 8, height: 6, marks: [], caption: 'Starter bars', takenAt: at }];
   const bytes = await renderPdf({ title: 'Both', project, header: '', footer: '' }, (pages) => {
-    drawReport(pages, { ...unchecked, checked: { name: 'Amara Okafor', at }, photos });
+    const checked = { ...revision, checkedByName: 'Amara Okafor', checkedAt: at };
+    drawReport(pages, { ...unchecked, revision: checked, photos });
     pages.turn();
     // As release 1.1.0 saved it, with no figures.
     drawReport(pages, { ...unchecked, revision: { ...revision, figures: [] } });

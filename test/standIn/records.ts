@@ -47,7 +47,10 @@ export function revise(calculation, author: User, calculated: Calculated, note: 
     authorId: author.id,
     authorName: author.displayName,
     createdAt: new Date(),
+    signOffs: [],
+    sinceChecked: null,
   });
+  Object.assign(calculation, { authorId: author.id, signOff: null });
   calculation.revisions.unshift(revision);
   calculation.currentRevision = revision.number;
   calculation.inputValues = inputValues(revision.inputs);

@@ -18,6 +18,7 @@ import {
 import { pageQuerySchema, pageSchema } from '../common';
 import { endpoint, idParams } from '../endpoint';
 import { projectSchema } from '../projects';
+import { checkDecisionSchema, checkRequestSchema } from '../signOffs';
 
 const NUMBER_MESSAGE = 'The revision must be a whole number from 1.';
 
@@ -135,6 +136,32 @@ export const postRevision = endpoint({
   summary: 'Save changed inputs as the next revision',
   body: newRevisionSchema,
   status: 201,
+  reply: revisionSchema,
+});
+
+export const postCheckRequest = endpoint({
+  method: 'post',
+  path: '/calculations/:id/revisions/:number/check-request',
+  summary: 'Ask a colleague to check a revision',
+  params: revisionParams,
+  body: checkRequestSchema,
+  reply: revisionSchema,
+});
+
+export const postCheckDecision = endpoint({
+  method: 'post',
+  path: '/calculations/:id/revisions/:number/decision',
+  summary: 'Sign a colleague’s revision as checked, or return it',
+  params: revisionParams,
+  body: checkDecisionSchema,
+  reply: revisionSchema,
+});
+
+export const deleteSignOff = endpoint({
+  method: 'delete',
+  path: '/calculations/:id/revisions/:number/sign-off',
+  summary: 'Withdraw your own request, sign-off or return',
+  params: revisionParams,
   reply: revisionSchema,
 });
 

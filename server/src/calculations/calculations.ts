@@ -21,6 +21,8 @@ export function presentCalculation(row: InferAttributes<Calculation>): Calculati
     links: row.links,
     outOfDate: row.outOfDate,
     archived: row.archived,
+    authorId: row.authorId,
+    signOff: row.signOff,
     updatedAt: updatedAt.toISOString(),
   };
 }

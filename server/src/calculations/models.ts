@@ -6,9 +6,11 @@ import type {
   CalcResult,
   CalcScope,
   Calculation as CalculationReply,
+  ChangesSince,
   InputValues,
   TraceLine,
 } from '@quoin/contract/calculations';
+import type { SignOff } from '@quoin/contract/signOffs';
 import {
   DataTypes,
   Model,
@@ -30,16 +32,20 @@ export class Calculation extends Model<
   declare title: string;
   declare type: string;
   declare currentRevision: number;
-  /** These three repeat the current revision's, so that a list or a preview need not read it. */
+  /** These five repeat the current revision's, so that a list or a preview need not read it. */
   declare inputValues: InputValues;
   declare governing: CalculationReply['governing'];
   declare links: LiveLink[];
+  declare authorId: CreationOptional<string>;
+  declare signOff: SignOff | null;
+  /** The last revision before the current one that was checked. */
+  declare lastChecked: number | null;
   declare outOfDate: CreationOptional<boolean>;
   declare archived: CreationOptional<boolean>;
   declare updatedAt: CreationOptional<Date>;
 }
 
-/** Never changes. It holds all that it showed when it was saved, whatever its type becomes. */
+/** It holds all that it showed when it was saved, whatever its type becomes. Only `signOffs` changes. */
 export class Revision extends Model<InferAttributes<Revision>, InferCreationAttributes<Revision>> {
   declare id: CreationOptional<string>;
   declare calculationId: string;
@@ -56,6 +62,8 @@ export class Revision extends Model<InferAttributes<Revision>, InferCreationAttr
   declare authorId: string;
   declare authorName: string;
   declare createdAt: Date;
+  declare signOffs: SignOff[];
+  declare sinceChecked: ChangesSince | null;
 }
 
 export function initModels(sequelize: Sequelize) {
@@ -71,6 +79,9 @@ export function initModels(sequelize: Sequelize) {
       inputValues: JSON,
       governing: JSON,
       links: JSON,
+      authorId: UUID,
+      signOff: JSON,
+      lastChecked: INTEGER,
       outOfDate: BOOLEAN,
       archived: BOOLEAN,
       updatedAt: DATE,
@@ -94,6 +105,8 @@ export function initModels(sequelize: Sequelize) {
       authorId: UUID,
       authorName: TEXT,
       createdAt: DATE,
+      signOffs: JSON,
+      sinceChecked: JSON,
     },
     { sequelize, tableName: 'calculation_revisions' },
   );

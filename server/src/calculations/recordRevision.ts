@@ -1,6 +1,7 @@
 import { governingCheck } from '@quoin/contract/calcChecks';
 import { inputValues } from '@quoin/contract/calcInputs';
 import type { LiveLink } from '@quoin/contract/calcLinks';
+import { changesSince } from '@quoin/contract/calcParts';
 import { summariseCheck } from '@quoin/contract/calculations';
 import { calculationKind, currentRevisionKind } from '@quoin/contract/records';
 import type { Calculated } from '@quoin/engine/calculate';
@@ -8,7 +9,7 @@ import { readUser } from '../auth/users';
 import { logChange } from '../log/notes';
 import type { ProjectScope } from '../log/sources';
 import { Revision, type Calculation } from './models';
-import { presentRevision } from './revisions';
+import { presentRevision, readRevision } from './revisions';
 
 export type AuthorScope = ProjectScope & { authorId: string };
 
@@ -20,8 +21,14 @@ export async function recordRevision(
 ) {
   const { authorId, transaction } = scope;
   const governing = governingCheck(content.checks);
+  const { id, currentRevision, signOff } = calculation;
+  const lastChecked = signOff?.state === 'checked' ? currentRevision : calculation.lastChecked;
+  const checked = lastChecked ? await readRevision(id, lastChecked, transaction) : null;
   calculation.set({
-    currentRevision: calculation.currentRevision + 1,
+    currentRevision: currentRevision + 1,
+    authorId,
+    signOff: null,
+    lastChecked,
     inputValues: inputValues(content.inputs),
     governing: governing ? summariseCheck(governing) : null,
     links,
@@ -39,6 +46,8 @@ export async function recordRevision(
     authorId,
     authorName: (await readUser(authorId, transaction)).displayName,
     createdAt: calculation.updatedAt,
+    signOffs: [],
+    sinceChecked: checked && changesSince(checked, { ...content, links }),
   });
   await revision.save({ returning: false, transaction });
 

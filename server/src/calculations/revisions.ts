@@ -1,12 +1,22 @@
 import type { CalcRevision } from '@quoin/contract/calculations';
 import type { PageQuery } from '@quoin/contract/common';
+import { latestSignOff } from '@quoin/contract/signOffs';
 import type { InferAttributes, Transaction } from 'sequelize';
 import { notFound } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { Revision } from './models';
 
 export function presentRevision(row: InferAttributes<Revision>): CalcRevision {
-  return { ...row, createdAt: row.createdAt.toISOString(), syncState: 'synced' };
+  const signOff = latestSignOff(row.signOffs);
+  const checked = signOff?.state === 'checked' ? signOff : undefined;
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    checkedBy: checked?.byId ?? null,
+    checkedByName: checked?.byName ?? null,
+    checkedAt: checked?.at ?? null,
+    syncState: 'synced',
+  };
 }
 
 export async function readRevision(

@@ -19,6 +19,7 @@ import type { AuthorScope } from './recordRevision';
 import { revisionReport } from './report/revisionReport';
 import { listRevisions, readRevision } from './revisions';
 import { createCalculation, saveRevision } from './save';
+import { askForCheck, decideCheck, withdrawSignOff } from './signOff';
 import { sectionSearch, valueSearch } from './tasks';
 import { previewUpdate, saveUpdate } from './update';
 
@@ -27,8 +28,10 @@ function knownType({ type }: { type: string }) {
   throw notFound('There is no such calculation type.');
 }
 
+type Write = Required<Caller> & { services: Services; store: Store };
+
 function storeAsAuthor<Result>(
-  { services, user, project, store }: Required<Caller> & { services: Services; store: Store },
+  { services, user, project, store }: Write,
   work: (scope: AuthorScope) => Promise<Result>,
 ) {
   return store((transaction) =>
@@ -121,6 +124,29 @@ export const postRevision = route(endpoints.postRevision, {
     }));
     return readRevision(call.params.id, number);
   },
+});
+
+async function signing(
+  call: Write & { params: { id: string; number: number } },
+  step: (scope: AuthorScope) => Promise<void>,
+) {
+  await storeAsAuthor(call, step);
+  return readRevision(call.params.id, call.params.number);
+}
+
+export const postCheckRequest = route(endpoints.postCheckRequest, {
+  access: member('editor', Calculation),
+  handle: (call) => signing(call, (scope) => askForCheck(scope, call.params, call.body)),
+});
+
+export const postCheckDecision = route(endpoints.postCheckDecision, {
+  access: member('editor', Calculation),
+  handle: (call) => signing(call, (scope) => decideCheck(scope, call.params, call.body)),
+});
+
+export const deleteSignOff = route(endpoints.deleteSignOff, {
+  access: member('editor', Calculation),
+  handle: (call) => signing(call, (scope) => withdrawSignOff(scope, call.params)),
 });
 
 export const postPreview = route(endpoints.postPreview, {

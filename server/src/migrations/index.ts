@@ -20,6 +20,7 @@ import * as billTallies from './019-bill-tallies';
 import * as estimateVersions from './020-estimate-versions';
 import * as withdrawnUploads from './021-withdrawn-uploads';
 import * as documents from './022-documents';
+import * as signOffs from './023-sign-offs';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -45,4 +46,5 @@ export const migrations: { name: string; sql: string }[] = [
   estimateVersions,
   withdrawnUploads,
   documents,
+  signOffs,
 ];

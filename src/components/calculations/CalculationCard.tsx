@@ -7,7 +7,7 @@ import { CardHead } from '@/components/CardHead';
 import { Text } from '@/components/Text';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
-import { DoubtBadge, EditBadge } from './badges';
+import { DoubtBadge, EditBadge, SignOffBadge } from './badges';
 import { KeyResults } from './KeyResults';
 import { UtilisationBar } from './UtilisationBar';
 import { engineText } from './wording';
@@ -34,7 +34,7 @@ export function CalculationCard({ calculation }: { calculation: Listed }) {
 }
 
 function Headline({ calculation }: { calculation: Listed }) {
-  const { governing, doubt } = calculation;
+  const { governing, doubt, signOff, queuedSignOff } = calculation;
   return (
     <>
       {governing ? (
@@ -43,6 +43,7 @@ function Headline({ calculation }: { calculation: Listed }) {
         <Loads calculation={calculation} />
       )}
       {doubt && !governing?.pass && <DoubtBadge doubt={doubt} />}
+      {(signOff ?? queuedSignOff) && <SignOffBadge signOff={signOff} queued={queuedSignOff} />}
     </>
   );
 }

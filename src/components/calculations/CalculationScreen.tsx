@@ -1,5 +1,6 @@
 import { hasMoved } from '@quoin/contract/calcLinks';
 import { hasRole } from '@quoin/contract/projects';
+import { latestSignOff } from '@quoin/contract/signOffs';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { changeWrite } from '@/calculations/changeWrite';
@@ -19,12 +20,13 @@ import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
 import { useQueueItems } from '@/sync/useQueue';
 import { useWorkspace } from '@/sync/useWorkspace';
-import { EditBadge, VerdictBadges } from './badges';
+import { EditBadge, SignOffBadge, VerdictBadges } from './badges';
 import { CalculationMenu, useChange } from './CalculationMenu';
 import { History } from './History';
 import { FailedWrite, QueuedEdits, QueuedInputs } from './QueuedEdits';
 import { ReportBar } from './ReportBar';
 import { PARTS } from './RevisionParts';
+import { SignOffRow } from './SignOffRow';
 import { UpdateNotice } from './UpdateNotice';
 import { WithCalculation, type CalculationParams, type OpenCalculation } from './WithCalculation';
 
@@ -36,7 +38,7 @@ export function CalculationScreen(params: CalculationParams) {
 
 function Detail(open: OpenCalculation) {
   const { calculation, revision, role } = open;
-  const { projectId, doubt } = calculation;
+  const { projectId, doubt, queuedSignOff } = calculation;
   const { refresh } = useWorkspace();
   const [tab, setTab] = useState('checks');
   const [edit] = calculation.edits;
@@ -50,6 +52,7 @@ function Detail(open: OpenCalculation) {
       <>
         <VerdictBadges checks={revision.checks} doubt={doubt} />
         <Badge label={`Revision ${revision.number}`} />
+        <SignOffBadge signOff={latestSignOff(revision.signOffs)} queued={queuedSignOff} />
       </>
     )
   );
@@ -87,6 +90,7 @@ function Detail(open: OpenCalculation) {
     >
       <ScrollBody key={tab} footer={footer} onRefresh={() => refresh(projectId)}>
         <Notices {...open} />
+        {(queuedSignOff || (tab === 'checks' && !edit)) && <SignOffRow calculation={calculation} />}
         <TabContent tab={tab} {...open} />
       </ScrollBody>
     </Screen>

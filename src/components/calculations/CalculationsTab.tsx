@@ -1,3 +1,4 @@
+import { filtersOf, isFoundBy } from '@quoin/contract/calcFilters';
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -10,21 +11,14 @@ import { Column, Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { SearchField } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
-import { matchesSearch } from '@/lib/matchesSearch';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { CalculationCard } from './CalculationCard';
 import { UpdateNotice } from './UpdateNotice';
 
 /** A shorter list is quicker to scan than to search. */
-const LEAST_TO_SEARCH = 10;
+const LEAST_TO_SEARCH = 5;
 
 const inUse = ({ archived }: Listed) => !archived;
-
-/** Each is offered only while it would find something. */
-const FILTERS: Record<string, (calculation: Listed) => boolean> = {
-  Failing: (one) => inUse(one) && one.status === 'failing',
-  'To update': (one) => inUse(one) && one.outOfDate,
-  Archived: ({ archived }) => archived,
-};
 
 export function CalculationsTab({ project }: { project: Project }) {
   const query = useCalculations(project.id);
@@ -49,9 +43,7 @@ function List({ project, all, onRefresh }: ListProps) {
   const canEdit = hasRole(project.myRole, 'editor');
   const create = () => router.navigate(calculationTypesLink(project.id));
 
-  const filters = Object.entries(FILTERS)
-    .map(([label, keeps]) => ({ label, found: all.filter(keeps) }))
-    .filter(({ found }) => found.length > 0);
+  const filters = filtersOf(all, { id: useWorkspace().user.id, role: project.myRole });
   const filter = filters.find(({ label }) => label === chosen);
   const current = all.filter(inUse);
   const hasLinks = current.some(({ links }) => links.length > 0);
@@ -83,7 +75,7 @@ function List({ project, all, onRefresh }: ListProps) {
     <ListBody
       spaced
       data={(filter?.found ?? current)
-        .filter((one) => matchesSearch(`${one.title} ${one.typeName} ${one.member}`, search))
+        .filter(isFoundBy(search))
         .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CalculationCard calculation={item} />}

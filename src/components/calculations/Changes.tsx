@@ -1,6 +1,5 @@
-import { checkChanges, type InputChange } from '@quoin/contract/calcChanges';
-import { changesWithLinks } from '@quoin/contract/calcParts';
-import type { CalcRevision } from '@quoin/contract/calculations';
+import type { InputChange } from '@quoin/contract/calcChanges';
+import type { ChangesSince as Changes } from '@quoin/contract/calculations';
 import type { Doubt } from '@/calculations/listing';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -30,19 +29,12 @@ export function InputChanges({ changes }: { changes: InputChange[] }) {
   );
 }
 
-interface ChangesProps {
-  before: CalcRevision;
-  after: CalcRevision;
-  doubt?: Doubt;
-}
-
-export function Changes({ before, after, doubt }: ChangesProps) {
-  const checks = checkChanges(before.checks, after.checks);
+export function ChangesSince({ number, inputs, checks, doubt }: Changes & { doubt?: Doubt }) {
   return (
     <>
-      <SectionLabel>{`Inputs since revision ${before.number}`}</SectionLabel>
-      <InputChanges changes={changesWithLinks(before, after)} />
-      <SectionLabel>{`Checks since revision ${before.number}`}</SectionLabel>
+      <SectionLabel>{`Inputs since revision ${number}`}</SectionLabel>
+      <InputChanges changes={inputs} />
+      <SectionLabel>{`Checks since revision ${number}`}</SectionLabel>
       {checks.length === 0 ? (
         <Text tone="neutral">Every check reads the same.</Text>
       ) : (

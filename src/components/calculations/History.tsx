@@ -1,5 +1,6 @@
 import { governingCheck } from '@quoin/contract/calcChecks';
 import type { CalcRevision } from '@quoin/contract/calculations';
+import { describeSignOff, latestSignOff } from '@quoin/contract/signOffs';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { revisionLink } from '@/calculations/links';
@@ -79,6 +80,7 @@ interface HistoryRowProps {
 
 function HistoryRow({ revision, doubt, onPress }: HistoryRowProps) {
   const governing = governingCheck(revision.checks);
+  const signOff = latestSignOff(revision.signOffs);
   return (
     <LinkRow
       title={`Revision ${revision.number}`}
@@ -86,6 +88,7 @@ function HistoryRow({ revision, doubt, onPress }: HistoryRowProps) {
       onPress={onPress}
     >
       <Text>{revision.note}</Text>
+      {signOff && <Text variant="caption">{describeSignOff(signOff)}</Text>}
       {governing && (
         <Row wrap>
           <VerdictBadge pass={governing.pass} doubt={doubt} />

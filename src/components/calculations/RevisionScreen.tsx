@@ -1,3 +1,5 @@
+import { changesSince } from '@quoin/contract/calcParts';
+import { describeSignOff, latestSignOff } from '@quoin/contract/signOffs';
 import { useState } from 'react';
 import { calculationLink } from '@/calculations/links';
 import type { Listed } from '@/calculations/listing';
@@ -14,8 +16,8 @@ import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
 import { useStored } from '@/sync/useStored';
-import { VerdictBadges } from './badges';
-import { Changes } from './Changes';
+import { SignOffBadge, VerdictBadges } from './badges';
+import { ChangesSince } from './Changes';
 import { ReportBar } from './ReportBar';
 import { PARTS, type PartProps } from './RevisionParts';
 import { WithCalculation, type CalculationParams } from './WithCalculation';
@@ -40,6 +42,7 @@ function Revision({ calculation, number }: { calculation: Listed; number: number
   const summary = query.data && (
     <>
       <VerdictBadges checks={query.data.checks} doubt={doubt} />
+      <SignOffBadge signOff={latestSignOff(query.data.signOffs)} />
       {number < currentRevision ? (
         <Badge tone="warning" label={`Superseded by revision ${currentRevision}`} />
       ) : (
@@ -74,6 +77,7 @@ function Revision({ calculation, number }: { calculation: Listed; number: number
 /** Who saved the revision and why, and what it changed. */
 function Account({ projectId, revision, doubt }: PartProps) {
   const { calculationId, number, note, authorName, createdAt } = revision;
+  const signOff = latestSignOff(revision.signOffs);
   const hasEarlier = number > 1;
   const earlier = useStored(revisionQuery(projectId, calculationId, number - 1), {
     enabled: hasEarlier,
@@ -85,9 +89,15 @@ function Account({ projectId, revision, doubt }: PartProps) {
         <Text>{note}</Text>
         <Text variant="caption">{`${authorName} · ${formatDateTime(createdAt)}`}</Text>
       </Card>
+      {signOff && (
+        <Card>
+          {signOff.reason && <Text>{signOff.reason}</Text>}
+          <Text variant="caption">{`${describeSignOff(signOff)} · ${formatDateTime(signOff.at)}`}</Text>
+        </Card>
+      )}
       {hasEarlier && (
         <QueryContent query={earlier} what="the revision before it">
-          {(before) => <Changes before={before} after={revision} doubt={doubt} />}
+          {(before) => <ChangesSince {...changesSince(before, revision)} doubt={doubt} />}
         </QueryContent>
       )}
     </>

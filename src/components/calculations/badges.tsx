@@ -1,6 +1,8 @@
 import type { CheckSummary } from '@quoin/contract/calculations';
+import { SIGN_OFF_WORDS, type SignOff } from '@quoin/contract/signOffs';
 import type { QueuedEdit } from '@/calculations/edits';
-import type { Doubt } from '@/calculations/listing';
+import type { Doubt, Listed } from '@/calculations/listing';
+import { SIGN_OFF_ACTIONS } from '@/calculations/signOffWrite';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { verdictTone } from './wording';
@@ -43,4 +45,31 @@ const EDIT_STATES = {
 
 export function EditBadge({ edit: { state } }: { edit: QueuedEdit }) {
   return <SyncBadge state={state} label={EDIT_STATES[state]} />;
+}
+
+const SIGN_OFF_LOOKS = {
+  unchecked: { icon: 'shield-outline' },
+  asked: { tone: 'accent', icon: 'hourglass-outline' },
+  checked: { tone: 'success', icon: 'shield-checkmark' },
+  returned: { tone: 'danger', icon: 'arrow-undo' },
+} as const;
+
+interface SignOffBadgeProps {
+  signOff: SignOff | null;
+  queued?: Listed['queuedSignOff'];
+}
+
+/** A revision never reads as checked until the server has the signature. */
+export function SignOffBadge({ signOff, queued }: SignOffBadgeProps) {
+  if (queued) {
+    const fate = queued.state === 'pending' ? 'pending' : 'not synced';
+    return (
+      <SyncBadge
+        state={queued.state}
+        label={`${SIGN_OFF_ACTIONS[queued.payload.action]} ${fate}`}
+      />
+    );
+  }
+  const state = signOff?.state ?? 'unchecked';
+  return <Badge label={SIGN_OFF_WORDS[state]} {...SIGN_OFF_LOOKS[state]} />;
 }

@@ -8,7 +8,7 @@ import type { Line } from '@/estimates/line';
 import { wordsOf } from '@/estimates/lineRows';
 import { usedItems } from '@/estimates/usedBefore';
 import { useHeldEstimates } from '@/estimates/useHeldEstimates';
-import { matchesSearch } from '@/lib/matchesSearch';
+import { matchesSearch } from '@quoin/contract/matchesSearch';
 
 interface UsedItemsProps {
   project: Project;

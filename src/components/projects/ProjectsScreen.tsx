@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { matchesSearch } from '@/lib/matchesSearch';
+import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { plural } from '@/lib/plural';
 import { useProjects } from '@/projects/useProjects';
 import { Button } from '../Button';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { feel } from '@/lib/haptics';
-import { matchesSearch } from '@/lib/matchesSearch';
+import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { defineStyles, RADIUS, SIZE, SPACE } from '@/theme';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';

@@ -9,6 +9,7 @@ import { readConflict } from '@/calculations/conflict';
 import { editBetween, startAfter } from '@/calculations/edits';
 import { nationalChoicesWrite } from '@/calculations/nationalChoicesWrite';
 import { revisionWrite } from '@/calculations/revisionWrite';
+import { signOffWrite } from '@/calculations/signOffWrite';
 import { updateWrite } from '@/calculations/updateWrite';
 import { isOfKind } from '@/sync/writeKind';
 import type { SetUp, UserTurn } from '../play';
@@ -101,6 +102,18 @@ export const calculations: SetUp = async ({ project, editor }) => {
         const { id, title, archived } = (await chooseBeam(turn)) ?? {};
         const change = turn.choose([{ title: `Beam ${turn.serial}` }, { archived: !archived }]);
         if (id) await turn.submit(changeWrite, 0, { calculationId: id, title, change });
+      },
+
+      async signOff(turn) {
+        const { workspace, choose, submit, onceStored } = turn;
+        const { id, title } = (await chooseBeam(turn)) ?? {};
+        const held = id && (await workspace.records.get(currentRevisionKind, project.id, id));
+        if (!held || held.authorId === workspace.user.id) return;
+        const { number, signOffs, results } = held;
+        const action = choose(['accept', 'reject', 'ask', 'withdraw']);
+        onceStored((signed) => assert.deepEqual(signed.results, results, 'signed unseen'));
+        const step = { action, reason: 'See the span', seen: signOffs.length };
+        await submit(signOffWrite, number, { calculationId: id, title, number, ...step });
       },
 
       async calculationUpdate({ workspace: { api }, submit }) {

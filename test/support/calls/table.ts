@@ -31,6 +31,11 @@ const list: Prepare = () => ({ query: WHOLE });
 const projectList: Prepare = ({ project }) => ({ id: project.id, query: WHOLE });
 const book: Prepare = ({ project }) => ({ id: project.costBookId });
 const revision: Prepare = ({ calculation }) => ({ id: calculation.id, number: 1 });
+const colleaguesRevision: Prepare = async ({ editor, approver, project, bodies }, caller) => {
+  const author = caller === editor ? approver : editor;
+  const { id } = await author.post(`/projects/${project.id}/calculations`, bodies.calculation());
+  return { id, number: 1 };
+};
 const estimate: Prepare = (site) => site.estimate;
 const award: Prepare = async ({ add, approver }) =>
   (await approver.get(`/packages/${(await add.award()).packageId}`)).award;
@@ -144,6 +149,16 @@ export const CALLS: Record<string, Call> = {
     id: (await add.calculation()).id,
     body: bodies.revision(1),
   })),
+  'POST /calculations/:id/revisions/:number/check-request': write(EDITORS, colleaguesRevision),
+  'POST /calculations/:id/revisions/:number/decision': write(EDITORS, async (site, caller) => ({
+    ...(await colleaguesRevision(site, caller)),
+    body: { decision: 'accept' },
+  })),
+  'DELETE /calculations/:id/revisions/:number/sign-off': write(EDITORS, async (site, caller) => {
+    const { id } = await colleaguesRevision(site, caller);
+    await caller.post(`/calculations/${id}/revisions/1/decision`, { decision: 'accept' });
+    return { id, number: 1 };
+  }),
   'POST /calculations/:id/preview': read(MEMBERS, ({ calculation: { id } }) => ({
     id,
     body: PREVIEW,

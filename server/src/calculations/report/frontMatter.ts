@@ -6,16 +6,10 @@ import { projectTitle, writeTime } from '../../pdf/titleBlock';
 import type { Text } from '../../pdf/typesetter';
 import { across, put, ruled, words } from './blocks';
 
-export interface Checked {
-  name: string;
-  at: string;
-}
-
 interface Titled {
   project: Project;
   title: string;
   revision: CalcRevision;
-  checked?: Checked;
 }
 
 const UNCHECKED = [
@@ -23,16 +17,16 @@ const UNCHECKED = [
   small('Nobody has signed off this revision'),
 ] satisfies Text;
 
-export function drawTitle(pages: Pages, { project, title, revision, checked }: Titled) {
-  const { scope, number, authorName, createdAt, note } = revision;
+export function drawTitle(pages: Pages, { project, title, revision }: Titled) {
+  const { scope, number, authorName, createdAt, checkedByName, checkedAt, note } = revision;
   const { width } = pages;
   const fact = (label: string, value: Text) => words(pages, [small(`${label}\n`), value].flat());
-  const signed = ({ name, at }: Checked) => [name, small(`\n${writeTime(at)}`)];
+  const signed = (name: string, at: string) => [name, small(`\n${writeTime(at)}`)];
   const facts = [
     fact('Project', projectTitle(project)),
     fact('Revision', String(number)),
-    fact('Prepared by', signed({ name: authorName, at: createdAt })),
-    fact('Checked by', checked ? signed(checked) : UNCHECKED),
+    fact('Prepared by', signed(authorName, createdAt)),
+    fact('Checked by', checkedByName && checkedAt ? signed(checkedByName, checkedAt) : UNCHECKED),
   ];
 
   pages.title(title);

@@ -3,7 +3,7 @@ import type { Project } from '@quoin/contract/projects';
 import { drawLetterhead, type Letterhead } from '../../pdf/letterhead';
 import type { Pages } from '../../pdf/pages';
 import { renderPdf } from '../../pdf/renderPdf';
-import { drawScope, drawTitle, type Checked } from './frontMatter';
+import { drawScope, drawTitle } from './frontMatter';
 import { drawInputs } from './inputs';
 import { drawPhotos, type ReportPhoto } from './photos';
 import { drawSummary } from './summary';
@@ -18,8 +18,6 @@ export interface Report {
   isOutOfDate: boolean;
   revision: CalcRevision;
   previous?: CalcRevision;
-  /** Left out, the report says that it is unchecked. */
-  checked?: Checked;
   photos?: ReportPhoto[];
 }
 

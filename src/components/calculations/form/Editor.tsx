@@ -10,7 +10,7 @@ import {
   type RevisionEdit,
   type Start,
 } from '@/calculations/edits';
-import { typedValues } from '@/calculations/inputsForm';
+import { typedValues } from '@quoin/contract/calcForm';
 import { calculationLink } from '@/calculations/links';
 import { useCalculations } from '@/calculations/useCalculations';
 import type { Subject } from '@/calculations/useEngine';

@@ -2,7 +2,7 @@ import { describeValue } from '@quoin/contract/calcInputs';
 import type { CalcInput } from '@quoin/contract/calculations';
 import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
-import type { Typed } from '@/calculations/inputsForm';
+import type { Typed } from '@quoin/contract/calcForm';
 import type { FieldProps } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { NumberField } from '@/components/NumberField';

@@ -1,7 +1,7 @@
 import type { CalcScope, Preview } from '@quoin/contract/calculations';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { typedValues, type Purpose } from '@/calculations/inputsForm';
+import { typedValues, type Purpose } from '@quoin/contract/calcForm';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';

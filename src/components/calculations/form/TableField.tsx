@@ -1,7 +1,7 @@
 import { newRow, rowFields, rowTitle, type TableInput } from '@quoin/contract/calcTables';
 import type { CalcInput, RowPreset, TableRow } from '@quoin/contract/calculations';
 import { useState, type ReactNode } from 'react';
-import { typedCells, typedRowIds } from '@/calculations/inputsForm';
+import { typedCells, typedRowIds } from '@quoin/contract/calcForm';
 import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FieldFrame } from '@/components/FieldFrame';

@@ -4,7 +4,7 @@ import type { CalcInput } from '@quoin/contract/calculations';
 import type { FieldMessages } from '@quoin/contract/common';
 import { useFormik } from 'formik';
 import { useMemo, useState } from 'react';
-import { readForm, type Form, type Purpose, type Typed } from '@/calculations/inputsForm';
+import { readForm, type Form, type Purpose, type Typed } from '@quoin/contract/calcForm';
 import { usePreview, type Subject } from '@/calculations/useEngine';
 import { feel } from '@/lib/haptics';
 import { PHONE_LOCALE } from '@/lib/numbers';

@@ -10,7 +10,7 @@ import { itemOf, type Item, type Part } from '@/estimates/line';
 import { usedParts } from '@/estimates/usedBefore';
 import { useCostSearch, useSearchText } from '@/estimates/useCostSearch';
 import { useHeldEstimates } from '@/estimates/useHeldEstimates';
-import { matchesSearch } from '@/lib/matchesSearch';
+import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { useOnline } from '@/services/useServices';
 import { rateText } from '../wording';
 

@@ -13,7 +13,7 @@ import type { Section } from '@/estimates/content';
 import type { Line } from '@/estimates/line';
 import { listRows, wordsOf, type ListedRow } from '@/estimates/lineRows';
 import { bookChanges } from '@/estimates/pricedLines';
-import { matchesSearch } from '@/lib/matchesSearch';
+import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { EstimateNotices } from '../EstimateNotices';
 import { hasWorking } from '../line/LineFactsSheet';
 import { LineRow } from '../LineRow';

@@ -1,11 +1,5 @@
-import {
-  linkKey,
-  linkProblem,
-  linkTo,
-  type CalcLink,
-  type LinkSource,
-} from '@quoin/contract/calcLinks';
-import type { CalcInput, CalcResult } from '@quoin/contract/calculations';
+import { linkKey, linkProblem, linkTo, type CalcLink, type LinkSource } from './calcLinks';
+import type { CalcInput, CalcResult } from './calculations';
 
 type Loaded = Pick<CalcResult, 'key' | 'unit' | 'load'>;
 

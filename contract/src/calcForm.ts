@@ -1,5 +1,5 @@
-import { inputProblem, inputValues, isShown, withValues } from '@quoin/contract/calcInputs';
-import { applyLinks, calcLinkSchema } from '@quoin/contract/calcLinks';
+import { inputProblem, inputValues, isShown, withValues } from './calcInputs';
+import { applyLinks, calcLinkSchema } from './calcLinks';
 import {
   cellKey,
   fieldsOf,
@@ -8,7 +8,7 @@ import {
   rowFields,
   tableProblems,
   type TableInput,
-} from '@quoin/contract/calcTables';
+} from './calcTables';
 import {
   noteField,
   titleField,
@@ -16,11 +16,11 @@ import {
   type InputValue,
   type InputValues,
   type TableRow,
-} from '@quoin/contract/calculations';
-import { fieldMessages, type FieldMessages } from '@quoin/contract/common';
-import { writeForTyping } from '@quoin/contract/decimalText';
-import type { NumberLocale } from '@quoin/contract/numberLocale';
-import { readTypedNumber } from '@quoin/contract/typedNumber';
+} from './calculations';
+import { fieldMessages, type FieldMessages } from './common';
+import { writeForTyping } from './decimalText';
+import type { NumberLocale } from './numberLocale';
+import { readTypedNumber } from './typedNumber';
 import { z } from 'zod';
 
 /**
