@@ -40,12 +40,11 @@ export function leeway(figure: number, rounding: number): number {
 }
 
 /** The latest marks, newest first, and then the start of the file. */
-export function recentMarks(last: Mark, most: number): Book[][] {
-  const marks: Book[][] = [];
-  for (let mark = last; mark.before && marks.length < most; mark = mark.before) {
-    marks.push(mark.books);
+export function* recentMarks(last: Mark, most: number): Generator<Book[]> {
+  for (let mark = last, count = 0; mark.before && count < most; mark = mark.before, count++) {
+    yield mark.books;
   }
-  return [...marks, last.books.map(() => EMPTY_BOOK)];
+  yield last.books.map(() => EMPTY_BOOK);
 }
 
 /** What a total may hold besides the rows counted under it, and whether it may leave out their tax. */
@@ -99,7 +98,7 @@ export interface Total {
 /** The run of rows that these figures best fit as totals, of those that start at one of the marks. */
 export function asTotal(
   books: Book[],
-  marks: Book[][],
+  marks: Iterable<Book[]>,
   figures: number[],
   may: Latitude,
 ): Total | undefined {

@@ -12,11 +12,11 @@ export function movesFor(at: Position, entry: Entry, around: Surroundings): Move
   const { isStruck, worths } = entry.line;
   if (isStruck)
     return [{ role: 'struck', doubt: LIKELY, books: adding(at.books, 'apart', worths) }];
-  const totals = asTotalOfRowsAbove(at, entry, around);
-  // A row that calls itself a total, or is numbered over the next, and adds up, leaves nothing to weigh.
-  if (totals[0]?.doubt === LIKELY && itemDoubt(entry) === LAST_RESORT) return totals;
+  // A row that is numbered over the next, or calls itself a total, and adds up, leaves nothing to weigh.
   const heads = asTotalOfRowsBelow(at, entry, around);
   const isParent = isUnder(around.entries[around.index + 1]?.line.ref ?? '', entry.line.ref);
   if (heads[0]?.doubt === LIKELY && isParent) return heads;
+  const totals = asTotalOfRowsAbove(at, entry, around);
+  if (totals[0]?.doubt === LIKELY && itemDoubt(entry) === LAST_RESORT) return totals;
   return [...totals, ...heads, ...OTHER_WAYS.flatMap((way) => way(at, entry, around))];
 }

@@ -112,7 +112,7 @@ function readLine(table: Table, row: Row, prices: PriceColumns[]): Line {
     percents: money.some(({ percent }) => percent)
       ? money.map(({ percent }) => percent)
       : undefined,
-    share: isOneSum ? shareIn(table, row) : undefined,
+    share: isOneSum && hasFigure ? shareIn(table, row) : undefined,
     lacksAmount: !amount && money.some(({ lacksAmount }) => lacksAmount),
     hasWordsForAmount:
       !amount &&

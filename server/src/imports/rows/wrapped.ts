@@ -38,6 +38,7 @@ function joined(run: Line[], nextRef = ''): Line[] {
 
 /** Makes one line of an item typed over several rows: ref on the first, figures on the last. */
 export function joinWrapped(lines: Line[]): Line[] {
+  if (!lines.some(({ ref, form }) => ref && form === 'text')) return lines;
   const runs = byRef(lines);
   const counts = runs.map(itemsUnderWords);
   // Where such refs mostly have several items under them, they number sections.
