@@ -7,12 +7,22 @@ import { groupSkipped } from './skippedRows';
 
 const LONGEST_RUN = 1000;
 const REPEATS: string[] = [SKIPPED.total, SKIPPED.summary, SKIPPED.sectionTotal];
+/** The rest lack something that a tick cannot give, such as a code of their own. */
+const COUNTABLE = [
+  ...REPEATS,
+  SKIPPED.tax,
+  SKIPPED.option,
+  SKIPPED.struck,
+  SKIPPED.remark,
+  SKIPPED.chosen,
+];
 
 /** The rows of a preview that can be ticked, and in groups those left out that hold no money. */
 export function rowLists({ counted, skipped, difference, mismatch }: ImportReport) {
   const tickable = <Row extends ListedRow>(row: Row, closesAt: number) => ({
     ...row,
     key: rowKey(row),
+    canTick: true,
     closesGap: mismatch !== null && Number(row.amount) === closesAt,
   });
   const isListed = ({ amount, reason }: (typeof skipped)[number]) =>
@@ -21,6 +31,7 @@ export function rowLists({ counted, skipped, difference, mismatch }: ImportRepor
     counted: counted.map((row) => tickable(row, -Number(difference))),
     leftOut: skipped.filter(isListed).map((row) => ({
       ...tickable(row, Number(difference)),
+      canTick: COUNTABLE.includes(row.reason),
       isRepeat: REPEATS.includes(row.reason),
     })),
     skipped: groupSkipped(skipped.filter((row) => !isListed(row))),
