@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { after, test } from 'node:test';
+import { inputValues, isShown } from '@quoin/contract/calcInputs';
 import { outcomeOf } from '@quoin/engine/calculate';
 import { CALC_TYPES } from '@quoin/engine/library';
 import { completion } from '../../dev/scriptedModel';
@@ -246,7 +247,8 @@ test('changes nothing when the model obeys an order in a note', async () => {
 test('fits every input and check of each type, and the reply, in 4,000 tokens', async () => {
   const { team, editor } = await setUp();
   for (const each of CALC_TYPES) {
-    const [{ type, inputs }, { checks }] = [each, outcomeOf(each, {})];
+    const [{ type, inputs: all }, { checks }] = [each, outcomeOf(each, {})];
+    const inputs = all.filter((input) => isShown(input, inputValues(all)));
     const chat = chatAbout(editor, await addCalculation(team, { type, inputs: {}, title: type }));
     await chat.quick('what-governs');
     await chat.type('Why is that so? '.repeat(62));

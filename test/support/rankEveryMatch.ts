@@ -14,15 +14,13 @@ export async function rankEveryMatch(
   { q, unit = '', category = '' }: { q: string; unit?: string; category?: string },
   limit: number,
 ) {
-  const { number, storedCache } = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
+  const { number, bands } = await CostBook.findByPk(bookId, { rejectOnEmpty: true });
   const tiers = toTiers(q, await vocabularyOf({ db }, await openBook({ db }, { bookId })));
-  const probes = tiers.flatMap((tier) =>
-    storedCache.map((band) => tier.replaceAll(BAND_GAP, band)),
-  );
+  const probes = tiers.flatMap((tier) => bands.map((band) => tier.replaceAll(BAND_GAP, band)));
   const rows = await runSql<{ code: string }>(
     { db },
     `WITH graded AS (
-       SELECT ordinal, (at - 1) / $storedCache AS tier, word_count
+       SELECT ordinal, (at - 1) / $bands AS tier, word_count
        FROM unnest($probes::tsquery[]) WITH ORDINALITY probes (probe, at)
        JOIN cost_entries ON lexemes @@ probe
        UNION ALL
@@ -34,7 +32,7 @@ export async function rankEveryMatch(
     {
       bookId,
       probes,
-      storedCache: storedCache.length,
+      bands: storedCache.length,
       key: bookKey(number, q),
       unit: unit && bookKey(number, unit),
       category: category && bookKey(number, category),
