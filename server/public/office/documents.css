@@ -9,6 +9,14 @@
   border-radius: 8px;
 }
 
+.found > div {
+  min-width: min(260px, 45vw);
+}
+
+.filters.turner .field {
+  flex: 0 0 120px;
+}
+
 .found a {
   margin-right: 12px;
   white-space: nowrap;

@@ -17,12 +17,15 @@ function guessNames(fileName) {
   const [, number = '', title = rest] =
     /^((?=\S*[A-Z])[A-Z\d.-]*\d)(?:$| [ -]*(.+))/.exec(rest) ?? [];
   const before = revised ?? current.find((other) => number && other.number === number);
+  const isLater =
+    before &&
+    revision.localeCompare(before.revision, 'en', { numeric: true, sensitivity: 'base' }) > 0;
   const keepsTitle = before && (revised || title === number);
   return {
     number: before?.number ?? number,
     title: keepsTitle ? before.title : title,
     revision,
-    supersedes: before?.id ?? '',
+    supersedes: revised || isLater ? before.id : '',
   };
 }
 
