@@ -199,10 +199,10 @@ test('an estimate that the list knows to be out of date says so', async () => {
   const { records, feed } = server.phone.workspace;
   const later = {
     ...(await records.get(estimateSummaryKind, projectId, estimateId)),
-    serverVersion: 2,
+    serverVersion: 3,
   };
   await act(() => feed.enterReply(projectId, [put(estimateSummaryKind, estimateId, later)], 1e6));
-  await sees('Superseded by version 2');
+  await sees('Superseded by version 3');
 });
 
 test('an unsaved estimate of a lost project says why it is shut, and sign-out lists it', async () => {
