@@ -1,12 +1,17 @@
 import { z } from 'zod';
-import { decimalSchema, distinct, idField, textField, timeSchema } from './common';
+import { decimalSchema, distinct, idField, pageQuerySchema, textField, timeSchema } from './common';
 import { amountField } from './decimals';
 import { correctionSchema } from './decisions';
 import { supplierNameField } from './quotations';
 
 export const MAX_BUDGET_LINES = 5000;
 
-const budgetFiguresSchema = z.object({
+/** The line that holds the packages which have no cost code. */
+export const NO_COST_CODE = { costCode: '', name: 'No cost code' };
+
+export const isUncoded = ({ costCode }: { costCode: string }) => costCode === NO_COST_CODE.costCode;
+
+export const budgetFiguresSchema = z.object({
   budget: decimalSchema,
   /** Open orders in full, and closed orders as far as they were invoiced. */
   commitments: decimalSchema,
@@ -26,41 +31,97 @@ const budgetFiguresSchema = z.object({
 });
 export type BudgetFigures = z.infer<typeof budgetFiguresSchema>;
 
-const budgetLineSchema = z.object({
+const forecastFiguresSchema = budgetFiguresSchema.extend({
+  pendingVariations: decimalSchema,
+  awardedNotOrdered: decimalSchema,
+  /** Each open package's recommended levelled total, or else its lowest that is not rejected. */
+  tendered: decimalSchema,
+  /** What is used, plus the three above. */
+  expected: decimalSchema,
+  /** The manager's figure less what `expected` has grown by since, or else the unspent budget. */
+  toComplete: decimalSchema,
+  /** Expected plus to complete. */
+  forecast: decimalSchema,
+  /** How much of the packages with no cost code the other codes' unspent budget meets. */
+  metByOtherCodes: decimalSchema,
+  /** What the forecast leaves of the budget. Below 0 is an overrun. */
+  forecastVariance: decimalSchema,
+});
+export type ForecastFigures = z.infer<typeof forecastFiguresSchema>;
+
+export const lineToDateSchema = z.object({
   projectId: z.string(),
   costCode: z.string(),
   name: z.string(),
-  /** False for a code that only orders or expenses name. */
+  /** False for a code that only packages, orders or expenses name. */
   isBudgeted: z.boolean(),
   ...budgetFiguresSchema.shape,
+});
+
+export const budgetLineSchema = lineToDateSchema.extend({
+  ...forecastFiguresSchema.shape,
+  /** The manager's figure, as it was typed. */
+  typedToComplete: decimalSchema.nullable(),
 });
 export type BudgetLine = z.infer<typeof budgetLineSchema>;
 
 export const budgetSchema = z.object({
   lines: z.array(budgetLineSchema),
-  totals: budgetFiguresSchema,
+  totals: forecastFiguresSchema,
 });
 export type Budget = z.infer<typeof budgetSchema>;
+
+/** The totals, with all else that a phone's first screen shows, however long the budget is. */
+export const budgetSummarySchema = forecastFiguresSchema.extend({
+  lineCount: z.int(),
+  /** How many lines are forecast to be over. */
+  overCount: z.int(),
+  worstLines: z.array(budgetLineSchema),
+});
+export type BudgetSummary = z.infer<typeof budgetSummarySchema>;
+
+/** The project's figures at the end of a week in which they moved. */
+export const forecastWeekSchema = forecastFiguresSchema
+  .pick({ budget: true, used: true, forecast: true })
+  .extend({
+    /** Its Monday, in UTC. */
+    week: z.iso.date(),
+  });
+export type ForecastWeek = z.infer<typeof forecastWeekSchema>;
 
 export const costCodeField = textField('Cost code', { max: 100 });
 
 const LINES_MESSAGE = `lines must list at most ${MAX_BUDGET_LINES} lines, each as {costCode, name, budget}.`;
 
+export const budgetLineRequestSchema = z.object(
+  {
+    costCode: costCodeField,
+    name: textField('Name', { min: 0, max: 200 }).default(''),
+    budget: amountField('Budget', 'notNegative'),
+    /** Left out, the manager's figure stays. Null removes it. */
+    toComplete: amountField('Cost to complete', 'notNegative').nullish(),
+    /** As it was read. Growth is counted from it, and otherwise from now. */
+    expected: amountField('expected').optional(),
+    /** As it was read. It shows that a `toComplete` which still adds up to it was not typed. */
+    forecast: amountField('forecast').optional(),
+  },
+  LINES_MESSAGE,
+);
+
+/** So that a budget can be sent back as it was read. */
+const withoutUncoded = (lines: unknown) =>
+  Array.isArray(lines)
+    ? lines.filter((line) => !(line?.isBudgeted === false && isUncoded(line)))
+    : lines;
+
 export const budgetRequestSchema = z.object({
-  lines: z
-    .array(
-      z.object(
-        {
-          costCode: costCodeField,
-          name: textField('Name', { min: 0, max: 200 }).default(''),
-          budget: amountField('Budget', 'notNegative'),
-        },
-        LINES_MESSAGE,
-      ),
-      LINES_MESSAGE,
-    )
-    .max(MAX_BUDGET_LINES, LINES_MESSAGE)
-    .superRefine(distinct('costCode', (code) => `Cost code ${code} is listed twice.`)),
+  lines: z.preprocess(
+    withoutUncoded,
+    z
+      .array(budgetLineRequestSchema, LINES_MESSAGE)
+      .max(MAX_BUDGET_LINES, LINES_MESSAGE)
+      .superRefine(distinct('costCode', (code) => `Cost code ${code} is listed twice.`)),
+  ),
 });
 export type BudgetRequest = z.infer<typeof budgetRequestSchema>;
 
@@ -84,6 +145,8 @@ export const purchaseOrderSchema = entrySchema.extend({
   supplierName: z.string(),
   quotationId: z.string().nullable(),
   status: z.enum(['open', 'closed', 'void']),
+  /** `amount`, which is the original sum, plus its accepted variations. */
+  revisedAmount: decimalSchema,
   /** The sum of its expenses. */
   invoiced: decimalSchema,
 });
@@ -106,6 +169,9 @@ export const expenseSchema = entrySchema.extend({
   status: z.enum(['entered', 'void']),
 });
 export type Expense = z.infer<typeof expenseSchema>;
+
+export const expenseQuerySchema = pageQuerySchema.extend({ costCode: costCodeField.optional() });
+export type ExpenseQuery = z.infer<typeof expenseQuerySchema>;
 
 export const newExpenseSchema = z.object({
   costCode: costCodeField,

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { attachmentSchema } from './attachments';
 import { boqRowSchema, boqSummarySchema } from './boq';
-import { budgetSchema } from './budget';
+import {
+  budgetFiguresSchema,
+  budgetLineSchema,
+  budgetSummarySchema,
+  forecastWeekSchema,
+  lineToDateSchema,
+  purchaseOrderSchema,
+} from './budget';
 import { calculationSchema, revisionSchema } from './calculations';
 import { documentSchema } from './documents';
 import { estimateSchema, estimateSummarySchema } from './estimates';
@@ -10,6 +17,7 @@ import { measurementSchema, scaleSchema } from './measurements';
 import { packageLinesSchema, packageSummarySchema } from './packages';
 import { projectSchema } from './projects';
 import { quotationPricesSchema } from './quotations';
+import { variationSchema } from './variations';
 
 /** A kind of record that a project's feed carries. */
 export interface RecordKind<Shape = unknown> {
@@ -66,11 +74,26 @@ export const quotationPricesKind = recordKind(
   quotationPricesSchema.extend({ digest: z.string() }),
 );
 
-/** Under its cost code. */
-export const budgetLineKind = recordKind('budgetLine', 1, budgetSchema.shape.lines.element);
+/** Under its cost code. One that a phone stored in format 1 has no forecast, nor have its totals. */
+export const budgetLineKind = recordKind(
+  'budgetLine',
+  2,
+  z.union([budgetLineSchema, lineToDateSchema]),
+);
 
 /** One for the project, under its id. */
-export const budgetTotalsKind = recordKind('budgetTotals', 1, budgetSchema.shape.totals);
+export const budgetTotalsKind = recordKind(
+  'budgetTotals',
+  2,
+  z.union([budgetSummarySchema, budgetFiguresSchema]),
+);
+
+/** Under its Monday. */
+export const forecastWeekKind = recordKind('forecastWeek', 1, forecastWeekSchema);
+
+export const purchaseOrderKind = recordKind('purchaseOrder', 1, purchaseOrderSchema);
+
+export const variationKind = recordKind('variation', 1, variationSchema);
 
 export const attachmentKind = recordKind('attachment', 1, attachmentSchema);
 

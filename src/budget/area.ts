@@ -1,6 +1,20 @@
-import { budgetLineKind, budgetTotalsKind } from '@quoin/contract/records';
+import {
+  budgetLineKind,
+  budgetTotalsKind,
+  forecastWeekKind,
+  purchaseOrderKind,
+  variationKind,
+} from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
+import { variationDecisionWrite } from './variationDecisionWrite';
 
 export const budget: Area = {
-  records: [{ kind: budgetTotalsKind }, { kind: budgetLineKind }],
+  records: [
+    { kind: budgetTotalsKind },
+    { kind: budgetLineKind },
+    { kind: forecastWeekKind },
+    { kind: purchaseOrderKind },
+    { kind: variationKind },
+  ],
+  writes: [variationDecisionWrite],
 };

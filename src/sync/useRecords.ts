@@ -56,13 +56,20 @@ export function useFeed(projectId: string) {
   };
 }
 
-function useEntries<Shape>(kind: RecordKind<Shape>, projectId: string, id?: string) {
+function useEntries<Shape>(
+  kind: RecordKind<Shape>,
+  projectId: string,
+  id?: string,
+  enabled = true,
+) {
   const { records, stored, cache } = useWorkspace();
   const { data: entries } = useQuery<Entries<Shape>>(
     { queryKey: recordsKey(records.groupOf(kind, projectId, id)), queryFn: skipToken },
     cache.client,
   );
-  useEffect(() => void records.entriesOf(kind, projectId, id), [records, kind, projectId, id]);
+  useEffect(() => {
+    if (enabled) void records.entriesOf(kind, projectId, id);
+  }, [records, kind, projectId, id, enabled]);
 
   const holdsAll = useStore(stored, (projects) =>
     holdsAllOf(kind.type, projects[projectId]?.feed ?? NOT_FOLLOWED),
@@ -73,9 +80,16 @@ function useEntries<Shape>(kind: RecordKind<Shape>, projectId: string, id?: stri
   return { entries, ...feed, ...state };
 }
 
-/** A project's records of one kind, in their order. During a first download it is those so far. */
-export function useRecords<Shape>(kind: RecordKind<Shape>, projectId: string): Held<Shape[]> {
-  const { entries, ...held } = useEntries(kind, projectId);
+/**
+ * A project's records of one kind, in their order. During a first download it is those so far. Until
+ * it is `enabled`, they are not read from the disk.
+ */
+export function useRecords<Shape>(
+  kind: RecordKind<Shape>,
+  projectId: string,
+  { enabled = true } = {},
+): Held<Shape[]> {
+  const { entries, ...held } = useEntries(kind, projectId, undefined, enabled);
   const list = useMemo(() => entries && listOf(entries), [entries]);
   return { ...held, data: held.isWhole || list?.length ? list : undefined };
 }

@@ -174,11 +174,47 @@ test('an overrun stands out, and a tap shows how its variance is made up', async
 
   await button(
     page,
-    '200 Frame £15.00 over Budget £100.00 Commitments £80.00 Actuals £35.00',
+    '200 Frame £15.00 over £15.00 overspent · Forecast £115.00 Budget £100.00 Commitments £80.00 Actuals £35.00',
   ).click();
+  await expect(page.getByText('Skips')).toBeVisible();
+  await page.getByRole('button', { name: 'Forecast final cost' }).click();
   await expect(page.getByRole('dialog')).toContainText(
     /£100.00.*£80.00.*£35.00.*Variance.*-£15.00/,
   );
+});
+
+test('a variation accepted offline revises its order once the signal is back', async ({
+  page,
+  team,
+  open,
+  server,
+}) => {
+  const path = `/projects/${team.project.id}`;
+  const costCode = 'G/2 50%';
+  await team.admin.put(`${path}/budget`, { lines: [{ costCode, name: 'Frame', budget: '100' }] });
+  const { id } = await team.admin.post(`${path}/purchase-orders`, {
+    costCode,
+    supplierName: 'Ash',
+    amount: '80',
+  });
+  await team.admin.post(`/purchase-orders/${id}/variations`, {
+    description: 'Deeper footings',
+    amount: '30',
+  });
+  await open(team.approver, `${path}?tab=budget`);
+  await expect(page.getByText('Forecast over budget')).toBeVisible();
+  await button(page, '1 variation to decide').click();
+  await expectAccessible(page);
+
+  server.faults.set({ kind: 'offline' });
+  await button(page, 'Accept variation 1').click();
+  await button(page, 'Accept variation').click();
+  await expect(page.getByText('Accept pending')).toBeVisible();
+  server.faults.set();
+
+  await button(page, 'Back to Budget').click();
+  await page.getByRole('button', { name: `${costCode} Frame` }).click();
+  await expect(page.getByText('Originally £80.00')).toBeVisible();
 });
 
 test('ten-digit rates stay whole and in view on a small phone with large text', async ({

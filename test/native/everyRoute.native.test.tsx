@@ -71,6 +71,8 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${ESTIMATE}/conflict`]: ['Nothing to resolve'],
   [`${PROJECT}/costs`]: ['Reinforcement bar, 16 mm'],
   [`${PROJECT}/packages/[packageId]`]: ['Recommended', { 'Side by side': 'Not priced' }],
+  [`${PROJECT}/cost-code`]: ['Out to tender'],
+  [`${PROJECT}/variations`]: ['Deeper footings'],
   [`${PROJECT}/photos/[photoId]`]: ['Pad F3 before the pour'],
   [`${PROJECT}/photos/new`]: ['Nothing left to add'],
   [`${PROJECT}/assistant`]: ['Ask about this project'],
@@ -91,7 +93,9 @@ const SHEETS: [string, (string | RegExp)[], string | RegExp][] = [
   [`${PROJECT}?tab=boq`, ['Reject row A'], 'Reason'],
   [`${PROJECT}/packages/[packageId]`, ['Accept Birch'], 'This is not the recommended quotation'],
   [`${PROJECT}/packages/[packageId]`, [/^Show the lines/, /^Birch, line C/], 'Settle line'],
-  [`${PROJECT}?tab=budget`, [/Project variance/], 'Less commitments'],
+  [`${PROJECT}?tab=budget`, [/Forecast final cost/], 'Less commitments'],
+  [`${PROJECT}?tab=budget`, ['By week'], /^Week of/],
+  [`${PROJECT}/variations`, ['Reject variation 1'], 'Reason'],
   [`${PROJECT}?tab=photos`, ['Add photo'], 'Take photo'],
 ];
 

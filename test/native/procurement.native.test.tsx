@@ -83,6 +83,6 @@ test('the native chart draws a budget as its share of an overrun', async () => {
   hold(budgetLineKind, { 200: lines[0] });
 
   renderApp(site.phone.core, '/projects/wharf?tab=budget');
-  expect(await screen.findByText('£20.00 over')).toBeOnTheScreen();
-  expect(screen.UNSAFE_getAllByType(Rect).map(({ props }) => props.width)).toContain('80.00%');
+  expect(await screen.findByText('£20.00 overspent')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Rect).map(({ props }) => props.width)).toContain('79.20%');
 });

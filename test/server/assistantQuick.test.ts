@@ -120,7 +120,7 @@ test('finds what needs attention and where the budget is overrun, with links', a
   const [summary, ...points] = (await chat.quick('needs-attention')).blocks;
   assert.equal(
     summary.text,
-    '1 calculation fails, 1 cost code is over budget, 1 package awaits a decision and 3 bill rows await review.',
+    '1 calculation fails, 1 cost code is heading over budget, 1 package awaits a decision and 3 bill rows await review.',
   );
   assert.deepEqual(
     points.map(({ link }) => link),
@@ -128,7 +128,7 @@ test('finds what needs attention and where the budget is overrun, with links', a
   );
   assert.match(
     (await chat.quick('budget-overruns')).text,
-    /01 Roof: £250.50 over budget, with £1,250.50 .* as a whole is £749.50 under budget/s,
+    /01 Roof: It is forecast £250.50 over budget, at £1,250.50 .* as a whole is forecast £250.50 over budget/s,
   );
 });
 
@@ -143,7 +143,7 @@ test('ranks quotations by levelled total, and follows each change of a package',
   const birchPrice = '£7,000.00 levelled (£1,000.00 quoted, 1 line not priced)';
   assert.equal(
     await lowest(),
-    `Ash is lowest at £6,900.00. That is £100.00 below Birch at ${birchPrice}.`,
+    `Ash is lowest at £6,900.00. That is £100.00 below Birch at ${birchPrice}. Ash is recommended.`,
   );
 
   await office.quote('Ash', { A: '8', B: '150' });
@@ -154,6 +154,24 @@ test('ranks quotations by levelled total, and follows each change of a package',
   assert.equal(
     await lowest(),
     `Awarded to Birch at ${birchPrice}. Ash at £6,800.00 was lower, but was rejected.`,
+  );
+});
+
+test('recommends the sound quotation, and counts it in the budget’s forecast', async () => {
+  const team = await server.newProject();
+  const office = buyingOffice(team);
+  const chat = chatAbout(team.viewer, team.project);
+  await office.importBill();
+  await office.quote('Ash', { A: '10', B: '0' });
+  await office.quote('Birch', { A: '10', B: '150' });
+  await team.admin.put(`${office.path}/budget`, { lines: [{ costCode: '1', budget: '5000' }] });
+  assert.match(
+    (await chat.quick('lowest-quotations')).text,
+    /Birch is recommended, at £7,000.00. The quotation from Ash is lowest, but £6,000.00 of it is unsettled/,
+  );
+  assert.match(
+    (await chat.quick('budget-overruns')).text,
+    /as a whole is forecast £2,000.00 over budget/,
   );
 });
 
@@ -169,8 +187,8 @@ test('follows every package that a new bill changes', async () => {
   assert.deepEqual(
     blocks.slice(1).map(({ text }) => text),
     [
-      'Ash has the only open quotation, at £1,800.00.',
-      'Birch has the only open quotation, at £8,000.00.',
+      'Ash has the only open quotation, at £1,800.00. Ash is recommended.',
+      'Birch has the only open quotation, at £8,000.00. Birch is recommended.',
     ],
   );
 });

@@ -111,7 +111,9 @@ test('with nothing new the cursor stands, and a change brings only what it moved
   await add.expense();
   assert.deepEqual(idsOf(await catchUp('budgetLine')), ['100']);
   await approver.put(`${path}/budget`, { lines: lines.slice(0, 2) });
-  assert.deepEqual(await catchUp('budgetLine'), [{ type: 'budgetLine', id: '300', record: null }]);
+  const [uncoded, ...others] = await catchUp('budgetLine');
+  assert.deepEqual([uncoded.record.name, uncoded.order], ['No cost code', 2]);
+  assert.deepEqual(others, [{ type: 'budgetLine', id: '300', record: null }]);
 });
 
 test('an estimate comes again when its rate moves in the book, or the book is swapped', async () => {

@@ -78,6 +78,31 @@ test('two approvers who edit the budget at once keep each other’s lines', asyn
   assert.equal(await amounts(), 'A 130.00,B 120.00,D 6.00');
 });
 
+test('a variation is raised and withdrawn, and a cost to complete outlasts a colleague’s save', async () => {
+  const { open, read, admin, path } = await newOffice();
+  await admin.put(`${path}/budget`, { lines: [{ costCode: 'A', budget: '100' }] });
+  await admin.post(`${path}/purchase-orders`, { costCode: 'A', supplierName: 'Ash', amount: '60' });
+  const outlook = async () => {
+    const { toComplete, forecast } = (await read('budget')).totals;
+    return [toComplete, forecast];
+  };
+  const forecastPage = 'budget/forecast?costCode=A';
+  const [mine, theirs, sheet] = await Promise.all(
+    [forecastPage, forecastPage, 'budget/edit'].map(open),
+  );
+
+  const form = await (await open('orders')).follow('Vary order 1');
+  const raised = await form.press('Raise variation', { Description: 'Rock', amount: '£4' });
+  await mine.press('Save forecast', { toComplete: '10' });
+  assert.equal((await theirs.press('Save forecast', { toComplete: '' })).status, 409);
+  await sheet.press('Save budget', { 'budget.0': '120' });
+  assert.deepEqual(await outlook(), ['6.00', '70.00']);
+
+  await (await raised.follow('Withdraw variation 1')).press('Withdraw variation');
+  await (await open(forecastPage)).press('Save forecast', { toComplete: '' });
+  assert.deepEqual(await outlook(), ['60.00', '120.00']);
+});
+
 test('a budget’s fault shows at its own row, past any blank ones', async () => {
   const { open } = await newOffice();
   const first = { 'costCode.1': 'A', 'budget.1': '1' };

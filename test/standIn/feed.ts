@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Change, ChangesPage } from '@quoin/contract/changes';
 import type { Role } from '@quoin/contract/projects';
+import { summariseBudget } from '@quoin/contract/forecast';
 import * as kinds from '@quoin/contract/records';
 import { presentCalculation } from '@quoin/server/calculations/calculations';
 import { ApiError } from '@quoin/server/http/errors';
@@ -20,7 +21,7 @@ function everyRecord(held: ProjectRecords, myRole: Role) {
   return [
     change(kinds.projectKind, project.id, { ...project, myRole }),
     change(kinds.boqSummaryKind, project.id, { bills, tallies }),
-    change(kinds.budgetTotalsKind, project.id, budget.totals),
+    change(kinds.budgetTotalsKind, project.id, summariseBudget(budget)),
     budget.lines.map((line, order) => change(kinds.budgetLineKind, line.costCode, line, order)),
     attachments.map((photo) => change(kinds.attachmentKind, photo.id, photo)),
     calculations.flatMap((one, order) => [

@@ -10,12 +10,12 @@ import type { CostItem } from '@quoin/contract/costs';
 import type { Estimate } from '@quoin/contract/estimates';
 import type { Role } from '@quoin/contract/projects';
 import type { Package } from '@quoin/contract/packages';
-import { figuresOf } from '@quoin/server/budget/variance';
+import { forecastOf } from '@quoin/server/budget/forecast';
 import { presentRevision } from '@quoin/server/calculations/revisions';
 import { calculate, type Calculated } from '@quoin/engine/calculate';
 import { resolveInputs } from '@quoin/engine/evaluate';
 import { calcType } from '@quoin/engine/library';
-import { lineTotal, sumAmounts } from '@quoin/server/money';
+import { lineTotal } from '@quoin/server/money';
 import { compareTender } from '@quoin/server/procurement/levelling/comparison';
 import { presentItem } from '@quoin/server/procurement/rows';
 
@@ -140,14 +140,6 @@ export function newProject(seed: Seed, author: User) {
     rows,
     packages,
     quotations: packages.flatMap(({ quotations }) => quotations),
-    budget: {
-      lines: seed.budget.map((line) => ({
-        ...line,
-        ...figuresOf(line.budget, []),
-        projectId: id,
-        isBudgeted: true,
-      })),
-      totals: figuresOf(sumAmounts(seed.budget.map(({ budget }) => budget)), []),
-    },
+    budget: forecastOf(id, seed.budget),
   };
 }

@@ -2,6 +2,7 @@ import {
   budgetRequestSchema,
   budgetSchema,
   costCodeMergeSchema,
+  expenseQuerySchema,
   expenseSchema,
   newExpenseSchema,
   newPurchaseOrderSchema,
@@ -9,12 +10,14 @@ import {
   quotationOrderSchema,
 } from '../budget';
 import { pageQuerySchema, pageSchema } from '../common';
+import { decisionSchema } from '../decisions';
 import { endpoint } from '../endpoint';
+import { newVariationSchema, variationSchema } from '../variations';
 
 export const getBudget = endpoint({
   method: 'get',
   path: '/projects/:id/budget',
-  summary: 'Read the budget, commitments, actuals and variance of each cost code',
+  summary: 'Read the budget, commitments, actuals, variance and forecast of each cost code',
   reply: budgetSchema,
 });
 
@@ -73,11 +76,50 @@ export const postOrderVoid = endpoint({
   reply: purchaseOrderSchema,
 });
 
+export const getVariations = endpoint({
+  method: 'get',
+  path: '/projects/:id/variations',
+  summary: 'List a project’s variations, newest first',
+  query: pageQuerySchema,
+  reply: pageSchema(variationSchema),
+});
+
+export const postVariation = endpoint({
+  method: 'post',
+  path: '/purchase-orders/:id/variations',
+  summary: 'Raise an addition or an omission on an open purchase order',
+  body: newVariationSchema,
+  status: 201,
+  reply: variationSchema,
+});
+
+export const postVariationDecision = endpoint({
+  method: 'post',
+  path: '/variations/:id/decision',
+  summary: 'Accept or reject a variation',
+  body: decisionSchema,
+  reply: variationSchema,
+});
+
+export const postVariationWithdrawal = endpoint({
+  method: 'post',
+  path: '/variations/:id/withdraw',
+  summary: 'Withdraw a variation that is not decided',
+  reply: variationSchema,
+});
+
+export const postVariationReopening = endpoint({
+  method: 'post',
+  path: '/variations/:id/reopen',
+  summary: 'Make a decided or withdrawn variation pending again',
+  reply: variationSchema,
+});
+
 export const getExpenses = endpoint({
   method: 'get',
   path: '/projects/:id/expenses',
   summary: 'List a project’s expenses, newest first',
-  query: pageQuerySchema,
+  query: expenseQuerySchema,
   reply: pageSchema(expenseSchema),
 });
 

@@ -1,5 +1,7 @@
+import { explainRecommendation } from '@quoin/contract/awardWords';
 import type { BoqTallies } from '@quoin/contract/boq';
-import type { BudgetFigures, BudgetLine } from '@quoin/contract/budget';
+import { isUncoded, type BudgetLine, type ForecastFigures } from '@quoin/contract/budget';
+import { isForecastOver } from '@quoin/contract/forecast';
 import type { PackageSummary } from '@quoin/contract/packages';
 import type { QuotationSummary } from '@quoin/contract/quotations';
 import Big from 'big.js';
@@ -55,24 +57,30 @@ export function calculationPoint(calculation: ListedCalculation, { checkAt }: Wo
   });
 }
 
-export const isOverrun = ({ variance }: BudgetFigures) => Big(variance).lt(0);
+/** A pending omission can bring the forecast back under a budget that is overspent today. */
+export const isOverrun = (figures: ForecastFigures) =>
+  isForecastOver(figures) || Big(figures.variance).lt(0);
 
-export function leastLeftFirst(lines: BudgetLine[]) {
-  return lines.toSorted((a, b) => Big(a.variance).cmp(b.variance));
+/** `forecast £10.00 over budget, at £110.00 against £100.00, with £60.00 committed or spent` */
+export function budgetVerdict(figures: ForecastFigures, { money }: ProjectWording) {
+  const { budget, used, forecast, forecastVariance } = figures;
+  const margin = Big(forecastVariance).abs();
+  const outcome = margin.eq(0)
+    ? `at its budget of ${money(budget)}`
+    : `${money(toAmount(margin))} ${isForecastOver(figures) ? 'over' : 'under'} budget, at ${money(forecast)} against ${money(budget)}`;
+  return `forecast ${outcome}, with ${money(used)} committed or spent`;
 }
 
-/** `£10.00 over budget, with £110.00 committed or spent against £100.00` */
-export function budgetVerdict(figures: BudgetFigures, { money }: ProjectWording) {
-  const margin = money(toAmount(Big(figures.variance).abs()));
-  const side = isOverrun(figures) ? 'over' : 'under';
-  return `${margin} ${side} budget, with ${money(figures.used)} committed or spent against ${money(figures.budget)}`;
+function lineVerdict(line: BudgetLine, words: ProjectWording) {
+  if (line.isBudgeted) return `It is ${budgetVerdict(line, words)}`;
+  const forecast = words.money(line.forecast);
+  return isUncoded(line)
+    ? `Packages worth ${forecast}, of which other codes’ unspent budget meets ${words.money(line.metByOtherCodes)}`
+    : `It is forecast at ${forecast}, with no budget`;
 }
 
 export function budgetPoint(line: BudgetLine, words: ProjectWording) {
-  const text = line.isBudgeted
-    ? budgetVerdict(line, words)
-    : `${words.money(line.used)} committed or spent, with no budget`;
-  return point(`${line.costCode} ${line.name}`.trim(), `${text}.`, {
+  return point(`${line.costCode} ${line.name}`.trim(), `${lineVerdict(line, words)}.`, {
     tone: isOverrun(line) ? 'danger' : 'success',
     link: { to: 'budget' },
   });
@@ -126,9 +134,20 @@ export function undecidedFirst(packages: PackageSummary[]) {
   return packages.toSorted((a, b) => Number(awaitsDecision(b)) - Number(awaitsDecision(a)));
 }
 
-export function packagePoint(
-  { id, name, quotations: bids }: PackageSummary,
-  words: ProjectWording,
-) {
-  return point(name, contest(bids, words), { link: { to: 'package', id } });
+/** Nothing once a package is decided. */
+function recommendation(summary: PackageSummary, words: ProjectWording) {
+  if (!awaitsDecision(summary)) return '';
+  const running = summary.quotations.filter(({ status }) => status !== 'rejected');
+  const chosen = running.find(({ id }) => id === summary.recommendedQuotationId);
+  if (chosen && chosen === running[0]) return `${chosen.supplierName} is recommended.`;
+  const why = explainRecommendation(summary, { money: words.money, rate: words.money });
+  return chosen
+    ? `${chosen.supplierName} is recommended, at ${bidPrice(chosen, words)}. ${why}`
+    : `None is recommended yet. ${why}`;
+}
+
+export function packagePoint(summary: PackageSummary, words: ProjectWording) {
+  const { id, name, quotations: bids } = summary;
+  const text = `${contest(bids, words)} ${recommendation(summary, words)}`.trim();
+  return point(name, text, { link: { to: 'package', id } });
 }

@@ -1,5 +1,5 @@
 import type { BudgetRequest, CostCodeMerge } from '@quoin/contract/budget';
-import { budgetLineKind } from '@quoin/contract/records';
+import { budgetLineKind, purchaseOrderKind } from '@quoin/contract/records';
 import { lockName, runSql } from '../db/sql';
 import { refusedField } from '../http/errors';
 import { logChange } from '../log/notes';
@@ -8,7 +8,10 @@ import { recordCorrection } from '../procurement/corrections';
 import { foldName, isSameName } from '../procurement/names';
 import { recodePackages } from '../procurement/packageChanges';
 import type { Scope, WriteScope } from '../procurement/scope';
+import { readCodeCosts } from './codeCosts';
+import { forecastOf, type TypedFigure } from './forecast';
 import { BudgetLine, Expense, PurchaseOrder } from './models';
+import { typedAfterMerge } from './toComplete';
 
 // A cost code in other letter case or spacing is the same code. It is stored in one spelling, so
 // that everything else can compare codes exactly.
@@ -39,7 +42,9 @@ export async function spellCostCode(scope: WriteScope, costCode: string) {
 async function recode(scope: WriteScope, from: string[], costCode: string) {
   const { projectId, transaction } = scope;
   const options = { where: { projectId, costCode: from }, transaction };
-  await PurchaseOrder.update({ costCode }, options);
+  const [, orders] = await PurchaseOrder.update({ costCode }, { ...options, returning: ['id'] });
+  const orderIds = orders.map(({ id }) => id);
+  logChange(scope, purchaseOrderKind, orderIds);
   await Expense.update({ costCode }, options);
   await recodePackages(scope, from, costCode);
 }
@@ -66,7 +71,11 @@ export async function adoptSpellings(scope: WriteScope, lines: BudgetRequest['li
   }
 }
 
-async function mergeLines({ projectId, transaction }: WriteScope, { from, into }: CostCodeMerge) {
+async function mergeLines(
+  { projectId, transaction }: WriteScope,
+  { from, into }: CostCodeMerge,
+  typed: TypedFigure,
+) {
   const find = (costCode: string) =>
     BudgetLine.findOne({ where: { projectId, costCode }, raw: true, transaction });
   const [going, staying] = [await find(from), await find(into)];
@@ -75,6 +84,7 @@ async function mergeLines({ projectId, transaction }: WriteScope, { from, into }
   await BudgetLine.create(
     {
       ...(staying ?? going),
+      ...typed,
       costCode: into,
       name: staying?.name || going.name,
       budget: sumAmounts([going.budget, staying?.budget ?? 0]),
@@ -92,8 +102,9 @@ export async function mergeCostCodes(scope: WriteScope, merge: CostCodeMerge) {
   if (from === into || !isSameName(from, into)) {
     throw refusedField('into', 'Only two spellings of one cost code can be merged.');
   }
+  const twins = (await readCodeCosts(scope)).filter((code) => [from, into].includes(code.costCode));
   await recode(scope, [from], into);
-  await mergeLines(scope, merge);
+  await mergeLines(scope, merge, typedAfterMerge(forecastOf(scope.projectId, twins).lines));
   logChange(scope, budgetLineKind);
   const subject = `Cost code ${from}, into ${into}`;
   await recordCorrection(scope, { recordId: scope.projectId, action: 'merged', subject });

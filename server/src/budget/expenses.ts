@@ -1,6 +1,5 @@
-import type { Expense as ExpenseReply, NewExpense } from '@quoin/contract/budget';
-import type { PageQuery } from '@quoin/contract/common';
-import { budgetLineKind } from '@quoin/contract/records';
+import type { Expense as ExpenseReply, ExpenseQuery, NewExpense } from '@quoin/contract/budget';
+import { budgetLineKind, purchaseOrderKind } from '@quoin/contract/records';
 import { refusedField } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { logChange, logDeed } from '../log/notes';
@@ -44,11 +43,11 @@ async function readExpense(scope: Scope, id: string) {
   return (await expensePresenter(scope, [expense]))(expense);
 }
 
-export async function listExpenses(scope: Scope, query: PageQuery) {
+export async function listExpenses(scope: Scope, { costCode, ...query }: ExpenseQuery) {
   const page = pageBy('position', 'DESC', query);
   const rows = await Expense.findAll({
     ...WITH_NAMES,
-    ...page.where({ projectId: scope.projectId }),
+    ...page.where({ projectId: scope.projectId, ...(costCode && { costCode }) }),
   });
   return page.of(rows, await expensePresenter(scope, rows));
 }
@@ -68,6 +67,11 @@ async function codeOfOrder({ projectId, transaction }: WriteScope, id: string, c
   return order.costCode;
 }
 
+function logSpending(scope: WriteScope, { purchaseOrderId }: Pick<NewExpense, 'purchaseOrderId'>) {
+  logChange(scope, budgetLineKind);
+  if (purchaseOrderId) logChange(scope, purchaseOrderKind, [purchaseOrderId]);
+}
+
 export async function enterExpense(scope: WriteScope, values: NewExpense) {
   const { projectId, userId, transaction } = scope;
   const costCode = values.purchaseOrderId
@@ -79,7 +83,7 @@ export async function enterExpense(scope: WriteScope, values: NewExpense) {
     { transaction },
   );
   logDeed(scope, `entered the expense ${values.description}`);
-  logChange(scope, budgetLineKind);
+  logSpending(scope, values);
   return readExpense(scope, id);
 }
 
@@ -89,6 +93,6 @@ export async function voidExpense(scope: WriteScope, id: string) {
   await Expense.update({ status: 'void' }, { where: { id }, transaction: scope.transaction });
   const subject = `The expense ${expense.description}`;
   await recordCorrection(scope, { recordId: id, action: 'voided', subject });
-  logChange(scope, budgetLineKind);
+  logSpending(scope, expense);
   return readExpense(scope, id);
 }

@@ -1,4 +1,5 @@
 import type { Expense as ExpenseReply, PurchaseOrder as OrderReply } from '@quoin/contract/budget';
+import type { Variation as VariationReply } from '@quoin/contract/variations';
 import {
   DataTypes,
   Model,
@@ -20,6 +21,8 @@ export class BudgetLine extends Model<
   declare position: number;
   declare name: string;
   declare budget: string;
+  declare typedToComplete: string | null;
+  declare expectedWhenTyped: string | null;
 }
 
 export class PurchaseOrder extends Model<
@@ -40,6 +43,27 @@ export class PurchaseOrder extends Model<
   declare creator: NonAttribute<User>;
 }
 
+export class Variation extends Model<
+  InferAttributes<Variation>,
+  InferCreationAttributes<Variation>
+> {
+  declare id: CreationOptional<string>;
+  declare projectId: string;
+  declare purchaseOrderId: string;
+  declare number: number;
+  declare description: string;
+  declare amount: string;
+  declare status: VariationReply['status'];
+  declare version: number;
+  declare reason: string | null;
+  declare reviewedBy: string | null;
+  declare reviewedAt: Date | null;
+  declare createdBy: string;
+  declare createdAt: CreationOptional<Date>;
+  declare creator: NonAttribute<User>;
+  declare purchaseOrder: NonAttribute<PurchaseOrder>;
+}
+
 export class Expense extends Model<InferAttributes<Expense>, InferCreationAttributes<Expense>> {
   declare id: CreationOptional<string>;
   declare projectId: string;
@@ -56,11 +80,10 @@ export class Expense extends Model<InferAttributes<Expense>, InferCreationAttrib
 }
 
 export function initModels(sequelize: Sequelize) {
-  const { DECIMAL, INTEGER, TEXT, UUID } = DataTypes;
+  const { DATE, DECIMAL, INTEGER, TEXT, UUID } = DataTypes;
   const entryColumns = () => ({
     id: idColumn(),
     projectId: UUID,
-    costCode: TEXT,
     amount: DECIMAL,
     status: TEXT,
     createdBy: UUID,
@@ -73,23 +96,48 @@ export function initModels(sequelize: Sequelize) {
       position: INTEGER,
       name: TEXT,
       budget: DECIMAL,
+      typedToComplete: DECIMAL,
+      expectedWhenTyped: DECIMAL,
     },
     { sequelize, tableName: 'budget_lines' },
   );
   PurchaseOrder.init(
-    { ...entryColumns(), number: INTEGER, supplierName: TEXT, quotationId: UUID, awardId: UUID },
+    {
+      ...entryColumns(),
+      number: INTEGER,
+      costCode: TEXT,
+      supplierName: TEXT,
+      quotationId: UUID,
+      awardId: UUID,
+    },
     { sequelize, tableName: 'purchase_orders' },
+  );
+  Variation.init(
+    {
+      ...entryColumns(),
+      purchaseOrderId: UUID,
+      number: INTEGER,
+      description: TEXT,
+      version: INTEGER,
+      reason: TEXT,
+      reviewedBy: UUID,
+      reviewedAt: DATE,
+    },
+    { sequelize, tableName: 'variations' },
   );
   Expense.init(
     {
       ...entryColumns(),
       position: serialColumn(),
+      costCode: TEXT,
       description: TEXT,
       purchaseOrderId: UUID,
     },
     { sequelize, tableName: 'expenses' },
   );
   PurchaseOrder.belongsTo(User, { as: 'creator', foreignKey: 'createdBy' });
+  Variation.belongsTo(User, { as: 'creator', foreignKey: 'createdBy' });
+  Variation.belongsTo(PurchaseOrder, { as: 'purchaseOrder', foreignKey: 'purchaseOrderId' });
   Expense.belongsTo(User, { as: 'creator', foreignKey: 'createdBy' });
   Expense.belongsTo(PurchaseOrder, { as: 'purchaseOrder', foreignKey: 'purchaseOrderId' });
 }

@@ -1,28 +1,40 @@
 import type { NewPurchaseOrder, PurchaseOrder as OrderReply } from '@quoin/contract/budget';
 import type { PageQuery } from '@quoin/contract/common';
-import { budgetLineKind } from '@quoin/contract/records';
+import { budgetLineKind, purchaseOrderKind, variationKind } from '@quoin/contract/records';
 import Big from 'big.js';
 import { withUserName } from '../auth/users';
 import { runSql } from '../db/sql';
 import { refused } from '../http/errors';
 import { pageBy } from '../http/paging';
 import { logChange, logDeed } from '../log/notes';
-import { toAmount } from '../money';
+import { sumAmounts, toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
 import { requireOrderableAward, setLiveOrder } from '../procurement/liveOrders';
+import { NEXT_VERSION } from '../procurement/reviews';
 import type { Scope, WriteScope } from '../procurement/scope';
 import { spellCostCode } from './costCodes';
-import { Expense, PurchaseOrder } from './models';
+import { Expense, PurchaseOrder, Variation } from './models';
+
+/** By order, the sum of its rows in `table` that have this status. */
+async function sumsOf(
+  scope: Scope,
+  orders: PurchaseOrder[],
+  table: 'expenses' | 'variations',
+  status: string,
+) {
+  const sums = await runSql<{ id: string; sum: string }>(
+    scope,
+    `SELECT purchase_order_id AS id, sum(amount) FROM ${table}
+     WHERE purchase_order_id = ANY($1) AND status = $2 GROUP BY 1`,
+    [orders.map(({ id }) => id), status],
+  );
+  return new Map(sums.map(({ id, sum }) => [id, sum]));
+}
 
 async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
   const endings = await latestCorrections(scope, orders);
-  const sums = await runSql<{ id: string; sum: string }>(
-    scope,
-    `SELECT purchase_order_id AS id, sum(amount) FROM expenses
-     WHERE purchase_order_id = ANY($1) AND status <> 'void' GROUP BY 1`,
-    [orders.map(({ id }) => id)],
-  );
-  const invoiced = new Map(sums.map(({ id, sum }) => [id, sum]));
+  const invoiced = await sumsOf(scope, orders, 'expenses', 'entered');
+  const varied = await sumsOf(scope, orders, 'variations', 'accepted');
   return (order: PurchaseOrder): OrderReply => ({
     id: order.id,
     projectId: order.projectId,
@@ -32,6 +44,7 @@ async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
     amount: order.amount,
     quotationId: order.quotationId,
     status: order.status,
+    revisedAmount: sumAmounts([order.amount, varied.get(order.id) ?? 0]),
     invoiced: toAmount(invoiced.get(order.id) ?? 0),
     createdByName: order.creator.displayName,
     createdAt: order.createdAt.toISOString(),
@@ -39,7 +52,17 @@ async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
   });
 }
 
-async function readOrder(scope: Scope, id: string) {
+export async function readOrders(scope: Scope, id: string[]) {
+  const { transaction } = scope;
+  const orders = await PurchaseOrder.findAll({
+    ...withUserName('creator'),
+    where: { id },
+    transaction,
+  });
+  return orders.map(await orderPresenter(scope, orders));
+}
+
+export async function readOrder(scope: Scope, id: string) {
   const { transaction } = scope;
   const order = await PurchaseOrder.findByPk(id, {
     ...withUserName('creator'),
@@ -69,6 +92,7 @@ async function createOrder(scope: WriteScope, values: NewPurchaseOrder, awardId?
   );
   logDeed(scope, `issued purchase order ${number}, to ${values.supplierName}`);
   logChange(scope, budgetLineKind);
+  logChange(scope, purchaseOrderKind, [id]);
   if (values.quotationId) await setLiveOrder(scope, values.quotationId, { id, number });
   return readOrder(scope, id);
 }
@@ -89,6 +113,19 @@ export async function orderQuotation(scope: WriteScope, quotationId: string, cos
   return createOrder(scope, { costCode, supplierName, amount: total, quotationId }, id);
 }
 
+async function withdrawPendingVariations(scope: WriteScope, purchaseOrderId: string) {
+  const [, withdrawn] = await Variation.update(
+    { status: 'withdrawn', version: NEXT_VERSION },
+    {
+      where: { purchaseOrderId, status: 'pending' },
+      returning: ['id'],
+      transaction: scope.transaction,
+    },
+  );
+  const ids = withdrawn.map(({ id }) => id);
+  logChange(scope, variationKind, ids);
+}
+
 async function endOrder(scope: WriteScope, order: OrderReply, status: 'closed' | 'void') {
   const { id, number, supplierName } = order;
   if (order.status === status) return order;
@@ -99,6 +136,8 @@ async function endOrder(scope: WriteScope, order: OrderReply, status: 'closed' |
     subject: `Purchase order ${number}, to ${supplierName}`,
   });
   logChange(scope, budgetLineKind);
+  logChange(scope, purchaseOrderKind, [id]);
+  await withdrawPendingVariations(scope, id);
   if (order.quotationId && order.status === 'open')
     await setLiveOrder(scope, order.quotationId, null);
   return readOrder(scope, id);

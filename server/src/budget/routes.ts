@@ -9,8 +9,15 @@ import { member } from '../projects/access';
 import { isLongBudget, readBudget, setBudget } from './budget';
 import { mergeCostCodes, spellCostCode } from './costCodes';
 import { enterExpense, listExpenses, voidExpense } from './expenses';
-import { Expense, PurchaseOrder } from './models';
+import { Expense, PurchaseOrder, Variation } from './models';
 import { closeOrder, issueOrder, listOrders, orderQuotation, voidOrder } from './orders';
+import {
+  decideVariation,
+  listVariations,
+  raiseVariation,
+  reopenVariation,
+  withdrawVariation,
+} from './variations';
 
 export const getBudget = route(endpoints.getBudget, {
   access: member('viewer'),
@@ -63,6 +70,32 @@ export const postOrderClose = route(endpoints.postOrderClose, {
 export const postOrderVoid = route(endpoints.postOrderVoid, {
   access: member('approver', PurchaseOrder),
   handle: (call) => storeAlone(call, (scope) => voidOrder(scope, call.params.id)),
+});
+
+export const getVariations = route(endpoints.getVariations, {
+  access: member('viewer'),
+  handle: (call) => listVariations(scopeOf(call), call.query),
+});
+
+export const postVariation = route(endpoints.postVariation, {
+  access: member('approver', PurchaseOrder),
+  handle: (call) => storeAlone(call, (scope) => raiseVariation(scope, call.params.id, call.body)),
+});
+
+// Alone, so that no invoice comes between the check of an omission and its acceptance.
+export const postVariationDecision = route(endpoints.postVariationDecision, {
+  access: member('approver', Variation),
+  handle: (call) => storeAlone(call, (scope) => decideVariation(scope, call.params.id, call.body)),
+});
+
+export const postVariationWithdrawal = route(endpoints.postVariationWithdrawal, {
+  access: member('approver', Variation),
+  handle: (call) => storeAlone(call, (scope) => withdrawVariation(scope, call.params.id)),
+});
+
+export const postVariationReopening = route(endpoints.postVariationReopening, {
+  access: member('approver', Variation),
+  handle: (call) => storeAlone(call, (scope) => reopenVariation(scope, call.params.id)),
 });
 
 export const getExpenses = route(endpoints.getExpenses, {

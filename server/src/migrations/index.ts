@@ -21,6 +21,7 @@ import * as estimateVersions from './020-estimate-versions';
 import * as withdrawnUploads from './021-withdrawn-uploads';
 import * as documents from './022-documents';
 import * as signOffs from './023-sign-offs';
+import * as forecast from './024-forecast';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -47,4 +48,5 @@ export const migrations: { name: string; sql: string }[] = [
   withdrawnUploads,
   documents,
   signOffs,
+  forecast,
 ];

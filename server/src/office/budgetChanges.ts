@@ -1,15 +1,15 @@
-import { budgetRequestSchema } from '@quoin/contract/budget';
+import { budgetLineRequestSchema, budgetRequestSchema } from '@quoin/contract/budget';
 import { endpoint } from '@quoin/contract/endpoint';
 import { z } from 'zod';
 import { readBudget, setBudget } from '../budget/budget';
-import { ApiError, parse } from '../http/errors';
+import { ApiError, conflict, notFound, parse } from '../http/errors';
 import { route } from '../http/route';
 import { storeAlone, type Scope } from '../procurement/scope';
 import { member } from '../projects/access';
 import { mergeBudget } from './budgetMerge';
 
 // The HTTP interface replaces a whole budget. A form may have been open for hours, so it changes
-// only its own lines, under the project's lock. Only the office calls these two routes.
+// only its own lines, under the project's lock. Only the office calls these routes.
 
 async function budgetedLines(scope: Scope) {
   return (await readBudget(scope)).lines.filter(({ isBudgeted }) => isBudgeted);
@@ -52,5 +52,33 @@ export const removeBudgetLine = route(deleteBudgetLine, {
       const current = await budgetedLines(scope);
       const lines = current.filter(({ costCode }) => costCode !== call.body.costCode);
       await setBudget(scope, { lines });
+    }),
+});
+
+const putToComplete = endpoint({
+  method: 'put',
+  path: '/projects/:id/budget/to-complete',
+  summary: 'Set one line’s cost to complete, unless someone else has set it since `seen`',
+  body: budgetLineRequestSchema
+    .pick({ costCode: true, toComplete: true, expected: true })
+    .extend({ seen: z.string() }),
+});
+
+export const setToComplete = route(putToComplete, {
+  access: member('approver'),
+  handle: (call) =>
+    storeAlone(call, async (scope) => {
+      const { seen, ...typed } = call.body;
+      const current = await budgetedLines(scope);
+      const held = current.find(({ costCode }) => costCode === typed.costCode);
+      if (!held) throw notFound('The budget has no such line.');
+      if ((held.typedToComplete ?? '') !== seen) {
+        const message =
+          'Someone else changed this cost to complete while the page was open, so nothing was saved. ' +
+          'The figures now show theirs. Save again to replace it with yours.';
+        throw conflict(message, held);
+      }
+      const changed = { name: held.name, budget: held.budget, ...typed };
+      await setBudget(scope, { lines: current.map((line) => (line === held ? changed : line)) });
     }),
 });

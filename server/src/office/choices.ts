@@ -1,3 +1,4 @@
+import { isUncoded } from '@quoin/contract/budget';
 import { col, fn } from 'sequelize';
 import { getBudget } from '../budget/routes';
 import { Bill, BoqRow, Package } from '../procurement/models';
@@ -31,5 +32,5 @@ export function openPackageChoices({ project }: ProjectVisit) {
 
 export async function costCodeChoices({ call, project }: ProjectVisit) {
   const { lines } = await call(getBudget, project.id);
-  return lines.map(({ costCode, name }) => [costCode, name]);
+  return lines.filter((line) => !isUncoded(line)).map(({ costCode, name }) => [costCode, name]);
 }

@@ -18,6 +18,7 @@ import * as packages from './pages/packages';
 import * as projects from './pages/projects';
 import * as spending from './pages/spending';
 import * as typedQuotation from './pages/typedQuotation';
+import * as variations from './pages/variations';
 import { officeSignIn, requireSession } from './signIn';
 import { OFFICE } from './visit';
 
@@ -34,6 +35,7 @@ const PAGES = [
   typedQuotation,
   budget,
   spending,
+  variations,
   account,
 ].flatMap((area) => Object.values<Router>(area));
 

@@ -2,67 +2,60 @@ import type { BudgetFigures } from '@quoin/contract/budget';
 import { View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 import { barScale } from '@/budget/barScale';
-import { signOf } from '@/lib/decimalSign';
 import { usePalette } from '@/theme';
-import { SERIES } from './series';
+import { seriesOf } from './series';
 
-const GAP = 4;
-const CORNER = 3;
+const GAP = 3;
+const THIN = 3;
+const FAINTEST_OVERRUN = 0.6;
+/** Leaves room for the budget's mark at the far end. */
+const FULL_PERCENT = 99;
 
-const percent = (share: number) => `${(share * 100).toFixed(2)}%`;
+const percent = (share: number) => `${(share * FULL_PERCENT).toFixed(2)}%`;
 
 interface BudgetBarsProps {
   figures: BudgetFigures;
   thickness?: number;
 }
 
-/** An overrun is a zone past the budget's end. A screen reader gets the figures beside the chart. */
-export function BudgetBars({ figures, thickness = 9 }: BudgetBarsProps) {
+/** Whatever passes the budget's mark is red. A screen reader gets the figures beside the chart. */
+export function BudgetBars({ figures, thickness = 12 }: BudgetBarsProps) {
   const palette = usePalette();
   const shareOf = barScale(figures);
-  const height = SERIES.length * (thickness + GAP) + GAP;
   const limit = shareOf(figures.budget);
-  const isOver = signOf(figures.variance) < 0;
+  const lanes = [
+    { y: GAP, height: thickness },
+    { y: thickness + 2 * GAP, height: THIN },
+    { y: thickness + 3 * GAP + THIN, height: THIN },
+  ] as const;
+  const height = thickness + 4 * GAP + 2 * THIN;
+  const mark = percent(limit);
   return (
     <View aria-hidden>
       <Svg width="100%" height={height}>
-        {isOver && (
-          <Rect
-            x={percent(limit)}
-            width={percent(shareOf(figures.used) - limit)}
-            height={height}
-            fill={palette.danger}
-            opacity={0.2}
-          />
-        )}
-        {SERIES.map(({ key, ink }, index) => {
-          const bar = { y: GAP + index * (thickness + GAP), height: thickness };
-          const share = shareOf(figures[key]);
+        {seriesOf(figures).map(({ label, amount, lane, ink, opacity }) => {
+          const share = shareOf(amount);
           return (
-            <G key={key}>
-              <Rect {...bar} rx={CORNER} width={percent(limit)} fill={palette.hairline} />
-              <Rect {...bar} rx={CORNER} width={percent(share)} fill={palette[ink]} />
-              {isOver && share > limit && (
+            <G key={label}>
+              <Rect
+                {...lanes[lane]}
+                width={percent(Math.min(share, limit))}
+                fill={palette[ink]}
+                opacity={opacity}
+              />
+              {share > limit && (
                 <Rect
-                  {...bar}
-                  x={percent(limit)}
+                  {...lanes[lane]}
+                  x={mark}
                   width={percent(share - limit)}
                   fill={palette.danger}
+                  opacity={Math.max(opacity, FAINTEST_OVERRUN)}
                 />
               )}
             </G>
           );
         })}
-        {isOver && (
-          <Line
-            x1={percent(limit)}
-            x2={percent(limit)}
-            y1={0}
-            y2={height}
-            stroke={palette.danger}
-            strokeWidth={2}
-          />
-        )}
+        <Line x1={mark} x2={mark} y1={0} y2={height} stroke={palette.text} strokeWidth={2} />
       </Svg>
     </View>
   );

@@ -1,48 +1,73 @@
-import type { Budget } from '@quoin/contract/budget';
+import type { BudgetFigures } from '@quoin/contract/budget';
+import { hasForecast } from '@quoin/contract/forecast';
+import { useState } from 'react';
+import { outlookOf } from '@/budget/outlook';
 import { signOf } from '@/lib/decimalSign';
 import { formatMoney } from '@/lib/numbers';
-import { plural } from '@/lib/plural';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { BudgetBars } from './BudgetBars';
+import { marginOf } from './MarginBadge';
 import { SeriesFigures } from './SeriesFigures';
+import { WorkingSheet } from './WorkingSheet';
 
 interface BudgetHeadlineProps {
-  budget: Budget;
+  /** Whose figures these are: the project's, or a cost code's. */
+  subject: string;
+  figures: BudgetFigures;
   currency: string;
-  onPress: () => void;
 }
 
-export function BudgetHeadline({
-  budget: { lines, totals },
-  currency,
-  onPress,
-}: BudgetHeadlineProps) {
-  const isOver = signOf(totals.variance) < 0;
-  const overruns = lines.filter(({ variance }) => signOf(variance) < 0).length;
-  const tone = isOver ? 'danger' : 'success';
+export function BudgetHeadline({ subject, figures, currency }: BudgetHeadlineProps) {
+  const [showsWorking, setShowsWorking] = useState(false);
+  const outlook = outlookOf(figures);
+  const margin = marginOf(figures, currency);
+  const tone = outlook.tone === 'danger' ? outlook.tone : undefined;
+  const [label, amount] = hasForecast(figures)
+    ? ['Forecast final cost', figures.forecast]
+    : ['Used so far', figures.used];
   return (
-    <Card tone={isOver ? tone : undefined} onPress={onPress}>
-      <Column gap="none">
-        <Row spread>
-          <Text variant="label" tone="neutral">
-            Project variance
+    <>
+      <Card tone={tone} onPress={() => setShowsWorking(true)}>
+        <Column gap="none">
+          <Row spread>
+            <Text variant="label" tone="neutral">
+              {label}
+            </Text>
+            <Icon name="chevron-forward" />
+          </Row>
+          <Text variant="figureLarge" tone={tone}>
+            {formatMoney(amount, currency)}
           </Text>
-          <Icon name="chevron-forward" />
+        </Column>
+        <Row wrap>
+          <Badge {...outlook} />
+          {margin && (
+            <Text variant="label" tone={margin.tone}>
+              {margin.label}
+            </Text>
+          )}
         </Row>
-        <Text variant="figureLarge" tone={tone}>
-          {formatMoney(totals.variance, currency)}
-        </Text>
-      </Column>
-      <Row wrap>
-        <Badge tone={tone} label={isOver ? 'Over budget' : 'Within budget'} />
-        {overruns > 0 && <Badge tone="danger" label={`${plural(overruns, 'cost code')} over`} />}
-      </Row>
-      <BudgetBars figures={totals} thickness={16} />
-      <SeriesFigures figures={totals} currency={currency} />
-    </Card>
+        <BudgetBars figures={figures} thickness={18} />
+        <SeriesFigures figures={figures} currency={currency} />
+        <Row spread wrap>
+          <Text variant="label">Variance today</Text>
+          <Text variant="figure" tone={signOf(figures.variance) < 0 ? 'danger' : undefined}>
+            {formatMoney(figures.variance, currency)}
+          </Text>
+        </Row>
+      </Card>
+      {showsWorking && (
+        <WorkingSheet
+          title={subject}
+          figures={figures}
+          currency={currency}
+          onClose={() => setShowsWorking(false)}
+        />
+      )}
+    </>
   );
 }

@@ -4,21 +4,28 @@ import { formatMoney } from '@/lib/numbers';
 import { SPACE, usePalette } from '@/theme';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { SERIES } from './series';
+import { seriesOf } from './series';
 
 /** The key to a chart's bars, with the sum that each stands for. */
 export function SeriesFigures({ figures, currency }: { figures: BudgetFigures; currency: string }) {
   const palette = usePalette();
   return (
     <Column gap="xs">
-      {SERIES.map(({ key, label, ink }) => (
-        <Row key={key} wrap gap="none">
+      {seriesOf(figures).map(({ label, amount, lane, ink, opacity }) => (
+        <Row key={label} wrap gap="none">
           <Row style={styles.key}>
-            <View style={[styles.swatch, { backgroundColor: palette[ink] }]} />
+            <View
+              style={[
+                styles.swatch,
+                lane > 0 && styles.thin,
+                { backgroundColor: palette[ink], opacity },
+                ink === 'hairline' && [styles.marked, { borderColor: palette.text }],
+              ]}
+            />
             <Text variant="caption">{label}</Text>
           </Row>
           <Text variant="code" tone="text" style={styles.sum}>
-            {formatMoney(figures[key], currency)}
+            {formatMoney(amount, currency)}
           </Text>
         </Row>
       ))}
@@ -29,5 +36,7 @@ export function SeriesFigures({ figures, currency }: { figures: BudgetFigures; c
 const styles = StyleSheet.create({
   key: { marginRight: SPACE.sm },
   swatch: { width: 10, height: 10, borderRadius: 3 },
+  marked: { borderRadius: 0, borderRightWidth: 2 },
+  thin: { height: 3 },
   sum: { marginLeft: 'auto' },
 });

@@ -1,6 +1,7 @@
 import type { BoqStatus } from '@quoin/contract/boq';
 import type { Review } from '@quoin/contract/decisions';
 import type { Quotation } from '@quoin/contract/quotations';
+import type { Variation } from '@quoin/contract/variations';
 import { formatDateTime } from '@/lib/dates';
 import { Badge } from '../Badge';
 import { Column, Row } from '../Layout';
@@ -8,7 +9,7 @@ import { SyncBadge } from '../sync/SyncBadge';
 import { Text } from '../Text';
 
 interface Decided extends Review {
-  status: BoqStatus | Quotation['status'];
+  status: BoqStatus | Quotation['status'] | Variation['status'];
   /** The decision has not synced. */
   isPending: boolean;
 }
@@ -28,7 +29,7 @@ export function DecisionBadge({ record }: { record: Decided }) {
   );
 }
 
-/** How a row or quotation was decided, by whom, when and why. Nothing while it is undecided. */
+/** How a record was decided, by whom, when and why. Nothing while it is undecided. */
 export function DecisionStatus({ record }: { record: Decided }) {
   if (!isDecided(record)) return null;
   const { reason, reviewedByName, reviewedAt, isPending } = record;

@@ -39,6 +39,15 @@ const { packageId } = await office.quote('Birch', { A: '10', B: '150' });
 
 await approver.put(`${path}/budget`, { lines: [{ costCode: '200', name: 'Frame', budget: '80' }] });
 await approver.post(`${path}/expenses`, { costCode: '200', description: 'Crane', amount: '100' });
+const order = await approver.post(`${path}/purchase-orders`, {
+  costCode: '300',
+  supplierName: 'Ash',
+  amount: '5',
+});
+await approver.post(`/purchase-orders/${order.id}/variations`, {
+  description: 'Deeper footings',
+  amount: '1',
+});
 
 const jpeg = await plain(64, 48).jpeg().toBuffer();
 const photo = await approver.post(`${path}/attachments`, photoForm(jpeg));

@@ -23,6 +23,7 @@ const USUAL = {
   packageLines: 40,
   budgetLines: 40,
   orders: 40,
+  variations: 8,
   expenses: 150,
   photos: 10,
   questions: 8,
@@ -93,6 +94,7 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
       })),
     }),
     order: (n = 0) => ({ costCode: costCode(n), supplierName: 'Ash', amount: '600.00' }),
+    variation: () => ({ description: 'Deeper footings', amount: '50.00' }),
     expense: (n = 0) => ({ costCode: costCode(n), description: 'Skip hire', amount: '30.00' }),
     mark: () => ({
       id: randomUUID(),
@@ -111,6 +113,8 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     member: () => server.addMember(team.project.id, 'viewer', 'Noor Haddad'),
     calculation: () => approver.post(`${path}/calculations`, bodies.calculation()),
     order: (n = 0) => approver.post(`${path}/purchase-orders`, bodies.order(n)),
+    variation: async (): Promise<{ id: string }> =>
+      approver.post(`/purchase-orders/${(await add.order()).id}/variations`, bodies.variation()),
     expense: (n = 0) => approver.post(`${path}/expenses`, bodies.expense(n)),
     photo: (by: ApiClient) => by.post(`${path}/attachments`, photoForm(SMALL_JPEG)),
     mark: (by: ApiClient) => by.post(`${path}/marks`, bodies.mark()),
@@ -176,6 +180,7 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     repeat(counts.projects, add.project),
     repeat(counts.members, add.member),
     repeat(counts.orders, add.order),
+    repeat(counts.variations, add.variation),
     repeat(counts.expenses, add.expense),
     repeat(counts.questions, () => add.proposal(approver)),
     approver.put(`${path}/budget`, bodies.budget()),

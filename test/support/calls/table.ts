@@ -334,6 +334,19 @@ export const CALLS: Record<string, Call> = {
   })),
   'POST /purchase-orders/:id/close': write(APPROVERS, ({ add }) => add.order()),
   'POST /purchase-orders/:id/void': write(APPROVERS, ({ add }) => add.order()),
+  'GET /projects/:id/variations': read(MEMBERS, projectList),
+  'POST /purchase-orders/:id/variations': write(APPROVERS, async ({ add, bodies }) => ({
+    id: (await add.order()).id,
+    body: bodies.variation(),
+  })),
+  'POST /variations/:id/decision': write(APPROVERS, async ({ add }) => ({
+    id: (await add.variation()).id,
+    body: accepting(1),
+  })),
+  'POST /variations/:id/withdraw': write(APPROVERS, ({ add }) => add.variation()),
+  'POST /variations/:id/reopen': write(APPROVERS, async ({ add, approver }) =>
+    approver.post(`/variations/${(await add.variation()).id}/decision`, accepting(1)),
+  ),
   'GET /projects/:id/expenses': read(MEMBERS, projectList),
   'POST /projects/:id/expenses': write(
     APPROVERS,

@@ -1,4 +1,5 @@
 import type { Point, RecordLink } from '@quoin/contract/assistant';
+import { worstFirst } from '@quoin/contract/forecast';
 import { readBudget } from '../../budget/budget';
 import { summariseBills } from '../../procurement/bills';
 import { readPackages } from '../../procurement/packages';
@@ -10,7 +11,6 @@ import {
   calculationPoint,
   isFailing,
   isOverrun,
-  leastLeftFirst,
   mostUtilisedFirst,
   packagePoint,
   readCalculations,
@@ -43,7 +43,7 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
   const failing = mostUtilisedFirst(calculations.filter(isFailing));
   const stale = calculations.filter(({ outOfDate }) => outOfDate);
   const doubtful = [...new Set([...failing, ...stale])].map((it) => calculationPoint(it, words));
-  const overruns = leastLeftFirst(budget.lines.filter(isOverrun)).map((line) =>
+  const overruns = worstFirst(budget.lines.filter(isOverrun)).map((line) =>
     budgetPoint(line, words),
   );
   const undecided = packages
@@ -54,13 +54,13 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
   const concerns: Parameters<Wording['counted']>[] = [
     [failing.length, 'calculation fails', 'calculations fail'],
     [stale.length, 'calculation is out of date', 'calculations are out of date'],
-    [overruns.length, 'cost code is over budget', 'cost codes are over budget'],
+    [overruns.length, 'cost code is heading over budget', 'cost codes are heading over budget'],
     [undecided.length, 'package awaits a decision', 'packages await a decision'],
     [unreviewed, 'bill row awaits review', 'bill rows await review'],
   ];
   const summary =
     listed(concerns.filter(([count]) => count > 0).map((concern) => words.counted(...concern))) ||
-    'Nothing needs attention: no calculation fails, no cost code is over budget, and no quotation or bill row awaits a decision';
+    'Nothing needs attention: no calculation fails, no cost code is heading over budget, and no quotation or bill row awaits a decision';
   return {
     blocks: [
       paragraph(`${summary}.`),
@@ -74,19 +74,25 @@ export async function needsAttention(subject: Subject): Promise<Answer> {
 
 export async function budgetOverruns(subject: Subject): Promise<Answer> {
   const [{ words }, budget] = await Promise.all([readProject(subject), readBudget(subject)]);
-  const lines = leastLeftFirst(budget.lines);
-  const [tightest] = lines;
+  const lines = worstFirst(budget.lines);
+  const tightest = lines.find(({ isBudgeted }) => isBudgeted) ?? lines[0];
   if (!tightest) return { blocks: [paragraph('This project has no budget or spending yet.')] };
 
   const overall = `The project as a whole is ${budgetVerdict(budget.totals, words)}.`;
   const overruns = lines.filter(isOverrun).map((line) => budgetPoint(line, words));
   if (overruns.length === 0) {
-    const lead = paragraph('No cost code is over budget.', overall, 'This one has the least left:');
+    const lead = paragraph(
+      'No cost code is over budget, or forecast to be.',
+      overall,
+      'This one is the fullest:',
+    );
     return { blocks: [lead, budgetPoint(tightest, words)] };
   }
   return {
     blocks: [
-      paragraph(`${words.counted(overruns.length, 'cost code is', 'cost codes are')} over budget.`),
+      paragraph(
+        `${words.counted(overruns.length, 'cost code is', 'cost codes are')} over budget, or forecast to be.`,
+      ),
       ...firstOf(overruns, MOST_POINTS, { to: 'budget' }),
       paragraph(overall),
     ],

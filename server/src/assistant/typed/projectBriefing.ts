@@ -3,6 +3,7 @@ import type { BoqTallies } from '@quoin/contract/boq';
 import type { BudgetFigures } from '@quoin/contract/budget';
 import { withValues } from '@quoin/contract/calcInputs';
 import type { PackageSummary } from '@quoin/contract/packages';
+import { worstFirst } from '@quoin/contract/forecast';
 import { readBudget } from '../../budget/budget';
 import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '@quoin/engine/library';
@@ -16,7 +17,6 @@ import {
   budgetVerdict,
   calculationPoint,
   isFailing,
-  leastLeftFirst,
   mostUtilisedFirst,
   readCalculations,
   readProject,
@@ -52,10 +52,17 @@ function spendingText({ commitments, actuals }: BudgetFigures, { money }: Projec
   return `Commitments ${money(commitments)}, actuals ${money(actuals)}.`;
 }
 
-function packageLine({ name, quotations: bids }: PackageSummary, words: ProjectWording) {
+function packageLine(summary: PackageSummary, words: ProjectWording) {
+  const { name, quotations: bids, recommendedQuotationId } = summary;
   const offers = bids
-    .filter(({ status }, index) => index < LOWEST_BIDS || status === 'accepted')
-    .map((bid) => `${quoted(bid.supplierName)} ${bidPrice(bid, words)} ${bid.status}`);
+    .filter(
+      ({ id, status }, index) =>
+        index < LOWEST_BIDS || status === 'accepted' || id === recommendedQuotationId,
+    )
+    .map(
+      (bid) =>
+        `${quoted(bid.supplierName)} ${bidPrice(bid, words)} ${bid.status}${bid.id === recommendedQuotationId ? ', recommended' : ''}`,
+    );
   return `${quoted(name)} (${offers.length} of ${bids.length}): ${offers.join('; ')}`;
 }
 
@@ -91,7 +98,7 @@ export async function projectBriefing(subject: Subject, questions: string[]): Pr
   const packages = namedFirst(questions, undecidedFirst(tendered), (it) => it.name);
   const costCodes = namedFirst(
     questions,
-    leastLeftFirst(budget.lines),
+    worstFirst(budget.lines),
     (it) => `${it.costCode} ${it.name}`,
   );
 

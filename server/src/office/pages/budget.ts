@@ -1,10 +1,12 @@
 import { MAX_BUDGET_LINES } from '@quoin/contract/budget';
 import { writeForTyping } from '@quoin/contract/decimalText';
+import { withMoves } from '@quoin/contract/forecast';
 import { getBudget, postCostCodeMerge } from '../../budget/routes';
+import { readWeeks } from '../../budget/weeks';
 import { ApiError, notFound } from '../../http/errors';
 import { foldName } from '../../procurement/names';
 import { approvers, members, PROJECT, type ProjectVisit } from '../audiences';
-import { changeBudgetLines, removeBudgetLine } from '../budgetChanges';
+import { changeBudgetLines, removeBudgetLine, setToComplete } from '../budgetChanges';
 import { markOf, type mergeBudget } from '../budgetMerge';
 import { blameRows, readNumbers, type Texts } from '../forms';
 import { page } from '../page';
@@ -27,9 +29,10 @@ export const budget = page({
   path: `${PROJECT}/budget`,
   audience: members,
   view: 'budget',
-  async load({ call, project }) {
+  async load({ call, project, services: { db } }) {
     const held = await call(getBudget, project.id);
-    return { budget: held, twins: twinsAmong(held.lines) };
+    const weeks = withMoves(await readWeeks({ db, projectId: project.id }));
+    return { budget: held, weeks, twins: twinsAmong(held.lines) };
   },
 });
 
@@ -100,16 +103,41 @@ export const editBudget = page({
   },
 });
 
+async function lineAskedFor({ call, project, query }: ProjectVisit) {
+  const { lines } = await call(getBudget, project.id);
+  const line = lines.find(({ costCode, isBudgeted }) => isBudgeted && costCode === query.costCode);
+  if (!line) throw notFound('The budget has no such line.');
+  return line;
+}
+
+export const forecastLine = page({
+  path: `${PROJECT}/budget/forecast`,
+  audience: approvers,
+  view: 'forecastLine',
+  async load(visit, typed) {
+    const line = await lineAskedFor(visit);
+    const { typedToComplete, expected } = line;
+    const toComplete = typedToComplete ? writeForTyping(line.toComplete, visit.locale) : '';
+    return { line, values: { toComplete, ...typed, expected, seen: typedToComplete ?? '' } };
+  },
+  async submit({ call, project, query, home, locale }, typed) {
+    const { toComplete } = typed.toComplete?.trim()
+      ? readNumbers(typed, ['toComplete'], locale, project.currency)
+      : { toComplete: null };
+    await call(setToComplete, project.id, {
+      body: { ...typed, costCode: query.costCode, toComplete },
+    });
+    return { to: `${home}/budget`, notice: 'The forecast is saved.' };
+  },
+});
+
 export const removeLine = page({
   path: `${PROJECT}/budget/remove`,
   audience: approvers,
   view: 'confirm',
-  async load({ call, project, query, home, write }) {
-    const { lines } = await call(getBudget, project.id);
-    const line = lines.find(
-      ({ costCode, isBudgeted }) => isBudgeted && costCode === query.costCode,
-    );
-    if (!line) throw notFound('The budget has no such line.');
+  async load(visit) {
+    const { home, write } = visit;
+    const line = await lineAskedFor(visit);
     const amount = write.money(line.budget);
     const confirm = {
       question: `Remove budget line ${line.costCode}?`,

@@ -42,9 +42,9 @@ export const closeOrder = correction({
   path: 'orders/:id/close',
   model: PurchaseOrder,
   route: postOrderClose,
-  words: ({ number, supplierName, amount }, { money }) => ({
+  words: ({ number, supplierName }) => ({
     question: `Close order ${number}?`,
-    consequence: `What ${supplierName} has not invoiced of its ${money(amount)} goes back to the budget. A closed order cannot be opened again.`,
+    consequence: `What ${supplierName} has not invoiced goes back to the budget, and any pending variation is withdrawn. A closed order cannot be opened again.`,
     button: 'Close order',
     notice: `Order ${number} is closed.`,
     from: 'orders',
@@ -57,7 +57,7 @@ export const voidOrder = correction({
   route: postOrderVoid,
   words: ({ number, supplierName, amount }, { money }) => ({
     question: `Void order ${number}?`,
-    consequence: `The ${money(amount)} ordered from ${supplierName} stops counting as a commitment. The order stays in the list, marked void. This cannot be undone.`,
+    consequence: `The ${money(amount)} ordered from ${supplierName} stops counting as a commitment, and so do its variations. The order stays in the list, marked void. This cannot be undone.`,
     button: 'Void order',
     notice: `Order ${number} is void.`,
     from: 'orders',

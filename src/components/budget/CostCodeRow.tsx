@@ -1,0 +1,76 @@
+import { isUncoded, type ForecastFigures } from '@quoin/contract/budget';
+import { hasForecast } from '@quoin/contract/forecast';
+import { router } from 'expo-router';
+import { costCodeLink } from '@/budget/links';
+import type { HeldLine } from '@/budget/useBudget';
+import { signOf } from '@/lib/decimalSign';
+import { formatMoney } from '@/lib/numbers';
+import { defineStyles, SPACE } from '@/theme';
+import { Column, Row } from '../Layout';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { BudgetBars } from './BudgetBars';
+import { formatSize, MarginBadge } from './MarginBadge';
+
+interface CostCodeRowProps {
+  line: HeldLine;
+  currency: string;
+}
+
+export function explainUncoded({ forecast, metByOtherCodes }: ForecastFigures, currency: string) {
+  return `Packages worth ${formatMoney(forecast, currency)}. The other codes’ unspent budget meets ${formatMoney(metByOtherCodes, currency)} of that.`;
+}
+
+export function CostCodeRow({ line, currency }: CostCodeRowProps) {
+  const styles = useStyles();
+  const { projectId, costCode, name, isBudgeted } = line;
+  return (
+    <Tappable onPress={() => router.push(costCodeLink(projectId, costCode))} style={styles.row}>
+      <Row spread wrap>
+        <Text variant="strong" style={styles.name}>
+          {`${costCode} ${name || (isBudgeted ? '' : '(no budget set)')}`.trim()}
+        </Text>
+        <MarginBadge figures={line} currency={currency} />
+      </Row>
+      {isUncoded(line) && hasForecast(line) ? (
+        <Text variant="caption">{explainUncoded(line, currency)}</Text>
+      ) : (
+        <AgainstBudget line={line} currency={currency} />
+      )}
+    </Tappable>
+  );
+}
+
+function AgainstBudget({ line, currency }: CostCodeRowProps) {
+  const { budget, commitments, actuals, variance } = line;
+  const today = `${formatSize(variance, currency)} ${signOf(variance) < 0 ? 'overspent' : 'left today'}`;
+  const sums = { Budget: budget, Commitments: commitments, Actuals: actuals };
+  return (
+    <>
+      <Text variant="caption">
+        {hasForecast(line) ? `${today} · Forecast ${formatMoney(line.forecast, currency)}` : today}
+      </Text>
+      <BudgetBars figures={line} />
+      <Row spread wrap>
+        {Object.entries(sums).map(([label, amount]) => (
+          <Column key={label} gap="none">
+            <Text variant="caption">{label}</Text>
+            <Text variant="code" tone="text">
+              {formatMoney(amount, currency)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  row: {
+    gap: SPACE.xs,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  name: { flexShrink: 1 },
+}));
