@@ -7,8 +7,9 @@ export interface Raster extends Size {
   pixels: Uint8Array;
 }
 
+const BLANK_TILE = Buffer.alloc(3 * TILE_PX * TILE_PX, 255);
 const SCREEN_LONG_EDGE_PX = 2048;
-/** Line work takes far less. A scan or a photograph takes more, and loses nothing of use to JPEG's kind of loss. */
+/** Line work takes less. What takes more is a scan or a photograph, which can bear some loss. */
 const MOST_LOSSLESS_BYTES_A_PIXEL = 0.25;
 
 export const toSharp = ({ pixels, width, height }: Raster) =>
@@ -54,6 +55,7 @@ function halve({ width: fullWidth, height: fullHeight, pixels: full }: Raster): 
 export async function cutPyramid(sharpest: Raster) {
   const encoded: Buffer[] = [];
   let image: Buffer | undefined;
+  let blank: Promise<Buffer> | undefined;
   let raster = sharpest;
   for (const level of levelsOf(sharpest).reverse()) {
     if (level.shrink > 1) raster = halve(raster);
@@ -61,7 +63,8 @@ export async function cutPyramid(sharpest: Raster) {
     for (let row = 0; row < level.rows; row++) {
       for (let column = 0; column < level.columns; column++) {
         const tile = cutTile(raster, column * TILE_PX, row * TILE_PX);
-        encoded[tileNumber(level, column, row)] = await encode(tile);
+        const bytes = tile.pixels.equals(BLANK_TILE) ? (blank ??= encode(tile)) : encode(tile);
+        encoded[tileNumber(level, column, row)] = await bytes;
       }
     }
   }
