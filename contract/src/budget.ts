@@ -5,6 +5,7 @@ import { correctionSchema } from './decisions';
 import { supplierNameField } from './quotations';
 
 export const MAX_BUDGET_LINES = 5000;
+export const MAX_LINE_NAME = 200;
 
 /** The line that holds the packages which have no cost code. */
 export const NO_COST_CODE = { costCode: '', name: 'No cost code' };
@@ -96,7 +97,7 @@ const LINES_MESSAGE = `lines must list at most ${MAX_BUDGET_LINES} lines, each a
 export const budgetLineRequestSchema = z.object(
   {
     costCode: costCodeField,
-    name: textField('Name', { min: 0, max: 200 }).default(''),
+    name: textField('Name', { min: 0, max: MAX_LINE_NAME }).default(''),
     budget: amountField('Budget', 'notNegative'),
     /** Left out, the manager's figure stays. Null removes it. */
     toComplete: amountField('Cost to complete', 'notNegative').nullish(),

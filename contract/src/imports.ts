@@ -99,7 +99,7 @@ export const importOptionsSchema = z.object({
   acceptDifference: blankable(acceptanceSchema),
   /** From a dry run. With it, the import stops if its effect has changed since. */
   confirm: blankable(z.string('confirm must be given once.').max(200)),
-  /** For a cost book: the file holds every item, so those that it lacks are dropped. */
+  /** For a cost book or a budget: the file holds every item, so those that it lacks are dropped. */
   wholeEdition: blankable(z.stringbool('wholeEdition must be true or false.')),
   /** For a cost book: whether a code such as 10 is the book's 0010. */
   alikeCodes: blankable(z.enum(['same', 'new'], 'alikeCodes must be "same" or "new".')),

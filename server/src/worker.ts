@@ -1,3 +1,4 @@
+import * as budget from './budget/tasks';
 import * as reports from './calculations/report/tasks';
 import * as calculations from './calculations/tasks';
 import * as documents from './documents/tasks';
@@ -10,6 +11,7 @@ import { serveTasks } from './workers/task';
 
 /** The entry of each worker thread. It lists every feature's tasks. */
 export default serveTasks(
+  budget,
   heavyRequests,
   calculations,
   reports,

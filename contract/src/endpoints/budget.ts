@@ -9,9 +9,12 @@ import {
   purchaseOrderSchema,
   quotationOrderSchema,
 } from '../budget';
+import { budgetImportReportSchema } from '../budgetImports';
 import { pageQuerySchema, pageSchema } from '../common';
 import { decisionSchema } from '../decisions';
 import { endpoint } from '../endpoint';
+import { EXPORT_TYPES } from '../estimates';
+import { importOptionsSchema, MAX_IMPORT_BYTES } from '../imports';
 import { newVariationSchema, variationSchema } from '../variations';
 
 export const getBudget = endpoint({
@@ -27,6 +30,22 @@ export const putBudget = endpoint({
   summary: 'Replace a project’s budget lines',
   body: budgetRequestSchema,
   reply: budgetSchema,
+});
+
+export const postBudgetImport = endpoint({
+  method: 'post',
+  path: '/projects/:id/budget-imports',
+  summary: 'Add or change budget lines from a file',
+  upload: { maxBytes: MAX_IMPORT_BYTES },
+  body: importOptionsSchema,
+  reply: budgetImportReportSchema,
+});
+
+export const getCostReport = endpoint({
+  method: 'get',
+  path: '/projects/:id/cost-report.xlsx',
+  summary: 'Download the cost report: each code’s forecast, the orders and the variations',
+  reply: EXPORT_TYPES.xlsx,
 });
 
 export const postCostCodeMerge = endpoint({

@@ -1,11 +1,11 @@
 import { NO_COST_CODE } from '@quoin/contract/budget';
-import { Transaction } from 'sequelize';
 import { runSql } from '../db/sql';
 import { sumAmounts } from '../money';
 import { readPackageCosts } from '../procurement/packageCosts';
 import type { Scope } from '../procurement/scope';
 import type { CodeCosts } from './forecast';
 import { BudgetLine } from './models';
+import { inOneSnapshot } from './snapshot';
 
 function readSpending(scope: Scope) {
   return runSql<Pick<CodeCosts, 'costCode' | 'spending' | 'pendingVariations'>>(
@@ -56,20 +56,18 @@ async function readUnorderedPackages(scope: Scope) {
 
 /** The budget's codes in their own order, then those that have costs but no budget. */
 export async function readCodeCosts(scope: Scope): Promise<CodeCosts[]> {
-  const { db, projectId, transaction } = scope;
-  if (!transaction) {
-    // One snapshot, or a package that is ordered meanwhile could count twice, or not at all.
-    const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
-    return db.transaction({ isolationLevel }, (own) =>
-      readCodeCosts({ ...scope, transaction: own }),
-    );
-  }
-  const where = { projectId };
-  const parts = [
-    ...(await BudgetLine.findAll({ where, order: ['position'], raw: true, transaction })),
-    ...(await readSpending(scope)),
-    ...(await readUnorderedPackages(scope)),
-  ];
+  const where = { projectId: scope.projectId };
+  // Otherwise a package that is ordered meanwhile could count twice, or not at all.
+  const parts = await inOneSnapshot(scope, async (now) => [
+    ...(await BudgetLine.findAll({
+      where,
+      order: ['position'],
+      raw: true,
+      transaction: now.transaction,
+    })),
+    ...(await readSpending(now)),
+    ...(await readUnorderedPackages(now)),
+  ]);
   const codes = new Map<string, CodeCosts>();
   for (const part of parts) {
     codes.set(part.costCode, { name: '', ...codes.get(part.costCode), ...part });

@@ -52,11 +52,14 @@ async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
   });
 }
 
-export async function readOrders(scope: Scope, id: string[]) {
-  const { transaction } = scope;
+/** Oldest first: all of the project's, or those with these ids. */
+export async function readOrders(scope: Scope, id?: string[]) {
+  const { projectId, transaction } = scope;
+  const where = { projectId, ...(id && { id }) };
   const orders = await PurchaseOrder.findAll({
     ...withUserName('creator'),
-    where: { id },
+    where,
+    order: ['number'],
     transaction,
   });
   return orders.map(await orderPresenter(scope, orders));

@@ -42,12 +42,11 @@ async function variationPresenter(scope: Scope, variations: Variation[]) {
   });
 }
 
-export async function readVariations(scope: Scope, id: string[]) {
-  const rows = await Variation.findAll({
-    ...WITH_NAMES,
-    where: { id },
-    transaction: scope.transaction,
-  });
+/** Oldest first: all of the project's, or those with these ids. */
+export async function readVariations(scope: Scope, id?: string[]) {
+  const { projectId, transaction } = scope;
+  const where = { projectId, ...(id && { id }) };
+  const rows = await Variation.findAll({ ...WITH_NAMES, where, order: ['number'], transaction });
   return rows.map(await variationPresenter(scope, rows));
 }
 

@@ -11,6 +11,7 @@ export const SKIPPED = {
   text: 'Text with no quantity, unit or price.',
   earlierTable: 'It is in another table, above the header.',
   noRate: 'It has no rate.',
+  noAmount: 'It has no amount.',
   noCode: 'It has no code.',
   noDescription: 'It has no description.',
 } as const;

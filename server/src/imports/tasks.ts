@@ -26,6 +26,11 @@ export const costBook = reading(
   async () => (await import('./readCostBook')).readCostBook,
 );
 
+export const budget = reading(
+  'Reading this budget',
+  async () => (await import('./readBudget')).readBudget,
+);
+
 export const excerpt = reading(
   'Showing this part of the file',
   async () => (await import('./readExcerpt')).readExcerpt,

@@ -122,3 +122,9 @@ export interface BillMatch<FileRow, BillRow> {
   /** Rows of the file that the bill does not have. */
   unmatched: FileRow[];
 }
+
+export interface BudgetFile {
+  /** A code that the file repeats is here as often. */
+  lines: (Place & { costCode: string; name: string; budget: string })[];
+  report: ImportReport;
+}

@@ -315,6 +315,11 @@ export const CALLS: Record<string, Call> = {
     APPROVERS,
     inProject(({ bodies }) => bodies.budget()),
   ),
+  'POST /projects/:id/budget-imports': write(
+    APPROVERS,
+    inProject(() => fileForm('budget.csv', `Cost code,Name,Budget\n9${unique()},Fencing,500`)),
+  ),
+  'GET /projects/:id/cost-report.xlsx': read(MEMBERS, inProject()),
   'POST /projects/:id/cost-code-merges': write(
     APPROVERS,
     inProject(async ({ server, project }) => {

@@ -1,6 +1,7 @@
 import { MAX_BUDGET_LINES } from '@quoin/contract/budget';
 import { writeForTyping } from '@quoin/contract/decimalText';
 import { withMoves } from '@quoin/contract/forecast';
+import { getCostReport, postBudgetImport } from '../../budget/fileRoutes';
 import { getBudget, postCostCodeMerge } from '../../budget/routes';
 import { readWeeks } from '../../budget/weeks';
 import { ApiError, notFound } from '../../http/errors';
@@ -8,7 +9,9 @@ import { foldName } from '../../procurement/names';
 import { approvers, members, PROJECT, type ProjectVisit } from '../audiences';
 import { changeBudgetLines, removeBudgetLine, setToComplete } from '../budgetChanges';
 import { markOf, type mergeBudget } from '../budgetMerge';
+import { download } from '../download';
 import { blameRows, readNumbers, type Texts } from '../forms';
+import { importPages } from '../imports/importPages';
 import { page } from '../page';
 
 const SPARE_ROWS = 5;
@@ -34,6 +37,22 @@ export const budget = page({
     const weeks = withMoves(await readWeeks({ db, projectId: project.id }));
     return { budget: held, weeks, twins: twinsAmong(held.lines) };
   },
+});
+
+export const costReport = download(getCostReport);
+
+export const importBudget = importPages({
+  path: `${PROJECT}/budget/import`,
+  audience: approvers,
+  view: 'budget',
+  route: postBudgetImport,
+  fields: ['code', 'description', 'amount'],
+  target: ({ project }) => project.id,
+  load: () => ({}),
+  outcome: ({ home, write: { count, money } }, { changes, budgetAfter }) => ({
+    to: `${home}/budget`,
+    notice: `The budget is now ${money(budgetAfter)}, with ${count(changes.length, 'line')} changed.`,
+  }),
 });
 
 /** The numbers of a form's rows, in order. */

@@ -25,7 +25,7 @@ export const variations = page({
 
 async function orderAskedFor(visit: ProjectVisit) {
   const [order] = await readOrders(scopeOf(visit), [parse(idParams, visit.params, notFound).id]);
-  if (order?.projectId !== visit.project.id) throw notFound();
+  if (!order) throw notFound();
   return order;
 }
 
