@@ -1,10 +1,17 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, LAYER, SIZE, SPACE, usePalette } from '@/theme';
 import { FloatingAction, type FloatingActionProps } from './FloatingAction';
 import { useGutter } from './pageSize';
-import { ScreenScrollContext, useScreenScroll } from './screenScroll';
+import { RewindContext, ScreenScrollContext, useScreenScroll } from './screenScroll';
 import { useFocusInView } from './useFocusInView';
 
 export interface BodyProps {
@@ -71,6 +78,12 @@ export function BodyFrame({ footer, floatingAction, scrollTo, children }: BodyFr
   const floor = footer ? barHeight : insets.bottom;
   const reach = floor + (floatingAction ? SPACE.lg + SIZE.mainTarget : 0);
   useEffect(() => footHeight?.set(reach), [footHeight, reach]);
+
+  const rewinds = useContext(RewindContext);
+  const rewind = useEffectEvent(() => scrollTo?.(0));
+  useEffect(() => {
+    if (rewinds > 0) rewind();
+  }, [rewinds]);
 
   return (
     <InsideBodyContext value>

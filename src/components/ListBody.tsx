@@ -1,15 +1,28 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { SPACE } from '@/theme';
 import { BodyFrame, useBodyScroller, type BodyProps } from './BodyFrame';
 import { Column } from './Layout';
+import { useGutter } from './pageSize';
+import { ScreenScrollContext } from './screenScroll';
 
 type OwnedProps =
   'onRefresh' | 'onScroll' | 'contentContainerStyle' | 'ListHeaderComponent' | 'ListEmptyComponent';
 
 interface ListBodyProps<Item> extends BodyProps, Omit<FlashListProps<Item>, OwnedProps> {
+  /** Stay above the list on a compact screen. Under a large title they scroll away with it. */
+  filters?: ReactNode;
+  /** What the filters are set to. When it changes, the list starts again from its top. */
+  filteredBy?: unknown;
   /** Scrolls with the list, above its first item. */
   header?: ReactNode;
   empty?: ReactElement;
@@ -23,6 +36,8 @@ const FollowedList = Animated.createAnimatedComponent(FlashList) as unknown as t
 
 /** A screen's content as a recycling list. */
 export function ListBody<Item>({
+  filters,
+  filteredBy,
   header,
   empty,
   spaced,
@@ -35,23 +50,42 @@ export function ListBody<Item>({
   const scroller = useBodyScroller({ footer, floatingAction, onRefresh });
   const ownRef = useRef<FlashListRef<Item>>(null);
   const view = ref ?? ownRef;
+  const gutter = useGutter();
+  const pinsFilters = useContext(ScreenScrollContext).headerHeight === 0 && Boolean(filters);
+  const looseFilters = !pinsFilters && filters;
+  useEffect(() => {
+    if (pinsFilters) view.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view, pinsFilters, filteredBy]);
+
   return (
-    <BodyFrame
-      footer={footer}
-      floatingAction={floatingAction}
-      scrollTo={(offset) => view.current?.scrollToOffset({ offset, animated: true })}
-    >
-      <FollowedList
-        ref={view}
-        {...scroller}
-        // Otherwise a record added at the top would arrive out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : undefined}
-        ListEmptyComponent={empty}
-        ItemSeparatorComponent={spaced ? Gap : undefined}
-        {...list}
-      />
-    </BodyFrame>
+    <>
+      {pinsFilters && (
+        <View style={[styles.filters, { paddingHorizontal: gutter }]}>{filters}</View>
+      )}
+      <BodyFrame
+        footer={footer}
+        floatingAction={floatingAction}
+        scrollTo={(offset) => view.current?.scrollToOffset({ offset, animated: true })}
+      >
+        <FollowedList
+          ref={view}
+          {...scroller}
+          // Otherwise a record added at the top would arrive out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            looseFilters || header ? (
+              <Column style={styles.header}>
+                {looseFilters}
+                {header}
+              </Column>
+            ) : undefined
+          }
+          ListEmptyComponent={empty}
+          ItemSeparatorComponent={spaced ? Gap : undefined}
+          {...list}
+        />
+      </BodyFrame>
+    </>
   );
 }
 
@@ -60,6 +94,7 @@ function Gap() {
 }
 
 const styles = StyleSheet.create({
+  filters: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   header: { paddingBottom: SPACE.md },
   gap: { height: SPACE.md },
 });

@@ -30,7 +30,7 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Tabs or a search field, which stay once the title has gone. */
   pinned?: ReactNode;
-  /** Keeps the title in the bar, for a screen that needs all its height. */
+  /** Keeps the title and summary in the bar and pins the rest, for a screen that needs all its height. */
   compact?: boolean;
   /** One `ScrollBody` or `ListBody`. */
   children: ReactNode;
@@ -83,10 +83,20 @@ export function Screen({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <TopBar title={compact || isCollapsed ? title : undefined} back={back} actions={actions} />
+      <TopBar
+        title={compact || isCollapsed ? title : undefined}
+        summary={compact && summary}
+        back={back}
+        actions={actions}
+      />
       <View style={[styles.stage, isCollapsed && !pinned && styles.ruled]}>
         <Animated.View pointerEvents="box-none" style={compact ? undefined : [styles.header, lift]}>
-          {!compact && (
+          {compact ? (
+            <View style={[styles.notices, sides]}>
+              {banner}
+              {link}
+            </View>
+          ) : (
             <Animated.View
               pointerEvents="box-none"
               style={[styles.heading, sides, fade]}
@@ -145,5 +155,6 @@ const useStyles = defineStyles((palette) => ({
   titles: { gap: SPACE.sm, pointerEvents: 'none' },
   title: { letterSpacing: -0.4 },
   subtitle: { marginTop: -SPACE.xs },
+  notices: { gap: SPACE.xs },
   pinned: { gap: SPACE.sm, paddingBottom: SPACE.xs, backgroundColor: palette.page },
 }));

@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE, SPACE, TextScaleContext, useTextScale } from '@/theme';
+import { SIZE, SPACE, TextScaleContext, useBarTextScale } from '@/theme';
 import { Appear } from './Appear';
 import { QuoinMark } from './brand/QuoinMark';
 import { Icon } from './Icon';
@@ -20,6 +20,8 @@ export interface Parent {
 interface TopBarProps {
   /** Takes the place of the parent's name. */
   title?: string;
+  /** A badge under the title, which is then smaller and may take two lines. */
+  summary?: ReactNode;
   back?: Parent;
   actions?: ReactNode;
 }
@@ -29,13 +31,10 @@ export function goBack(fallback: Href) {
   else router.replace(fallback);
 }
 
-/** The bar has one line, which larger text would only cut shorter. */
-const LARGEST_BAR_SCALE = 1.5;
-
-export function TopBar({ title, back, actions }: TopBarProps) {
+export function TopBar({ title, summary, back, actions }: TopBarProps) {
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
-  const textScale = Math.min(useTextScale(), LARGEST_BAR_SCALE);
+  const textScale = useBarTextScale();
   return (
     <View style={{ paddingTop: insets.top, paddingHorizontal: gutter }}>
       <Row style={styles.bar}>
@@ -58,9 +57,14 @@ export function TopBar({ title, back, actions }: TopBarProps) {
             {!back && title === undefined && <QuoinMark size={36} />}
             {title !== undefined && (
               <Appear style={styles.title}>
-                <Text role="heading" variant="heading" numberOfLines={1}>
+                <Text
+                  role="heading"
+                  variant={summary ? 'strong' : 'heading'}
+                  numberOfLines={summary ? 2 : 1}
+                >
                   {title}
                 </Text>
+                {summary}
               </Appear>
             )}
           </Row>
@@ -82,5 +86,5 @@ const styles = StyleSheet.create({
     marginLeft: -SPACE.lg,
     paddingHorizontal: SPACE.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, gap: 2, paddingVertical: SPACE.xs },
 });

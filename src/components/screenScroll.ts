@@ -13,6 +13,9 @@ interface ScreenScroll {
 
 export const ScreenScrollContext = createContext<ScreenScroll>({ headerHeight: 0 });
 
+/** Each rise in this count takes the body back to its top. */
+export const RewindContext = createContext(0);
+
 /** Ties a scrolling body to the header of the screen around it. */
 export function useScreenScroll() {
   const { offset, headerHeight } = useContext(ScreenScrollContext);

@@ -12,3 +12,8 @@ export function useTextScale() {
 export function useLargeText() {
   return useTextScale() >= 1.4;
 }
+
+/** The bars at the top and the foot are always there, so they must leave the page its room. */
+export function useBarTextScale() {
+  return Math.min(useTextScale(), 1.5);
+}

@@ -16,6 +16,7 @@ const VARIANTS = {
   label: { font: FONT.semibold, size: 14, line: 19, growth: 1 },
   caption: { font: FONT.regular, size: 14, line: 20, growth: 1 },
   tag: { font: FONT.semibold, size: 13, line: 18, growth: 1 },
+  tab: { font: FONT.semibold, size: 12, line: 16, growth: 1 },
   figureLarge: { font: FONT.mono, size: 26, line: 34, growth: 0.25 },
   figure: { font: FONT.mono, size: 16, line: 22, growth: 1 },
   code: { font: FONT.mono, size: 14, line: 20, growth: 1 },

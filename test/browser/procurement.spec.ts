@@ -4,6 +4,7 @@ import type { Team } from '../support/testServer';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { crampScreen, expectWholeSums } from './support/largeText';
 import { button, field, group, nextToastBox } from './support/locators';
+import { openTab } from './support/tabs';
 
 async function tender(team: Team) {
   const office = buyingOffice(team);
@@ -52,7 +53,7 @@ test('Acceptance 8: Viewer role', async ({ page, team, open }) => {
   await open(team.viewer, `${office.path}?tab=boq`);
   await expect(button(page, 'Accept row A')).toBeDisabled();
   await expect(button(page, 'Reject row A')).toBeDisabled();
-  await expect(page.getByText('Your role in this project is viewer.')).toBeVisible();
+  await expect(page.getByText('Only approvers decide. Your role is viewer.')).toBeVisible();
   await expect(page.getByText('BOQs are created on the web.')).toBeVisible();
   await expectAccessible(page);
 });
@@ -141,7 +142,7 @@ test('a whole bill is reviewed offline, and a colleague’s decision is never ov
   await page.getByRole('searchbox').fill('Block 1');
   await button(page, 'Select rows').click();
   await button(page, 'Select all 25').click();
-  for (const name of ['Quotations', 'BOQ']) await page.getByRole('tab', { name }).click();
+  for (const name of ['Quotations', 'BOQ']) await openTab(page, name);
   await button(page, 'Accept 25 rows').click();
   await expect(page.getByRole('dialog')).toContainText(/in Block 1.*£4,375.00/);
   await button(page, 'Accept rows').click();

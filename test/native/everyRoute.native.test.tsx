@@ -141,6 +141,13 @@ async function press(name: string | RegExp, role = 'button') {
   await act(async () => void fireEvent.press(control));
 }
 
+/** The sheet's mock draws More's tabs inside the page that it hides. */
+async function openTab(name: string) {
+  if (!screen.queryByRole('tab', { name })) await press('More');
+  const tab = screen.getAllByRole('tab', { name, includeHiddenElements: true }).at(-1);
+  await act(async () => void fireEvent.press(tab));
+}
+
 test('every route and tab draws its data with no error or warning', async () => {
   const files = routes.keys().filter((file) => !/_layout|native-intent/.test(file));
   const paths = files.map((file) => file.replace(/^\.|(\/index)?(\.tsx)?$/g, '') || '/');
@@ -150,7 +157,7 @@ test('every route and tab draws its data with no error or warning', async () => 
     await open(route);
     await sees(text);
     for (const [tab, content] of Object.entries(tabs)) {
-      await press(tab, 'tab');
+      await openTab(tab);
       await sees(content);
     }
     await act(async () => router.back());

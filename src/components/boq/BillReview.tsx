@@ -20,7 +20,6 @@ import { useReviewPlace } from '@/procurement/reviewPlaces';
 import { useQueueItems } from '@/sync/useQueue';
 import type { Held } from '@/sync/useRecords';
 import { SPACE } from '@/theme';
-import { RoleNotice } from '../decisions/RoleNotice';
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
 import { ListBody } from '../ListBody';
@@ -29,6 +28,7 @@ import { SectionLabel } from '../SectionLabel';
 import { Sheet } from '../sheets/Sheet';
 import { BillFilters } from './BillFilters';
 import { BillRow } from './BillRow';
+import { BillTotal } from './BillTotal';
 import { SelectionBar } from './SelectionBar';
 import { StuckRows } from './StuckRows';
 import { useRowDecisions } from './useRowDecisions';
@@ -77,24 +77,28 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
   const found = () =>
     `${plural(best.length, 'row')} found, worth ${formatMoney(sumOfRows(best), project.currency)}.`;
 
+  const counted = talliesWith(summary.tallies, rows, queued);
+  const filters = rows.length > 0 && (
+    <BillFilters
+      tallies={counted.tallies}
+      sections={sectionsOf(rows)}
+      filter={filter}
+      onChange={setFilter}
+      onSelect={maySelect ? () => selection.select([]) : undefined}
+    />
+  );
   const header = (
     <>
       {stuck.map((item) => (
         <StuckRows key={item.id} project={project} item={item} rows={rows} />
       ))}
       {rows.length > 0 && (
-        <>
-          <RoleNotice role={project.myRole} />
-          <BillFilters
-            {...talliesWith(summary.tallies, rows, queued)}
-            sections={sectionsOf(rows)}
-            currency={project.currency}
-            filter={filter}
-            onChange={setFilter}
-            onSelect={maySelect ? () => selection.select([]) : undefined}
-            note={isNarrowed ? found() : WEB_ONLY}
-          />
-        </>
+        <BillTotal
+          {...counted}
+          project={project}
+          status={filter.status}
+          note={isNarrowed ? found() : WEB_ONLY}
+        />
       )}
       {!isWhole && hasStalled && (
         <Notice
@@ -129,6 +133,8 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
             />
           )
         }
+        filters={filters}
+        filteredBy={applied}
         header={header}
         empty={<NoRows isFiltered={rows.length > 0} onClear={() => setFilter(NO_FILTER)} />}
         ListFooterComponent={

@@ -3,10 +3,10 @@ import { SIZE, SPACE } from '@/theme';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Column } from '../Layout';
-import { Tappable } from '../Tappable';
+import { Tappable, type TappableProps } from '../Tappable';
 import { Text } from '../Text';
 
-interface SheetItemProps {
+interface SheetItemProps extends Pick<TappableProps, 'role' | 'aria-selected'> {
   icon: IconName;
   label: string;
   detail?: string;
@@ -23,6 +23,7 @@ export function SheetItem({
   danger,
   disabledReason,
   onPress,
+  ...props
 }: SheetItemProps) {
   const liveTone = danger ? 'danger' : undefined;
   const tone = disabledReason ? 'neutral' : liveTone;
@@ -34,6 +35,7 @@ export function SheetItem({
       disabled={Boolean(disabledReason)}
       onPress={() => onPress()}
       style={styles.item}
+      {...props}
     >
       <IconTile icon={icon} tone={tone} />
       <Column fill gap="none">

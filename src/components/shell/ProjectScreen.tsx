@@ -1,51 +1,26 @@
-import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useProject } from '@/projects/useProjects';
-import { useFeed } from '@/sync/useRecords';
-import { AssistantButton } from '../projects/AssistantButton';
-import { MissingProject, PROJECTS } from '../projects/MissingProject';
-import { OfflineBadge } from '../projects/OfflineBadge';
-import { PendingBadge, StuckLink } from '../projects/queueBadges';
-import { RoleBadge } from '../projects/RoleBadge';
-import { Screen } from '../Screen';
-import { OfflineBanner } from '../sync/OfflineBanner';
-import { TabStrip } from '../TabStrip';
-import { PROJECT_TABS } from './projectTabs';
+import { MissingProject } from '../projects/MissingProject';
+import { AboveBar } from './AboveBar';
+import { ProjectBar } from './ProjectBar';
+import { tabNamed, type ProjectTab } from './projectTabs';
+import { TabScreen } from './TabScreen';
 
 export function ProjectScreen({ projectId, tab }: { projectId: string; tab?: string }) {
   const project = useProject(projectId);
+  const [rewinds, setRewinds] = useState(0);
+  const open = tabNamed(tab);
   if (!project) return <MissingProject />;
-  return <OpenProject key={project.id} project={project} tab={tab} />;
-}
 
-function OpenProject({ project, tab }: { project: Project; tab?: string }) {
-  useFeed(project.id);
-  const open = PROJECT_TABS.find(({ value }) => value === tab) ?? PROJECT_TABS[0];
+  function choose(chosen: ProjectTab) {
+    if (chosen === open) setRewinds(rewinds + 1);
+    else router.setParams({ tab: chosen.value });
+  }
+
   return (
-    <Screen
-      title={project.name}
-      subtitle={project.code}
-      back={PROJECTS}
-      summary={
-        <>
-          <RoleBadge project={project} />
-          <OfflineBadge projectId={project.id} />
-          <PendingBadge projectId={project.id} />
-        </>
-      }
-      link={<StuckLink projectId={project.id} />}
-      banner={<OfflineBanner projectId={project.id} />}
-      actions={<AssistantButton projectId={project.id} />}
-      pinned={
-        <TabStrip
-          label="Parts of the project"
-          options={PROJECT_TABS}
-          value={open.value}
-          onChange={(value) => router.setParams({ tab: value })}
-        />
-      }
-    >
-      <open.Body project={project} />
-    </Screen>
+    <AboveBar bar={<ProjectBar project={project} open={open} onChoose={choose} />}>
+      <TabScreen key={project.id} project={project} tab={open} rewinds={rewinds} />
+    </AboveBar>
   );
 }

@@ -5,21 +5,31 @@ import { BoqTab } from '../boq/BoqTab';
 import { BudgetTab } from '../budget/BudgetTab';
 import { CalculationsTab } from '../calculations/CalculationsTab';
 import { EstimatesTab } from '../estimates/EstimatesTab';
+import type { IconName } from '../Icon';
 import type { Option } from '../option';
 import { PhotosTab } from '../photos/PhotosTab';
 import { QuotationsTab } from '../quotations/QuotationsTab';
 
-interface ProjectTab extends Option<ProjectTabName> {
+export interface ProjectTab extends Option<ProjectTabName> {
+  icon: IconName;
   /** Draws one `ListBody` or `ScrollBody`. */
   Body: ComponentType<{ project: Project }>;
 }
 
 /** In the order shown. A tab's `value` is its `?tab=` in a link. */
 export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
-  { value: 'calculations', label: 'Calculations', Body: CalculationsTab },
-  { value: 'estimates', label: 'Estimates', Body: EstimatesTab },
-  { value: 'boq', label: 'BOQ', Body: BoqTab },
-  { value: 'quotations', label: 'Quotations', Body: QuotationsTab },
-  { value: 'budget', label: 'Budget', Body: BudgetTab },
-  { value: 'photos', label: 'Photos', Body: PhotosTab },
+  {
+    value: 'calculations',
+    label: 'Calculations',
+    icon: 'calculator-outline',
+    Body: CalculationsTab,
+  },
+  { value: 'estimates', label: 'Estimates', icon: 'receipt-outline', Body: EstimatesTab },
+  { value: 'boq', label: 'BOQ', icon: 'list-outline', Body: BoqTab },
+  { value: 'quotations', label: 'Quotations', icon: 'pricetags-outline', Body: QuotationsTab },
+  { value: 'budget', label: 'Budget', icon: 'bar-chart-outline', Body: BudgetTab },
+  { value: 'photos', label: 'Photos', icon: 'images-outline', Body: PhotosTab },
 ];
+
+export const tabNamed = (name?: string) =>
+  PROJECT_TABS.find(({ value }) => value === name) ?? PROJECT_TABS[0];

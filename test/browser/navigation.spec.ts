@@ -1,0 +1,48 @@
+import { buyingOffice, longBill } from '../support/procurement';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { crampScreen } from './support/largeText';
+import { button, group } from './support/locators';
+import { openTab } from './support/tabs';
+
+const TABS = ['Estimates', 'BOQ', 'Quotations', 'Budget', 'Photos', 'Calculations'];
+
+test('every tab is two taps away at most, on the smallest phone with the largest text', async ({
+  page,
+  team,
+  open,
+}) => {
+  await crampScreen(page);
+  await open(team.editor, `/projects/${team.project.id}`);
+  for (const name of TABS) {
+    await openTab(page, name);
+    await expect(page).toHaveURL(new RegExp(`tab=${name.toLowerCase()}`));
+  }
+
+  const bar = page.getByRole('navigation');
+  for (const item of await bar.getByRole('tab').or(bar.getByRole('button')).all()) {
+    await expect(item).toBeInViewport({ ratio: 0.99 });
+  }
+  const action = await button(page, 'New calculation').boundingBox();
+  expect(action.y + action.height).toBeLessThan((await bar.boundingBox()).y);
+  await expectAccessible(page);
+});
+
+test('a long bill starts in the top third, and its filters stay in reach', async ({
+  page,
+  team,
+  open,
+}) => {
+  const office = buyingOffice(team);
+  await office.importBill(longBill(103));
+  await open(team.approver, `${office.path}?tab=boq`);
+  const first = group(page, 'Row R1');
+  expect((await first.boundingBox()).y).toBeLessThan(844 / 3);
+
+  await first.hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(first).not.toBeInViewport();
+  await expect(page.getByRole('searchbox')).toBeInViewport();
+  await expect(page.getByRole('radio', { name: 'To review' })).toBeInViewport();
+  await openTab(page, 'BOQ');
+  await expect(first).toBeInViewport();
+});
