@@ -92,19 +92,19 @@ export function BillReview({ project, summary, rows, held }: BillReviewProps) {
       {stuck.map((item) => (
         <StuckRows key={item.id} project={project} item={item} rows={rows} />
       ))}
+      {!isWhole && hasStalled && (
+        <Notice
+          tone="warning"
+          message="This phone does not hold all of the latest bill yet."
+          action={{ label: 'Retry', onPress: refetch }}
+        />
+      )}
       {rows.length > 0 && (
         <BillTotal
           {...counted}
           project={project}
           status={filter.status}
           note={isNarrowed ? found() : WEB_ONLY}
-        />
-      )}
-      {!isWhole && hasStalled && (
-        <Notice
-          tone="warning"
-          message="This phone does not hold all of the latest bill yet."
-          action={{ label: 'Retry', onPress: refetch }}
         />
       )}
     </>

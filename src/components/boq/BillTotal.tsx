@@ -3,6 +3,7 @@ import { hasRole, type Project } from '@quoin/contract/projects';
 import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import type { RowFilter } from '@/procurement/billReview';
+import { SPACE } from '@/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -18,9 +19,12 @@ interface BillTotalProps {
   note: string;
 }
 
+/** The row or heading below brings its own space. */
+const ON_FIRST_ROW = { marginBottom: -SPACE.md };
+
 export function BillTotal({ project, tallies, pendingCount, status, note }: BillTotalProps) {
   return (
-    <Column gap="none">
+    <Column gap="none" style={ON_FIRST_ROW}>
       <Row spread wrap>
         <Text variant="strong">{STATUSES.find(({ value }) => value === status)?.sum}</Text>
         <Text variant="figure">{formatMoney(tallies[status].amount, project.currency)}</Text>
