@@ -15,6 +15,7 @@ import { estimateSchema, estimateSummarySchema } from './estimates';
 import { markSchema } from './marks';
 import { measurementSchema, scaleSchema } from './measurements';
 import { packageLinesSchema, packageSummarySchema } from './packages';
+import { packSchema } from './packs';
 import { projectSchema } from './projects';
 import { quotationPricesSchema } from './quotations';
 import { variationSchema } from './variations';
@@ -44,6 +45,8 @@ export const calculationKind = recordKind('calculation', 1, calculationSchema);
 
 /** A calculation's newest revision, under the calculation's id. */
 export const currentRevisionKind = recordKind('currentRevision', 1, revisionSchema);
+
+export const packKind = recordKind('pack', 1, packSchema);
 
 export const estimateSummaryKind = recordKind('estimateSummary', 2, estimateSummarySchema);
 

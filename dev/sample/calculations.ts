@@ -1,6 +1,7 @@
 import type { Calculation, InputValues } from '@quoin/contract/calculations';
 import type { SampleFirm } from './firm';
 import { addHouseExtension } from './houseExtension';
+import { issueHouseExtension } from './packs';
 
 type Author = 'editor' | 'approver' | 'admin';
 type Edit = [daysAgo: number, author: Author, note: string, inputs: InputValues];
@@ -190,5 +191,5 @@ export async function addCalculations(firm: SampleFirm) {
   for (const sample of WHARF) await addSample(firm, wharf.id, sample);
   for (const sample of SCHOOL) await addSample(firm, school.id, sample);
   for (const sample of PUMPING) await addSample(firm, pumping.id, sample);
-  await addHouseExtension(firm.editor, house.id);
+  await issueHouseExtension(firm, await addHouseExtension(firm.editor, house.id));
 }

@@ -15,6 +15,7 @@ import { marks } from './marks/feature';
 import { measuring } from './measuring/feature';
 import { outbox } from './outbox';
 import { office } from './office/feature';
+import { packs } from './packs/feature';
 import { procurement } from './procurement/feature';
 import { projects } from './projects/feature';
 import { removeAbandonedFiles } from './temporaryFiles';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   firm,
   projects,
   calculations,
+  packs,
   costs,
   documents,
   measuring,

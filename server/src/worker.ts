@@ -6,6 +6,7 @@ import * as estimates from './estimates/export/tasks';
 import * as heavyRequests from './heavyRequests/tasks';
 import * as imports from './imports/tasks';
 import * as marks from './marks/tasks';
+import * as packs from './packs/tasks';
 import * as procurement from './procurement/tasks';
 import { serveTasks } from './workers/task';
 
@@ -14,7 +15,7 @@ export default serveTasks(
   budget,
   heavyRequests,
   calculations,
-  reports,
+  reports, packs,
   documents,
   estimates,
   imports,

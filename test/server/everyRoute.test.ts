@@ -7,6 +7,7 @@ import { send } from '../../dev/apiClient';
 import { CALLERS, sampleRequest } from '../support/calls/call';
 import { furnishProject } from '../support/calls/furnish';
 import { CALLS } from '../support/calls/table';
+import { finishJobs } from '../support/jobs';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -35,6 +36,7 @@ const census = (await db.getQueryInterface().showAllTables())
 
 async function assertStoresNothing<Result>(work: () => Promise<Result>) {
   const stored = () => db.query(`SELECT ${census.join()}`, { plain: true });
+  await finishJobs(server);
   const before = await stored();
   const result = await work();
   assert.deepEqual(await stored(), before);

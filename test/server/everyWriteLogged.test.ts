@@ -8,6 +8,7 @@ import { CALLERS, changesAProject, sampleRequest } from '../support/calls/call';
 import { furnishProject } from '../support/calls/furnish';
 import { CALLS } from '../support/calls/table';
 import { downloadAfresh } from '../support/follower';
+import { finishJobs } from '../support/jobs';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -51,6 +52,7 @@ for (const [name, call] of Object.entries(CALLS)) {
     assert(status < 300, body.message);
     const deeds = (await countDeeds()) - deedsBefore;
 
+    await finishJobs(server);
     await follower.catchUp();
     const followed = follower.held;
     follower = await download();

@@ -22,6 +22,7 @@ import * as withdrawnUploads from './021-withdrawn-uploads';
 import * as documents from './022-documents';
 import * as signOffs from './023-sign-offs';
 import * as forecast from './024-forecast';
+import * as packs from './025-packs';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -49,4 +50,5 @@ export const migrations: { name: string; sql: string }[] = [
   documents,
   signOffs,
   forecast,
+  packs,
 ];

@@ -30,7 +30,9 @@ export function drawLetterhead(pages: Pages, { name, address, contact, logo }: L
   pages.place(rightLines, { x: left + half + GAP, y, width: half }, 'right');
   pages.place(leftLines, { x: left, y, width: half });
   if (logo) {
-    pages.paint((doc) => doc.image(Buffer.from(logo), left, y, { fit: [LOGO.width, LOGO.height] }));
+    // PDFKit embeds an image that is given as text once, however many pages show it.
+    const image = `data:image/png;base64,${Buffer.from(logo).toString('base64')}`;
+    pages.paint((doc) => doc.image(image, left, y, { fit: [LOGO.width, LOGO.height] }));
   }
 
   pages.space(Math.max(logo ? LOGO.height : heightOf(leftLines), heightOf(rightLines)) + 10);

@@ -7,7 +7,24 @@ const MARGIN = { side: 46, top: 66, bottom: 62 };
 /** A heading is never left alone at the foot of a page. */
 const ROOM_FOR_A_HEADING = 120;
 
+export const NOTICE_HEIGHT = 22;
+
 type Stroke = (doc: PDFKit.PDFDocument) => void;
+
+/** What heads every page of a document, or of one part of it. */
+export interface Heading {
+  /** At the top right, shortened to one line. */
+  header: Text;
+  /** A warning in a band under the header. */
+  notice?: string;
+}
+
+interface Sheet {
+  heading: Heading;
+  strokes: Stroke[];
+  /** What can be placed only once every page has been laid out. */
+  waiting: (() => void)[];
+}
 
 /**
  * A4 pages that content flows down. `y` is where the next block goes. Nothing is drawn until the
@@ -17,37 +34,65 @@ export class Pages {
   readonly left = MARGIN.side;
   readonly width = A4.width - 2 * MARGIN.side;
   readonly bottom = A4.height - MARGIN.bottom;
-  readonly top: number;
-  /** What to draw on each page. */
-  readonly sheets: Stroke[][] = [[]];
-  private sheet = this.sheets[0]!;
-  y: number;
+  readonly sheets: Sheet[] = [];
+  private sheet!: Sheet;
+  /** The page of each bookmark at the top level. */
+  private readonly bookmarks = new Map<string, number>();
+  /** The bookmark that headings go under. It exists only once its page is being drawn. */
+  private part?: { outline?: PDFKit.PDFOutline };
+  y = 0;
 
   constructor(
     readonly typesetter: Typesetter,
-    /** Kept clear under the header of every page. */
-    headroom: number,
+    heading: Heading,
   ) {
-    this.top = MARGIN.top + headroom;
-    this.y = this.top;
+    this.turn(heading);
   }
 
-  turn() {
-    this.sheet = [];
+  get top() {
+    return MARGIN.top + (this.sheet.heading.notice ? NOTICE_HEIGHT : 0);
+  }
+
+  turn(heading = this.sheet.heading) {
+    this.sheet = { heading, strokes: [], waiting: [] };
     this.sheets.push(this.sheet);
     this.y = this.top;
   }
 
+  /** Starts a page, and a part that has its own heading and holds the bookmarks that follow. */
+  startPart(bookmark: string, heading: Heading) {
+    const part: Pages['part'] = (this.part = {});
+    this.turn(heading);
+    this.bookmarks.set(bookmark, this.sheets.length);
+    this.paint((doc) => (part.outline = doc.outline.addItem(bookmark)));
+  }
+
+  /** Has `add` draw on this page when the rest are laid out, and `pageOf` and `linkTo` can be used. */
+  afterwards(add: () => void) {
+    this.sheet.waiting.push(add);
+  }
+
+  pageOf(bookmark: string) {
+    return this.bookmarks.get(bookmark)!;
+  }
+
+  linkTo(bookmark: string, area: [x: number, y: number, width: number, height: number]) {
+    const page = this.pageOf(bookmark);
+    this.sheets[page - 1]!.strokes.push((doc) => doc.addNamedDestination(`page${page}`));
+    this.paint((doc) => doc.goTo(...area, `page${page}`));
+  }
+
   /** Goes back over the finished pages, for `add` to draw on each. */
-  revisit(add: (number: number, count: number) => void) {
+  revisit(add: (heading: Heading, number: number, count: number) => void) {
     this.sheets.forEach((sheet, index) => {
       this.sheet = sheet;
-      add(index + 1, this.sheets.length);
+      for (const place of sheet.waiting) place();
+      add(sheet.heading, index + 1, this.sheets.length);
     });
   }
 
   paint(stroke: Stroke) {
-    this.sheet.push(stroke);
+    this.sheet.strokes.push(stroke);
   }
 
   place(lines: Line[], box: Box, align?: Align) {
@@ -90,7 +135,9 @@ export class Pages {
   heading(text: string) {
     if (this.y > this.top) this.space(16);
     this.reserve(ROOM_FOR_A_HEADING);
-    this.paint((doc) => doc.outline.addItem(text));
+    const { part } = this;
+    if (!part) this.bookmarks.set(text, this.sheets.length);
+    this.paint((doc) => (part?.outline ?? doc.outline).addItem(text));
     this.paragraph({ text, font: 'semibold', size: SIZES.heading, colour: COLOURS.accent });
     this.space(4);
   }

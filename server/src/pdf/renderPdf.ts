@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { Project } from '@quoin/contract/projects';
 import { BatchedDocument } from './batchedDocument';
-import { Pages } from './pages';
+import { NOTICE_HEIGHT, Pages, type Heading } from './pages';
 import { SUBSTITUTION_NOTE } from './runs';
 import { hanFamilyOf } from './scriptFonts';
 import { COLOURS, SIZES, SMALL } from './style';
@@ -9,20 +9,14 @@ import { projectTitle } from './titleBlock';
 import { Typesetter, type Align, type Span, type Text } from './typesetter';
 
 /** What every page carries. */
-interface Frame {
+interface Frame extends Heading {
   /** The document's title, as a PDF reader shows it. */
   title: string;
   /** Named at the top left. */
   project: Project;
-  /** At the top right, shortened to one line. */
-  header: Text;
   /** At the bottom, beside the page number. */
   footer: string;
-  /** A warning in a band under the header. */
-  notice?: string;
 }
-
-const NOTICE_HEIGHT = 22;
 
 type Label = Omit<Span, 'text'> & { text: Text };
 
@@ -52,7 +46,7 @@ function drawFrame(pages: Pages, { project, header, footer, notice }: Frame, pag
 }
 
 /** Makes a PDF of what `write` puts on the pages, and frames and numbers each of them. */
-export async function renderPdf(frame: Frame, write: (pages: Pages) => void): Promise<Uint8Array> {
+export async function renderPdf(frame: Frame, write: (pages: Pages) => void, onDrawn?: (share: number) => void): Promise<Uint8Array> {
   const doc = new BatchedDocument({
     size: 'A4',
     margin: 0,
@@ -62,14 +56,15 @@ export async function renderPdf(frame: Frame, write: (pages: Pages) => void): Pr
     info: { Title: frame.title, Creator: 'Quoin' },
   });
   const typesetter = new Typesetter(doc, hanFamilyOf(frame.project.currency));
-  const pages = new Pages(typesetter, frame.notice ? NOTICE_HEIGHT : 0);
+  const pages = new Pages(typesetter, frame);
   write(pages);
-  pages.revisit((number, count) => drawFrame(pages, frame, `Page ${number} of ${count}`));
+  pages.revisit(({ header, notice }, number, count) => drawFrame(pages, { ...frame, header, notice }, `Page ${number} of ${count}`));
 
-  for (const sheet of pages.sheets) {
+  for (const [index, { strokes }] of pages.sheets.entries()) {
     doc.addPage();
-    for (const stroke of sheet.splice(0)) stroke(doc);
+    for (const stroke of strokes.splice(0)) stroke(doc);
     doc.finishPage();
+    onDrawn?.(index / pages.sheets.length);
   }
   doc.end();
   return buffer(doc);

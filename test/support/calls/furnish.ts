@@ -5,6 +5,7 @@ import type { ApiClient } from '../../../dev/apiClient';
 import type { BookRow } from '../costBooks';
 import { addDocument, planPdf, ROOM_CORNERS, ROOM_SCALE } from '../documents';
 import { startEstimating } from '../estimates';
+import { finishJobs } from '../jobs';
 import { photoForm, plain } from '../photos';
 import { accepting, buyingOffice, longBill } from '../procurement';
 import { unique, type TestServer } from '../testServer';
@@ -76,6 +77,12 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     project: () => ({ code: `X-${unique()}`, name: 'Mill Lane Depot', currency: 'GBP' }),
     calculation: () => ({ title: 'Transfer beam', type: 'rc-beam', inputs: OVERLOADED }),
     revision: (baseVersion: number) => ({ inputs: OVERLOADED, note: 'Checked', baseVersion }),
+    pack: () => ({
+      title: 'Frame',
+      issuedTo: 'Building control',
+      purpose: 'For approval',
+      revisions: [{ calculationId: calculation.id, number: 1 }],
+    }),
     estimate: (length = counts.estimateLines) =>
       team.request(listOf(length, (n) => team.line(`C${n}`, '2.5'))),
     quotation: (packageName = unique(), supplierName = 'Ash', length = counts.packageLines) => ({
@@ -121,6 +128,12 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     measurement: () =>
       approver.post(`${plan}/measurements`, { kind: 'length', points: ROOM_CORNERS }),
     proposal: (by: ApiClient) => by.post('/assistant/messages', bodies.question(calculation.id)),
+
+    async pack() {
+      const pack = await approver.post(`${path}/packs`, bodies.pack());
+      await finishJobs(server);
+      return pack;
+    },
 
     async project() {
       const { id } = await admin.post('/projects', bodies.project());
@@ -188,8 +201,9 @@ export async function furnishProject(server: TestServer, counts = usualTimes(0.0
     add.measurement(),
   ]);
 
+  const pack = await add.pack();
   const project = await approver.get(path);
   const estimate = estimates.at(-1);
-  const records = { project, calculation, estimate, rows, package: offers, photo, document };
+  const records = { project, calculation, pack, estimate, rows, package: offers, photo, document };
   return { ...team, ...records, server, counts, bodies, add };
 }

@@ -1,3 +1,4 @@
+import { Pack } from '@quoin/server/packs/models';
 import { fileForm } from '../../../dev/apiClient';
 import { costBookForm } from '../costBooks';
 import { addLoadPath } from '../loadPath';
@@ -36,6 +37,7 @@ const colleaguesRevision: Prepare = async ({ editor, approver, project, bodies }
   const { id } = await author.post(`/projects/${project.id}/calculations`, bodies.calculation());
   return { id, number: 1 };
 };
+const pack: Prepare = (site) => site.pack;
 const estimate: Prepare = (site) => site.estimate;
 const award: Prepare = async ({ add, approver }) =>
   (await approver.get(`/packages/${(await add.award()).packageId}`)).award;
@@ -164,6 +166,21 @@ export const CALLS: Record<string, Call> = {
     body: PREVIEW,
   })),
   'POST /calculations/:id/solve': read(MEMBERS, ({ calculation: { id } }) => ({ id, body: SOLVE })),
+
+  'GET /projects/:id/packs': read(MEMBERS, projectList),
+  'POST /projects/:id/packs': write(EDITORS, inProject(({ bodies }) => bodies.pack())),
+  'GET /packs/:id': read(MEMBERS, pack),
+  'PATCH /packs/:id': write(EDITORS, async ({ pack: { id }, approver }) => {
+    await approver.patch(`/packs/${id}`, { withdrawn: false });
+    return { id, body: { withdrawn: true } };
+  }),
+  'GET /packs/:id/progress': read(MEMBERS, pack),
+  'POST /packs/:id/retry': write(EDITORS, async ({ add }) => {
+    const { id } = await add.pack();
+    await Pack.update({ blobKey: null, problem: 'The disk is full.' }, { where: { id } });
+    return { id };
+  }),
+  'GET /packs/:id/report.pdf': read(MEMBERS, pack),
 
   'GET /firm': read(SIGNED_IN),
   'PUT /firm': write(ADMINS, () => ({ body: { name: `Firm ${unique()}` } })),

@@ -22,13 +22,11 @@ const MOST_SCALE = 0.9;
 /** Any smaller, and it could not be read in print. */
 const LEAST_SCALE = 0.52;
 
-function figureBlock(pages: Pages, figure: Figure, scale: number, width: number): Block {
-  const caption = words(pages, small(figure.title))(width);
+export function drawingBlock(pages: Pages, figure: Figure, scale: number): Block {
+  const width = scale * figure.width;
   return {
-    height: CAPTION_HEIGHT + scale * figure.height,
-    draw(left, top) {
-      const [x, y] = [left + (width - scale * figure.width) / 2, top + caption.height + 1];
-      caption.draw(Math.min(x, left + width - CAPTION_WIDTH), top);
+    height: scale * figure.height,
+    draw(x, y) {
       pages.paint((doc) => {
         for (const { pen, path } of figure.shapes) {
           const { stroke, fill, dash, width: weight = 0 } = PENS[pen];
@@ -46,13 +44,26 @@ function figureBlock(pages: Pages, figure: Figure, scale: number, width: number)
           size: scale * LABEL_SIZE,
           colour: TINTS[label.ink],
         } as const;
-        const lines = pages.typesetter.lines(span, scale * figure.width).slice(0, 1);
+        const lines = pages.typesetter.lines(span, width).slice(0, 1);
         pages.place(lines, {
           x: x + scale * label.x,
           y: y + scale * label.y - 0.75 * heightOf(lines),
           width,
         });
       }
+    },
+  };
+}
+
+function figureBlock(pages: Pages, figure: Figure, scale: number, width: number): Block {
+  const caption = words(pages, small(figure.title))(width);
+  const drawing = drawingBlock(pages, figure, scale);
+  return {
+    height: CAPTION_HEIGHT + drawing.height,
+    draw(left, top) {
+      const x = left + (width - scale * figure.width) / 2;
+      caption.draw(Math.min(x, left + width - CAPTION_WIDTH), top);
+      drawing.draw(x, top + caption.height + 1);
     },
   };
 }

@@ -1,0 +1,43 @@
+import { changesSince } from '@quoin/contract/calcParts';
+import { Op } from 'sequelize';
+import { readRevision } from '../calculations/revisions';
+import { readLetterhead } from '../firm/firm';
+import { readProject } from '../projects/projects';
+import { Pack } from './models';
+import type { PackContent } from './pdf/content';
+import { presenterOf, readPack } from './register';
+
+/** All that a pack prints. Revisions are read singly, so that other requests get in between. */
+export async function readContent(id: string): Promise<PackContent> {
+  const pack = await readPack(id);
+  const { projectId, number, issue } = pack;
+  const earlier = await Pack.findAll({
+    where: { projectId, number, issue: { [Op.lt]: issue } },
+    order: ['issue'],
+    raw: true,
+  });
+
+  const entries = [];
+  for (const [index, issued] of pack.revisions.entries()) {
+    const { calculationId, checkedByName, checkedAt } = issued;
+    const revision = await readRevision(calculationId, issued.number);
+    const from = pack.changes.find((change) => change.calculationId === calculationId)?.from;
+    const previous =
+      from && from !== issued.number ? await readRevision(calculationId, from) : undefined;
+    entries.push({
+      ...issued,
+      place: index + 1,
+      // It may have been signed since, or its signature withdrawn.
+      revision: { ...revision, checkedByName, checkedAt },
+      previous,
+      changes: previous && changesSince(previous, revision),
+    });
+  }
+  return {
+    firm: await readLetterhead(),
+    project: await readProject({ id: projectId, role: 'viewer' }),
+    pack,
+    earlierIssues: earlier.map(await presenterOf(earlier)),
+    entries,
+  };
+}
