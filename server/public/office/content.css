@@ -241,3 +241,17 @@ progress {
   object-fit: contain;
   place-self: start;
 }
+
+.photos {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(12rem, 1fr));
+  gap: 16px;
+  overflow-wrap: anywhere;
+}
+
+.photos img {
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  border-radius: 10px;
+  object-fit: cover;
+}

@@ -8,6 +8,8 @@ import { refuseCrossSitePosts } from './crossSite';
 import * as account from './pages/account';
 import * as bills from './pages/bills';
 import * as budget from './pages/budget';
+import * as calculationForms from './pages/calculationForms';
+import * as calculations from './pages/calculations';
 import * as comparison from './pages/comparison';
 import * as costBooks from './pages/costBooks';
 import * as documents from './pages/documents';
@@ -15,6 +17,8 @@ import * as estimates from './pages/estimates';
 import * as firm from './pages/firm';
 import * as members from './pages/members';
 import * as packages from './pages/packages';
+import * as packs from './pages/packs';
+import * as photos from './pages/photos';
 import * as projects from './pages/projects';
 import * as spending from './pages/spending';
 import * as typedQuotation from './pages/typedQuotation';
@@ -27,6 +31,10 @@ const PAGES = [
   costBooks,
   firm,
   members,
+  calculations,
+  calculationForms,
+  packs,
+  photos,
   documents,
   estimates,
   bills,

@@ -1,0 +1,88 @@
+import { filtersOf, isFoundBy } from '@quoin/contract/calcFilters';
+import { parseJson } from '@quoin/contract/parseJson';
+import { checkersAmong, latestSignOff, signOffObstacle } from '@quoin/contract/signOffs';
+import * as routes from '../../calculations/routes';
+import { getMembers } from '../../projects/routes';
+import { editors, members, PROJECT } from '../audiences';
+import { calculationView } from '../calculationView';
+import { download } from '../download';
+import { page } from '../page';
+import { openCalculation } from '../projectCalculation';
+
+export const report = download(routes.getReport);
+
+export const calculations = page({
+  path: `${PROJECT}/calculations`,
+  audience: members,
+  view: 'calculations/list',
+  async load({ listAll, project, user, query, locale }) {
+    const all = await listAll(routes.getCalculations, project.id);
+    const filters = filtersOf(all, { id: user.id, role: project.myRole });
+    const inUse = all.filter(({ archived }) => !archived);
+    const shown = filters.find(({ label }) => label === query.show)?.found ?? inUse;
+    return {
+      rows: shown.filter(isFoundBy(query.q ?? '')),
+      filters,
+      needsUpdate: inUse.some(({ outOfDate }) => outOfDate),
+      calc: calculationView(locale),
+      values: query,
+    };
+  },
+});
+
+const STEPS = new Map([
+  ['ask', { route: routes.postCheckRequest, notice: 'A check has been asked for.' }],
+  ['accept', { route: routes.postCheckDecision, notice: 'You have signed it as checked.' }],
+  ['reject', { route: routes.postCheckDecision, notice: 'It has been returned.' }],
+  ['withdraw', { route: routes.deleteSignOff, notice: 'Your step has been withdrawn.' }],
+]);
+
+export const calculation = page({
+  path: `${PROJECT}/calculations/:id`,
+  audience: members,
+  view: 'calculations/read',
+  async load(visit, typed) {
+    const { project, query, listAll, locale } = visit;
+    const { calculation, revision } = await openCalculation(visit, query.revision);
+    const { number, signOffs } = revision;
+    return {
+      calculation,
+      revision,
+      signOff: latestSignOff(signOffs),
+      obstacle: signOffObstacle(calculation, number),
+      checkers: checkersAmong(await listAll(getMembers, project.id), revision),
+      calc: calculationView(locale),
+      values: { ...typed, number: String(number), seen: String(signOffs.length) },
+    };
+  },
+  async submit({ call, params: { id }, address }, { intent = '', number, seen, ...typed }) {
+    const step = STEPS.get(intent);
+    if (!step) return undefined;
+    const body = { ...typed, decision: intent, seen: Number(seen) };
+    await call(step.route, id, { params: { id, number }, body });
+    return { to: address, notice: step.notice };
+  },
+});
+
+export const update = page({
+  path: `${PROJECT}/calculation-update`,
+  audience: editors,
+  view: 'calculations/update',
+  async load({ call, project, locale }, typed) {
+    const { items, basis } = await call(routes.postUpdate, project.id, { body: { dryRun: true } });
+    const values = {
+      note: 'Updated to the loads from above.',
+      ...typed,
+      basis: JSON.stringify(basis),
+    };
+    return { items, values, calc: calculationView(locale) };
+  },
+  async submit({ call, project, home, write }, { note, basis = '' }) {
+    const body = { note, basis: parseJson(basis) ?? {} };
+    const { items } = await call(routes.postUpdate, project.id, { body });
+    return {
+      to: `${home}/calculations`,
+      notice: `${write.count(items.length, 'calculation')} updated.`,
+    };
+  },
+});
