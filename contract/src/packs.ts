@@ -35,6 +35,8 @@ export const newPackSchema = packWordsSchema.extend({
     .min(1, COUNT_MESSAGE)
     .max(MOST_IN_A_PACK, COUNT_MESSAGE)
     .superRefine(distinct('calculationId', () => 'A pack can hold a calculation only once.')),
+  /** Each report ends with the photos that are linked to its calculation. */
+  withPhotos: z.boolean('withPhotos must be true or false.').default(true),
   /** The pack that this reissues, or null for none. Left out, `earlierIssue` decides. */
   supersedes: idField('supersedes').nullish(),
 });
@@ -81,6 +83,7 @@ export const packSchema = z.object({
   issuedAt: timeSchema,
   /** In the pack's order. `currentRevision` alone is as of now. */
   revisions: z.array(issuedRevisionSchema.extend({ currentRevision: z.number() })),
+  withPhotos: z.boolean(),
   supersedes: z.string().nullable(),
   changes: z.array(reissueChangeSchema),
   supersededBy: z.string().nullable(),

@@ -68,7 +68,12 @@ test('a chain is checked, issued, revised on site and reissued, and the register
     changes.map(({ title, from, to }) => `${title} ${from}-${to}`).join(),
   ]);
   assert.deepEqual(told, [
-    ['2 to Building Control', null, 'Floor 1 of 1,Beam 2 of 2,Column 2 of 2', 'Beam 1-2,Column 1-2'],
+    [
+      '2 to Building Control',
+      null,
+      'Floor 1 of 1,Beam 2 of 2,Column 2 of 2',
+      'Beam 1-2,Column 1-2',
+    ],
     ['1 to Building Control', second.id, 'Floor 1 of 1,Beam 1 of 2,Column 1 of 2', ''],
   ]);
 

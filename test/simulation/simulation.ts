@@ -9,6 +9,7 @@ import { heldBy, recordsOn } from '../core/support/heldRecords';
 import { refusal } from '../core/support/modelServer';
 import { createPhone } from '../core/support/phone';
 import { createNetwork } from '../core/support/site';
+import { finishJobs } from '../support/jobs';
 import type { TestServer } from '../support/testServer';
 import { SET_UPS } from './areas';
 import { histories } from './history';
@@ -112,6 +113,7 @@ async function play(server: TestServer, history, tally: Tally) {
         .then(() => count('rivals’ turns'), ignore),
     async look(user) {
       const { feed } = user.phone.workspace;
+      await finishJobs(server);
       const storedBefore = wire.stored.size;
       let isCaughtUp = false;
       void feed

@@ -2,13 +2,15 @@ import { changesSince } from '@quoin/contract/calcParts';
 import { Op } from 'sequelize';
 import { readRevision } from '../calculations/revisions';
 import { readLetterhead } from '../firm/firm';
+import { readLinkedPhotos } from '../marks/markedFiles';
 import { readProject } from '../projects/projects';
+import type { Services } from '../services';
 import { Pack } from './models';
 import type { PackContent } from './pdf/content';
 import { presenterOf, readPack } from './register';
 
 /** All that a pack prints. Revisions are read singly, so that other requests get in between. */
-export async function readContent(id: string): Promise<PackContent> {
+export async function readContent(services: Services, id: string): Promise<PackContent> {
   const pack = await readPack(id);
   const { projectId, number, issue } = pack;
   const earlier = await Pack.findAll({
@@ -24,12 +26,14 @@ export async function readContent(id: string): Promise<PackContent> {
     const from = pack.changes.find((change) => change.calculationId === calculationId)?.from;
     const previous =
       from && from !== issued.number ? await readRevision(calculationId, from) : undefined;
+    const subject = { type: 'calculation', id: calculationId } as const;
     entries.push({
       ...issued,
       place: index + 1,
       // It may have been signed since, or its signature withdrawn.
       revision: { ...revision, checkedByName, checkedAt },
       previous,
+      photos: pack.withPhotos ? await readLinkedPhotos(services, projectId, subject) : [],
       changes: previous && changesSince(previous, revision),
     });
   }

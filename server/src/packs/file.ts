@@ -33,7 +33,8 @@ function settle({ db, sources }: Services, id: string, outcome: Pick<Pack, 'blob
 }
 
 /** The thread tells of its progress in shared memory, and every copy reads it from the table. */
-async function render({ workers, logger }: Services, id: string, signal: AbortSignal) {
+async function render(services: Services, id: string, signal: AbortSignal) {
+  const { workers, logger } = services;
   const progress = new Float32Array(new SharedArrayBuffer(Float32Array.BYTES_PER_ELEMENT));
   const timer = setInterval(() => {
     Pack.update({ progress: progress[0] }, { where: { id } }).catch((err: unknown) =>
@@ -41,7 +42,7 @@ async function render({ workers, logger }: Services, id: string, signal: AbortSi
     );
   }, PROGRESS_EVERY_MS);
   try {
-    const input = async () => ({ content: await readContent(id), progress });
+    const input = async () => ({ content: await readContent(services, id), progress });
     return await workers.runWhenFree(packPdf, input, signal);
   } finally {
     clearInterval(timer);

@@ -94,7 +94,7 @@ async function findEarlier({ projectId, transaction }: ProjectScope, sent: NewPa
 /** Enters a pack in the register, with each revision as it stands under the load path's lock. */
 export async function issuePack(scope: ProjectScope & { userId: string }, sent: NewPack) {
   const { projectId, userId, transaction } = scope;
-  const { id = randomUUID(), title, issuedTo, purpose } = sent;
+  const { id = randomUUID(), title, issuedTo, purpose, withPhotos } = sent;
   await lockLoadPath(scope);
   if (await Pack.count({ where: { id }, transaction })) {
     throw refusedField('id', 'A pack with this id has already been issued.');
@@ -119,6 +119,7 @@ export async function issuePack(scope: ProjectScope & { userId: string }, sent: 
       issuedByName: (await readUser(userId, transaction)).displayName,
       revisions,
       calculationIds: revisions.map(({ calculationId }) => calculationId),
+      withPhotos,
       supersedes: earlier?.id ?? null,
       changes: earlier ? reissueChanges(earlier.revisions, revisions) : [],
     },

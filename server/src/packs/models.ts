@@ -24,6 +24,7 @@ export class Pack extends Model<InferAttributes<Pack>, InferCreationAttributes<P
   declare revisions: IssuedRevision[];
   /** Those of `revisions`, so that a save can find the packs that it overtakes. */
   declare calculationIds: string[];
+  declare withPhotos: boolean;
   declare supersedes: string | null;
   declare changes: ReissueChange[];
   /** The next issue that has not been withdrawn. */
@@ -37,7 +38,7 @@ export class Pack extends Model<InferAttributes<Pack>, InferCreationAttributes<P
 }
 
 export function initModels(sequelize: Sequelize) {
-  const { ARRAY, DATE, INTEGER, JSON, REAL, TEXT, UUID } = DataTypes;
+  const { ARRAY, BOOLEAN, DATE, INTEGER, JSON, REAL, TEXT, UUID } = DataTypes;
   Pack.init(
     {
       id: idColumn(),
@@ -53,6 +54,7 @@ export function initModels(sequelize: Sequelize) {
       issuedAt: nowColumn(),
       revisions: JSON,
       calculationIds: ARRAY(UUID),
+      withPhotos: BOOLEAN,
       supersedes: UUID,
       changes: JSON,
       supersededBy: UUID,

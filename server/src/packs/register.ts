@@ -14,7 +14,10 @@ import { Pack } from './models';
 
 type Row = InferAttributes<Pack>;
 
-export function stateOf({ blobKey, problem }: Pick<Row, 'blobKey' | 'problem'>): PackReply['state'] {
+export function stateOf({
+  blobKey,
+  problem,
+}: Pick<Row, 'blobKey' | 'problem'>): PackReply['state'] {
   if (blobKey) return 'ready';
   return problem ? 'failed' : 'preparing';
 }
@@ -43,6 +46,7 @@ export async function presenterOf(rows: Row[], transaction?: Transaction) {
       ...issued,
       currentRevision: current.get(issued.calculationId)!,
     })),
+    withPhotos: row.withPhotos,
     supersedes: row.supersedes,
     changes: row.changes,
     supersededBy: row.supersededBy,

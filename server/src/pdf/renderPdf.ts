@@ -46,7 +46,11 @@ function drawFrame(pages: Pages, { project, header, footer, notice }: Frame, pag
 }
 
 /** Makes a PDF of what `write` puts on the pages, and frames and numbers each of them. */
-export async function renderPdf(frame: Frame, write: (pages: Pages) => void, onDrawn?: (share: number) => void): Promise<Uint8Array> {
+export async function renderPdf(
+  frame: Frame,
+  write: (pages: Pages) => void,
+  onDrawn?: (share: number) => void,
+): Promise<Uint8Array> {
   const doc = new BatchedDocument({
     size: 'A4',
     margin: 0,
@@ -58,7 +62,9 @@ export async function renderPdf(frame: Frame, write: (pages: Pages) => void, onD
   const typesetter = new Typesetter(doc, hanFamilyOf(frame.project.currency));
   const pages = new Pages(typesetter, frame);
   write(pages);
-  pages.revisit(({ header, notice }, number, count) => drawFrame(pages, { ...frame, header, notice }, `Page ${number} of ${count}`));
+  pages.revisit(({ header, notice }, number, count) =>
+    drawFrame(pages, { ...frame, header, notice }, `Page ${number} of ${count}`),
+  );
 
   for (const [index, { strokes }] of pages.sheets.entries()) {
     doc.addPage();

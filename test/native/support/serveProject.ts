@@ -22,6 +22,12 @@ await editor.post(`${path}/calculations`, {
   type: 'steel-column',
   links: [link('nEd', calculation, 'vEd')],
 });
+const pack = await editor.post(`${path}/packs`, {
+  title: 'Frame',
+  issuedTo: 'Building control',
+  purpose: 'For approval',
+  revisions: [{ calculationId: calculation.id, number: 1 }],
+});
 await editor.post(`/calculations/${calculation.id}/revisions`, {
   inputs: { span: 6.5 },
   note: 'Measured on site',
@@ -57,6 +63,7 @@ process.send!({
   tokens: approver.tokens,
   projectId: project.id,
   calculationId: calculation.id,
+  packId: pack.id,
   estimateId: estimate.id,
   packageId,
   photoId: photo.id,

@@ -168,7 +168,10 @@ export const CALLS: Record<string, Call> = {
   'POST /calculations/:id/solve': read(MEMBERS, ({ calculation: { id } }) => ({ id, body: SOLVE })),
 
   'GET /projects/:id/packs': read(MEMBERS, projectList),
-  'POST /projects/:id/packs': write(EDITORS, inProject(({ bodies }) => bodies.pack())),
+  'POST /projects/:id/packs': write(
+    EDITORS,
+    inProject(({ bodies }) => bodies.pack()),
+  ),
   'GET /packs/:id': read(MEMBERS, pack),
   'PATCH /packs/:id': write(EDITORS, async ({ pack: { id }, approver }) => {
     await approver.patch(`/packs/${id}`, { withdrawn: false });

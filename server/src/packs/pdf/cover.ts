@@ -16,7 +16,10 @@ const everyone = (names: (string | null)[]) => [...new Set(names)].filter(Boolea
 
 function naming(concerned: Entry[], all: Entry[]) {
   if (concerned.length <= MOST_TITLES) {
-    return concerned.flatMap(({ place, title }, index) => [`${index ? '; ' : ''}${place}. `, title]);
+    return concerned.flatMap(({ place, title }, index) => [
+      `${index ? '; ' : ''}${place}. `,
+      title,
+    ]);
   }
   return concerned.length === all.length
     ? [`all ${all.length} calculations`]

@@ -8,7 +8,7 @@ import { COLOURS, SIZES, small } from '../../pdf/style';
 import { drawTable } from '../../pdf/table';
 import type { PackContent } from './content';
 
-const SCALE = 0.8;
+const SCALE = 0.9;
 
 /** Draws how the loads come down, and lists each with the revision that it was taken from. */
 export function drawLoadPath(pages: Pages, { entries }: PackContent) {
@@ -26,6 +26,7 @@ export function drawLoadPath(pages: Pages, { entries }: PackContent) {
   );
 
   pages.paragraph(small('Loads run downwards. G is permanent and Q is variable, both unfactored.'));
+  pages.space(8);
   for (const figure of loadPathFigures([...absent.values(), ...members])) {
     put(pages, drawingBlock(pages, figure, SCALE));
   }

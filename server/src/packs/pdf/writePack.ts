@@ -21,7 +21,11 @@ function sectionsOf({ pack, earlierIssues, entries }: PackContent) {
   const hasLinks = entries.some(({ revision }) => revision.links.length > 0);
   return [
     { title: 'Summary of members', draw: drawMembers, isOnNewPage: false },
-    earlier && { title: `Changes since issue ${earlier.issue}`, draw: drawChanges, isOnNewPage: true },
+    earlier && {
+      title: `Changes since issue ${earlier.issue}`,
+      draw: drawChanges,
+      isOnNewPage: true,
+    },
     hasLinks && { title: 'Load path', draw: drawLoadPath, isOnNewPage: true },
   ].flatMap((section) => section || []);
 }
@@ -51,9 +55,9 @@ function drawFront(pages: Pages, content: PackContent) {
 }
 
 function drawEntry(pages: Pages, { firm, project }: PackContent, entry: Entry) {
-  const { number, warnings } = entry;
+  const { place, title, number, warnings } = entry;
   pages.startPart(bookmarkOf(entry), {
-    header: [`Revision ${number} · `, bookmarkOf(entry)],
+    header: [`No. ${place}, revision ${number} · `, title],
     notice: warnings.length > 0 ? `When issued: ${describeWarnings(warnings)}` : undefined,
   });
   drawReport(pages, { ...entry, firm, project, isOutOfDate: warnings.includes('outOfDate') });

@@ -1,0 +1,193 @@
+import { fieldMessages } from '@quoin/contract/common';
+import {
+  asChosen,
+  earlierIssue,
+  groupWarnings,
+  inReadingOrder,
+  packName,
+  reissueChanges,
+  USUAL_PURPOSES,
+} from '@quoin/contract/packRules';
+import { newPackSchema, type Pack } from '@quoin/contract/packs';
+import { packKind } from '@quoin/contract/records';
+import { router } from 'expo-router';
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import type { Listed } from '@/calculations/listing';
+import { useCalculations } from '@/calculations/useCalculations';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { confirm } from '@/components/dialogs/dialogs';
+import { useLeaveGuard } from '@/components/dialogs/useLeaveGuard';
+import { Column, Row } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { announceSave } from '@/components/sync/announceSave';
+import { QueryContent } from '@/components/sync/QueryContent';
+import { TextField } from '@/components/TextField';
+import { toast } from '@/components/Toast';
+import { ToggleRow } from '@/components/ToggleRow';
+import { plural } from '@/lib/plural';
+import { packLink, packsLink } from '@/packs/links';
+import { issueWrite } from '@/packs/writes';
+import { useDevice } from '@/services/useServices';
+import { useQueueItems, useSubmit } from '@/sync/useQueue';
+import { useRecords } from '@/sync/useRecords';
+import { Choices } from './Choices';
+import { ReissueChanges } from './ReissueChanges';
+
+export type IssueParams = { projectId: string; reissues?: string; item?: string };
+
+export function IssueScreen(params: IssueParams) {
+  const { projectId, reissues } = params;
+  const calculations = useCalculations(projectId);
+  return (
+    <Screen
+      title={reissues ? 'Reissue' : 'New pack'}
+      back={{ label: 'Packs', href: packsLink(projectId) }}
+    >
+      <QueryContent query={useRecords(packKind, projectId)} what="the packs">
+        {(packs) => (
+          <QueryContent query={calculations} what="the calculations">
+            {(all) => <IssueForm {...params} packs={packs} all={all} />}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function IssueForm({
+  projectId,
+  reissues,
+  item,
+  packs,
+  all,
+}: IssueParams & { packs: Pack[]; all: Listed[] }) {
+  const { ids } = useDevice();
+  const queued = useQueueItems(issueWrite, { projectId });
+  const reopened = queued.find((one) => one.id === item)?.payload;
+  const [id] = useState(() => reopened?.id ?? ids.uuid());
+  const stuck = queued.find(({ payload, state }) => payload.id === id && state !== 'pending');
+  const submit = useSubmit(issueWrite, stuck?.id);
+
+  const offered = inReadingOrder(all.filter((one) => !one.archived && one.currentRevision > 0));
+  const start = reopened ?? packs.find((pack) => pack.id === reissues);
+  const form = useFormik({
+    initialValues: {
+      title: start?.title ?? 'Calculations',
+      issuedTo: start?.issuedTo ?? '',
+      purpose: start?.purpose ?? '',
+      withPhotos: start?.withPhotos ?? true,
+      order: start?.revisions.map((one) => one.calculationId) ?? offered.map((one) => one.id),
+    },
+    onSubmit: issue,
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+
+  const chosen = form.values.order.flatMap((each) => offered.find((one) => one.id === each) ?? []);
+  const draft = { ...form.values, revisions: chosen.map(asChosen) };
+  const { data: content, error } = newPackSchema.safeParse(draft);
+  const errors = error && form.submitCount > 0 ? fieldMessages(error) : {};
+  const standing = packs.filter((pack) => !pack.supersededBy && !pack.withdrawnAt);
+  const named = packs.find((pack) => pack.id === (reopened?.supersedes ?? reissues));
+  const earlier = named
+    ? (standing.find(({ number }) => number === named.number) ?? named)
+    : earlierIssue(standing, draft);
+
+  async function issue(): Promise<void> {
+    if (!content) return;
+    const isConfirmed = await confirm({
+      title: `Issue ${plural(chosen.length, 'calculation')}?`,
+      message: `To ${content.issuedTo}${earlier ? `, in place of ${packName(earlier)}` : ''}. Once issued, a pack never changes.`,
+      content: <Warnings chosen={chosen} />,
+      confirmLabel: 'Issue',
+    });
+    if (!isConfirmed) return;
+    const payload = { ...content, id, supersedes: earlier?.id ?? null };
+    const result = await submit({ projectId, baseVersion: 0, payload });
+    announceSave(result, () => 'Issued');
+    if (result.status === 'conflict') toast('Not issued: something has changed', 'danger');
+    if (result.status !== 'synced' && result.status !== 'queued') return;
+    allowLeaving();
+    router.dismissTo(packsLink(projectId));
+    if (result.status === 'synced') router.push(packLink(projectId, id));
+  }
+
+  const field = (name: 'title' | 'issuedTo' | 'purpose') => ({
+    value: form.values[name],
+    error: errors[name],
+    onChangeText: form.handleChange(name),
+  });
+  const footer = (
+    <Button
+      label="Review and issue"
+      busy={form.isSubmitting}
+      disabledReason={Object.values(errors)[0]}
+      onPress={form.submitForm}
+    />
+  );
+  return (
+    <ScrollBody footer={footer}>
+      {stuck && <Notice tone="danger" message={stuck.lastError} />}
+      <TextField label="Title" {...field('title')} />
+      <TextField label="Recipient" {...field('issuedTo')} />
+      <TextField label="Purpose" {...field('purpose')} />
+      <Row wrap>
+        {USUAL_PURPOSES.map((purpose) => (
+          <Chip
+            key={purpose}
+            label={purpose}
+            onPress={() => form.setFieldValue('purpose', purpose)}
+          />
+        ))}
+      </Row>
+      <ToggleRow
+        title="Include linked photos"
+        value={form.values.withPhotos}
+        onChange={(value) => form.setFieldValue('withPhotos', value)}
+      />
+      <Choices
+        chosen={chosen}
+        others={offered.filter((one) => !chosen.includes(one))}
+        onChange={(next) =>
+          form.setFieldValue(
+            'order',
+            next.map((one) => one.id),
+          )
+        }
+      />
+      {earlier && (
+        <ReissueChanges
+          since={earlier.issue}
+          changes={reissueChanges(earlier.revisions, draft.revisions)}
+        />
+      )}
+    </ScrollBody>
+  );
+}
+
+function Warnings({ chosen }: { chosen: Listed[] }) {
+  const titles = (some: { title: string }[]) => some.map(({ title }) => title).join(' · ');
+  const groups = groupWarnings(chosen.map(asChosen));
+  const edited = chosen.filter(({ edits }) => edits.length > 0);
+  return (
+    <Column gap="sm">
+      {groups.map(({ warning, label, concerned }) => (
+        <Notice
+          key={warning}
+          tone={warning === 'failing' ? 'danger' : 'warning'}
+          title={label}
+          message={titles(concerned)}
+        />
+      ))}
+      {edited.length > 0 && (
+        <Notice tone="warning" title="Your unsynced edits are not in it" message={titles(edited)} />
+      )}
+      {groups.length === 0 && (
+        <Notice tone="success" message="Each is checked, and none fails or is out of date." />
+      )}
+    </Column>
+  );
+}

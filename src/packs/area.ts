@@ -1,0 +1,5 @@
+import { packKind } from '@quoin/contract/records';
+import type { Area } from '@/sync/workspace';
+import { issueWrite, withdrawalWrite } from './writes';
+
+export const packs: Area = { records: [{ kind: packKind }], writes: [issueWrite, withdrawalWrite] };
