@@ -12,6 +12,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { SheetItem } from '@/components/sheets/SheetItem';
 import { announceSave } from '@/components/sync/announceSave';
 import { TextField } from '@/components/TextField';
+import { packsLink } from '@/packs/links';
 import { useSubmit } from '@/sync/useQueue';
 
 export function useChange({ id: calculationId, projectId, title }: Listed) {
@@ -38,6 +39,11 @@ export function CalculationMenu({ calculation }: { calculation: Listed }) {
     router.navigate(newCalculationLink(projectId, type, id));
   }
 
+  function openPacks() {
+    close();
+    router.navigate(packsLink(projectId));
+  }
+
   function toggleArchived() {
     close();
     void change({ archived: !archived }, archived ? 'Restored' : 'Archived');
@@ -50,6 +56,7 @@ export function CalculationMenu({ calculation }: { calculation: Listed }) {
         <Sheet title="Calculation" subtitle={title} onClose={close}>
           <SheetItem icon="pencil-outline" label="Rename" onPress={() => setSheet('rename')} />
           <SheetItem icon="copy-outline" label="Copy to a new calculation" onPress={copy} />
+          <SheetItem icon="paper-plane-outline" label="Issue in a pack" onPress={openPacks} />
           <SheetItem
             icon={archived ? 'arrow-undo-outline' : 'archive-outline'}
             label={archived ? 'Restore' : 'Archive'}
