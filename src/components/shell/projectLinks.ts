@@ -1,4 +1,5 @@
 import type { Href } from 'expo-router';
+import { packsLink } from '@/packs/links';
 import type { IconName } from '../Icon';
 
 interface ProjectLink {
@@ -9,5 +10,6 @@ interface ProjectLink {
 
 /** The screens that More leads to, under its tabs. */
 export const PROJECT_LINKS: ProjectLink[] = [
+  { label: 'Packs', icon: 'paper-plane-outline', link: packsLink },
   { label: 'Settings', icon: 'settings-outline', link: () => '/settings' },
 ];
