@@ -42,13 +42,14 @@ export function Choices({ chosen, others, onChange }: ChoicesProps) {
                 subtitle={stateOf(one)}
                 trailing={
                   <Row gap="none">
-                    <IconButton
-                      variant="quiet"
-                      icon="arrow-up"
-                      label={`Move ${one.title} up`}
-                      disabled={index === 0}
-                      onPress={() => moveUp(index)}
-                    />
+                    {index > 0 && (
+                      <IconButton
+                        variant="quiet"
+                        icon="arrow-up"
+                        label={`Move ${one.title} up`}
+                        onPress={() => moveUp(index)}
+                      />
+                    )}
                     <IconButton
                       variant="quiet"
                       icon="close"

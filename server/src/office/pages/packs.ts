@@ -81,12 +81,12 @@ export const issue = page({
   view: 'packs/issue',
   async load(visit, typed, faults) {
     const { rows, values, earlier, content } = await readDraft(visit, typed);
-    const review = typed &&
-      !faults && {
-        count: content.revisions.length,
-        warnings: groupWarnings(content.revisions),
-        changes: earlier && reissueChanges(earlier.revisions, content.revisions),
-      };
+    const isSound = typed && !faults && content.revisions.length > 0;
+    const review = isSound && {
+      count: content.revisions.length,
+      warnings: groupWarnings(content.revisions),
+      changes: earlier && reissueChanges(earlier.revisions, content.revisions),
+    };
     const reviewed = review ? JSON.stringify(content) : '';
     return {
       ...WORDING,
