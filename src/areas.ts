@@ -1,7 +1,10 @@
 import { assistant } from '@/assistant/area';
 import { budget } from '@/budget/area';
 import { calculations } from '@/calculations/area';
+import { documents } from '@/documents/area';
 import { estimates } from '@/estimates/area';
+import { marks } from '@/marks/area';
+import { measuring } from '@/measuring/area';
 import { packs } from '@/packs/area';
 import { photos } from '@/photos/area';
 import { procurement } from '@/procurement/area';
@@ -15,6 +18,9 @@ export const AREAS: Area[] = [
   estimates,
   procurement,
   budget,
+  documents,
+  marks,
+  measuring,
   photos,
   assistant,
 ];

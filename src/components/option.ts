@@ -8,4 +8,6 @@ export interface Option<Value extends string = string> {
   detail?: string;
   /** In a picker, a badge beside the label. */
   badge?: ReactNode;
+  /** In a picker, a thumbnail at the end of the row. */
+  picture?: ReactNode;
 }

@@ -34,6 +34,7 @@ export interface DimensionField {
   label: string;
   /** Where the line's unit tells it. The fields that have one are filled in together. */
   unit?: string;
+  isNeeded?: boolean;
 }
 
 function layoutsOf(lineUnit: string): { labels: Labels; unit?: string }[] {
@@ -48,8 +49,44 @@ function layoutsOf(lineUnit: string): { labels: Labels; unit?: string }[] {
   return COUNTED.test(plain) ? [{ labels: {} }] : [];
 }
 
+/** How many lengths a measured figure holds already. */
+const POWERS = { nr: 0, m: 1, m2: 2 };
+
+/** What a measured figure must be multiplied by to be in the line's unit. */
+function lackingFields(lineUnit: string, measuredUnit: keyof typeof POWERS): DimensionField[] {
+  const [layout] = layoutsOf(lineUnit);
+  const lengths = Object.entries(layout?.labels ?? {}) as [Dimension, string][];
+  const power = POWERS[measuredUnit];
+  if (!layout || lengths.length < power || (power > 0 && layout.unit !== 'm')) {
+    return [{ key: 'count', label: `${lineUnit} per ${measuredUnit}` }];
+  }
+  return lengths.slice(power).map(([key, label]) => ({ key, label, unit: layout.unit }));
+}
+
+function measuredFields(lineUnit: string, row: DimensionRow, measuredUnit: keyof typeof POWERS) {
+  const lacking = lackingFields(lineUnit, measuredUnit);
+  // Another program may have put a wall's height under another name.
+  const held = DIMENSIONS.filter((key) => row[key] && (key !== 'count' || lacking[0]?.key === key));
+  const added = lacking
+    .filter(({ key }) => !row[key])
+    .slice(0, Math.max(lacking.length - held.length, 0));
+  return DIMENSIONS.flatMap((key): DimensionField | [] => {
+    const isNeeded =
+      added.some((field) => field.key === key) ||
+      (held.includes(key) && held.length <= lacking.length);
+    if (!isNeeded && !row[key] && key !== 'count') return [];
+    const label = key === 'count' ? 'Number' : ALL_LENGTHS[key];
+    return { key, label, ...lacking.find((field) => field.key === key), isNeeded };
+  });
+}
+
+/** A wall's length in a line of square metres would pass for its area. */
+export const lackingField = (lineUnit: string, row: DimensionRow) =>
+  dimensionFields(lineUnit, row).find(({ key, isNeeded }) => isNeeded && !row[key]);
+
 /** The fields that fit a unit. A row that holds other figures shows them all, so none is lost. */
 export function dimensionFields(lineUnit: string, row: DimensionRow = {}): DimensionField[] {
+  if (row.measuredUnit) return measuredFields(lineUnit, row, row.measuredUnit);
   const holdsRow = ({ labels }: { labels: Labels }) =>
     DIMENSIONS.every((key) => key === 'count' || !row[key] || key in labels);
   const { labels, unit } = layoutsOf(lineUnit).find(holdsRow) ?? { labels: ALL_LENGTHS };

@@ -17,7 +17,7 @@ import {
   wasteField,
 } from '@quoin/contract/estimateLines';
 import type { NumberLocale } from '@quoin/contract/numberLocale';
-import type { DimensionField } from './dimensions';
+import { lackingField, type DimensionField } from './dimensions';
 import type { Item, Line, Part } from './line';
 import { startReading } from '@/lib/reading';
 
@@ -73,6 +73,15 @@ function readMeasure(read: Reader, { measuredBy, quantity, dimensions, ...form }
     return { quantity: read.number('quantity', QUANTITY, quantity), dimensions: [], wastePercent };
   }
   if (dimensions.length === 0) read.refuse('dimensions', 'Add at least one row.');
+  dimensions.forEach((row, index) => {
+    const lacking = form.unit.trim() && lackingField(form.unit, row);
+    const name = row.label || `Row ${index + 1}`;
+    if (lacking)
+      read.refuse(
+        'dimensions',
+        `${name} is in ${row.measuredUnit}. Tap it and fill in “${lacking.label}”.`,
+      );
+  });
   const net = read.text('dimensions', NET_QUANTITY, netQuantity(dimensions));
   return { quantity: net, dimensions, wastePercent };
 }
@@ -96,11 +105,16 @@ export function readLineForm(form: LineForm, was: Line, locale: NumberLocale) {
   });
 }
 
-export type RowForm = Record<Dimension | 'label', string> & { deduct: boolean };
+export type RowForm = Record<Dimension | 'label', string> & {
+  deduct: boolean;
+  taken?: Pick<DimensionRow, 'measurementId' | 'measured' | 'measuredUnit'>;
+};
 
 export function toRowForm(row: DimensionRow, locale: NumberLocale): RowForm {
   const typed = (figure = '') => writeForTyping(figure, locale);
+  const { measurementId, measured, measuredUnit } = row;
   return {
+    ...(measurementId && { taken: { measurementId, measured, measuredUnit } }),
     label: row.label ?? '',
     count: typed(row.count),
     length: typed(row.length),
@@ -115,8 +129,11 @@ export function readRowForm(form: RowForm, fields: DimensionField[], locale: Num
   const read = startReading(locale);
   const isFilled = ({ key }: DimensionField) => form[key].trim() !== '';
   const hasLength = fields.some((field) => field.unit && isFilled(field));
-  const needed = fields.filter((field) => isFilled(field) || (hasLength && field.unit));
-  if (needed.length === 0) read.refuse((fields[1] ?? fields[0]!).key, 'Enter a number.');
+  const needed = fields.filter(
+    (field) => field.isNeeded || isFilled(field) || (hasLength && field.unit),
+  );
+  if (needed.length === 0 && !form.taken)
+    read.refuse((fields[1] ?? fields[0]!).key, 'Enter a number.');
 
   const label = read.text('label', dimensionLabelField, form.label);
   const figures = needed.map(({ key, label: name }) => [
@@ -125,6 +142,7 @@ export function readRowForm(form: RowForm, fields: DimensionField[], locale: Num
   ]);
   return read.finish<DimensionRow>({
     ...(label && { label }),
+    ...form.taken,
     ...Object.fromEntries(figures),
     ...(form.deduct && { deduct: true }),
   });

@@ -27,8 +27,8 @@ export const quoteLink = (projectId: string, estimateId: string, number: number)
 export const costSearchLink = (
   projectId: string,
   estimateId?: string,
-  sectionId?: string,
+  into?: { sectionId?: string; measurementId?: string },
 ): Href => ({
   pathname: '/projects/[projectId]/costs',
-  params: { projectId, estimateId, sectionId },
+  params: { projectId, estimateId, ...into },
 });

@@ -1,3 +1,5 @@
+import { BUNDLE_SIGNATURE, BUNDLE_TYPE } from '@quoin/contract/tiles';
+
 /** What the server sends as files, by extension, with the bytes that each begins with. */
 export const FILE_TYPES = {
   pdf: {
@@ -11,6 +13,9 @@ export const FILE_TYPES = {
     signature: [0x50, 0x4b, 0x03, 0x04],
   },
   jpg: { mimeType: 'image/jpeg', uti: 'public.jpeg', signature: [0xff, 0xd8, 0xff] },
+  tiles: { mimeType: BUNDLE_TYPE, uti: 'public.data', signature: BUNDLE_SIGNATURE },
+  /** A document as it was sent, which can be anything. */
+  bin: { mimeType: 'application/octet-stream', uti: 'public.data', signature: [] },
 };
 
 export type FileType = keyof typeof FILE_TYPES;
@@ -24,12 +29,12 @@ const LONGEST_STEM = 60;
 const KEPT_ENDING = 15;
 
 /** A name that any file system takes. A long title loses its middle, as its end tells revisions apart. */
-export function fileName(title: string, type: FileType) {
+export function fileName(title: string, extension: string) {
   const stem = [
     ...title.replace(/[\s\0-\x1f\x7f/\\:*?"<>|%#[\]{}^`]+/g, ' ').replace(/^[ .]+|[ .]+$/g, ''),
   ];
   if (stem.length > LONGEST_STEM) {
     stem.splice(LONGEST_STEM - KEPT_ENDING - 1, stem.length - LONGEST_STEM + 1, '…');
   }
-  return `${stem.join('') || 'Quoin'}.${type}`;
+  return `${stem.join('') || 'Quoin'}.${extension}`;
 }

@@ -1,5 +1,6 @@
 import { attachmentKind } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
+import { photoChangeWrite } from './changeWrite';
 import { deletionWrite } from './deletionWrite';
 import { fullImages, openImages, thumbnails } from './images';
 import { openIntake } from './intake';
@@ -9,7 +10,7 @@ import { photoWrite } from './photoWrite';
 export const photos: Area = {
   records: [{ kind: attachmentKind }],
   files: [thumbnails, fullImages],
-  writes: [photoWrite, deletionWrite],
+  writes: [photoWrite, photoChangeWrite, deletionWrite],
   parts: [openImages, openIntake],
   onSignOut: (device, userId) => unsentFolder(device, userId).clear(),
 };

@@ -1,11 +1,15 @@
 import type { User } from '@quoin/contract/accounts';
 import type { Attachment, Category } from '@quoin/contract/attachments';
+import { changedLinks } from '@quoin/contract/evidence';
 import type { QueueItem } from '@/sync/queueItem';
+import type { QueuedPhotoChange } from './changeWrite';
 import type { NewPhoto } from './photoWrite';
 
 /** A photo as the screens show it, whether the server or only the queue has it. */
 export interface Photo
-  extends NewPhoto, Pick<Attachment, 'projectId' | 'uploadedBy' | 'uploaderName'> {
+  extends
+    NewPhoto,
+    Pick<Attachment, 'projectId' | 'uploadedBy' | 'uploaderName' | 'pin' | 'defect' | 'links'> {
   /** Absent once the server has it. */
   upload?: QueueItem<NewPhoto>;
 }
@@ -27,9 +31,25 @@ export function mergePhotos(stored: Attachment[], uploads: QueueItem<NewPhoto>[]
       projectId: upload.projectId,
       uploadedBy: user.id,
       uploaderName: user.displayName,
+      pin: null,
+      defect: null,
+      links: [],
       upload,
     }));
   return unsent.concat(stored).sort(latestFirst);
+}
+
+export function withChanges(photo: Photo, changes: QueueItem<QueuedPhotoChange>[]) {
+  return changes
+    .filter(({ state, payload }) => state === 'pending' && payload.id === photo.id)
+    .reduce(
+      (before, { payload: { change } }): Photo => ({
+        ...before,
+        ...change,
+        links: changedLinks(before.links, change),
+      }),
+      photo,
+    );
 }
 
 export function inCategory(photos: Photo[], category: Category | undefined) {

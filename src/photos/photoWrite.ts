@@ -28,7 +28,7 @@ export const photoWrite: WriteKind<NewPhoto, Attachment> = {
     if (!(await folder.facts(name))) throw new Error('This photo is no longer on the phone.');
 
     const call = { params: { id: projectId }, body: payload };
-    return upload(postAttachment, call, (form) => folder.attach(name, form));
+    return upload(postAttachment, call, (form) => folder.attach(name, form, 'jpg'));
   },
 
   changes: (photo) => [put(attachmentKind, photo.id, photo)],

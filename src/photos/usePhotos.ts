@@ -7,8 +7,9 @@ import { useQueueItems } from '@/sync/useQueue';
 import { useRecords } from '@/sync/useRecords';
 import { useLive } from '@/sync/useStored';
 import { useWorkspace } from '@/sync/useWorkspace';
+import { photoChangeWrite } from './changeWrite';
 import { deletionWrite } from './deletionWrite';
-import { mergePhotos, type Photo } from './gallery';
+import { mergePhotos, withChanges, type Photo } from './gallery';
 import { openImages } from './images';
 import { openIntake } from './intake';
 import { photoWrite } from './photoWrite';
@@ -22,13 +23,16 @@ export function usePhotos(projectId: string) {
   const query = useRecords(attachmentKind, projectId);
   const uploads = useQueueItems(photoWrite, { projectId });
   const deletions = useQueueItems(deletionWrite, { projectId });
+  const changes = useQueueItems(photoChangeWrite, { projectId });
   const { data } = query;
   const photos = useMemo(() => {
     const going = deletions
       .filter(({ state }) => state === 'pending')
       .map(({ payload }) => payload.id);
-    return mergePhotos(data ?? [], uploads, user).filter(({ id }) => !going.includes(id));
-  }, [data, uploads, deletions, user]);
+    return mergePhotos(data ?? [], uploads, user)
+      .filter(({ id }) => !going.includes(id))
+      .map((photo) => withChanges(photo, changes));
+  }, [data, uploads, deletions, changes, user]);
   return { query, photos };
 }
 

@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 
 export type ProjectTabName =
-  'calculations' | 'estimates' | 'boq' | 'quotations' | 'budget' | 'photos';
+  'calculations' | 'estimates' | 'boq' | 'quotations' | 'budget' | 'documents' | 'photos';
 
 export const projectLink = (projectId: string, tab?: ProjectTabName): Href => ({
   pathname: '/projects/[projectId]',

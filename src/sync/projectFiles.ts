@@ -37,6 +37,8 @@ export interface FilesState {
   isShortOfRoom?: boolean;
 }
 
+type RemoveProjects = (isUnwanted: (projectId: string) => boolean) => Promise<unknown>;
+
 interface ProjectFilesParts {
   kinds: FileKind[];
   device: Device;
@@ -136,8 +138,9 @@ export function createProjectFiles(parts: ProjectFilesParts) {
     show(projectId, () => ({ isFetching: false }));
   });
 
-  const removeProjects = (isUnwanted: (projectId: string) => boolean) =>
-    inEach((files) => files.removeProjects(isUnwanted));
+  const removers: RemoveProjects[] = [...stores.values()].map((files) => files.removeProjects);
+  const removeProjects: RemoveProjects = (isUnwanted) =>
+    Promise.allSettled(removers.map((remove) => remove(isUnwanted)));
 
   stored.onDropped((projectId) => {
     fetching.delete(projectId);
@@ -149,6 +152,8 @@ export function createProjectFiles(parts: ProjectFilesParts) {
     store,
     of: (kind: FileKind) => stores.get(kind)!,
     removeProjects,
+    /** For an area that keeps files in its own way, which must leave the phone with their project. */
+    onRemoved: (remove: RemoveProjects) => void removers.push(remove),
 
     /** The system, or another project's files, may have pushed some out since the last count. */
     recount: (projectId: string) => inTurn(() => count(projectId)),

@@ -56,13 +56,13 @@ export function useFeed(projectId: string) {
   };
 }
 
-function useEntries<Shape>(
+function useHeldEntries<Shape>(
   kind: RecordKind<Shape>,
   projectId: string,
   id?: string,
   enabled = true,
 ) {
-  const { records, stored, cache } = useWorkspace();
+  const { records, cache } = useWorkspace();
   const { data: entries } = useQuery<Entries<Shape>>(
     { queryKey: recordsKey(records.groupOf(kind, projectId, id)), queryFn: skipToken },
     cache.client,
@@ -70,8 +70,23 @@ function useEntries<Shape>(
   useEffect(() => {
     if (enabled) void records.entriesOf(kind, projectId, id);
   }, [records, kind, projectId, id, enabled]);
+  return entries;
+}
 
-  const holdsAll = useStore(stored, (projects) =>
+/** What the phone holds of a kind. It asks the server for nothing. */
+export function useHeldRecords<Shape>(kind: RecordKind<Shape>, projectId: string) {
+  const entries = useHeldEntries(kind, projectId);
+  return useMemo(() => entries && listOf(entries), [entries]);
+}
+
+function useEntries<Shape>(
+  kind: RecordKind<Shape>,
+  projectId: string,
+  id?: string,
+  enabled = true,
+) {
+  const entries = useHeldEntries(kind, projectId, id, enabled);
+  const holdsAll = useStore(useWorkspace().stored, (projects) =>
     holdsAllOf(kind.type, projects[projectId]?.feed ?? NOT_FOLLOWED),
   );
   const { error, ...feed } = useFeed(projectId);

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Crypto from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import * as LocalAuthentication from 'expo-local-authentication';
@@ -35,6 +36,7 @@ jest.mock('expo-secure-store', () => {
   return { ...actual, setItemAsync: jest.fn(actual.setItemAsync) };
 });
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const device = createExpoDevice('https://quoin.test');
@@ -195,4 +197,21 @@ test('a shared file replaces an earlier one of its name, and goes with the downl
 
   await device.files.clearDownloads();
   expect(new File(uri).exists).toBe(false);
+});
+
+test('the file chooser gives copies, or nothing when it is closed', async () => {
+  const file = { uri: 'file:///cache/1.pdf', name: 'A-101.pdf' };
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ ...file, size: 3 }] });
+  expect(await device.files.pick({ multiple: true })).toEqual([file]);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  expect(await device.files.pick({ multiple: true })).toEqual([]);
+});
+
+test('a kept file is shared as a copy under its own name', async () => {
+  const folder = device.openFolder('documents', 'kept');
+  await folder.write('original', new Uint8Array([7]));
+  await device.files.shareCopy(await folder.uri('original'), 'Notes.txt');
+  const copy = new File(Sharing.shareAsync.mock.lastCall[0]);
+  expect([copy.name, ...(await copy.bytes())]).toEqual(['Notes.txt', 7]);
+  expect(await folder.names()).toEqual(['original']);
 });

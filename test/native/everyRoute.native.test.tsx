@@ -30,6 +30,7 @@ delete everyRequire.context;
 const PROJECT = '/projects/[projectId]';
 const CALCULATION = `${PROJECT}/calculations/[calculationId]`;
 const ESTIMATE = `${PROJECT}/estimates/[estimateId]`;
+const DRAWING = `${PROJECT}/documents/[documentId]`;
 
 /** For each route, a text that shows it has its data, and then the same for each of its tabs. */
 const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?]> = {
@@ -43,6 +44,7 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
       BOQ: 'Excavate trenches',
       Quotations: 'Substructure',
       Budget: '£20.00 over',
+      Documents: 'Ground floor',
       Photos: 'Pad F3 before the pour',
     },
   ],
@@ -78,6 +80,8 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${PROJECT}/cost-code`]: ['Out to tender'],
   [`${PROJECT}/variations`]: ['Deeper footings'],
   [`${PROJECT}/photos/[photoId]`]: ['Pad F3 before the pour'],
+  [`${PROJECT}/photos/mark-up`]: ['This photo is no longer here'],
+  [DRAWING]: ['Scale 1:100'],
   [`${PROJECT}/photos/new`]: ['Nothing left to add'],
   [`${PROJECT}/assistant`]: ['Ask about this project'],
 };
@@ -204,6 +208,17 @@ test('leaving during a slow save asks nothing, keeps no draft and closes no othe
   answer();
   await sees('Revision 3 saved');
   await sees('Everything is synced');
+});
+
+test('a drawing draws its tiles and tools with no error or warning', async () => {
+  configure({ defaultIncludeHiddenElements: true });
+  await open(DRAWING);
+  const layout = { width: 390, height: 600 };
+  fireEvent(await screen.findByTestId('canvas'), 'layout', { nativeEvent: { layout } });
+  await screen.findAllByTestId('tile');
+  for (const name of ['Mark up', 'Done', 'Measure', 'Done', 'On page', 'More for Slab'])
+    await press(name);
+  await sees('Add to estimate');
 });
 
 test('an estimate that the list knows to be out of date says so', async () => {

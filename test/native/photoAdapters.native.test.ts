@@ -136,7 +136,7 @@ describe('a folder', () => {
     expect(await folder.read('a.jpg')).toEqual(BYTES);
 
     const form: any = { append: jest.fn() };
-    await folder.attach('a.jpg', form);
+    await folder.attach('a.jpg', form, 'jpg');
     const uri = `${Paths.document.uri}photos-ann/a.jpg`;
     expect(form.append).toHaveBeenCalledWith('file', { uri, name: 'a.jpg', type: 'image/jpeg' });
 

@@ -2,6 +2,7 @@ import { hasRole, type Project } from '@quoin/contract/projects';
 import { useState } from 'react';
 import { Chip } from '@/components/Chip';
 import { AddLineSheet } from '@/components/estimates/line/AddLineSheet';
+import { rowText } from '@/components/estimates/wording';
 import { MissingProject } from '@/components/projects/MissingProject';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -10,6 +11,7 @@ import { estimateLink, estimatesLink } from '@/estimates/links';
 import { useSearchText } from '@/estimates/useCostSearch';
 import { useEstimate } from '@/estimates/useEstimates';
 import { usePrices } from '@/estimates/usePrices';
+import { useMeasuredRow } from '@/estimates/useRowSources';
 import { useProject } from '@/projects/useProjects';
 import { useDevice } from '@/services/useServices';
 import { CostResults } from './CostResults';
@@ -17,8 +19,8 @@ import { CostRow } from './CostRow';
 import { EstimateBar } from './EstimateBar';
 import { UsedItems } from './UsedItems';
 
-/** Where the items go. */
-type Destination = { estimateId?: string; sectionId?: string };
+/** Where the items go, and the measurement that gives each its quantity. */
+type Destination = { estimateId?: string; sectionId?: string; measurementId?: string };
 
 export type CostSearchParams = Destination & { projectId: string };
 
@@ -34,6 +36,7 @@ function CostSearch({ project, estimateId, ...first }: Destination & { project: 
   const isNew = estimateId === undefined;
   const estimate = useEstimate(projectId, estimateId ?? newId);
   const prices = usePrices(estimate);
+  const newRow = useMeasuredRow(projectId, first.measurementId);
   const { q, field } = useSearchText();
   const [showsUsed, setShowsUsed] = useState(false);
   const [adding, setAdding] = useState<Partial<Line>>();
@@ -71,7 +74,7 @@ function CostSearch({ project, estimateId, ...first }: Destination & { project: 
   return (
     <Screen
       compact
-      title="Cost search"
+      title={newRow ? `Price ${rowText(newRow)}` : 'Cost search'}
       back={
         isNew
           ? { label: 'Estimates', href: estimatesLink(projectId) }
@@ -93,6 +96,7 @@ function CostSearch({ project, estimateId, ...first }: Destination & { project: 
       {adding && (
         <AddLineSheet
           start={{ ...adding, sectionId }}
+          newRow={newRow}
           estimate={estimate}
           project={project}
           onAdded={(line) => setLastSectionId(line.sectionId)}

@@ -1,5 +1,6 @@
 import { withWaste } from '@quoin/contract/dimensions';
 import { bookPricedItems, type BookChange, type EstimateLine } from '@quoin/contract/estimateLines';
+import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -16,6 +17,8 @@ interface LineRowProps {
   /** Why the server refuses it. */
   problem?: string;
   onPress?: () => void;
+  /** More badges. */
+  children?: ReactNode;
 }
 
 const SUM_NAMES = { measured: undefined, lump: 'Lump sum', provisional: 'Provisional sum' };
@@ -39,7 +42,7 @@ function workingOf(line: Line, currency: string) {
   ]);
 }
 
-export function LineRow({ line, priced, currency, problem, onPress }: LineRowProps) {
+export function LineRow({ line, priced, currency, problem, onPress, children }: LineRowProps) {
   const quantity = priced?.grossQuantity ?? withWaste(line.quantity, line.wastePercent);
   const rate = priced?.rate ?? (line.buildUp.length > 0 ? null : (line.ownRate ?? line.rate));
   const product = joined(
@@ -71,6 +74,7 @@ export function LineRow({ line, priced, currency, problem, onPress }: LineRowPro
           <Badge key={index} {...look} label={joined([item !== priced && item.code, label])} />
         );
       })}
+      {children}
       {problem ? <Badge tone="danger" label={problem} /> : null}
     </ListRow>
   );

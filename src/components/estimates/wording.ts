@@ -71,9 +71,12 @@ export function wasteText({ wastePercent }: Line) {
 
 /** "2 × 4.5 × 0.6" */
 export function rowText(row: DimensionRow) {
-  return DIMENSIONS.flatMap((name) => row[name] ?? [])
-    .map(formatDecimal)
-    .join(' × ');
+  const { measured: quantity, measuredUnit } = row;
+  const figures = DIMENSIONS.flatMap((name) => row[name] ?? []).map(formatDecimal);
+  return joined(
+    [quantity && quantityText({ quantity, unit: measuredUnit ?? '' }), ...figures],
+    ' × ',
+  );
 }
 
 export function partText(part: Part, currency: string) {

@@ -10,6 +10,7 @@ import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
+import { PhotoMarks } from '../marks/PhotoMarks';
 import { FileImage } from './FileImage';
 
 interface PhotoPageProps {
@@ -20,11 +21,13 @@ interface PhotoPageProps {
   position: SharedValue<number>;
   /** Given to the current page alone. */
   zoom: SharedValue<Zoom> | undefined;
+  /** Of its image, once `onSize` has told it. */
+  size: Size | undefined;
   onSize: (size: Size) => void;
 }
 
 /** Shows the thumbnail at once. Only the current page spends signal on the full image. */
-export function PhotoPage({ photo, place, width, position, zoom, onSize }: PhotoPageProps) {
+export function PhotoPage({ photo, place, width, position, zoom, size, onSize }: PhotoPageProps) {
   const isCurrent = zoom !== undefined;
   const thumb = usePhotoImage(photo, 'thumb');
   const full = usePhotoImage(photo, 'full', { enabled: isCurrent });
@@ -54,6 +57,7 @@ export function PhotoPage({ photo, place, width, position, zoom, onSize }: Photo
         ) : (
           <Icon name="image-outline" size={56} />
         )}
+        {size && <PhotoMarks projectId={photo.projectId} photoId={photo.id} size={size} />}
       </Animated.View>
       {isCurrent && !full.data && (
         <View style={styles.status}>

@@ -40,6 +40,7 @@ export function PhotoPager({ photos, index, onTurn }: PhotoPagerProps) {
           width={frame.width}
           position={position}
           zoom={place === index ? zoom : undefined}
+          size={sizes[photo.id]}
           onSize={(loaded) => setSizes((known) => ({ ...known, [photo.id]: loaded }))}
         />
       )

@@ -1,6 +1,7 @@
 import type { Category } from '@quoin/contract/attachments';
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useState } from 'react';
+import { photoMarkUpLink } from '@/marks/links';
 import { inCategory, type Photo } from '@/photos/gallery';
 import { usePhotos } from '@/photos/usePhotos';
 import { useProject } from '@/projects/useProjects';
@@ -13,6 +14,7 @@ import { goBack } from '../TopBar';
 import { PhotoDetails } from './PhotoDetails';
 import { PhotoPager } from './PhotoPager';
 import { photosTab } from './photoRoutes';
+import { ShareButton } from './ShareButton';
 import { confirmRemoval, usePhotoActions } from './usePhotoActions';
 
 interface PhotoScreenProps {
@@ -77,12 +79,14 @@ export function PhotoScreen({ projectId, photoId, category }: PhotoScreenProps) 
       back={back}
       actions={
         <>
-          <IconButton
-            icon="share-outline"
-            label="Share photo"
-            busy={share.isPending}
-            onPress={() => share.mutate(photo)}
-          />
+          {role !== 'viewer' && (
+            <IconButton
+              icon="pencil"
+              label="Mark up"
+              onPress={() => router.navigate(photoMarkUpLink(projectId, photo.id))}
+            />
+          )}
+          <ShareButton photo={photo} />
           {mayDelete && (
             <IconButton
               icon="trash-outline"

@@ -1,3 +1,6 @@
+import { withKeptDocuments } from '@/documents/offlineState';
+import { useKept } from '@/documents/useKeeping';
+import { plural } from '@/lib/plural';
 import { useOfflineState } from '@/projects/useOfflineState';
 import { Badge } from '../Badge';
 
@@ -16,9 +19,19 @@ interface OfflineBadgeProps {
 }
 
 export function OfflineBadge({ projectId, onlyWhenReady }: OfflineBadgeProps) {
-  const state = useOfflineState(projectId);
+  const stored = useOfflineState(projectId);
+  const kept = useKept(projectId);
+  const state = stored && kept.isCounted && withKeptDocuments(stored, kept);
   if (!state || (onlyWhenReady && state.is !== 'ready')) return null;
   const badge = BADGES[state.is];
+  if (state.is === 'ready' && kept.unkept.length > 0) {
+    return (
+      <Badge
+        {...badge}
+        label={`${badge.label}, except ${plural(kept.unkept.length, 'document')}`}
+      />
+    );
+  }
   return (
     <Badge {...badge} label={state.percent ? `${badge.label} ${state.percent}%` : badge.label} />
   );

@@ -1,6 +1,8 @@
 import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
+import { Fragment } from 'react';
 import { useStore } from 'zustand';
+import { useDocumentBytes } from '@/documents/useKeeping';
 import { formatAgo } from '@/lib/dates';
 import { formatBytes } from '@/lib/numbers';
 import { useNow } from '@/lib/useNow';
@@ -19,6 +21,7 @@ import { OfflineBadge } from '../projects/OfflineBadge';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 import { toast } from '../Toast';
+import { KeptDocuments } from './KeptDocuments';
 
 export function StoredProjects() {
   const stored = useStore(useWorkspace().stored);
@@ -29,11 +32,10 @@ export function StoredProjects() {
       {projects.length > 0 ? (
         <Card rows>
           {projects.map((project) => (
-            <StoredRow
-              key={project.id}
-              project={project}
-              checkedAt={stored[project.id]?.feed.checkedAt}
-            />
+            <Fragment key={project.id}>
+              <StoredRow project={project} checkedAt={stored[project.id]?.feed.checkedAt} />
+              <KeptDocuments projectId={project.id} code={project.code} />
+            </Fragment>
           ))}
         </Card>
       ) : (
@@ -50,10 +52,12 @@ function StoredRow({ project, checkedAt }: { project: Project; checkedAt: number
   const workspace = useWorkspace();
   const { id, code, name } = project;
   const bytes = useStoredBytes(id);
+  const documentBytes = useDocumentBytes(id);
   const now = useNow();
   const facts = [
     `Records ${formatBytes(bytes.records)}`,
     bytes.files > 0 && `images ${formatBytes(bytes.files)}`,
+    documentBytes > 0 && `documents ${formatBytes(documentBytes)}`,
   ];
 
   async function remove() {

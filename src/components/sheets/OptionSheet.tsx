@@ -24,6 +24,8 @@ export interface OptionSheetProps<Value extends string> {
   onChange: (value: Value) => void;
   /** Also called on a choice, just before `onChange`. */
   onClose: () => void;
+  /** A choice leads to another step, and does not call `onClose`. */
+  leadsOn?: boolean;
 }
 
 const MOST_WITHOUT_SEARCH = 12;
@@ -35,6 +37,7 @@ export function OptionSheet<Value extends string>({
   value,
   onChange,
   onClose,
+  leadsOn,
 }: OptionSheetProps<Value>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,7 +52,7 @@ export function OptionSheet<Value extends string>({
         aria-checked={isChosen}
         onPress={() => {
           feel('chosen');
-          onClose();
+          if (!leadsOn) onClose();
           onChange(option.value);
         }}
         style={[styles.option, isChosen && styles.chosen]}
@@ -66,6 +69,7 @@ export function OptionSheet<Value extends string>({
           </Row>
           {option.detail ? <Text variant="caption">{option.detail}</Text> : null}
         </Column>
+        {option.picture}
       </Tappable>
     );
   }

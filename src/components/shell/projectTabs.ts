@@ -4,6 +4,7 @@ import type { ProjectTabName } from '@/projects/links';
 import { BoqTab } from '../boq/BoqTab';
 import { BudgetTab } from '../budget/BudgetTab';
 import { CalculationsTab } from '../calculations/CalculationsTab';
+import { DocumentsTab } from '../documents/DocumentsTab';
 import { EstimatesTab } from '../estimates/EstimatesTab';
 import type { IconName } from '../Icon';
 import type { Option } from '../option';
@@ -28,6 +29,7 @@ export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
   { value: 'boq', label: 'BOQ', icon: 'list-outline', Body: BoqTab },
   { value: 'quotations', label: 'Quotations', icon: 'pricetags-outline', Body: QuotationsTab },
   { value: 'budget', label: 'Budget', icon: 'bar-chart-outline', Body: BudgetTab },
+  { value: 'documents', label: 'Documents', icon: 'documents-outline', Body: DocumentsTab },
   { value: 'photos', label: 'Photos', icon: 'images-outline', Body: PhotosTab },
 ];
 

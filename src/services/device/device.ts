@@ -57,9 +57,19 @@ export interface SharedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+/** A copy that the app may move. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+}
+
 export interface Files {
+  /** Opens the system's file chooser. Gives none if the user backs out. */
+  pick(options: { multiple: boolean }): Promise<PickedFile[]>;
   /** Saves the file among the app's downloads and opens the share sheet on it. */
   share(file: SharedFile): Promise<void>;
+  /** As `share`, for a file of the app's that may be too large to hold in memory. */
+  shareCopy(uri: string, name: string): Promise<void>;
   clearDownloads(): Promise<void>;
 }
 

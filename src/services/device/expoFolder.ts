@@ -79,8 +79,8 @@ export const openExpoFolder: OpenFolder = (place, folderName) => {
       }
     },
 
-    async attach(name, form) {
-      const part = { uri: new File(folder(), name).uri, name, type: FILE_TYPES.jpg.mimeType };
+    async attach(name, form, type) {
+      const part = { uri: new File(folder(), name).uri, name, type: FILE_TYPES[type].mimeType };
       // React Native's FormData takes a file by its address, which the web's types do not know.
       form.append('file', part as unknown as Blob);
     },

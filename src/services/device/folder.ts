@@ -29,8 +29,8 @@ export interface Folder {
   moveIn(uri: string, name: string): Promise<void>;
   /** Goes straight to the disk, and takes the name only once it is whole. */
   download(name: string, download: Download): Promise<Downloaded>;
-  /** Adds a JPEG to a form as its `file`, to be read from the disk as it is sent. */
-  attach(name: string, form: FormData): Promise<void>;
+  /** Adds a file to a form as its `file`, to be read from the disk as it is sent. */
+  attach(name: string, form: FormData, type: FileType): Promise<void>;
   remove(name: string): Promise<void>;
   clear(): Promise<void>;
 }

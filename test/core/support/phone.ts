@@ -5,7 +5,7 @@ import type { Tokens } from '@quoin/contract/accounts';
 import { profileText } from '@/auth/profile';
 import { startCore, type Core } from '@/core';
 import { systemClock, type Clock } from '@/lib/clock';
-import type { BiometricResult, Device, SharedFile } from '@/services/device/device';
+import type { BiometricResult, Device, PickedFile, SharedFile } from '@/services/device/device';
 import { PROFILE_KEY, REFRESH_TOKEN_SECRET } from '@/services/storage/keys';
 import { createMemoryCamera, createMemoryDisk } from './memoryDisk';
 import { createMemoryStorage } from './memoryStorage';
@@ -81,6 +81,9 @@ export function createPhone({
         onForeground: listen('foreground'),
       },
       files: {
+        pick: async () => phone.picked.splice(0),
+        shareCopy: async (uri, name) =>
+          void phone.downloads.push({ name, bytes: disk.bytesAt(uri) } as SharedFile),
         share: async (file) => void phone.downloads.push(file),
         clearDownloads: async () => void phone.downloads.splice(0),
       },
@@ -104,6 +107,8 @@ export function createPhone({
     secrets: createMemoryStorage(),
     disk,
     camera: createMemoryCamera(disk),
+    /** What the user will choose from the phone's files. */
+    picked: [] as PickedFile[],
     downloads: [] as SharedFile[],
     biometricResult: 'success' as BiometricResult,
     /** Plays the user on the sign-in page, and gives the link that it returns by. */

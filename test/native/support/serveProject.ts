@@ -1,3 +1,4 @@
+import { addDocument, planPdf, ROOM_CORNERS, ROOM_SCALE } from '../../support/documents';
 import { edited, startEstimating } from '../../support/estimates';
 import { link } from '../../support/loadPath';
 import { photoForm, plain } from '../../support/photos';
@@ -58,6 +59,11 @@ await approver.post(`/purchase-orders/${order.id}/variations`, {
 const jpeg = await plain(64, 48).jpeg().toBuffer();
 const photo = await approver.post(`${path}/attachments`, photoForm(jpeg));
 
+const plan = await addDocument(editor, project.id, await planPdf(), { title: 'Ground floor' });
+const sheet = `/documents/${plan.id}/pages/1`;
+await editor.put(`${sheet}/scale`, ROOM_SCALE);
+await editor.post(`${sheet}/measurements`, { kind: 'area', label: 'Slab', points: ROOM_CORNERS });
+
 process.send!({
   url: server.url,
   tokens: approver.tokens,
@@ -66,5 +72,6 @@ process.send!({
   packId: pack.id,
   estimateId: estimate.id,
   packageId,
+  documentId: plan.id,
   photoId: photo.id,
 });

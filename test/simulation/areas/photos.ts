@@ -1,5 +1,6 @@
 import { attachmentKind } from '@quoin/contract/records';
 import assert from 'node:assert/strict';
+import { photoChangeWrite } from '@/photos/changeWrite';
 import { deletePhoto } from '@/photos/deletionWrite';
 import { mergePhotos } from '@/photos/gallery';
 import { openIntake } from '@/photos/intake';
@@ -24,6 +25,16 @@ export const photos: SetUp = async ({ project, editor }) => {
   return {
     writes: {
       attachment,
+
+      async attachmentChange(turn) {
+        const { phone, workspace, choose, serial, submit } = turn;
+        await attachment(turn);
+        const uploads = phone.items.filter((item) => isOfKind(item, photoWrite));
+        const stored = await workspace.records.list(attachmentKind, project.id);
+        const photo = choose(mergePhotos(stored, uploads, workspace.user));
+        const change = { caption: `Pad F${serial}` };
+        if (photo) await submit(photoChangeWrite, 0, { id: photo.id, change });
+      },
 
       async attachmentDeletion(turn) {
         const {

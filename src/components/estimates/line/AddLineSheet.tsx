@@ -34,6 +34,7 @@ export function AddLineSheet({ start, onAdded, ...sheet }: AddLineSheetProps) {
   return (
     <LineSheet
       line={blank}
+      newRow={sheet.newRow}
       project={sheet.project}
       sections={content?.sections ?? []}
       onDone={add}

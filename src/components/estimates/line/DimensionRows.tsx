@@ -1,22 +1,37 @@
 import { MAX_DIMENSION_ROWS, type DimensionRow } from '@quoin/contract/dimensions';
 import { Button, ButtonRow } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { DimensionList } from './DimensionList';
+import { lackingField } from '@/estimates/dimensions';
+import { DimensionList, type Drawings } from './DimensionList';
 import { DimensionSheet } from './DimensionSheet';
 import { useListEntry } from './useListEntry';
 
 interface DimensionRowsProps {
   rows: DimensionRow[];
   unit: string;
+  drawings: Drawings;
   error?: string;
   onChange: (rows: DimensionRow[]) => void;
 }
 
-export function DimensionRows({ rows, unit, error, onChange }: DimensionRowsProps) {
-  const { add, change, sheet } = useListEntry(rows, onChange, {});
+export function DimensionRows({ rows, unit, drawings, error, onChange }: DimensionRowsProps) {
+  const { add, change, sheet } = useListEntry(
+    rows,
+    onChange,
+    {},
+    (row) => lackingField(unit, row) !== undefined,
+  );
   return (
     <>
-      {rows.length > 0 && <DimensionList rows={rows} unit={unit} onPress={change} />}
+      {rows.length > 0 && (
+        <DimensionList
+          rows={rows}
+          unit={unit}
+          drawings={drawings}
+          onPress={change}
+          onChange={onChange}
+        />
+      )}
       {error ? <Notice tone="danger" message={error} /> : null}
       {rows.length < MAX_DIMENSION_ROWS && (
         <ButtonRow compact>

@@ -10,7 +10,7 @@ import { readRowForm, toRowForm } from '@/estimates/lineForm';
 import { PHONE_LOCALE } from '@/lib/numbers';
 import { FieldPair } from '@/components/FieldPair';
 import { useSheetForm } from '@/components/sheets/useSheetForm';
-import { optionsOf, quantityText } from '../wording';
+import { optionsOf, quantityText, rowText } from '../wording';
 import type { EntrySheetProps } from './useListEntry';
 
 const SIGNS = optionsOf({ add: 'Add', deduct: 'Deduct' });
@@ -31,7 +31,14 @@ export function DimensionSheet({
   const quantity = form.value && rowQuantity(form.value).toFixed();
 
   return (
-    <Sheet title="Row of dimensions" dirty={form.dirty} onClose={onClose}>
+    <Sheet
+      title="Row of dimensions"
+      subtitle={
+        form.values.taken && `${rowText(form.values.taken)} from the drawing, times these figures`
+      }
+      dirty={form.dirty}
+      onClose={onClose}
+    >
       <Segments
         label="Add or deduct"
         options={SIGNS}
@@ -40,11 +47,15 @@ export function DimensionSheet({
       />
       <TextField label="Label (optional)" autoFocus={!onRemove} {...form.field('label', 'count')} />
       <FieldPair>
-        {fields.map(({ key, ...words }, index) => (
+        {fields.map(({ key, isNeeded, ...words }, index) => (
           <NumberField
             key={key}
             {...words}
-            placeholder={key === 'count' && fields.length > 1 ? '1' : undefined}
+            placeholder={
+              key === 'count' && (fields.length > 1 || entry.measured) && !isNeeded
+                ? '1'
+                : undefined
+            }
             selectTextOnFocus
             {...form.field(key, fields[index + 1]?.key)}
           />

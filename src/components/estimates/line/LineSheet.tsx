@@ -1,8 +1,10 @@
+import type { DimensionRow } from '@quoin/contract/dimensions';
 import type { Project } from '@quoin/contract/projects';
+import { router, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, ButtonRow } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { confirm } from '@/components/dialogs/dialogs';
+import { confirm, confirmDiscard } from '@/components/dialogs/dialogs';
 import { Row } from '@/components/Layout';
 import { NumberField } from '@/components/NumberField';
 import { Segments } from '@/components/Segments';
@@ -13,6 +15,7 @@ import type { Section } from '@/estimates/content';
 import { withRowFromNote } from '@/estimates/dimensions';
 import type { Line } from '@/estimates/line';
 import { isPlainSum, readLineForm, toLineForm } from '@/estimates/lineForm';
+import { withRowAdded } from '@/estimates/measuredRows';
 import { PHONE_LOCALE } from '@/lib/numbers';
 import { sectionOptions } from '../sectionOptions';
 import { useSheetForm } from '@/components/sheets/useSheetForm';
@@ -23,6 +26,8 @@ import { RateFields } from './RateFields';
 
 interface LineSheetProps {
   line: Line;
+  /** From a drawing, to join the line's dimensions. */
+  newRow?: DimensionRow;
   project: Project;
   sections: Section[];
   onDone: (line: Line) => void;
@@ -41,6 +46,7 @@ const ONE_LINE = 30;
 
 export function LineSheet({
   line,
+  newRow,
   project,
   sections,
   onDone,
@@ -50,7 +56,7 @@ export function LineSheet({
 }: LineSheetProps) {
   const isOwn = line.costItemId === null;
   const form = useSheetForm(
-    toLineForm(withRowFromNote(line), PHONE_LOCALE),
+    toLineForm(newRow ? withRowAdded(line, newRow) : withRowFromNote(line), PHONE_LOCALE),
     (values, locale) => readLineForm(values, line, locale),
     (changed) => {
       onClose();
@@ -79,6 +85,13 @@ export function LineSheet({
     }
   }
 
+  async function openDrawing(link: Href) {
+    if (form.dirty && !(await confirmDiscard())) return;
+    onClose();
+    router.push(link);
+  }
+  const drawings = { projectId: project.id, onOpen: newRow ? undefined : openDrawing };
+
   return (
     <Sheet
       title={onRemove ? 'Change line' : isOwn ? 'Own item' : 'Add to estimate'}
@@ -104,7 +117,9 @@ export function LineSheet({
         <BookItem item={line} currency={project.currency} />
       )}
       {children}
-      {!isSum && <MeasureFields form={form} autoFocus={line.description !== ''} />}
+      {!isSum && (
+        <MeasureFields form={form} drawings={drawings} autoFocus={line.description !== ''} />
+      )}
       {shown.rate && <RateFields form={form} project={project} isSum={isSum} />}
       {shown.waste && !isSum && (
         <NumberField

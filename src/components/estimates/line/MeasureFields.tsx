@@ -6,6 +6,7 @@ import type { LineForm } from '@/estimates/lineForm';
 import { FieldPair } from '@/components/FieldPair';
 import type { SheetForm } from '@/components/sheets/useSheetForm';
 import { optionsOf } from '../wording';
+import type { Drawings } from './DimensionList';
 import { DimensionRows } from './DimensionRows';
 import { netQuantity } from '@quoin/contract/dimensions';
 import { formatForTyping } from '@/lib/numbers';
@@ -14,10 +15,11 @@ const METHODS = optionsOf({ quantity: 'Quantity', dimensions: 'Dimensions' });
 
 interface MeasureFieldsProps {
   form: SheetForm<LineForm>;
+  drawings: Drawings;
   autoFocus: boolean;
 }
 
-export function MeasureFields({ form, autoFocus }: MeasureFieldsProps) {
+export function MeasureFields({ form, drawings, autoFocus }: MeasureFieldsProps) {
   const { costItemId, unit, measuredBy, dimensions, pricedBy } = form.values;
   const [hadRows] = useState(dimensions.length > 0);
   const rateField = pricedBy === 'ownRate' ? 'ownRate' : undefined;
@@ -60,6 +62,7 @@ export function MeasureFields({ form, autoFocus }: MeasureFieldsProps) {
         <DimensionRows
           rows={dimensions}
           unit={unit}
+          drawings={drawings}
           error={form.errorOf('dimensions')}
           onChange={(rows) => form.set({ dimensions: rows })}
         />

@@ -5,8 +5,12 @@ export function useListEntry<Entry>(
   list: Entry[],
   onChange: (list: Entry[]) => void,
   first: Entry,
+  isUnfinished: (entry: Entry) => boolean = () => false,
 ) {
-  const [open, setOpen] = useState(list.length === 0 ? { index: 0, entry: first } : undefined);
+  const [open, setOpen] = useState(() => {
+    const index = list.length === 0 ? 0 : list.findIndex(isUnfinished);
+    return index < 0 ? undefined : { index, entry: list[index] ?? first };
+  });
   const onClose = () => setOpen(undefined);
 
   function replace(index: number, ...entries: Entry[]) {

@@ -14,12 +14,15 @@ import type { Line } from '@/estimates/line';
 import { listRows, wordsOf, type ListedRow } from '@/estimates/lineRows';
 import { bookChanges } from '@/estimates/pricedLines';
 import { matchesSearch } from '@quoin/contract/matchesSearch';
+import { useRowSources } from '@/estimates/useRowSources';
+import { DrawingFlags } from '../DrawingFlags';
 import { EstimateNotices } from '../EstimateNotices';
 import { hasWorking } from '../line/LineFactsSheet';
 import { LineRow } from '../LineRow';
 import { SectionRow } from '../SectionRow';
 import type { Editor } from '../WithEstimate';
 import { quantityText } from '../wording';
+import { DrawingsNotice } from './DrawingsNotice';
 import { LinesSheet, type OpenSheet } from './LinesSheet';
 import { RatesNotice } from './RatesNotice';
 import { Stepper } from './Stepper';
@@ -34,6 +37,7 @@ const MOST_WITHOUT_SEARCH = 15;
 export function Lines({ editor, ...body }: LinesProps) {
   const { estimate, prices, currency, canEdit } = editor;
   const { sections, lines } = estimate.content;
+  const findSource = useRowSources(estimate.projectId);
   const [sheet, setSheet] = useState<OpenSheet>();
   const [folded, setFolded] = useState<string[]>([]);
   const [isReordering, setReordering] = useState(false);
@@ -108,7 +112,9 @@ export function Lines({ editor, ...body }: LinesProps) {
         currency={currency}
         problem={prices.problems.get(id)}
         onPress={canEdit || hasWorking(line) ? () => setSheet({ name: 'line', line }) : undefined}
-      />
+      >
+        <DrawingFlags rows={line.dimensions} findSource={findSource} />
+      </LineRow>
     );
   }
 
@@ -117,6 +123,7 @@ export function Lines({ editor, ...body }: LinesProps) {
     <>
       <EstimateNotices {...editor} />
       <RatesNotice {...editor} />
+      <DrawingsNotice {...editor} />
       {(isLong || typed !== '') && (
         <SearchField label="Find a line" value={typed} onChangeText={setTyped} />
       )}

@@ -30,6 +30,7 @@ export function LinesSheet({ editor, sheet, onOpen }: LinesSheetProps) {
       ) : (
         <LineFactsSheet
           {...shared}
+          projectId={editor.project.id}
           line={sheet.line}
           rate={editor.prices.pricedOf(sheet.line)?.rate}
         />

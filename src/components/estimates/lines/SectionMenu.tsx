@@ -30,7 +30,7 @@ export function SectionMenu({
 
   function search() {
     onClose();
-    router.navigate(costSearchLink(projectId, estimateId, id));
+    router.navigate(costSearchLink(projectId, estimateId, { sectionId: id }));
   }
 
   async function remove() {

@@ -1,0 +1,16 @@
+import { documentKind } from '@quoin/contract/records';
+import type { Area } from '@/sync/workspace';
+import { documentChangeWrite } from './changeWrite';
+import { openDocumentFiles } from './documentFiles';
+import { documentWrite } from './documentWrite';
+import { documentFolders } from './folders';
+import { openDocumentIntake } from './intake';
+import { openKeeper } from './keeper';
+
+export const documents: Area = {
+  records: [{ kind: documentKind }],
+  writes: [documentWrite, documentChangeWrite],
+  parts: [openDocumentIntake, openDocumentFiles, openKeeper],
+  onSignOut: (device, userId) =>
+    Promise.all(Object.values(documentFolders(device, userId)).map((folder) => folder.clear())),
+};

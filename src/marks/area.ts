@@ -1,0 +1,8 @@
+import { markKind } from '@quoin/contract/records';
+import type { Area } from '@/sync/workspace';
+import { erasureWrite, markWrite } from './writes';
+
+export const marks: Area = {
+  records: [{ kind: markKind }],
+  writes: [markWrite, erasureWrite],
+};

@@ -1,0 +1,8 @@
+import { measurementKind, scaleKind } from '@quoin/contract/records';
+import type { Area } from '@/sync/workspace';
+import { measurementDeletionWrite, measurementWrite, scaleWrite } from './writes';
+
+export const measuring: Area = {
+  records: [{ kind: scaleKind }, { kind: measurementKind }],
+  writes: [scaleWrite, measurementWrite, measurementDeletionWrite],
+};
