@@ -93,7 +93,7 @@ export const lineChoiceSchema = z.object(
         .array(partRequestSchema, 'buildUp must be a list.')
         .max(MAX_BUILD_UP_PARTS, `A build-up can have at most ${MAX_BUILD_UP_PARTS} parts.`),
     ),
-    note: blankable(lineNoteField),
+    note: lineNoteField.nullish(),
   },
   'A line must have an id, an item and a quantity.',
 );

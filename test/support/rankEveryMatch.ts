@@ -32,7 +32,7 @@ export async function rankEveryMatch(
     {
       bookId,
       probes,
-      bands: storedCache.length,
+      bands: bands.length,
       key: bookKey(number, q),
       unit: unit && bookKey(number, unit),
       category: category && bookKey(number, category),
