@@ -35,11 +35,16 @@ export function BudgetTab({ project }: { project: Project }) {
           onEndReached={() => setReachedEnd(true)}
           header={
             <>
-              {lineCount > 0 && (
-                <BudgetHeadline subject="Whole project" figures={totals} currency={currency} />
+              {/* A search's matches would otherwise be under the keyboard. */}
+              {search === '' && (
+                <>
+                  {lineCount > 0 && (
+                    <BudgetHeadline subject="Whole project" figures={totals} currency={currency} />
+                  )}
+                  {lineCount > 0 && <BudgetLinks project={project} />}
+                  <Notice icon="desktop-outline" message="Purchase orders and expenses: web only" />
+                </>
               )}
-              {lineCount > 0 && <BudgetLinks project={project} />}
-              <Notice icon="desktop-outline" message="Purchase orders and expenses: web only" />
               {lineCount > 0 && (
                 <SectionLabel trailing={<Overruns totals={totals} />}>
                   Cost codes, worst first
