@@ -30,7 +30,7 @@ export function Conversation({ chat, draft }: { chat: Chat; draft: ChatDraft }) 
 
   const exchanges = toExchanges(items, asking.open);
   const newest = exchanges.at(-1);
-  const { scroller, chatProps, measure } = useNewestInView(newest?.id);
+  const { scroller, chatProps, measure } = useNewestInView(newest?.id, Boolean(newest?.reply));
   const questions = capabilities?.questions.filter((it) => it.contextType === contextType) ?? [];
 
   const welcome = !newest && (

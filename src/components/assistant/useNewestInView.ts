@@ -4,9 +4,10 @@ import type Animated from 'react-native-reanimated';
 
 /**
  * Keeps the newest exchange in view from its top, so that a long reply is read from its start.
- * Once the user touches the chat it stays put, until the next question.
+ * Once the user touches the chat it stays put, until the next question or answer.
  */
-export function useNewestInView(newest = '') {
+export function useNewestInView(newest = '', isAnswered = false) {
+  const moment = `${newest} ${isAnswered}`;
   const scroller = useRef<Animated.ScrollView>(null);
   const [touchedAt, setTouchedAt] = useState<string>();
   const [height, setHeight] = useState(0);
@@ -14,9 +15,9 @@ export function useNewestInView(newest = '') {
   const newestHeight = heights[newest];
 
   useEffect(() => {
-    if (touchedAt === newest || !newestHeight) return;
+    if (touchedAt === moment || !newestHeight) return;
     scroller.current?.scrollTo({ y: height - newestHeight, animated: false });
-  }, [newest, touchedAt, height, newestHeight]);
+  }, [moment, touchedAt, height, newestHeight]);
 
   useEffect(() => {
     const shown = Keyboard.addListener('keyboardDidShow', () => scroller.current?.scrollToEnd());
@@ -28,7 +29,7 @@ export function useNewestInView(newest = '') {
     chatProps: {
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => setHeight(nativeEvent.layout.height),
       onStartShouldSetResponderCapture() {
-        setTouchedAt(newest);
+        setTouchedAt(moment);
         return false;
       },
     },
