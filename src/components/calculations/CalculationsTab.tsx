@@ -7,7 +7,7 @@ import type { Listed } from '@/calculations/listing';
 import { useCalculations, useServerTypes } from '@/calculations/useCalculations';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { SearchField } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
@@ -79,14 +79,17 @@ function List({ project, all, onRefresh }: ListProps) {
         .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CalculationCard calculation={item} />}
-      header={
+      filters={
         (chips || searchField) && (
-          <Column>
-            <UpdateNotice projectId={project.id} calculations={current} canEdit={canEdit} />
+          <>
             {searchField}
             {chips}
-          </Column>
+          </>
         )
+      }
+      filteredBy={`${chosen} ${search}`}
+      header={
+        chips && <UpdateNotice projectId={project.id} calculations={current} canEdit={canEdit} />
       }
       empty={<Empty isSearching={search !== ''} canEdit={canEdit} />}
       onRefresh={onRefresh}
