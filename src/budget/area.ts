@@ -7,6 +7,7 @@ import {
 } from '@quoin/contract/records';
 import type { Area } from '@/sync/workspace';
 import { variationDecisionWrite } from './variationDecisionWrite';
+import { findableCostCodes, findableOrders, findableVariations } from './search';
 
 export const budget: Area = {
   records: [
@@ -17,4 +18,9 @@ export const budget: Area = {
     { kind: variationKind },
   ],
   writes: [variationDecisionWrite],
+  search: {
+    'Cost codes': findableCostCodes,
+    'Purchase orders': findableOrders,
+    Variations: findableVariations,
+  },
 };

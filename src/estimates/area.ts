@@ -4,6 +4,7 @@ import { openEditing } from './editing';
 import { estimateWrite } from './estimateWrite';
 import { upgradeEstimate, upgradeSummary } from './firstFormat';
 import { markWrite } from './markWrite';
+import { findableEstimates } from './search';
 
 export const estimates: Area = {
   records: [
@@ -12,4 +13,5 @@ export const estimates: Area = {
   ],
   writes: [estimateWrite, markWrite],
   parts: [openEditing],
+  search: { Estimates: findableEstimates },
 };

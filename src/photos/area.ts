@@ -6,6 +6,7 @@ import { fullImages, openImages, thumbnails } from './images';
 import { openIntake } from './intake';
 import { unsentFolder } from './photoFiles';
 import { photoWrite } from './photoWrite';
+import { findablePhotos } from './search';
 
 export const photos: Area = {
   records: [{ kind: attachmentKind }],
@@ -13,4 +14,5 @@ export const photos: Area = {
   writes: [photoWrite, photoChangeWrite, deletionWrite],
   parts: [openImages, openIntake],
   onSignOut: (device, userId) => unsentFolder(device, userId).clear(),
+  search: { Photos: findablePhotos },
 };

@@ -10,6 +10,7 @@ import { boqDecisionWrite } from './boqDecisionWrite';
 import { splitPackage } from './oldPackages';
 import { quoteDecisionWrite } from './quoteDecisionWrite';
 import { openReviewPlaces } from './reviewPlaces';
+import { findablePackages, findableRows } from './search';
 
 export const procurement: Area = {
   records: [
@@ -21,4 +22,5 @@ export const procurement: Area = {
   ],
   writes: [boqDecisionWrite, quoteDecisionWrite],
   parts: [openReviewPlaces],
+  search: { BOQ: findableRows, Quotations: findablePackages },
 };

@@ -9,6 +9,7 @@ import { createDrafts, type Drafts } from '@/services/storage/drafts';
 import { withPriority } from '@/services/storage/unsentWork';
 import { createCache, type Cache } from './cache';
 import { createFeed, type Feed } from './feed';
+import type { Findable } from './findable';
 import type { KeptKind } from './keptKind';
 import { createProjectFiles, type FileKind, type ProjectFiles } from './projectFiles';
 import { openQueue, type Queue } from './queue';
@@ -28,6 +29,8 @@ export interface Area {
   records?: KeptKind[];
   files?: FileKind[];
   writes?: WriteKind[];
+  /** What the project's search looks through, under each heading. None asks the server. */
+  search?: Record<string, (workspace: Workspace, projectId: string) => Promise<Findable[]>>;
   /** Opened in order, before the queue sends anything. */
   parts?: OpenPart[];
   /** Removes what the area keeps for a user outside the queue, drafts, records and files. */

@@ -1,7 +1,8 @@
 import { buyingOffice, longBill } from '../support/procurement';
+import { addBeam } from './support/beam';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { crampScreen } from './support/largeText';
-import { button, group } from './support/locators';
+import { button, group, shown } from './support/locators';
 import { openTab } from './support/tabs';
 
 const TABS = ['Estimates', 'BOQ', 'Quotations', 'Budget', 'Photos', 'Calculations'];
@@ -45,4 +46,27 @@ test('a long bill starts in the top third, and its filters stay in reach', async
   await expect(page.getByRole('radio', { name: 'To review' })).toBeInViewport();
   await openTab(page, 'BOQ');
   await expect(first).toBeInViewport();
+});
+
+test('one search finds a calculation and a bill row, offline', async ({
+  page,
+  context,
+  team,
+  open,
+}) => {
+  const office = buyingOffice(team);
+  await office.importBill(longBill(103));
+  await addBeam(team);
+  await open(team.editor, office.path);
+  await expect(shown(page, 'Ready offline')).toBeVisible();
+  await context.setOffline(true);
+
+  await button(page, 'Find in project').click();
+  const search = page.getByRole('searchbox', { name: 'Search this project' });
+  await search.fill('b1 beam');
+  await expect(button(page, /^Beam B1/)).toBeVisible();
+  await search.fill('R103');
+  await expect(button(page, /^Beam B1/)).toBeHidden();
+  await button(page, /^R103/).click();
+  await expect(group(page, 'Row R103')).toBeInViewport();
 });

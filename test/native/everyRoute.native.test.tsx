@@ -75,6 +75,7 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${ESTIMATE}/versions/[number]/quote`]: ['2.25 m2 × £70.64'],
   [`${ESTIMATE}/versions/[number]`]: ['+£14.45'],
   [`${ESTIMATE}/conflict`]: ['Nothing to resolve'],
+  [`${PROJECT}/search`]: ['Find a record of this project'],
   [`${PROJECT}/costs`]: ['Reinforcement bar, 16 mm'],
   [`${PROJECT}/packages/[packageId]`]: ['Recommended', { 'Side by side': 'Not priced' }],
   [`${PROJECT}/cost-code`]: ['Out to tender'],

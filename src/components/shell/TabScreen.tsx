@@ -1,7 +1,10 @@
 import type { Project } from '@quoin/contract/projects';
+import { router } from 'expo-router';
+import { searchLink } from '@/search/links';
 import { useQueueCount } from '@/sync/useQueue';
 import { useFeed } from '@/sync/useRecords';
 import { useLargeText } from '@/theme';
+import { IconButton } from '../IconButton';
 import { AssistantButton } from '../projects/AssistantButton';
 import { PROJECTS } from '../projects/MissingProject';
 import { OfflineBadge } from '../projects/OfflineBadge';
@@ -38,7 +41,16 @@ export function TabScreen({ project, tab, rewinds }: TabScreenProps) {
         </>
       }
       link={<StuckLink projectId={projectId} />}
-      actions={<AssistantButton projectId={projectId} />}
+      actions={
+        <>
+          <IconButton
+            icon="search"
+            label="Find in project"
+            onPress={() => router.navigate(searchLink(projectId))}
+          />
+          <AssistantButton projectId={projectId} />
+        </>
+      }
     >
       <RewindContext value={rewinds}>
         <tab.Body project={project} />

@@ -1,0 +1,36 @@
+import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
+import type { Findable } from '@/sync/findable';
+import { queuedIn } from '@/sync/queuedIn';
+import type { Workspace } from '@/sync/workspace';
+import { contentOf, NO_CONTENT, type Content } from './content';
+import { openEditing } from './editing';
+import { estimateWrite } from './estimateWrite';
+import { estimateLink } from './links';
+
+/** The estimates, and then their lines, with this phone's own work laid over them. */
+export async function findableEstimates(
+  workspace: Workspace,
+  projectId: string,
+): Promise<Findable[]> {
+  const { records, queue } = workspace;
+  const contents = new Map<string, Content>();
+  for (const { id, name } of await records.list(estimateSummaryKind, projectId)) {
+    const saved = await records.get(estimateKind, projectId, id);
+    contents.set(id, { ...(saved ? contentOf(saved) : NO_CONTENT), name });
+  }
+  const drafts = Object.values(workspace.part(openEditing).store.getState().drafts);
+  for (const edit of [...queuedIn(queue, estimateWrite, projectId), ...drafts]) {
+    if (edit.projectId === projectId) contents.set(edit.payload.estimateId, edit.payload.content);
+  }
+
+  const all = [...contents].map(([id, content]) => ({
+    ...content,
+    link: estimateLink(projectId, id),
+  }));
+  return [
+    ...all.map(({ name, link }) => ({ title: name, link })),
+    ...all.flatMap(({ name, lines, link }) =>
+      lines.map(({ code, description }) => ({ code, title: description, detail: name, link })),
+    ),
+  ];
+}
