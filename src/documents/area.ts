@@ -6,10 +6,12 @@ import { documentWrite } from './documentWrite';
 import { documentFolders } from './folders';
 import { openDocumentIntake } from './intake';
 import { openKeeper } from './keeper';
+import { findableDocuments } from './search';
 
 export const documents: Area = {
   records: [{ kind: documentKind }],
   writes: [documentWrite, documentChangeWrite],
+  search: { Documents: findableDocuments },
   parts: [openDocumentIntake, openDocumentFiles, openKeeper],
   onSignOut: (device, userId) =>
     Promise.all(Object.values(documentFolders(device, userId)).map((folder) => folder.clear())),

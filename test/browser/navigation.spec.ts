@@ -5,7 +5,7 @@ import { crampScreen } from './support/largeText';
 import { button, group, shown } from './support/locators';
 import { openTab } from './support/tabs';
 
-const TABS = ['Estimates', 'BOQ', 'Quotations', 'Budget', 'Photos', 'Calculations'];
+const TABS = ['Estimates', 'BOQ', 'Quotations', 'Budget', 'Documents', 'Photos', 'Calculations'];
 
 test('every tab is two taps away at most, on the smallest phone with the largest text', async ({
   page,
