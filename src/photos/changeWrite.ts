@@ -1,4 +1,8 @@
-import { attachmentChangeSchema, type Attachment } from '@quoin/contract/attachments';
+import {
+  attachmentChangeSchema,
+  attachmentSchema,
+  type Attachment,
+} from '@quoin/contract/attachments';
 import { patchAttachment } from '@quoin/contract/endpoints/attachments';
 import { attachmentKind } from '@quoin/contract/records';
 import { z } from 'zod';
@@ -9,13 +13,21 @@ import { photoLink } from './links';
 const payload = z.object({ id: z.string(), change: attachmentChangeSchema });
 export type QueuedPhotoChange = z.infer<typeof payload>;
 
-export const photoChangeWrite: WriteKind<QueuedPhotoChange, Attachment> = {
+function titleOf({ pin, defect, link, unlink }: QueuedPhotoChange['change']) {
+  if (pin !== undefined) return pin ? 'Pin a photo' : 'Unpin a photo';
+  if (link || unlink) return link ? 'Link a photo' : 'Unlink a photo';
+  if (defect) return defect === 'open' ? 'Flag a defect' : 'Close a defect';
+  return 'Change a photo';
+}
+
+export const photoChangeWrite: WriteKind<QueuedPhotoChange, Attachment, Attachment> = {
   name: 'attachmentChange',
   payload,
+  current: attachmentSchema,
   records: ({ id }) => [id],
   send: ({ payload: { id, change } }, { call }) =>
     call(patchAttachment, { params: { id }, body: change }),
   changes: (photo) => [put(attachmentKind, photo.id, photo)],
-  describe: ({ change }) => ({ title: change.pin ? 'Pin a photo' : 'Change a photo', detail: '' }),
+  describe: ({ change }) => ({ title: titleOf(change), detail: change.caption ?? '' }),
   route: ({ projectId, payload: { id } }) => photoLink(projectId, id),
 };

@@ -1,5 +1,5 @@
 import type { User } from '@quoin/contract/accounts';
-import type { Attachment, Category } from '@quoin/contract/attachments';
+import type { Attachment } from '@quoin/contract/attachments';
 import { changedLinks } from '@quoin/contract/evidence';
 import type { QueueItem } from '@/sync/queueItem';
 import type { QueuedPhotoChange } from './changeWrite';
@@ -50,10 +50,6 @@ export function withChanges(photo: Photo, changes: QueueItem<QueuedPhotoChange>[
       }),
       photo,
     );
-}
-
-export function inCategory(photos: Photo[], category: Category | undefined) {
-  return category ? photos.filter((photo) => photo.category === category) : photos;
 }
 
 /** A heading for each day in the phone's zone, with its photos in rows beneath. */

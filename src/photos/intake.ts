@@ -1,4 +1,5 @@
 import type { Category } from '@quoin/contract/attachments';
+import type { Subject } from '@quoin/contract/evidence';
 import { attachmentKind } from '@quoin/contract/records';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -6,6 +7,7 @@ import { createTurns, ignore, singleFlight } from '@/lib/tasks';
 import type { PhotoSource, PickedImage } from '@/services/device/camera';
 import type { Workspace } from '@/sync/workspace';
 import { isOfKind } from '@/sync/writeKind';
+import { photoChangeWrite } from './changeWrite';
 import { openImages } from './images';
 import { originalName, shotOfName, unsentFolder, uploadName, type Shot } from './photoFiles';
 import { photoWrite, type NewPhoto } from './photoWrite';
@@ -136,12 +138,22 @@ export function openIntake(workspace: Workspace) {
   }
 
   /** Resolves as soon as the photo is stored, or with the reason that it is not. */
-  async function enqueue(projectId: string, payload: NewPhoto) {
+  async function enqueue(projectId: string, payload: NewPhoto, subject?: Subject) {
     const result = await queue.add(photoWrite, { projectId, baseVersion: 0, payload });
-    return result.status === 'notStored' ? result.message : undefined;
+    if (result.status === 'notStored') return result.message;
+    if (subject) {
+      const linking = { id: payload.id, change: { link: [subject] } };
+      await queue.add(photoChangeWrite, { projectId, baseVersion: 0, payload: linking });
+    }
+    return undefined;
   }
 
-  async function add(projectId: string, category: Category, captions: Record<string, string>) {
+  async function add(
+    projectId: string,
+    category: Category,
+    captions: Record<string, string>,
+    subject?: Subject,
+  ) {
     const photos = waitingIn(projectId).filter(({ id }) => id in captions);
     for (const photo of photos) if (!photo.uri) await prepare(photo);
 
@@ -152,7 +164,7 @@ export function openIntake(workspace: Workspace) {
       const count = queued().filter((item) => item.projectId === projectId).length;
       const problem =
         count < MAX_QUEUED_PHOTOS
-          ? await enqueue(projectId, { id, category, caption, takenAt })
+          ? await enqueue(projectId, { id, category, caption, takenAt }, subject)
           : MESSAGES.queueFull;
       if (problem) note(id, { problem });
       else added.add(id);

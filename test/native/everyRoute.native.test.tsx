@@ -83,6 +83,7 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${PROJECT}/photos/[photoId]`]: ['Pad F3 before the pour'],
   [`${PROJECT}/photos/mark-up`]: ['This photo is no longer here'],
   [DRAWING]: ['Scale 1:100'],
+  [`${PROJECT}/evidence/[subjectType]/[subjectId]`]: ['Nothing attached yet'],
   [`${PROJECT}/photos/new`]: ['Nothing left to add'],
   [`${PROJECT}/assistant`]: ['Ask about this project'],
 };
@@ -141,7 +142,13 @@ async function launch() {
 }
 
 function open(route: string) {
-  const values = { ...server.ids, number: 2, type: 'steel-beam' };
+  const values = {
+    ...server.ids,
+    number: 2,
+    type: 'steel-beam',
+    subjectType: 'calculation',
+    subjectId: server.ids.calculationId,
+  };
   return act(async () => router.push(route.replace(/\[(\w+)]/g, (_, name) => values[name])));
 }
 

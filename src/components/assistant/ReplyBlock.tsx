@@ -1,6 +1,7 @@
 import type { Block, Point } from '@quoin/contract/assistant';
 import { router } from 'expo-router';
 import { recordLink } from '@/assistant/links';
+import { documentLink } from '@/documents/links';
 import { defineStyles, SPACE } from '@/theme';
 import { Notation } from '../calculations/Notation';
 import { Card } from '../Card';
@@ -21,19 +22,19 @@ export function ReplyBlock({ projectId, block }: { projectId: string; block: Blo
 
 function PointCard({ projectId, point }: { projectId: string; point: Point }) {
   const styles = useStyles();
-  const { title, text, tone, link } = point;
+  const { title, text, tone, link, source } = point;
+  const href = source
+    ? documentLink(projectId, source.documentId, { page: source.page })
+    : link && recordLink(projectId, link);
   return (
-    <Card
-      style={styles.inset}
-      onPress={link && (() => router.navigate(recordLink(projectId, link)))}
-    >
+    <Card style={styles.inset} onPress={href && (() => router.navigate(href))}>
       <Column gap="xs">
         <Row>
           {tone && <Icon name={TONE_ICONS[tone]} size={18} tone={tone} />}
           <Column fill>
             <Text variant="strong">{title}</Text>
           </Column>
-          {link && <Icon name="chevron-forward" size={18} />}
+          {href && <Icon name="chevron-forward" size={18} />}
         </Row>
         <Text variant="caption" tone="text">
           {text}

@@ -8,6 +8,7 @@ import { defineStyles, SPACE } from '@/theme';
 import { Button } from '../Button';
 import { DecisionButtons } from '../decisions/DecisionButtons';
 import { DecisionStatus } from '../decisions/DecisionStatus';
+import { Evidence } from '../evidence/Evidence';
 import { Icon, useIconSize } from '../Icon';
 import { Column } from '../Layout';
 import { Narrower } from '../Room';
@@ -64,7 +65,21 @@ export function BillRow({
   const content = (
     <Column fill gap="sm">
       <Narrower by={isSelecting ? tickWidth : 0}>
-        <RowFacts row={row} currency={project.currency} actions={!isSelecting && actions} />
+        <RowFacts
+          row={row}
+          currency={project.currency}
+          aside={
+            !isSelecting && (
+              <Evidence
+                projectId={project.id}
+                type="boqRow"
+                id={row.id}
+                buttonFor={`row ${row.ref}`}
+              />
+            )
+          }
+          actions={!isSelecting && actions}
+        />
       </Narrower>
       <DecisionStatus
         record={queued && !stuck ? asDecided(row, queued) : { ...row, isPending: false }}

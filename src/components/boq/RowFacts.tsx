@@ -1,7 +1,7 @@
 import type { BoqRow } from '@quoin/contract/boq';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { figureWidth, typeStyle, useTextScale } from '@/theme';
+import { figureWidth, SPACE, typeStyle, useTextScale } from '@/theme';
 import { Badge } from '../Badge';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -12,9 +12,11 @@ interface RowFactsProps {
   currency: string;
   /** Buttons, beside the quantity and rate. */
   actions?: ReactNode;
+  /** A button beside the description. */
+  aside?: ReactNode;
 }
 
-export function RowFacts({ row, currency, actions }: RowFactsProps) {
+export function RowFacts({ row, currency, actions, aside }: RowFactsProps) {
   const amount = amountText(row, currency);
   const measure = measureText(row, currency);
   // The buttons move to a line of their own before a number would have to break.
@@ -32,7 +34,12 @@ export function RowFacts({ row, currency, actions }: RowFactsProps) {
           <Text variant="caption">{amount}</Text>
         )}
       </Row>
-      <Text>{row.description}</Text>
+      <Row gap="none">
+        <Column fill>
+          <Text>{row.description}</Text>
+        </Column>
+        <View style={styles.aside}>{aside}</View>
+      </Row>
       {row.flag && <Badge tone="warning" icon="flag" label={flagText(row, currency)} />}
       <Row wrap>
         <View style={[styles.measure, { flexBasis }]}>
@@ -46,5 +53,6 @@ export function RowFacts({ row, currency, actions }: RowFactsProps) {
 
 const styles = StyleSheet.create({
   measure: { flexGrow: 1, flexShrink: 1 },
+  aside: { marginTop: -SPACE.md, marginBottom: -SPACE.xs, marginRight: -SPACE.sm },
   actions: { marginLeft: 'auto' },
 });

@@ -9,6 +9,7 @@ import type { Listed } from '@/calculations/listing';
 import { revisionWrite } from '@/calculations/revisionWrite';
 import { Badge } from '@/components/Badge';
 import type { ButtonProps } from '@/components/Button';
+import { Evidence } from '@/components/evidence/Evidence';
 import { LinkRow } from '@/components/LinkRow';
 import { Notice } from '@/components/Notice';
 import { AssistantButton } from '@/components/projects/AssistantButton';
@@ -92,6 +93,9 @@ function Detail(open: OpenCalculation) {
         <Notices {...open} />
         {(queuedSignOff || (tab === 'checks' && !edit)) && <SignOffRow calculation={calculation} />}
         <TabContent tab={tab} {...open} />
+        {tab === 'checks' && (
+          <Evidence projectId={projectId} type="calculation" id={calculation.id} />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -13,6 +13,7 @@ import { useProject } from '@/projects/useProjects';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { Sheet } from '../sheets/Sheet';
 import { SheetItem } from '../sheets/SheetItem';
+import { LinksSheet } from '../subjects/LinksSheet';
 import { useAddToQueue } from '../sync/useAddToQueue';
 import { useDiscardItem } from '../sync/useDiscardItem';
 import { toast } from '../Toast';
@@ -33,14 +34,14 @@ const addedBy = ({ uploaderName, uploadedAt }: ShownDocument) =>
   `Added by ${uploaderName}, ${formatDate(uploadedAt)}`;
 
 export function DocumentMenu({ document, onClose, children }: DocumentMenuProps) {
-  const { id, projectId, upload, archived } = document;
+  const { id, projectId, upload, archived, links } = document;
   const { documents } = useDocuments(projectId);
   const canEdit = hasRole(useProject(projectId)?.myRole ?? 'viewer', 'editor') && !upload;
   const addToQueue = useAddToQueue();
   const discardItem = useDiscardItem();
   const { share, isSharing } = useShareDocument(document);
   const chosen = useChosenFile(projectId, id);
-  const [step, setStep] = useState<'rename' | 'revisions'>();
+  const [step, setStep] = useState<'rename' | 'revisions' | 'links'>();
   const name = documentName(document);
   const revisions = [
     ...revisionsFrom(document, 'supersededBy', documents).reverse(),
@@ -70,6 +71,16 @@ export function DocumentMenu({ document, onClose, children }: DocumentMenuProps)
   }
   if (step === 'rename')
     return <RenameSheet naming={document} onChange={makeChange} onClose={onClose} />;
+  if (step === 'links') {
+    return (
+      <LinksSheet
+        projectId={projectId}
+        links={links}
+        onChange={canEdit ? makeChange : undefined}
+        onClose={onClose}
+      />
+    );
+  }
   if (step === 'revisions') {
     return (
       <OptionSheet
@@ -99,6 +110,14 @@ export function DocumentMenu({ document, onClose, children }: DocumentMenuProps)
         disabledReason={isSharing ? 'Fetching the file…' : undefined}
         onPress={share}
       />
+      {(canEdit || links.length > 0) && (
+        <SheetItem
+          icon="link-outline"
+          label="Links"
+          detail={links.length > 0 ? plural(links.length, 'link') : 'None yet'}
+          onPress={() => setStep('links')}
+        />
+      )}
       {revisions.length > 1 && (
         <SheetItem
           icon="layers-outline"

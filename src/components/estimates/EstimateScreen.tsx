@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Badge } from '@/components/Badge';
+import { Evidence } from '@/components/evidence/Evidence';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
@@ -58,6 +59,14 @@ function OpenEditor(editor: Editor) {
       banner={<OfflineBanner projectId={projectId} />}
       actions={
         <>
+          {saved && (
+            <Evidence
+              projectId={projectId}
+              type="estimate"
+              id={saved.id}
+              buttonFor="this estimate"
+            />
+          )}
           <ShareEstimate project={editor.project} version={saved} saveState={saveState} />
           <EstimateMenu {...editor} />
         </>

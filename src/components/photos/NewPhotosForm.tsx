@@ -1,4 +1,5 @@
 import { captionField, categorySchema } from '@quoin/contract/attachments';
+import type { Subject } from '@quoin/contract/evidence';
 import { useState } from 'react';
 import { z } from 'zod';
 import { plural } from '@/lib/plural';
@@ -30,11 +31,12 @@ const BLANK: Details = { category: 'progress', captions: {} };
 
 interface NewPhotosFormProps {
   projectId: string;
+  subject: Subject | undefined;
   photos: WaitingPhoto[];
   draft: ReturnType<typeof useDraft<Details>>;
 }
 
-export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) {
+export function NewPhotosForm({ projectId, subject, photos, draft }: NewPhotosFormProps) {
   const intake = useIntake();
   const project = useProject(projectId);
   const leave = useLeave(photosTab(projectId).href);
@@ -60,7 +62,7 @@ export function NewPhotosForm({ projectId, photos, draft }: NewPhotosFormProps) 
 
   async function add() {
     setAdding(true);
-    const left = await intake.add(projectId, category, captionEach(captionOf));
+    const left = await intake.add(projectId, category, captionEach(captionOf), subject);
     setAdding(false);
     if (left > 0) {
       toast(`${plural(left, 'photo')} could not be saved`, 'danger');

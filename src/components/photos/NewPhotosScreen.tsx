@@ -1,3 +1,4 @@
+import type { Subject } from '@quoin/contract/evidence';
 import { useWaitingPhotos } from '@/photos/usePhotos';
 import { useDraft } from '@/sync/useDraft';
 import { EmptyState } from '../EmptyState';
@@ -10,7 +11,7 @@ import { photosTab } from './photoRoutes';
 import { usePickPhotos } from './usePickPhotos';
 
 /** Leaving loses nothing, so it asks nothing: the photos stay waiting, and the typing is a draft. */
-export function NewPhotosScreen({ projectId }: { projectId: string }) {
+export function NewPhotosScreen({ projectId, subject }: { projectId: string; subject?: Subject }) {
   const photos = useWaitingPhotos(projectId);
   const draft = useDraft(`photo-details/${projectId}`, photoDetailsSchema);
   const pick = usePickPhotos(projectId);
@@ -26,7 +27,9 @@ export function NewPhotosScreen({ projectId }: { projectId: string }) {
       }
     >
       {photos.length > 0 ? (
-        draft.isLoaded && <NewPhotosForm projectId={projectId} photos={photos} draft={draft} />
+        draft.isLoaded && (
+          <NewPhotosForm projectId={projectId} subject={subject} photos={photos} draft={draft} />
+        )
       ) : (
         <ScrollBody>
           <EmptyState

@@ -9,17 +9,21 @@ import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
 import { failureTitle } from '../sync/failureTitle';
 import { Text } from '../Text';
+import { DefectBadge } from './DefectBadge';
+import { PhotoMenu } from './PhotoMenu';
+import { StuckChange } from './StuckChange';
 import { UploadBadge } from './UploadBadge';
 
 interface PhotoDetailsProps {
   photo: Photo;
+  canEdit: boolean;
   onShare: () => void;
   onDiscard: () => void;
   /** Buttons at the end of the last line, where they keep their place from photo to photo. */
   children: ReactNode;
 }
 
-export function PhotoDetails({ photo, onShare, onDiscard, children }: PhotoDetailsProps) {
+export function PhotoDetails({ photo, canEdit, onShare, onDiscard, children }: PhotoDetailsProps) {
   const { queue } = useWorkspace();
   const { upload } = photo;
   const hasFailed = upload?.state !== 'pending';
@@ -42,14 +46,20 @@ export function PhotoDetails({ photo, onShare, onDiscard, children }: PhotoDetai
           </ButtonRow>
         </Notice>
       )}
-      <Column gap="none">
-        <Text variant="strong">{photoTitle(photo)}</Text>
-        <Text variant="caption">
-          {photo.uploaderName} · {formatDateTime(photo.takenAt)}
-        </Text>
-      </Column>
+      <StuckChange photoId={photo.id} />
+      <Row>
+        <Column fill gap="none">
+          <Text variant="strong">{photoTitle(photo)}</Text>
+          <Text variant="caption">
+            {photo.uploaderName} · {formatDateTime(photo.takenAt)}
+          </Text>
+        </Column>
+        <PhotoMenu photo={photo} canEdit={canEdit} />
+      </Row>
       <Row>
         <Row fill wrap>
+          {photo.defect && <DefectBadge defect={photo.defect} />}
+          {photo.pin && <Badge icon="location" label="Pinned" />}
           <Badge label={CATEGORY_LABELS[photo.category]} />
           <UploadBadge photo={photo} />
         </Row>

@@ -1,8 +1,8 @@
-import type { Category } from '@quoin/contract/attachments';
 import { router, Stack } from 'expo-router';
 import { useState } from 'react';
 import { photoMarkUpLink } from '@/marks/links';
-import { inCategory, type Photo } from '@/photos/gallery';
+import { passes, type PhotoFilter } from '@/photos/filter';
+import type { Photo } from '@/photos/gallery';
 import { usePhotos } from '@/photos/usePhotos';
 import { useProject } from '@/projects/useProjects';
 import { useWorkspace } from '@/sync/useWorkspace';
@@ -21,13 +21,13 @@ interface PhotoScreenProps {
   projectId: string;
   photoId: string;
   /** The grid's filter, which swiping keeps to. */
-  category: Category | undefined;
+  filter: PhotoFilter;
 }
 
 // iOS would otherwise take a swipe to the previous photo for a swipe back.
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
-export function PhotoScreen({ projectId, photoId, category }: PhotoScreenProps) {
+export function PhotoScreen({ projectId, photoId, filter }: PhotoScreenProps) {
   const { user } = useWorkspace();
   const role = useProject(projectId)?.myRole;
   const { query, photos: all } = usePhotos(projectId);
@@ -36,7 +36,8 @@ export function PhotoScreen({ projectId, photoId, category }: PhotoScreenProps) 
   const [{ id, successor }, setChoice] = useState<{ id?: string; successor?: string }>({
     id: photoId,
   });
-  const photos = inCategory(all, category);
+  // A photo stays on show though an edit takes it out of the filter.
+  const photos = all.filter((one) => one.id === id || passes(one, filter));
   const photo = photos.find((one) => one.id === id) ?? photos.find((one) => one.id === successor);
   const back = photosTab(projectId);
 
@@ -102,6 +103,7 @@ export function PhotoScreen({ projectId, photoId, category }: PhotoScreenProps) 
       <BodyFrame
         footer={
           <PhotoDetails
+            canEdit={role !== 'viewer'}
             photo={photo}
             onShare={() => share.mutate(photo)}
             onDiscard={() => askToRemove(photo)}

@@ -1,3 +1,4 @@
+import type { Subject } from '@quoin/contract/evidence';
 import { router } from 'expo-router';
 import { newPhotosLink } from '@/photos/links';
 import { projectLink } from '@/projects/links';
@@ -7,6 +8,6 @@ export function photosTab(projectId: string): Parent {
   return { label: 'Photos', href: projectLink(projectId, 'photos') };
 }
 
-export function openNewPhotos(projectId: string) {
-  router.navigate(newPhotosLink(projectId));
+export function openNewPhotos(projectId: string, subject?: Subject) {
+  router.navigate(newPhotosLink(projectId, subject));
 }

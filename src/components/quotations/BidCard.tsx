@@ -7,6 +7,7 @@ import { defineStyles, RADIUS, SPACE, useLargeText } from '@/theme';
 import { Card } from '../Card';
 import { DecisionButtons } from '../decisions/DecisionButtons';
 import { DecisionStatus } from '../decisions/DecisionStatus';
+import { Evidence } from '../evidence/Evidence';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { BidDocument } from './BidDocument';
@@ -59,6 +60,12 @@ export function BidCard({
           </Text>
           <Text variant="caption">{`Received ${formatDate(bid.receivedAt)}`}</Text>
         </Column>
+        <Evidence
+          projectId={tender.projectId}
+          type="quotation"
+          id={bid.id}
+          buttonFor={bid.supplierName}
+        />
       </Row>
       <Row spread wrap>
         <Text variant="figureLarge">{write.money(bid.levelledTotal)}</Text>

@@ -12,7 +12,7 @@ import { Column } from '../Layout';
 import { ListRow } from '../ListRow';
 import { figureOf, KIND_ICONS, nameOf } from '../measuring/wording';
 import { Sheet } from '../sheets/Sheet';
-import { PhotoChooser } from './PhotoChooser';
+import { PhotoChooser } from '../photos/PhotoChooser';
 import type { Pinning } from './usePinning';
 
 export type Mode = 'read' | 'mark' | 'measure' | 'pin';
@@ -48,6 +48,7 @@ export function ReadingTools({
       {sheet === 'photos' && (
         <PhotoChooser
           photos={contents.pinning.photos}
+          noteOf={({ pin }) => pin && 'its pin will move'}
           onChoose={(photoId) => {
             contents.pinning.begin(photoId);
             onMode('pin');

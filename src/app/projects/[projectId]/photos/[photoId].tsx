@@ -1,19 +1,18 @@
-import { categorySchema } from '@quoin/contract/attachments';
 import { useLocalSearchParams } from 'expo-router';
 import { PhotoScreen } from '@/components/photos/PhotoScreen';
+import { photoFilterSchema } from '@/photos/filter';
 
 export default function PhotoRoute() {
-  const { projectId, photoId, category } = useLocalSearchParams<{
+  const { projectId, photoId, ...filter } = useLocalSearchParams<{
     projectId: string;
     photoId: string;
-    category?: string;
   }>();
   return (
     <PhotoScreen
       key={photoId}
       projectId={projectId}
       photoId={photoId}
-      category={categorySchema.safeParse(category).data}
+      filter={photoFilterSchema.safeParse(filter).data ?? {}}
     />
   );
 }

@@ -1,7 +1,10 @@
+import { subjectSchema } from '@quoin/contract/evidence';
 import { useLocalSearchParams } from 'expo-router';
 import { NewPhotosScreen } from '@/components/photos/NewPhotosScreen';
 
 export default function NewPhotosRoute() {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  return <NewPhotosScreen projectId={projectId} />;
+  const params = useLocalSearchParams<{ projectId: string }>();
+  return (
+    <NewPhotosScreen projectId={params.projectId} subject={subjectSchema.safeParse(params).data} />
+  );
 }

@@ -5,26 +5,28 @@ import type { Photo } from '@/photos/gallery';
 import { usePhotoImage } from '@/photos/usePhotos';
 import { defineStyles, RADIUS, SIZE } from '@/theme';
 import { EmptyState } from '../EmptyState';
-import { FileImage } from '../photos/FileImage';
+import { FileImage } from './FileImage';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { Sheet } from '../sheets/Sheet';
 
 interface PhotoChooserProps {
   photos: Photo[];
+  /** Follows the time under a photo's title. */
+  noteOf?: (photo: Photo) => string | null;
   onChoose: (photoId: string) => void;
   onClose: () => void;
 }
 
 const TITLE = 'Which photo?';
 
-export function PhotoChooser({ photos, onChoose, onClose }: PhotoChooserProps) {
+export function PhotoChooser({ photos, noteOf, onChoose, onClose }: PhotoChooserProps) {
   if (photos.length === 0) {
     return (
       <Sheet title={TITLE} onClose={onClose}>
         <EmptyState
           icon="images-outline"
           title="No photos yet"
-          message="Add one in the Photos tab, then pin it here."
+          message="Add one in the Photos tab first."
         />
       </Sheet>
     );
@@ -32,7 +34,7 @@ export function PhotoChooser({ photos, onChoose, onClose }: PhotoChooserProps) {
   const options = photos.map((photo) => ({
     value: photo.id,
     label: photoTitle(photo),
-    detail: formatDateTime(photo.takenAt) + (photo.pin ? ' · its pin will move' : ''),
+    detail: [formatDateTime(photo.takenAt), noteOf?.(photo)].filter(Boolean).join(' · '),
     picture: <Thumbnail photo={photo} />,
   }));
   return <OptionSheet title={TITLE} options={options} onChange={onChoose} onClose={onClose} />;
