@@ -8,6 +8,7 @@ import { createPhone } from '../core/support/phone';
 import { MEMBERS, sampleRequest } from '../support/calls/call';
 import { furnishProject, type Furnished } from '../support/calls/furnish';
 import { CALLS } from '../support/calls/table';
+import { finishJobs } from '../support/jobs';
 import { planSiteWork } from '../support/siteWork';
 import { startTestServer } from '../support/testServer';
 import { filesOf, migrationDigests, shownOn } from './release';
@@ -22,11 +23,21 @@ if (existsSync(files.folder)) {
 
 const server = await startTestServer();
 
-async function readAllReplies(site: Furnished) {
-  const replies = {};
+/** Some reads need a record of their own, which this makes. */
+async function prepareReads(site: Furnished) {
+  const paths: string[] = [];
   for (const [name, call] of Object.entries(CALLS)) {
     if (!name.startsWith('GET') || call.refusals !== MEMBERS) continue;
     const [, path] = await sampleRequest(name, call, site, site.approver);
+    paths.push(path);
+  }
+  await finishJobs(server);
+  return paths;
+}
+
+async function readAllReplies(site: Furnished, paths: string[]) {
+  const replies = {};
+  for (const path of paths) {
     const body = await site.approver.get(path);
     // `asOf` is the time of the reading, and is not stored.
     if (!Buffer.isBuffer(body)) replies[path] = { ...body, asOf: undefined };
@@ -79,8 +90,9 @@ function writeJson(path: string, value: object) {
 try {
   const site = await furnishProject(server);
   await site.approver.post(`/expenses/${(await site.add.expense()).id}/void`);
+  const paths = await prepareReads(site);
   const { phone, ...expected } = await workOffline(site);
-  const replies = await readAllReplies(site);
+  const replies = await readAllReplies(site, paths);
   const database = await dumpDatabase();
 
   const { disk } = phone;
