@@ -82,7 +82,7 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${PROJECT}/variations`]: ['Deeper footings'],
   [`${PROJECT}/photos/[photoId]`]: ['Pad F3 before the pour'],
   [`${PROJECT}/photos/mark-up`]: ['This photo is no longer here'],
-  [DRAWING]: ['Scale 1:100'],
+  [DRAWING]: ['On page'],
   [`${PROJECT}/evidence/[subjectType]/[subjectId]`]: ['Nothing attached yet'],
   [`${PROJECT}/photos/new`]: ['Nothing left to add'],
   [`${PROJECT}/assistant`]: ['Ask about this project'],
