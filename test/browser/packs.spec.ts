@@ -27,6 +27,8 @@ test('a revision is signed with no signal, and then issued under its warnings', 
   await button(page, 'Review and issue').click();
   await expect(shown(page, 'Unchecked')).toBeVisible();
   await button(page, 'Issue').click();
+  // After a slow reply the register shows first, and this opens the pack from it.
+  await shown(page, 'To Building Control').click();
   await expect(button(page, 'Share PDF')).toBeEnabled();
   await expectAccessible(page);
 

@@ -111,8 +111,8 @@ function IssueForm({
     if (result.status === 'conflict') toast('Not issued: something has changed', 'danger');
     if (result.status !== 'synced' && result.status !== 'queued') return;
     allowLeaving();
-    router.dismissTo(packsLink(projectId));
-    if (result.status === 'synced') router.push(packLink(projectId, id));
+    if (result.status === 'synced') router.replace(packLink(projectId, id));
+    else router.dismissTo(packsLink(projectId));
   }
 
   const field = (name: 'title' | 'issuedTo' | 'purpose') => ({
