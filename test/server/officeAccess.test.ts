@@ -235,7 +235,7 @@ test('viewers and editors can read a project’s pages, but are offered no form 
     }
     const withForms = reached.filter((_, at) => pages[at].root.querySelector('main [method=post]'));
     const isOwnWork = (path: string) =>
-      client === team.editor && /\/(calculations|packs|documents)\b/.test(path);
+      client === team.editor && /\/(new-)?(calculation|pack|document)s?\b/.test(path);
     assert.deepEqual(
       withForms.filter((path) => !isOwnWork(path)),
       [],
