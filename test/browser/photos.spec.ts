@@ -170,8 +170,9 @@ test('a photo zooms, swipes within the filter, and is deleted only by its author
   await button(page, 'Delete photo').click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('heading', { name: '1 of 1' })).toBeVisible();
-  const { items } = await team.viewer.get(photosOf(team));
-  expect(items).toMatchObject([{ caption: 'Steel price' }, { caption: 'Slab' }]);
+  await expect
+    .poll(async () => (await team.viewer.get(photosOf(team))).items)
+    .toMatchObject([{ caption: 'Steel price' }, { caption: 'Slab' }]);
 });
 
 test('a grid under an open photo keeps to the tiles that it had', async ({ page, open, team }) => {
