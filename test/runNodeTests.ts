@@ -11,7 +11,10 @@ const files = process.argv.slice(2).flatMap((folder) =>
     .map((file) => join(folder, file)),
 );
 
-const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism()}`];
+// Each file's server has its own pool, and PostgreSQL allows 100 connections unless told otherwise.
+const concurrency = Math.min(availableParallelism(), 4);
+
+const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`];
 const run = spawnSync(
   process.execPath,
   ['--enable-source-maps', ...flags, ...(await compile(files))],

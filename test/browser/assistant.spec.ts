@@ -31,11 +31,11 @@ test('Acceptance 10: Assistant proposal', async ({ page, team, open }) => {
   await expect(page.getByRole('dialog')).toContainText('Computed on revision 1');
   await expect(noteField(page)).toHaveValue(/^Changed effective span from 6 m to 6.5 m/);
   await expectAccessible(page);
-  expect(await beam.history()).toEqual([6]);
+  await expect.poll(beam.history).toEqual([6]);
 
   await button(page, 'Confirm and save').click();
   await expect(card).toContainText('Applied');
-  expect(await beam.history()).toEqual([6, 6.5]);
+  await expect.poll(beam.history).toEqual([6, 6.5]);
   await button(page, 'Open calculation').click();
   await expect(shown(page, 'Revision 2')).toBeVisible();
 });
@@ -127,7 +127,7 @@ test('a failed question keeps its text through a restart, and is asked once', as
   await button(page, 'Retry').click();
   await expect(shown(page, 'Because it buckles.')).toBeInViewport();
   await expect(group(page, 'Your question')).toHaveCount(2);
-  expect(await chatAbout(team.viewer, calculation).messages()).toHaveLength(4);
+  await expect.poll(() => chatAbout(team.viewer, calculation).messages()).toHaveLength(4);
 });
 
 test('a project’s answer leads to the record that needs attention', async ({

@@ -1,6 +1,7 @@
 import { DISCLAIMER } from '@quoin/contract/calculations';
 import { addBeam, noteField, saveSpan, sharedPdf, spanField } from './support/beam';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, expectItems, test } from './support/fixtures';
+import { hold } from './support/hold';
 import { button, shown } from './support/locators';
 
 test('an engineer signs in by mailed code, revises a beam and shares its report', async ({
@@ -23,7 +24,7 @@ test('an engineer signs in by mailed code, revises a beam and shares its report'
   await button(page, /Beam B1/).click();
   await saveSpan(page, '6,4');
   await expect(shown(page, 'Revision 2')).toBeVisible();
-  expect(await beam.history()).toEqual([6, 6.4]);
+  await expect.poll(beam.history).toEqual([6, 6.4]);
 
   await page.getByRole('tab', { name: 'Results' }).click();
   await expect(shown(page, /^209(\.0)? kNm$/)).toBeVisible();
@@ -67,9 +68,9 @@ test('the preview follows the typing, and a late reply is never shown', async ({
   await open(team.editor, `${beam.route}/edit`);
   await expect(button(page, /^Preview: .* pass$/)).toBeVisible();
 
-  const held = new Promise((resolve) => void page.route(/\/preview$/, resolve, { times: 1 }));
+  const nextPreview = await hold(page, /\/preview$/, { times: 1 });
   await spanField(page).fill('6.5');
-  const late = await held;
+  const late = await nextPreview();
   await expect(shown(page, 'Computing…')).toBeVisible();
 
   await spanField(page).fill('7');
@@ -77,7 +78,7 @@ test('the preview follows the typing, and a late reply is never shown', async ({
   await expect(failing).toBeVisible();
   await late.continue();
   await expect(failing).toBeVisible();
-  expect(await beam.history()).toEqual([6]);
+  await expect.poll(beam.history).toEqual([6]);
 });
 
 test('a preview that fails is asked for again, with a trial in the meantime', async ({
@@ -113,13 +114,11 @@ test('a new steel beam is made to pass by the solver, and exists only once saved
   await button(page, /^Section/).click();
   await button(page, /^Use IPE\d+$/).click();
   await expect(button(page, /^Preview: .* pass$/)).toBeVisible();
-  expect((await team.editor.get(list)).items).toEqual([]);
+  await expectItems(team.editor, list).toEqual([]);
 
   await button(page, 'Save').click();
   await expect(shown(page, 'Revision 1')).toBeVisible();
-  expect((await team.editor.get(list)).items).toMatchObject([
-    { title: 'Canopy beam', status: 'ok' },
-  ]);
+  await expectItems(team.editor, list).toMatchObject([{ title: 'Canopy beam', status: 'ok' }]);
   await button(page, /Calculations$/).click();
   await expect(button(page, /Canopy beam/)).toBeVisible();
 });

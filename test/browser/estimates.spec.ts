@@ -1,24 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import type { Page, Route } from '@playwright/test';
 import type { Estimate } from '@quoin/contract/estimates';
 import { edited, startEstimating } from '../support/estimates';
 import { addItem, line, routeOf, setQuantity, total } from './support/estimateScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { hold } from './support/hold';
 import { crampScreen, expectWholeSums } from './support/largeText';
 import { button, field, nextToastBox } from './support/locators';
-
-/** Holds back each POST to `path`. Calling the result waits for the next, to let it go later. */
-async function hold(page: Page, path: string) {
-  const held: Route[] = [];
-  await page.route(
-    ({ pathname }) => pathname === path,
-    (route) => void held.push(route),
-  );
-  return async () => {
-    await expect.poll(() => held.length).toBeGreaterThan(0);
-    return held.shift()!;
-  };
-}
+import { storedText } from './support/session';
 
 test('Acceptance 6: Estimate totals', async ({ page, team, open }) => {
   const { editor, project } = await startEstimating(team);
@@ -29,8 +17,8 @@ test('Acceptance 6: Estimate totals', async ({ page, team, open }) => {
   await button(page, 'Start estimate').click();
   await expect(total(page)).toHaveText('Total£0.00');
 
-  await hold(page, '/estimates/preview-changes');
-  const nextSave = await hold(page, '/estimates');
+  await hold(page, /preview-changes$/);
+  const nextSave = await hold(page, /^\/estimates$/);
   await button(page, 'Add items').click();
   await addItem(page, 'F10', '2.5');
   await button(page, 'View estimate').click();
@@ -39,7 +27,8 @@ test('Acceptance 6: Estimate totals', async ({ page, team, open }) => {
   await expect(line(page, 'F10')).toContainText('2.5 m2 × £64.22recalculating');
   await expect(total(page)).toHaveText('Totalrecalculating');
 
-  // No arithmetic on the phone could arrive at these figures.
+  // No arithmetic on the phone could arrive at these figures. The feed would put them right.
+  await hold(page, /\/changes$/);
   const response = await save.fetch();
   const reply: Estimate = await response.json();
   expect([reply.lines[0].lineTotal, reply.total]).toEqual(['160.55', '160.55']);
@@ -56,7 +45,7 @@ test('a late reply never shows against newer lines', async ({ page, team, open }
   await setQuantity(page, 'F10', '2');
   await expect(total(page)).toHaveText('Total£1,378.44');
 
-  const nextPreview = await hold(page, '/estimates/preview-changes');
+  const nextPreview = await hold(page, /preview-changes$/);
   await setQuantity(page, 'F10', '3');
   const late = await nextPreview();
   await setQuantity(page, 'F10', '10');
@@ -100,6 +89,7 @@ test('a draft survives a restart, and is repriced, saved and shared', async ({
   await expect(total(page)).toHaveText('Total£882.09');
   await expectAccessible(page);
 
+  await expect.poll(() => storedText(page)).toContain('Profit');
   await page.goto(`/projects/${job.project.id}?tab=estimates`);
   const card = page.getByRole('button', { name: /Boundary wall/ });
   await expect(card).toContainText(/1 line.*Unsaved draft/);
@@ -151,8 +141,9 @@ test('an offline save that meets a colleague’s is merged by line', async ({
   await button(page, 'Resubmit').click();
 
   await expect(page.getByText(/^Version 3 ·/)).toBeVisible();
-  const merged: Estimate = await job.viewer.get(`/estimates/${estimate.id}`);
-  expect(merged.lines.map(({ quantity }) => quantity)).toEqual(['30', '2', '5']);
+  await expect
+    .poll(() => job.viewer.get(`/estimates/${estimate.id}`))
+    .toMatchObject({ lines: [{ quantity: '30' }, { quantity: '2' }, { quantity: '5' }] });
 });
 
 test('a refused save reopens in the editor', async ({ page, server, team, open }) => {

@@ -1,10 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import type { Estimate } from '@quoin/contract/estimates';
-import { extractText } from 'unpdf';
 import { edited, startEstimating } from '../support/estimates';
+import { sharedPdf } from './support/beam';
 import { addItem, line, routeOf, setQuantity, total } from './support/estimateScreens';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, expectItems, test } from './support/fixtures';
 import { button, field, group, shown } from './support/locators';
 
 const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
@@ -17,12 +15,6 @@ async function fill(page: Page, values: Record<string, string>, then: string) {
 
 async function press(page: Page, ...labels: string[]) {
   for (const label of labels) await button(page, label).click();
-}
-
-async function sharedPdf(page: Page, label: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
-  const bytes = new Uint8Array(await readFile(await file.path()));
-  return (await extractText(bytes, { mergePages: true })).text;
 }
 
 test('an extension is priced, quoted, revised and won', async ({ page, team, open }) => {
@@ -98,9 +90,9 @@ test('an extension is priced, quoted, revised and won', async ({ page, team, ope
 
   await press(page, 'More', 'Mark as sent, won or lost');
   await radio(page, /^Won/).click();
-  await expect
-    .poll(async () => (await editor.get(`/projects/${project.id}/estimates`)).items)
-    .toMatchObject([{ status: 'won', sentVersion: 2 }]);
+  await expectItems(editor, `/projects/${project.id}/estimates`).toMatchObject([
+    { status: 'won', sentVersion: 2 },
+  ]);
 });
 
 test('with no signal, an estimate takes own and used items, and is copied, renamed and archived', async ({
@@ -122,8 +114,12 @@ test('with no signal, an estimate takes own and used items, and is copied, renam
   await press(page, 'More', 'Rename');
   await fill(page, { 'Estimate name': 'Garden wall' }, 'Rename');
   await press(page, 'Own item');
-  await expect(field(page, 'Description')).toBeFocused();
-  await page.keyboard.type('Gate\n2\nnr\n250\n', { delay: 100 });
+  const gate = { Description: 'Gate', Quantity: '2', Unit: 'nr', Rate: '250' };
+  for (const [label, text] of Object.entries(gate)) {
+    await expect(field(page, label)).toBeFocused();
+    await page.keyboard.insertText(text);
+    await page.keyboard.press('Enter');
+  }
   await expect(line(page, 'Gate')).toContainText('2 nr × £250.00');
   await press(page, 'Add items', 'Show items used before');
   await addItem(page, 'E10', '1');
@@ -141,9 +137,7 @@ test('with no signal, an estimate takes own and used items, and is copied, renam
   await page.getByRole('checkbox', { name: 'Archived 1' }).click();
   await line(page, 'Boundary wall').click();
   await press(page, 'Restore');
-  await expect
-    .poll(async () => (await job.viewer.get(`/projects/${job.project.id}/estimates`)).items)
-    .toHaveLength(3);
+  await expectItems(job.viewer, `/projects/${job.project.id}/estimates`).toHaveLength(3);
 });
 
 test('Share gives the version that was seen, and a first quote asks what old mark-ups are', async ({
@@ -167,8 +161,9 @@ test('Share gives the version that was seen, and a first quote asks what old mar
   await radio(page, 'Mark-up').click();
   await press(page, 'Save and continue');
   await expect(shown(page, '200 nr × £1.10')).toBeVisible();
-  const saved: Estimate = await job.viewer.get(`/estimates/${first.id}`);
-  expect([saved.total, saved.markups[0].kind]).toEqual(['220.00', 'markup']);
+  await expect
+    .poll(() => job.viewer.get(`/estimates/${first.id}`))
+    .toMatchObject({ total: '220.00', markups: [{ kind: 'markup' }] });
 });
 
 test('a failed preview and failed search filters try again by themselves', async ({

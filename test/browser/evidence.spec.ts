@@ -1,6 +1,6 @@
 import { addDocument, planPdf } from '../support/documents';
 import { photoForm, plain } from '../support/photos';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, expectItems, test } from './support/fixtures';
 import { button } from './support/locators';
 
 test('a photo taken from a calculation with no signal arrives linked and flagged, and is reported', async ({
@@ -18,8 +18,10 @@ test('a photo taken from a calculation with no signal arrives linked and flagged
   await button(page, 'Attach a photo or document').click();
   await button(page, 'Attach').click();
   await button(page, /^A document in this project/).click();
+  const plan = page.getByRole('radio', { name: 'Plan' });
+  await plan.waitFor();
   await context.setOffline(true);
-  await page.getByRole('radio', { name: 'Plan' }).click();
+  await plan.click();
 
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Attach').click();
@@ -36,7 +38,7 @@ test('a photo taken from a calculation with no signal arrives linked and flagged
   const newest = async () => (await editor.get(`${home}/attachments`)).items[0];
   const links = [{ type: 'calculation', id }];
   await expect.poll(newest).toMatchObject({ caption: 'Short lap', defect: 'open', links });
-  expect((await editor.get(`${home}/documents`)).items).toMatchObject([{ links }]);
+  await expectItems(editor, `${home}/documents`).toMatchObject([{ links }]);
 
   await button(page, 'More').click();
   await button(page, 'Edit caption or category').click();

@@ -46,7 +46,9 @@ test('an opening is widened with no signal, and one update carries it to the foo
   await expect(button(page, /^Padstone P1/)).toContainText('Fail');
   await expect(shown(page, 'Out of date')).toHaveCount(0);
   await expectAccessible(page);
-  expect(await deskOf(team).read(footing)).toMatchObject({ currentRevision: 2, outOfDate: false });
+  await expect
+    .poll(() => deskOf(team).read(footing))
+    .toMatchObject({ currentRevision: 2, outOfDate: false });
 });
 
 test('a take-down, and a beam linked to it, are made with no signal', async ({

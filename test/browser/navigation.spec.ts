@@ -37,7 +37,7 @@ test('a long bill starts in the top third, and its filters stay in reach', async
   await office.importBill(longBill(103));
   await open(team.approver, `${office.path}?tab=boq`);
   const first = group(page, 'Row R1');
-  expect((await first.boundingBox()).y).toBeLessThan(844 / 3);
+  await expect.poll(async () => (await first.boundingBox())?.y).toBeLessThan(844 / 3);
 
   await first.hover();
   await page.mouse.wheel(0, 3000);

@@ -86,6 +86,7 @@ test('a firm goes from an empty database to an order in the phone’s budget', a
   await open(await server.signIn(APPROVER));
   await phone.getByRole('button', { name: 'Mill Lane' }).click();
   await phone.getByRole('tab', { name: 'Quotations' }).click();
+  await expect(phone).toHaveURL(/tab=quotations/);
   const project = new URL(phone.url()).pathname;
   await phone.getByRole('button', { name: 'Groundworks' }).click();
   await phone.getByRole('button', { name: 'Accept Ash Ltd' }).click();

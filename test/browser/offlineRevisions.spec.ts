@@ -1,6 +1,7 @@
 import { addBeam, noteField, saveSpan, spanField } from './support/beam';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, shown } from './support/locators';
+import { storedText } from './support/session';
 
 const PENDING = 'Pending – results not computed';
 
@@ -14,9 +15,6 @@ async function openBeamOffline({ page, team, open }) {
   return beam;
 }
 
-const storedText = async (page) =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
-
 test('Acceptance 3: Offline revision', async ({ page, team, open }) => {
   const beam = await openBeamOffline({ page, team, open });
   await saveSpan(page, '7');
@@ -29,7 +27,7 @@ test('Acceptance 3: Offline revision', async ({ page, team, open }) => {
   await page.context().setOffline(false);
   await expect(button(page, /Beam B1/)).toHaveText(/Rev\s2.*1\.01.*Fail/);
   await expect(shown(page, '1 to sync')).toHaveCount(0);
-  expect(await beam.history()).toEqual([6, 7]);
+  await expect.poll(beam.history).toEqual([6, 7]);
 });
 
 test('Acceptance 4: Revision conflict', async ({ page, team, open }) => {
@@ -59,8 +57,8 @@ test('Acceptance 4: Revision conflict', async ({ page, team, open }) => {
   await page.getByRole('radio', { name: 'Your edit: 6.4 m' }).click();
   await button(page, 'Resubmit').click();
   await expect(shown(page, 'Revision 5')).toBeVisible();
-  expect(await beam.history('span')).toEqual([6, 6, 6, 6.2, 6.4]);
-  expect((await beam.history('h')).at(-1)).toBe(600);
+  await expect.poll(beam.history).toEqual([6, 6, 6, 6.2, 6.4]);
+  await expect.poll(async () => (await beam.history('h')).at(-1)).toBe(600);
 });
 
 test('Acceptance 12: Sign out with pending items', async ({ page, team, open }) => {
@@ -78,7 +76,7 @@ test('Acceptance 12: Sign out with pending items', async ({ page, team, open }) 
   await button(page, 'Discard and sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(async () => (await storedText(page)).match(ofTheUser)).toBeNull();
-  expect(await beam.history()).toEqual([6]);
+  await expect.poll(beam.history).toEqual([6]);
 });
 
 test('typing outlasts a full phone, a restart and a refusal, and is saved once', async ({
@@ -105,7 +103,7 @@ test('typing outlasts a full phone, a restart and a refusal, and is saved once',
   await expect(page.getByRole('alert')).toHaveText(/does not allow this/);
   await button(page, 'Save').dblclick();
   await expect(shown(page, 'Revision 2')).toBeVisible();
-  expect(await beam.history()).toEqual([6, 6.3]);
+  await expect.poll(beam.history).toEqual([6, 6.3]);
 });
 
 test('a refused edit is discarded, or sent again, from the calculation itself', async ({
@@ -133,7 +131,7 @@ test('a refused edit is discarded, or sent again, from the calculation itself', 
   await saveRefused('6.3');
   await button(page, 'Retry').click();
   await expect(shown(page, 'Revision 2')).toBeVisible();
-  expect(await beam.history()).toEqual([6, 6.3]);
+  await expect.poll(beam.history).toEqual([6, 6.3]);
 });
 
 test('a revision saved while the form is open is met as a conflict, each time', async ({
@@ -159,7 +157,7 @@ test('a revision saved while the form is open is met as a conflict, each time', 
   await button(page, 'Discard mine').click();
   await button(page, 'Discard').click();
   await expect(button(page, 'Share PDF')).toBeEnabled();
-  expect(await beam.history()).toEqual([6, 6, 5]);
+  await expect.poll(beam.history).toEqual([6, 6, 5]);
 });
 
 test('a draft that a colleague has overtaken meets a conflict, which may leave nothing to send', async ({
@@ -181,5 +179,5 @@ test('a draft that a colleague has overtaken meets a conflict, which may leave n
   await page.getByRole('radio', { name: 'Revision 2: 6.4 m' }).click();
   await button(page, 'Resubmit').click();
   await expect(button(page, 'Share PDF')).toBeEnabled();
-  expect(await beam.history()).toEqual([6, 6.4]);
+  await expect.poll(beam.history).toEqual([6, 6.4]);
 });

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { CAMERA_DENIED_KEY } from '../../dev/web/settings';
 import { photoForm, plain } from '../support/photos';
 import type { Team } from '../support/testServer';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, expectItems, test } from './support/fixtures';
 import { button } from './support/locators';
 
 const tabOf = ({ project }: Team) => `/projects/${project.id}?tab=photos`;
@@ -37,7 +37,7 @@ test('Acceptance 9: Offline photo', async ({ page, context, open, team }) => {
   await expectAccessible(page);
   await context.setOffline(false);
   await expect(tile).toContainText('Done');
-  expect((await team.viewer.get(photosOf(team))).items).toMatchObject([
+  await expectItems(team.viewer, photosOf(team)).toMatchObject([
     { category: 'progress', caption: 'Pad F3', width: 1024, height: 2048 },
   ]);
 });
@@ -72,8 +72,8 @@ test('photos outlast restarts with no signal: seen, uncaptioned and queued', asy
   await expect(tile.locator('img')).toHaveJSProperty('naturalWidth', 640);
   await expect(seen).toHaveJSProperty('naturalWidth', 480);
   server.faults.set();
-  await expect(tile).toContainText('Done', { timeout: 30_000 });
-  expect((await team.viewer.get(photosOf(team))).items).toHaveLength(2);
+  await expect(tile).toContainText('Done');
+  await expectItems(team.viewer, photosOf(team)).toHaveLength(2);
 });
 
 test('a refused permission, a bad file and a failed upload each have a way on', async ({
@@ -115,7 +115,7 @@ test('a refused permission, a bad file and a failed upload each have a way on', 
   await expect(page.getByRole('heading', { name: '1 of 1' })).toBeVisible();
   await button(page, 'Retry').click();
   await expect(page.getByText('Done').filter({ visible: true })).toBeVisible();
-  expect((await team.viewer.get(photosOf(team))).items).toHaveLength(1);
+  await expectItems(team.viewer, photosOf(team)).toHaveLength(1);
 });
 
 test('a photo zooms, swipes within the filter, and is deleted only by its author', async ({
@@ -170,9 +170,10 @@ test('a photo zooms, swipes within the filter, and is deleted only by its author
   await button(page, 'Delete photo').click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('heading', { name: '1 of 1' })).toBeVisible();
-  await expect
-    .poll(async () => (await team.viewer.get(photosOf(team))).items)
-    .toMatchObject([{ caption: 'Steel price' }, { caption: 'Slab' }]);
+  await expectItems(team.viewer, photosOf(team)).toMatchObject([
+    { caption: 'Steel price' },
+    { caption: 'Slab' },
+  ]);
 });
 
 test('a grid under an open photo keeps to the tiles that it had', async ({ page, open, team }) => {

@@ -47,7 +47,7 @@ test('an open project shows a colleague’s work with no pull, and its archiving
   await team.approver.post(`${path}/calculations`, { title: 'Lintel L4', type: 'rc-beam' });
   await team.approver.post(`${path}/archive`);
   await page.clock.fastForward(8000);
-  await expect(button(page, /Lintel L4/)).toBeVisible({ timeout: 5000 });
+  await expect(button(page, /Lintel L4/)).toBeVisible();
   await expect(page.getByText('Archived · view only')).toBeVisible();
   await expect(button(page, 'New calculation')).toBeHidden();
 

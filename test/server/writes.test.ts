@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { runUpkeep } from '@quoin/server/upkeep';
@@ -82,7 +84,8 @@ test('an upload does not land if its sender is removed while it is under way', a
   const { office, admin, approver, rows } = await setUp();
   const form = fileForm('bill.csv', [BILL_HEADER, ...longBill(200)].join('\n'));
   const finish = await startUpload(`${server.url}${office.path}/boq-imports`, approver, form);
-  await setTimeout(300);
+  const isOurUpload = (name: string) => name.match(`^quoin-\\w+-${process.pid}-`);
+  while (!(await readdir(tmpdir())).some(isOurUpload)) await setTimeout(20);
   await admin.delete(`${office.path}/members/${approver.user.id}`);
 
   assert.equal(await finish(), 404);

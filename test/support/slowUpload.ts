@@ -14,10 +14,14 @@ export async function startUpload(url: string, { tokens }: ApiClient, form: Form
       'Content-Type': encoded.headers.get('Content-Type'),
     },
   });
+  // A refusal can come before the rest has been sent.
+  const replied = once(upload, 'response');
+  replied.catch(() => {});
   upload.on('error', () => {}).write(bytes.subarray(0, half));
 
   return async () => {
-    const [reply] = await once(upload.end(bytes.subarray(half)), 'response');
+    upload.end(bytes.subarray(half));
+    const [reply] = await replied;
     return reply.resume().statusCode;
   };
 }

@@ -55,6 +55,10 @@ export const test = base.extend<Fixtures, { appUrl: string; server: TestServer }
     }),
 });
 
+/** A list on the server, read until it matches: a screen shows a write before the queue sends it. */
+export const expectItems = (client: ApiClient, path: string) =>
+  expect.poll(async () => (await client.get(path)).items);
+
 const TOP_LAYER = '[aria-modal="true"]';
 
 export async function expectAccessible(page: Page) {
@@ -68,7 +72,7 @@ export async function expectAccessible(page: Page) {
       .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' ')}`);
   };
   // Text that is still fading in reads as low contrast, so it has until the timeout to settle.
-  await expect.poll(findFaults, { timeout: 30_000 }).toEqual([]);
+  await expect.poll(findFaults).toEqual([]);
 }
 
 export { expect };

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import type { Tokens } from '@quoin/contract/accounts';
 import { randomUUID } from 'node:crypto';
 import { SEED_KEY, SERVER_KEY } from '../../../dev/web/settings';
@@ -31,3 +31,7 @@ export async function seedSession(
     { marker, values },
   );
 }
+
+/** All that the app has stored. A restart loses whatever has yet to show here. */
+export const storedText = async (page: Page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
