@@ -4,7 +4,7 @@ import { parse } from '../http/errors';
 import { quoted, unreadable } from '../imports/refusals';
 import type { BudgetFile } from '../imports/types';
 import { sumAmounts } from '../money';
-import { toPreview } from '../procurement/confirmation';
+import { toPreview } from '../http/confirmation';
 import { foldName } from '../procurement/names';
 import type { Scope } from '../procurement/scope';
 import { readBudget } from './budget';

@@ -1,10 +1,10 @@
 import * as endpoints from '@quoin/contract/endpoints/budget';
+import { requireAsPreviewed } from '../http/confirmation';
 import { route } from '../http/route';
 import { readInPool } from '../imports/readInPool';
 import * as readers from '../imports/tasks';
 import { importOnThread } from '../imports/turns';
 import { today } from '../procurement/comparisons';
-import { requireAsPreviewed } from '../procurement/confirmation';
 import { currencyOf } from '../procurement/currency';
 import { scopeOf, storeAlone } from '../procurement/scope';
 import { member } from '../projects/access';

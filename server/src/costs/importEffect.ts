@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { CostItem } from '@quoin/contract/costs';
+import { startToken } from '../http/confirmation';
 import { PREVIEW_ROWS } from '../imports/limits';
 import { withoutPlace, type ItemChange } from './itemChange';
 
@@ -8,12 +8,12 @@ export function watchEffect() {
   const counts = { added: 0, updated: 0, marked: 0 };
   const grave: { was: CostItem; now: CostItem }[] = [];
   const usual: typeof grave = [];
-  const hash = createHash('sha256');
+  const token = startToken();
 
   return {
     note(changes: ItemChange[]) {
       for (const { was, now } of changes) {
-        hash.update(`${now.ordinal} ${was?.edition} ${now.status} ${now.rate}\n`);
+        token.add([now.ordinal, was?.edition, now.status, now.rate]);
         if (!was || was.status === 'undone') {
           counts.added++;
           continue;
@@ -29,7 +29,7 @@ export function watchEffect() {
     summary: () => ({
       ...counts,
       firstChanges: [...grave, ...usual].slice(0, PREVIEW_ROWS),
-      confirm: hash.digest('base64url'),
+      confirm: token.finish(),
     }),
   };
 }

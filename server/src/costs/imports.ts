@@ -4,7 +4,7 @@ import type { ImportOptions } from '@quoin/contract/imports';
 import type { Sequelize } from 'sequelize';
 import { withUserName } from '../auth/users';
 import type { Connection } from '../db/sql';
-import { conflict } from '../http/errors';
+import { requireAsPreviewed } from '../http/confirmation';
 import { pageBy } from '../http/paging';
 import { PREVIEW_ROWS } from '../imports/limits';
 import type { CostBookFile } from '../imports/types';
@@ -62,9 +62,11 @@ export async function importItems(
   );
 
   const report = toReport(file, effect);
-  if (options.confirm && options.confirm !== report.confirm) {
-    throw conflict('The book has changed since this preview, so nothing was imported.', report);
-  }
+  requireAsPreviewed(
+    options.confirm,
+    () => report,
+    'The book has changed since this preview, so nothing was imported.',
+  );
   const { imported, added, updated, marked, skipped } = report;
   const counts = { imported, added, updated, marked, skipped: skipped.length };
   await book.update({ importedAt }, { transaction });

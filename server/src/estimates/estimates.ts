@@ -33,6 +33,19 @@ export async function findVersion(connection: Connection, estimateId: string, nu
   return version;
 }
 
+/** The version that won, or else the newest, unless a number is given. */
+export async function findVersionToBuild(
+  scope: Connection & { projectId: string },
+  id: string,
+  number?: number,
+) {
+  const { projectId, transaction } = scope;
+  const estimate = await Estimate.findOne({ where: { id, projectId }, raw: true, transaction });
+  if (!estimate) throw notFound();
+  const { status, sentVersion, serverVersion } = estimate;
+  return findVersion(scope, id, number ?? (status === 'won' ? sentVersion! : serverVersion));
+}
+
 export function summarise(version: EstimateVersion): EstimateSummary {
   const { id, projectId, status, sentVersion, archived } = version.estimate;
   const { name, lineCount, subtotal, markups, total, oldestRateDate } = version;

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import {
   groupBySection,
   type BudgetFromEstimate,
@@ -6,12 +5,12 @@ import {
   type Estimate,
 } from '@quoin/contract/estimates';
 import { readBudget, setBudget } from '../budget/budget';
-import { conflict, notFound, refusedField } from '../http/errors';
+import { requireAsPreviewed, toPreview } from '../http/confirmation';
+import { refusedField } from '../http/errors';
 import { sumAmounts } from '../money';
 import { foldName } from '../procurement/names';
 import type { Scope, WriteScope } from '../procurement/scope';
-import { findVersion, summarise, withLines } from './estimates';
-import { findInProject } from './preview';
+import { findVersionToBuild, summarise, withLines } from './estimates';
 import { sumLines } from './totals';
 
 const UNCODED = { costCode: 'Uncoded', name: 'Work with no cost code' };
@@ -33,16 +32,9 @@ function netCostByCode(estimate: Estimate) {
 
 export async function previewBudget(
   scope: Scope,
-  { estimateId: id, version: number }: BudgetFromEstimate,
+  request: BudgetFromEstimate,
 ): Promise<BudgetPreview> {
-  const newest = await findInProject(scope, { id, projectId: scope.projectId });
-  if (!newest) throw notFound();
-  const { status, sentVersion } = newest.estimate;
-  const version = await findVersion(
-    scope,
-    id,
-    number ?? (status === 'won' ? sentVersion! : undefined),
-  );
+  const version = await findVersionToBuild(scope, request.estimateId, request.version);
   const costs = netCostByCode(await withLines(scope, version));
 
   const before = await readBudget(scope);
@@ -54,18 +46,19 @@ export async function previewBudget(
       return { costCode, name: name || (cost?.name ?? ''), was, budget: cost?.budget ?? null };
     });
   lines.push(...[...costs.values()].map((cost) => ({ ...cost, was: null })));
-  const confirm = createHash('sha256').update(JSON.stringify(lines)).digest('base64url');
-  return { estimate: summarise(version), lines, totalBefore: before.totals.budget, confirm };
+  return toPreview(
+    { estimate: summarise(version), lines, totalBefore: before.totals.budget },
+    lines,
+  );
 }
 
 export async function makeBudget(scope: WriteScope, request: BudgetFromEstimate) {
   const preview = await previewBudget(scope, request);
-  if (request.confirm && request.confirm !== preview.confirm) {
-    throw conflict(
-      'The budget or the estimate has changed since the preview. Check it again.',
-      preview,
-    );
-  }
+  requireAsPreviewed(
+    request.confirm,
+    () => preview,
+    'The budget or the estimate has changed since the preview. Check it again.',
+  );
   const lines = preview.lines.flatMap(({ costCode, name, budget }) =>
     budget ? { costCode, name, budget } : [],
   );

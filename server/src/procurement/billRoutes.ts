@@ -1,5 +1,6 @@
 import * as endpoints from '@quoin/contract/endpoints/boq';
 import { billImportSchema } from '@quoin/contract/boq';
+import { requireAsPreviewed, toPreview } from '../http/confirmation';
 import { parse } from '../http/errors';
 import { route } from '../http/route';
 import { readInPool } from '../imports/readInPool';
@@ -9,7 +10,6 @@ import { member } from '../projects/access';
 import { storeBill } from './billImport';
 import { effectOfBill, planBill, reportBill, type BillPlan } from './billPlan';
 import { listBills, summariseBills, withdrawBill } from './bills';
-import { requireAsPreviewed, toPreview } from './confirmation';
 import { listCorrections } from './corrections';
 import { currencyOf } from './currency';
 import { Bill, BoqRow } from './models';

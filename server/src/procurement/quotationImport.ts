@@ -3,6 +3,7 @@ import {
   type QuotationImport,
   type QuotationImportReport,
 } from '@quoin/contract/quotationImports';
+import { requireAsPreviewed, toPreview } from '../http/confirmation';
 import { ApiError, refusedField } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
 import { readInPool, type Uploader } from '../imports/readInPool';
@@ -14,7 +15,6 @@ import { findAlternateLines, placeAlternates } from './alternates';
 import { matchToHeldBill, matchRows } from './billChoice';
 import { storeBill } from './billImport';
 import { effectOfBill, planBill } from './billPlan';
-import { requireAsPreviewed, toPreview } from './confirmation';
 import { currencyOf } from './currency';
 import { asLeftOut, offerIn } from './fileOffers';
 import { Bill } from './models';

@@ -20,12 +20,7 @@ function fitToPageWidth(xml: string) {
   );
 }
 
-/** Prints every sheet one page wide. */
-export function onePageWide<Content>(): Feature<Content> {
-  return { files: { transform: { [SHEET]: { transform: fitToPageWidth } } } };
-}
-
-/** Prints a workbook's only sheet one page wide, with its headings on every page. */
+/** Prints each sheet one page wide, and the first with its headings on every page. */
 export function printSetup<Content>(sheet: string, headingRow: number): Feature<Content> {
   const range = `'${sheet}'!$${headingRow}:$${headingRow}`;
   const titles = `<definedName name="_xlnm.Print_Titles" localSheetId="0">${range}</definedName>`;

@@ -25,6 +25,8 @@ export function startSheet(name: string, columns: readonly Column[], introductio
     columns,
     rows,
     headingRow: rows.length,
+    /** How many columns stay in view when the rest scroll. */
+    pinnedColumns: 0,
     nextRow: () => rows.length + 1,
     add: (row: Row) => rows.push(row),
   };
@@ -36,13 +38,14 @@ export type Sheet = ReturnType<typeof startSheet>;
 export function writeSheets([first, ...others]: [Sheet, ...Sheet[]]): Promise<Uint8Array> {
   const sheets = [first, ...others.filter(({ rows, headingRow }) => rows.length > headingRow)];
   return writeExcelFile(
-    sheets.map(({ name, rows, columns, headingRow }) => ({
+    sheets.map(({ name, rows, columns, headingRow, pinnedColumns }) => ({
       sheet: name,
       data: rows,
       columns: columns.map(({ width }) => ({ width })),
       orientation: 'landscape' as const,
       // A long introduction that stayed in view would leave no room for the table.
       stickyRowsCount: headingRow <= 5 ? headingRow : undefined,
+      stickyColumnsCount: pinnedColumns,
       printedPageFooter: { right: 'Page &P of &N' },
     })),
     {

@@ -4,21 +4,14 @@ import { COST_KIND_NAMES, COST_KINDS, type Estimate } from '@quoin/contract/esti
 import type { Project } from '@quoin/contract/projects';
 import { padRate } from '@quoin/contract/rates';
 import { writeCalendarDate } from '../../calendarDate';
+import { drawAmounts, figure, figureColumn, grouped, unitColumn } from '../../pdf/figures';
 import type { Pages } from '../../pdf/pages';
 import { renderPdf } from '../../pdf/renderPdf';
 import { SMALL, small } from '../../pdf/style';
 import { drawTable } from '../../pdf/table';
 import { drawTitleBlock, projectTitle, writeTime } from '../../pdf/titleBlock';
 import type { Text } from '../../pdf/typesetter';
-import {
-  drawAmounts,
-  drawLines,
-  drawSums,
-  figure,
-  figureColumn,
-  grouped,
-  unitColumn,
-} from './priceTables';
+import { drawLines, drawSums } from './priceTables';
 import { INTERNAL, KIND_NOTES, measuredNote, rateSource } from './wording';
 
 /** How a line's quantity and rate were reached, a step to a line. */

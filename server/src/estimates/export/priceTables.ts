@@ -1,38 +1,11 @@
-import { writeDecimal } from '@quoin/contract/decimalText';
 import { groupBySection } from '@quoin/contract/estimates';
 import type { Markup } from '@quoin/contract/markups';
-import { numberLocale } from '@quoin/contract/numberLocale';
+import { drawTotal, figure, figureColumn, unitColumn } from '../../pdf/figures';
 import type { Pages } from '../../pdf/pages';
-import { COLOURS, SIZES, small } from '../../pdf/style';
+import { COLOURS, small } from '../../pdf/style';
 import { drawTable, type Row } from '../../pdf/table';
-import type { Span, Text } from '../../pdf/typesetter';
+import type { Text } from '../../pdf/typesetter';
 import { percentNote } from './wording';
-
-const DIGIT_WIDTH = 0.6 * SIZES.body;
-const CELL_MARGIN = 10;
-/** Anything longer would leave the descriptions no room. */
-const LONGEST_FIGURE = 21;
-const UNIT_WIDTH = { least: 40, most: 56 };
-const SUM_ROW_HEIGHT = 20;
-
-const LOCALE = numberLocale('en-GB');
-
-export const grouped = (decimal: string) => writeDecimal(decimal, LOCALE);
-
-export const figure = (decimal: string): Span => ({ text: grouped(decimal), font: 'mono' });
-
-/** As wide as its longest figure, since a figure that wraps could be misread. */
-export function figureColumn(title: string, decimals: string[], leastWidth: number) {
-  const longest = decimals.reduce((most, decimal) => Math.max(most, grouped(decimal).length), 0);
-  const width = Math.max(leastWidth, Math.min(longest, LONGEST_FIGURE) * DIGIT_WIDTH + CELL_MARGIN);
-  return { title, width, align: 'right' } as const;
-}
-
-export function unitColumn({ typesetter }: Pages, units: string[]) {
-  const lines = [...new Set(units)].flatMap((unit) => typesetter.lines(unit, Infinity));
-  const widest = Math.max(UNIT_WIDTH.least, ...lines.map(({ width }) => width + CELL_MARGIN));
-  return { title: 'Unit', width: Math.min(widest, UNIT_WIDTH.most) };
-}
 
 interface PrintedLine {
   sectionId: string | null;
@@ -96,38 +69,15 @@ export function drawLines(
   );
 }
 
-/** Named amounts, and then any rows that close them. */
-export function drawAmounts(
-  pages: Pages,
-  amounts: [name: Text, amount: string][],
-  ...closing: Row[]
-) {
-  const rows = amounts.map(([name, amount]) => ({ cells: [name, figure(amount)] }));
-  drawTable(pages, [{}, { width: 230, align: 'right' }], [...rows, ...closing]);
-}
-
 export function drawSums(
   pages: Pages,
   { subtotal, markups, total }: { subtotal: string; markups: Markup[]; total: string },
   currency: string,
 ) {
-  const strong = { font: 'semibold', size: SIZES.heading } as const;
-  pages.reserve(Math.min(markups.length + 2, 10) * SUM_ROW_HEIGHT);
-  drawAmounts(
-    pages,
-    [
-      [{ text: 'Subtotal', font: 'semibold' }, subtotal],
-      ...markups.map((markup): [Text, string] => [
-        [markup.label, ` (${percentNote(markup)})`],
-        markup.amount,
-      ]),
-    ],
-    {
-      cells: [
-        { text: `Total (${currency})`, ...strong },
-        { text: grouped(total), ...strong },
-      ],
-      band: COLOURS.band,
-    },
-  );
+  const added = markups.map((markup): [Text, string] => [
+    [markup.label, ` (${percentNote(markup)})`],
+    markup.amount,
+  ]);
+  const first: [Text, string] = [{ text: 'Subtotal', font: 'semibold' }, subtotal];
+  drawTotal(pages, [first, ...added], `Total (${currency})`, total);
 }

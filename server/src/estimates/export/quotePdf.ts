@@ -1,10 +1,11 @@
 import type { Quote } from '@quoin/contract/quotes';
+import { drawAmounts } from '../../pdf/figures';
 import { drawLetterhead } from '../../pdf/letterhead';
 import type { Pages } from '../../pdf/pages';
 import { renderPdf } from '../../pdf/renderPdf';
 import { COLOURS, small } from '../../pdf/style';
 import { drawTitleBlock } from '../../pdf/titleBlock';
-import { drawAmounts, drawLines, drawSums } from './priceTables';
+import { drawLines, drawSums } from './priceTables';
 import {
   KIND_NOTES,
   paragraphsOf,

@@ -4,13 +4,12 @@ import {
   explainRecommendation,
   type MoneyWriter,
 } from '@quoin/contract/awardWords';
-import { writeDecimal } from '@quoin/contract/decimalText';
-import { numberLocale } from '@quoin/contract/numberLocale';
 import type { Award, PackageLine, PackageSummary } from '@quoin/contract/packages';
 import type { Project } from '@quoin/contract/projects';
 import type { QuotationSummary } from '@quoin/contract/quotations';
 import { padRate } from '@quoin/contract/rates';
 import { writeCalendarDate } from '../../calendarDate';
+import { grouped } from '../../pdf/figures';
 import type { Letterhead } from '../../pdf/letterhead';
 import { writeTime } from '../../pdf/titleBlock';
 import { allowanceFor } from '../levelling/allowances';
@@ -27,10 +26,6 @@ export interface AwardRecord {
   record: PackageSummary;
   texts: SheetTexts;
 }
-
-const LOCALE = numberLocale('en-GB');
-
-export const grouped = (decimal: string) => writeDecimal(decimal, LOCALE);
 
 function factsOf({ award, record, project }: AwardRecord, write: MoneyWriter) {
   const recommended = record.quotations.find(({ id }) => id === award.recommendedQuotationId);

@@ -1,6 +1,7 @@
 import { describeOffer, RECOMMENDATION_RULE } from '@quoin/contract/awardWords';
 import type { ComparedLine, ComparedOffer } from '@quoin/contract/lineComparison';
 import type { PackageLine } from '@quoin/contract/packages';
+import { grouped } from '../../pdf/figures';
 import { drawLetterhead } from '../../pdf/letterhead';
 import type { Pages } from '../../pdf/pages';
 import { renderPdf } from '../../pdf/renderPdf';
@@ -8,7 +9,7 @@ import { COLOURS, SIZES, SMALL, small } from '../../pdf/style';
 import { drawTable, type Row } from '../../pdf/table';
 import { drawTitleBlock, projectTitle } from '../../pdf/titleBlock';
 import type { Span } from '../../pdf/typesetter';
-import { grouped, readReport, type AwardRecord, type Report, type Supplier } from './content';
+import { readReport, type AwardRecord, type Report, type Supplier } from './content';
 
 /** In lines × suppliers. More would run to hundreds of pages. */
 const MOST_PRICES_PRINTED = 20_000;

@@ -2,10 +2,10 @@ import { describeOffer, RECOMMENDATION_RULE } from '@quoin/contract/awardWords';
 import type { ComparedLine, ComparedOffer } from '@quoin/contract/lineComparison';
 import type { PackageLine } from '@quoin/contract/packages';
 import { padRate } from '@quoin/contract/rates';
-import writeExcelFile, { type FileContent, type Row } from 'write-excel-file/node';
+import type { Row } from 'write-excel-file/node';
 import { COLOURS } from '../../pdf/style';
 import { BOLD, INDENTED, number, text, title, wrapped } from '../../workbook/cells';
-import { onePageWide } from '../../workbook/printSetup';
+import { startSheet, writeSheets, type Column } from '../../workbook/sheets';
 import { readReport, type AwardRecord, type Report, type Supplier } from './content';
 
 /** In digits. */
@@ -18,21 +18,13 @@ const MOST_PRICES = 60_000;
 
 const BAND = { ...BOLD, backgroundColor: COLOURS.band };
 
-const words = (heading: string, width: number) => ({ heading, width, ...INDENTED });
-const figures = (heading: string) => ({ heading, width: FIGURE, align: 'right' }) as const;
+const words = (name: string, width: number): Column => ({ title: name, width, ...INDENTED });
+const figures = (name: string): Column => ({ title: name, width: FIGURE, align: 'right' });
 
-type Column = ReturnType<typeof words | typeof figures>;
-
-function sheetOf(sheet: string, columns: Column[], above: Row[], rows: Row[]) {
-  const headings = columns.map(({ heading, width, ...style }) =>
-    text(heading, { ...BAND, ...style }),
-  );
-  return {
-    sheet,
-    data: [...above, headings, ...rows],
-    columns: columns.map(({ width }) => ({ width })),
-    orientation: 'landscape' as const,
-  };
+function sheetOf(name: string, columns: Column[], above: Row[], rows: Row[]) {
+  const sheet = startSheet(name, columns, above);
+  for (const row of rows) sheet.add(row);
+  return sheet;
 }
 
 const prose = (value: string | null, width: number) => wrapped(value, width - 2, INDENTED);
@@ -146,7 +138,7 @@ function comparisonSheet(report: Report) {
       ...alternateLines.map(lineRow),
     ],
   );
-  return { ...sheet, stickyRowsCount: 2, stickyColumnsCount: 2 };
+  return { ...sheet, pinnedColumns: 2 };
 }
 
 function allowancesSheet({ suppliers }: Report) {
@@ -178,16 +170,10 @@ function allowancesSheet({ suppliers }: Report) {
     figures('Amount'),
     words('Why', WIDE),
   ];
-  const sheet = sheetOf('Adjustments and allowances', columns, [], suppliers.flatMap(rowsOf));
-  return { ...sheet, stickyRowsCount: 1 };
+  return sheetOf('Adjustments and allowances', columns, [], suppliers.flatMap(rowsOf));
 }
 
 export function writeWorkbook(input: AwardRecord): Promise<Uint8Array> {
   const report = readReport(input);
-  const sheets = [awardSheet(report), comparisonSheet(report), allowancesSheet(report)];
-  return writeExcelFile(sheets, {
-    fontFamily: 'Arial',
-    fontSize: 10,
-    features: [onePageWide<string | FileContent>()],
-  }).toBuffer();
+  return writeSheets([awardSheet(report), comparisonSheet(report), allowancesSheet(report)]);
 }
