@@ -10,6 +10,7 @@ import {
   purchaseOrderSchema,
 } from './budget';
 import { calculationSchema, revisionSchema } from './calculations';
+import { deedSchema } from './deeds';
 import { documentSchema } from './documents';
 import { estimateSchema, estimateSummarySchema } from './estimates';
 import { markSchema } from './marks';
@@ -108,3 +109,6 @@ export const markKind = recordKind('mark', 1, markSchema);
 export const scaleKind = recordKind('scale', 1, scaleSchema);
 
 export const measurementKind = recordKind('measurement', 1, measurementSchema);
+
+/** The latest few, each under its number modulo `DEEDS_IN_FEED`, so that it replaces the oldest. */
+export const deedKind = recordKind('deed', 1, deedSchema);

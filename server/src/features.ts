@@ -4,6 +4,7 @@ import { auth } from './auth/feature';
 import { budget } from './budget/feature';
 import { calculations } from './calculations/feature';
 import { costs } from './costs/feature';
+import { deeds } from './deeds/feature';
 import { documents } from './documents/feature';
 import { estimates } from './estimates/feature';
 import type { Feature } from './feature';
@@ -38,6 +39,7 @@ export const features: Feature[] = [
   budget,
   attachments,
   marks,
+  deeds,
   assistant,
   feed,
   office,

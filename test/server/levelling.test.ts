@@ -153,10 +153,10 @@ test('a decision costs the feed no line or rate, and a revision only that suppli
   const birch = await office.quote('Birch', { A: '10' });
   const follower = followerOf(approver, project.id);
   await follower.catchUp();
-  // The project's date and its forecast move with any of these.
+  // The project's date, its forecast and its deeds move with any of these.
   const sent = async () =>
     (await follower.catchUp()).flatMap(({ type }) =>
-      /^(project|budget|forecast)/.test(type) ? [] : type,
+      /^(project|budget|forecast|deed)/.test(type) ? [] : type,
     );
 
   await office.quote('Birch', { A: '11' });

@@ -83,8 +83,10 @@ export async function findAttachments(where: WhereOptions, transaction?: Transac
   return rows.map(present);
 }
 
-function logPhoto({ id, projectId, category }: Attachment, verb: string, transaction: Transaction) {
-  logDeed({ projectId, transaction }, `${verb} a ${category} photo`);
+/** The deed leaves out the caption, which goes when its photo is deleted. */
+function logPhoto(photo: Attachment, verb: string, transaction: Transaction) {
+  const { id, projectId, category, deletedAt } = photo;
+  logDeed({ projectId, transaction }, `${verb} a ${category} photo`, deletedAt ? null : undefined);
   logChange({ projectId, transaction }, attachmentKind, [id]);
 }
 
@@ -146,6 +148,13 @@ export function lockKeptPhoto({ projectId, transaction }: ProjectScope, id: stri
   });
 }
 
+function verbFor({ defect, pin, link, unlink, caption }: AttachmentChange) {
+  if (defect !== undefined) return defect ? DEFECT_DEEDS[defect] : 'took the defect off';
+  if (pin !== undefined) return pin ? 'pinned' : 'unpinned';
+  if (link || unlink) return 'changed what is linked to';
+  return `changed the ${caption === undefined ? 'category' : 'caption'} of`;
+}
+
 export async function changePhoto(scope: ProjectScope, id: string, change: AttachmentChange) {
   const { link, unlink, captionWas, ...fields } = change;
   const { transaction } = scope;
@@ -158,7 +167,7 @@ export async function changePhoto(scope: ProjectScope, id: string, change: Attac
 
   const links = await linksAfter(scope, row.links, { link, unlink });
   await row.update({ ...fields, links }, { transaction });
-  logPhoto(row, fields.defect ? DEFECT_DEEDS[fields.defect] : 'changed', transaction);
+  logPhoto(row, verbFor(change), transaction);
   return read();
 }
 

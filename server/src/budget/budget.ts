@@ -1,5 +1,5 @@
 import type { Budget, BudgetRequest } from '@quoin/contract/budget';
-import { budgetLineKind } from '@quoin/contract/records';
+import { budgetLineKind, budgetTotalsKind } from '@quoin/contract/records';
 import { logChange, logDeed } from '../log/notes';
 import { foldName } from '../procurement/names';
 import type { Scope, WriteScope } from '../procurement/scope';
@@ -30,7 +30,11 @@ export async function isLongBudget({ projectId, transaction }: Scope) {
   return (await BudgetLine.count({ where: { projectId }, transaction })) > MOST_LINES_IN_PLACE;
 }
 
-export async function setBudget(scope: WriteScope, { lines }: BudgetRequest) {
+export async function setBudget(
+  scope: WriteScope,
+  { lines }: BudgetRequest,
+  deed = 'changed the budget',
+) {
   const { projectId, transaction } = scope;
   const before = await codeFinder(scope);
   await adoptSpellings(scope, lines);
@@ -43,7 +47,7 @@ export async function setBudget(scope: WriteScope, { lines }: BudgetRequest) {
     }),
     { returning: false, transaction },
   );
-  logDeed(scope, 'changed the budget');
+  logDeed(scope, deed, { type: budgetTotalsKind.type, id: projectId });
   logChange(scope, budgetLineKind);
   return readBudget(scope);
 }

@@ -107,5 +107,6 @@ export async function mergeCostCodes(scope: WriteScope, merge: CostCodeMerge) {
   await mergeLines(scope, merge, typedAfterMerge(forecastOf(scope.projectId, twins).lines));
   logChange(scope, budgetLineKind);
   const subject = `Cost code ${from}, into ${into}`;
-  await recordCorrection(scope, { recordId: scope.projectId, action: 'merged', subject });
+  const merged = { type: budgetLineKind.type, id: into };
+  await recordCorrection(scope, { recordId: scope.projectId, action: 'merged', subject }, merged);
 }

@@ -2,7 +2,7 @@ import type { Expense as ExpenseReply, ExpenseQuery, NewExpense } from '@quoin/c
 import { budgetLineKind, purchaseOrderKind } from '@quoin/contract/records';
 import { refusedField } from '../http/errors';
 import { pageBy } from '../http/paging';
-import { logChange, logDeed } from '../log/notes';
+import { logChange, logDeed, logRemark } from '../log/notes';
 import { toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
 import { isSameName } from '../procurement/names';
@@ -67,6 +67,8 @@ async function codeOfOrder({ projectId, transaction }: WriteScope, id: string, c
   return order.costCode;
 }
 
+const expensesOf = (costCode: string) => ({ type: 'expenses', id: costCode });
+
 function logSpending(scope: WriteScope, { purchaseOrderId }: Pick<NewExpense, 'purchaseOrderId'>) {
   logChange(scope, budgetLineKind);
   if (purchaseOrderId) logChange(scope, purchaseOrderKind, [purchaseOrderId]);
@@ -82,7 +84,9 @@ export async function enterExpense(scope: WriteScope, values: NewExpense) {
     { ...values, projectId, costCode, amount, status: 'entered', createdBy: userId },
     { transaction },
   );
-  logDeed(scope, `entered the expense ${values.description}`);
+  const entry = amount.startsWith('-') ? 'a credit' : 'an expense';
+  logDeed(scope, `entered ${entry} under cost code ${costCode}`, expensesOf(costCode));
+  logRemark(scope, values.description);
   logSpending(scope, values);
   return readExpense(scope, id);
 }
@@ -92,7 +96,11 @@ export async function voidExpense(scope: WriteScope, id: string) {
   if (expense.status === 'void') return expense;
   await Expense.update({ status: 'void' }, { where: { id }, transaction: scope.transaction });
   const subject = `The expense ${expense.description}`;
-  await recordCorrection(scope, { recordId: id, action: 'voided', subject });
+  await recordCorrection(
+    scope,
+    { recordId: id, action: 'voided', subject },
+    expensesOf(expense.costCode),
+  );
   logSpending(scope, expense);
   return readExpense(scope, id);
 }

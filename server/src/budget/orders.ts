@@ -93,9 +93,9 @@ async function createOrder(scope: WriteScope, values: NewPurchaseOrder, awardId?
     { ...values, projectId, number, costCode, amount, awardId, status: 'open', createdBy: userId },
     { transaction },
   );
-  logDeed(scope, `issued purchase order ${number}, to ${values.supplierName}`);
-  logChange(scope, budgetLineKind);
+  logDeed(scope, `issued purchase order ${number} to ${values.supplierName}`);
   logChange(scope, purchaseOrderKind, [id]);
+  logChange(scope, budgetLineKind);
   if (values.quotationId) await setLiveOrder(scope, values.quotationId, { id, number });
   return readOrder(scope, id);
 }
@@ -138,8 +138,8 @@ async function endOrder(scope: WriteScope, order: OrderReply, status: 'closed' |
     action: status === 'void' ? 'voided' : 'closed',
     subject: `Purchase order ${number}, to ${supplierName}`,
   });
-  logChange(scope, budgetLineKind);
   logChange(scope, purchaseOrderKind, [id]);
+  logChange(scope, budgetLineKind);
   await withdrawPendingVariations(scope, id);
   if (order.quotationId && order.status === 'open')
     await setLiveOrder(scope, order.quotationId, null);

@@ -6,7 +6,7 @@ import type { NewVariation, Variation as VariationReply } from '@quoin/contract/
 import Big from 'big.js';
 import { conflict, notFound, refused, refusedField } from '../http/errors';
 import { pageBy } from '../http/paging';
-import { logChange, logDeed } from '../log/notes';
+import { logChange, logDeed, logRemark } from '../log/notes';
 import { toAmount } from '../money';
 import { recordCorrection } from '../procurement/corrections';
 import { NEXT_VERSION, NO_REVIEW, reviewOf, reviewPresenter } from '../procurement/reviews';
@@ -96,7 +96,8 @@ export async function raiseVariation(
   );
   logChange(scope, variationKind, [id]);
   logChange(scope, budgetLineKind);
-  logDeed(scope, `raised variation ${number}, on purchase order ${order.number}`);
+  logDeed(scope, `raised variation ${number} on the order to ${order.supplierName}`);
+  logRemark(scope, values.description);
   return readVariation(scope, id);
 }
 
@@ -132,7 +133,8 @@ export async function decideVariation(scope: WriteScope, id: string, decision: D
   const order = await requireOpenOrder(scope, variation.purchaseOrderId);
   if (decision.decision === 'accept') requireRoom(order, Big(variation.amount));
   const review = reviewOf(scope, decision);
-  logDeed(scope, `${review.status} variation ${number}, on purchase order ${order.number}`);
+  logDeed(scope, `${review.status} variation ${number} on the order to ${order.supplierName}`);
+  logRemark(scope, review.reason);
   return setStatus(scope, variation, review);
 }
 

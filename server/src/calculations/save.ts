@@ -9,7 +9,7 @@ import type {
 import { calculating } from '@quoin/engine/calculate';
 import { UniqueConstraintError } from 'sequelize';
 import { refusedField } from '../http/errors';
-import { logDeed } from '../log/notes';
+import { logDeed, logRemark } from '../log/notes';
 import { presentCalculation } from './calculations';
 import { overtaken } from './conflict';
 import { withInputs } from './engine';
@@ -93,5 +93,6 @@ export async function saveRevision(scope: AuthorScope, id: string, edit: NewRevi
   const revision = await revise(scope, calculation, edit);
   for (const listener of editListeners) await listener(scope, { before, revision, proposalId });
   logDeed(scope, `saved revision ${revision.number} of ${calculation.title}`);
+  logRemark(scope, revision.note);
   return revision;
 }

@@ -10,7 +10,7 @@ import {
 } from '@quoin/contract/signOffs';
 import { readUser } from '../auth/users';
 import { conflict, forbidden, notFound, refusedField } from '../http/errors';
-import { logChange, logDeed } from '../log/notes';
+import { logChange, logDeed, logRemark } from '../log/notes';
 import { Membership } from '../projects/models';
 import { presentCalculation } from './calculations';
 import { lockLoadPath } from './loadPath';
@@ -68,6 +68,7 @@ async function addStep(scope: AuthorScope, opened: Opened, { seen, reason, ...st
   const at = new Date().toISOString();
   const added = { ...step, byId, byName, at, reason: reason || null, withdrawnAt: null };
   await keep(scope, opened, [...revision.signOffs, added]);
+  logRemark(scope, reason);
 }
 
 async function findChecker(
@@ -117,5 +118,5 @@ export async function withdrawSignOff(scope: AuthorScope, address: Address) {
   const signOffs = revision.signOffs.map((one) => (one === latest ? { ...one, withdrawnAt } : one));
   await keep(scope, opened, signOffs);
   const what = { asked: 'request to check', checked: 'check of', returned: 'return of' };
-  logDeed(scope, `withdrew their ${what[latest.state]} ${opened.name}`);
+  logDeed(scope, `withdrew the ${what[latest.state]} ${opened.name}`);
 }

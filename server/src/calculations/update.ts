@@ -4,7 +4,7 @@ import { sourceIds } from '@quoin/contract/loadPath';
 import { workUpdate } from '@quoin/engine/update';
 import { Op, type Transaction } from 'sequelize';
 import { conflict } from '../http/errors';
-import { logDeed } from '../log/notes';
+import { logDeed, logRemark } from '../log/notes';
 import { runEngine } from './engine';
 import { lockLoadPath, passDown } from './loadPath';
 import { Calculation, Revision } from './models';
@@ -60,6 +60,8 @@ export async function saveUpdate(scope: AuthorScope, note: string, seen?: Update
   }
   await passDown(scope, saved);
   const [first, ...others] = saved;
-  logDeed(scope, `updated ${others.length ? `${saved.length} calculations` : first!.title}`);
+  const updated = others.length ? `${saved.length} calculations` : first!.title;
+  logDeed(scope, `brought ${updated} up to date`);
+  logRemark(scope, note);
   return update;
 }

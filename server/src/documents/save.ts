@@ -72,7 +72,15 @@ export async function addDocument({ jobs }: Services, scope: ProjectScope, uploa
   await keepFiles(fileKey, transaction);
   if (document.state === 'preparing')
     await jobs.add(prepareDocument, { documentId: id }, transaction);
-  return logDocument(scope, document, before ? 'revised' : 'added');
+  return logDocument(scope, document, before ? 'added a new revision of' : 'added');
+}
+
+/** What its unsaved changes do to a document. */
+function verbFor(document: Document) {
+  const has = (...fields: (keyof Document)[]) => fields.some((field) => document.changed(field));
+  if (has('archived')) return document.archived ? 'archived' : 'restored';
+  if (has('title', 'number', 'revision')) return 'renamed';
+  return has('links') ? 'changed what is linked to' : 'changed the revision history of';
 }
 
 export async function changeDocument(scope: ProjectScope, id: string, change: DocumentChange) {
@@ -94,8 +102,7 @@ export async function changeDocument(scope: ProjectScope, id: string, change: Do
     archived: change.archived ?? document.archived,
     links: await linksAfter(scope, document.links, change),
   });
-  const moved = document.archived ? 'archived' : 'restored';
-  const verb = document.changed('archived') ? moved : 'changed';
+  const verb = verbFor(document);
   await document.set({ words: wordsOfNames(document) }).save({ transaction });
   return logDocument(scope, document, verb);
 }

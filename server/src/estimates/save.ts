@@ -81,7 +81,11 @@ export async function saveEstimate(
     { returning: false, transaction },
   );
 
-  log(connection, request, `saved version ${serverVersion} of the estimate ${name}`);
+  log(
+    connection,
+    request,
+    `${newest ? `saved version ${serverVersion} of` : 'created'} the estimate ${name}`,
+  );
   return { ...estimate, serverVersion, archived: false };
 }
 

@@ -1,3 +1,4 @@
+import type { RecordRef } from '@quoin/contract/recordRef';
 import { projectKind } from '@quoin/contract/records';
 import type { Transaction } from 'sequelize';
 import type { Topic } from './sources';
@@ -5,7 +6,8 @@ import type { Topic } from './sources';
 /** What a write has said so far of one project. */
 export interface Note {
   deed?: string;
-  subject?: { type: string; id: string };
+  remark?: string;
+  subject?: RecordRef | null;
   /** Ids by topic, in the order in which they were logged. */
   changed: Map<string, Set<string>>;
 }
@@ -44,7 +46,7 @@ export function addChanged({ changed }: Note, { type }: Topic, ids: string[]) {
 }
 
 /**
- * Says that records were made, changed or removed. A history links to the first that is logged. A
+ * Says that records were made, changed or removed. The deed leads to the first that is logged. A
  * computed kind needs no ids, and nor does one that has a single record.
  */
 export function logChange(write: Write, topic: Topic, ids = [write.projectId]) {
@@ -52,10 +54,16 @@ export function logChange(write: Write, topic: Topic, ids = [write.projectId]) {
 }
 
 /**
- * Says what was done, in words that follow the person's name: "accepted row 2.14". A write has one
- * deed, which is the last that it logs. Give `subject` where that is no record of the feed.
+ * Says what was done, in words that follow the person's name: "accepted bill row 2.14". Every member
+ * can read them, for good. A write has one deed, which is the last that it logs. Give `subject`
+ * where that is not the first record logged, or null where nothing is left to open.
  */
 export function logDeed(write: Write, deed: string, subject?: Note['subject']) {
   Object.assign(noteOf(write), { deed, subject });
   logChange(write, projectKind);
+}
+
+/** Sets the person's own note or reason under the write's deed. */
+export function logRemark(write: Write, remark: string | null | undefined) {
+  noteOf(write).remark = remark || undefined;
 }

@@ -1,4 +1,5 @@
-import { projectKind } from '@quoin/contract/records';
+import { DEEDS_IN_FEED } from '@quoin/contract/deeds';
+import { deedKind, projectKind } from '@quoin/contract/records';
 import { runSql, type Connection } from '../db/sql';
 import { findChangedRecords, type ChangedRecord } from './changedRecords';
 import { takeNotes, type Note } from './notes';
@@ -26,28 +27,40 @@ function lockEnd(scope: ProjectScope) {
 
 /** Unless its deed says, a write is about the first record that it named, other than the project. */
 function subjectOf({ subject, changed }: Note, sources: Source[]) {
-  if (subject) return { recordType: subject.type, recordId: subject.id };
+  if (subject !== undefined) return subject;
   for (const [type, [id]] of changed) {
     const isRecord = sources.some(({ kind }) => kind.type === type);
-    if (isRecord && type !== projectKind.type) return { recordType: type, recordId: id };
+    if (isRecord && type !== projectKind.type) return { type, id };
   }
-  return { recordType: null, recordId: null };
+  return null;
+}
+
+function entryOf(note: Note, { sources, userId }: Pick<Writer, 'sources' | 'userId'>) {
+  const { deed = null, remark = null } = note;
+  const { type = null, id = null } = subjectOf(note, sources) ?? {};
+  return { userId: userId ?? null, deed, remark, recordType: type, recordId: id };
 }
 
 async function appendEntry(scope: ProjectScope, entry: object, changes: ChangedRecord[]) {
   const [end] = await runSql<{ position: number }>(
     scope,
     `WITH new_end AS (
-       UPDATE log_ends SET position = position + 1, stamp = gen_random_uuid()
-       WHERE project_id = $projectId RETURNING project_id, position, stamp
+       UPDATE log_ends SET position = position + 1, stamp = gen_random_uuid(),
+         deed_count = deed_count + num_nonnulls($deed::text)
+       WHERE project_id = $projectId
+       RETURNING project_id, position, stamp, CASE WHEN $deed::text IS NOT NULL THEN deed_count END AS deed_number
      ), entry AS (
-       INSERT INTO log_entries (project_id, position, stamp, user_id, at, deed, record_type, record_id)
-       SELECT *, $userId::uuid, clock_timestamp(), $deed::text, $recordType::text, $recordId::text
+       INSERT INTO log_entries
+         (project_id, position, stamp, deed_number, user_id, at, deed, remark, record_type, record_id)
+       SELECT *, $userId::uuid, clock_timestamp(), $deed::text, $remark::text, $recordType::text, $recordId::text
        FROM new_end
      ), changes AS (
        INSERT INTO log_changes (project_id, position, type, record_id, digest)
        SELECT project_id, position, changed.*
        FROM new_end, unnest($types::text[], $ids::text[], $digests::text[]) changed
+       UNION
+       SELECT project_id, position, '${deedKind.type}', (deed_number % ${DEEDS_IN_FEED})::text, NULL
+       FROM new_end WHERE deed_number IS NOT NULL
        ON CONFLICT (project_id, type, record_id)
        DO UPDATE SET position = excluded.position, digest = excluded.digest
      ), dated AS (
@@ -83,7 +96,7 @@ export async function withLog<Result>(
   // Writes to several projects would deadlock unless all locked in the same order.
   for (const [projectId, note] of [...notes].sort(([a], [b]) => (a < b ? -1 : 1))) {
     const scope = { db, transaction, projectId };
-    const entry = { userId: userId ?? null, deed: note.deed ?? null, ...subjectOf(note, sources) };
+    const entry = entryOf(note, { sources, userId });
     await lockEnd(scope);
     const changes = await findChangedRecords(scope, sources, note);
     if (changes.length > 0) positions.set(projectId, await appendEntry(scope, entry, changes));

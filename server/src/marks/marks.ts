@@ -2,11 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { PageRef } from '@quoin/contract/documents';
 import type { Mark as MarkReply, NewMark, Surface } from '@quoin/contract/marks';
 import type { Role } from '@quoin/contract/projects';
-import { attachmentKind, documentKind, markKind } from '@quoin/contract/records';
+import { attachmentKind, markKind } from '@quoin/contract/records';
 import type { Transaction } from 'sequelize';
 import { lockKeptPhoto } from '../attachments/attachments';
 import { withUserName } from '../auth/users';
 import { lockName } from '../db/sql';
+import { logDeedOnPage } from '../documents/pageDeeds';
 import { requireOnPage } from '../documents/pages';
 import { forbidden, refusedField } from '../http/errors';
 import { logChange, logDeed } from '../log/notes';
@@ -38,11 +39,12 @@ export async function readMarks(
   });
 }
 
-function logMark(scope: ProjectScope, { id, attachmentId, documentId }: Mark, deed: string) {
+async function logMark(scope: ProjectScope, mark: Mark, verb: string) {
+  const { id, attachmentId, documentId, page } = mark;
   logChange(scope, markKind, [id]);
   if (attachmentId)
-    logDeed(scope, `${deed} a photo`, { type: attachmentKind.type, id: attachmentId });
-  else logDeed(scope, `${deed} a document`, { type: documentKind.type, id: documentId! });
+    logDeed(scope, `${verb} a photo`, { type: attachmentKind.type, id: attachmentId });
+  else await logDeedOnPage(scope, { documentId: documentId!, page: page! }, verb);
 }
 
 /** A mark never changes. Sent again, it is brought back if it was deleted. */
@@ -67,7 +69,7 @@ export async function addMark(
   }
   if (!held || held.deleted) {
     const mark = held ?? Mark.build({ id, projectId, ...on, shape, authorId });
-    logMark(scope, await mark.set({ deleted: false }).save({ transaction }), 'marked');
+    await logMark(scope, await mark.set({ deleted: false }).save({ transaction }), 'marked up');
   }
   return (await readMarks({ id: [id] }, transaction))[0]!.record;
 }
@@ -79,5 +81,5 @@ export async function removeMark(scope: ProjectScope, id: string, by: { id: stri
   if (mark.authorId !== by.id && by.role !== 'approver') {
     throw forbidden('Only the person who made a mark, or an approver, can delete it.');
   }
-  logMark(scope, await mark.update({ deleted: true }, { transaction }), 'took a mark off');
+  await logMark(scope, await mark.update({ deleted: true }, { transaction }), 'took a mark off');
 }

@@ -10,9 +10,10 @@ import {
 import { measurementKind } from '@quoin/contract/records';
 import type { Transaction } from 'sequelize';
 import { withUserName } from '../auth/users';
+import { logDeedOnPage } from '../documents/pageDeeds';
 import { requireOnPage } from '../documents/pages';
 import { conflict, notFound, refused, refusedField } from '../http/errors';
-import { logChange, logDeed } from '../log/notes';
+import { logChange } from '../log/notes';
 import type { Found, ProjectScope } from '../log/sources';
 import { Measurement } from './models';
 import { lockScale } from './scales';
@@ -51,6 +52,8 @@ export async function readMeasurement(id: string, transaction?: Transaction) {
   return found.record;
 }
 
+const nameOf = (label: string) => (label ? `the measurement ${label}` : 'a measurement');
+
 export async function saveMeasurement(
   scope: ProjectScope,
   ref: PageRef,
@@ -58,7 +61,7 @@ export async function saveMeasurement(
   authorId: string,
 ) {
   const { projectId, transaction } = scope;
-  const { title } = await requireOnPage(scope, ref, points);
+  await requireOnPage(scope, ref, points);
   const scale = await lockScale(scope, ref);
   const quantity = quantityOf({ kind, points }, scale?.metresPerPoint);
   if (quantity === null) throw refused('This page has no scale. Set one, and then measure.');
@@ -84,10 +87,8 @@ export async function saveMeasurement(
   if (held) await held.update(saved, { transaction });
   else await Measurement.create({ id, projectId, ...ref, kind, ...saved }, { transaction });
   logChange(scope, measurementKind, [id]);
-  logDeed(scope, `measured ${label && `${label} `}on ${title}`, {
-    type: 'document',
-    id: ref.documentId,
-  });
+  const verb = held ? 'changed' : 'took';
+  await logDeedOnPage(scope, ref, `${verb} ${nameOf(label)} on`);
   return readMeasurement(id, transaction);
 }
 
@@ -98,6 +99,5 @@ export async function removeMeasurement(scope: ProjectScope, id: string) {
   );
   if (!removed) return;
   logChange(scope, measurementKind, [id]);
-  const name = removed.label ? `the measurement ${removed.label}` : 'a measurement';
-  logDeed(scope, `deleted ${name}`, { type: 'document', id: removed.documentId });
+  await logDeedOnPage(scope, removed, `deleted ${nameOf(removed.label)} from`);
 }

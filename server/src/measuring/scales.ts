@@ -10,9 +10,10 @@ import { measurementKind, scaleKind } from '@quoin/contract/records';
 import type { Transaction } from 'sequelize';
 import { withUserName } from '../auth/users';
 import { lockName, runSql, toColumns } from '../db/sql';
+import { logDeedOnPage } from '../documents/pageDeeds';
 import { requireOnPage } from '../documents/pages';
 import { conflict, refusedField } from '../http/errors';
-import { logChange, logDeed } from '../log/notes';
+import { logChange } from '../log/notes';
 import type { ProjectScope } from '../log/sources';
 import { Measurement, Scale } from './models';
 
@@ -66,7 +67,7 @@ export async function setScale(
 ) {
   const { baseVersion, ...basis } = request;
   const { projectId, transaction } = scope;
-  const { format, title } = await requireOnPage(
+  const { format } = await requireOnPage(
     scope,
     ref,
     basis.from && basis.to ? [basis.from, basis.to] : [],
@@ -88,10 +89,7 @@ export async function setScale(
     { transaction },
   );
   logChange(scope, scaleKind, [id]);
-  logDeed(scope, `set the scale of page ${ref.page} of ${title}`, {
-    type: 'document',
-    id: ref.documentId,
-  });
+  await logDeedOnPage(scope, ref, 'set the scale of');
   await measureAgain(scope, ref, metresPerPoint);
   return (await readScales([id], transaction))[0]!;
 }

@@ -23,6 +23,7 @@ import * as documents from './022-documents';
 import * as signOffs from './023-sign-offs';
 import * as forecast from './024-forecast';
 import * as packs from './025-packs';
+import * as deeds from './026-deeds';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -51,4 +52,5 @@ export const migrations: { name: string; sql: string }[] = [
   signOffs,
   forecast,
   packs,
+  deeds,
 ];

@@ -51,7 +51,7 @@ export const removeBudgetLine = route(deleteBudgetLine, {
     storeAlone(call, async (scope) => {
       const current = await budgetedLines(scope);
       const lines = current.filter(({ costCode }) => costCode !== call.body.costCode);
-      await setBudget(scope, { lines });
+      await setBudget(scope, { lines }, `took cost code ${call.body.costCode} out of the budget`);
     }),
 });
 
@@ -79,6 +79,12 @@ export const setToComplete = route(putToComplete, {
         throw conflict(message, held);
       }
       const changed = { name: held.name, budget: held.budget, ...typed };
-      await setBudget(scope, { lines: current.map((line) => (line === held ? changed : line)) });
+      const lines = current.map((line) => (line === held ? changed : line));
+      const verb = typed.toComplete === null ? 'removed' : 'set';
+      await setBudget(
+        scope,
+        { lines },
+        `${verb} the cost to complete of cost code ${held.costCode}`,
+      );
     }),
 });

@@ -127,6 +127,6 @@ export async function issuePack(scope: ProjectScope & { userId: string }, sent: 
   );
   logChange(scope, packKind, [id]);
   await relinkIssues(scope, number);
-  logDeed(scope, `${earlier ? 'reissued' : 'issued'} ${title} to ${issuedTo}`);
+  logDeed(scope, `${earlier ? 'reissued' : 'issued'} the pack ${title} to ${issuedTo}`);
   return readPack(id, transaction);
 }

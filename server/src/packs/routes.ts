@@ -55,7 +55,7 @@ export const postPackRetry = route(endpoints.postPackRetry, {
         const write = { projectId: project.id, transaction };
         await jobs.add(makePackFile, { id }, transaction);
         logChange(write, packKind, [id]);
-        logDeed(write, `asked again for the file of ${pack.title}`);
+        logDeed(write, `asked again for the PDF of the pack ${pack.title}`);
       }
       return pack;
     }),

@@ -2,7 +2,7 @@ import type { Decision } from '@quoin/contract/decisions';
 import { OTHER_ACCEPTED_REASON } from '@quoin/contract/quotations';
 import { readUser } from '../auth/users';
 import { refused } from '../http/errors';
-import { logDeed } from '../log/notes';
+import { logDeed, logRemark } from '../log/notes';
 import { compare } from './comparisons';
 import { recordCorrection } from './corrections';
 import { refuseUnderLiveOrder } from './liveOrders';
@@ -72,9 +72,13 @@ export async function decideQuotation(scope: WriteScope, id: string, decision: D
     sentence: `${subject} was ${review.status} by ${displayName}.`,
     decidedBy: userId,
   };
-  logDeed(scope, `${review.status} the quotation from ${quotation.supplierName} for ${held.name}`);
-  if (review.status === 'rejected') return revisePackage(scope, held.id, change);
+  logRemark(scope, review.reason);
+  if (review.status === 'rejected') {
+    logDeed(scope, `rejected the quotation from ${quotation.supplierName} for ${held.name}`);
+    return revisePackage(scope, held.id, change);
+  }
 
+  logDeed(scope, `awarded ${held.name} to ${quotation.supplierName}`);
   await award(scope, held, quotation, review);
   await raiseVersion(scope, held.id, { ...change, status: 'awarded' });
   await sealAward(scope, held.id);

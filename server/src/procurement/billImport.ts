@@ -132,7 +132,11 @@ export async function storeBill(scope: WriteScope, plan: BillPlan): Promise<Bill
   await recordUndone(scope, plan);
 
   const writtenIds = written.map(({ id }) => id);
-  logDeed(scope, `imported ${plan.replaces ? 'a new issue of ' : ''}the bill ${bill.name}`);
+  const size = `${plan.rows.length} ${plan.rows.length === 1 ? 'row' : 'rows'}`;
+  logDeed(
+    scope,
+    `imported ${plan.replaces ? 'a new issue of ' : ''}the bill ${bill.name}, with ${size}`,
+  );
   logChange(scope, boqSummaryKind);
   logChange(scope, boqRowKind, [...writtenIds, ...outdatedIds]);
   await updatePackages(scope, plan, plan.replaces ? writtenIds : []);

@@ -1,5 +1,6 @@
 import type { PageQuery } from '@quoin/contract/common';
 import type { Correction as CorrectionReply } from '@quoin/contract/decisions';
+import type { RecordRef } from '@quoin/contract/recordRef';
 import { withUserName } from '../auth/users';
 import { runSql } from '../db/sql';
 import { pageBy } from '../http/paging';
@@ -23,12 +24,16 @@ export async function recordCorrections(scope: WriteScope, corrections: NewCorre
   );
 }
 
-/** For a correction that is the whole of a write. */
-export async function recordCorrection(scope: WriteScope, correction: NewCorrection) {
+/** For a correction that is the whole of a write. `record` is the deed's subject. */
+export async function recordCorrection(
+  scope: WriteScope,
+  correction: NewCorrection,
+  record?: RecordRef | null,
+) {
   await recordCorrections(scope, [correction]);
   const verb = correction.action === 'withdrawn' ? 'withdrew' : correction.action;
   const subject = correction.subject.replace(/^./, (first) => first.toLowerCase());
-  logDeed(scope, `${verb} ${subject}`);
+  logDeed(scope, `${verb} ${subject}`, record);
 }
 
 /** The latest correction of each of these records that has one, by the record's id. */

@@ -19,8 +19,13 @@ export async function changePackage(scope: WriteScope, id: string, change: Packa
   }
   await Package.update({ name, costCode }, { where: { id }, transaction: scope.transaction });
   logChange(scope, packageKind, [id]);
-  if (name !== held.name) logDeed(scope, `renamed the package ${held.name} to ${name}`);
-  else if (costCode !== held.costCode) logDeed(scope, `changed the cost code of ${name}`);
+  const deeds = [];
+  if (name !== held.name) deeds.push(`renamed the package ${held.name} to ${name}`);
+  if (costCode !== held.costCode)
+    deeds.push(
+      `put the package ${name} under ${costCode ? `cost code ${costCode}` : 'no cost code'}`,
+    );
+  if (deeds.length > 0) logDeed(scope, deeds.join(', and '));
   return readPackage(scope, id);
 }
 
@@ -44,7 +49,7 @@ export async function withdrawPackage(scope: WriteScope, id: string) {
 
   await Quotation.update({ withdrawn: true }, { where: { packageId: id }, transaction });
   const subject = `The package ${held.name}`;
-  await recordCorrection(scope, { recordId: id, action: 'withdrawn', subject });
+  await recordCorrection(scope, { recordId: id, action: 'withdrawn', subject }, null);
   const sentence = 'The office withdrew this package.';
   return revisePackage(scope, id, { sentence, status: 'withdrawn' });
 }

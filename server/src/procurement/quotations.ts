@@ -53,6 +53,8 @@ export async function planQuotations<Planned extends Offer>(
 type QuotationPlan = Awaited<ReturnType<typeof planQuotations<Offer>>>;
 type PlannedQuotation = QuotationPlan['quotations'][number];
 
+const MOST_SUPPLIERS_NAMED = 3;
+
 const listSuppliers = (quotations: PlannedQuotation[]) =>
   new Intl.ListFormat('en-GB').format(quotations.map(({ supplierName }) => supplierName));
 
@@ -96,6 +98,11 @@ export async function storeQuotations(
   const { id } = held ?? (await Package.create({ projectId, name, ...unused }, { transaction }));
   for (const planned of quotations) await storeQuotation(scope, id, planned);
   await storeAlternateLines(scope, id, alternateLines);
-  logDeed(scope, `entered prices for ${name} from ${listSuppliers(quotations)}`);
+  const from =
+    quotations.length > MOST_SUPPLIERS_NAMED
+      ? `${quotations.length} suppliers`
+      : listSuppliers(quotations);
+  const isRevised = quotations.every(({ earlier }) => earlier);
+  logDeed(scope, `entered ${isRevised ? 'revised ' : ''}prices for ${name} from ${from}`);
   return revisePackage(scope, id, { sentence: describeArrival(quotations) });
 }

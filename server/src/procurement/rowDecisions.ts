@@ -1,9 +1,9 @@
 import type { Acceptance, BoqRow as BoqRowReply } from '@quoin/contract/boq';
 import type { Decision } from '@quoin/contract/decisions';
-import { boqRowKind } from '@quoin/contract/records';
+import { boqRowKind, boqSummaryKind } from '@quoin/contract/records';
 import { fn } from 'sequelize';
 import { conflict, notFound, refused } from '../http/errors';
-import { logChange, logDeed } from '../log/notes';
+import { logChange, logDeed, logRemark } from '../log/notes';
 import { recordCorrection } from './corrections';
 import { refuseUnderLiveOrder } from './liveOrders';
 import { BoqRow, QuotationLine } from './models';
@@ -65,7 +65,8 @@ export async function decideRow(scope: WriteScope, id: string, decision: Decisio
   }
   requireDecidable(row);
   const review = reviewOf(scope, decision);
-  logDeed(scope, `${review.status} row ${row.ref}`);
+  logDeed(scope, `${review.status} bill row ${row.ref}`);
+  logRemark(scope, review.reason);
   return setOneStatus(scope, id, review);
 }
 
@@ -93,7 +94,12 @@ export async function acceptRows(scope: WriteScope, acceptance: Acceptance) {
   }
   rows.forEach(requireDecidable);
 
-  logDeed(scope, ids.length === 1 ? `accepted row ${rows[0]?.ref}` : `accepted ${ids.length} rows`);
+  if (ids.length === 1) logDeed(scope, `accepted bill row ${rows[0]?.ref}`);
+  else
+    logDeed(scope, `accepted ${ids.length} bill rows`, {
+      type: boqSummaryKind.type,
+      id: projectId,
+    });
   const accepted = await setStatus(scope, ids, reviewOf(scope, { decision: 'accept' }));
   return { items: await present(scope, accepted), nextCursor: null };
 }

@@ -2,7 +2,7 @@ import type { AlternateChoice, LineSettlement, PackageLines } from '@quoin/contr
 import type { QuotationPrices } from '@quoin/contract/quotations';
 import { readUser } from '../auth/users';
 import { refused, refusedField } from '../http/errors';
-import { logDeed } from '../log/notes';
+import { logDeed, logRemark } from '../log/notes';
 import { toAmount } from '../money';
 import { asSeen } from './levelling/tender';
 import { Package, Settlement } from './models';
@@ -16,7 +16,7 @@ import { readSheet } from './sheets';
 async function endWith(scope: WriteScope, { id, name }: Package, deed: string) {
   const { userId, transaction } = scope;
   const { displayName } = await readUser(userId, transaction);
-  logDeed(scope, `${deed}, in ${name}`);
+  logDeed(scope, `${deed}, in the package ${name}`);
   return revisePackage(scope, id, { sentence: `${displayName} ${deed}.`, decidedBy: userId });
 }
 
@@ -46,6 +46,7 @@ export async function settleLine(scope: WriteScope, quotationId: string, request
     throw refusedField('allowance', message);
   }
   const { note } = request;
+  logRemark(scope, note);
   await Settlement.upsert(
     { quotationId, rowId, seen: asSeen(line, price), allowance, note, userId, at: new Date() },
     { transaction },
@@ -65,5 +66,5 @@ export async function chooseAlternate(scope: WriteScope, id: string, choice: Alt
   const others = held.takenAlternates.filter((each) => each !== name);
   const takenAlternates = isTaken ? [...others, name] : others;
   await Package.update({ takenAlternates }, { where: { id }, transaction: scope.transaction });
-  return endWith(scope, held, `${isTaken ? 'took in' : 'left out'} ${name}`);
+  return endWith(scope, held, `${isTaken ? 'took in' : 'left out'} the alternate ${name}`);
 }

@@ -1,6 +1,7 @@
 import { searchTextOf } from '@quoin/contract/rowSearch';
 import { Op, type WhereOptions } from 'sequelize';
 import { runSql } from '../db/sql';
+import { logDeed } from '../log/notes';
 import { withLog } from '../log/withLog';
 import type { Services } from '../services';
 import { sealAward } from './awards';
@@ -35,10 +36,12 @@ async function forEachPackage(
 }
 
 function noteLapses(scope: LevellingScope, { held, quotations }: Locked) {
-  const sentence = quotations
+  const suppliers = quotations
     .filter(({ validUntil: last }) => last && last >= (held.holdsUntil ?? '') && last < today())
-    .map(({ supplierName }) => `The quotation from ${supplierName} has lapsed.`)
-    .join(' ');
+    .map(({ supplierName }) => supplierName);
+  const from = suppliers.join(' and ');
+  logDeed(scope, `noted that the prices for ${held.name} from ${from} have lapsed`);
+  const sentence = suppliers.map((name) => `The quotation from ${name} has lapsed.`).join(' ');
   return revisePackage(scope, held.id, { sentence });
 }
 

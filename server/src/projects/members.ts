@@ -100,5 +100,9 @@ export async function removeMember(projectId: string, userId: string, transactio
   if (!held) return;
   await held.destroy({ transaction });
   await requireApprover(projectId, transaction);
-  logTeamDeed({ projectId, transaction }, userId, `removed ${held.user.displayName}`);
+  logTeamDeed(
+    { projectId, transaction },
+    userId,
+    `removed ${held.user.displayName} from the project`,
+  );
 }

@@ -82,16 +82,17 @@ export async function createProject(
 export async function changeProject(scope: ProjectScope, change: ProjectChange) {
   const { projectId, transaction } = scope;
   const project = await lockProject(projectId, transaction);
-  await checkBookChoice(scope, { ...change, currency: project.currency });
+  const book = await checkBookChoice(scope, { ...change, currency: project.currency });
   project.set({ ...change, updatedAt: new Date() });
 
   const deeds = [];
-  if (project.changed('name')) deeds.push(`renamed the project ${project.name}`);
+  if (project.changed('name'))
+    deeds.push(`renamed the project from ${project.previous('name')} to ${project.name}`);
   if (project.changed('costBookId')) {
-    deeds.push('changed the cost book');
+    deeds.push(book ? `chose the cost book ${book}` : 'left the project with no cost book');
     logChange(scope, bookChoiceTopic);
   }
-  if (deeds.length > 0) logDeed(scope, deeds.join(' and '));
+  if (deeds.length > 0) logDeed(scope, deeds.join(', and '));
   return present({ project: await project.save({ transaction }), role: 'approver' });
 }
 

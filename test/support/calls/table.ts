@@ -96,6 +96,11 @@ export const CALLS: Record<string, Call> = {
     approver.post(`/projects/${(await add.sisterProject()).id}/archive`),
   ),
   'GET /projects/:id/changes': read(MEMBERS, inProject()),
+  'GET /projects/:id/deeds': read(MEMBERS, inProject()),
+  'POST /projects/:id/deeds-seen': write(
+    MEMBERS,
+    inProject(() => ({ number: 1 })),
+  ),
   'GET /projects/:id/members': read(MEMBERS, projectList),
   'PUT /projects/:id/members': write(
     APPROVERS,
