@@ -33,7 +33,7 @@ const keepLocations: Plugin = {
  * Compiles each file as the release build does the server, and gives the results, which last until
  * this process ends. The server starts from one in under half the time that it takes through tsx.
  */
-export async function compile(files: string[], { splitting = false } = {}) {
+export async function compile(files: string[]) {
   // From here both the server's packages and the root's can be imported.
   const outdir = fromRoot('server/dist', `test-${randomUUID()}`);
   process.once('exit', () => rmSync(outdir, { recursive: true, force: true }));
@@ -43,7 +43,7 @@ export async function compile(files: string[], { splitting = false } = {}) {
     outbase: '.',
     outdir,
     bundle: true,
-    splitting,
+    splitting: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',
@@ -60,9 +60,9 @@ export async function compile(files: string[], { splitting = false } = {}) {
   return files.map((file) => join(outdir, file.replace(/\.ts$/, '.js')));
 }
 
+/** Compiles it once, for this process and for all that it goes on to start. */
 export async function compileServer() {
-  const [main, worker] = await compile(['server/src/main.ts', 'server/src/worker.ts'], {
-    splitting: true,
-  });
-  return { main: main!, worker: worker! };
+  const entries = ['server/src/main.ts', 'server/src/worker.ts'];
+  const folder = (process.env.QUOIN_COMPILED_SERVER ??= dirname((await compile(entries))[0]!));
+  return { main: join(folder, 'main.js'), worker: join(folder, 'worker.js') };
 }
