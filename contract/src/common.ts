@@ -86,6 +86,10 @@ export function pageSchema<Item extends z.ZodType>(item: Item) {
 /** A message for each field, by its dotted path in the request: `note`, `lines.0.quantity`. */
 export type FieldMessages = Record<string, string>;
 
+/** The codes with which a repeat is refused. Either way, a write is stored under its key. */
+export const KEY_REUSED = 'key_reused';
+export const ALREADY_SAVED = 'already_saved';
+
 export const errorSchema = z.object({
   code: z.string(),
   message: z.string(),

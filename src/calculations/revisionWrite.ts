@@ -91,6 +91,9 @@ export const revisionWrite: WriteKind<RevisionEdit, Reply, NonNullable<QueuedEdi
     return { ...(await call(getRevision, { params: { id, number: 1 } })), created };
   },
 
+  readBack: ({ baseVersion, payload: { calculationId: id } }, api) =>
+    api.call(getRevision, { params: { id, number: baseVersion + 1 } }),
+
   advance: advanced,
   without,
 

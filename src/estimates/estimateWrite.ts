@@ -1,5 +1,5 @@
 import { estimateSchema, type Estimate } from '@quoin/contract/estimates';
-import { postEstimate } from '@quoin/contract/endpoints/estimates';
+import { getEstimateVersion, postEstimate } from '@quoin/contract/endpoints/estimates';
 import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
 import { z } from 'zod';
 import { plural } from '@/lib/plural';
@@ -41,6 +41,9 @@ export const estimateWrite: WriteKind<EstimateEdit, Estimate, Estimate> = {
     const body = { ...toRequest(projectId, estimateId, content), baseVersion };
     return call(postEstimate, { body });
   },
+
+  readBack: ({ baseVersion, payload: { estimateId: id } }, api) =>
+    api.call(getEstimateVersion, { params: { id, number: baseVersion + 1 } }),
 
   advance: (later, _accepted, estimate) => movedOnTo(later, estimate),
 

@@ -63,8 +63,7 @@ export async function openQueue(parts: QueueParts) {
     await feed.enterReply(item.projectId, changes, position);
   }
 
-  /** The item is erased last: killed before that, the app sends it again and gets the same reply. */
-  async function finish(item: QueueItem, { reply, position }: Written<unknown>) {
+  async function takeReply(item: QueueItem, { reply, position }: Written<unknown>) {
     const kind = kindOf(item);
     if (kind.advance) {
       lately = [...lately, { item, reply }].slice(-REMEMBERED_REPLIES);
@@ -79,6 +78,11 @@ export async function openQueue(parts: QueueParts) {
     }
     await enterReply(item, { reply, position }).catch(ignore);
     outcomes.noteReply(item.id, reply);
+  }
+
+  /** The item is erased last: killed before that, the app sends it again and gets the same reply. */
+  async function finish(item: QueueItem, written: Written<unknown> | undefined) {
+    if (written) await takeReply(item, written);
     stored.hide(item.id);
     feed.catchUpIfHeld(item.projectId);
     for (const erased of await stored.retire(item)) await release(erased);

@@ -1,3 +1,4 @@
+import { ALREADY_SAVED, KEY_REUSED } from '@quoin/contract/common';
 import { ApiError } from '@/services/http/apiError';
 import type { QueueItem } from './queueItem';
 import type { WriteKind } from './writeKind';
@@ -39,6 +40,14 @@ export function* sendable(items: QueueItem[]) {
     if (item.state === 'pending' && !item.records.some((id) => held.has(id))) yield item;
     else for (const id of item.records) held.add(id);
   }
+}
+
+/**
+ * A key is only ever sent with one item. So where the server knows it with other content, it has
+ * stored this very item, as an earlier release worded or read it.
+ */
+export function isSavedAlready(error: unknown) {
+  return error instanceof ApiError && (error.code === ALREADY_SAVED || error.code === KEY_REUSED);
 }
 
 /** The item after an attempt that failed although the server could be reached. */

@@ -4,7 +4,7 @@ import type { Api, Written } from '@/services/http/api';
 import { isApiError } from '@/services/http/apiError';
 import type { Connection } from '@/services/http/connection';
 import type { QueueItem } from './queueItem';
-import { backoffMs, sendable } from './queueRules';
+import { backoffMs, isSavedAlready, sendable } from './queueRules';
 import type { StoredQueue } from './storedQueue';
 import type { WriteContext } from './writeKind';
 
@@ -18,7 +18,8 @@ export interface SenderParts {
 interface Results {
   /** Resolves once no change to the queue is half made. */
   settled(): Promise<void>;
-  accepted(item: QueueItem, written: Written<unknown>): Promise<void>;
+  /** `written` is undefined where the server holds the write, but its reply is not to be had. */
+  accepted(item: QueueItem, written: Written<unknown> | undefined): Promise<void>;
   failed(item: QueueItem, error: unknown): Promise<void>;
 }
 
@@ -53,11 +54,25 @@ export function createSender(
     return { reply, position };
   }
 
+  async function readBack(item: QueueItem) {
+    try {
+      const reply = await stored.kindOf(item).readBack?.(item, api);
+      // Its place in the log is not known, so whatever the feed brings wins.
+      return reply === undefined ? undefined : { reply, position: 0 };
+    } catch (error) {
+      if (isApiError(error, 'refused')) return undefined;
+      throw error;
+    }
+  }
+
   async function attempt(item: QueueItem) {
     const wasServerThere = connection.watch();
-    let written: Written<unknown>;
+    let written: Written<unknown> | undefined;
     try {
-      written = await send(item);
+      written = await send(item).catch((error: unknown) => {
+        if (isSavedAlready(error)) return readBack(item);
+        throw error;
+      });
     } catch (error) {
       // Neither waiting for sign-in nor being offline uses up an attempt.
       if (isApiError(error, 'unauthorised')) stopped = true;

@@ -3,7 +3,7 @@ import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
 import type { Href } from 'expo-router';
 import type { z } from 'zod';
 import type { Device } from '@/services/device/device';
-import type { Upload } from '@/services/http/api';
+import type { Api, Upload } from '@/services/http/api';
 import type { Call } from '@/services/http/call';
 import type { QueueItem, Write } from './queueItem';
 import type { RecordStore } from './recordStore';
@@ -39,6 +39,11 @@ export interface WriteKind<Payload = unknown, Reply = unknown, Current = unknown
   records(payload: Payload): string[];
   /** Makes one call, the same each time. An error of its own fails the item with that message. */
   send(write: Write<Payload>, context: SendContext): Promise<Reply>;
+  /**
+   * Reads what the write made, where the server has stored it but cannot repeat its reply. Without
+   * this, the feed brings the record, and a later write that needed to `advance` is a conflict.
+   */
+  readBack?(write: Write<Payload>, api: Api): Promise<Reply>;
   /**
    * Moves a later write of the same kind and record on to the version that `accepted` made, or gives
    * undefined to leave it. After a restart it may be asked again about one that it has moved.

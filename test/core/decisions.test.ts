@@ -83,6 +83,20 @@ test('a bill is downloaded once, and follows every decision and import', async (
   assert.deepEqual([await site.storedRows(), downloads.length], [revised, 1]);
 });
 
+test('a decision whose long reply was lost, and has since been dropped, ends as saved', async (t) => {
+  const { office, rows, phone, ...site } = await setUp(t);
+  server.faults.set({ kind: 'lostReply', method: 'POST', path: 'boq', times: 1 });
+  assert.equal((await site.decideRows(rows)).status, 'queued');
+  await server.services.db.query('UPDATE idempotency_keys SET reply = NULL WHERE key = $1', {
+    bind: [phone.items[0].idempotencyKey],
+  });
+
+  phone.workspace.queue.wake();
+  await until(phone.workspace.queue.store, ({ items }) => items[0]?.state !== 'pending');
+  assert.deepEqual(phone.items, []);
+  assert.deepEqual(await site.storedRows(), await office.rows('status=accepted'));
+});
+
 test('offline decisions on one row or package do not conflict with each other', async (t) => {
   const { office, rows, ...site } = await setUp(t);
   const ash = await office.quote('Ash', { A: '9' });

@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
+import { ALREADY_SAVED, KEY_REUSED } from '@quoin/contract/common';
 import { configure } from 'safe-stable-stringify';
 import type { Sequelize, Transaction } from 'sequelize';
 import { runSql } from '../db/sql';
 import { ApiError, malformed } from './errors';
-
-export const KEY_REUSED = 'key_reused';
 
 export const KEY_LIFE_DAYS = 180;
 /** A reply that is longer is kept for less time than its key. An index holds this number too. */
@@ -74,7 +73,7 @@ export async function runOnce<Reply>(
   }
   if (first.reply === null) {
     const message = 'This change was saved when it was first sent, so it can be discarded.';
-    throw new ApiError(410, 'already_saved', message);
+    throw new ApiError(410, ALREADY_SAVED, message);
   }
   return { ...first, reply: JSON.parse(first.reply) as Reply };
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { KEY_REUSED } from '@quoin/contract/common';
 import { Router, type Request, type Response } from 'express';
 import { explain } from '../http/errorHandler';
 import { ApiError, forbidden, refused } from '../http/errors';
-import { KEY_REUSED } from '../http/idempotency';
 import { discardUpload, receiveUpload, type UploadedFile } from '../http/upload';
 import { sendPage } from '../pages/render';
 import type { ProjectVisit } from './audiences';

@@ -1,5 +1,5 @@
 import { POSITION_HEADER } from '@quoin/contract/changes';
-import { MAX_PAGE_SIZE, type Page } from '@quoin/contract/common';
+import { ALREADY_SAVED, MAX_PAGE_SIZE, type Page } from '@quoin/contract/common';
 import type { Endpoint, JsonReply } from '@quoin/contract/endpoint';
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import type { Clock } from '@/lib/clock';
@@ -41,8 +41,11 @@ function writtenOf<Declared extends Endpoint>(
 ): Reader<Written<JsonReply<Declared>>> {
   return (response) => {
     const reply = replyOf(endpoint)(response);
-    const position = Number(response.headers[POSITION_HEADER.toLowerCase()]) || 0;
-    return reply === undefined ? undefined : { reply, position };
+    const position = response.headers[POSITION_HEADER.toLowerCase()];
+    if (reply !== undefined) return { reply, position: Number(position) || 0 };
+    // Only our server gives a position. It repeats a reply as the release that made it had it.
+    if (position !== undefined) throw new ApiError('refused', { code: ALREADY_SAVED });
+    return undefined;
   };
 }
 
