@@ -17,7 +17,8 @@ import { takenAtOf } from './takenAt';
 const MAX_QUEUED_PHOTOS = 200;
 
 /** The draft that names the project for which the picker is open. */
-const PICKING_FOR = 'photo-picker';
+/** The draft that names the project for which the camera is open. */
+export const PICKING_FOR = 'photo-picker';
 
 const MESSAGES = {
   queueFull: `This project already has ${MAX_QUEUED_PHOTOS} photos queued, which is the limit. This one is kept: save it once some have uploaded.`,

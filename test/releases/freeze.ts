@@ -1,16 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { openEditing } from '@/estimates/editing';
-import { projectsQuery } from '@/sync/storedQuery';
 import { fromRoot } from '../../dev/paths';
-import { createFakeClock } from '../core/support/fakeClock';
-import { createPhone } from '../core/support/phone';
+import { heldBy } from '../core/support/heldRecords';
 import { MEMBERS, sampleRequest } from '../support/calls/call';
 import { furnishProject, type Furnished } from '../support/calls/furnish';
 import { CALLS } from '../support/calls/table';
 import { finishJobs } from '../support/jobs';
-import { planSiteWork } from '../support/siteWork';
 import { startTestServer } from '../support/testServer';
+import { workOffline } from './offlineWork';
 import { filesOf, migrationDigests, shownOn } from './release';
 
 // `npm run freeze` keeps what this release stores, for the tests of every later one to open.
@@ -45,31 +42,6 @@ async function readAllReplies(site: Furnished, paths: string[]) {
   return replies;
 }
 
-/** A phone stores the project, loses its signal, queues a write of each kind and starts a draft. */
-async function workOffline(site: Furnished) {
-  const projectId = site.project.id;
-  const phone = createPhone({ serverUrl: server.url, clock: createFakeClock() });
-  await phone.holdSession(site.approver.tokens);
-  await phone.start();
-  const { cache, feed } = phone.workspace;
-  const editing = phone.workspace.part(openEditing);
-  const { writes, marks } = await planSiteWork(site, phone);
-  await cache.load(projectsQuery);
-  await feed.catchUp(projectId);
-
-  server.faults.set({ kind: 'offline' });
-  await phone.core.connection.probe();
-  for (const write of Object.values(writes)) await write();
-  const target = { projectId, estimateId: site.estimate.id, saved: site.estimate };
-  await editing.change(target, () => ({ name: 'Boundary wall, half typed' }));
-
-  await phone.start();
-  const shown = await shownOn(phone, projectId);
-  await phone.core.stop();
-  server.faults.set();
-  return { phone, shown, marks };
-}
-
 async function dumpDatabase() {
   // The phone's session has to be alive whenever the tests run.
   await server.services.db.query(`UPDATE sessions SET expires_at = '2200-01-01';
@@ -91,7 +63,11 @@ try {
   const site = await furnishProject(server);
   await site.approver.post(`/expenses/${(await site.add.expense()).id}/void`);
   const paths = await prepareReads(site);
-  const { phone, ...expected } = await workOffline(site);
+  const { phone, marks } = await workOffline(site);
+  const held = Object.keys(await heldBy(phone, marks.projectId));
+  const types = [...new Set(held.map((key) => key.split('/')[0]))];
+  const expected = { marks, types, shown: await shownOn(phone, marks) };
+  await phone.core.stop();
   const replies = await readAllReplies(site, paths);
   const database = await dumpDatabase();
 

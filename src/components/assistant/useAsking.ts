@@ -1,9 +1,9 @@
 import { newQuestionSchema } from '@quoin/contract/assistant';
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import { z } from 'zod';
 import { sendQuestion, type Chat } from '@/assistant/chat';
-import { openQuestionSchema, type OpenQuestion } from '@/assistant/exchanges';
+import { chatDraftName, chatDraftSchema } from '@/assistant/draft';
+import type { OpenQuestion } from '@/assistant/exchanges';
 import { revisionWrite } from '@/calculations/revisionWrite';
 import { PHONE_LOCALE } from '@/lib/numbers';
 import { useDevice } from '@/services/useServices';
@@ -14,10 +14,8 @@ import { useWorkspace } from '@/sync/useWorkspace';
 /** Marks that the server would refuse are left out, rather than leave every question unanswered. */
 const NUMBER_MARKS = newQuestionSchema.shape.numbers.safeParse(PHONE_LOCALE).data;
 
-const unsentSchema = z.object({ typed: z.string(), asked: z.array(openQuestionSchema) });
-
-export function useChatDraft({ projectId, calculationId }: Chat) {
-  return useDraft(`assistant/${calculationId ?? projectId}`, unsentSchema);
+export function useChatDraft(chat: Chat) {
+  return useDraft(chatDraftName(chat), chatDraftSchema);
 }
 
 export type ChatDraft = ReturnType<typeof useChatDraft>;

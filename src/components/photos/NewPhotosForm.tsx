@@ -1,9 +1,9 @@
-import { captionField, categorySchema } from '@quoin/contract/attachments';
+import { captionField } from '@quoin/contract/attachments';
 import type { Subject } from '@quoin/contract/evidence';
 import { useState } from 'react';
-import { z } from 'zod';
 import { plural } from '@/lib/plural';
 import { CATEGORY_OPTIONS } from '@/photos/categories';
+import type { Details } from '@/photos/detailsDraft';
 import type { WaitingPhoto } from '@/photos/intake';
 import { useIntake } from '@/photos/usePhotos';
 import { useProject } from '@/projects/useProjects';
@@ -19,13 +19,6 @@ import { toast } from '../Toast';
 import { useLeave } from '../useLeave';
 import { NewPhotoCard } from './NewPhotoCard';
 import { photosTab } from './photoRoutes';
-
-export const photoDetailsSchema = z.object({
-  category: categorySchema,
-  /** By photo id. */
-  captions: z.record(z.string(), z.string()),
-});
-type Details = z.infer<typeof photoDetailsSchema>;
 
 const BLANK: Details = { category: 'progress', captions: {} };
 

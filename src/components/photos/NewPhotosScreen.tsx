@@ -1,4 +1,5 @@
 import type { Subject } from '@quoin/contract/evidence';
+import { photoDetailsName, photoDetailsSchema } from '@/photos/detailsDraft';
 import { useWaitingPhotos } from '@/photos/usePhotos';
 import { useDraft } from '@/sync/useDraft';
 import { EmptyState } from '../EmptyState';
@@ -6,14 +7,14 @@ import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
 import { goBack } from '../TopBar';
-import { NewPhotosForm, photoDetailsSchema } from './NewPhotosForm';
+import { NewPhotosForm } from './NewPhotosForm';
 import { photosTab } from './photoRoutes';
 import { usePickPhotos } from './usePickPhotos';
 
 /** Leaving loses nothing, so it asks nothing: the photos stay waiting, and the typing is a draft. */
 export function NewPhotosScreen({ projectId, subject }: { projectId: string; subject?: Subject }) {
   const photos = useWaitingPhotos(projectId);
-  const draft = useDraft(`photo-details/${projectId}`, photoDetailsSchema);
+  const draft = useDraft(photoDetailsName(projectId), photoDetailsSchema);
   const pick = usePickPhotos(projectId);
   const back = photosTab(projectId);
 

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { chatDraftName, chatDraftSchema } from '@/assistant/draft';
+import { draftSchema, editDraftName, newDraftName } from '@/calculations/drafts';
+import { photoDetailsName, photoDetailsSchema } from '@/photos/detailsDraft';
+import { PICKING_FOR } from '@/photos/intake';
+import { OVERLOADED } from '../support/calls/furnish';
+
+const typedOn = (calculationId: string, baseVersion: number) => ({
+  kept: {
+    calculationId,
+    start: { baseVersion, shown: { values: OVERLOADED, links: [] } },
+    form: { typed: { title: 'Lintel', gk: '24,', note: 'Half typ' }, links: [] },
+  },
+});
+
+/** By the file that keeps them, each kind of draft: its name, its schema and an example. */
+export const draftsOf = ({ projectId = '', calculationId = '' }) => ({
+  'components/assistant/useAsking.ts': [
+    [
+      chatDraftName({ projectId, calculationId }),
+      chatDraftSchema,
+      { typed: 'And the sh', asked: [{ id: randomUUID(), text: 'Why?', waitingEdits: 1 }] },
+    ],
+  ],
+  'components/calculations/form/Editor.tsx': [
+    [editDraftName(projectId, calculationId), draftSchema, typedOn(calculationId, 1)],
+    [newDraftName(projectId, 'rc-beam'), draftSchema, typedOn(randomUUID(), 0)],
+  ],
+  'components/photos/NewPhotosScreen.tsx': [
+    [
+      photoDetailsName(projectId),
+      photoDetailsSchema,
+      { category: 'progress', captions: { [randomUUID()]: 'Drain r' } },
+    ],
+  ],
+  // An estimate's draft is made and read through the core.
+  'estimates/editing.ts': [],
+  'photos/intake.ts': [[PICKING_FOR, z.string(), projectId]],
+});
