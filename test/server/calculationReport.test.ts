@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { inflateSync } from 'node:zlib';
 import { formatUtilisation } from '@quoin/contract/calcChecks';
 import { describeValue, inputValues, isShown } from '@quoin/contract/calcInputs';
 import { calculationSheet } from '@quoin/contract/calcTrace';
@@ -23,13 +24,17 @@ async function create(values) {
   return `/calculations/${id}/revisions`;
 }
 
+/** Fonts are described in compressed streams of objects. */
+function fontsIn(pdf: Buffer) {
+  const streams = [...pdf.toString('latin1').matchAll(/\/ObjStm.*?stream\n(.*?)\nendstream/gs)];
+  const objects = streams.map(([, bytes]) => inflateSync(Buffer.from(bytes, 'latin1'))).join();
+  return objects.match(/(?<=\/FontName \/\w+\+)\S+/g).sort();
+}
+
 async function report(revisions, number = 1) {
   const { body, headers } = await editor.send('GET', `${revisions}/${number}/report.pdf`);
   const { text: pages } = await extractText(new Uint8Array(body));
-  const names = Buffer.from(body)
-    .toString('latin1')
-    .match(/(?<=\/FontName \/\w+\+)\S+/g);
-  return { headers, pages, fonts: names.sort(), text: pages.join('\n') };
+  return { headers, pages, fonts: fontsIn(body), text: pages.join('\n') };
 }
 
 /** Lines wrap, and bars, roots and raised or lowered type take the place of signs. */

@@ -1,19 +1,22 @@
 import PDFDocument from 'pdfkit';
+import { PageContent } from './pageContent';
 
 /** Spares PDFKit work that adds up over thousands of lines. */
 export class BatchedDocument extends PDFDocument {
-  private instructions: string[] = [];
+  private content = new PageContent();
   private isPlacing = false;
 
   /** PDFKit would make a buffer of each instruction. */
   override addContent(instruction: string) {
-    this.instructions.push(instruction);
+    if (this.isPlacing) this.content.addOfText(instruction, this.page.height);
+    else this.content.add(instruction);
     return this;
   }
 
   /** Call it after drawing each page. */
   finishPage() {
-    super.addContent(Buffer.from(this.instructions.splice(0).join('\n'), 'latin1'));
+    super.addContent(this.content.finish());
+    this.content = new PageContent();
   }
 
   /** Draws one line from its baseline. PDFKit would measure it twice, only to move its cursor. */

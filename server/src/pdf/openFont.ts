@@ -1,8 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { create, type Font, type GlyphRun } from 'fontkit';
 
-/** Left on, contextual alternates would redraw a typed `->` as an arrow, and `3x4` with a `×`. */
-const AS_TYPED = { calt: false };
+const FEATURES = {
+  // Contextual alternates would redraw a typed `->` as an arrow, and `3x4` with a `×`.
+  calt: false,
+  // Inter's l with a tail, so that a length l cannot be read as a second moment I.
+  cv05: true,
+};
 
 const MOST_WORDS_KEPT = 5000;
 const LONGEST_WORD_KEPT = 40;
@@ -31,6 +35,21 @@ function readFont(path: string, instance: Options['instance']) {
 
 type Shaped = Pick<GlyphRun, 'glyphs' | 'positions'>;
 
+/** Kerned, a decimal point hides under a 7, and a 1 touches its unit. */
+const UNKERNED = /[\d\s]/;
+
+/** Kerning is kept to a hundredth of an em, since a PDF spells out that of every pair. */
+function trimKerning({ glyphs, positions }: Shaped, unitsPerEm: number) {
+  const step = unitsPerEm / 100;
+  const signs = glyphs.map(({ codePoints }) => String.fromCodePoint(...codePoints));
+  positions.forEach((position, at) => {
+    const { advanceWidth } = glyphs[at]!;
+    const isKerned = !UNKERNED.test(signs.slice(at, at + 2).join(''));
+    const steps = isKerned ? Math.round((position.xAdvance - advanceWidth) / step) : 0;
+    position.xAdvance = advanceWidth + steps * step;
+  });
+}
+
 /**
  * A font that remembers the words it has shaped. Shaping is three quarters of the work of a
  * report, most words recur in the next one, and PDFKit keeps them for one document only.
@@ -44,7 +63,8 @@ export function openFont(path: string, options: Options = {}): OpenFont {
   const known = new Map<string, Shaped>();
 
   function learn(word: string): Shaped {
-    const { glyphs, positions } = shape(word, { ...AS_TYPED }, null, null, direction);
+    const { glyphs, positions } = shape(word, { ...FEATURES }, null, null, direction);
+    if (isPlain) trimKerning({ glyphs, positions }, unitsPerEm);
     if (known.size >= MOST_WORDS_KEPT) known.clear();
     if (word.length <= LONGEST_WORD_KEPT) known.set(word, { glyphs, positions });
     return { glyphs, positions };

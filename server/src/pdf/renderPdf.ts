@@ -18,6 +18,9 @@ interface Frame extends Heading {
   footer: string;
 }
 
+/** PDFKit's separately published types do not know the second option. */
+const COMPRESSED_OBJECTS = { pdfVersion: '1.5', objectStreams: true } as const;
+
 type Label = Omit<Span, 'text'> & { text: Text };
 
 function drawFrame(pages: Pages, { project, header, footer, notice }: Frame, pageNumber: string) {
@@ -55,6 +58,7 @@ export async function renderPdf(
     size: 'A4',
     margin: 0,
     autoFirstPage: false,
+    ...COMPRESSED_OBJECTS,
     lang: 'en-GB',
     displayTitle: true,
     info: { Title: frame.title, Creator: 'Quoin' },
