@@ -13,7 +13,7 @@ export interface PathRow<One> {
 }
 
 /** Each member straight after its sources, so that few loads are on their way down at once. */
-function inDrawingOrder<One extends Member>(members: readonly One[]) {
+export function inDrawingOrder<One extends Member>(members: readonly One[]) {
   const byId = new Map(members.map((member) => [member.id, member]));
   const carriersOf = (id: string) => members.filter((one) => sourceIds(one).includes(id));
   const met = new Set<string>();

@@ -1,5 +1,6 @@
 import type { Calculation } from './calculations';
-import { levelsOf, type Member } from './loadPath';
+import type { Member } from './loadPath';
+import { inDrawingOrder } from './loadPathLayout';
 import type { IssuedRevision, NewPack, Pack, PackWarning, ReissueChange } from './packs';
 
 export const WARNING_WORDS: Record<PackWarning, string> = {
@@ -47,9 +48,10 @@ export function groupWarnings<One extends { warnings: PackWarning[] }>(revisions
   })).filter(({ concerned }) => concerned.length > 0);
 }
 
-/** Top down, so that a reader meets each load before whatever carries it. */
-export const inReadingOrder = <One extends Member>(members: readonly One[]) =>
-  levelsOf(members).flat();
+/** Down each load path as it is drawn, so that a reader meets a load before whatever carries it. */
+export const inReadingOrder = <One extends Member>(members: readonly One[]) => [
+  ...new Set([...inDrawingOrder(members), ...members]),
+];
 
 export const packName = ({ number, issue }: Pick<Pack, 'number' | 'issue'>) =>
   `Pack ${number}, issue ${issue}`;

@@ -8,6 +8,7 @@ import { extractText, getDocumentProxy } from 'unpdf';
 import { downloadAfresh } from '../support/follower';
 import { finishJobs } from '../support/jobs';
 import { addLoadPath } from '../support/loadPath';
+import { photoForm, plain } from '../support/photos';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -113,6 +114,27 @@ test('the contents, bookmarks and page numbers agree, and each report carries it
     }
   }
   assert.doesNotMatch(pages.slice(starts[2]).join(), /PASS/);
+});
+
+test('linked photos end their calculation’s report, unless the issuer leaves them out', async () => {
+  const { editor, path, floor, chosen, issue, fileOf } = await setUp();
+  const jpeg = await plain(64, 48).jpeg().toBuffer();
+  const add = (caption) => editor.post(`${path}/attachments`, photoForm(jpeg, { caption }));
+  const [{ id }] = [await add('Joists as found'), await add('The skip')];
+  await editor.patch(`/attachments/${id}`, { link: [{ type: 'calculation', id: floor.id }] });
+  const revisions = (await chosen()).slice(0, 1);
+
+  const { body: pack } = await issue({ revisions });
+  const bytes = await fileOf(pack);
+  const pages = await pagesOf(bytes);
+  assert.match(pages.at(-1), /Photos\nJoists as found\n14 March 2026/);
+  assert.doesNotMatch(pages.join(), /The skip/);
+  assert.equal(bytes.toString('latin1').match(/\/DCTDecode/g).length, 1);
+
+  const without = await fileOf((await issue({ revisions, withPhotos: false })).body);
+  assert.ok(!without.includes('/DCTDecode'));
+  await editor.delete(`/attachments/${id}`);
+  assert.ok(bytes.equals(await fileOf(pack)), 'it keeps a photo that has since been deleted');
 });
 
 test('nothing is issued with a warning that its issuer did not see', async () => {

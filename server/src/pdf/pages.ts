@@ -5,7 +5,8 @@ const A4 = { width: 595.28, height: 841.89 };
 const MARGIN = { side: 46, top: 66, bottom: 62 };
 
 /** A heading is never left alone at the foot of a page. */
-const ROOM_FOR_A_HEADING = 120;
+const KEPT_WITH_A_HEADING = 99;
+const HEADING_HEIGHT = 21;
 
 export const NOTICE_HEIGHT = 22;
 
@@ -131,10 +132,10 @@ export class Pages {
     this.paragraph({ text: text.replace(/\s+/g, ' '), font: 'semibold', size: SIZES.title });
   }
 
-  /** Also adds a bookmark. */
-  heading(text: string) {
+  /** Also adds a bookmark. It turns the page unless there is `room` under it. */
+  heading(text: string, room = KEPT_WITH_A_HEADING) {
     if (this.y > this.top) this.space(16);
-    this.reserve(ROOM_FOR_A_HEADING);
+    this.reserve(HEADING_HEIGHT + room);
     const { part } = this;
     if (!part) this.bookmarks.set(text, this.sheets.length);
     this.paint((doc) => (part?.outline ?? doc.outline).addItem(text));

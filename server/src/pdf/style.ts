@@ -14,7 +14,7 @@ export const COLOURS = {
 };
 
 /** In points. */
-export const SIZES = { small: 7.5, body: 9, heading: 12, title: 18 };
+export const SIZES = { small: 7.5, working: 8.5, body: 9, heading: 12, title: 18 };
 
 export const SMALL = { size: SIZES.small, colour: COLOURS.muted };
 

@@ -70,9 +70,17 @@ export function ruled(
   return stacked(gap(padding), block, gap(padding), line);
 }
 
-/** Puts it next, whole, on a new page if need be. */
-export function put(pages: Pages, block: Block) {
-  pages.reserve(block.height);
-  block.draw(pages.left, pages.y);
-  pages.space(block.height);
+/** A title and its rows, with the first row kept on the title's page. */
+export function section(pages: Pages, title: string, [first, ...rest]: Block[]): Block[] {
+  const text = words(pages, { text: title, font: 'semibold' })(pages.width);
+  return [stacked(gap(7), ruled(pages, text, pages.width, 1.5, COLOURS.ink), first!), ...rest];
+}
+
+/** Puts each next, whole, on a new page if need be. */
+export function put(pages: Pages, ...blocks: Block[]) {
+  for (const block of blocks) {
+    pages.reserve(block.height);
+    block.draw(pages.left, pages.y);
+    pages.space(block.height);
+  }
 }

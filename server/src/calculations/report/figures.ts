@@ -2,7 +2,7 @@ import { LABEL_SIZE, PENS, type Figure, type Ink, type Wash } from '@quoin/contr
 import type { Pages } from '../../pdf/pages';
 import { COLOURS, small } from '../../pdf/style';
 import { heightOf } from '../../pdf/typesetter';
-import { across, stacked, words, type Block } from './blocks';
+import { across, stacked, type Block } from './blocks';
 
 const TINTS: Record<Ink | Wash, string> = {
   line: COLOURS.ink,
@@ -16,9 +16,9 @@ const TINTS: Record<Ink | Wash, string> = {
   loadWash: '#e3eafd',
 };
 
-const [CAPTION_WIDTH, CAPTION_HEIGHT] = [210, 15];
+const CAPTION_HEIGHT = 16;
 /** Any larger, and its lettering would outweigh the text. */
-const MOST_SCALE = 0.9;
+const MOST_SCALE = 0.8;
 /** Any smaller, and it could not be read in print. */
 const LEAST_SCALE = 0.52;
 
@@ -56,14 +56,14 @@ export function drawingBlock(pages: Pages, figure: Figure, scale: number): Block
 }
 
 function figureBlock(pages: Pages, figure: Figure, scale: number, width: number): Block {
-  const caption = words(pages, small(figure.title))(width);
+  const caption = pages.typesetter.lines(small(figure.title), Infinity);
   const drawing = drawingBlock(pages, figure, scale);
   return {
     height: CAPTION_HEIGHT + drawing.height,
-    draw(left, top) {
-      const x = left + (width - scale * figure.width) / 2;
-      caption.draw(Math.min(x, left + width - CAPTION_WIDTH), top);
-      drawing.draw(x, top + caption.height + 1);
+    draw(left, y) {
+      const centred = (own: number) => left + (width - own) / 2;
+      pages.place(caption, { x: centred(caption[0]!.width), y, width });
+      drawing.draw(centred(scale * figure.width), y + heightOf(caption) + 2);
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Part } from '@quoin/contract/calcFormula';
 import type { Pages } from '../../pdf/pages';
-import { COLOURS } from '../../pdf/style';
+import { COLOURS, SIZES } from '../../pdf/style';
 import type { Block } from './blocks';
 import { notation } from './notation';
 
@@ -11,15 +11,16 @@ interface Setting {
   draw: (x: number, axis: number) => void;
 }
 
-const SIZE = 8.5;
 const POWER_SIZE = 6;
 const SIGN_WIDTH = 6;
+/** A line that holds no more than this runs on into the gutter, so that no sign stands alone. */
+const LONE_SIGN_WIDTH = 12;
 
 function stroke(pages: Pages, path: string) {
   pages.paint((doc) => doc.path(path).lineWidth(0.55).stroke(COLOURS.ink));
 }
 
-function text(pages: Pages, words: string, size = SIZE, rise = 0): Setting {
+function text(pages: Pages, words: string, size = SIZES.working, rise = 0): Setting {
   const lines = pages.typesetter.lines(notation(words, { size }), Infinity);
   const { width = 0, height = 0 } = lines[0] ?? {};
   return {
@@ -130,7 +131,7 @@ export function formulaBlock(pages: Pages, parts: Part[], width: number): Block 
       if (isWhole && room < 0.8 * width) room = 0;
       return smaller.forEach((each) => add(each));
     }
-    if (setting.width > room || lines.length === 0) {
+    if (lines.length === 0 || (setting.width > room && width - room > LONE_SIGN_WIDTH)) {
       lines.push([]);
       room = width;
     }

@@ -1,10 +1,10 @@
 import type { CalcRevision } from '@quoin/contract/calculations';
 import type { Project } from '@quoin/contract/projects';
 import type { Pages } from '../../pdf/pages';
-import { COLOURS, small } from '../../pdf/style';
+import { COLOURS, SIZES, small } from '../../pdf/style';
 import { projectTitle, writeTime } from '../../pdf/titleBlock';
 import type { Text } from '../../pdf/typesetter';
-import { across, put, ruled, words } from './blocks';
+import { across, gap, put, ruled, stacked, words, type Cell } from './blocks';
 
 interface Titled {
   project: Project;
@@ -40,16 +40,29 @@ export function drawTitle(pages: Pages, { project, title, revision }: Titled) {
   );
 }
 
+function bulleted(pages: Pages, title: string, items: string[]): Cell {
+  const plain = (text: string) => words(pages, { text, size: SIZES.working });
+  return (width) =>
+    stacked(
+      words(pages, { text: title, font: 'semibold' })(width),
+      ...items.flatMap((item) => [gap(1), across([9, width - 9], ['•', item].map(plain), 0)]),
+    );
+}
+
 export function drawScope(pages: Pages, { scope, typeVersion }: CalcRevision) {
-  pages.heading('Assumptions');
-  pages.bullets(scope.assumptions);
-  pages.heading('Not checked');
-  pages.bullets(scope.notChecked);
-  pages.space(4);
-  pages.paragraph(
-    small(
-      `Worked by Quoin: ${scope.name}, version ${typeVersion}. ` +
-        'Clause numbers have not been compared with licensed copies of the standards.',
-    ),
+  const lists = [
+    bulleted(pages, 'Assumptions', scope.assumptions),
+    bulleted(pages, 'Not checked', scope.notChecked),
+  ];
+  const caveat = small(
+    `Worked by Quoin: ${scope.name}, version ${typeVersion}. ` +
+      'Clause numbers have not been compared with licensed copies of the standards.',
   );
+  const block = stacked(
+    across([0.62 * pages.width, 0.38 * pages.width], lists, 16),
+    gap(4),
+    words(pages, caveat)(pages.width),
+  );
+  pages.heading('Scope', block.height);
+  put(pages, block);
 }

@@ -9,49 +9,74 @@ import {
 import { isTable, rowFields, rowTitle, type TableInput } from '@quoin/contract/calcTables';
 import type { CalcInput, CalcRevision } from '@quoin/contract/calculations';
 import type { Pages } from '../../pdf/pages';
-import { small } from '../../pdf/style';
-import { drawTable, type Row } from '../../pdf/table';
-import { notation } from './notation';
+import { SIZES, small } from '../../pdf/style';
+import type { Span } from '../../pdf/typesetter';
+import { across, put, ruled, section, words } from './blocks';
+import { notation, unitsKept } from './notation';
+
+interface Line {
+  label: string[];
+  symbol?: string;
+  value: Span[];
+  /** Each goes under the value. */
+  remarks: string[][];
+}
+
+const [LABEL_WIDTH, SYMBOL_WIDTH] = [180, 40];
+const SIZE = { size: SIZES.working };
+
+const strong = (text: string): Span => ({ text: unitsKept(text), font: 'semibold', ...SIZE });
+
+function setLine(pages: Pages, { label, symbol = '', value, remarks }: Line) {
+  const cells = [
+    label.map((text) => ({ text, ...SIZE })),
+    notation(symbol, SIZE),
+    [...value, ...remarks.flatMap((parts) => ['\n', ...parts]).map(small)],
+  ].map((text) => words(pages, text));
+  const widths = [LABEL_WIDTH, SYMBOL_WIDTH, pages.width - LABEL_WIDTH - SYMBOL_WIDTH];
+  return ruled(pages, across(widths, cells), pages.width, 1.5);
+}
 
 /** Every input that counts, with the source of each that is linked, and what it was before. */
 export function drawInputs(pages: Pages, { inputs, links }: CalcRevision, previous?: CalcRevision) {
   const changes = previous ? inputChanges(previous.inputs, inputs) : [];
-  const changeAt = (key: string) => changes.find(({ input }) => input.key === key);
+  const changesAt = (key: string) => changes.filter(({ input }) => input.key === key);
+  const was = (text: string, lead = '') => [
+    `${lead}was `,
+    text,
+    ` in revision ${previous?.number}`,
+  ];
 
-  function remarksOn(field: CalcInput, lead = '') {
-    const change = changeAt(field.key);
-    const sources = links
+  const remarksOn = (field: CalcInput, lead = '') => [
+    ...changesAt(field.key).map(({ from }) => was(describeValue(field, from), lead)),
+    ...links
       .filter(({ input }) => input === field.key)
-      .flatMap(({ title, revision, label, value, unit }) => [
+      .map(({ title, revision, label, value, unit }) => [
         `${lead}from `,
         title,
-        `, revision ${revision}: ${label}, ${withUnit(value, unit)}\n`,
-      ]);
-    return [
-      ...(change ? [`${lead}was ${describeValue(field, change.from)}\n`] : []),
-      ...sources,
-    ].map(small);
-  }
+        `, revision ${revision}: ${label}, ${unitsKept(withUnit(value, unit))}`,
+      ]),
+  ];
 
-  function tableRows(input: TableInput): Row[] {
-    const rows = input.rows.map((row, index): Row => {
+  function tableLines(input: TableInput): Line[] {
+    const rows = input.rows.map((row, index): Line => {
       const cells = rowFields(input, row).filter(({ value }) => typeof value === 'number');
-      const came = changeAt(`${input.key}.${row.id}`);
-      const values = cells.flatMap((cell, place) => [
-        ...notation(`${place ? ', ' : ''}${cell.symbol ? `${cell.symbol}\u00a0=\u00a0` : ''}`),
-        { text: describeValue(cell).replace(' ', '\u00a0'), font: 'semibold' } as const,
-      ]);
-      const remarks = cells.flatMap((cell) => remarksOn(cell, `${cell.label} `));
       const preset = input.table.presets?.find((each) =>
         Object.entries(each.cells).every(([key, value]) => row[key] === value),
       );
-      if (preset) remarks.push(small(preset.source));
       return {
-        cells: [
-          [`${index + 1}. `, rowTitle(input, row)],
-          '',
-          values,
-          [...(came ? [small(`was: ${came.from}\n`)] : []), ...remarks],
+        label: [`${index + 1}. `, rowTitle(input, row)],
+        value: cells.flatMap((cell, place) => [
+          ...notation(
+            `${place ? ', ' : ''}${cell.symbol ? `${cell.symbol}\u00a0=\u00a0` : ''}`,
+            SIZE,
+          ),
+          strong(describeValue(cell)),
+        ]),
+        remarks: [
+          ...changesAt(`${input.key}.${row.id}`).map(({ from }) => was(String(from))),
+          ...cells.flatMap((cell) => remarksOn(cell, `${cell.label} `)),
+          ...(preset ? [[preset.source]] : []),
         ],
       };
     });
@@ -60,35 +85,25 @@ export function drawInputs(pages: Pages, { inputs, links }: CalcRevision, previo
         ({ input: { key } }) =>
           key.startsWith(`${input.key}.`) && !input.rows.some(({ id }) => id === key.split('.')[1]),
       )
-      .map(({ input: { label }, from }): Row => ({
-        cells: [label, '', 'Removed', small(`was: ${from}`)],
+      .map(({ input: { label }, from }) => ({
+        label: [label],
+        value: [strong('Removed')],
+        remarks: [was(String(from))],
       }));
     return [...rows, ...dropped];
   }
 
-  function inputRows(input: CalcInput): Row[] {
-    const value = { text: describeValue(input), font: 'semibold' } as const;
-    const own = { cells: [input.label, notation(input.symbol ?? ''), value, remarksOn(input)] };
-    return isTable(input) ? [own, ...tableRows(input)] : [own];
+  function linesOf(input: CalcInput): Line[] {
+    const { label, symbol } = input;
+    const value = [strong(describeValue(input))];
+    const own = { label: [label], symbol, value, remarks: remarksOn(input) };
+    return isTable(input) ? [own, ...tableLines(input)] : [own];
   }
 
   const values = inputValues(inputs);
-  const remarks = [
-    (links.length > 0 || inputs.some(({ table }) => table?.presets)) && 'Source',
-    previous && `Since revision ${previous.number}`,
-  ];
   pages.heading('Inputs');
-  drawTable(
-    pages,
-    [
-      { title: 'Input' },
-      { title: 'Symbol', width: 38 },
-      { title: 'Value', width: 150 },
-      { title: remarks.filter(Boolean).join(' · '), width: 130 },
-    ],
-    inputGroups(inputs.filter((input) => isShown(input, values))).flatMap((group) => [
-      { heading: group.title },
-      ...group.inputs.flatMap(inputRows),
-    ]),
-  );
+  for (const group of inputGroups(inputs.filter((input) => isShown(input, values)))) {
+    const rows = group.inputs.flatMap(linesOf).map((line) => setLine(pages, line));
+    put(pages, ...section(pages, group.title, rows));
+  }
 }

@@ -12,3 +12,6 @@ export function notation(text: string, style?: Omit<Span, 'text'>): Span[] {
 
 /** A figure with a true minus sign. */
 export const signed = (figure: string) => figure.replace(/^-/, '−');
+
+/** So that no line ends between a figure and its unit. */
+export const unitsKept = (text: string) => text.replace(/(?<=\d) /g, '\u00a0');

@@ -1,5 +1,6 @@
 import { formatUtilisation, governingFirst } from '@quoin/contract/calcChecks';
 import { describeValue, inputValues, isShown, withUnit } from '@quoin/contract/calcInputs';
+import { loadLetter } from '@quoin/contract/calcLinks';
 import { describeRow, isTable, rowTitle, type TableInput } from '@quoin/contract/calcTables';
 import type { CalcCheck, CalcInput, CalcRevision } from '@quoin/contract/calculations';
 import type { Pages } from '../../pdf/pages';
@@ -7,7 +8,7 @@ import { COLOURS, SIZES, small } from '../../pdf/style';
 import type { Span, Text } from '../../pdf/typesetter';
 import { across, gap, put, ruled, stacked, words, type Block, type Cell } from './blocks';
 import { figuresBlock } from './figures';
-import { signed } from './notation';
+import { signed, unitsKept } from './notation';
 import { verdictStyle } from './verdict';
 
 const PADDING = 1.2;
@@ -53,7 +54,7 @@ function inputRows(pages: Pages, { inputs, links }: CalcRevision) {
     input.rows.map((row) =>
       words(pages, [
         strong(rowTitle(input, row)),
-        plain(`: ${describeRow(input, row)}`),
+        plain(`: ${unitsKept(describeRow(input, row))}`),
         ...sourcesOf(`${input.key}.${row.id}`),
       ]),
     );
@@ -98,12 +99,15 @@ function answerRows(pages: Pages, { results }: CalcRevision) {
     if (kind !== 'G') return [];
     const forces = answers
       .filter((each) => each.key.startsWith(`reaction${support}`))
-      .map((each) => signed(each.display));
+      .flatMap((each) => [
+        small(`   ${loadLetter(each.load) || 'Design '}`),
+        strong(signed(each.display)),
+      ]);
     const cells = [
-      words(pages, plain(`Reaction ${support}: G, Q and design`)),
-      words(pages, strong(`${forces.join(', ')} ${unit}`), 'right'),
+      words(pages, plain(`Reaction ${support}`)),
+      words(pages, [...forces, strong(` ${unit}`)], 'right'),
     ];
-    return (width: number) => across([width / 2, width / 2], cells, 0);
+    return (width: number) => across([50, width - 50], cells, 0);
   });
 }
 
@@ -112,11 +116,14 @@ export function drawSummary(pages: Pages, revision: CalcRevision, isOutOfDate: b
   const width = (pages.width - GUTTER) / 2;
   const set = (rows: Cell[]) => rows.map((row) => ruled(pages, row(width), width, PADDING));
   const inputs = set(inputRows(pages, revision));
-  const checks = governingFirst(revision.checks).map((check) =>
-    checkRow(pages, check, isOutOfDate),
-  );
+  // Detailing stands apart, since it can read higher than the check that governs.
+  const checks = (isDetailing: boolean) =>
+    governingFirst(revision.checks)
+      .filter(({ kind }) => (kind === 'detailing') === isDetailing)
+      .map((check) => checkRow(pages, check, isOutOfDate));
   const outcome = stacked(
-    list(pages, 'Checks', set(checks), width),
+    list(pages, 'Checks', set(checks(false)), width),
+    list(pages, 'Detailing checks', set(checks(true)), width),
     list(pages, 'Main results', set(answerRows(pages, revision)), width),
   );
   // A long list of inputs runs on under the outcome, which leaves the figures more room.

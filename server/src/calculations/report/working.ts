@@ -4,15 +4,16 @@ import { withUnit } from '@quoin/contract/calcInputs';
 import { calculationSheet, intermediateForms, type SheetStep } from '@quoin/contract/calcTrace';
 import type { CalcCheck, CalcRevision, Derivation } from '@quoin/contract/calculations';
 import type { Pages } from '../../pdf/pages';
-import { COLOURS, small, SMALL } from '../../pdf/style';
+import { COLOURS, SIZES, small, SMALL } from '../../pdf/style';
 import type { Span } from '../../pdf/typesetter';
-import { across, gap, put, ruled, stacked, words, type Block, type Cell } from './blocks';
+import { across, gap, put, ruled, section, stacked, words, type Block, type Cell } from './blocks';
 import { formulaBlock } from './formula';
 import { notation, signed } from './notation';
 import { verdictStyle } from './verdict';
 
 const [DESCRIPTION_WIDTH, VALUE_WIDTH] = [148, 70];
-const SIZE = { size: 8.5 };
+const REMARK_HEIGHT = 14;
+const SIZE = { size: SIZES.working };
 
 function workingOf(pages: Pages, derivation: Derivation, symbol?: string): Cell {
   const { numerical, formula: method, substitution, condition } = derivation;
@@ -55,7 +56,7 @@ function propertyTable(pages: Pages, steps: SheetStep[]): Block {
       words(pages, notation(step.symbol, SIZE)),
       words(pages, valueOf(step), 'right'),
     ];
-    return ruled(pages, across([width - 88, 24, 64], cells, 0), width, 1.5);
+    return ruled(pages, across([width - 88, 30, 58], cells, 4), width, 1.5);
   };
   const middle = Math.ceil(steps.length / 2);
   const columns = [steps.slice(0, middle), steps.slice(middle)].map(
@@ -66,38 +67,29 @@ function propertyTable(pages: Pages, steps: SheetStep[]): Block {
   return across([pages.width / 2 + 6, pages.width / 2 - 6], columns, 12);
 }
 
-function subheading(pages: Pages, title: string) {
-  const text = words(pages, { text: title, font: 'semibold' })(pages.width);
-  return stacked(gap(7), ruled(pages, text, pages.width, 1.5, COLOURS.ink));
-}
-
 export function drawWorking(pages: Pages, revision: CalcRevision) {
   pages.heading('Calculation');
   pages.paragraph(small('Results are in bold. Values are carried unrounded from line to line.'));
   for (const { title, steps } of calculationSheet(revision)) {
-    const [first, ...rest] = steps.every(({ isProperty }) => isProperty)
+    const rows = steps.every(({ isProperty }) => isProperty)
       ? [propertyTable(pages, steps)]
       : steps.map((step) => workedRow(pages, step, [valueOf(step)]));
-    for (const block of [stacked(subheading(pages, title), first!), ...rest]) put(pages, block);
+    put(pages, ...section(pages, title, rows));
   }
 }
 
 export function drawChecks(pages: Pages, checks: CalcCheck[], isOutOfDate = false) {
   if (checks.length === 0) return;
-  pages.heading('Checks');
+  const rows = governingFirst(checks).map((check) => {
+    const { word, colour } = verdictStyle(check.pass, isOutOfDate);
+    const text = `${formatUtilisation(check.utilisation)}  ${word}`;
+    return workedRow(pages, check, [{ text, font: 'semibold', colour, ...SIZE }]);
+  });
+  pages.heading('Checks', stacked(gap(REMARK_HEIGHT), ...rows).height);
   pages.paragraph(
     small('A check passes at a utilisation of 1 or less. Utilisations are rounded up.'),
   );
   pages.space(3);
   pages.rule(COLOURS.ink);
-  for (const check of governingFirst(checks)) {
-    const { word, colour } = verdictStyle(check.pass, isOutOfDate);
-    const verdict = {
-      text: `${formatUtilisation(check.utilisation)}  ${word}`,
-      font: 'semibold',
-      colour,
-      ...SIZE,
-    } as const;
-    put(pages, workedRow(pages, check, [verdict]));
-  }
+  put(pages, ...rows);
 }

@@ -34,8 +34,12 @@ function drawWarnings(pages: Pages, entries: Entry[]) {
       : ['Checked', COLOURS.pass, COLOURS.passBand];
   const lines: Text[] =
     groups.length > 0
-      ? groups.map(({ label, concerned }) => [
-          { text: `${label}: `, font: 'semibold' },
+      ? groups.map(({ warning, label, concerned }) => [
+          {
+            text: `${label}: `,
+            font: 'semibold',
+            colour: warning === 'failing' ? COLOURS.fail : COLOURS.ink,
+          },
           ...naming(concerned, entries),
         ])
       : ['A second person has checked each calculation. At issue, none failed or was out of date.'];

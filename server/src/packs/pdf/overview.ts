@@ -64,7 +64,11 @@ function detailsOf({ revision, previous, changes, governing }: Entry) {
     ({ input, from, to }) =>
       `${input.label}: ${describeValue(input, from)} → ${describeValue(input, to)}`,
   );
-  if (governed && governing) lines.push(`Governs: ${reading(governed)} → ${reading(governing)}`);
+  if (governed && governing) {
+    const isSame = governed.label === governing.label;
+    const now = isSame ? formatUtilisation(governing.utilisation) : reading(governing);
+    lines.push(`Governing check: ${reading(governed)} → ${now}`);
+  }
   return [
     small('\n'),
     small(revision.note.replace(/\s+/g, ' ')),
