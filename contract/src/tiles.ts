@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Size } from './points';
 
 export const TILE_PX = 512;
-export const TILE_TYPE = 'image/webp';
 
 /** A page's sharpest image, in pixels. Each level below it has half the one above, rounded up. */
 export const pyramidSchema = z.object({
@@ -95,6 +94,11 @@ export interface Tile {
   number: number;
   bytes: Uint8Array<ArrayBuffer>;
 }
+
+const PNG_FIRST_BYTE = 0x89;
+
+export const tileType = ({ bytes }: Tile) =>
+  bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/webp';
 
 export const BUNDLE_TYPE = 'application/vnd.quoin.tiles';
 /** "QTIL". Each tile follows as its number and its length, both 32 bits and big-endian, and itself. */

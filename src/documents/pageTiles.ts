@@ -1,4 +1,4 @@
-import { TILE_TYPE, type Tile } from '@quoin/contract/tiles';
+import { tileType, type Tile } from '@quoin/contract/tiles';
 import { createStore } from 'zustand/vanilla';
 import { createTurns, singleFlight } from '@/lib/tasks';
 
@@ -14,12 +14,13 @@ const TILES_AT_ONCE = 12;
 const ARGUMENTS_AT_ONCE = 8192;
 
 /** A tile is shown from memory, so that a phone with no free space still opens what it has kept. */
-export function tileUri({ bytes }: Tile) {
+export function tileUri(tile: Tile) {
+  const { bytes } = tile;
   let text = '';
   for (let at = 0; at < bytes.length; at += ARGUMENTS_AT_ONCE) {
     text += String.fromCharCode(...bytes.subarray(at, at + ARGUMENTS_AT_ONCE));
   }
-  return `data:${TILE_TYPE};base64,${btoa(text)}`;
+  return `data:${tileType(tile)};base64,${btoa(text)}`;
 }
 
 interface TilesState {

@@ -9,7 +9,7 @@ import {
   pageNumberField,
 } from '../documents';
 import { endpoint, idParams } from '../endpoint';
-import { BUNDLE_TYPE, TILE_TYPE, tilesQuerySchema } from '../tiles';
+import { BUNDLE_TYPE, tilesQuerySchema } from '../tiles';
 
 export const pageParams = idParams.extend({ page: pageNumberField });
 
@@ -58,7 +58,7 @@ export const getPageImage = endpoint({
   path: '/documents/:id/pages/:page/image',
   summary: 'Fetch a whole page at screen size',
   params: pageParams,
-  reply: TILE_TYPE,
+  reply: 'image/webp',
 });
 
 export const getPageThumbnail = endpoint({
@@ -66,7 +66,7 @@ export const getPageThumbnail = endpoint({
   path: '/documents/:id/pages/:page/thumbnail',
   summary: 'Fetch a whole page at up to 512 pixels, which is its tile 0',
   params: pageParams,
-  reply: TILE_TYPE,
+  reply: 'image/webp',
 });
 
 export const getTiles = endpoint({

@@ -1,5 +1,5 @@
 import type { Size } from '@quoin/contract/points';
-import { levelsOf, TILE_PX, tileNumber } from '@quoin/contract/tiles';
+import { levelsOf, TILE_PX, tileNumber, type Level } from '@quoin/contract/tiles';
 import sharp from 'sharp';
 
 /** Red, green and blue for each pixel, row by row. */
@@ -16,11 +16,37 @@ export const toSharp = ({ pixels, width, height }: Raster) =>
   sharp(pixels, { raw: { width, height, channels: 3 } });
 
 /** Measured on drawings, more effort than this saves a twentieth of the bytes and less doubles them. */
-async function encode(raster: Raster) {
-  const exact = await toSharp(raster).webp({ lossless: true, effort: 1, quality: 1 }).toBuffer();
+const exactWebp = (raster: Raster) =>
+  toSharp(raster).webp({ lossless: true, exact: true, effort: 1, quality: 1 });
+
+/** Undefined for a raster with any colour in it. */
+function greyPng({ pixels, width, height }: Raster) {
+  const greys = new Uint8Array(width * height);
+  for (let to = 0, at = 0; to < greys.length; to++, at += 3) {
+    const red = pixels[at]!;
+    if (red !== pixels[at + 1] || red !== pixels[at + 2]) return undefined;
+    greys[to] = red;
+  }
+  return sharp(greys, { raw: { width, height, channels: 1 } })
+    .toColourspace('b-w')
+    .png();
+}
+
+async function encode(raster: Raster, lossless = exactWebp(raster)) {
+  const exact = await lossless.toBuffer();
   if (exact.length <= MOST_LOSSLESS_BYTES_A_PIXEL * raster.width * raster.height) return exact;
   const lossy = await toSharp(raster).webp({ effort: 0, quality: 80 }).toBuffer();
   return lossy.length < exact.length ? lossy : exact;
+}
+
+/**
+ * A PNG takes a quarter of a WebP's time. In grey it is about as small, but in colour twice the
+ * size, which is borne only at the sharpest level: that has most tiles, and few are ever looked at.
+ */
+function encodeTile(tile: Raster, { first, shrink }: Level) {
+  // Tile 0 is also served alone, as a WebP.
+  if (first === 0) return encode(tile);
+  return encode(tile, greyPng(tile) ?? (shrink === 1 ? toSharp(tile).png() : exactWebp(tile)));
 }
 
 function cutTile(from: Raster, left: number, top: number) {
@@ -55,7 +81,7 @@ function halve({ width: fullWidth, height: fullHeight, pixels: full }: Raster): 
 export async function cutPyramid(sharpest: Raster) {
   const encoded: Buffer[] = [];
   let image: Buffer | undefined;
-  let blank: Promise<Buffer> | undefined;
+  let blank: Buffer | undefined;
   let raster = sharpest;
   for (const level of levelsOf(sharpest).reverse()) {
     if (level.shrink > 1) raster = halve(raster);
@@ -63,8 +89,9 @@ export async function cutPyramid(sharpest: Raster) {
     for (let row = 0; row < level.rows; row++) {
       for (let column = 0; column < level.columns; column++) {
         const tile = cutTile(raster, column * TILE_PX, row * TILE_PX);
-        const bytes = tile.pixels.equals(BLANK_TILE) ? (blank ??= encode(tile)) : encode(tile);
-        encoded[tileNumber(level, column, row)] = await bytes;
+        encoded[tileNumber(level, column, row)] = tile.pixels.equals(BLANK_TILE)
+          ? (blank ??= await encode(tile))
+          : await encodeTile(tile, level);
       }
     }
   }
