@@ -2,14 +2,16 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { readBundle, tileCount } from '@quoin/contract/tiles';
+import { DocumentPage } from '@quoin/server/documents/models';
 import { preparePage } from '@quoin/server/documents/prepare';
 import sharp from 'sharp';
 import { fileForm } from '../../dev/apiClient';
 import { startScriptedModel } from '../../dev/scriptedModel';
-import { addDocument, planPdf } from '../support/documents';
+import { addDocument, pdfWithHugePictures, planPdf } from '../support/documents';
 import { finishJobs } from '../support/jobs';
 import { officeBrowser } from '../support/officeBrowser';
 import { plain } from '../support/photos';
+import { spawnServer } from '../support/serverProcess';
 import { startTestServer } from '../support/testServer';
 
 const model = await startScriptedModel();
@@ -88,31 +90,67 @@ test('a file that is damaged, locked or too long fails with its reason, and supe
   assert.equal((await add(await planPdf(['Open'], {}, { ownerPassword: 'x' }))).state, 'ready');
 });
 
-test('a page is usable before the last is drawn, and a broken-off or repeated attempt does no harm', async (t) => {
-  const { editor, path, read } = await setUp();
-  const { workers } = server.services;
-  const { runWhenFree } = workers;
-  let breakOff: (error: Error) => void;
-  t.mock.method(workers, 'runWhenFree', (task, input, signal) =>
-    input.page === 2 && !breakOff
-      ? new Promise((_resolve, reject) => (breakOff = reject))
-      : runWhenFree(task, input, signal),
+test('a page that needs too much memory fails alone, and after five the rest are not tried', async () => {
+  const { add, viewer } = await setUp();
+  const { id, state, pages } = await add(await pdfWithHugePictures([false, true, false]));
+  assert.deepEqual(
+    [state, ...pages.map(({ tiles }) => tiles !== null)],
+    ['ready', true, false, true],
   );
+  assert.match(pages[1].failure, /more than the 512 MB of memory/);
+  const { body } = await viewer.send('GET', `/documents/${id}/pages/2/image`);
+  assert.equal(body.message, pages[1].failure);
 
-  const sent = await editor.post(path, fileForm('Set.pdf', await planPdf(['One', 'Two'])));
-  while (!breakOff) await setTimeout(20);
+  const hopeless = await add(await pdfWithHugePictures(Array(6).fill(true)));
+  assert.deepEqual([hopeless.state, hopeless.failure], ['failed', pages[1].failure]);
+  assert.match(hopeless.pages[5].failure, /not tried, since 5 before it/);
+});
+
+test('a page is usable before the last is drawn, and a copy killed in mid-page leaves it to another', async (t) => {
+  const { editor, path, read } = await setUp();
+  const { db, workers } = server.services;
+  const { runWhenFree } = workers;
+  // This process is kept busy with another document's page, so every page of the set goes to the copy.
+  let carryOn: (value?: unknown) => void;
+  t.mock.method(workers, 'runWhenFree', async (task, input, signal) => {
+    if (input.page && !carryOn) await new Promise((resolve) => (carryOn = resolve));
+    return runWhenFree(task, input, signal);
+  });
+  await editor.post(path, fileForm('Other.pdf', PLAN));
+  while (!carryOn) await setTimeout(20);
+  const sent = await editor.post(path, fileForm('Set.pdf', await planPdf(['One', 'Two', 'Three'])));
+  while ((await read(sent)).pages.length === 0) await setTimeout(20);
   const imageOf = (page: number) => editor.send('GET', `/documents/${sent.id}/pages/${page}/image`);
-  assert.equal((await read(sent)).state, 'preparing');
-  assert.equal((await imageOf(1)).status, 200);
-  assert.match((await imageOf(2)).body.message, /still being prepared/);
 
-  breakOff(new Error('The server stopped.'));
+  // The lock on its row stops the copy between writing page 2's files and recording them.
+  await db.transaction(async (transaction) => {
+    await DocumentPage.findOne({
+      where: { documentId: sent.id, page: 2 },
+      lock: true,
+      transaction,
+    });
+    const starting = spawnServer(server.env);
+    const blocked =
+      'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+    while (!(await db.query(blocked, { plain: true, transaction }))) await setTimeout(50);
+    await (await starting).stop('SIGKILL');
+    assert.equal((await read(sent)).state, 'preparing');
+    assert.equal((await imageOf(1)).status, 200);
+    assert.match((await imageOf(2)).body.message, /still being prepared/);
+  });
+
+  carryOn();
+  await db.query(
+    `UPDATE job_attempts SET heard_at = heard_at - interval '20 seconds'
+     WHERE job_id IN (SELECT id FROM pgboss.job WHERE data->>'documentId' = $1)`,
+    { bind: [sent.id] },
+  );
   await finishJobs(server);
   const ready = await read(sent);
   assert.equal(ready.state, 'ready');
   await preparePage.run(server.services, { documentId: sent.id, page: 1 }, t.signal);
-  assert.deepEqual(await read(sent), ready);
-  assert.equal((await imageOf(1)).status, 200);
+  assert.deepEqual(await read(sent), ready, 'A repeated attempt changes nothing.');
+  for (const page of [1, 2, 3]) assert.equal((await imageOf(page)).status, 200);
 });
 
 test('a revision supersedes the current one only, until it is archived or set apart', async () => {

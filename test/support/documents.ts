@@ -28,6 +28,27 @@ export function planPdf(texts = ['Kitchen 10000 × 5000'], entries = {}, options
   return buffer(doc);
 }
 
+/** A page for each entry. Where it is true, the page has a picture too large to draw in memory. */
+export function pdfWithHugePictures(pages: boolean[]) {
+  const doc = new PDFDocument({ size: [100, 100], margin: 0, autoFirstPage: false });
+  // A few bytes stand for a fax of 17,000 megapixels, which has to be held whole.
+  const picture = doc.ref({
+    Subtype: 'Image',
+    Width: 130_000,
+    Height: 130_000,
+    BitsPerComponent: 1,
+    ColorSpace: 'DeviceGray',
+    Filter: 'JBIG2Decode',
+  });
+  picture.end(Buffer.alloc(16));
+  for (const isHuge of pages) {
+    doc.addPage().page.xobjects.Huge = picture;
+    if (isHuge) doc.scale(100).addContent('/Huge Do');
+  }
+  doc.end();
+  return buffer(doc);
+}
+
 /** The top left and bottom right of all that has this colour, on a surface of the given width. */
 export async function boundsOf(image: Uint8Array, colour: number[], { width }: { width: number }) {
   const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
