@@ -110,7 +110,7 @@ export type CostSearch = z.infer<typeof costSearchSchema>;
 export const costItemPageSchema = pageSchema(costItemSchema).extend({
   /** Null where the project has no cost book, which is why the list is empty. */
   costBookId: z.string().nullable(),
-  /** What was searched for instead, where a spelling was mended. */
+  /** What was searched for instead, where a word was mended, changed or left out. */
   correctedQuery: z.string().optional(),
 });
 export type CostItemPage = z.infer<typeof costItemPageSchema>;

@@ -175,6 +175,20 @@ test('a typing error is mended and reported, with the rest left as typed', async
   }
 });
 
+test('where no item has every word, one is changed or left out, but never a size', async () => {
+  for (const [q, meant, codes] of [
+    ['insulating pipe', 'insulation pipe', 'S1'],
+    ['lagging insulation copper pipe', 'insulation copper pipe', 'S1'],
+    ['brass reinforcement bar 16 mm', 'reinforcement bar 16 mm', 'E2'],
+    ['reinforcement bar 20 mm', undefined, ''],
+    ['concrete foundations C40', undefined, ''],
+    ['granite 16 mm', undefined, ''],
+  ]) {
+    const page = await small.search({ q });
+    assert.deepEqual([q, page.correctedQuery, page.codes.join()], [q, meant, codes]);
+  }
+});
+
 test('a slip is mended to the word that makes sense beside the others', async () => {
   assert.equal((await sample.search({ q: 'pibe copper' })).correctedQuery, 'pipe copper');
   assert.equal((await sample.search({ q: 'pibe caps' })).correctedQuery, 'pile caps');

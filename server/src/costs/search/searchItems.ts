@@ -4,6 +4,7 @@ import type { Connection } from '../../db/sql';
 import { toPage } from '../../http/paging';
 import { vocabularyOf } from './bookWords';
 import { findInOrder, findMatches, type Found, type Search } from './finders';
+import { nearQueries } from './nearQueries';
 import { lastOpened, openBook, type OpenBook, type WhichBook } from './openBook';
 import { suggestQueries } from './spelling';
 import { toTiers } from './tiers';
@@ -27,12 +28,12 @@ async function browse(connection: Connection, which: WhichBook, search: Search):
   return { book, found: book ? await findInOrder(connection, book, search) : [] };
 }
 
-/** The query as typed or, where the book lacks one of its words, each way to mend it. */
+/** The query as typed or, where the book lacks one of its words, each way to mend it. Then near ones. */
 function* readings(query: string, vocabulary: Vocabulary) {
   const tiers = toTiers(query, vocabulary);
   const mended = tiers.length === 0 ? suggestQueries(query, vocabulary) : [];
   if (mended.length === 0) yield { tiers };
-  for (const correctedQuery of mended) {
+  for (const correctedQuery of [...mended, ...nearQueries(query, vocabulary)]) {
     yield { tiers: toTiers(correctedQuery, vocabulary), correctedQuery };
   }
 }

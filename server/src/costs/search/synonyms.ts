@@ -71,6 +71,9 @@ storey, story
 diameter, dia
 m2, sqm, sq m
 m3, cum, cu m
+ft, feet, foot
+sft, sqft, sq ft
+cys, cu yd
 `;
 
 function toName(text: string) {
