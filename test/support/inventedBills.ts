@@ -28,8 +28,13 @@ export interface Invented {
   totals: string[];
 }
 
-/** `slip` is added to the last party's final totals, so that the file does not add up. */
-function invent(dice: Iterator<number>, parties: number, slip: number): Invented {
+/** A mistake in one of the last party's totals, which the later ones carry forward. */
+export interface Slip {
+  by: number;
+  at: 'section' | 'end';
+}
+
+function invent(dice: Iterator<number>, parties: number, slip?: Slip): Invented {
   const roll = (sides: number) => (dice.next().value as number) % sides;
   const pick = <Item>(items: Item[]) => items[roll(items.length)];
   const some = <Item>(items: Item[], most: number) => {
@@ -42,6 +47,9 @@ function invent(dice: Iterator<number>, parties: number, slip: number): Invented
     each((party) => all.reduce((total, one) => total + one[party], 0));
   const roundSum = () => each(() => pick([500, 1000, 1500, 2000, 2500, 3000, 5000]) * 100);
   const money = (cents: number) => (cents / 100).toFixed(2);
+
+  const slipped = (at: Slip['at'], cents: number[]) =>
+    slip?.at === at ? cents.with(-1, cents.at(-1) + slip.by * 100) : cents;
 
   const rows: unknown[][] = [];
   const text = (words: string) => rows.push(['', words]);
@@ -84,8 +92,9 @@ function invent(dice: Iterator<number>, parties: number, slip: number): Invented
       text('COLLECTION');
       pages.forEach((total, at) => line(`Page ${index + 1}/${at + 1}`, total));
     }
-    if (subtotal !== undefined) line(subtotal.replace('#', name), sum(pages));
-    return { name, total: sum(pages) };
+    const total = index === 0 ? slipped('section', sum(pages)) : sum(pages);
+    if (subtotal !== undefined) line(subtotal.replace('#', name), total);
+    return { name, total };
   });
 
   if (roll(5) === 0) {
@@ -123,7 +132,7 @@ function invent(dice: Iterator<number>, parties: number, slip: number): Invented
   }
 
   const totals = sum(parts);
-  const stated = line(pick(TOTALS), totals.with(-1, totals.at(-1) + slip * 100));
+  const stated = line(pick(TOTALS), slipped('end', totals));
   if (roll(3) === 0) {
     const tax = line(
       pick(['VAT 20%', 'Add sales tax']),
@@ -145,7 +154,13 @@ function invent(dice: Iterator<number>, parties: number, slip: number): Invented
   return { csv: Papa.unparse([header, ...rows]), totals: totals.map(money) };
 }
 
-export function inventedFiles(parties: number, count: number, slip = 0, seed = 14): Invented[] {
+/** The files take the slips in turn. */
+export function inventedFiles(
+  parties: number,
+  count: number,
+  slips: Slip[] = [],
+  seed = 14,
+): Invented[] {
   const [dice] = fc.sample(fc.infiniteStream(fc.noBias(fc.nat())), { seed, numRuns: 1 });
-  return Array.from({ length: count }, () => invent(dice, parties, slip));
+  return Array.from({ length: count }, (_, at) => invent(dice, parties, slips[at % slips.length]));
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { inventedFiles } from '../../../test/support/inventedBills';
+import { inventedFiles, type Slip } from '../../../test/support/inventedBills';
 import { csvFile, fileOf, refusalOf, xlsxFile } from '../../../test/support/tableFiles';
 import { readBill } from './readBill';
 import { readQuotations } from './readQuotations';
@@ -28,6 +28,12 @@ const ADDS_UP: [kind: string, rows: string, total: number, stated?: null][] = [
   ['a sum equal to the work below', `,Piling,,,,3500|${WORK}|,Total,,,,7000`, 7000],
   ['a sum that is called a total', `${WORK}|,Total station hire,,,,300|,Total,,,,3800`, 3800],
   ['a sum that is called a tax', `${WORK}|,Landfill tax,,,,300|,Total,,,,3800`, 3800],
+  [
+    'round totals in its headings',
+    `,Ground,,,,3500|${WORK}|,Roof,,,,600|A,Slates,10,m2,60,600`,
+    4100,
+    null,
+  ],
   ['a sum with no description', `${WORK}|C,Testing|,,,,,300|,Total,,,,3800`, 3800],
   ['a total in an unknown language', `${WORK}|C,Lime,3,t,4.15,12.45|,Kokku,,,,3512.45`, 3512.45],
   [
@@ -135,8 +141,8 @@ const ADDS_UP: [kind: string, rows: string, total: number, stated?: null][] = [
   ],
   [
     'an option that the total holds',
-    `${WORK}|C,Canopy (optional),1,nr,900,900|,Total,,,,4400`,
-    4400,
+    `${WORK}|C,Canopy (optional),1,nr,912,912|,Total,,,,4412`,
+    4412,
   ],
   ['work that only has the word', `${WORK}|C,Slab in alternate bays,9,m2,100,900`, 4400, null],
   ['an omitted row', `${WORK}|C,Canopy,9,m2,100,Omitted`, 3500, null],
@@ -155,6 +161,13 @@ for (const [kind, rows, total, stated = total.toFixed(2)] of ADDS_UP) {
 test('a file that does not add up is refused until that very difference is accepted', async () => {
   for (const [rows, difference] of [
     [`${WORK}|,Total,,,,3600`, '100.00'],
+    [`${WORK}|C,Canopy (optional),1,nr,900,900|,Total,,,,4400`, '900.00'],
+    [`${WORK}|C,Slab in alternate bays,9,m2,100,900|,Total,,,,3500`, '-900.00'],
+    [`${WORK}|C,Landfill tax,,,,500|,Total,,,,3500`, '-500.00'],
+    [
+      `${TWO_BILLS}|,SUMMARY|1,Ground,,,,3500|2,Roof,,,,1000|,Subtotal,,,,4500|3,Crane,,,,1000|,Total,,,,4500`,
+      '-1000.00',
+    ],
     [`${WORK}|,,,,,3499`, '-1.00'],
     [`${WORK}|,Kokku,,,,3500`, '-3500.00'],
     [`${WORK}|,Tender total,,,,3500|C,Canopy,1,nr,900,900`, '-900.00'],
@@ -317,8 +330,13 @@ for (const [kind, parties] of [
     assert.ok(asked <= 0.05 * files.length, `${asked} were asked about`);
   });
 
-  test(`invented ${kind} with a wrong total are all asked about`, async () => {
-    for (const { csv } of inventedFiles(parties, 60, 137))
+  test(`invented ${kind} with a wrong total are asked about, though some row would close the gap`, async () => {
+    const slips = [-500, 1000, -1000, 500, -2500, 137].flatMap((by): Slip[] => [
+      { by, at: 'end' },
+      { by, at: 'end' },
+      { by: Math.abs(by), at: 'section' },
+    ]);
+    for (const { csv } of inventedFiles(parties, 300 / parties, slips))
       assert.equal(await totalsOf(csv), 'asked', csv);
   });
 }

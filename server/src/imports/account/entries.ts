@@ -84,6 +84,20 @@ function markFinal(entries: Entry[], summaries: number) {
   }
 }
 
+/** Unnumbered sums between an option's numbered rows and the final total may be added to the whole. */
+function doubtLastOption(entries: Entry[]) {
+  const end = entries.findIndex(({ isFinal }) => isFinal);
+  const last = entries.findLastIndex(
+    ({ line }, at) => at < end && (line.ref !== '' || line.form !== 'sum' || line.saysTotal),
+  );
+  const { line, option } = entries[last] ?? {};
+  if (!line?.ref || !option?.isMarked) return;
+  const unmarked = { isMarked: false };
+  for (const entry of entries.slice(last + 1, end)) {
+    if (entry.option === option) entry.option = unmarked;
+  }
+}
+
 const plainEntry = (line: Line, startsRun: boolean): Entry => ({
   line,
   isPlain: true,
@@ -187,5 +201,6 @@ export function entriesOf(lines: Line[]): { entries: Entry[]; summaryText: Set<L
 
   for (const entry of entries.slice(Math.max(lastWork, 0))) entry.isAfterWork = true;
   markFinal(entries, summaries);
+  doubtLastOption(entries);
   return { entries, summaryText };
 }

@@ -73,7 +73,8 @@ export const asOption: Way = ({ books, lastOption, lastRole }, { line, option })
   const opening = option.isMarked ? USUAL : POSSIBLE;
   const doubt =
     goesOn && lastRole !== 'sectionTotal' ? (lastRole === 'item' ? UNLIKELY : USUAL) : opening;
-  return [{ role: 'option', doubt, books: adding(books, 'apart', line.worths) }];
+  const hasCause = line.lacksAmount || line.isHidden;
+  return [{ role: 'option', doubt, books: adding(books, 'apart', line.worths), hasCause }];
 };
 
 export const asTax: Way = ({ books, lastRole, lastTotal }, { line, words }) => {

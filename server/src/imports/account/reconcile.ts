@@ -2,6 +2,7 @@ import { saysSummary } from '../cells/words';
 import type { StatedTotal } from '../difference';
 import { hasMoney, type Line } from '../rows/line';
 import { type Book, EMPTY_BOOK, leeway } from './books';
+import { handicaps, isStrained } from './chance';
 import { entriesOf, type Entry } from './entries';
 import { movesFor } from './moves';
 import { type Move, type Position, type Surroundings, withItems, WRONG } from './way';
@@ -34,6 +35,8 @@ interface Trail {
 
 interface Reading extends Position {
   doubt: number;
+  /** The rows that it counts, or leaves out, for their amounts alone. */
+  strained: Entry[];
   trail?: Trail;
   uncoveredAtTotal?: number;
 }
@@ -51,14 +54,32 @@ function after(reading: Reading, entry: Entry, { doubt, books, ...verdict }: Mov
     books,
     mark: reading.mark,
     doubt: reading.doubt + doubt,
+    strained: reading.strained,
     trail: { verdict: { ...verdict, entry, startsLate }, before: reading.trail },
     lastRole: role,
     uncoveredAtTotal: role === 'total' ? uncovered : reading.uncoveredAtTotal,
     lastOption: entry.option,
     lastTotal: role === 'total' ? entry.line.worths : reading.lastTotal,
+    totalWords:
+      role === 'total' && !entry.line.saysTotal && entry.words ? entry.words : reading.totalWords,
+    hasSectionTotals: reading.hasSectionTotals || role === 'sectionTotal',
     closing: entry.isFinal && (role === 'total' || verdict.copies) ? books : reading.closing,
   };
   return role === 'total' || role === 'sectionTotal' ? marked(next) : next;
+}
+
+/** Each reading, taken on by one row in every way that it could be. */
+function branches(readings: Reading[], entry: Entry, around: Surroundings): Reading[] {
+  const forks = readings.map((reading) => ({ reading, moves: movesFor(reading, entry, around) }));
+  const behind = handicaps(forks);
+  return forks.flatMap(({ reading, moves }, at) =>
+    moves.map((move) => {
+      const next = after(reading, entry, move);
+      next.doubt += behind[at] ?? 0;
+      if (isStrained(move, moves)) next.strained = [...reading.strained, entry];
+      return next;
+    }),
+  );
 }
 
 /** The least doubtful readings. Of those that have come to the same figures, one is enough. */
@@ -108,7 +129,7 @@ function doubtedTotal(
 function search(lines: Line[], parties: number): Account {
   const { entries, summaryText } = entriesOf(lines);
   const books = Array.from({ length: parties }, () => EMPTY_BOOK);
-  const start: Reading = { books, mark: { books }, doubt: 0 };
+  const start: Reading = { books, mark: { books }, doubt: 0, strained: [] };
   const around: Surroundings = { entries, index: 0, stated: [] };
   let readings = [start];
 
@@ -133,11 +154,7 @@ function search(lines: Line[], parties: number): Account {
     if (entry.startsRun) readings = readings.map(marked);
     if (isPlain) return void plain.push(entry.line);
     around.index = index;
-    readings = likeliest(
-      readings.flatMap((reading) =>
-        movesFor(reading, entry, around).map((move) => after(reading, entry, move)),
-      ),
-    );
+    readings = likeliest(branches(readings, entry, around));
     if (entry.line.saysTotal) around.stated.push(entry.line.worths);
   });
   addPlainWork();

@@ -1,9 +1,11 @@
+import * as wording from '../cells/wording';
 import { highest } from '../layout/contents';
 import { EMPTY_BOOK, leeway, recentMarks, runWorth } from './books';
 import type { Entry } from './entries';
 import {
   A_LITTLE,
   adding,
+  couldBeChance,
   drifted,
   isAddition,
   isDistinctive,
@@ -47,7 +49,11 @@ function sectionFinder(
   };
 }
 
-function repeatDoubt({ books, mark, lastRole }: Position, entry: Entry, party: number): number {
+function repeatDoubt(
+  { books, mark, lastRole, lastTotal }: Position,
+  entry: Entry,
+  party: number,
+): number {
   const { line, inSummary, isAfterWork } = entry;
   if (entry.refersBack || line.saysTotal || isUnnamed(entry)) return LIKELY;
   const [worth = 0, book = EMPTY_BOOK, start = EMPTY_BOOK] = [
@@ -56,9 +62,16 @@ function repeatDoubt({ books, mark, lastRole }: Position, entry: Entry, party: n
     mark.books[party],
   ];
   const hasSectionsLeft = book.repeated - start.repeated + worth < running(start) + 1;
-  if (inSummary) return hasSectionsLeft ? A_LITTLE : POSSIBLE;
+  // What follows a summary's own subtotal is added to it, and so is what sounds like an addition.
+  const isPastSubtotal =
+    start.repeated > 0 &&
+    worth < running(start) &&
+    Math.abs((lastTotal?.[party] ?? 0) - running(start)) < 1;
+  const isChance =
+    couldBeChance(line.worths) && (!hasSectionsLeft || isPastSubtotal || isAddition(entry));
+  if (inSummary) return hasSectionsLeft && !isChance ? A_LITTLE : POSSIBLE;
   if (!isAfterWork || isAddition(entry)) return UNLIKELY;
-  if (line.hasUnit) return POSSIBLE;
+  if (line.hasUnit || isChance) return POSSIBLE;
   if (lastRole === 'summary' || (!line.ref && isDistinctive(worth))) return LIKELY;
   // With no title and no names, it takes two such lines in a row to make a summary.
   return lastRole === 'item' ? POSSIBLE : USUAL + A_LITTLE;
@@ -84,6 +97,7 @@ export const asRepeat: Way = (at, entry, around) => {
       each.map(() => Math.abs(gap)),
     );
 
+  const saysTimes = wording.saysTimes(line.label);
   const moves = entry.factors.flatMap((times): Move[] => {
     const once = sections.equalTo(worth / times);
     // "Total for 3 houses" can only be of the total just before it.
@@ -97,7 +111,8 @@ export const asRepeat: Way = (at, entry, around) => {
     const each = line.worths.map((all) => all / times);
     const amounts = each.map((one) => one * (times - 1));
     const books = withItems(listed(each, worth - once * times), amounts, 0, line.saysTotal ? 0 : 1);
-    const isLikely = refersBack || ((inSummary || !line.hasUnit) && !isAddition(entry));
+    const isLikely =
+      saysTimes || refersBack || ((inSummary || !line.hasUnit) && !isAddition(entry));
     return [
       { role: 'item', doubt: isLikely ? A_LITTLE : POSSIBLE, books, amounts, copies: times - 1 },
     ];
@@ -106,7 +121,12 @@ export const asRepeat: Way = (at, entry, around) => {
   const once = entry.isFinal ? undefined : sections.equalTo(worth);
   if (once !== undefined) {
     const role = line.saysTotal && !inSummary ? 'total' : 'summary';
-    moves.push({ role, doubt, books: listed(line.worths, worth - once) });
+    const passesOverFactor = saysTimes && moves.length > 0;
+    moves.push({
+      role,
+      doubt: doubt + (passesOverFactor ? USUAL : 0),
+      books: listed(line.worths, worth - once),
+    });
   } else if (inSummary && refersBack && !line.saysTotal) {
     const books = drifted(at.books, party, worth - sections.nearestTo(worth));
     moves.push({ role: 'summary', doubt: UNLIKELY - A_LITTLE, books, isWrong: true });

@@ -1,8 +1,11 @@
+import { isCapitals } from '../cells/text';
 import * as wording from '../cells/wording';
 import { areAlike, isUnder } from '../rows/refs';
 import { asTotal, leeway, recentMarks } from './books';
+import type { Entry } from './entries';
 import {
   A_LITTLE,
+  couldBeChance,
   drifted,
   isAddition,
   isDistinctive,
@@ -22,7 +25,7 @@ const MARKS_UNDER_A_TOTAL = 2000;
 const ROWS_LOOKED_AHEAD = 2000;
 
 export const asTotalOfRowsAbove: Way = (
-  { books, mark, lastRole, lastTotal },
+  { books, mark, lastRole, lastTotal, totalWords },
   entry,
   { entries, index },
 ) => {
@@ -46,7 +49,11 @@ export const asTotalOfRowsAbove: Way = (
     const holdsAdditions =
       lastRole === 'tax' || (!!lastTotal && lastRole === 'item' && total.rows === books[0]?.rows);
     const isNoChance =
-      isNamed || holdsAdditions || !line.description || line.worths.some(isDistinctive);
+      isNamed ||
+      holdsAdditions ||
+      words === totalWords ||
+      !line.description ||
+      line.worths.some(isDistinctive);
     const isLikely = claims || (couldClose && isNoChance);
     const doubt = isLikely ? LIKELY : couldClose ? USUAL + A_LITTLE : POSSIBLE;
     const isWrong = total.wrong > 0;
@@ -92,7 +99,21 @@ function rowsHeaded(party: number, worth: number, { entries, index }: Surroundin
   return nearest;
 }
 
-export const asTotalOfRowsBelow: Way = ({ books }, entry, around) => {
+/** Whether more than its amount suggests that a row heads the `count` rows under it. */
+function looksLikeHeading(
+  { line, words }: Entry,
+  party: number,
+  count: number,
+  around: Surroundings,
+) {
+  if (line.ref || line.saysTotal || isCapitals(line.label) || wording.citesPart(words)) return true;
+  const index = around.index + count + 1;
+  const next = around.entries[index]?.line;
+  const worth = next?.form === 'sum' && !next.saysTotal && next.worths[party];
+  return !!worth && rowsHeaded(party, worth, { ...around, index }).gap === 0;
+}
+
+export const asTotalOfRowsBelow: Way = ({ books, hasSectionTotals }, entry, around) => {
   const { line } = entry;
   const next = around.entries[around.index + 1]?.line;
   const party = line.worths.findIndex(Boolean);
@@ -113,7 +134,12 @@ export const asTotalOfRowsBelow: Way = ({ books }, entry, around) => {
       : [];
   }
   const standsOut = !areAlike(line.ref, next.ref) && (next.form === 'work' || next.ref !== '');
-  const isLikely = looksSo || (standsOut && (count > 1 || (!!next.ref && !isAddition(entry))));
+  const isNoChance = () =>
+    hasSectionTotals ||
+    !couldBeChance(line.worths) ||
+    looksLikeHeading(entry, party, count, around);
+  const isLikely =
+    looksSo || (standsOut && (count > 1 || (!!next.ref && !isAddition(entry))) && isNoChance());
   const doubt = (isLikely ? LIKELY : POSSIBLE) + (line.saysTotal ? USUAL : 0);
   return [{ role: 'sectionTotal', doubt, books }];
 };

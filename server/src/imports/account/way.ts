@@ -17,6 +17,8 @@ export interface Move {
   copies?: number;
   /** For a total, or a summary's line, that does not add up. */
   isWrong?: boolean;
+  /** Though it is not the likeliest, the row itself shows why a total would take it so. */
+  hasCause?: boolean;
 }
 
 /** Where one reading of a file has got to. */
@@ -27,6 +29,10 @@ export interface Position {
   lastOption?: OptionGroup;
   /** The figures of the last total. */
   lastTotal?: number[];
+  /** The words of the last total that does not call itself one. */
+  totalWords?: string;
+  /** Some heading so far has carried its section's total. */
+  hasSectionTotals?: boolean;
   /** Each party's book at the file's final total. */
   closing?: Book[];
 }
@@ -85,5 +91,12 @@ export const running = ({ counted, drift }: Book) => counted + drift;
 export const isUnnamed = ({ words, line }: Entry) => !words && !line.ref;
 export const isAddition = ({ words, line }: Entry) =>
   !line.saysTotal && wording.saysAddition(words);
-/** Round sums are often equal by chance, and figures of many digits are not. */
-export const isDistinctive = (figure: number) => String(figure).replace(/\D|0+$/g, '').length > 5;
+
+const digitsOf = (figure: number) => String(figure).replace(/\D|0+$/g, '').length;
+/** Figures of many digits are not equal by chance. */
+export const isDistinctive = (figure: number) => digitsOf(figure) > 5;
+/** A round sum often is, though not for several parties at once. */
+export function couldBeChance(figures: number[]): boolean {
+  const [figure, other] = figures.filter(Boolean);
+  return !!figure && !other && figure % 5 === 0 && digitsOf(figure) <= 3;
+}

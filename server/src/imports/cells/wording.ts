@@ -144,6 +144,9 @@ export const citesPart = (words: string) => PART_NUMBER.test(words);
 export const sectionName = (words: string) =>
   withoutTotalWords(words.replace(PART_NUMBER, '').replace(/\b\d+\b/g, ''));
 
+/** Of text as written: "Roof × 3", and not "Tiles 300 × 300". */
+export const saysTimes = (text: string) => /[^\d ] [x×] ?\d/i.test(text);
+
 /** The 3 of "× 3", "3 No." or "for 3 buildings". */
 export function factorsIn(words: string): number[] {
   if (citesPage(words)) return [];
