@@ -7,6 +7,7 @@ import {
 } from '@quoin/contract/projects';
 import { Op, UniqueConstraintError, type Transaction } from 'sequelize';
 import type { Connection } from '../db/sql';
+import { together } from '../db/together';
 import { notFound, refusedField } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { logChange, logDeed } from '../log/notes';
@@ -48,11 +49,18 @@ export async function listProjects(userId: string, { limit, cursor, archived }: 
   return toPage(rows, limit, ({ project }) => project.code, present);
 }
 
+const findProject = together(async (ids: readonly string[]) => {
+  const found = await Project.findAll({ where: { id: [...new Set(ids)] }, raw: true });
+  return ids.map((id) => found.find((project) => project.id === id));
+});
+
 export async function readProject(
   { id, role }: Pick<Project, 'id'> & Pick<Membership, 'role'>,
   transaction?: Transaction,
 ) {
-  const project = await Project.findByPk(id, { raw: true, transaction });
+  const project = await (transaction
+    ? Project.findByPk(id, { raw: true, transaction })
+    : findProject(id));
   if (!project) throw notFound();
   return present({ project, role });
 }

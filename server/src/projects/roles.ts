@@ -1,6 +1,6 @@
-import DataLoader from 'dataloader';
 import type { Model, ModelStatic } from 'sequelize';
 import { runSql, toColumns, type Connection } from '../db/sql';
+import { together } from '../db/together';
 import type { AdmittedProject } from '../http/access';
 import { logEndSql } from '../log/end';
 import { Project } from './models';
@@ -39,23 +39,15 @@ export async function readRoles(
   return rows.map(({ project }) => project ?? undefined);
 }
 
-const loaders = new Map<Scoped, DataLoader<Enquiry, AdmittedProject | undefined>>();
+const finders = new Map<Scoped, (enquiry: Enquiry) => Promise<AdmittedProject | undefined>>();
 
-/**
- * The project that holds a record, with a user's role in it, or nothing for one who is no member.
- * Nothing is cached, so a removed member is out at once. Requests that arrive together share one
- * query, which with many users saves about a quarter of a short read's processor time.
- */
+/** The project that holds a record, with a user's role in it, or nothing for one who is no member. */
 export function findRole(model: Scoped, enquiry: Enquiry) {
-  const loader =
-    loaders.get(model) ??
-    new DataLoader(
-      (enquiries: readonly Enquiry[]) => readRoles({ db: model.sequelize! }, model, enquiries),
-      {
-        cache: false,
-        batchScheduleFn: setImmediate,
-      },
+  const find =
+    finders.get(model) ??
+    together((enquiries: readonly Enquiry[]) =>
+      readRoles({ db: model.sequelize! }, model, enquiries),
     );
-  loaders.set(model, loader);
-  return loader.load(enquiry);
+  finders.set(model, find);
+  return find(enquiry);
 }
