@@ -13,7 +13,7 @@ export async function createServices(
   settings: Settings,
   logger: Logger,
   db: Sequelize,
-  threads: Pick<Services, 'workers' | 'answerOnThread'>,
+  threads: Pick<Services, 'workers' | 'callThread'>,
 ) {
   for (const feature of features) feature.initModels?.(db);
   const jobKinds = features.flatMap((feature) => feature.jobs ?? []);

@@ -9,6 +9,8 @@ export interface Feature extends Served {
   /** Its kinds of record in a project's feed. */
   records?: Source[];
   jobs?: Job<never>[];
+  /** What `services.callThread` can ask for by name, beside its routes. */
+  threadHandlers?: Record<string, (services: Services, request: never) => Promise<unknown>>;
   /** Runs after the migrations and before the first request, perhaps on several copies at once. */
   prepare?(services: Services): Promise<void>;
   /** Runs every minute on every copy of the server, so it must be cheap and safe to overlap. */

@@ -5,7 +5,7 @@ import { createServices } from './createServices';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { features } from './features';
-import { threadAnswerer } from './heavyRequests/answerOnThread';
+import { threadCaller } from './heavyRequests/threadCaller';
 import { createApp } from './http/app';
 import { runJobs } from './jobs/runner';
 import { createLogger } from './logger';
@@ -36,7 +36,7 @@ export async function openServer(
   const workers = createWorkers(settings.workers, logger, findWorker);
   const services = await createServices(settings, logger, db, {
     workers,
-    answerOnThread: threadAnswerer(settings, workers),
+    callThread: threadCaller(settings, workers),
   });
   await services.jobs.open();
   for (const email of settings.adminEmails) await findOrInviteUser(email);

@@ -5,7 +5,7 @@ import type { ConnectionTurns } from './db/connectionTurns';
 import type { Source } from './log/sources';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
-import type { AnswerOnThread } from './threadCall';
+import type { CallThread } from './threadCall';
 import type { Workers } from './workers/pool';
 
 /** What a running server shares between its features. */
@@ -21,7 +21,7 @@ export interface Services {
     add<Data extends object>(kind: Job<Data>, data: Data, transaction: Transaction): Promise<void>;
   };
   workers: Workers;
-  answerOnThread: AnswerOnThread;
+  callThread: CallThread;
   accessTokens: AccessTokens;
 }
 

@@ -1,11 +1,24 @@
 import type { Endpoint } from '@quoin/contract/endpoint';
 import type { Identity } from './accessTokens';
 
+/** Asks a worker thread, which has the whole server's code and services of its own, for an answer. */
+export interface ThreadCall {
+  /** Of a route, or of one of a feature's `threadHandlers`. */
+  name: string;
+  /** Plain data, as the answer must be. */
+  request: unknown;
+  /** A read or a write takes seconds at most, and does not wait behind imports and exports. */
+  sort: 'read' | 'write' | 'long';
+}
+
+export type CallThread = (call: ThreadCall, signal: AbortSignal | undefined) => Promise<unknown>;
+
 /** A call to a route, as plain data that can cross to a worker thread. */
 export interface MovedRequest {
   user?: Identity;
   params?: unknown;
   query?: unknown;
+  /** A long one is still bytes. */
   body?: unknown;
   idempotencyKey?: string;
   /** Already received. */
@@ -20,8 +33,16 @@ export interface MovedAnswer {
   file?: { name?: string } & ({ bytes: Uint8Array } | { path: string });
 }
 
-export type AnswerOnThread = (
+export const routeName = ({ method, path }: Endpoint) => `${method} ${path}`;
+
+export function answerOnThread(
+  { callThread }: { callThread: CallThread },
   endpoint: Endpoint,
   request: MovedRequest,
   signal: AbortSignal | undefined,
-) => Promise<MovedAnswer>;
+) {
+  const isLong =
+    typeof endpoint.reply === 'string' || request.upload || request.body instanceof Uint8Array;
+  const sort = isLong ? 'long' : endpoint.method === 'get' ? 'read' : 'write';
+  return callThread({ name: routeName(endpoint), request, sort }, signal) as Promise<MovedAnswer>;
+}

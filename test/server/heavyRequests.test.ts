@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, mock, test } from 'node:test';
 import { POSITION_HEADER } from '@quoin/contract/changes';
-import { readAllPages } from '../../dev/apiClient';
+import { readAllPages, send } from '../../dev/apiClient';
 import { startEstimating } from '../support/estimates';
 import { finishJobs } from '../support/jobs';
-import { buyingOffice, longBill } from '../support/procurement';
+import { officeBrowser } from '../support/officeBrowser';
+import { BILL_HEADER, buyingOffice, longBill } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -90,4 +91,55 @@ test('a write on a thread can leave a job', async () => {
   await onThread(() => admin.put(`/projects/${project.id}/members`, body));
   await finishJobs(server);
   assert.equal(server.mail.mails.at(-1).to, body.email);
+});
+
+async function openOffice() {
+  const { project, approver } = await server.newProject();
+  const browser = officeBrowser(server);
+  await browser.signIn(approver.user.email);
+  const path = `/projects/${project.id}`;
+  const lines = Array.from({ length: 510 }, (_, n) => ({
+    costCode: `C${n}`,
+    name: 'Groundworks and drainage, '.repeat(3),
+    budget: '100',
+  }));
+  await onThread(() => approver.put(`${path}/budget`, { lines }));
+  return { approver, path, open: (page: string) => browser.open(`/office${path}/${page}`) };
+}
+
+test('a write that moves a long budget starts again on a thread, and is stored once', async () => {
+  const { approver, path } = await openOffice();
+  const expense = { costCode: 'C7', description: 'Skip hire', amount: '130' };
+  await onThread(() => approver.post(`${path}/expenses`, expense));
+  const { totals } = await onThread(() => approver.get(`${path}/budget`));
+  assert.deepEqual([totals.actuals, totals.forecast], ['130.00', '51030.00']);
+});
+
+test('the office shows a long form from a thread, keeps it through a refusal, and saves it', async () => {
+  const { approver, path, open } = await openOffice();
+  const form = await onThread(() => open('budget/edit'));
+  const refused = await form.press('Save budget', { 'budget.0': 'lots', 'budget.1': '150' });
+  assert.deepEqual([refused.status, refused.field('Budget of line 1').value], [422, 'lots']);
+  await refused.press('Save budget', { 'budget.0': '110' });
+  assert.equal((await approver.get(`${path}/budget`)).totals.budget, '51060.00');
+});
+
+test('the office previews a long bill, and shows and exports a long estimate, from a thread', async () => {
+  const browser = officeBrowser(server);
+  await browser.signIn(admin.user.email);
+  const home = `/office/projects/${project.id}`;
+  const file = new File([[BILL_HEADER, ...longBill(2000)].join('\n')], 'Frame.csv');
+  const form = await browser.open(`${home}/bills/import`);
+  assert.match((await onThread(() => form.press('Preview', { file }))).text, /2,000 rows/);
+
+  const { id } = await editor.post('/estimates', longEstimate());
+  assert.match(
+    (await onThread(() => browser.open(`${home}/estimates/${id}`))).text,
+    /£513,760\.00/,
+  );
+  const headers = { Cookie: browser.jar.setCookie.split(';')[0] };
+  const sheet = await onThread(() =>
+    send('GET', `${server.url}/office/estimates/${id}/export.xlsx`, undefined, { headers }),
+  );
+  assert.equal(sheet.body.toString('latin1', 0, 2), 'PK');
 });

@@ -3,7 +3,7 @@ import { budgetLineKind, budgetTotalsKind } from '@quoin/contract/records';
 import { logChange, logDeed } from '../log/notes';
 import { foldName } from '../procurement/names';
 import type { Scope, WriteScope } from '../procurement/scope';
-import { readCodeCosts } from './codeCosts';
+import { MOST_LINES_IN_PLACE, readCodeCosts } from './codeCosts';
 import { adoptSpellings } from './costCodes';
 import { forecastOf } from './forecast';
 import { BudgetLine } from './models';
@@ -23,19 +23,13 @@ async function codeFinder(scope: Scope) {
   return (costCode: string) => exact.get(costCode) ?? folded.get(foldName(costCode));
 }
 
-/** A longer budget is worked out on a worker thread. */
-const MOST_LINES_IN_PLACE = 1000;
-
-export async function isLongBudget({ projectId, transaction }: Scope) {
-  return (await BudgetLine.count({ where: { projectId }, transaction })) > MOST_LINES_IN_PLACE;
-}
-
 export async function setBudget(
   scope: WriteScope,
   { lines }: BudgetRequest,
   deed = 'changed the budget',
 ) {
   const { projectId, transaction } = scope;
+  if (lines.length > MOST_LINES_IN_PLACE) scope.moveToThread?.();
   const before = await codeFinder(scope);
   await adoptSpellings(scope, lines);
   await BudgetLine.destroy({ where: { projectId }, transaction });

@@ -7,6 +7,9 @@ import type { CodeCosts } from './forecast';
 import { BudgetLine } from './models';
 import { inOneSnapshot } from './snapshot';
 
+/** A request that works out a longer budget is answered on a worker thread. */
+export const MOST_LINES_IN_PLACE = 500;
+
 function readSpending(scope: Scope) {
   return runSql<Pick<CodeCosts, 'costCode' | 'spending' | 'pendingVariations'>>(
     scope,
@@ -56,7 +59,11 @@ async function readUnorderedPackages(scope: Scope) {
 
 /** The budget's codes in their own order, then those that have costs but no budget. */
 export async function readCodeCosts(scope: Scope): Promise<CodeCosts[]> {
-  const where = { projectId: scope.projectId };
+  const { projectId, transaction, moveToThread } = scope;
+  const where = { projectId };
+  if (moveToThread && (await BudgetLine.count({ where, transaction })) > MOST_LINES_IN_PLACE) {
+    moveToThread();
+  }
   // Otherwise a package that is ordered meanwhile could count twice, or not at all.
   const parts = await inOneSnapshot(scope, async (now) => [
     ...(await BudgetLine.findAll({

@@ -16,7 +16,7 @@ import {
   type ProjectScope,
 } from '../log/sources';
 import { namesTopic } from '../projects/topics';
-import { isLongBudget, readBudget } from './budget';
+import { readBudget } from './budget';
 import { readOrders } from './orders';
 import { readVariations } from './variations';
 import { noteWeek, readWeeks } from './weeks';
@@ -49,7 +49,6 @@ const variationsNaming = selectIds(
 export const records = [
   computedRecords(budgetLineKind, {
     follows: [packageKind],
-    areMany: isLongBudget,
     async compute(scope) {
       const { lines } = await budgetIn(scope);
       return lines.map((record, order) => ({ id: record.costCode, record, order }));

@@ -6,7 +6,7 @@ import { changePackage } from '../procurement/packageChanges';
 import { scopeOf, storeAlone, storeAlongside } from '../procurement/scope';
 import { wholePackage } from '../procurement/sheets';
 import { member } from '../projects/access';
-import { isLongBudget, readBudget, setBudget } from './budget';
+import { readBudget, setBudget } from './budget';
 import { mergeCostCodes, spellCostCode } from './costCodes';
 import { enterExpense, listExpenses, voidExpense } from './expenses';
 import { Expense, PurchaseOrder, Variation } from './models';
@@ -21,10 +21,7 @@ import {
 
 export const getBudget = route(endpoints.getBudget, {
   access: member('viewer'),
-  async handle(call) {
-    if (await isLongBudget(scopeOf(call))) call.moveToThread();
-    return readBudget(scopeOf(call));
-  },
+  handle: (call) => readBudget(scopeOf(call)),
 });
 
 export const putBudget = route(endpoints.putBudget, {

@@ -3,7 +3,7 @@ import { administrator } from '../http/access';
 import { route } from '../http/route';
 import { readInPool } from '../imports/readInPool';
 import * as readers from '../imports/tasks';
-import { importInTurn } from '../imports/turns';
+import { importOnThread } from '../imports/turns';
 import { member } from '../projects/access';
 import {
   changeBook,
@@ -69,7 +69,7 @@ export const postCostImport = route(endpoints.postCostImport, {
     const { user, params, body, file, store } = call;
     const { db } = call.services;
     const book = await readBook(params.id);
-    return importInTurn(file, async () => {
+    return importOnThread(call, async () => {
       const read = await readInPool(call, readers.costBook, file.path, {
         ...body,
         currency: book.currency,

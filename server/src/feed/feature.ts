@@ -4,7 +4,9 @@ import { route } from '../http/route';
 import { member } from '../projects/access';
 import { readChanges } from './readChanges';
 
-const getChanges = route(endpoints.getChanges, {
+const changesAsBytes = { ...endpoints.getChanges, writesOwnJson: true } as const;
+
+const getChanges = route(changesAsBytes, {
   access: member('viewer'),
   handle: ({ services, project, query, signal, moveToThread }) =>
     readChanges(services, project, query, { signal, moveToThread }),

@@ -6,11 +6,13 @@ import type { Pending } from './pending';
 // A record can be 300 bytes or 3 MB, so each read is sized by what the ones before it weighed.
 const FIRST_BATCH = 8;
 const BATCH_GROWTH = 8;
-const LARGEST_BATCH = 500;
+/** Other requests are served between batches. */
+const BATCH_BYTES = 192 * 1024;
 
-/** Reads records until they reach `maxBytes`. What is `left` comes after the place `last`. */
+/** Writes changes as JSON until they reach `maxBytes`. What is `left` comes after the place `last`. */
 export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes: number) {
-  const changes: Change[] = [];
+  /** Each but the first starts with its comma. */
+  const changes: Buffer[] = [];
   let last: Place | undefined;
   let room = maxBytes;
 
@@ -24,18 +26,19 @@ export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes:
 
       const roomBefore = room;
       for (const { id, order } of batch) {
-        const change = { type, id, record: null, ...found.get(id) };
-        room -= Buffer.byteLength(JSON.stringify(change));
+        const change: Change = { type, id, record: null, ...found.get(id) };
+        const written = Buffer.from((last ? ',' : '') + JSON.stringify(change));
+        room -= written.length;
         if (room < 0 && last) {
           const left = [{ source, listed: listed.slice(sent) }, ...pending.slice(index + 1)];
           return { changes, last, left };
         }
-        changes.push(change);
+        changes.push(written);
         last = { type, id, order };
         sent++;
       }
-      const fitting = Math.ceil((room * batch.length) / (roomBefore - room));
-      size = Math.max(1, Math.min(fitting, size * BATCH_GROWTH, LARGEST_BATCH));
+      const fitting = Math.ceil((Math.min(room, BATCH_BYTES) * batch.length) / (roomBefore - room));
+      size = Math.max(1, Math.min(fitting, size * BATCH_GROWTH));
     }
   }
   return { changes, last, left: [] };

@@ -1,6 +1,7 @@
-import type { Change, ChangesPage, ChangesQuery } from '@quoin/contract/changes';
+import type { ChangesPage, ChangesQuery } from '@quoin/contract/changes';
 import { Transaction } from 'sequelize';
 import type { AdmittedProject } from '../http/access';
+import { openObject } from '../http/longReply';
 import { readLogEnd } from '../log/end';
 import type { ReaderScope, Source } from '../log/sources';
 import type { Services } from '../services';
@@ -11,20 +12,20 @@ import { listPending, type Pending } from './pending';
 /** The first page of a project is short, so that its lists show at once. */
 const FIRST_PAGE_BYTES = 256 * 1024;
 
-function toPage(
-  sources: Source[],
-  changes: Change[],
-  left: Pending[],
-  cursor: Cursor,
-): ChangesPage {
-  return {
-    changes,
+/** The JSON of a `ChangesPage`. Writing a long one in one go would hold up other requests. */
+function toPage(sources: Source[], changes: Buffer[], left: Pending[], cursor: Cursor) {
+  const rest: Omit<ChangesPage, 'changes'> = {
     cursor: encodeCursor(sources, cursor),
     more: left.length > 0,
     remaining: left.reduce((sum, { listed }) => sum + listed.length, 0),
     toCome: left.map(({ source }) => source.kind.type),
     position: cursor.position,
   };
+  return Buffer.concat([
+    Buffer.from(`${openObject(rest)}"changes":[`),
+    ...changes,
+    Buffer.from(']}'),
+  ]);
 }
 
 async function readPage(
@@ -32,7 +33,7 @@ async function readPage(
   sources: Source[],
   cursor: Cursor | undefined,
   maxBytes: number,
-): Promise<ChangesPage> {
+) {
   const end = await readLogEnd(scope);
   if (cursor && !isAt(cursor, end)) await requireInLog(scope, scope.projectId, cursor);
 
@@ -53,7 +54,7 @@ export async function readChanges(
   { id: projectId, role, logEnd }: AdmittedProject,
   { after, maxBytes }: ChangesQuery,
   { signal, moveToThread }: { signal: AbortSignal | undefined; moveToThread(): void },
-): Promise<ChangesPage> {
+) {
   const cursor = decodeCursor(sources, after);
   if (cursor && !cursor.pass && isAt(cursor, logEnd)) return toPage(sources, [], [], cursor);
 

@@ -1,21 +1,26 @@
 import { createServices } from '../createServices';
 import { connect } from '../db/connect';
+import type { Feature } from '../feature';
 import { features } from '../features';
 import { answerMoved } from '../http/movedRequest';
 import { createLogger } from '../logger';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-import type { MovedAnswer, MovedRequest } from '../threadCall';
+import { routeName, type MovedRequest, type ThreadCall } from '../threadCall';
 import { thisThread } from '../workers/pool';
 
-interface Order {
+interface Order extends Omit<ThreadCall, 'sort'> {
   settings: Settings;
-  method: string;
-  path: string;
-  request: MovedRequest;
 }
 
-const routes = features.flatMap((feature) => feature.routes ?? []);
+const handlers: NonNullable<Feature['threadHandlers']> = {};
+for (const { routes = [], threadHandlers } of features) {
+  Object.assign(handlers, threadHandlers);
+  for (const route of routes) {
+    handlers[routeName(route)] = (own, request: MovedRequest) => answerMoved(own, route, request);
+  }
+}
+
 let services: Services | undefined;
 
 async function openServices(settings: Settings) {
@@ -23,13 +28,12 @@ async function openServices(settings: Settings) {
   const db = await connect({ ...settings, databasePoolSize: 2 });
   return createServices(settings, createLogger(settings.logLevel), db, {
     workers: thisThread,
-    answerOnThread: ({ method, path }, request) => answerHere({ settings, method, path, request }),
+    callThread: (call) => answerHere({ settings, ...call }),
   });
 }
 
-/** Runs on a worker thread, which has the whole server's code and connections of its own. */
-export async function answerHere({ settings, method, path, request }: Order): Promise<MovedAnswer> {
+/** Runs on a worker thread. */
+export async function answerHere({ settings, name, request }: Order): Promise<unknown> {
   services ??= await openServices(settings);
-  const route = routes.find((each) => each.method === method && each.path === path)!;
-  return answerMoved(services, route, request);
+  return handlers[name]!(services, request as never);
 }

@@ -16,7 +16,7 @@ export interface Applicant {
   isRepeat?: boolean;
   /**
    * Starts the request again on a worker thread, by throwing. Call it on meeting a long record or
-   * file, before storing anything. It does nothing on that thread, or for a page without an upload.
+   * file. It does nothing on that thread, or once the request has stored something.
    */
   moveToThread(): void;
 }

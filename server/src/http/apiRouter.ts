@@ -1,6 +1,7 @@
 import { POSITION_HEADER } from '@quoin/contract/changes';
 import express, { Router, type RequestHandler } from 'express';
 import type { Services } from '../services';
+import { answerOnThread } from '../threadCall';
 import { whenCallerLeaves } from './callerLeft';
 import { malformed, unauthorised } from './errors';
 import { sendFile, type FileReply } from './fileReply';
@@ -66,12 +67,12 @@ function answer(services: Services, route: Route): RequestHandler {
 
     async function answerElsewhere() {
       const moved = { ...sent, prefersBrief: prefersBrief(request) };
-      const { status, position, json, file } = await services.answerOnThread(route, moved, signal);
+      const { status, position, json, file } = await answerOnThread(services, route, moved, signal);
       if (position !== undefined) onPosition(position);
 
       response.status(status);
       if (file) await sendFile(response, route.reply as string, file);
-      else if (json) response.type('json').send(json);
+      else if (json) await sendJson(response, json);
       else response.end();
     }
 

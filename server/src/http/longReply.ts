@@ -40,8 +40,10 @@ async function* inTurn(pieces: AsyncIterable<string>, signal: AbortSignal) {
   }
 }
 
+/** Bytes are JSON that has been written already. */
 export async function sendJson(response: Response, reply: unknown) {
-  if (!(reply instanceof LongReply)) response.json(reply);
+  if (reply instanceof Uint8Array) response.type('json').send(reply);
+  else if (!(reply instanceof LongReply)) response.json(reply);
   else if (prefersBrief(response.req)) response.json(reply.brief);
   else {
     await pipeline(inTurn(reply.pieces(), whenCallerLeaves(response)), response.type('json')).catch(

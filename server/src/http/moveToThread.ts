@@ -1,4 +1,4 @@
-class MoveToThread extends Error {}
+export class MoveToThread extends Error {}
 
 /** Runs `here`, unless that calls the function that it is given: then it runs `onThread` instead. */
 export function hereOrOnThread<Result>(

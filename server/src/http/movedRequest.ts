@@ -20,6 +20,7 @@ function readLongBody(bytes: Uint8Array) {
 }
 
 function toJson(reply: unknown, prefersBrief: boolean) {
+  if (reply instanceof Uint8Array) return reply;
   if (reply instanceof LongReply && !prefersBrief) return buffer(reply.pieces());
   return new TextEncoder().encode(JSON.stringify(reply instanceof LongReply ? reply.brief : reply));
 }
@@ -44,7 +45,7 @@ export async function answerMoved(
   } catch (error) {
     const refusal = explain(error, services.logger);
     // A conflict carries the current record, which can be as long as any reply.
-    if (refusal.status !== 409 || upload) throw refusal;
+    if (refusal.status !== 409 || upload || typeof route.reply === 'string') throw refusal;
     return { status: 409, position, json: await toJson(replyOf(refusal), prefersBrief) };
   }
 }

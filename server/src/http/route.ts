@@ -3,6 +3,7 @@ import type { Endpoint, Parsed } from '@quoin/contract/endpoint';
 import type { z } from 'zod';
 import type { Identity } from '../accessTokens';
 import type { Services } from '../services';
+import { answerOnThread } from '../threadCall';
 import type { Access, Applicant, Caller } from './access';
 import { malformed, notFound, parse } from './errors';
 import type { FileReply } from './fileReply';
@@ -38,13 +39,15 @@ interface Call<Declared extends Endpoint> extends Pick<Applicant, 'moveToThread'
   store: Store;
 }
 
-type Answer<Declared extends Endpoint> = Declared extends { brief: z.ZodType<infer Brief> }
-  ? LongReply<Brief>
-  : Declared extends { reply: z.ZodType<infer Json> }
-    ? Json
-    : Declared extends { reply: string }
-      ? FileReply
-      : void;
+type Answer<Declared extends Endpoint> = Declared extends { writesOwnJson: true }
+  ? Uint8Array
+  : Declared extends { brief: z.ZodType<infer Brief> }
+    ? LongReply<Brief>
+    : Declared extends { reply: z.ZodType<infer Json> }
+      ? Json
+      : Declared extends { reply: string }
+        ? FileReply
+        : void;
 
 interface Handling<Declared extends Endpoint, Admitted extends Caller> {
   access: Access<Admitted>;
@@ -88,17 +91,10 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
       const { method, path } = declared;
       const content = { method, path, params, query, body, file: file?.digest };
       await requireRepeat?.(content);
-      const store = storeFor(services, {
-        access,
-        caller,
-        key: idempotencyKey,
-        content,
-        signal,
-        onPosition,
-      });
-      const call = { ...caller, services, params, query, body, file, signal, store };
+      const write = { access, caller, key: idempotencyKey, content, signal, onPosition };
+      const call = { ...caller, services, params, query, body, file, signal };
       const here = async (move: () => void) =>
-        handle({ ...call, moveToThread: move } as Parameters<typeof handle>[0]);
+        handle({ ...call, ...storeFor(services, write, move) } as Parameters<typeof handle>[0]);
       if (!file || !isMainThread) return here(moveToThread);
 
       // An upload cannot be received twice, so its file goes with it.
@@ -110,7 +106,7 @@ export function route<Declared extends Endpoint, Admitted extends Caller>(
           query: sent.query,
           upload: { file, fields },
         };
-        const { position, json } = await services.answerOnThread(declared, moved, signal);
+        const { position, json } = await answerOnThread(services, declared, moved, signal);
         if (position !== undefined) onPosition?.(position);
         return json && JSON.parse(new TextDecoder().decode(json));
       });

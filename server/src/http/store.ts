@@ -24,16 +24,23 @@ interface Write {
   onPosition?(position: number): void;
 }
 
-export function storeFor({ db, sources, inTurn }: Services, write: Write): Store {
+/** A move inside `store` rolls its transaction back. After it, starting again would store twice. */
+export function storeFor({ db, sources, inTurn }: Services, write: Write, move: () => void) {
   const { access, caller, key, content, signal, onPosition } = write;
   const { user } = caller;
   // What a viewer may store, such as a question to the assistant, is no change to the project.
   const project = access.needs === 'viewer' ? undefined : caller.project;
 
-  return async (work) => {
+  let isStored = false;
+
+  function moveToThread() {
+    if (!isStored) move();
+  }
+
+  const store: Store = async (work) => {
     async function logged(transaction: Transaction) {
       const { result, positions } = await withLog(
-        { db, transaction, sources, userId: user?.id },
+        { db, transaction, sources, userId: user?.id, moveToThread },
         () => {
           if (project) logChange({ projectId: project.id, transaction }, projectKind);
           return work(transaction);
@@ -53,7 +60,9 @@ export function storeFor({ db, sources, inTurn }: Services, write: Write): Store
 
     const turn = { projectId: caller.project?.id, kind: content.method + content.path, signal };
     const { reply, position } = await inTurn.write(turn, () => db.transaction(once));
+    isStored = true;
     if (project) onPosition?.(position);
     return reply;
   };
+  return { store, moveToThread };
 }

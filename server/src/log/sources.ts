@@ -9,6 +9,8 @@ export interface Topic {
 
 export interface ProjectScope extends Required<Connection> {
   projectId: string;
+  /** Left out where no request is being answered. */
+  moveToThread?(): void;
 }
 
 /** One snapshot of a project, as one of its members reads it. */
@@ -45,8 +47,6 @@ interface Stored<Shape> {
 interface Computed<Shape> {
   compute(scope: ProjectScope): Promise<Found<Shape>[]>;
   follows: Topic[];
-  /** Whether there are so many that the feed must work them out on a worker thread. */
-  areMany?(scope: ProjectScope): Promise<boolean>;
 }
 
 /** Where the feed finds one kind of record. */
@@ -80,15 +80,12 @@ export function storedRecords<Shape>(
  */
 export function computedRecords<Shape>(
   kind: RecordKind<Shape>,
-  { compute, follows, areMany }: Computed<NoInfer<Shape>>,
+  { compute, follows }: Computed<NoInfer<Shape>>,
 ): Source {
   const bySnapshot = new WeakMap<ReaderScope, Found[]>();
 
   async function list(scope: ReaderScope) {
-    if (!bySnapshot.has(scope)) {
-      if (await areMany?.(scope)) scope.moveToThread();
-      bySnapshot.set(scope, await compute(scope));
-    }
+    if (!bySnapshot.has(scope)) bySnapshot.set(scope, await compute(scope));
     return bySnapshot.get(scope)!;
   }
 

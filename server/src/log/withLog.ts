@@ -13,6 +13,7 @@ interface Writer extends Required<Connection> {
   sources: Source[];
   /** Left out for the server's own work. */
   userId?: string;
+  moveToThread?(): void;
 }
 
 function lockEnd(scope: ProjectScope) {
@@ -87,7 +88,7 @@ async function appendEntry(scope: ProjectScope, entry: object, changes: ChangedR
  * this. Let the transaction end straight afterwards: other writes wait for it.
  */
 export async function withLog<Result>(
-  { db, transaction, sources, userId }: Writer,
+  { db, transaction, sources, userId, moveToThread }: Writer,
   work: () => Promise<Result>,
 ) {
   const { result, notes } = await takeNotes(transaction, work);
@@ -95,7 +96,7 @@ export async function withLog<Result>(
 
   // Writes to several projects would deadlock unless all locked in the same order.
   for (const [projectId, note] of [...notes].sort(([a], [b]) => (a < b ? -1 : 1))) {
-    const scope = { db, transaction, projectId };
+    const scope = { db, transaction, projectId, moveToThread };
     const entry = entryOf(note, { sources, userId });
     await lockEnd(scope);
     const changes = await findChangedRecords(scope, sources, note);

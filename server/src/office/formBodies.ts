@@ -1,15 +1,32 @@
+import { parse } from 'node:querystring';
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { malformed } from '../http/errors';
 import { rateLimit } from '../http/rateLimit';
 import type { Services } from '../services';
-import { textsOf } from './forms';
+import { textsOf, type Texts } from './forms';
+
+const FORM = { type: 'application/x-www-form-urlencoded', limit: '5mb', inflate: false };
+const LONGEST_FORM_IN_PLACE = 64 * 1024;
 
 // Room for the longest budget, at four fields a line.
-export const readForm = promisify(
-  express.urlencoded({ limit: '5mb', parameterLimit: 25_000, inflate: false }),
-);
+const parseForm = promisify(express.urlencoded({ ...FORM, parameterLimit: 25_000 }));
+const keepFormAsBytes = promisify(express.raw(FORM));
+
+/** A long form is left as bytes, for a worker thread to read. */
+export async function readForm(request: Request, response: Response): Promise<Texts | Uint8Array> {
+  const isLong = Number(request.get('Content-Length')) > LONGEST_FORM_IN_PLACE;
+  await (isLong ? keepFormAsBytes : parseForm)(request, response);
+  return Buffer.isBuffer(request.body) ? request.body : textsOf(request.body);
+}
+
+export const fieldsOf = (form: Texts | Uint8Array) =>
+  textsOf(
+    form instanceof Uint8Array
+      ? parse(new TextDecoder().decode(form), '&', '=', { maxKeys: 0 })
+      : form,
+  );
 
 const readPastFile = promisify(
   multer({
@@ -31,7 +48,7 @@ const largeFormLimit = rateLimit({
 export async function readSignedOutForm({ db }: Services, request: Request, response: Response) {
   const bytes = Number(request.get('Content-Length') ?? Infinity);
   if (bytes > SMALL_FORM_BYTES) await largeFormLimit.spend(db, request.ip ?? '');
-  await readForm(request, response);
+  await parseForm(request, response);
   await readPastFile(request, response).catch(() => {
     throw malformed('The form could not be read.');
   });

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { readSignedOutForm } from './formBodies';
 import { sealForm } from './heldForms';
 import { openSession, resumeSession } from './sessions';
-import { OFFICE, startVisit } from './visit';
+import { OFFICE, type SignedIn } from './visit';
 
 const SIGN_IN = { path: `${OFFICE}/sign-in`, heading: 'Sign in to the office' };
 
@@ -27,12 +27,12 @@ export function officeSignIn(services: Services) {
   });
 }
 
-/** Starts the visit, or asks for a sign-in that leads back to the same page and form. */
+/** Resumes the session, or asks for a sign-in that leads back to the same page and form. */
 export function requireSession(services: Services): RequestHandler {
   return async (request, response, proceed) => {
     const resumed = await resumeSession(services.settings, request, response);
     if (resumed) {
-      response.locals.visit = startVisit(services, request, response, resumed);
+      Object.assign(response.locals, { services, ...resumed } satisfies SignedIn);
       return proceed();
     }
 

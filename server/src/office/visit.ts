@@ -1,7 +1,6 @@
 import { MAX_PAGE_SIZE, type Page } from '@quoin/contract/common';
-import type { Request, Response } from 'express';
+import type { Request } from 'express';
 import { isAdministrator } from '../http/access';
-import { whenCallerLeaves } from '../http/callerLeft';
 import type { Route, RouteRequest } from '../http/route';
 import type { Services } from '../services';
 import { textsOf, type Texts } from './forms';
@@ -10,27 +9,58 @@ import { localeOf, numberWriter } from './numbers';
 
 export const OFFICE = '/office';
 
+/** What a signed-in request has in `response.locals`. */
+export interface SignedIn {
+  services: Services;
+  session: OfficeSession;
+  formToken: string;
+}
+
+/** Who has asked for what, as plain data that can cross to a worker thread. */
+export function readArrival(request: Request, { session, formToken }: SignedIn) {
+  const { id, email, displayName } = session.user;
+  return {
+    user: { id, email, displayName },
+    sessionHash: session.hash,
+    formToken,
+    locale: localeOf(request.acceptsLanguages()),
+    address: (request.baseUrl + request.path).replace(/\/$/, ''),
+    params: textsOf(request.params),
+    query: textsOf(request.query),
+  };
+}
+
+export type Arrival = ReturnType<typeof readArrival>;
+
+export interface Circumstances {
+  signal?: AbortSignal;
+  moveToThread?(): void;
+  /** The posted form, whose key makes sending it twice store it once. */
+  typed?: Texts;
+}
+
 /** One request of a signed-in user, who acts through the same routes as the phone does. */
 export function startVisit(
   services: Services,
-  request: Request,
-  response: Response,
-  { session, formToken }: { session: OfficeSession; formToken: string },
+  arrival: Arrival,
+  { signal, moveToThread, typed }: Circumstances = {},
 ) {
-  const { user } = session;
-  const signal = whenCallerLeaves(response);
-  const locale = localeOf(request.acceptsLanguages());
+  const { user, locale } = arrival;
 
-  /** `id` is the route's `:id`. The key in a posted form makes sending it twice store it once. */
-  function call<Reply>(route: Route<Reply>, id?: string, sent: RouteRequest = {}) {
-    const idempotencyKey = (request.body as Texts | undefined)?.key;
-    return route.perform(services, { user, params: { id }, idempotencyKey, signal, ...sent });
+  /** `id` is the route's `:id`. */
+  async function call<Reply>(route: Route<Reply>, id?: string, sent: RouteRequest = {}) {
+    const own = { user, params: { id }, idempotencyKey: typed?.key, signal, moveToThread };
+    const reply = await route.perform(services, { ...own, ...sent });
+    // A move starts the visit again, so it is too late for one now.
+    if (route.method !== 'get') moveToThread = undefined;
+    return reply;
   }
 
   async function listAll<Item>(route: Route<Page<Item>>, id?: string) {
     const items: Item[] = [];
     let cursor: string | undefined;
     do {
+      if (cursor) moveToThread?.();
       const page = await call(route, id, { query: { limit: MAX_PAGE_SIZE, cursor } });
       items.push(...page.items);
       cursor = page.nextCursor ?? undefined;
@@ -39,21 +69,15 @@ export function startVisit(
   }
 
   return {
+    ...arrival,
     services,
-    response,
     signal,
-    session,
-    formToken,
-    user,
     isAdmin: isAdministrator(services.settings, user),
-    locale,
     /** An audience that has a currency replaces it with one that writes money in that. */
     write: numberWriter(locale),
-    address: (request.baseUrl + request.path).replace(/\/$/, ''),
-    query: textsOf(request.query),
     call,
     listAll,
   };
 }
 
-export type Visit = ReturnType<typeof startVisit> & { params: Texts };
+export type Visit = ReturnType<typeof startVisit>;

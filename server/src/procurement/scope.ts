@@ -5,6 +5,8 @@ import type { Services } from '../services';
 /** The project that a read is about, and the transaction that it is part of, if any. */
 export interface Scope extends Connection {
   projectId: string;
+  /** Left out where no request is being answered. */
+  moveToThread?(): void;
 }
 
 /** A write that may level a package. The server makes some on nobody's behalf. */
@@ -20,11 +22,12 @@ interface Call {
   services: Services;
   user: { id: string };
   project: { id: string };
+  moveToThread?(): void;
   store<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 }
 
-export function scopeOf({ services, project }: Pick<Call, 'services' | 'project'>): Scope {
-  return { db: services.db, projectId: project.id };
+export function scopeOf({ services, project, moveToThread }: Omit<Call, 'user' | 'store'>): Scope {
+  return { db: services.db, projectId: project.id, moveToThread };
 }
 
 export function lockProcurement(scope: LevellingScope, mode: LockMode) {

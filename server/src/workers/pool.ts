@@ -30,6 +30,7 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
   const { threads, memoryMb } = settings;
   const anyTurns = createTurns(threads);
   const longTurns = createTurns(threads - 1);
+  const ownTurns = new Map<string, typeof anyTurns>();
   let opened: Promise<Piscina<Order, Outcome>> | undefined;
 
   async function open() {
@@ -67,13 +68,21 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
     return outcome.output as Output;
   }
 
+  /** The lines that a task goes through, in order. */
+  function linesOf(task: Task<never, unknown>) {
+    const { name, atOnce } = task;
+    const lines = isQuick(task) ? [anyTurns] : [longTurns, anyTurns];
+    if (!atOnce) return lines;
+    if (!ownTurns.has(name)) ownTurns.set(name, createTurns(atOnce));
+    return [ownTurns.get(name)!, ...lines];
+  }
+
   function inTurn<Result>(
     task: Task<never, unknown>,
     wait: AbortSignal,
     work: () => Promise<Result>,
   ) {
-    const onAnyThread = () => anyTurns.take(wait, work);
-    return isQuick(task) ? onAnyThread() : longTurns.take(wait, onAnyThread);
+    return linesOf(task).reduceRight((next, line) => () => line.take(wait, next), work)();
   }
 
   return {
@@ -86,8 +95,7 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
       source: Source<Input>,
       signal: AbortSignal | undefined,
     ) {
-      const line = isQuick(task) ? anyTurns : longTurns;
-      if (line.load >= threads + MOST_WAITING) throw busy();
+      if (linesOf(task)[0]!.load >= threads + MOST_WAITING) throw busy();
       return withDeadline({ ms: LONGEST_WAIT_MS, reason: busy, signal }, (wait) =>
         inTurn(task, wait, () => perform(task, source, signal)),
       );

@@ -8,6 +8,8 @@ export interface Task<Input, Output> {
   seconds: number;
   /** Lets it use the thread that is kept free of long work, as one of 10 seconds or less may. */
   isQuick?: boolean;
+  /** How many of it run at a time, where that is fewer than the threads would allow. */
+  atOnce?: number;
   /** Imports the function, so that only a thread that runs it loads its libraries. */
   load(): Promise<(input: Input) => Output | Promise<Output>>;
 }

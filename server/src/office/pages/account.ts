@@ -2,7 +2,6 @@ import { patchMe } from '../../projects/routes';
 import { everyone } from '../audiences';
 import { OfficeSession } from '../models';
 import { page } from '../page';
-import { clearCookie } from '../sessions';
 import { OFFICE } from '../visit';
 
 export const account = page({
@@ -12,10 +11,9 @@ export const account = page({
   load: async ({ user }) => ({
     browsers: await OfficeSession.count({ where: { userId: user.id } }),
   }),
-  async submit({ services, session: { hash, userId }, response }, { intent }) {
+  async submit({ user: { id: userId }, sessionHash: hash }, { intent }) {
     await OfficeSession.destroy({ where: intent === 'everywhere' ? { userId } : { hash } });
-    clearCookie(services.settings, response);
-    return { to: OFFICE };
+    return { to: OFFICE, signsOut: true };
   },
 });
 

@@ -36,12 +36,12 @@ export const pack = page({
   path: `${PROJECT}/packs/:id`,
   audience: members,
   view: 'packs/read',
-  async load({ call, project, params: { id }, response }) {
+  async load({ call, project, params: { id } }) {
     const shown = await call(routes.getPack, id);
     if (shown.projectId !== project.id) throw notFound();
-    if (shown.state === 'preparing') response.set('Refresh', '2');
     const { progress } = await call(routes.getPackProgress, id);
-    return { ...WORDING, pack: shown, progress };
+    const refreshSeconds = shown.state === 'preparing' ? 2 : undefined;
+    return { ...WORDING, pack: shown, progress, refreshSeconds };
   },
   async submit({ call, params: { id }, address }, { intent }) {
     if (intent === 'retry') await call(routes.postPackRetry, id);
