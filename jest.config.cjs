@@ -3,6 +3,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test/native'],
   testMatch: ['<rootDir>/test/native/**/*.native.test.{ts,tsx}'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/native/support/transformer.cjs', { platform }] },
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 });

@@ -5,9 +5,6 @@ import { PROJECT } from '../core/support/modelServer';
 import { createSite, noSignal } from '../core/support/site';
 import { renderApp } from './support/renderApp';
 
-// On a cold cache, the first render also compiles every route.
-jest.setTimeout(180_000);
-
 const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
 async function press(name: string | RegExp) {
