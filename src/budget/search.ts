@@ -1,5 +1,5 @@
 import { budgetLineKind, purchaseOrderKind, variationKind } from '@quoin/contract/records';
-import type { Findable } from '@/sync/findable';
+import { detailOf, type Findable } from '@/sync/findable';
 import type { Workspace } from '@/sync/workspace';
 import { costCodeLink, variationsLink } from './links';
 
@@ -14,18 +14,20 @@ export async function findableCostCodes({ records }: Workspace, projectId: strin
 
 export async function findableOrders({ records }: Workspace, projectId: string) {
   const orders = await records.list(purchaseOrderKind, projectId);
-  return orders.map(({ number, supplierName, costCode }): Findable => ({
+  return orders.map(({ number, supplierName, costCode, status }): Findable => ({
     code: `Order ${number}`,
     title: supplierName,
+    detail: detailOf(`Cost code ${costCode}`, status === 'void' && 'Void'),
     link: costCodeLink(projectId, costCode),
   }));
 }
 
 export async function findableVariations({ records }: Workspace, projectId: string) {
   const variations = await records.list(variationKind, projectId);
-  return variations.map(({ number, description }): Findable => ({
+  return variations.map(({ number, description, supplierName }): Findable => ({
     code: `Variation ${number}`,
     title: description,
+    detail: supplierName,
     link: variationsLink(projectId),
   }));
 }

@@ -1,5 +1,5 @@
 import { calculationKind } from '@quoin/contract/records';
-import type { Findable } from '@/sync/findable';
+import { detailOf, type Findable } from '@/sync/findable';
 import { queuedIn } from '@/sync/queuedIn';
 import type { Workspace } from '@/sync/workspace';
 import { changeWrite } from './changeWrite';
@@ -12,9 +12,10 @@ export async function findableCalculations({ records, queue }: Workspace, projec
     await records.list(calculationKind, projectId),
     queuedIn(queue, revisionWrite, projectId),
     queuedIn(queue, changeWrite, projectId),
-  ).map(({ id, title, typeName, member, archived }): Findable => ({
+  ).map(({ id, title, type, typeName, member, archived }): Findable => ({
     title,
-    detail: [typeName, member, archived && 'Archived'].filter(Boolean).join(' · '),
+    type,
+    detail: detailOf(typeName, member, archived && 'Archived'),
     link: calculationLink(projectId, id),
   }));
 }

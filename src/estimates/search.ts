@@ -1,5 +1,6 @@
+import { groupBySection } from '@quoin/contract/estimates';
 import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
-import type { Findable } from '@/sync/findable';
+import { detailOf, type Findable } from '@/sync/findable';
 import { queuedIn } from '@/sync/queuedIn';
 import type { Workspace } from '@/sync/workspace';
 import { contentOf, NO_CONTENT, type Content } from './content';
@@ -28,9 +29,17 @@ export async function findableEstimates(
     link: estimateLink(projectId, id),
   }));
   return [
-    ...all.map(({ name, link }) => ({ title: name, link })),
-    ...all.flatMap(({ name, lines, link }) =>
-      lines.map(({ code, description }) => ({ code, title: description, detail: name, link })),
+    ...all.map(({ name, quote, link }) => ({
+      code: quote.reference ?? undefined,
+      title: name,
+      detail: quote.client?.split('\n')[0],
+      link,
+    })),
+    ...all.flatMap(({ name, link, ...content }) =>
+      groupBySection(content).flatMap(({ section, lines }) => {
+        const detail = detailOf(name, section?.name);
+        return lines.map(({ code, description }) => ({ code, title: description, detail, link }));
+      }),
     ),
   ];
 }

@@ -18,8 +18,12 @@ export const queuedOn = (on: Surface, items: QueueItem[]) =>
 /** A surface's marks, as they will be once the queue has been sent. */
 export function shownMarks(on: Surface, stored: Mark[], items: QueueItem[], userId: string) {
   const own = stored.filter((mark) => keyOf(mark.on) === keyOf(on));
-  const marks = new Map<string, ShownMark>(own.map((mark) => [mark.id, mark]));
-  for (const item of queuedOn(on, items)) {
+  return withQueuedMarks(own, queuedOn(on, items), userId);
+}
+
+export function withQueuedMarks(stored: Mark[], items: QueueItem[], userId: string) {
+  const marks = new Map<string, ShownMark>(stored.map((mark) => [mark.id, mark]));
+  for (const item of items) {
     if (isOfKind(item, markWrite))
       marks.set(item.payload.id, { ...item.payload, authorId: userId });
     else if (isOfKind(item, erasureWrite) && item.state === 'pending')

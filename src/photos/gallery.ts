@@ -52,6 +52,22 @@ export function withChanges(photo: Photo, changes: QueueItem<QueuedPhotoChange>[
     );
 }
 
+interface QueuedPhotos {
+  uploads: QueueItem<NewPhoto>[];
+  changes: QueueItem<QueuedPhotoChange>[];
+  deletions: QueueItem<{ id: string }>[];
+}
+
+/** A project's photos, as they will be once the queue has been sent. */
+export function shownPhotos(stored: Attachment[], queued: QueuedPhotos, user: User) {
+  const going = queued.deletions
+    .filter(({ state }) => state === 'pending')
+    .map(({ payload }) => payload.id);
+  return mergePhotos(stored, queued.uploads, user)
+    .filter(({ id }) => !going.includes(id))
+    .map((photo) => withChanges(photo, queued.changes));
+}
+
 /** A heading for each day in the phone's zone, with its photos in rows beneath. */
 export function gridRows(photos: Photo[], columns: number) {
   const days = new Map<string, [Photo, ...Photo[]]>();

@@ -9,7 +9,7 @@ import { useLive } from '@/sync/useStored';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { photoChangeWrite } from './changeWrite';
 import { deletionWrite } from './deletionWrite';
-import { mergePhotos, withChanges, type Photo } from './gallery';
+import { shownPhotos, type Photo } from './gallery';
 import { openImages } from './images';
 import { openIntake } from './intake';
 import { photoWrite } from './photoWrite';
@@ -17,7 +17,6 @@ import { photoWrite } from './photoWrite';
 /** Long enough for a tile to change places. A file that stays out of sight may be dropped. */
 const ADDRESS_KEPT_MS = 2000;
 
-/** A project's photos, as they will be once the queue has been sent. */
 export function usePhotos(projectId: string) {
   const { user } = useWorkspace();
   const query = useRecords(attachmentKind, projectId);
@@ -25,14 +24,10 @@ export function usePhotos(projectId: string) {
   const deletions = useQueueItems(deletionWrite, { projectId });
   const changes = useQueueItems(photoChangeWrite, { projectId });
   const { data } = query;
-  const photos = useMemo(() => {
-    const going = deletions
-      .filter(({ state }) => state === 'pending')
-      .map(({ payload }) => payload.id);
-    return mergePhotos(data ?? [], uploads, user)
-      .filter(({ id }) => !going.includes(id))
-      .map((photo) => withChanges(photo, changes));
-  }, [data, uploads, deletions, changes, user]);
+  const photos = useMemo(
+    () => shownPhotos(data ?? [], { uploads, changes, deletions }, user),
+    [data, uploads, deletions, changes, user],
+  );
   return { query, photos };
 }
 

@@ -5,7 +5,12 @@ export interface Findable {
   title: string;
   code?: string;
   detail?: string;
+  /** A calculation's type, for its sketch. */
+  type?: string;
   link: Href;
   /** Readies the linked screen to show the record. */
   onOpen?(): void;
 }
+
+export const detailOf = (...facts: (string | false | null | undefined)[]) =>
+  facts.filter(Boolean).join(' · ');
