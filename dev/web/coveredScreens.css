@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* On a tablet what is covered is only made clear, which in a browser still takes the Tab key. */
+#root [data-testid='coverable'][aria-hidden='true'] {
+  visibility: hidden;
+}

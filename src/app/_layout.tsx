@@ -1,18 +1,16 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useSession } from '@/auth/useSession';
 import { SessionGate } from '@/components/auth/SessionGate';
 import { WaitingPhotosPrompt } from '@/components/photos/WaitingPhotosPrompt';
 import { Layers } from '@/components/shell/Layers';
-import { usePalette } from '@/theme';
+import { Screens } from '@/components/shell/Screens';
 import { FONT_FILES } from '@/theme/fontFiles';
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
 export default function RootLayout() {
-  const palette = usePalette();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const hasStarted = useSession(({ status }) => status !== 'starting');
   const isReady = hasStarted && (hasFonts || fontError !== null);
@@ -25,9 +23,7 @@ export default function RootLayout() {
   return (
     <Layers>
       <SessionGate>
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
-        />
+        <Screens />
         <WaitingPhotosPrompt />
       </SessionGate>
     </Layers>

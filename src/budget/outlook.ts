@@ -11,3 +11,8 @@ export function outlookOf(figures: BudgetFigures) {
     ? ({ label: 'Forecast over budget', tone: 'danger' } as const)
     : ({ label: 'Within budget', tone: 'success' } as const);
 }
+
+export const headlineOf = (figures: BudgetFigures) =>
+  hasForecast(figures)
+    ? { label: 'Forecast final cost', amount: figures.forecast }
+    : { label: 'Used so far', amount: figures.used };

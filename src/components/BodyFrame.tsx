@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, LAYER, SIZE, SPACE, usePalette } from '@/theme';
 import { FloatingAction, type FloatingActionProps } from './FloatingAction';
@@ -73,7 +74,8 @@ export function BodyFrame({ footer, floatingAction, scrollTo, children }: BodyFr
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
 
-  const { footHeight } = useContext(ScreenScrollContext);
+  const { footHeight, offset, headerHeight } = useContext(ScreenScrollContext);
+  const whenScrolled = useAnimatedStyle(() => ({ opacity: (offset?.get() ?? 0) > 0 ? 1 : 0 }));
   const [barHeight, setBarHeight] = useState(0);
   const floor = footer ? barHeight : insets.bottom;
   const reach = floor + (floatingAction ? SPACE.lg + SIZE.mainTarget : 0);
@@ -89,6 +91,7 @@ export function BodyFrame({ footer, floatingAction, scrollTo, children }: BodyFr
     <InsideBodyContext value>
       <View ref={frame} onLayout={onLayout} style={styles.body}>
         {children}
+        {headerHeight === 0 && <Animated.View style={[styles.rule, whenScrolled]} />}
       </View>
       {floatingAction && (
         <View style={[styles.floating, { right: gutter, bottom: floor + SPACE.lg }]}>
@@ -115,6 +118,14 @@ export function BodyFrame({ footer, floatingAction, scrollTo, children }: BodyFr
 
 const useStyles = defineStyles((palette) => ({
   body: { flex: 1 },
+  rule: {
+    position: 'absolute',
+    top: -1,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: palette.hairline,
+  },
   floating: { position: 'absolute', zIndex: LAYER.foot },
   // With large text and the keyboard open, the bar scrolls rather than squeeze the body out.
   footer: {

@@ -1,17 +1,19 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
-interface IconTileProps {
-  icon: IconName;
+interface TileProps {
   tone?: Tone;
-  size?: number;
+  size: number;
+  children: ReactNode;
 }
 
-export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps) {
+export function Tile({ tone = 'accent', size, children }: TileProps) {
   const palette = usePalette();
   return (
     <View
+      aria-hidden
       style={{
         width: size,
         height: size,
@@ -21,7 +23,21 @@ export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps) {
         backgroundColor: palette.wash[tone],
       }}
     >
-      <Icon name={icon} tone={tone} size={size / 2} />
+      {children}
     </View>
+  );
+}
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps) {
+  return (
+    <Tile tone={tone} size={size}>
+      <Icon name={icon} tone={tone} size={size / 2} />
+    </Tile>
   );
 }

@@ -3,23 +3,32 @@ import type { Tone } from '@/theme';
 import { Card } from './Card';
 import { CardHead } from './CardHead';
 import type { IconName } from './Icon';
+import type { Leading } from './pane';
 import { Text } from './Text';
 
-interface LinkRowProps {
+interface LinkRowProps extends Leading {
   title: string;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  onPress: () => void;
+  picture?: ReactNode;
   /** Badges or a figure, under the words. */
   children?: ReactNode;
 }
 
 /** A card that leads to another screen. */
-export function LinkRow({ title, subtitle, icon, tone, onPress, children }: LinkRowProps) {
+export function LinkRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  picture,
+  children,
+  ...leading
+}: LinkRowProps) {
   return (
-    <Card onPress={onPress}>
-      <CardHead icon={icon} tone={tone}>
+    <Card {...leading}>
+      <CardHead icon={icon} tone={tone} picture={picture}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </CardHead>

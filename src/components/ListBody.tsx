@@ -31,6 +31,9 @@ interface ListBodyProps<Item> extends BodyProps, Omit<FlashListProps<Item>, Owne
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 
+/** For a header over rows, which bring their own space. */
+export const ON_FIRST_ROW = { marginBottom: -SPACE.md };
+
 // Wrapping a component loses its type parameter.
 const FollowedList = Animated.createAnimatedComponent(FlashList) as unknown as typeof FlashList;
 

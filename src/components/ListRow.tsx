@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles, SIZE, SPACE, useTextScale, type Tone } from '@/theme';
 import { Column, Row } from './Layout';
-import { Tappable } from './Tappable';
+import type { Leading } from './pane';
+import { TappableRow } from './TappableRow';
 import { Text } from './Text';
 
-interface ListRowProps {
+interface ListRowProps extends Leading {
   title: string;
   /** A code or reference, in mono above the title. */
   code?: string;
@@ -18,7 +19,6 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Sits outside the row's own tap area, so it may be a button. */
   trailing?: ReactNode;
-  onPress?: () => void;
   /** Badges or a bar, under the words. */
   children?: ReactNode;
 }
@@ -36,6 +36,7 @@ export function ListRow({
   figureNote,
   leading,
   trailing,
+  link,
   onPress,
   children,
 }: ListRowProps) {
@@ -71,10 +72,10 @@ export function ListRow({
   );
   return (
     <Row style={styles.divided}>
-      {onPress ? (
-        <Tappable onPress={() => onPress()} style={[styles.row, styles.tall]}>
+      {link || onPress ? (
+        <TappableRow link={link} onPress={onPress} style={[styles.row, styles.tall]}>
           {content}
-        </Tappable>
+        </TappableRow>
       ) : (
         <View style={styles.row}>{content}</View>
       )}

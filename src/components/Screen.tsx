@@ -13,7 +13,7 @@ import { Row } from './Layout';
 import { useGutter } from './pageSize';
 import { ScreenScrollContext } from './screenScroll';
 import { Text } from './Text';
-import { ScreenToast } from './Toast';
+import { OutOfSightContext, ScreenToast } from './Toast';
 import { TopBar, type Parent } from './TopBar';
 
 interface ScreenProps {
@@ -89,7 +89,7 @@ export function Screen({
         back={back}
         actions={actions}
       />
-      <View style={[styles.stage, isCollapsed && !pinned && styles.ruled]}>
+      <View style={[styles.stage, isCollapsed && !pinned && !compact && styles.ruled]}>
         <Animated.View pointerEvents="box-none" style={compact ? undefined : [styles.header, lift]}>
           {compact ? (
             <View style={[styles.notices, sides]}>
@@ -117,7 +117,11 @@ export function Screen({
                     {subtitle}
                   </Text>
                 ) : null}
-                {summary ? <Row wrap>{summary}</Row> : null}
+                {summary ? (
+                  <Row wrap>
+                    <OutOfSightContext value={isCollapsed}>{summary}</OutOfSightContext>
+                  </Row>
+                ) : null}
                 {banner}
               </View>
               {link}

@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, useLargeText } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
+import { Column, Row } from './Layout';
 
 export function SearchField({
   placeholder,
@@ -35,4 +37,22 @@ export function SearchField({
   );
 }
 
-const styles = StyleSheet.create({ clear: { marginRight: -SPACE.md } });
+/** A search field with buttons beside it, or under it with large text. */
+export function SearchRow({ search, children }: { search: ReactNode; children: ReactNode }) {
+  const largeText = useLargeText();
+  return (
+    <Row wrap={largeText}>
+      {search ? (
+        <Column fill style={largeText && styles.wholeLine}>
+          {search}
+        </Column>
+      ) : null}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  wholeLine: { minWidth: '100%' },
+  clear: { marginRight: -SPACE.md },
+});

@@ -1,9 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { feel } from '@/lib/haptics';
-import { defineStyles, SIZE, SPACE } from '@/theme';
+import { defineStyles, SIZE, SPACE, typeStyle, useTextScale } from '@/theme';
+import { widthOfWords } from '@/theme/typeScale';
 import { MoreCue } from './MoreCue';
 import type { Option } from './option';
+import { usePaneWidth } from './pageSize';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -14,7 +16,20 @@ interface TabStripProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Tabs that run to the page's edges and scroll, keeping the open one in the middle. */
+/** The largest type in which the labels all fit, and the room that it leaves at each side of one. */
+function useFit(labels: string[]) {
+  const room = Math.min(usePaneWidth(), SIZE.content) - 2 * SPACE.xs;
+  const textScale = useTextScale();
+  const [usual, ...smaller] = (['strong', 'label', 'tag'] as const).map((variant) => {
+    const spare = room - widthOfWords(labels.join(''), typeStyle(variant, textScale).fontSize);
+    return { variant, padding: Math.min(SPACE.md, spare / labels.length / 2) };
+  });
+  const fit =
+    usual!.padding >= SPACE.sm ? usual : smaller.find(({ padding }) => padding >= SPACE.xs);
+  return fit ?? ({ variant: 'label', padding: SPACE.md } as const);
+}
+
+/** Tabs that run to the page's edges. With large text they scroll, keeping the open one in the middle. */
 export function TabStrip<Value extends string>({
   label,
   options,
@@ -22,6 +37,7 @@ export function TabStrip<Value extends string>({
   onChange,
 }: TabStripProps<Value>) {
   const styles = useStyles();
+  const { variant, padding } = useFit(options.map((option) => option.label));
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [fullWidth, setFullWidth] = useState(0);
@@ -64,12 +80,12 @@ export function TabStrip<Value extends string>({
                   feel('chosen');
                   onChange(option.value);
                 }}
-                style={styles.tab}
+                style={[styles.tab, { paddingHorizontal: padding }]}
               >
-                <Text variant="strong" tone={isOpen ? 'accent' : 'neutral'}>
+                <Text variant={variant} tone={isOpen ? 'accent' : 'neutral'}>
                   {option.label}
                 </Text>
-                {isOpen && <View style={styles.marker} />}
+                {isOpen && <View style={[styles.marker, { left: padding, right: padding }]} />}
               </Tappable>
             );
           })}
@@ -91,15 +107,14 @@ const useStyles = defineStyles((palette) => ({
   },
   tabs: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
   tab: {
+    minWidth: SIZE.target,
     minHeight: SIZE.target,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
   marker: {
     position: 'absolute',
-    left: SPACE.md,
-    right: SPACE.md,
     bottom: 0,
     height: 3,
     borderTopLeftRadius: 3,

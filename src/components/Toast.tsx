@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,23 @@ export function toast(message: string, tone: Tone = 'success') {
   useToast.setState({ shown: { message, tone } });
   AccessibilityInfo.announceForAccessibility(message);
   feel(tone === 'danger' ? 'refused' : 'saved');
+}
+
+export const SAVED_ON_PHONE = 'Saved on this phone';
+
+/** True in a screen's heading once that has scrolled away. */
+export const OutOfSightContext = createContext(false);
+
+/** While the caller shows on the open screen that a save is waiting, no toast says so as well. */
+export function useInPlaceOfToast(showsWaitingSave: boolean) {
+  const isFocused = useIsFocused();
+  const isOutOfSight = useContext(OutOfSightContext);
+  const isSaidTwice = useToast(
+    ({ shown }) => showsWaitingSave && shown?.message === SAVED_ON_PHONE,
+  );
+  useLayoutEffect(() => {
+    if (isSaidTwice && isFocused && !isOutOfSight) useToast.setState({ shown: undefined });
+  }, [isSaidTwice, isFocused, isOutOfSight]);
 }
 
 /** At the foot of the open screen, `clearance` up: clear of its fixed bar and floating button. */

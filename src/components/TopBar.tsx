@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE, TextScaleContext, useBarTextScale } from '@/theme';
 import { Appear } from './Appear';
+import { BareBadgesContext } from './Badge';
 import { QuoinMark } from './brand/QuoinMark';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { useGutter } from './pageSize';
+import { usePane } from './pane';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -34,6 +37,7 @@ export function goBack(fallback: Href) {
 export function TopBar({ title, summary, back, actions }: TopBarProps) {
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+  const { list } = usePane();
   const textScale = useBarTextScale();
   return (
     <View style={{ paddingTop: insets.top, paddingHorizontal: gutter }}>
@@ -64,11 +68,19 @@ export function TopBar({ title, summary, back, actions }: TopBarProps) {
                 >
                   {title}
                 </Text>
-                {summary}
+                <BareBadgesContext value>{summary}</BareBadgesContext>
               </Appear>
             )}
           </Row>
         </TextScaleContext>
+        {list && (
+          <IconButton
+            variant="quiet"
+            icon={list.isHidden ? 'contract-outline' : 'expand-outline'}
+            label={list.isHidden ? 'Show the list' : 'Hide the list'}
+            onPress={list.toggle}
+          />
+        )}
         {actions}
       </Row>
     </View>

@@ -33,3 +33,9 @@ export function typeStyle(variant: TextVariant, textScale: number) {
     lineHeight: Math.round(line * factor),
   };
 }
+
+const LETTER_WIDTH = 0.55;
+
+/** A semibold label's width, on average. It is known before layout, so that a bar never jumps. */
+export const widthOfWords = (words: string, fontSize: number) =>
+  words.length * fontSize * LETTER_WIDTH;

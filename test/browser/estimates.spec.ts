@@ -5,7 +5,7 @@ import { addItem, line, routeOf, setQuantity, total } from './support/estimateSc
 import { expect, expectAccessible, test } from './support/fixtures';
 import { hold } from './support/hold';
 import { crampScreen, expectWholeSums } from './support/largeText';
-import { button, field, nextToastBox } from './support/locators';
+import { button, field, nextToastBox, shown } from './support/locators';
 import { storedText } from './support/session';
 
 test('Acceptance 6: Estimate totals', async ({ page, team, open }) => {
@@ -126,7 +126,7 @@ test('an offline save that meets a colleague’s is merged by line', async ({
   await setQuantity(page, 'F10', '20');
   await setQuantity(page, 'E10', '2');
   await button(page, 'Save').click();
-  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await expect(shown(page, 'Pending')).toBeVisible();
 
   const [brick, concrete] = estimate.lines;
   const lines = [{ ...brick, quantity: '30' }, concrete, job.line('0010', '5')];

@@ -110,7 +110,7 @@ test('with no signal, an estimate takes own and used items, and is copied, renam
 
   await line(page, 'Boundary wall').click();
   await press(page, 'More', 'Archive', 'More', 'Copy to a new estimate', 'Copy estimate');
-  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await expect(shown(page, 'Pending')).toBeVisible();
   await press(page, 'More', 'Rename');
   await fill(page, { 'Estimate name': 'Garden wall' }, 'Rename');
   await press(page, 'Own item');

@@ -2,7 +2,7 @@ import { buyingOffice, longBill } from '../support/procurement';
 import { addBeam } from './support/beam';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { crampScreen } from './support/largeText';
-import { button, group, shown } from './support/locators';
+import { button, field, group, shown } from './support/locators';
 import { openTab } from './support/tabs';
 
 const TABS = ['Estimates', 'BOQ', 'Quotations', 'Budget', 'Documents', 'Photos', 'Calculations'];
@@ -69,4 +69,31 @@ test('one search finds a calculation and a bill row, offline', async ({
   await expect(button(page, /^Beam B1/)).toBeHidden();
   await button(page, /^R103/).click();
   await expect(group(page, 'Row R103')).toBeInViewport();
+});
+
+test('on a tablet a list stands beside its detail, and turning it loses no typing', async ({
+  page,
+  team,
+  open,
+}) => {
+  await addBeam(team);
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await open(team.editor, `/projects/${team.project.id}`);
+  const card = button(page, /^Beam B1/);
+  await card.click();
+  await button(page, 'Edit inputs').click();
+  await field(page, 'Revision note').fill('Half a thought');
+  await expect(card).toHaveAttribute('aria-expanded', 'true');
+
+  await page.setViewportSize({ width: 507, height: 768 });
+  await expect(card).toBeHidden();
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openTab(page, 'Budget');
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Revision note')).toHaveValue('Half a thought');
+
+  await card.click();
+  await button(page, 'Discard').click();
+  await button(page, 'Back to Calculations').click();
+  await expect(shown(page, 'A calculation opens here.')).toBeVisible();
 });

@@ -25,7 +25,7 @@ test('Acceptance 3: Offline revision', async ({ page, team, open }) => {
   await expect(shown(page, '1 to sync')).toBeVisible();
 
   await page.context().setOffline(false);
-  await expect(button(page, /Beam B1/)).toHaveText(/Rev\s2.*1\.01.*Fail/);
+  await expect(button(page, /Beam B1/)).toHaveText(/1\.01.*Fail.*Rev\s2/);
   await expect(shown(page, '1 to sync')).toHaveCount(0);
   await expect.poll(beam.history).toEqual([6, 7]);
 });

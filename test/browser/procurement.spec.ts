@@ -205,7 +205,7 @@ test('a variation accepted offline revises its order once the signal is back', a
     amount: '30',
   });
   await open(team.approver, `${path}?tab=budget`);
-  await expect(page.getByText('Forecast over budget')).toBeVisible();
+  await expect(button(page, /^Forecast final cost £10.00 over/)).toBeVisible();
   await button(page, '1 variation to decide').click();
   await expectAccessible(page);
 

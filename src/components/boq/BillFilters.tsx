@@ -2,11 +2,10 @@ import type { BoqTallies } from '@quoin/contract/boq';
 import { useState } from 'react';
 import { formatDecimal } from '@/lib/numbers';
 import type { RowFilter } from '@/procurement/billReview';
-import { useLargeText } from '@/theme';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
-import { Column, Row } from '../Layout';
-import { SearchField } from '../SearchField';
+import { Row } from '../Layout';
+import { SearchField, SearchRow } from '../SearchField';
 import { Segments } from '../Segments';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { STATUSES } from './statuses';
@@ -22,7 +21,6 @@ interface BillFiltersProps {
 
 export function BillFilters({ tallies, sections, filter, onChange, onSelect }: BillFiltersProps) {
   const { status, section, onlyFlagged, search } = filter;
-  const largeText = useLargeText();
   const [isPicking, setPicking] = useState(false);
   const change = (changed?: Partial<RowFilter>) => onChange({ ...filter, ...changed });
   const flagged = `${formatDecimal(tallies.flagged.count)} flagged`;
@@ -32,19 +30,20 @@ export function BillFilters({ tallies, sections, filter, onChange, onSelect }: B
   ];
   return (
     <>
-      <Row wrap={largeText}>
-        <Column fill style={largeText && { minWidth: '100%' }}>
+      <SearchRow
+        search={
           <SearchField
             label="Search the bill"
             value={search}
             onChangeText={(typed) => change({ search: typed })}
           />
-        </Column>
+        }
+      >
         {narrowings.length > 0 && (
           <IconButton icon="filter" label="Filter rows" onPress={() => setPicking(true)} />
         )}
         {onSelect && <IconButton icon="checkbox-outline" label="Select rows" onPress={onSelect} />}
-      </Row>
+      </SearchRow>
       <Segments
         label="Status"
         options={STATUSES.map((option) => ({

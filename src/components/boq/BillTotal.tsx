@@ -3,9 +3,9 @@ import { hasRole, type Project } from '@quoin/contract/projects';
 import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import type { RowFilter } from '@/procurement/billReview';
-import { SPACE } from '@/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
+import { ON_FIRST_ROW } from '../ListBody';
 import { Text } from '../Text';
 import { STATUSES } from './statuses';
 
@@ -18,9 +18,6 @@ interface BillTotalProps {
   /** A line under the total. */
   note: string;
 }
-
-/** The row or heading below brings its own space. */
-const ON_FIRST_ROW = { marginBottom: -SPACE.md };
 
 export function BillTotal({ project, tallies, pendingCount, status, note }: BillTotalProps) {
   return (

@@ -1,7 +1,6 @@
 import type { BudgetFigures } from '@quoin/contract/budget';
-import { hasForecast } from '@quoin/contract/forecast';
 import { useState } from 'react';
-import { outlookOf } from '@/budget/outlook';
+import { headlineOf, outlookOf } from '@/budget/outlook';
 import { signOf } from '@/lib/decimalSign';
 import { formatMoney } from '@/lib/numbers';
 import { Badge } from '../Badge';
@@ -15,7 +14,7 @@ import { SeriesFigures } from './SeriesFigures';
 import { WorkingSheet } from './WorkingSheet';
 
 interface BudgetHeadlineProps {
-  /** Whose figures these are: the project's, or a cost code's. */
+  /** The cost code whose figures these are. */
   subject: string;
   figures: BudgetFigures;
   currency: string;
@@ -26,9 +25,7 @@ export function BudgetHeadline({ subject, figures, currency }: BudgetHeadlinePro
   const outlook = outlookOf(figures);
   const margin = marginOf(figures, currency);
   const tone = outlook.tone === 'danger' ? outlook.tone : undefined;
-  const [label, amount] = hasForecast(figures)
-    ? ['Forecast final cost', figures.forecast]
-    : ['Used so far', figures.used];
+  const { label, amount } = headlineOf(figures);
   return (
     <>
       <Card tone={tone} onPress={() => setShowsWorking(true)}>

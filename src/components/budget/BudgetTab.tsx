@@ -1,26 +1,24 @@
 import { matchesSearch } from '@quoin/contract/matchesSearch';
 import type { Project } from '@quoin/contract/projects';
 import { useState } from 'react';
-import { useBudget, type HeldTotals } from '@/budget/useBudget';
-import { Badge } from '../Badge';
+import { useBudget } from '@/budget/useBudget';
 import { EmptyState } from '../EmptyState';
-import { ListBody } from '../ListBody';
+import { Column } from '../Layout';
+import { ListBody, ON_FIRST_ROW } from '../ListBody';
 import { LoadingState } from '../LoadingState';
-import { Notice } from '../Notice';
-import { SearchField } from '../SearchField';
-import { SectionLabel } from '../SectionLabel';
 import { QueryContent } from '../sync/QueryContent';
-import { BudgetHeadline } from './BudgetHeadline';
-import { BudgetLinks } from './BudgetLinks';
+import { Text } from '../Text';
+import { BudgetTools } from './BudgetTools';
 import { CostCodeRow } from './CostCodeRow';
+import { ProjectTotals } from './ProjectTotals';
 
 const MOST_LINES_WITHOUT_SEARCH = 8;
 
 export function BudgetTab({ project }: { project: Project }) {
   const { id, currency } = project;
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState<string>();
   const [hasReachedEnd, setReachedEnd] = useState(false);
-  const query = useBudget(id, hasReachedEnd || search !== '');
+  const query = useBudget(id, hasReachedEnd || search !== undefined);
   return (
     <QueryContent query={query} what="the budget">
       {({ totals, lines, lineCount }) => (
@@ -33,29 +31,27 @@ export function BudgetTab({ project }: { project: Project }) {
           keyExtractor={({ costCode }) => `code ${costCode}`}
           renderItem={({ item }) => <CostCodeRow line={item} currency={currency} />}
           onEndReached={() => setReachedEnd(true)}
-          header={
-            <>
-              {/* A search's matches would otherwise be under the keyboard. */}
-              {search === '' && (
-                <>
-                  {lineCount > 0 && (
-                    <BudgetHeadline subject="Whole project" figures={totals} currency={currency} />
-                  )}
-                  {lineCount > 0 && <BudgetLinks project={project} />}
-                  <Notice icon="desktop-outline" message="Purchase orders and expenses: web only" />
-                </>
-              )}
-              {lineCount > 0 && (
-                <SectionLabel trailing={<Overruns totals={totals} />}>
-                  Cost codes, worst first
-                </SectionLabel>
-              )}
-              {(lineCount > MOST_LINES_WITHOUT_SEARCH || search !== '') && (
-                <SearchField label="Search cost codes" value={search} onChangeText={setSearch} />
-              )}
-            </>
+          filters={
+            lineCount > 0 && (
+              <BudgetTools
+                project={project}
+                search={search}
+                onSearch={setSearch}
+                canSearch={lineCount > MOST_LINES_WITHOUT_SEARCH}
+              />
+            )
           }
-          empty={lines.length < lineCount ? undefined : <NoLines isSearching={search !== ''} />}
+          filteredBy={search}
+          header={
+            // A search's matches would otherwise be under the keyboard.
+            !search && (
+              <Column gap="xs" style={ON_FIRST_ROW}>
+                {lineCount > 0 && <ProjectTotals figures={totals} currency={currency} />}
+                <Text variant="caption">Purchase orders and expenses: web only</Text>
+              </Column>
+            )
+          }
+          empty={lines.length < lineCount ? undefined : <NoLines isSearching={Boolean(search)} />}
           ListFooterComponent={
             lines.length < lineCount ? (
               <LoadingState label="Loading the other cost codes" />
@@ -66,11 +62,6 @@ export function BudgetTab({ project }: { project: Project }) {
       )}
     </QueryContent>
   );
-}
-
-function Overruns({ totals }: { totals: HeldTotals }) {
-  if (!('overCount' in totals) || totals.overCount === 0) return null;
-  return <Badge tone="danger" label={`${totals.overCount} over`} />;
 }
 
 function NoLines({ isSearching }: { isSearching: boolean }) {

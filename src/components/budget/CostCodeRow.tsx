@@ -1,16 +1,16 @@
 import { isUncoded, type ForecastFigures } from '@quoin/contract/budget';
 import { hasForecast } from '@quoin/contract/forecast';
-import { router } from 'expo-router';
 import { costCodeLink } from '@/budget/links';
 import type { HeldLine } from '@/budget/useBudget';
 import { signOf } from '@/lib/decimalSign';
 import { formatMoney } from '@/lib/numbers';
 import { defineStyles, SPACE } from '@/theme';
-import { Column, Row } from '../Layout';
-import { Tappable } from '../Tappable';
+import { Row } from '../Layout';
+import { TappableRow } from '../TappableRow';
 import { Text } from '../Text';
 import { BudgetBars } from './BudgetBars';
 import { formatSize, MarginBadge } from './MarginBadge';
+import { ThreeSums } from './SeriesFigures';
 
 interface CostCodeRowProps {
   line: HeldLine;
@@ -25,7 +25,7 @@ export function CostCodeRow({ line, currency }: CostCodeRowProps) {
   const styles = useStyles();
   const { projectId, costCode, name, isBudgeted } = line;
   return (
-    <Tappable onPress={() => router.push(costCodeLink(projectId, costCode))} style={styles.row}>
+    <TappableRow link={costCodeLink(projectId, costCode)} style={styles.row}>
       <Row spread wrap>
         <Text variant="strong" style={styles.name}>
           {`${costCode} ${name || (isBudgeted ? '' : '(no budget set)')}`.trim()}
@@ -37,30 +37,20 @@ export function CostCodeRow({ line, currency }: CostCodeRowProps) {
       ) : (
         <AgainstBudget line={line} currency={currency} />
       )}
-    </Tappable>
+    </TappableRow>
   );
 }
 
 function AgainstBudget({ line, currency }: CostCodeRowProps) {
-  const { budget, commitments, actuals, variance } = line;
+  const { variance } = line;
   const today = `${formatSize(variance, currency)} ${signOf(variance) < 0 ? 'overspent' : 'left today'}`;
-  const sums = { Budget: budget, Commitments: commitments, Actuals: actuals };
   return (
     <>
       <Text variant="caption">
         {hasForecast(line) ? `${today} · Forecast ${formatMoney(line.forecast, currency)}` : today}
       </Text>
       <BudgetBars figures={line} />
-      <Row spread wrap>
-        {Object.entries(sums).map(([label, amount]) => (
-          <Column key={label} gap="none">
-            <Text variant="caption">{label}</Text>
-            <Text variant="code" tone="text">
-              {formatMoney(amount, currency)}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <ThreeSums figures={line} currency={currency} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { BudgetFigures, ForecastFigures } from '@quoin/contract/budget';
 import { hasForecast, isForecastOver } from '@quoin/contract/forecast';
+import type { ReactNode } from 'react';
 import { signOf } from '@/lib/decimalSign';
 import { formatMoney } from '@/lib/numbers';
 import { Card } from '../Card';
@@ -16,11 +17,13 @@ interface WorkingProps<Figures> {
 interface WorkingSheetProps extends WorkingProps<BudgetFigures> {
   title: string;
   onClose: () => void;
+  children?: ReactNode;
 }
 
-export function WorkingSheet({ title, figures, currency, onClose }: WorkingSheetProps) {
+export function WorkingSheet({ title, figures, currency, onClose, children }: WorkingSheetProps) {
   return (
     <Sheet title={title} subtitle="How the figures are made up" onClose={onClose}>
+      {children}
       {hasForecast(figures) && <ForecastWorking figures={figures} currency={currency} />}
       <VarianceWorking figures={figures} currency={currency} />
     </Sheet>

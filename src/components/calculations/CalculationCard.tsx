@@ -1,40 +1,42 @@
-import { router } from 'expo-router';
 import { calculationLink } from '@/calculations/links';
 import type { Listed } from '@/calculations/listing';
 import { useCurrentRevision } from '@/calculations/useCalculations';
 import { Card } from '@/components/Card';
 import { CardHead } from '@/components/CardHead';
+import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { formatAgo } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { DoubtBadge, EditBadge, SignOffBadge } from './badges';
+import { TypeSketch } from './figure/TypeSketch';
 import { KeyResults } from './KeyResults';
+import { MemberName } from './MemberName';
 import { UtilisationBar } from './UtilisationBar';
-import { engineText } from './wording';
 
 export function CalculationCard({ calculation }: { calculation: Listed }) {
-  const { id, projectId, title, typeName, member, currentRevision, updatedAt } = calculation;
+  const { id, projectId, type, typeName, currentRevision, updatedAt } = calculation;
+  const { signOff, queuedSignOff } = calculation;
   const [edit] = calculation.edits;
   const revision = currentRevision > 0 ? `Rev\u00a0${currentRevision}` : 'New';
   const now = useNow();
   return (
-    <Card onPress={() => router.navigate(calculationLink(projectId, id))}>
-      <CardHead>
-        <Text variant="strong">{title}</Text>
-        {member && !edit ? (
-          <Text variant="caption" tone="text">
-            {engineText(member)}
-          </Text>
-        ) : null}
-        <Text variant="caption">{`${typeName} · ${revision} · ${formatAgo(updatedAt, now)}`}</Text>
+    <Card link={calculationLink(projectId, id)}>
+      <CardHead picture={<TypeSketch type={type} />}>
+        <MemberName calculation={calculation} />
       </CardHead>
       {edit ? <EditBadge edit={edit} /> : <Headline calculation={calculation} />}
+      <Row spread wrap gap="xs">
+        <Text variant="caption">{`${typeName} · ${revision} · ${formatAgo(updatedAt, now)}`}</Text>
+        {!edit && (signOff ?? queuedSignOff) && (
+          <SignOffBadge signOff={signOff} queued={queuedSignOff} />
+        )}
+      </Row>
     </Card>
   );
 }
 
 function Headline({ calculation }: { calculation: Listed }) {
-  const { governing, doubt, signOff, queuedSignOff } = calculation;
+  const { governing, doubt } = calculation;
   return (
     <>
       {governing ? (
@@ -43,7 +45,6 @@ function Headline({ calculation }: { calculation: Listed }) {
         <Loads calculation={calculation} />
       )}
       {doubt && !governing?.pass && <DoubtBadge doubt={doubt} />}
-      {(signOff ?? queuedSignOff) && <SignOffBadge signOff={signOff} queued={queuedSignOff} />}
     </>
   );
 }

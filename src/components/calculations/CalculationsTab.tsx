@@ -9,7 +9,8 @@ import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
-import { SearchField } from '@/components/SearchField';
+import { usePane } from '@/components/pane';
+import { SearchField, SearchRow } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { CalculationCard } from './CalculationCard';
@@ -41,22 +42,16 @@ function List({ project, all, onRefresh }: ListProps) {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<string>();
   const canEdit = hasRole(project.myRole, 'editor');
-  const create = () => router.navigate(calculationTypesLink(project.id));
+  const { open } = usePane();
+  const create = () => open(calculationTypesLink(project.id));
 
   const filters = filtersOf(all, { id: useWorkspace().user.id, role: project.myRole });
   const filter = filters.find(({ label }) => label === chosen);
   const current = all.filter(inUse);
   const hasLinks = current.some(({ links }) => links.length > 0);
 
-  const chips = (hasLinks || filters.length > 0) && (
+  const chips = filters.length > 0 && (
     <Row wrap>
-      {hasLinks && (
-        <Chip
-          icon="git-merge-outline"
-          label="Load path"
-          onPress={() => router.navigate(loadPathLink(project.id))}
-        />
-      )}
       {filters.map(({ label, found }) => (
         <Chip
           key={label}
@@ -67,8 +62,28 @@ function List({ project, all, onRefresh }: ListProps) {
       ))}
     </Row>
   );
-  const searchField = all.length >= LEAST_TO_SEARCH && (
-    <SearchField label="Search calculations" value={search} onChangeText={setSearch} />
+  const canSearch = all.length >= LEAST_TO_SEARCH;
+  const tools = (canSearch || hasLinks) && (
+    <SearchRow
+      search={
+        canSearch && (
+          <SearchField
+            label="Search calculations"
+            value={search}
+            onChangeText={setSearch}
+            placeholder={hasLinks ? 'Search' : undefined}
+          />
+        )
+      }
+    >
+      {hasLinks && (
+        <Chip
+          icon="git-merge-outline"
+          label="Load path"
+          onPress={() => router.navigate(loadPathLink(project.id))}
+        />
+      )}
+    </SearchRow>
   );
 
   return (
@@ -80,16 +95,16 @@ function List({ project, all, onRefresh }: ListProps) {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CalculationCard calculation={item} />}
       filters={
-        (chips || searchField) && (
+        (chips || tools) && (
           <>
-            {searchField}
+            {tools}
             {chips}
           </>
         )
       }
       filteredBy={`${chosen} ${search}`}
       header={
-        chips && <UpdateNotice projectId={project.id} calculations={current} canEdit={canEdit} />
+        hasLinks && <UpdateNotice projectId={project.id} calculations={current} canEdit={canEdit} />
       }
       empty={<Empty isSearching={search !== ''} canEdit={canEdit} />}
       onRefresh={onRefresh}

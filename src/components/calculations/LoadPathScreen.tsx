@@ -2,7 +2,6 @@ import { loadLetter } from '@quoin/contract/calcLinks';
 import { sourceIds } from '@quoin/contract/loadPath';
 import { lanesIn, layOutPaths } from '@quoin/contract/loadPathLayout';
 import { hasRole } from '@quoin/contract/projects';
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { calculationLink, calculationsLink } from '@/calculations/links';
 import type { Listed } from '@/calculations/listing';
@@ -14,14 +13,16 @@ import { Narrower } from '@/components/Room';
 import { Screen } from '@/components/Screen';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryContent } from '@/components/sync/QueryContent';
-import { Tappable } from '@/components/Tappable';
+import { TappableRow } from '@/components/TappableRow';
 import { Text } from '@/components/Text';
 import { useProject } from '@/projects/useProjects';
-import { SIZE, SPACE } from '@/theme';
+import { SIZE, SPACE, useLargeText } from '@/theme';
 import { EditBadge, VerdictBadges } from './badges';
+import { TypeSketch } from './figure/TypeSketch';
+import { MemberName } from './MemberName';
 import { PathLines, pathWidth } from './PathLines';
 import { UpdateNotice } from './UpdateNotice';
-import { engineText, quantityText, utilisationText, verdictTone } from './wording';
+import { quantityText, utilisationText, verdictTone } from './wording';
 
 export function LoadPathScreen({ projectId }: { projectId: string }) {
   const query = useCalculations(projectId);
@@ -44,15 +45,15 @@ export function LoadPathScreen({ projectId }: { projectId: string }) {
             data={rows}
             keyExtractor={({ member }) => member.id}
             renderItem={({ item: { member, isLast, ...row } }) => (
-              <Tappable
-                onPress={() => router.navigate(calculationLink(projectId, member.id))}
+              <TappableRow
+                link={calculationLink(projectId, member.id)}
                 style={[styles.row, isLast && styles.last]}
               >
                 <PathLines {...row} tone={toneOf(member)} />
                 <Narrower by={pathWidth(row.lanes)}>
-                  <Member {...member} />
+                  <Member calculation={member} />
                 </Narrower>
-              </Tappable>
+              </TappableRow>
             )}
             header={
               <UpdateNotice
@@ -88,15 +89,18 @@ function takenFrom(links: Listed['links'], id: string) {
   return `${figures.join(' · ')} from ${own[0]?.title}`;
 }
 
-function Member({ title, member, links, governing, doubt, edits: [edit] }: Listed) {
+function Member({ calculation }: { calculation: Listed }) {
+  const { type, links, governing, doubt } = calculation;
+  const [edit] = calculation.edits;
+  const largeText = useLargeText();
   return (
     <Column fill gap="xs" style={styles.words}>
-      <Text variant="strong">{title}</Text>
-      {member && !edit ? (
-        <Text variant="caption" tone="text">
-          {engineText(member)}
-        </Text>
-      ) : null}
+      <Row gap="md" align="flex-start">
+        <Column fill gap="none">
+          <MemberName calculation={calculation} />
+        </Column>
+        {!largeText && <TypeSketch type={type} />}
+      </Row>
       {sourceIds({ links }).map((id) => (
         <Text key={id} variant="caption">
           {takenFrom(links, id)}

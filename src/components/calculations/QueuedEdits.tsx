@@ -37,19 +37,8 @@ export function FailedWrite({ item }: { item: QueueItem }) {
 
 function SyncNotice({ item }: { item: QueueItem }) {
   if (item.state === 'failed') return <FailedWrite item={item} />;
-  if (item.state === 'conflict') {
-    return (
-      <Notice tone="danger" title="A newer revision was saved first" message={item.lastError} />
-    );
-  }
-  return (
-    <Notice
-      tone="warning"
-      icon="time"
-      title="Saved on this phone"
-      message="It is sent as soon as the server can be reached, and the results are computed then."
-    />
-  );
+  if (item.state === 'pending') return null;
+  return <Notice tone="danger" title="A newer revision was saved first" message={item.lastError} />;
 }
 
 /** The user's edits that have not synced, newest first, each with what it changes. */

@@ -1,9 +1,9 @@
 import { DISCLAIMER, type Calculation } from '@quoin/contract/calculations';
 import { getReport } from '@quoin/contract/endpoints/calculations';
-import { useWindowDimensions } from 'react-native';
 import { Button, ButtonRow, type ButtonProps } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
+import { usePaneWidth } from '@/components/pageSize';
 import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
 import { Text } from '@/components/Text';
 import { useOnline } from '@/services/useServices';
@@ -26,7 +26,7 @@ export function ReportBar({ calculation, number, mainAction }: ReportBarProps) {
     useOnline() ? 'The PDF could not be made' : 'A PDF needs a connection',
   );
   const largeText = useLargeText();
-  const isNarrow = useWindowDimensions().width < FRAMES_WIDTH + LABELS_WIDTH * useTextScale();
+  const isNarrow = usePaneWidth() < FRAMES_WIDTH + LABELS_WIDTH * useTextScale();
 
   function sharePdf() {
     const call = { params: { id: calculation.id, number: number! } };

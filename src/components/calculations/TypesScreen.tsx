@@ -5,7 +5,6 @@ import { calculationsLink, newCalculationLink } from '@/calculations/links';
 import { NATIONAL_LABELS, nationalChoicesWrite } from '@/calculations/nationalChoicesWrite';
 import { useNationalChoices } from '@/calculations/useCalculations';
 import { useTypes } from '@/calculations/useEngine';
-import type { IconName } from '@/components/Icon';
 import { LinkRow } from '@/components/LinkRow';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
@@ -14,16 +13,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { announceSave } from '@/components/sync/announceSave';
 import { useSubmit } from '@/sync/useQueue';
-
-const DISCIPLINE_ICONS: Partial<Record<string, IconName>> = {
-  Loads: 'download-outline',
-  Concrete: 'cube-outline',
-  Steel: 'grid-outline',
-  Masonry: 'apps-outline',
-  Ground: 'layers-outline',
-  Timber: 'hammer-outline',
-  Services: 'git-network-outline',
-};
+import { TypeSketch } from './figure/TypeSketch';
 
 export function TypesScreen({ projectId }: { projectId: string }) {
   const types = useTypes();
@@ -44,7 +34,7 @@ export function TypesScreen({ projectId }: { projectId: string }) {
               .map((one) => (
                 <LinkRow
                   key={one.type}
-                  icon={DISCIPLINE_ICONS[discipline] ?? 'calculator-outline'}
+                  picture={<TypeSketch type={one.type} />}
                   title={one.name}
                   subtitle={one.summary}
                   onPress={() => router.replace(newCalculationLink(projectId, one.type))}

@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, SPACE, useTextScale } from '@/theme';
 import { BodyFrame } from '../BodyFrame';
+import { usePaneWidth } from '../pageSize';
 
 interface CanvasBodyProps {
   tools: ReactNode;
@@ -21,9 +22,9 @@ const SCREEN_OPTIONS = { gestureEnabled: false };
 export function CanvasBody({ tools, slim, children }: CanvasBodyProps) {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
-  const screen = useWindowDimensions();
-  const isWide = screen.width > screen.height;
-  const width = Math.min(PANEL_WIDTH[slim ? 'slim' : 'full'] * useTextScale(), screen.width / 2);
+  const paneWidth = usePaneWidth();
+  const isWide = paneWidth > useWindowDimensions().height;
+  const width = Math.min(PANEL_WIDTH[slim ? 'slim' : 'full'] * useTextScale(), paneWidth / 2);
   return (
     <BodyFrame footer={!isWide && tools}>
       <Stack.Screen options={SCREEN_OPTIONS} />

@@ -1,5 +1,4 @@
 import { documentName, type FoundDocument } from '@quoin/contract/documents';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { documentLink } from '@/documents/links';
 import type { ShownDocument } from '@/documents/listing';
@@ -23,8 +22,7 @@ export function DocumentRow({ document, found, onMenu }: DocumentRowProps) {
   const styles = useStyles();
   const largeText = useLargeText();
   const { matches = [], matchingPages = 0 } = found ?? {};
-  const open = (page?: number) =>
-    router.navigate(documentLink(document.projectId, document.id, { page }));
+  const linkTo = (page?: number) => documentLink(document.projectId, document.id, { page });
   return (
     <>
       <ListRow
@@ -40,18 +38,13 @@ export function DocumentRow({ document, found, onMenu }: DocumentRowProps) {
             onPress={() => onMenu(document.id)}
           />
         }
-        onPress={() => open(matches[0]?.page)}
+        link={linkTo(matches[0]?.page)}
       >
         <DocumentBadges document={document} />
       </ListRow>
       <View style={styles.matches}>
         {matches.map(({ page, excerpt }) => (
-          <ListRow
-            key={page}
-            title={`Page ${page}`}
-            subtitle={excerpt}
-            onPress={() => open(page)}
-          />
+          <ListRow key={page} title={`Page ${page}`} subtitle={excerpt} link={linkTo(page)} />
         ))}
         {matchingPages > matches.length && (
           <Text variant="caption" style={styles.more}>

@@ -1,5 +1,4 @@
 import type { Project } from '@quoin/contract/projects';
-import { router } from 'expo-router';
 import { Badge } from '@/components/Badge';
 import { Row } from '@/components/Layout';
 import { LinkRow } from '@/components/LinkRow';
@@ -20,7 +19,7 @@ export function EstimateCard({ entry, project }: { entry: ListEntry; project: Pr
     <LinkRow
       title={name}
       subtitle={facts.filter(Boolean).join(' · ')}
-      onPress={() => router.navigate(estimateLink(project.id, id))}
+      link={estimateLink(project.id, id)}
     >
       <Row wrap>
         {!saved && <SaveStateBadge saveState={saveState} />}

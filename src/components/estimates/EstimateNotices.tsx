@@ -57,23 +57,11 @@ function MarkNotice({ estimate, isEditor }: Editor) {
 }
 
 function SaveNotice({ estimate: { saveState, unsynced, saved, newer } }: Editor) {
-  const online = useOnline();
   const reason = stuckSave(unsynced)?.lastError;
   if (saveState === 'failed')
     return <Notice tone="danger" title={failureTitle(stuckSave(unsynced))} message={reason} />;
   if (saveState === 'conflict')
     return <Notice tone="danger" title="Your changes are not saved yet" message={reason} />;
-  // A save that goes straight through must not make the list jump.
-  if (saveState === 'pending' && (!online || unsynced.saves[0]?.attempts)) {
-    return (
-      <Notice
-        tone="warning"
-        icon="time"
-        title="Waiting to sync"
-        message="It is sent as soon as the server can be reached, and the totals follow."
-      />
-    );
-  }
   if (newer) {
     return (
       <Notice

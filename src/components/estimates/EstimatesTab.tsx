@@ -1,11 +1,11 @@
 import { hasRole, type Project } from '@quoin/contract/projects';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
+import { usePane } from '@/components/pane';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { costSearchLink } from '@/estimates/links';
 import { useEstimateList } from '@/estimates/useEstimates';
@@ -14,6 +14,7 @@ import { NewEstimateSheet } from './NewEstimateSheet';
 
 export function EstimatesTab({ project }: { project: Project }) {
   const list = useEstimateList(project.id);
+  const { open } = usePane();
   const [isNaming, setNaming] = useState(false);
   const [wantsArchived, setWantsArchived] = useState(false);
   const archivedCount = list.data?.filter(({ archived }) => archived).length ?? 0;
@@ -21,7 +22,7 @@ export function EstimatesTab({ project }: { project: Project }) {
   const search: ButtonProps = {
     label: 'Search costs',
     icon: 'search',
-    onPress: () => router.navigate(costSearchLink(project.id)),
+    onPress: () => open(costSearchLink(project.id)),
   };
 
   return (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { usePane } from '@/components/pane';
 import { NO_CONTENT, type Content } from '@/estimates/content';
 import { estimateLink } from '@/estimates/links';
 import { useEditing } from '@/estimates/useEstimates';
@@ -15,6 +16,7 @@ interface NewEstimateSheetProps {
 
 export function NewEstimateSheet({ projectId, copyOf, onClose }: NewEstimateSheetProps) {
   const editing = useEditing();
+  const pane = usePane();
   const [estimateId] = useState(useDevice().ids.uuid);
   const [original] = useState(copyOf);
   const { save } = useSaving({ projectId, estimateId });
@@ -25,7 +27,7 @@ export function NewEstimateSheet({ projectId, copyOf, onClose }: NewEstimateShee
     const content = { name, sections, lines, markups, quote: { terms, exclusions, detail } };
     void editing.change({ projectId, estimateId }, () => content);
     if (original) void save();
-    const open = copyOf ? router.replace : router.navigate;
+    const open = copyOf ? router.replace : pane.open;
     open(estimateLink(projectId, estimateId));
   }
 

@@ -10,6 +10,7 @@ import { CardHead } from '@/components/CardHead';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
+import { usePane } from '@/components/pane';
 import { Screen } from '@/components/Screen';
 import { failureTitle } from '@/components/sync/failureTitle';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
@@ -32,7 +33,8 @@ export function RegisterScreen({ projectId }: { projectId: string }) {
   const query = useRecords(packKind, projectId);
   const queued = useQueueItems(issueWrite, { projectId });
   const canIssue = hasRole(useProject(projectId)?.myRole ?? 'viewer', 'editor');
-  const issue = () => router.navigate(issueLink(projectId));
+  const { open } = usePane();
+  const issue = () => open(issueLink(projectId));
 
   const waiting = queued.length > 0 && (
     <Column>
@@ -79,7 +81,7 @@ function PackCard({ pack }: { pack: Pack }) {
   const { id, projectId, title, issuedTo, issuedAt, revisions } = pack;
   const facts = [packName(pack), formatDate(issuedAt), plural(revisions.length, 'calculation')];
   return (
-    <Card onPress={() => router.navigate(packLink(projectId, id))}>
+    <Card link={packLink(projectId, id)}>
       <CardHead>
         <Text variant="strong">{title}</Text>
         <Text variant="caption" tone="text">{`To ${issuedTo}`}</Text>

@@ -15,7 +15,7 @@ import { Notice } from '../Notice';
 import { Segments } from '../Segments';
 import { discardAfterAsking } from '../sync/discardAfterAsking';
 import { Text } from '../Text';
-import { toast } from '../Toast';
+import { SAVED_ON_PHONE, toast } from '../Toast';
 import { useLeave } from '../useLeave';
 import { NewPhotoCard } from './NewPhotoCard';
 import { photosTab } from './photoRoutes';
@@ -60,7 +60,7 @@ export function NewPhotosForm({ projectId, subject, photos, draft }: NewPhotosFo
     if (left > 0) {
       toast(`${plural(left, 'photo')} could not be saved`, 'danger');
     } else {
-      toast(`${plural(photos.length, 'photo')} saved`);
+      toast(SAVED_ON_PHONE);
       finish();
     }
   }

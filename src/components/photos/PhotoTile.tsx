@@ -1,5 +1,5 @@
 import { DEFECT_NAMES } from '@quoin/contract/attachments';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { formatTime } from '@/lib/dates';
 import { CATEGORY_LABELS, photoTitle } from '@/photos/categories';
 import type { Photo } from '@/photos/gallery';
@@ -7,7 +7,7 @@ import { usePhotoImage } from '@/photos/usePhotos';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { defineStyles, RADIUS, SPACE, useTextScale } from '@/theme';
 import { Icon } from '../Icon';
-import { useGutter } from '../pageSize';
+import { usePageWidth } from '../pageSize';
 import { ProgressBar } from '../ProgressBar';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -27,7 +27,7 @@ interface PhotoTileProps {
 const NARROWEST_TILE = 136;
 
 export function useTileLayout() {
-  const room = useWindowDimensions().width - 2 * useGutter() + SPACE.md;
+  const room = usePageWidth() + SPACE.md;
   const columns = Math.max(1, Math.floor(room / (NARROWEST_TILE * useTextScale() + SPACE.md)));
   return { columns, width: room / columns - SPACE.md };
 }

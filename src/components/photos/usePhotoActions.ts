@@ -7,7 +7,7 @@ import { useDevice } from '@/services/useServices';
 import { shareBytes } from '@/sync/useShareFile';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { confirm, inform } from '../dialogs/dialogs';
-import { toast } from '../Toast';
+import { announceSave } from '../sync/announceSave';
 
 export function confirmRemoval({ upload }: Photo) {
   return confirm({
@@ -32,7 +32,7 @@ export function usePhotoActions() {
     remove: usePhotoAction('Could not delete the photo', async (photo) => {
       const result = await deletePhoto(workspace.queue, photo);
       if ('message' in result) throw new Error(result.message);
-      toast(result.status === 'synced' ? 'Photo deleted' : 'Deletion waiting to sync');
+      announceSave(result, () => 'Photo deleted');
     }),
     share: usePhotoAction('Could not share the photo', async (photo) =>
       shareBytes(files, photoTitle(photo), 'jpg', await workspace.part(openImages).bytes(photo)),

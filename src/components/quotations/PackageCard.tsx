@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import { recommendedOf, winnerOf, type Tender } from '@/procurement/award';
@@ -20,7 +19,7 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
     ({ unsettled, status }) => unsettled.length > 0 && status === 'received',
   ).length;
   return (
-    <Card onPress={() => router.navigate(packageLink(projectId, id))}>
+    <Card link={packageLink(projectId, id)}>
       <CardHead>
         <Text variant="heading">{name}</Text>
         <Text variant="caption">{`${plural(quotations.length, 'supplier')} · ${plural(lineCount, 'line')}`}</Text>

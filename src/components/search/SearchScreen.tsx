@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { formatDecimal } from '@/lib/numbers';
 import { projectLink } from '@/projects/links';
@@ -6,6 +5,8 @@ import { useProject } from '@/projects/useProjects';
 import { findRecords, type FoundKind } from '@/search/findRecords';
 import { useFindable } from '@/search/useFindable';
 import type { Findable } from '@/sync/findable';
+import { useLargeText } from '@/theme';
+import { TypeSketch } from '../calculations/figure/TypeSketch';
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
@@ -87,10 +88,16 @@ function Results({ projectId, kinds, search }: ResultsProps) {
   );
 }
 
-function Result({ title, code, detail, link, onOpen }: Findable) {
-  function open() {
-    onOpen?.();
-    router.navigate(link);
-  }
-  return <ListRow title={title} code={code} subtitle={detail} onPress={open} />;
+function Result({ title, code, detail, type, link, onOpen }: Findable) {
+  const largeText = useLargeText();
+  return (
+    <ListRow
+      title={title}
+      code={code}
+      subtitle={detail}
+      leading={type !== undefined && !largeText && <TypeSketch type={type} />}
+      link={link}
+      onPress={onOpen}
+    />
+  );
 }

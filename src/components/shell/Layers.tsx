@@ -5,18 +5,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { defineStyles } from '@/theme';
 import { DialogHost } from '../dialogs/DialogHost';
 import { useIsPageCovered } from '../overlays';
-import { usePageWidth } from '../pageSize';
-import { RoomContext } from '../Room';
+import { PaneWidth } from '../PaneWidth';
 import { ToastHost } from '../Toast';
 
 /** The page, then sheets, dialogs and toasts, each over the one before. */
 export function Layers({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isCovered = useIsPageCovered();
-  const pageWidth = usePageWidth();
   return (
     <GestureHandlerRootView style={styles.layer}>
-      <RoomContext value={pageWidth}>
+      <PaneWidth>
         <BottomSheetModalProvider>
           <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
             {children}
@@ -24,7 +22,7 @@ export function Layers({ children }: { children: ReactNode }) {
         </BottomSheetModalProvider>
         <DialogHost />
         <ToastHost />
-      </RoomContext>
+      </PaneWidth>
     </GestureHandlerRootView>
   );
 }

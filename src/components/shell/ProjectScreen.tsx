@@ -1,6 +1,8 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
+import { projectLink } from '@/projects/links';
 import { useProject } from '@/projects/useProjects';
+import { ListPane } from '../ListPane';
+import { usePane } from '../pane';
 import { MissingProject } from '../projects/MissingProject';
 import { AboveBar } from './AboveBar';
 import { ProjectBar } from './ProjectBar';
@@ -10,17 +12,20 @@ import { TabScreen } from './TabScreen';
 export function ProjectScreen({ projectId, tab }: { projectId: string; tab?: string }) {
   const project = useProject(projectId);
   const [rewinds, setRewinds] = useState(0);
+  const pane = usePane();
   const open = tabNamed(tab);
   if (!project) return <MissingProject />;
 
   function choose(chosen: ProjectTab) {
     if (chosen === open) setRewinds(rewinds + 1);
-    else router.setParams({ tab: chosen.value });
+    else pane.open(projectLink(projectId, chosen.value));
   }
 
   return (
     <AboveBar bar={<ProjectBar project={project} open={open} onChoose={choose} />}>
-      <TabScreen key={project.id} project={project} tab={open} rewinds={rewinds} />
+      <ListPane icon={open.icon} prompt={open.prompt}>
+        <TabScreen key={project.id} project={project} tab={open} rewinds={rewinds} />
+      </ListPane>
     </AboveBar>
   );
 }

@@ -1,9 +1,7 @@
 import { SIZE, SPACE } from '@/theme/tokens';
+import { widthOfWords } from '@/theme/typeScale';
 
 export const MORE = 'More';
-
-/** Of the type's size, on average. It is known before layout, so that the bar never jumps. */
-const LETTER_WIDTH = 0.55;
 
 /** The first tabs, as many as fit whole beside More, and the rest, which More holds. */
 export function splitTabs<Tab extends { label: string }>(
@@ -12,7 +10,7 @@ export function splitTabs<Tab extends { label: string }>(
   fontSize: number,
 ) {
   const widthOf = (label: string) =>
-    Math.max(SIZE.target, label.length * fontSize * LETTER_WIDTH + SPACE.sm);
+    Math.max(SIZE.target, widthOfWords(label, fontSize) + SPACE.sm);
   let room = width - widthOf(MORE);
   const inBar = tabs.filter(({ label }) => (room -= widthOf(label)) >= 0);
   return { inBar, underMore: tabs.slice(inBar.length) };

@@ -13,6 +13,8 @@ import { QuotationsTab } from '../quotations/QuotationsTab';
 
 export interface ProjectTab extends Option<ProjectTabName> {
   icon: IconName;
+  /** Set where the list leads to a detail, which a tablet shows beside it. */
+  prompt?: string;
   /** Draws one `ListBody` or `ScrollBody`. */
   Body: ComponentType<{ project: Project }>;
 }
@@ -23,13 +25,38 @@ export const PROJECT_TABS: [ProjectTab, ...ProjectTab[]] = [
     value: 'calculations',
     label: 'Calculations',
     icon: 'calculator-outline',
+    prompt: 'A calculation opens here.',
     Body: CalculationsTab,
   },
-  { value: 'estimates', label: 'Estimates', icon: 'receipt-outline', Body: EstimatesTab },
+  {
+    value: 'estimates',
+    label: 'Estimates',
+    icon: 'receipt-outline',
+    prompt: 'An estimate opens here.',
+    Body: EstimatesTab,
+  },
   { value: 'boq', label: 'BOQ', icon: 'list-outline', Body: BoqTab },
-  { value: 'quotations', label: 'Quotations', icon: 'pricetags-outline', Body: QuotationsTab },
-  { value: 'budget', label: 'Budget', icon: 'bar-chart-outline', Body: BudgetTab },
-  { value: 'documents', label: 'Documents', icon: 'documents-outline', Body: DocumentsTab },
+  {
+    value: 'quotations',
+    label: 'Quotations',
+    icon: 'pricetags-outline',
+    prompt: 'A package’s quotations are compared here.',
+    Body: QuotationsTab,
+  },
+  {
+    value: 'budget',
+    label: 'Budget',
+    icon: 'bar-chart-outline',
+    prompt: 'A cost code opens here.',
+    Body: BudgetTab,
+  },
+  {
+    value: 'documents',
+    label: 'Documents',
+    icon: 'documents-outline',
+    prompt: 'A document opens here.',
+    Body: DocumentsTab,
+  },
   { value: 'photos', label: 'Photos', icon: 'images-outline', Body: PhotosTab },
 ];
 

@@ -65,7 +65,7 @@ export function SignOffActions({ calculation, revision, role }: SignOffActionsPr
       return (
         queuedSignOff.state === 'pending' && (
           <>
-            <Why text="Saved on this phone. It counts once it has synced." />
+            <Why text="Your step counts once it has synced." />
             <Button variant="secondary" label="Discard" onPress={() => discard(queuedSignOff)} />
           </>
         )

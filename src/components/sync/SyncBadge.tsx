@@ -1,5 +1,6 @@
 import type { QueueItem } from '@/sync/queueItem';
 import { Badge, type BadgeProps } from '../Badge';
+import { useInPlaceOfToast } from '../Toast';
 
 export type SyncState = QueueItem['state'] | 'sending' | 'synced';
 
@@ -12,5 +13,6 @@ const BADGES: Record<SyncState, BadgeProps> = {
 };
 
 export function SyncBadge({ state, label }: { state: SyncState; label?: string }) {
+  useInPlaceOfToast(state === 'pending' || state === 'sending');
   return <Badge {...BADGES[state]} label={label ?? BADGES[state].label} />;
 }
