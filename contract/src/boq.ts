@@ -88,7 +88,7 @@ const talliesSchema = z.object({
 export type BoqTallies = z.infer<typeof talliesSchema>;
 
 export const boqSummarySchema = z.object({
-  /** Rises when a bill is imported or withdrawn. Until then, only decisions change. */
+  /** Rises when a bill is imported, withdrawn or restored. Until then, only decisions change. */
   edition: z.int(),
   /** What to send as `changedSince` next time, to miss no decision. */
   asOf: timeSchema,
@@ -108,6 +108,19 @@ export const billSchema = z.object({
 });
 export type Bill = z.infer<typeof billSchema>;
 
+export const billNameField = textField('The bill’s name', { max: 255 });
+
+export const billChangeSchema = z.object({ name: billNameField });
+
+/** What an enquiry says besides the bill's rows. */
+export const enquirySchema = z.object({
+  /** Left out, the whole bill is asked for. */
+  section: blankable(boqQuerySchema.shape.section.unwrap()),
+  returnBy: blankable(z.iso.date('The return date must be a date such as 2027-03-31.')),
+  notes: blankable(textField('Notes', { min: 0, max: 1000 })),
+});
+export type Enquiry = z.infer<typeof enquirySchema>;
+
 const KEEP_MESSAGE = 'keepRates must be a JSON list of refs, such as ["K"].';
 
 export const billImportSchema = importOptionsSchema.extend({
@@ -116,7 +129,8 @@ export const billImportSchema = importOptionsSchema.extend({
   keepRates: blankable(z.preprocess(parseJson, z.array(z.string(KEEP_MESSAGE), KEEP_MESSAGE))),
 });
 
-export const billImportReportSchema = importReportSchema.extend({
+/** What a new bill, or a new issue of one, does to the project. */
+export const billEffectSchema = z.object({
   /** Null in a dry run of a new bill. */
   billId: z.string().nullable(),
   name: z.string(),
@@ -152,4 +166,7 @@ export const billImportReportSchema = importReportSchema.extend({
     z.object({ before: boqItemSchema.nullable(), after: boqItemSchema.nullable() }),
   ),
 });
+export type BillEffect = z.infer<typeof billEffectSchema>;
+
+export const billImportReportSchema = importReportSchema.extend(billEffectSchema.shape);
 export type BillImportReport = z.infer<typeof billImportReportSchema>;

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { decimalSchema, distinct, idField, pageQuerySchema, textField, timeSchema } from './common';
+import {
+  blankable,
+  decimalSchema,
+  distinct,
+  idField,
+  pageQuerySchema,
+  textField,
+  timeSchema,
+} from './common';
 import { amountField } from './decimals';
 import { correctionSchema } from './decisions';
 import { supplierNameField } from './quotations';
@@ -144,6 +152,7 @@ export const purchaseOrderSchema = entrySchema.extend({
   /** Counts from 1 in each project. */
   number: z.int(),
   supplierName: z.string(),
+  description: z.string().optional(),
   quotationId: z.string().nullable(),
   status: z.enum(['open', 'closed', 'void']),
   /** `amount`, which is the original sum, plus its accepted variations. */
@@ -158,10 +167,15 @@ export const newPurchaseOrderSchema = z.object({
   supplierName: supplierNameField,
   amount: amountField('Amount', 'positive'),
   quotationId: idField('The quotation id').nullish(),
+  /** Printed on the order: what is ordered, where it goes and on what terms. */
+  description: blankable(textField('Description', { min: 0, max: 2000 })),
 });
 export type NewPurchaseOrder = z.infer<typeof newPurchaseOrderSchema>;
 
-export const quotationOrderSchema = newPurchaseOrderSchema.pick({ costCode: true });
+export const quotationOrderSchema = newPurchaseOrderSchema.pick({
+  costCode: true,
+  description: true,
+});
 
 export const expenseSchema = entrySchema.extend({
   description: z.string(),

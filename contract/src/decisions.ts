@@ -40,7 +40,7 @@ export type Review = z.infer<typeof reviewSchema>;
 export const correctionSchema = z.object({
   /** The bill, row, package, quotation, order or expense. */
   recordId: z.string(),
-  action: z.enum(['reopened', 'withdrawn', 'closed', 'voided', 'merged', 'cleared']),
+  action: z.enum(['reopened', 'withdrawn', 'restored', 'closed', 'voided', 'merged', 'cleared']),
   /** Names the record as it stood: "The award of Roofing to Slate & Co". */
   subject: z.string(),
   byName: z.string(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { billEffectSchema, billImportSchema, billNameField } from './boq';
 import { costCodeField } from './budget';
 import { blankable, decimalSchema, distinct, idField, textField, timeSchema } from './common';
 import { estimateLineSchema, lineRequestSchema, PART_KINDS } from './estimateLines';
@@ -212,6 +213,32 @@ export const budgetPreviewSchema = z.object({
   confirm: z.string(),
 });
 export type BudgetPreview = z.infer<typeof budgetPreviewSchema>;
+
+const SECTION_IDS_MESSAGE =
+  'sectionIds must list sections’ ids, with null for the lines in no section.';
+
+export const billFromEstimateSchema = budgetFromEstimateSchema.extend({
+  /** Left out, it is all of the estimate. */
+  sectionIds: z
+    .array(idField('A section’s id').nullable(), SECTION_IDS_MESSAGE)
+    .min(1, 'Choose at least one section.')
+    .max(MAX_SECTIONS + 1, SECTION_IDS_MESSAGE)
+    .optional(),
+  /** Left out, it is the only section's name, or else the estimate's. A namesake is replaced. */
+  name: blankable(billNameField),
+  keepRates: billImportSchema.shape.keepRates,
+  dryRun: z.boolean('dryRun must be true or false.').optional(),
+});
+export type BillFromEstimate = z.infer<typeof billFromEstimateSchema>;
+
+export const billFromEstimateReportSchema = billEffectSchema.extend({
+  rowCount: z.int(),
+  total: decimalSchema,
+  /** The provisional sums, which are left out since their work is not yet defined. */
+  provisionalTotal: decimalSchema,
+  confirm: z.string(),
+});
+export type BillFromEstimateReport = z.infer<typeof billFromEstimateReportSchema>;
 
 /** The order in which lines are shown: any with no section, then each section with its own. */
 export function groupBySection<

@@ -132,6 +132,8 @@ export const packageNameField = textField('Package name', { max: 200 });
 export const supplierNameField = textField('Supplier name', { max: 200 });
 export const alternateNameField = textField('An alternate’s name', { max: 200 });
 
+export const quotationChangeSchema = z.object({ supplierName: supplierNameField });
+
 export const LINE_STATUSES = ['priced', 'included', 'excluded'] as const;
 
 const LINES_MESSAGE = `lines must list 1–${MAX_QUOTATION_LINES} lines, each as {boqRef, rate}.`;

@@ -1,15 +1,18 @@
 import {
   acceptanceSchema,
+  billChangeSchema,
   billImportReportSchema,
   billImportSchema,
   billSchema,
   boqQuerySchema,
   boqRowSchema,
   boqSummarySchema,
+  enquirySchema,
 } from '../boq';
 import { pageQuerySchema, pageSchema } from '../common';
 import { correctionSchema, decisionSchema } from '../decisions';
 import { endpoint } from '../endpoint';
+import { EXPORT_TYPES, type ExportFormat } from '../estimates';
 import { MAX_IMPORT_BYTES } from '../imports';
 
 export const getBoqRows = endpoint({
@@ -74,10 +77,36 @@ export const postBillWithdraw = endpoint({
   reply: billSchema,
 });
 
+export const postBillRestore = endpoint({
+  method: 'post',
+  path: '/bills/:id/restore',
+  summary: 'Bring back a withdrawn bill',
+  reply: billSchema,
+});
+
+export const patchBill = endpoint({
+  method: 'patch',
+  path: '/bills/:id',
+  summary: 'Rename a bill',
+  body: billChangeSchema,
+  reply: billSchema,
+});
+
+const enquiryFile = (format: ExportFormat) =>
+  endpoint({
+    method: 'get',
+    path: `/bills/:id/enquiry.${format}`,
+    summary: 'Download an enquiry for suppliers: a bill’s rows, with none of its rates',
+    query: enquirySchema,
+    reply: EXPORT_TYPES[format],
+  });
+
+export const getEnquiry = { pdf: enquiryFile('pdf'), xlsx: enquiryFile('xlsx') };
+
 export const getCorrections = endpoint({
   method: 'get',
   path: '/projects/:id/corrections',
-  summary: 'List what was reopened, withdrawn, closed or voided, newest first',
+  summary: 'List what was reopened, withdrawn, restored, closed or voided, newest first',
   query: pageQuerySchema,
   reply: pageSchema(correctionSchema),
 });

@@ -95,6 +95,20 @@ export const postOrderVoid = endpoint({
   reply: purchaseOrderSchema,
 });
 
+export const postOrderReopen = endpoint({
+  method: 'post',
+  path: '/purchase-orders/:id/reopen',
+  summary: 'Make a closed or void purchase order open again',
+  reply: purchaseOrderSchema,
+});
+
+export const getOrderPdf = endpoint({
+  method: 'get',
+  path: '/purchase-orders/:id/order.pdf',
+  summary: 'Download a purchase order for its supplier, with its accepted variations',
+  reply: EXPORT_TYPES.pdf,
+});
+
 export const getVariations = endpoint({
   method: 'get',
   path: '/projects/:id/variations',
@@ -155,5 +169,12 @@ export const postExpenseVoid = endpoint({
   method: 'post',
   path: '/expenses/:id/void',
   summary: 'Void an expense',
+  reply: expenseSchema,
+});
+
+export const postExpenseRestore = endpoint({
+  method: 'post',
+  path: '/expenses/:id/restore',
+  summary: 'Make a void expense count again',
   reply: expenseSchema,
 });

@@ -3,6 +3,8 @@ import { budgetSchema } from '../budget';
 import { archiveQuerySchema, pageQuerySchema, pageSchema } from '../common';
 import { endpoint, idParams } from '../endpoint';
 import {
+  billFromEstimateReportSchema,
+  billFromEstimateSchema,
   budgetFromEstimateSchema,
   budgetPreviewSchema,
   changesPreviewSchema,
@@ -140,4 +142,12 @@ export const postBudgetFromEstimate = endpoint({
   summary: 'Replace the budget with an estimate’s net cost by cost code',
   body: budgetFromEstimateSchema,
   reply: budgetSchema,
+});
+
+export const postBillFromEstimate = endpoint({
+  method: 'post',
+  path: '/projects/:id/bill-from-estimate',
+  summary: 'Make a bill of an estimate’s sections at net cost, replacing the bill of the same name',
+  body: billFromEstimateSchema,
+  reply: billFromEstimateReportSchema,
 });

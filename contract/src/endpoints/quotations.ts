@@ -14,6 +14,7 @@ import { quotationImportReportSchema, quotationImportSchema } from '../quotation
 import {
   MAX_QUOTATION_DOCUMENT_BYTES,
   newQuotationSchema,
+  quotationChangeSchema,
   quotationSchema,
   quotationSummarySchema,
 } from '../quotations';
@@ -109,6 +110,21 @@ export const postQuotationWithdraw = endpoint({
   ...GIVES_PACKAGE,
 });
 
+export const postQuotationRestore = endpoint({
+  method: 'post',
+  path: '/quotations/:id/restore',
+  summary: 'Bring back a withdrawn quotation, and its package if that is withdrawn',
+  ...GIVES_PACKAGE,
+});
+
+export const patchQuotation = endpoint({
+  method: 'patch',
+  path: '/quotations/:id',
+  summary: 'Correct the supplier’s name, until the package is awarded',
+  body: quotationChangeSchema,
+  ...GIVES_PACKAGE,
+});
+
 export const postPackageReopen = endpoint({
   method: 'post',
   path: '/packages/:id/reopen',
@@ -120,6 +136,13 @@ export const postPackageWithdraw = endpoint({
   method: 'post',
   path: '/packages/:id/withdraw',
   summary: 'Withdraw a package that has no decided quotation',
+  ...GIVES_PACKAGE,
+});
+
+export const postPackageRestore = endpoint({
+  method: 'post',
+  path: '/packages/:id/restore',
+  summary: 'Bring back a withdrawn package, with the quotations that left with it',
   ...GIVES_PACKAGE,
 });
 

@@ -25,6 +25,7 @@ async function readCostCodes(scope: Scope) {
        UNION ALL SELECT cost_code, NULL FROM purchase_orders WHERE project_id = $1
        UNION ALL SELECT cost_code, NULL FROM expenses WHERE project_id = $1
        UNION ALL SELECT cost_code, NULL FROM packages WHERE project_id = $1 AND cost_code IS NOT NULL
+       UNION ALL SELECT cost_code, NULL FROM bills WHERE project_id = $1 AND cost_code IS NOT NULL
      ) named GROUP BY 1 ORDER BY min(position), 1`,
     [scope.projectId],
   );

@@ -91,16 +91,14 @@ export async function enterExpense(scope: WriteScope, values: NewExpense) {
   return readExpense(scope, id);
 }
 
-export async function voidExpense(scope: WriteScope, id: string) {
+export async function setExpenseStatus(scope: WriteScope, id: string, status: Expense['status']) {
   const expense = await readExpense(scope, id);
-  if (expense.status === 'void') return expense;
-  await Expense.update({ status: 'void' }, { where: { id }, transaction: scope.transaction });
-  const subject = `The expense ${expense.description}`;
-  await recordCorrection(
-    scope,
-    { recordId: id, action: 'voided', subject },
-    expensesOf(expense.costCode),
-  );
+  const { purchaseOrderId, costCode, description } = expense;
+  if (expense.status === status) return expense;
+  if (purchaseOrderId && status === 'entered') await codeOfOrder(scope, purchaseOrderId, costCode);
+  await Expense.update({ status }, { where: { id }, transaction: scope.transaction });
+  const action = status === 'void' ? 'voided' : 'restored';
+  await recordCorrection(scope, { recordId: id, action, subject: `The expense ${description}` }, expensesOf(costCode));
   logSpending(scope, expense);
   return readExpense(scope, id);
 }

@@ -34,6 +34,7 @@ export class PurchaseOrder extends Model<
   declare number: number;
   declare costCode: string;
   declare supplierName: string;
+  declare description: string | null;
   declare amount: string;
   declare quotationId: string | null;
   declare awardId: string | null;
@@ -107,6 +108,7 @@ export function initModels(sequelize: Sequelize) {
       number: INTEGER,
       costCode: TEXT,
       supplierName: TEXT,
+      description: TEXT,
       quotationId: UUID,
       awardId: UUID,
     },

@@ -10,6 +10,7 @@ import { logChange, logDeed } from '../log/notes';
 import { sumAmounts, toAmount } from '../money';
 import { latestCorrections, recordCorrection } from '../procurement/corrections';
 import { requireOrderableAward, setLiveOrder } from '../procurement/liveOrders';
+import { Award } from '../procurement/models';
 import { NEXT_VERSION } from '../procurement/reviews';
 import type { Scope, WriteScope } from '../procurement/scope';
 import { spellCostCode } from './costCodes';
@@ -32,7 +33,10 @@ async function sumsOf(
 }
 
 async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
-  const endings = await latestCorrections(scope, orders);
+  const endings = await latestCorrections(
+    scope,
+    orders.filter(({ status }) => status !== 'open'),
+  );
   const invoiced = await sumsOf(scope, orders, 'expenses', 'entered');
   const varied = await sumsOf(scope, orders, 'variations', 'accepted');
   return (order: PurchaseOrder): OrderReply => ({
@@ -41,6 +45,7 @@ async function orderPresenter(scope: Scope, orders: PurchaseOrder[]) {
     number: order.number,
     costCode: order.costCode,
     supplierName: order.supplierName,
+    ...(order.description && { description: order.description }),
     amount: order.amount,
     quotationId: order.quotationId,
     status: order.status,
@@ -106,14 +111,18 @@ export async function issueOrder(scope: WriteScope, values: NewPurchaseOrder) {
 }
 
 /** Orders what was awarded, however the bill has been remeasured since. */
-export async function orderQuotation(scope: WriteScope, quotationId: string, costCode: string) {
+export async function orderQuotation(
+  scope: WriteScope,
+  quotationId: string,
+  values: Pick<NewPurchaseOrder, 'costCode' | 'description'>,
+) {
   const { id, supplierName, total } = await requireOrderableAward(scope, quotationId);
   if (Big(total).lte(0)) {
     throw refused(
       `The quotation from ${supplierName} totals ${total}, so there is nothing to order.`,
     );
   }
-  return createOrder(scope, { costCode, supplierName, amount: total, quotationId }, id);
+  return createOrder(scope, { ...values, supplierName, amount: total, quotationId }, id);
 }
 
 async function withdrawPendingVariations(scope: WriteScope, purchaseOrderId: string) {
@@ -129,20 +138,23 @@ async function withdrawPendingVariations(scope: WriteScope, purchaseOrderId: str
   logChange(scope, variationKind, ids);
 }
 
-async function endOrder(scope: WriteScope, order: OrderReply, status: 'closed' | 'void') {
-  const { id, number, supplierName } = order;
+const CORRECTIONS = { open: 'reopened', closed: 'closed', void: 'voided' } as const;
+
+async function setStatus(scope: WriteScope, order: OrderReply, status: OrderReply['status']) {
+  const { id, number, supplierName, quotationId } = order;
   if (order.status === status) return order;
   await PurchaseOrder.update({ status }, { where: { id }, transaction: scope.transaction });
   await recordCorrection(scope, {
     recordId: id,
-    action: status === 'void' ? 'voided' : 'closed',
+    action: CORRECTIONS[status],
     subject: `Purchase order ${number}, to ${supplierName}`,
   });
   logChange(scope, purchaseOrderKind, [id]);
   logChange(scope, budgetLineKind);
   await withdrawPendingVariations(scope, id);
-  if (order.quotationId && order.status === 'open')
-    await setLiveOrder(scope, order.quotationId, null);
+  if (quotationId && [order.status, status].includes('open')) {
+    await setLiveOrder(scope, quotationId, status === 'open' ? { id, number } : null);
+  }
   return readOrder(scope, id);
 }
 
@@ -151,7 +163,7 @@ export async function closeOrder(scope: WriteScope, id: string) {
   if (order.status === 'void') {
     throw refused(`Purchase order ${order.number} is void, so it cannot be closed.`);
   }
-  return endOrder(scope, order, 'closed');
+  return setStatus(scope, order, 'closed');
 }
 
 export async function voidOrder(scope: WriteScope, id: string) {
@@ -163,5 +175,25 @@ export async function voidOrder(scope: WriteScope, id: string) {
         'Close it, or void its expenses first.',
     );
   }
-  return endOrder(scope, order, 'void');
+  return setStatus(scope, order, 'void');
+}
+
+/** The award that an order was issued under, even if that has been reopened since. */
+export async function findOrderedAward({ transaction }: Scope, orderId: string) {
+  const { awardId } = await PurchaseOrder.findByPk(orderId, { rejectOnEmpty: true, transaction });
+  return awardId ? Award.findByPk(awardId, { raw: true, transaction }) : null;
+}
+
+export async function reopenOrder(scope: WriteScope, id: string) {
+  const order = await readOrder(scope, id);
+  if (order.quotationId && order.status !== 'open') {
+    const award = await findOrderedAward(scope, id);
+    if (!award || award.reopenedAt) {
+      throw refused(
+        `The award behind purchase order ${order.number} no longer stands. Issue a new order.`,
+      );
+    }
+    await requireOrderableAward(scope, order.quotationId);
+  }
+  return setStatus(scope, order, 'open');
 }

@@ -8,9 +8,16 @@ import { wholePackage } from '../procurement/sheets';
 import { member } from '../projects/access';
 import { readBudget, setBudget } from './budget';
 import { mergeCostCodes, spellCostCode } from './costCodes';
-import { enterExpense, listExpenses, voidExpense } from './expenses';
+import { enterExpense, listExpenses, setExpenseStatus } from './expenses';
 import { Expense, PurchaseOrder, Variation } from './models';
-import { closeOrder, issueOrder, listOrders, orderQuotation, voidOrder } from './orders';
+import {
+  closeOrder,
+  issueOrder,
+  listOrders,
+  orderQuotation,
+  reopenOrder,
+  voidOrder,
+} from './orders';
 import {
   decideVariation,
   listVariations,
@@ -55,8 +62,7 @@ export const postOrder = route(endpoints.postOrder, {
 
 export const postQuotationOrder = route(endpoints.postQuotationOrder, {
   access: member('approver', Quotation),
-  handle: (call) =>
-    storeAlone(call, (scope) => orderQuotation(scope, call.params.id, call.body.costCode)),
+  handle: (call) => storeAlone(call, (scope) => orderQuotation(scope, call.params.id, call.body)),
 });
 
 export const postOrderClose = route(endpoints.postOrderClose, {
@@ -67,6 +73,11 @@ export const postOrderClose = route(endpoints.postOrderClose, {
 export const postOrderVoid = route(endpoints.postOrderVoid, {
   access: member('approver', PurchaseOrder),
   handle: (call) => storeAlone(call, (scope) => voidOrder(scope, call.params.id)),
+});
+
+export const postOrderReopen = route(endpoints.postOrderReopen, {
+  access: member('approver', PurchaseOrder),
+  handle: (call) => storeAlone(call, (scope) => reopenOrder(scope, call.params.id)),
 });
 
 export const getVariations = route(endpoints.getVariations, {
@@ -107,5 +118,10 @@ export const postExpense = route(endpoints.postExpense, {
 
 export const postExpenseVoid = route(endpoints.postExpenseVoid, {
   access: member('approver', Expense),
-  handle: (call) => storeAlone(call, (scope) => voidExpense(scope, call.params.id)),
+  handle: (call) => storeAlone(call, (scope) => setExpenseStatus(scope, call.params.id, 'void')),
+});
+
+export const postExpenseRestore = route(endpoints.postExpenseRestore, {
+  access: member('approver', Expense),
+  handle: (call) => storeAlone(call, (scope) => setExpenseStatus(scope, call.params.id, 'entered')),
 });

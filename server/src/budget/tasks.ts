@@ -5,3 +5,9 @@ export const costReport = task({
   seconds: 60,
   load: async () => (await import('./costReport')).writeCostReport,
 });
+
+export const orderPdf = task({
+  name: 'Making this order’s PDF',
+  seconds: 60,
+  load: async () => (await import('./orderPdf')).writeOrderPdf,
+});

@@ -23,11 +23,12 @@ import {
 } from './estimates';
 import { estimatePdf, estimateWorkbook, quotePdf, quoteWorkbook } from './export/tasks';
 import { readLines } from './lines';
-import { onThreadIfLong } from './longEstimates';
+import { isAnyLong, onThreadIfLong } from './longEstimates';
 import { Estimate } from './models';
 import { previewChanges, previewEstimate } from './preview';
 import { toQuote } from './quote';
 import { changeEstimate, saveEstimate } from './save';
+import { makeBill, planBillFromEstimate } from './toBill';
 import { makeBudget, previewBudget } from './toBudget';
 
 /** A repeat of a longer save is answered from the version that it made, which never changes. */
@@ -157,4 +158,13 @@ export const getBudgetPreview = route(endpoints.getBudgetPreview, {
 export const postBudgetFromEstimate = route(endpoints.postBudgetFromEstimate, {
   access: member('approver'),
   handle: (call) => storeAlone(call, (scope) => makeBudget(scope, call.body)),
+});
+
+export const postBillFromEstimate = route(endpoints.postBillFromEstimate, {
+  access: member('approver'),
+  async handle(call) {
+    if (await isAnyLong(call.services, [call.body.estimateId])) call.moveToThread();
+    if (call.body.dryRun) return (await planBillFromEstimate(scopeOf(call), call.body)).preview;
+    return storeAlone(call, (scope) => makeBill(scope, call.body));
+  },
 });

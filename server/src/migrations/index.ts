@@ -24,6 +24,7 @@ import * as signOffs from './023-sign-offs';
 import * as forecast from './024-forecast';
 import * as packs from './025-packs';
 import * as deeds from './026-deeds';
+import * as tendering from './027-tendering';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -53,4 +54,5 @@ export const migrations: { name: string; sql: string }[] = [
   forecast,
   packs,
   deeds,
+  tendering,
 ];

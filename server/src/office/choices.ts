@@ -2,6 +2,7 @@ import { isUncoded } from '@quoin/contract/budget';
 import { col, fn } from 'sequelize';
 import { getBudget } from '../budget/routes';
 import { Bill, BoqRow, Package } from '../procurement/models';
+import { isSameName, workOfBill } from '../procurement/names';
 import type { ProjectVisit } from './audiences';
 
 // What a project's forms offer in their lists. The routes that list bills and packages would add
@@ -14,10 +15,15 @@ export function billChoices({ project }: ProjectVisit) {
   return Bill.findAll({ ...NAMES, where, order: ['number'] });
 }
 
-export async function sectionChoices({ project }: ProjectVisit) {
+/** A package that has a bill's name is the tender of that whole bill. */
+export async function findBillOfPackage(visit: ProjectVisit, packageName = '') {
+  return (await billChoices(visit)).find((bill) => isSameName(workOfBill(bill), packageName));
+}
+
+export async function sectionChoices({ project }: ProjectVisit, billId?: string) {
   const rows = await BoqRow.findAll({
     attributes: ['section'],
-    where: { projectId: project.id, removed: false },
+    where: { projectId: project.id, removed: false, ...(billId && { billId }) },
     group: ['section'],
     order: [fn('min', col('position'))],
     raw: true,

@@ -1,10 +1,9 @@
-import { idParams } from '@quoin/contract/endpoint';
 import type { Model, ModelStatic } from 'sequelize';
-import { notFound, parse } from '../http/errors';
 import type { Route } from '../http/route';
 import { approvers, PROJECT, type ProjectVisit } from './audiences';
 import { page } from './page';
 import { queryString } from './paging';
+import { findProjectRecord } from './projectRecord';
 
 interface Wording {
   question: string;
@@ -15,6 +14,8 @@ interface Wording {
   from: string;
   /** Where to go afterwards, if not back there. */
   next?: string;
+  /** It brings something back, so its button is no warning. */
+  isUndo?: boolean;
 }
 
 interface Correction<Record extends Model> {
@@ -25,17 +26,16 @@ interface Correction<Record extends Model> {
   words(record: Record, write: ProjectVisit['write']): Wording;
 }
 
-/** A page that asks before it reopens, withdraws, closes or voids a record. */
+/** A page that asks before it reopens, withdraws, restores, closes or voids a record. */
 export function correction<Record extends Model & { projectId: string }>({
   path,
   model,
   route,
   words,
 }: Correction<Record>) {
-  async function load({ params, project, write, home, query }: ProjectVisit) {
-    const record = await model.findByPk(parse(idParams, params, notFound).id);
-    if (record?.projectId !== project.id) throw notFound();
-    const confirm = words(record, write);
+  async function load(visit: ProjectVisit) {
+    const { write, home, query } = visit;
+    const confirm = words(await findProjectRecord(visit, model), write);
     // The query is the list's own, so that the way back keeps its filters and its page.
     return { confirm, back: `${home}/${confirm.from}${queryString(query)}` };
   }

@@ -21,6 +21,7 @@ import * as packs from './pages/packs';
 import * as photos from './pages/photos';
 import * as projects from './pages/projects';
 import * as spending from './pages/spending';
+import * as tender from './pages/tender';
 import * as typedQuotation from './pages/typedQuotation';
 import * as variations from './pages/variations';
 import { officeSignIn, requireSession } from './signIn';
@@ -37,6 +38,7 @@ const PAGES = [
   photos,
   documents,
   estimates,
+  tender,
   bills,
   packages,
   comparison,

@@ -1,11 +1,10 @@
-import type { BillImportReport } from '@quoin/contract/boq';
 import { boqRowKind, boqSummaryKind } from '@quoin/contract/records';
 import { searchTextOf } from '@quoin/contract/rowSearch';
 import { runSql } from '../db/sql';
 import { refusedField } from '../http/errors';
 import { logChange, logDeed } from '../log/notes';
 import { remeasureAward } from './awards';
-import { reportBill, type BillPlan } from './billPlan';
+import type { BillPlan } from './billPlan';
 import type { BillRow } from './billRevision';
 import { relevel } from './comparisons';
 import { recordCorrections } from './corrections';
@@ -91,7 +90,7 @@ async function updatePackages(scope: WriteScope, { bill, packages }: BillPlan, m
   for (const id of new Set(open)) await relevel(scope, id);
 }
 
-export async function storeBill(scope: WriteScope, plan: BillPlan): Promise<BillImportReport> {
+export async function storeBill(scope: WriteScope, plan: BillPlan) {
   const { projectId, userId, transaction } = scope;
   const { bill, outdatedIds, obstacle } = plan;
   if (obstacle) throw refusedField('keepRates', obstacle);
@@ -140,5 +139,5 @@ export async function storeBill(scope: WriteScope, plan: BillPlan): Promise<Bill
   logChange(scope, boqSummaryKind);
   logChange(scope, boqRowKind, [...writtenIds, ...outdatedIds]);
   await updatePackages(scope, plan, plan.replaces ? writtenIds : []);
-  return { ...reportBill(plan), billId: bill.id };
+  return { billId: bill.id };
 }

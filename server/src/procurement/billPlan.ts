@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { BillImportReport } from '@quoin/contract/boq';
+import type { BillEffect } from '@quoin/contract/boq';
 import { Op } from 'sequelize';
 import { runSql } from '../db/sql';
 import { refused } from '../http/errors';
 import { PREVIEW_ROWS } from '../imports/limits';
-import type { BillFile } from '../imports/types';
 import { sumAmounts } from '../money';
-import { reviseBill } from './billRevision';
+import { reviseBill, type GivenRow } from './billRevision';
 import { findOrderedRows, nameOrder } from './liveOrders';
 import { Bill, BoqRow } from './models';
 import { isSameName } from './names';
@@ -20,15 +19,15 @@ type Revision = ReturnType<typeof reviseBill<BoqRow>>;
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
-/** The other bills that hold half of this file's work or more, or half of whose work it holds. */
-function findOverlaps(file: BillFile, bills: Bill[], others: BoqRow[]) {
+/** The other bills that hold half of these rows' work or more, or half of whose work it holds. */
+function findOverlaps(given: GivenRow[], bills: Bill[], others: BoqRow[]) {
   const workOf = ({ description, unit }: Pick<BoqRow, 'description' | 'unit'>) =>
     `${description}\n${unit}`.toLowerCase();
-  const work = new Set(others.length > 0 ? file.rows.map(workOf) : []);
+  const work = new Set(others.length > 0 ? given.map(workOf) : []);
   return bills.flatMap(({ id: billId, name }) => {
     const own = others.filter((row) => row.billId === billId);
     const shared = own.filter((row) => work.has(workOf(row)));
-    if (shared.length * 2 < Math.max(Math.min(own.length, file.rows.length), 1)) return [];
+    if (shared.length * 2 < Math.max(Math.min(own.length, given.length), 1)) return [];
     const amount = sumAmounts(shared.map((row) => row.amount ?? 0));
     return { billId, name, rows: shared.length, amount };
   });
@@ -64,11 +63,11 @@ async function guardOrders(scope: Scope, { rows, removed }: Revision) {
   return faults[0] ? `${faults[0].text} Keep its rates, or close or void that order first.` : null;
 }
 
-/** What importing this file under this name would do. It stores nothing. */
+/** What storing these rows under this name would do. It stores nothing. */
 export async function planBill(
   scope: Scope,
   name: string,
-  file: BillFile,
+  given: GivenRow[],
   keepRates: string[] = [],
 ) {
   const { projectId, transaction } = scope;
@@ -94,7 +93,7 @@ export async function planBill(
     transaction,
   });
   const otherRefs = others.map(({ ref }) => ref);
-  const { rows, removed } = reviseBill(file.rows, held, otherRefs, keepRates);
+  const { rows, removed } = reviseBill(given, held, otherRefs, keepRates);
 
   const revised = rows.filter(({ isNew, isUnchanged }) => !isNew && !isUnchanged);
   const outdated = [...revised.flatMap(({ before }) => before ?? []), ...removed];
@@ -104,25 +103,24 @@ export async function planBill(
   );
   const quoted = await findQuotedRows(scope, idsOf(reworked.map(({ before }) => before)));
   return {
-    ...{ bill, replaces: Boolean(replaced), file, rows, removed, outdatedIds },
+    ...{ bill, replaces: Boolean(replaced), rows, removed, outdatedIds },
     undone: outdated.filter(({ status }) => status !== 'imported'),
     reworked: reworked.filter(({ before }) => quoted.has(before.id)),
     packages: await findPackagesPricing(scope, outdatedIds),
-    overlaps: findOverlaps(file, bills, others),
+    overlaps: findOverlaps(given, bills, others),
     obstacle: await guardOrders(scope, { rows, removed }),
   };
 }
 
 export type BillPlan = Awaited<ReturnType<typeof planBill>>;
 
-export function reportBill(plan: BillPlan): BillImportReport {
-  const { bill, replaces, rows, removed, packages, file } = plan;
+export function reportBill(plan: BillPlan): BillEffect {
+  const { bill, replaces, rows, removed, packages } = plan;
   const differing = [
     ...rows.filter(({ isUnchanged }) => !isUnchanged),
     ...removed.map((before) => ({ before, after: undefined })),
   ];
   return {
-    ...file.report,
     billId: replaces ? bill.id : null,
     name: bill.name,
     replaces,

@@ -12,6 +12,9 @@ export interface BillRow extends Omit<BoqItem, 'expectedAmount'> {
   fileRef: string;
 }
 
+/** A row as a file or an estimate gives it. */
+export type GivenRow = Omit<FileBillRow, 'sheet' | 'row'>;
+
 type Content = Omit<BillRow, 'id' | 'ref'>;
 
 const WORDS = ['section', 'description', 'unit'] as const;
@@ -42,7 +45,7 @@ function writeAmount(amount: string) {
   return Big(amount).eq(toAmount(amount)) ? toAmount(amount) : toPlainDecimal(amount);
 }
 
-function contentOf(row: Omit<FileBillRow, 'sheet' | 'row'>): Content {
+function contentOf(row: GivenRow): Content {
   return {
     fileRef: row.ref,
     section: row.section,
@@ -116,7 +119,7 @@ function otherWorkOf(held: BillRow, { unit, description }: Content) {
  * Other work becomes a new row, which no rate follows, unless its old ref is among `keepRates`.
  */
 export function reviseBill<Held extends BillRow & { removed: boolean }>(
-  fileRows: Omit<FileBillRow, 'sheet' | 'row'>[],
+  fileRows: GivenRow[],
   held: Held[],
   otherRefs: string[],
   keepRates: string[] = [],

@@ -7,9 +7,10 @@ import { readInPool } from '../imports/readInPool';
 import * as readers from '../imports/tasks';
 import { importOnThread } from '../imports/turns';
 import { member } from '../projects/access';
+import { renameBill, restoreBill, withdrawBill } from './billChanges';
 import { storeBill } from './billImport';
 import { effectOfBill, planBill, reportBill, type BillPlan } from './billPlan';
-import { listBills, summariseBills, withdrawBill } from './bills';
+import { listBills, summariseBills } from './bills';
 import { listCorrections } from './corrections';
 import { currencyOf } from './currency';
 import { Bill, BoqRow } from './models';
@@ -42,8 +43,6 @@ export const postRowReopen = route(endpoints.postRowReopen, {
   handle: (call) => storeAlone(call, (scope) => reopenRow(scope, call.params.id)),
 });
 
-const previewOf = (plan: BillPlan) => toPreview(reportBill(plan), effectOfBill(plan));
-
 export const postBoqImport = route(endpoints.postBoqImport, {
   access: member('approver'),
   handle: (call) =>
@@ -54,12 +53,14 @@ export const postBoqImport = route(endpoints.postBoqImport, {
         ...body,
         currency: await currencyOf(scopeOf(call)),
       });
-      const plan = (scope: Scope) => planBill(scope, name, bill, body.keepRates);
+      const plan = (scope: Scope) => planBill(scope, name, bill.rows, body.keepRates);
+      const reportOf = (planned: BillPlan) => ({ ...bill.report, ...reportBill(planned) });
+      const previewOf = (planned: BillPlan) => toPreview(reportOf(planned), effectOfBill(planned));
       if (body.dryRun) return previewOf(await plan(scopeOf(call)));
       return storeAlone(call, async (scope) => {
         const planned = await plan(scope);
         requireAsPreviewed(body.confirm, () => previewOf(planned));
-        return storeBill(scope, planned);
+        return { ...reportOf(planned), ...(await storeBill(scope, planned)) };
       });
     }),
 });
@@ -72,6 +73,16 @@ export const getBills = route(endpoints.getBills, {
 export const postBillWithdraw = route(endpoints.postBillWithdraw, {
   access: member('approver', Bill),
   handle: (call) => storeAlone(call, (scope) => withdrawBill(scope, call.params.id)),
+});
+
+export const postBillRestore = route(endpoints.postBillRestore, {
+  access: member('approver', Bill),
+  handle: (call) => storeAlone(call, (scope) => restoreBill(scope, call.params.id)),
+});
+
+export const patchBill = route(endpoints.patchBill, {
+  access: member('approver', Bill),
+  handle: (call) => storeAlone(call, (scope) => renameBill(scope, call.params.id, call.body.name)),
 });
 
 export const getCorrections = route(endpoints.getCorrections, {

@@ -1,18 +1,13 @@
 import type { Bill as BillReply, BoqStatus, BoqSummary, BoqTallies } from '@quoin/contract/boq';
 import type { PageQuery } from '@quoin/contract/common';
-import { boqRowKind, boqSummaryKind } from '@quoin/contract/records';
 import { subMinutes } from 'date-fns';
 import { withUserName } from '../auth/users';
 import { runSql } from '../db/sql';
-import { refused } from '../http/errors';
 import { pageBy } from '../http/paging';
-import { logChange } from '../log/notes';
 import { sumAmounts } from '../money';
-import { latestCorrections, recordCorrection } from './corrections';
-import { Bill, BoqRow } from './models';
-import { findPackagesPricing } from './packageRows';
-import { NEXT_VERSION } from './reviews';
-import type { Scope, WriteScope } from './scope';
+import { latestCorrections } from './corrections';
+import { Bill } from './models';
+import type { Scope } from './scope';
 
 /** Covers decisions that are stamped but not yet committed, and clocks that disagree. */
 const OVERLAP_MINUTES = 5;
@@ -71,7 +66,10 @@ export async function summariseBills(scope: Scope): Promise<BoqSummary> {
 
 async function billPresenter(scope: Scope, bills: Bill[]) {
   const groups = await readGroups(scope);
-  const withdrawals = await latestCorrections(scope, bills);
+  const withdrawals = await latestCorrections(
+    scope,
+    bills.filter(({ withdrawn }) => withdrawn),
+  );
   return ({ id, projectId, name, importer, importedAt }: Bill): BillReply => ({
     id,
     projectId,
@@ -92,49 +90,12 @@ export async function listBills(scope: Scope, query: PageQuery) {
   return page.of(rows, await billPresenter(scope, rows));
 }
 
-/** Gives the ids of its rows. */
-async function requireUnused(scope: WriteScope, { id, name }: Bill) {
-  const rows = await BoqRow.findAll({
-    attributes: ['id', 'ref', 'status'],
-    where: { billId: id, removed: false },
-    order: ['position'],
-    raw: true,
-    transaction: scope.transaction,
-  });
-  const decided = rows.find(({ status }) => status !== 'imported');
-  if (decided) {
-    throw refused(
-      `${name} cannot be withdrawn, because row ${decided.ref} is ${decided.status}. ` +
-        'Reopen its decided rows first.',
-    );
-  }
-  const rowIds = rows.map((row) => row.id);
-  const [pricing] = await findPackagesPricing(scope, rowIds);
-  if (pricing) {
-    throw refused(
-      `${name} cannot be withdrawn, because the package ${pricing.name} prices its rows. ` +
-        'Withdraw that package first.',
-    );
-  }
-  return rowIds;
-}
-
-export async function withdrawBill(scope: WriteScope, id: string) {
+export async function readBill(scope: Scope, id: string) {
   const { transaction } = scope;
   const bill = await Bill.findByPk(id, {
     ...withUserName('importer'),
     rejectOnEmpty: true,
     transaction,
   });
-  if (!bill.withdrawn) {
-    const rowIds = await requireUnused(scope, bill);
-    logChange(scope, boqSummaryKind);
-    logChange(scope, boqRowKind, rowIds);
-    const version = NEXT_VERSION;
-    await BoqRow.update({ removed: true, version }, { where: { billId: id }, transaction });
-    await Bill.update({ withdrawn: true, version }, { where: { id }, transaction });
-    const subject = `The bill ${bill.name}`;
-    await recordCorrection(scope, { recordId: id, action: 'withdrawn', subject });
-  }
   return (await billPresenter(scope, [bill]))(bill);
 }

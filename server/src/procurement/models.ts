@@ -24,6 +24,8 @@ export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<B
   declare importedBy: string;
   declare importedAt: Date;
   declare withdrawn: boolean;
+  /** A package that is started on its rows takes this. */
+  declare costCode: CreationOptional<string | null>;
   declare importer: NonAttribute<User>;
 }
 
@@ -158,6 +160,7 @@ export function initModels(sequelize: Sequelize) {
       importedBy: UUID,
       importedAt: DATE,
       withdrawn: BOOLEAN,
+      costCode: TEXT,
     },
     { sequelize, tableName: 'bills' },
   );

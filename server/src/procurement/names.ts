@@ -6,3 +6,6 @@ export function foldName(name: string) {
 export function isSameName(one: string, other: string) {
   return foldName(one) === foldName(other);
 }
+
+/** What its enquiry and its package are called. An imported bill is often named after its file. */
+export const workOfBill = ({ name }: { name: string }) => name.replace(/(?<=.)\.(csv|xlsx)$/i, '');

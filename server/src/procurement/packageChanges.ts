@@ -2,8 +2,8 @@ import type { PackageChange } from '@quoin/contract/packages';
 import { packageKind } from '@quoin/contract/records';
 import { refused, refusedField } from '../http/errors';
 import { logChange, logDeed } from '../log/notes';
-import { recordCorrection } from './corrections';
-import { Package, Quotation } from './models';
+import { Bill, Package, Quotation } from './models';
+import { isSameName } from './names';
 import { findPackageNamed, readPackage } from './packages';
 import { lockPackage, lockPackageOf, revisePackage } from './packageVersions';
 import type { WriteScope } from './scope';
@@ -29,43 +29,27 @@ export async function changePackage(scope: WriteScope, id: string, change: Packa
   return readPackage(scope, id);
 }
 
+/** And the bills, whose codes new packages take. */
 export async function recodePackages(scope: WriteScope, from: string[], costCode: string) {
   const { projectId, transaction } = scope;
   const where = { projectId, costCode: from };
+  await Bill.update({ costCode }, { where, transaction });
   const [, recoded] = await Package.update({ costCode }, { where, returning: ['id'], transaction });
   const ids = recoded.map(({ id }) => id);
   logChange(scope, packageKind, ids);
 }
 
-export async function withdrawPackage(scope: WriteScope, id: string) {
-  const { transaction } = scope;
-  const { held, isDecided } = await lockPackage(scope, id);
-  if (isDecided) {
-    throw refused(
-      `${held.name} has a decided quotation. Reopen the package before withdrawing it.`,
-    );
+/** An approver decides by the name, so this is a new version. */
+export async function renameSupplier(scope: WriteScope, id: string, supplierName: string) {
+  const { held, quotations, quotation, winner } = await lockPackageOf(scope, id);
+  if (!quotation) throw refused('That quotation has been withdrawn.');
+  if (supplierName === quotation.supplierName) return readPackage(scope, held.id);
+  if (winner) throw refused(`${held.name} is awarded. Reopen it to rename a supplier.`);
+  if (quotations.some((other) => other.id !== id && isSameName(other.supplierName, supplierName))) {
+    throw refusedField('supplierName', `${supplierName} already has a quotation in this package.`);
   }
-  if (held.status === 'withdrawn') return readPackage(scope, id);
-
-  await Quotation.update({ withdrawn: true }, { where: { packageId: id }, transaction });
-  const subject = `The package ${held.name}`;
-  await recordCorrection(scope, { recordId: id, action: 'withdrawn', subject }, null);
-  const sentence = 'The office withdrew this package.';
-  return revisePackage(scope, id, { sentence, status: 'withdrawn' });
-}
-
-/** A package goes with its last quotation. */
-export async function withdrawQuotation(scope: WriteScope, id: string) {
-  const { held, quotations, quotation } = await lockPackageOf(scope, id);
-  if (!quotation) return readPackage(scope, held.id);
-
-  const named = `The quotation from ${quotation.supplierName}`;
-  if (quotation.status !== 'received') {
-    throw refused(`${named} is ${quotation.status}. Reopen the package before withdrawing it.`);
-  }
-  await Quotation.update({ withdrawn: true }, { where: { id }, transaction: scope.transaction });
-  const subject = `${named} for ${held.name}`;
-  await recordCorrection(scope, { recordId: id, action: 'withdrawn', subject });
-  const status = quotations.length > 1 ? 'open' : 'withdrawn';
-  return revisePackage(scope, held.id, { sentence: `${named} was withdrawn.`, status });
+  await Quotation.update({ supplierName }, { where: { id }, transaction: scope.transaction });
+  const renamed = `renamed the supplier ${quotation.supplierName} to ${supplierName}`;
+  logDeed(scope, `${renamed}, in ${held.name}`);
+  return revisePackage(scope, held.id, { sentence: `The office ${renamed}.` });
 }

@@ -4,13 +4,19 @@ import { importOnThread } from '../imports/turns';
 import { member } from '../projects/access';
 import { decideQuotation, reopenPackage } from './awards';
 import { Package, Quotation } from './models';
-import { withdrawPackage, withdrawQuotation } from './packageChanges';
+import { renameSupplier } from './packageChanges';
 import { listPackages, readPackage } from './packages';
 import { importQuotations, previewImport, readUpload } from './quotationImport';
 import { scopeOf, storeAlone, storeAlongside } from './scope';
 import { chooseAlternate, settleLine } from './settlements';
 import { wholePackage, wholePackages, wholeQuotation } from './sheets';
 import { receiveQuotation } from './typedQuotation';
+import {
+  restorePackage,
+  restoreQuotation,
+  withdrawPackage,
+  withdrawQuotation,
+} from './withdrawals';
 
 // A write stores only a summary for its key. The lines and rates join it as the reply is sent.
 
@@ -86,6 +92,30 @@ export const postPackageWithdraw = route(endpoints.postPackageWithdraw, {
   access: member('approver', Package),
   handle: (call) =>
     storeAlone(call, (scope) => withdrawPackage(scope, call.params.id)).then(
+      wholePackage(call.services),
+    ),
+});
+
+export const postPackageRestore = route(endpoints.postPackageRestore, {
+  access: member('approver', Package),
+  handle: (call) =>
+    storeAlone(call, (scope) => restorePackage(scope, call.params.id)).then(
+      wholePackage(call.services),
+    ),
+});
+
+export const postQuotationRestore = route(endpoints.postQuotationRestore, {
+  access: member('approver', Quotation),
+  handle: (call) =>
+    storeAlone(call, (scope) => restoreQuotation(scope, call.params.id)).then(
+      wholePackage(call.services),
+    ),
+});
+
+export const patchQuotation = route(endpoints.patchQuotation, {
+  access: member('approver', Quotation),
+  handle: (call) =>
+    storeAlone(call, (scope) => renameSupplier(scope, call.params.id, call.body.supplierName)).then(
       wholePackage(call.services),
     ),
 });

@@ -48,3 +48,18 @@ export async function findPackagesPricing(scope: Scope, rowIds: string[]) {
     [rowIds, scope.projectId],
   );
 }
+
+/** The refs of a bill's rows that are a line of no package. */
+export async function findUnquotedRefs(scope: Scope, billId: string) {
+  const rows = await runSql<{ ref: string }>(
+    scope,
+    `SELECT ref FROM boq_rows WHERE id IN (
+       SELECT id FROM boq_rows WHERE bill_id = $1 AND NOT removed
+       EXCEPT SELECT coalesce(successor_id, row_id)
+       FROM boq_rows JOIN quotation_lines ON row_id = boq_rows.id JOIN quotations ON quotation_id = quotations.id
+       WHERE bill_id = $1 AND NOT withdrawn
+     ) ORDER BY position`,
+    [billId],
+  );
+  return rows.map(({ ref }) => ref);
+}

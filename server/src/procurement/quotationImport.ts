@@ -53,7 +53,7 @@ async function findBill(scope: Scope, { options, file, asBill }: Upload) {
   if (!asBill || !(await needsNewBill(scope, options))) {
     return { match: await matchToHeldBill(scope, file.rows, options.bill) };
   }
-  const newBill = await planBill(scope, options.packageName, asBill);
+  const newBill = await planBill(scope, options.packageName, asBill.rows);
   if (newBill.replaces) {
     const message = `A bill is already named ${newBill.bill.name}. Choose that bill, or another package name.`;
     throw refusedField('packageName', message);

@@ -87,6 +87,19 @@ async function storeQuotation(scope: WriteScope, packageId: string, planned: Pla
   );
 }
 
+/** Where all the bills that a package prices have one and the same cost code. */
+async function takeBillsCostCode(scope: WriteScope, packageId: string) {
+  await runSql(
+    scope,
+    `UPDATE packages SET cost_code = codes[1] FROM (
+       SELECT array_agg(DISTINCT cost_code) AS codes
+       FROM quotations JOIN quotation_lines ON quotation_id = quotations.id
+       JOIN boq_rows ON boq_rows.id = row_id JOIN bills ON bills.id = bill_id WHERE package_id = $1
+     ) priced WHERE id = $1 AND cardinality(codes) = 1`,
+    [packageId],
+  );
+}
+
 /** Gives the package. */
 export async function storeQuotations(
   scope: WriteScope,
@@ -98,6 +111,7 @@ export async function storeQuotations(
   const { id } = held ?? (await Package.create({ projectId, name, ...unused }, { transaction }));
   for (const planned of quotations) await storeQuotation(scope, id, planned);
   await storeAlternateLines(scope, id, alternateLines);
+  if (!held) await takeBillsCostCode(scope, id);
   const from =
     quotations.length > MOST_SUPPLIERS_NAMED
       ? `${quotations.length} suppliers`

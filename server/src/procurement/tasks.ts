@@ -24,3 +24,15 @@ export const awardWorkbook = task({
   seconds: 60,
   load: async () => (await import('./report/workbook')).writeWorkbook,
 });
+
+export const enquiryPdf = task({
+  name: 'Making this enquiry’s PDF',
+  seconds: 60,
+  load: async () => (await import('./enquiry/pdf')).writeEnquiryPdf,
+});
+
+export const enquiryWorkbook = task({
+  name: 'Making this enquiry’s workbook',
+  seconds: 60,
+  load: async () => (await import('./enquiry/workbook')).writeEnquiryWorkbook,
+});

@@ -6,6 +6,15 @@ export function computed(formula: string, result: string, style?: Parameters<typ
   return cell?.type === Number ? { ...cell, formula } : cell;
 }
 
+/** An amount that stays blank until a number is typed in `range`. */
+export function awaiting(range: string, formula: string, style?: Parameters<typeof number>[1]) {
+  return {
+    ...number('0.00', style),
+    value: undefined,
+    formula: `IF(COUNT(${range}),${formula},"")`,
+  };
+}
+
 /**
  * Rounds as exact decimals do. In a spreadsheet's binary arithmetic 2.25 × 64.22 falls just short
  * of 144.495, so the value is first rounded to the `exactPlaces` that it can really have.

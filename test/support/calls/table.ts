@@ -39,8 +39,11 @@ const colleaguesRevision: Prepare = async ({ editor, approver, project, bodies }
 };
 const pack: Prepare = (site) => site.pack;
 const estimate: Prepare = (site) => site.estimate;
+const bill: Prepare = ({ rows }) => ({ id: rows[0].billId });
 const award: Prepare = async ({ add, approver }) =>
   (await approver.get(`/packages/${(await add.award()).packageId}`)).award;
+const awardedOrder = async ({ add, approver }: Furnished) =>
+  approver.post(`/quotations/${(await add.award()).id}/purchase-order`, { costCode: '100' });
 const PREVIEW = { inputs: OVERLOADED };
 const SOLVE = { inputs: OVERLOADED, vary: 'barCount' };
 
@@ -256,6 +259,10 @@ export const CALLS: Record<string, Call> = {
     APPROVERS,
     inProject((site) => ({ estimateId: site.estimate.id })),
   ),
+  'POST /projects/:id/bill-from-estimate': write(
+    APPROVERS,
+    inProject((site) => ({ estimateId: site.estimate.id, name: unique() })),
+  ),
   'GET /estimates/:id/export.pdf': read(MEMBERS, estimate),
   'GET /estimates/:id/export.xlsx': read(MEMBERS, estimate),
 
@@ -267,6 +274,15 @@ export const CALLS: Record<string, Call> = {
   'POST /bills/:id/withdraw': write(APPROVERS, async ({ add }) => ({
     id: (await add.bill())[0].billId,
   })),
+  'POST /bills/:id/restore': write(APPROVERS, async ({ add, approver }) =>
+    approver.post(`/bills/${(await add.bill())[0].billId}/withdraw`),
+  ),
+  'PATCH /bills/:id': write(APPROVERS, ({ rows }) => ({
+    id: rows[0].billId,
+    body: { name: unique() },
+  })),
+  'GET /bills/:id/enquiry.pdf': read(MEMBERS, bill),
+  'GET /bills/:id/enquiry.xlsx': read(MEMBERS, bill),
   'GET /projects/:id/boq-rows': read(MEMBERS, projectList),
   'GET /projects/:id/boq-summary': read(MEMBERS, inProject()),
   'POST /boq-rows/:id/decision': write(APPROVERS, async ({ add }) => {
@@ -334,6 +350,18 @@ export const CALLS: Record<string, Call> = {
     id: (await add.award()).packageId,
   })),
   'POST /packages/:id/withdraw': write(APPROVERS, ({ add }) => add.package()),
+  'POST /packages/:id/restore': write(APPROVERS, async ({ add, approver }) =>
+    approver.post(`/packages/${(await add.package()).id}/withdraw`),
+  ),
+  'POST /quotations/:id/restore': write(APPROVERS, async ({ add, approver }) => {
+    const [{ id }] = (await add.package()).quotations;
+    await approver.post(`/quotations/${id}/withdraw`);
+    return { id };
+  }),
+  'PATCH /quotations/:id': write(APPROVERS, async ({ add }) => ({
+    id: (await add.package()).quotations[0].id,
+    body: { supplierName: 'Alder' },
+  })),
 
   'GET /projects/:id/budget': read(MEMBERS, inProject()),
   'PUT /projects/:id/budget': write(
@@ -364,6 +392,10 @@ export const CALLS: Record<string, Call> = {
   })),
   'POST /purchase-orders/:id/close': write(APPROVERS, ({ add }) => add.order()),
   'POST /purchase-orders/:id/void': write(APPROVERS, ({ add }) => add.order()),
+  'POST /purchase-orders/:id/reopen': write(APPROVERS, async (site) =>
+    site.approver.post(`/purchase-orders/${(await awardedOrder(site)).id}/close`),
+  ),
+  'GET /purchase-orders/:id/order.pdf': read(MEMBERS, awardedOrder),
   'GET /projects/:id/variations': read(MEMBERS, projectList),
   'POST /purchase-orders/:id/variations': write(APPROVERS, async ({ add, bodies }) => ({
     id: (await add.order()).id,
@@ -383,6 +415,9 @@ export const CALLS: Record<string, Call> = {
     inProject(({ bodies }) => bodies.expense()),
   ),
   'POST /expenses/:id/void': write(APPROVERS, ({ add }) => add.expense()),
+  'POST /expenses/:id/restore': write(APPROVERS, async ({ add, approver }) =>
+    approver.post(`/expenses/${(await add.expense()).id}/void`),
+  ),
 
   'GET /projects/:id/attachments': read(MEMBERS, projectList),
   'POST /projects/:id/attachments': write(

@@ -44,7 +44,7 @@ export function tickedSuppliers(typed: Texts): Supplier[] {
 }
 
 /** What a bill's preview asks: which bill the file replaces, and which rows keep their rates. */
-function billAnswers(typed: Texts): Texts {
+export function billAnswers(typed: Texts): Texts {
   const refs = Object.keys(typed).flatMap((name) =>
     name.startsWith('keepRates.') ? typed[name] : [],
   );

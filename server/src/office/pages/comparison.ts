@@ -9,11 +9,13 @@ import { conflict, notFound } from '../../http/errors';
 import { getAwardPdf, getAwardWorkbook } from '../../procurement/awardRoutes';
 import { getQuotationDocument, putQuotationDocument } from '../../procurement/documentRoutes';
 import { readLinePage } from '../../procurement/linePages';
+import { Quotation } from '../../procurement/models';
+import { findUnquotedRefs } from '../../procurement/packageRows';
 import { postAlternateChoice, postLineSettlement } from '../../procurement/packageRoutes';
 import { findAwards, presentAward } from '../../procurement/packages';
 import { scopeOf } from '../../procurement/scope';
 import { approvers, members, PROJECT, type ProjectVisit } from '../audiences';
-import { costCodeChoices } from '../choices';
+import { costCodeChoices, findBillOfPackage } from '../choices';
 import { download } from '../download';
 import { readNumbers } from '../forms';
 import { orderIssued } from '../orderIssued';
@@ -31,6 +33,11 @@ const addressOf = ({ home, params, query }: ProjectVisit) =>
 function findOrder({ award }: PackageSummary) {
   const where = award && { awardId: award.id, status: ['open', 'closed'] };
   return where && PurchaseOrder.findOne({ where, order: [['number', 'DESC']] });
+}
+
+async function findUnquotedRows(visit: ProjectVisit, { name, status }: PackageSummary) {
+  const bill = status === 'open' && (await findBillOfPackage(visit, name));
+  return bill ? findUnquotedRefs(scopeOf(visit), bill.id) : [];
 }
 
 export const comparison = page({
@@ -52,6 +59,11 @@ export const comparison = page({
       words,
       awards: (await findAwards(scopeOf(visit), { packageId: pack.id })).map(presentAward),
       order: await findOrder(pack),
+      unquoted: await findUnquotedRows(visit, pack),
+      withdrawnQuotations: await Quotation.findAll({
+        where: { packageId: pack.status === 'open' ? pack.id : [], withdrawn: true },
+        order: ['supplierName'],
+      }),
       costCodes: pack.award && (await costCodeChoices(visit)),
       values: { costCode: pack.costCode ?? '', ...typed, awardId: pack.award?.id },
       list: { items, nextCursor: hasMore ? String(start + LINES_A_PAGE) : null },

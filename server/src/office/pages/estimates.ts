@@ -73,3 +73,18 @@ export const budgetFromEstimate = page({
     return { to: `${home}/budget`, notice: 'The budget is set from the estimate.' };
   },
 });
+
+function whichEstimate(from: 'Bills' | 'Budget', leadsTo: string) {
+  return page({
+    path: `${PROJECT}/${from.toLowerCase()}/from-estimate`,
+    audience: approvers,
+    view: 'whichEstimate',
+    load: async ({ call, project, query }) => ({
+      ...{ from, leadsTo },
+      list: await call(routes.getEstimates, project.id, { query }),
+    }),
+  });
+}
+
+export const estimateForBudget = whichEstimate('Budget', '/budget');
+export const estimateForBill = whichEstimate('Bills', '/tender');

@@ -3,9 +3,12 @@ import { WORK_FIELDS } from '../../imports/layout/billColumns';
 import { Package, Quotation } from '../../procurement/models';
 import {
   getPackages,
+  patchQuotation,
   postPackageReopen,
+  postPackageRestore,
   postPackageWithdraw,
   postQuotationImport,
+  postQuotationRestore,
   postQuotationWithdraw,
 } from '../../procurement/packageRoutes';
 import { approvers, members, PROJECT } from '../audiences';
@@ -13,6 +16,7 @@ import { billChoices, openPackageChoices } from '../choices';
 import { correction } from '../correction';
 import { importPages } from '../imports/importPages';
 import { page } from '../page';
+import { findProjectRecord } from '../projectRecord';
 
 export const packages = page({
   path: `${PROJECT}/quotations`,
@@ -20,6 +24,11 @@ export const packages = page({
   view: 'packages',
   load: async ({ call, project, query }) => ({
     list: (await call(getPackages, project.id, { query })).brief,
+    withdrawnPackages: await Package.findAll({
+      attributes: ['id', 'name'],
+      where: { projectId: project.id, status: 'withdrawn' },
+      order: ['name'],
+    }),
   }),
 });
 
@@ -62,7 +71,7 @@ export const withdrawPackage = correction({
   words: ({ id, name }) => ({
     question: `Withdraw ${name}?`,
     consequence:
-      'The package and all its quotations leave the project and every phone. The bill stays.',
+      'The package and all its quotations leave the project and every phone. The bill stays, and you can restore the package under Quotations.',
     button: 'Withdraw package',
     notice: `${name} is withdrawn.`,
     from: `quotations/packages/${id}`,
@@ -77,9 +86,60 @@ export const withdrawQuotation = correction({
   words: ({ packageId, supplierName }) => ({
     question: `Withdraw the quotation from ${supplierName}?`,
     consequence:
-      'Its prices leave the comparison, and the others are ranked again. A package goes with its last quotation.',
+      'Its prices leave the comparison, and the others are ranked again. A package goes with its last quotation. Either can be restored.',
     button: 'Withdraw quotation',
     notice: `The quotation from ${supplierName} is withdrawn.`,
     from: `quotations/packages/${packageId}`,
   }),
+});
+
+export const restorePackage = correction({
+  path: 'quotations/packages/:id/restore',
+  model: Package,
+  route: postPackageRestore,
+  words: ({ id, name }) => ({
+    question: `Restore ${name}?`,
+    consequence:
+      'It comes back with the quotations that left with it, levelled on the bill as it is now.',
+    button: 'Restore package',
+    notice: `${name} is restored.`,
+    from: 'quotations',
+    next: `quotations/packages/${id}`,
+    isUndo: true,
+  }),
+});
+
+export const restoreQuotation = correction({
+  path: 'quotations/:id/restore',
+  model: Quotation,
+  route: postQuotationRestore,
+  words: ({ packageId, supplierName }) => ({
+    question: `Restore the quotation from ${supplierName}?`,
+    consequence: 'Its prices come back to the comparison, levelled on the bill as it is now.',
+    button: 'Restore quotation',
+    notice: `The quotation from ${supplierName} is restored.`,
+    from: `quotations/packages/${packageId}`,
+    isUndo: true,
+  }),
+});
+
+export const renameSupplier = page({
+  path: `${PROJECT}/quotations/:id/rename`,
+  audience: approvers,
+  view: 'rename',
+  async load(visit, typed) {
+    const { supplierName, packageId } = await findProjectRecord(visit, Quotation);
+    const field = { name: 'supplierName', label: 'Supplier' };
+    const parent = ['The package', `${visit.home}/quotations/packages/${packageId}`];
+    const renaming = { name: supplierName, field, section: 'quotations', parent };
+    return { renaming, values: typed ?? { supplierName } };
+  },
+  async submit(visit, body) {
+    const { id, packageId } = await findProjectRecord(visit, Quotation);
+    await visit.call(patchQuotation, id, { body });
+    return {
+      to: `${visit.home}/quotations/packages/${packageId}`,
+      notice: 'The supplier is renamed.',
+    };
+  },
 });

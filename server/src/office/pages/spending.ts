@@ -1,16 +1,20 @@
+import { getOrderPdf } from '../../budget/fileRoutes';
 import { Expense, PurchaseOrder } from '../../budget/models';
 import {
   getExpenses,
   getOrders,
   postExpense,
+  postExpenseRestore,
   postExpenseVoid,
   postOrder,
   postOrderClose,
+  postOrderReopen,
   postOrderVoid,
 } from '../../budget/routes';
 import { approvers, members, PROJECT } from '../audiences';
 import { costCodeChoices } from '../choices';
 import { correction } from '../correction';
+import { download } from '../download';
 import { readNumbers } from '../forms';
 import { orderIssued } from '../orderIssued';
 import { page } from '../page';
@@ -38,13 +42,15 @@ export const newOrder = page({
   },
 });
 
+export const orderPdf = download(getOrderPdf);
+
 export const closeOrder = correction({
   path: 'orders/:id/close',
   model: PurchaseOrder,
   route: postOrderClose,
   words: ({ number, supplierName }) => ({
     question: `Close order ${number}?`,
-    consequence: `What ${supplierName} has not invoiced goes back to the budget, and any pending variation is withdrawn. A closed order cannot be opened again.`,
+    consequence: `What ${supplierName} has not invoiced goes back to the budget, and any pending variation is withdrawn.`,
     button: 'Close order',
     notice: `Order ${number} is closed.`,
     from: 'orders',
@@ -57,10 +63,24 @@ export const voidOrder = correction({
   route: postOrderVoid,
   words: ({ number, supplierName, amount }, { money }) => ({
     question: `Void order ${number}?`,
-    consequence: `The ${money(amount)} ordered from ${supplierName} stops counting as a commitment, and so do its variations. The order stays in the list, marked void. This cannot be undone.`,
+    consequence: `The ${money(amount)} ordered from ${supplierName} stops counting as a commitment, and so do its variations. The order stays in the list, marked void.`,
     button: 'Void order',
     notice: `Order ${number} is void.`,
     from: 'orders',
+  }),
+});
+
+export const reopenOrder = correction({
+  path: 'orders/:id/reopen',
+  model: PurchaseOrder,
+  route: postOrderReopen,
+  words: ({ number, supplierName }) => ({
+    question: `Reopen order ${number}?`,
+    consequence: `All that is ordered from ${supplierName} counts as a commitment again. A variation that was withdrawn with it stays withdrawn, until you reopen that too.`,
+    button: 'Reopen order',
+    notice: `Order ${number} is open again.`,
+    from: 'orders',
+    isUndo: true,
   }),
 });
 
@@ -107,9 +127,23 @@ export const voidExpense = correction({
   route: postExpenseVoid,
   words: ({ description, amount }, { money }) => ({
     question: `Void this expense of ${money(amount)}?`,
-    consequence: `“${description}” stops counting as an actual. It stays in the list, marked void. This cannot be undone.`,
+    consequence: `“${description}” stops counting as an actual. It stays in the list, marked void.`,
     button: 'Void expense',
     notice: 'The expense is void.',
     from: 'expenses',
+  }),
+});
+
+export const restoreExpense = correction({
+  path: 'expenses/:id/restore',
+  model: Expense,
+  route: postExpenseRestore,
+  words: ({ description, amount }, { money }) => ({
+    question: `Restore this expense of ${money(amount)}?`,
+    consequence: `“${description}” counts as an actual again.`,
+    button: 'Restore expense',
+    notice: 'The expense is restored.',
+    from: 'expenses',
+    isUndo: true,
   }),
 });

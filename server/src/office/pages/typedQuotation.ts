@@ -4,7 +4,7 @@ import { refused, refusedField } from '../../http/errors';
 import { isSameName } from '../../procurement/names';
 import { postQuotation } from '../../procurement/packageRoutes';
 import { approvers, PROJECT, type ProjectVisit } from '../audiences';
-import { billChoices, openPackageChoices } from '../choices';
+import { billChoices, findBillOfPackage, openPackageChoices } from '../choices';
 import { blameRows, type Texts } from '../forms';
 import { page } from '../page';
 import { readProjectPackage } from '../projectPackage';
@@ -63,12 +63,16 @@ export const typedQuotation = page({
   async load(visit, typed, faults) {
     const { pack, own } = await readOwnRows(visit, typed);
     const revised = pack?.quotations.find(({ id }) => id === visit.query.quotation);
+    const packageName = pack?.name ?? visit.query.packageName;
+    // Its alternates are in no bill.
+    const bill = pack?.alternates.length ? undefined : await findBillOfPackage(visit, packageName);
     const values: Texts = typed ?? {
-      packageName: pack?.name,
+      packageName,
+      billId: bill?.id,
       ...(revised && (await fieldsOf(visit, revised, own))),
     };
 
-    const place = values.goTo ?? values.place ?? (pack ? OWN_ROWS : FOUND_ROWS);
+    const place = values.goTo ?? values.place ?? (pack && !bill ? OWN_ROWS : FOUND_ROWS);
     const isSearch = place.startsWith(FOUND_ROWS);
     const { rows, previous, next } = isSearch
       ? await foundPage(visit, values, place)
