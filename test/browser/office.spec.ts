@@ -59,6 +59,7 @@ test('a firm goes from an empty database to an order in the phone’s budget', a
     .toContain('Mill Lane');
 
   await follow('Overview');
+  await follow('Add a bill');
   await follow('Import a bill');
   await choose('bill.csv', [BILL_HEADER, ...BILL]);
   await send('Preview');
@@ -66,6 +67,7 @@ test('a firm goes from an empty database to an order in the phone’s budget', a
   await expect(main).toContainText('bill.csv is imported: 3 rows, £7,200.00.');
 
   await follow('Overview');
+  await follow('Add quotations');
   await follow('Import quotations');
   await choose('bids.csv', BIDS);
   await send('Preview', { Package: 'Groundworks' });
@@ -75,6 +77,7 @@ test('a firm goes from an empty database to an order in the phone’s budget', a
   await expect(main).toContainText('2 quotations imported.');
 
   await follow('Overview');
+  await follow('Add a budget');
   await follow('Set the budget');
   await send('Save budget', {
     'Cost code of line 1': '200',

@@ -98,7 +98,11 @@ export async function setExpenseStatus(scope: WriteScope, id: string, status: Ex
   if (purchaseOrderId && status === 'entered') await codeOfOrder(scope, purchaseOrderId, costCode);
   await Expense.update({ status }, { where: { id }, transaction: scope.transaction });
   const action = status === 'void' ? 'voided' : 'restored';
-  await recordCorrection(scope, { recordId: id, action, subject: `The expense ${description}` }, expensesOf(costCode));
+  await recordCorrection(
+    scope,
+    { recordId: id, action, subject: `The expense ${description}` },
+    expensesOf(costCode),
+  );
   logSpending(scope, expense);
   return readExpense(scope, id);
 }

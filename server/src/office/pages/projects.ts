@@ -1,5 +1,6 @@
 import { getBudget } from '../../budget/routes';
 import { getCostBooks, getProjectCostBooks } from '../../costs/routes';
+import { getFirm } from '../../firm/routes';
 import { getBoqSummary, getCorrections } from '../../procurement/billRoutes';
 import { Package } from '../../procurement/models';
 import { Project } from '../../projects/models';
@@ -32,7 +33,9 @@ export const projects = page({
     const archived = await call(getProjects, undefined, { query: { archived: 'true', limit: 1 } });
     const hasArchived = archived.items.length > 0;
     const isFirstDay = isAdmin && (await Project.count()) === 0;
-    return { list, hasArchived, isFirstDay, books: isFirstDay ? await listAll(getCostBooks) : [] };
+    if (!isFirstDay) return { list, hasArchived };
+    const { name } = await call(getFirm);
+    return { isFirstDay, hasLetterhead: name !== '', books: await listAll(getCostBooks) };
   },
 });
 
