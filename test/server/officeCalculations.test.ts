@@ -46,6 +46,48 @@ test('a row is added and a load linked, previewed and then saved', async () => {
   assert.deepEqual([gk, qk, span, loads.length, links.length], [8, 6, 4, 1, 2]);
 });
 
+test('the solver types a passing value into the form, or says that there is none', async () => {
+  const { open, current, editor, beam } = await setUp();
+  const form = await open(`calculations/${beam.id}/revise`);
+  const failing = await form.press('Preview', { span: '11', note: 'Wider opening' });
+  const find = (vary) => failing.press('Find a value that passes', { vary });
+  assert.match((await find('linkSpacing')).text, /cannot make every check pass/);
+
+  const { value } = await editor.post(`/calculations/${beam.id}/solve`, {
+    inputs: { span: 11 },
+    vary: 'h',
+  });
+  const found = await find('h');
+  assert.match(found.text, new RegExp(`Now in the form: Overall depth 550 mm → ${value} mm`));
+  await found.press('Save revision');
+  const { inputs, checks } = await current(beam);
+  assert.deepEqual([inputValues(inputs).h, checks.every(({ pass }) => pass)], [value, true]);
+});
+
+test('a calculation is renamed, archived and restored, but not from under another', async () => {
+  const { open, beam, column } = await setUp();
+  const change = async ({ id }, button, typed = {}) =>
+    (await (await open(`calculations/${id}/change`)).press(button, typed)).text;
+  assert.match(await change(beam, 'Archive'), /Column draws on this calculation/);
+  await change(column, 'Rename', { Title: '<b>Post</b>' });
+  await change(column, 'Archive');
+  assert.doesNotMatch((await open('calculations')).text, /Post/);
+  await change(column, 'Restore');
+  assert.match((await open('calculations')).text, /<b>Post<\/b>/);
+});
+
+test('the working is set in fractions and roots, and ends with the checks', async () => {
+  const { open, beam } = await setUp('de-DE');
+  const { root } = await open(`calculations/${beam.id}`);
+  const fractions = root
+    .querySelectorAll('.fraction')
+    .map(({ childNodes }) => childNodes.map(({ text }) => text).join(' over '));
+  for (const wanted of ['wEd·L² over 8', 'fyk over 1,15', 'MEd over MRd']) {
+    assert.ok(fractions.includes(wanted), `${wanted} among ${fractions.join('; ')}`);
+  }
+  assert.ok(root.querySelector('.root .fraction'));
+});
+
 test('a revision that a colleague overtakes keeps both changes, once they have been shown', async () => {
   const { open, beam, revise, current } = await setUp();
   const form = await open(`calculations/${beam.id}/revise`);
@@ -79,13 +121,15 @@ test('a calculation is checked, and a pack issued with only the warnings that we
 });
 
 test('a viewer sees the photos, and is shown no form', async () => {
-  const { deskOf, editor, viewer, project } = await setUp();
-  await editor.post(
+  const { deskOf, editor, viewer, project, beam } = await setUp();
+  const { id } = await editor.post(
     `/projects/${project.id}/attachments`,
     photoForm(await plain(64, 48).jpeg().toBuffer()),
   );
   const open = await deskOf(viewer);
   const { src } = (await open('photos')).root.querySelector('.photos img').attributes;
   assert.equal((await open(`../../..${src}`)).status, 200);
+  await editor.patch(`/attachments/${id}`, { link: [{ type: 'calculation', id: beam.id }] });
+  assert.match((await open(`calculations/${beam.id}`)).text, /Photos Pad F3 before the pour/);
   assert.equal((await open('new-pack')).status, 403);
 });

@@ -21,7 +21,6 @@ let hasUnsavedText = Boolean(document.querySelector('[data-unsaved] ~ * input:no
 
 addEventListener('input', ({ target }) => {
   hasUnsavedText ||= target.form?.method === 'post' && target.type === 'text';
-  if (target.closest('.input')) target.form?.querySelector('.preview')?.classList.add('stale');
 });
 
 addEventListener('beforeunload', (event) => {

@@ -34,3 +34,20 @@ export async function listRevisions(calculationId: string, query: PageQuery) {
   const rows = await Revision.findAll(page.where({ calculationId }));
   return page.of(rows, presentRevision);
 }
+
+/** Newest first, without their working. */
+export async function readHistory(calculationId: string) {
+  const rows = await Revision.findAll({
+    attributes: ['number', 'note', 'authorName', 'createdAt', 'signOffs'],
+    where: { calculationId },
+    order: [['number', 'DESC']],
+    raw: true,
+  });
+  return rows.map(({ number, note, authorName, createdAt, signOffs }) => ({
+    number,
+    note,
+    authorName,
+    createdAt: createdAt.toISOString(),
+    signOff: latestSignOff(signOffs),
+  }));
+}

@@ -11,6 +11,7 @@ import {
 import { inputValues } from '@quoin/contract/calcInputs';
 import { calcLinkSchema, linkKey, type CalcLink } from '@quoin/contract/calcLinks';
 import { changedParts, partsOf, stateFrom, type CalcState } from '@quoin/contract/calcParts';
+import { solvableGroups } from '@quoin/contract/calcSolving';
 import { fieldsOf, isTable, newRow } from '@quoin/contract/calcTables';
 import type { CalcInput } from '@quoin/contract/calculations';
 import { linkOffers } from '@quoin/contract/linkOffers';
@@ -22,6 +23,7 @@ import type { Texts } from './forms';
 /** A calculation's form, which needs no script: each button sends it, and gets it back changed. */
 export interface Subject {
   purpose: Purpose;
+  type: string;
   /** The inputs and links that it opened with. */
   inputs: CalcInput[];
   links: CalcLink[];
@@ -54,7 +56,8 @@ export function readCalculationForm(subject: Subject, sent: Texts = {}) {
           key: `${source.calculationId} ${source.revision} ${offer.key}`,
         })),
     );
-  return { ...reading, ...held, typed: form.typed, offersFor };
+  const solvable = solvableGroups(reading.inputs, reading.state).flatMap(({ members }) => members);
+  return { ...reading, ...held, typed: form.typed, offersFor, solvable };
 }
 
 function changeRows({ inputs, locale }: Subject, typed: Texts, [verb, key, which]: string[]) {

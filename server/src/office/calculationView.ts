@@ -1,6 +1,8 @@
+import type { InputChange } from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingFirst } from '@quoin/contract/calcChecks';
 import { asGiven } from '@quoin/contract/calcDigits';
 import { LABEL_SIZE, PENS } from '@quoin/contract/calcFigure';
+import { setFormula } from '@quoin/contract/calcFormula';
 import {
   describeValue,
   inputGroups,
@@ -9,7 +11,7 @@ import {
   withUnit,
 } from '@quoin/contract/calcInputs';
 import { fieldsOf, rowFields, rowTitle } from '@quoin/contract/calcTables';
-import { calculationSheet, splitSubscripts } from '@quoin/contract/calcTrace';
+import { calculationSheet, intermediateForms, splitSubscripts } from '@quoin/contract/calcTrace';
 import { DISCLAIMER, type CalcInput, type InputValue } from '@quoin/contract/calculations';
 import { writeForTyping } from '@quoin/contract/decimalText';
 import type { NumberLocale } from '@quoin/contract/numberLocale';
@@ -19,6 +21,8 @@ import { describeSignOff, SIGN_OFF_WORDS, type SignOff } from '@quoin/contract/s
 /** What a template needs to show a calculation, with numbers as its reader writes them. */
 export function calculationView(locale: NumberLocale) {
   const local = (text: string) => withReadersMarks(text, locale);
+  const value = (input: CalcInput, shown = input.value) =>
+    (typeof shown === 'number' ? local : String)(describeValue(input, shown));
   return {
     DISCLAIMER,
     LABEL_SIZE,
@@ -27,12 +31,17 @@ export function calculationView(locale: NumberLocale) {
     describeSignOff,
     fieldsOf,
     governingFirst,
+    intermediateForms,
     local,
     rowFields,
     rowTitle,
+    setFormula,
     splitSubscripts,
-    value: (input: CalcInput, value = input.value) =>
-      (typeof value === 'number' ? local : String)(describeValue(input, value)),
+    value,
+    changes: (changes: InputChange[]) =>
+      changes
+        .map(({ input, from, to }) => `${input.label} ${value(input, from)} → ${value(input, to)}`)
+        .join('; '),
     typed: (value: number) => writeForTyping(Number(asGiven(value)), locale),
     quantity: (value: InputValue, unit: string) => local(withUnit(value, unit)),
     utilisation: (check: { utilisation: number }) => local(formatUtilisation(check.utilisation)),

@@ -1,12 +1,20 @@
+import { typedValues } from '@quoin/contract/calcForm';
 import { inputValues, startingValues, withValues } from '@quoin/contract/calcInputs';
 import { changesWithLinks, stateOf } from '@quoin/contract/calcParts';
+import { NO_VALUE_PASSES, remedyOf } from '@quoin/contract/calcSolving';
 import { idsUnder } from '@quoin/contract/loadPath';
 import { CALC_TYPES, calcType, describeType } from '@quoin/engine/library';
 import { Op } from 'sequelize';
 import { Revision } from '../../calculations/models';
 import * as routes from '../../calculations/routes';
-import { explain } from '../../http/errorHandler';
-import { ApiError, conflict, notFound, refusedFields } from '../../http/errors';
+import {
+  ApiError,
+  conflict,
+  notFound,
+  refused,
+  refusedField,
+  refusedFields,
+} from '../../http/errors';
 import { editors, PROJECT, type ProjectVisit } from '../audiences';
 import {
   applyIntent,
@@ -39,21 +47,43 @@ async function readSources({ listAll, project, params: { id = '' } }: ProjectVis
   }));
 }
 
-async function showForm(visit: ProjectVisit, type: string, subject: Subject, typed?: Texts) {
+async function showForm(visit: ProjectVisit, subject: Subject, typed?: Texts) {
+  const { type } = subject;
   const form = readCalculationForm(subject, typed);
   const request = { params: { type }, body: { inputs: form.state.values } };
   const preview = form.problem
     ? { problem: form.problem }
-    : await visit.call(routes.postTypePreview, undefined, request).catch((cause: unknown) => ({
-        problem: explain(cause, visit.services.logger).message,
-      }));
+    : await visit.call(routes.postTypePreview, undefined, request).catch((cause: unknown) => {
+        if (cause instanceof ApiError) return { problem: cause.message };
+        throw cause;
+      });
   const { scope } = calcType(type);
   return { form, preview, scope, values: form.typed, calc: calculationView(visit.locale) };
 }
 
+/** Types in the nearest passing value of the input that was chosen, and says what it did. */
+async function solve({ call, locale }: ProjectVisit, subject: Subject, typed: Texts) {
+  const { inputs, state, problem, solvable } = readCalculationForm(subject, typed);
+  const varied = solvable.find(({ key }) => key === typed.vary);
+  if (problem || !varied) throw refused(problem ?? 'Choose an input that is not linked.');
+  const body = { inputs: state.values, vary: varied.key };
+  const solution = await call(routes.postTypeSolve, undefined, {
+    params: { type: subject.type },
+    body,
+  });
+  const remedy = remedyOf(inputs, varied, solution);
+  if (!remedy) throw refusedField('vary', NO_VALUE_PASSES);
+
+  Object.assign(typed, typedValues(remedy.values, locale));
+  return solution.value === varied.value
+    ? 'Every check already passes.'
+    : `Now in the form: ${calculationView(locale).changes(remedy.changes)}.`;
+}
+
 /** The body to save, or nothing if the form is only to be shown again. */
-function readToSave(subject: Subject, typed: Texts) {
+async function readToSave(visit: ProjectVisit, subject: Subject, typed: Texts) {
   applyIntent(subject, typed);
+  if (typed.intent === 'solve') typed.solved = await solve(visit, subject, typed);
   if (typed.intent !== 'save') return undefined;
   const { state, errors } = readCalculationForm(subject, typed);
   if (Object.keys(errors).length > 0) throw refusedFields(Object.entries(errors));
@@ -74,15 +104,14 @@ export const types = page({
   },
 });
 
-async function startNew(visit: ProjectVisit) {
+async function startNew(visit: ProjectVisit): Promise<Subject> {
   const { params, project, locale } = visit;
   const known = CALC_TYPES.find(({ type }) => type === params.type);
   if (!known) throw notFound('There is no such calculation type.');
   const national = project.nationalChoices && startingValues(known.inputs, project.nationalChoices);
   const inputs = withValues(known.inputs, national ?? {});
   const sources = await readSources(visit);
-  const subject: Subject = { purpose: 'create', inputs, links: [], sources, locale };
-  return { type: known.type, subject };
+  return { purpose: 'create', type: known.type, inputs, links: [], sources, locale };
 }
 
 export const create = page({
@@ -90,14 +119,14 @@ export const create = page({
   audience: editors,
   view: 'calculations/form',
   async load(visit, typed) {
-    const { type, subject } = await startNew(visit);
-    return showForm(visit, type, subject, typed ?? { note: 'First issue.' });
+    const subject = await startNew(visit);
+    return showForm(visit, subject, typed ?? { note: 'First issue.' });
   },
   async submit(visit, typed) {
-    const { type, subject } = await startNew(visit);
-    const content = readToSave(subject, typed);
+    const subject = await startNew(visit);
+    const content = await readToSave(visit, subject, typed);
     if (!content) return undefined;
-    const body = { ...content, type, title: typed.title };
+    const body = { ...content, type: subject.type, title: typed.title };
     const { id } = await visit.call(routes.postCalculation, visit.project.id, { body });
     return { to: `${visit.home}/calculations/${id}`, notice: 'Revision 1 is saved.' };
   },
@@ -107,6 +136,7 @@ async function startRevision(visit: ProjectVisit, typed?: Texts) {
   const { calculation, revision } = await openCalculation(visit, typed?.baseVersion);
   const subject: Subject = {
     purpose: 'revise',
+    type: calculation.type,
     inputs: withValues(calcType(calculation.type).inputs, inputValues(revision.inputs)),
     links: revision.links,
     sources: await readSources(visit),
@@ -122,12 +152,9 @@ async function overtaken(visit: ProjectVisit, subject: Subject, typed: Texts) {
   const merged = asTyped(rebased(stateOf(subject), state, stateOf(theirs)), visit.locale);
   Object.assign(typed, merged, { baseVersion: String(theirs.number) });
 
-  const { value } = calculationView(visit.locale);
-  const changes = changesWithLinks(subject, theirs).map(
-    ({ input, from, to }) => `${input.label} ${value(input, from)} → ${value(input, to)}`,
-  );
+  const changes = calculationView(visit.locale).changes(changesWithLinks(subject, theirs));
   return conflict(
-    `Not saved: ${theirs.authorName} has saved revision ${theirs.number} meanwhile (${changes.join('; ') || 'no input changed'}). The form now holds your changes on top of it. Look it over, and save again.`,
+    `Not saved: ${theirs.authorName} has saved revision ${theirs.number} meanwhile (${changes || 'no input changed'}). The form now holds your changes on top of it. Look it over, and save again.`,
     theirs,
   );
 }
@@ -139,11 +166,11 @@ export const revise = page({
   async load(visit, typed) {
     const { calculation, subject, baseVersion } = await startRevision(visit, typed);
     const values = { ...typed, baseVersion: String(baseVersion) };
-    return { calculation, ...(await showForm(visit, calculation.type, subject, values)) };
+    return { calculation, ...(await showForm(visit, subject, values)) };
   },
   async submit(visit, typed) {
     const { calculation, subject, baseVersion } = await startRevision(visit, typed);
-    const content = readToSave(subject, typed);
+    const content = await readToSave(visit, subject, typed);
     if (!content) return undefined;
     const { number } = await visit
       .call(routes.postRevision, calculation.id, { body: { ...content, baseVersion } })

@@ -1,6 +1,9 @@
 import { filtersOf, isFoundBy } from '@quoin/contract/calcFilters';
 import { parseJson } from '@quoin/contract/parseJson';
 import { checkersAmong, latestSignOff, signOffObstacle } from '@quoin/contract/signOffs';
+import { Op } from 'sequelize';
+import { findAttachments } from '../../attachments/attachments';
+import { readHistory } from '../../calculations/revisions';
 import * as routes from '../../calculations/routes';
 import { getMembers } from '../../projects/routes';
 import { editors, members, PROJECT } from '../audiences';
@@ -44,10 +47,15 @@ export const calculation = page({
   async load(visit, typed) {
     const { project, query, listAll, locale } = visit;
     const { calculation, revision } = await openCalculation(visit, query.revision);
-    const { number, signOffs } = revision;
+    const { calculationId: id, number, signOffs } = revision;
     return {
       calculation,
       revision,
+      history: await readHistory(id),
+      photos: await findAttachments({
+        projectId: project.id,
+        links: { [Op.contains]: [{ type: 'calculation', id }] },
+      }),
       signOff: latestSignOff(signOffs),
       obstacle: signOffObstacle(calculation, number),
       checkers: checkersAmong(await listAll(getMembers, project.id), revision),
@@ -61,6 +69,22 @@ export const calculation = page({
     const body = { ...typed, decision: intent, seen: Number(seen) };
     await call(step.route, id, { params: { id, number }, body });
     return { to: address, notice: step.notice };
+  },
+});
+
+export const change = page({
+  path: `${PROJECT}/calculations/:id/change`,
+  audience: editors,
+  view: 'calculations/change',
+  async load(visit, typed) {
+    const { calculation } = await openCalculation(visit);
+    return { calculation, values: { title: calculation.title, ...typed } };
+  },
+  async submit({ call, params: { id }, home }, { intent, title }) {
+    const archived = intent === 'archive';
+    await call(routes.patchCalculation, id, { body: intent ? { archived } : { title } });
+    const done = archived ? 'Archived.' : 'Restored.';
+    return { to: `${home}/calculations/${id}`, notice: intent ? done : 'Renamed.' };
   },
 });
 

@@ -1,6 +1,5 @@
-import { valuesOf } from '@quoin/contract/calcChanges';
 import { governingCheck } from '@quoin/contract/calcChecks';
-import { isShown } from '@quoin/contract/calcInputs';
+import { NO_VALUE_PASSES, remedyOf, solvableGroups } from '@quoin/contract/calcSolving';
 import type { CalcInput, InputValues, Solution } from '@quoin/contract/calculations';
 import { useState } from 'react';
 import { useSolution } from '@/calculations/useEngine';
@@ -42,14 +41,7 @@ export function Solver({ editing, onUse, onClose }: SolverProps) {
     );
   }
 
-  const { values, links } = editing.state;
-  const free = editing.inputs.filter(
-    (one) => !one.table && isShown(one, values) && !links.some(({ input }) => input === one.key),
-  );
-  const groups = [
-    { title: 'Design choices', members: free.filter(({ design }) => design) },
-    { title: 'Facts and assumptions', members: free.filter(({ design }) => !design) },
-  ];
+  const groups = solvableGroups(editing.inputs, editing.state);
   return (
     <Sheet title={SOLVE_ACTION.label} subtitle="Which input may change?" onClose={onClose}>
       {groups.map(({ title, members }) => (
@@ -96,24 +88,12 @@ function Answer({ solution, editing, varied, onUse }: SearchProps & { solution: 
     const message = `Every check already passes with ${valueText(varied)}${caveat}.`;
     return <Notice tone={doubt ? 'warning' : 'success'} message={message} />;
   }
-  const remedy =
-    value === null
-      ? together
-      : { ...solution, changes: [{ key: varied.key, from: varied.value, to: value }] };
+  const remedy = remedyOf(editing.inputs, varied, solution);
   if (!remedy) {
-    return (
-      <Notice
-        tone="warning"
-        title="No value passes"
-        message="Changing this input alone cannot make every check pass."
-      />
-    );
+    return <Notice tone="warning" title="No value passes" message={NO_VALUE_PASSES} />;
   }
 
-  const changes = remedy.changes.flatMap(({ key, from, to }) => {
-    const input = editing.inputs.find((one) => one.key === key);
-    return input ? { input, from, to } : [];
-  });
+  const { changes } = remedy;
   const governing = governingCheck(remedy.checks);
   return (
     <>
@@ -126,7 +106,7 @@ function Answer({ solution, editing, varied, onUse }: SearchProps & { solution: 
       )}
       <Button
         label={`Use ${changes.map(({ input, to }) => valueText(input, to)).join(' and ')}`}
-        onPress={() => onUse(valuesOf(remedy))}
+        onPress={() => onUse(remedy.values)}
       />
     </>
   );
