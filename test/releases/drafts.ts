@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { chatDraftName, chatDraftSchema } from '@/assistant/draft';
 import { draftSchema, editDraftName, newDraftName } from '@/calculations/drafts';
+import { packDraftName, packDraftSchema } from '@/packs/draft';
 import { photoDetailsName, photoDetailsSchema } from '@/photos/detailsDraft';
 import { PICKING_FOR } from '@/photos/intake';
 import { OVERLOADED } from '../support/calls/furnish';
@@ -26,6 +27,22 @@ export const draftsOf = ({ projectId = '', calculationId = '' }) => ({
   'components/calculations/form/Editor.tsx': [
     [editDraftName(projectId, calculationId), draftSchema, typedOn(calculationId, 1)],
     [newDraftName(projectId, 'rc-beam'), draftSchema, typedOn(randomUUID(), 0)],
+  ],
+  'components/packs/IssueScreen.tsx': [
+    [
+      packDraftName(projectId),
+      packDraftSchema,
+      {
+        id: randomUUID(),
+        typed: {
+          title: 'Frame',
+          issuedTo: 'Building Con',
+          purpose: '',
+          withPhotos: false,
+          order: [calculationId],
+        },
+      },
+    ],
   ],
   'components/photos/NewPhotosScreen.tsx': [
     [

@@ -18,20 +18,24 @@ import { useCalculations } from '@/calculations/useCalculations';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { confirm } from '@/components/dialogs/dialogs';
-import { useLeaveGuard } from '@/components/dialogs/useLeaveGuard';
+import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { announceSave } from '@/components/sync/announceSave';
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryContent } from '@/components/sync/QueryContent';
+import { useKeptTyping, type TypingDraft } from '@/components/sync/useKeptTyping';
 import { TextField } from '@/components/TextField';
 import { toast } from '@/components/Toast';
 import { ToggleRow } from '@/components/ToggleRow';
 import { plural } from '@/lib/plural';
+import { packDraftName, packDraftSchema, type PackDraft, type TypedPack } from '@/packs/draft';
 import { packLink, packsLink } from '@/packs/links';
 import { issueWrite } from '@/packs/writes';
 import { useDevice } from '@/services/useServices';
+import { useDraft } from '@/sync/useDraft';
 import { useQueueItems, useSubmit } from '@/sync/useQueue';
 import { useRecords } from '@/sync/useRecords';
 import { Choices } from './Choices';
@@ -40,17 +44,21 @@ import { ReissueChanges } from './ReissueChanges';
 export type IssueParams = { projectId: string; reissues?: string; item?: string };
 
 export function IssueScreen(params: IssueParams) {
-  const { projectId, reissues } = params;
+  const { projectId, reissues, item } = params;
+  const draft = useDraft(packDraftName(projectId, item ?? reissues), packDraftSchema);
   const calculations = useCalculations(projectId);
   return (
     <Screen
       title={reissues ? 'Reissue' : 'New pack'}
+      banner={<OfflineBanner projectId={projectId} />}
       back={{ label: 'Packs', href: packsLink(projectId) }}
     >
       <QueryContent query={useRecords(packKind, projectId)} what="the packs">
         {(packs) => (
           <QueryContent query={calculations} what="the calculations">
-            {(all) => <IssueForm {...params} packs={packs} all={all} />}
+            {(all) =>
+              draft.isLoaded && <IssueForm {...params} packs={packs} all={all} draft={draft} />
+            }
           </QueryContent>
         )}
       </QueryContent>
@@ -58,43 +66,48 @@ export function IssueScreen(params: IssueParams) {
   );
 }
 
-function IssueForm({
-  projectId,
-  reissues,
-  item,
-  packs,
-  all,
-}: IssueParams & { packs: Pack[]; all: Listed[] }) {
+interface IssueFormProps extends IssueParams {
+  packs: Pack[];
+  all: Listed[];
+  draft: TypingDraft<PackDraft>;
+}
+
+function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormProps) {
   const { ids } = useDevice();
   const queued = useQueueItems(issueWrite, { projectId });
   const reopened = queued.find((one) => one.id === item)?.payload;
-  const [id] = useState(() => reopened?.id ?? ids.uuid());
+  const [restored] = useState(() => {
+    // The app can be killed between queuing a pack and dropping its draft.
+    const sent = [...packs, ...queued.map(({ payload }) => payload)];
+    const isSpent = sent.some((one) => one.id === draft.initial?.id && one !== reopened);
+    return isSpent ? undefined : draft.initial;
+  });
+  const [id] = useState(() => (reopened ?? restored)?.id ?? ids.uuid());
   const stuck = queued.find(({ payload, state }) => payload.id === id && state !== 'pending');
   const submit = useSubmit(issueWrite, stuck?.id);
 
   const offered = inReadingOrder(all.filter((one) => !one.archived && one.currentRevision > 0));
-  const start = reopened ?? packs.find((pack) => pack.id === reissues);
-  const form = useFormik({
-    initialValues: {
-      title: start?.title ?? 'Calculations',
-      issuedTo: start?.issuedTo ?? '',
-      purpose: start?.purpose ?? '',
-      withPhotos: start?.withPhotos ?? true,
-      order: start?.revisions.map((one) => one.calculationId) ?? offered.map((one) => one.id),
-    },
-    onSubmit: issue,
+  const start = reopened ?? packs.find((one) => one.id === reissues);
+  const [fresh] = useState<TypedPack>({
+    title: start?.title ?? 'Calculations',
+    issuedTo: start?.issuedTo ?? '',
+    purpose: start?.purpose ?? '',
+    withPhotos: start?.withPhotos ?? true,
+    order: start?.revisions.map((one) => one.calculationId) ?? offered.map((one) => one.id),
   });
-  const allowLeaving = useLeaveGuard(form.dirty);
+  const form = useFormik({ initialValues: restored?.typed ?? fresh, onSubmit: issue });
+  const isDirty = JSON.stringify(form.values) !== JSON.stringify(fresh);
+  const release = useKeptTyping(isDirty ? { id, typed: form.values } : undefined, draft);
 
   const chosen = form.values.order.flatMap((each) => offered.find((one) => one.id === each) ?? []);
-  const draft = { ...form.values, revisions: chosen.map(asChosen) };
-  const { data: content, error } = newPackSchema.safeParse(draft);
+  const pack = { ...form.values, revisions: chosen.map(asChosen) };
+  const { data: content, error } = newPackSchema.safeParse(pack);
   const errors = error && form.submitCount > 0 ? fieldMessages(error) : {};
-  const standing = packs.filter((pack) => !pack.supersededBy && !pack.withdrawnAt);
-  const named = packs.find((pack) => pack.id === (reopened?.supersedes ?? reissues));
+  const standing = packs.filter((one) => !one.supersededBy && !one.withdrawnAt);
+  const named = packs.find((one) => one.id === (reopened?.supersedes ?? reissues));
   const earlier = named
     ? (standing.find(({ number }) => number === named.number) ?? named)
-    : earlierIssue(standing, draft);
+    : earlierIssue(standing, pack);
 
   async function issue(): Promise<void> {
     if (!content) return;
@@ -110,9 +123,14 @@ function IssueForm({
     announceSave(result, () => 'Issued');
     if (result.status === 'conflict') toast('Not issued: something has changed', 'danger');
     if (result.status !== 'synced' && result.status !== 'queued') return;
-    allowLeaving();
+    release();
     if (result.status === 'synced') router.replace(packLink(projectId, id));
     else router.dismissTo(packsLink(projectId));
+  }
+
+  if (offered.length === 0) {
+    const message = 'A calculation can be issued once it is saved and has synced.';
+    return <EmptyState icon="calculator-outline" title="Nothing to issue" message={message} />;
   }
 
   const field = (name: 'title' | 'issuedTo' | 'purpose') => ({
@@ -131,6 +149,8 @@ function IssueForm({
   return (
     <ScrollBody footer={footer}>
       {stuck && <Notice tone="danger" message={stuck.lastError} />}
+      {restored && <Notice tone="accent" message="Your unsaved changes have been restored." />}
+      {draft.problem && <Notice tone="danger" message={draft.problem} />}
       <TextField label="Title" {...field('title')} />
       <TextField label="Recipient" {...field('issuedTo')} />
       <TextField label="Purpose" {...field('purpose')} />
@@ -161,7 +181,7 @@ function IssueForm({
       {earlier && (
         <ReissueChanges
           since={earlier.issue}
-          changes={reissueChanges(earlier.revisions, draft.revisions)}
+          changes={reissueChanges(earlier.revisions, pack.revisions)}
         />
       )}
     </ScrollBody>

@@ -1,7 +1,7 @@
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
 import type { CalcInput } from '@quoin/contract/calculations';
 import { useRef, useState } from 'react';
-import { draftSchema, withDraft, type Opening } from '@/calculations/drafts';
+import { draftSchema, withDraft, type Draft, type Opening } from '@/calculations/drafts';
 import {
   editBetween,
   madeBy,
@@ -15,6 +15,7 @@ import { calculationLink } from '@/calculations/links';
 import { useCalculations } from '@/calculations/useCalculations';
 import type { Subject } from '@/calculations/useEngine';
 import { Notice } from '@/components/Notice';
+import { useKeptTyping, type TypingDraft } from '@/components/sync/useKeptTyping';
 import { toast } from '@/components/Toast';
 import { useLeave } from '@/components/useLeave';
 import { PHONE_LOCALE } from '@/lib/numbers';
@@ -23,7 +24,6 @@ import { useWorkspace } from '@/sync/useWorkspace';
 import { useSaveEdit } from '../useSaveEdit';
 import { InputsForm, type FormFrame } from './InputsForm';
 import { useInputsForm, type Entered } from './useInputsForm';
-import { useKeptTyping, type TypingDraft } from './useKeptTyping';
 
 interface EditorProps extends Pick<RevisionEdit, 'calculationId' | 'title' | 'note' | 'creates'> {
   frame: FormFrame;
@@ -55,7 +55,7 @@ function freshOpening({ calculationId, subject, start, failed, ...words }: Edito
   };
 }
 
-function Opened({ draft, ...props }: EditorProps & { draft: TypingDraft }) {
+function Opened({ draft, ...props }: EditorProps & { draft: TypingDraft<Draft> }) {
   const { frame, subject, failed } = props;
   const { projectId } = subject;
   const { queue } = useWorkspace();
@@ -113,7 +113,7 @@ function Opened({ draft, ...props }: EditorProps & { draft: TypingDraft }) {
   const isQueued = pendingIds.some((id) => !pendingBefore.includes(id));
   const isDirty = !isQueued && JSON.stringify(editing.form) !== JSON.stringify(fresh.form);
   const release: () => void = useKeptTyping(
-    isDirty ? { ...opening, form: editing.form } : undefined,
+    isDirty ? { kept: { ...opening, form: editing.form } } : undefined,
     draft,
     discardRefused,
   );

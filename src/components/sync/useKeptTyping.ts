@@ -1,28 +1,27 @@
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import type { Draft, Opening } from '@/calculations/drafts';
 import { useLeaveGuard } from '@/components/dialogs/useLeaveGuard';
 import { DRAFT_PAUSE_MS, type useDraft } from '@/sync/useDraft';
 
-export type TypingDraft = ReturnType<typeof useDraft<Draft>>;
+export type TypingDraft<Value> = ReturnType<typeof useDraft<Value>>;
 
 /**
  * Keeps a form that has been typed in through a restart, and asks before it is left behind. Gives
  * the function to call once it is saved.
  */
-export function useKeptTyping(
-  kept: Opening | undefined,
-  draft: TypingDraft,
-  onDiscard: () => void,
+export function useKeptTyping<Value>(
+  kept: Value | undefined,
+  draft: TypingDraft<Value>,
+  onDiscard?: () => void,
 ) {
   const [isDropped, setDropped] = useState(false);
   const keep = useDebouncedCallback(
-    () => (kept && !isDropped ? draft.save({ kept }) : draft.clear()),
+    () => (kept && !isDropped ? draft.save(kept) : draft.clear()),
     DRAFT_PAUSE_MS,
   );
 
-  const form = kept?.form;
-  useEffect(() => void keep(), [keep, form]);
+  const written = JSON.stringify(kept);
+  useEffect(() => void keep(), [keep, written]);
 
   function drop() {
     setDropped(true);
@@ -32,7 +31,7 @@ export function useKeptTyping(
 
   const allowLeaving = useLeaveGuard(kept !== undefined, () => {
     drop();
-    onDiscard();
+    onDiscard?.();
   });
 
   return function release() {
