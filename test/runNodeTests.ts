@@ -1,23 +1,35 @@
 import { spawnSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { compile } from '../dev/compile';
 
-// Node 20's runner takes no patterns, so this finds every *.test.ts under the given folders.
-const files = process.argv.slice(2).flatMap((folder) =>
+/**
+ * Loading and warming up the code costs more than most files' tests do, so files share a process.
+ * Each still has a server and a database of its own. The count is the same on every machine, so
+ * that a file always follows the same others, and PostgreSQL's 100 connections are enough.
+ */
+const PROCESSES = 4;
+
+// Node 20's runner takes no patterns, so this finds every *.test.ts under a folder.
+const testsIn = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.test.ts') && !/node_modules|\.native\.test\./.test(file))
-    .map((file) => join(folder, file)),
-);
+    .map((file) => join(folder, file))
+    .sort();
+const files = process.argv
+  .slice(2)
+  .flatMap((path) => (path.endsWith('.ts') ? path : testsIn(path)));
 
-// Each file's server has its own pool, and PostgreSQL allows 100 connections unless told otherwise.
-const concurrency = Math.min(availableParallelism(), 4);
+const [runner, ...compiled] = await compile(['test/support/runFiles.ts', ...files]);
+const shares = Array.from({ length: Math.min(PROCESSES, files.length) }, (_, share) => {
+  const own = files.map((file, n) => [file, compiled[n]]).filter((_, n) => n % PROCESSES === share);
+  const entry = join(dirname(runner), `share-${share}.js`);
+  writeFileSync(entry, `await (await import('./runFiles.js')).runFiles(${JSON.stringify(own)});`);
+  return entry;
+});
 
-const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`];
-const run = spawnSync(
-  process.execPath,
-  ['--enable-source-maps', ...flags, ...(await compile(files))],
-  { stdio: 'inherit' },
-);
+const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${PROCESSES}`];
+const run = spawnSync(process.execPath, ['--enable-source-maps', ...flags, ...shares], {
+  stdio: 'inherit',
+});
 process.exit(run.status ?? 1);

@@ -33,6 +33,7 @@ const [{ project, approver }, copy] = await Promise.all([
 after(async () => {
   await copy.stop('SIGKILL');
   await server.close();
+  features.pop();
 });
 
 const invite = (client, email: string) =>
