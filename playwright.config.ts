@@ -11,5 +11,12 @@ export default defineConfig({
   // The app itself may wait 15 s before it asks again whether the server is back.
   expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: chromiumOptions(), screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    // Each frame of an animation is drawn without a GPU, and a tap waits for it to end. The tests of
+    // navigation keep theirs.
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
 });

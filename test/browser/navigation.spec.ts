@@ -5,6 +5,8 @@ import { crampScreen } from './support/largeText';
 import { button, field, group, shown } from './support/locators';
 import { openTab } from './support/tabs';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 const TABS = ['Estimates', 'BOQ', 'Quotations', 'Budget', 'Documents', 'Photos', 'Calculations'];
 
 test('every tab is two taps away at most, on the smallest phone with the largest text', async ({

@@ -9,6 +9,16 @@ const EXPORTED = fromRoot('dev/web/dist');
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', hasTouch: true };
 
+const UNWANTED_FEATURES = [
+  // For every new context, Chromium would spend a second on its address bar and a spare process.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess',
+  // This list takes the place of Playwright's own. These would call other hosts,
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+  // and these get in its way.
+  'AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,PaintHolding',
+  'DestroyProfileOnBrowserClose,HttpsFirstBalancedModeAutoEnable,HttpsUpgrades',
+];
+
 export function chromiumOptions() {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
@@ -16,7 +26,12 @@ export function chromiumOptions() {
   );
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((file) => existsSync(file));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  const args = [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
+  ];
+  return { executablePath, args };
 }
 
 /** Minifying takes a quarter of a cold export's time, so it is left to whoever times the app. */

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { ApiClient } from '../../../dev/apiClient';
@@ -59,11 +61,18 @@ export const test = base.extend<Fixtures, { appUrl: string; server: TestServer }
 export const expectItems = (client: ApiClient, path: string) =>
   expect.poll(async () => (await client.get(path)).items);
 
+const axeSource = readFileSync(
+  createRequire(import.meta.url).resolve('axe-core/axe.min.js'),
+  'utf8',
+);
+
 const TOP_LAYER = '[aria-modal="true"]';
 
 export async function expectAccessible(page: Page) {
   const findFaults = async () => {
-    const axe = new AxeBuilder({ page }).setLegacyMode();
+    const axe = new AxeBuilder({ page, axeSource })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] });
     // The page behind a sheet or a dialog is dimmed on purpose.
     if (await page.locator(TOP_LAYER).count()) axe.include(TOP_LAYER);
     const { violations } = await axe.analyze();
