@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { chatDraftName, chatDraftSchema } from '@/assistant/draft';
 import { draftSchema, editDraftName, newDraftName } from '@/calculations/drafts';
+import { traceDraftName, traceSchema } from '@/measuring/traces';
 import { packDraftName, packDraftSchema } from '@/packs/draft';
 import { photoDetailsName, photoDetailsSchema } from '@/photos/detailsDraft';
 import { PICKING_FOR } from '@/photos/intake';
 import { OVERLOADED } from '../support/calls/furnish';
+import { ROOM_SCALE } from '../support/documents';
+
+const { from, to } = ROOM_SCALE;
 
 const typedOn = (calculationId: string, baseVersion: number) => ({
   kept: {
@@ -41,6 +45,17 @@ export const draftsOf = ({ projectId = '', calculationId = '' }) => ({
           withPhotos: false,
           order: [calculationId],
         },
+      },
+    ],
+  ],
+  'components/measuring/useTrace.ts': [
+    [
+      traceDraftName({ projectId, documentId: 'plan', page: 1 }),
+      traceSchema,
+      {
+        gauge: 'length',
+        points: [from],
+        adjusts: { id: randomUUID(), label: 'Wall', points: [from, to], version: 1 },
       },
     ],
   ],

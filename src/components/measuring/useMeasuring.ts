@@ -1,13 +1,9 @@
-import {
-  MAX_MEASURED_POINTS,
-  type MeasurementKind,
-  type ScaleBasis,
-} from '@quoin/contract/measurements';
+import { MAX_MEASURED_POINTS, type ScaleBasis } from '@quoin/contract/measurements';
 import type { Point } from '@quoin/contract/points';
-import { useState } from 'react';
 import type { ProjectPage } from '@/documents/shelf';
 import { feel } from '@/lib/haptics';
 import type { ShownMeasurement } from '@/measuring/takeOff';
+import type { Gauge } from '@/measuring/traces';
 import { withoutRepeats } from '@/measuring/tracing';
 import { usePageTakeOff } from '@/measuring/useTakeOff';
 import { measurementWrite, scaleWrite } from '@/measuring/writes';
@@ -16,18 +12,7 @@ import type { CanvasTool } from '../canvas/tool';
 import { confirmDiscard } from '../dialogs/dialogs';
 import { useAddToQueue } from '../sync/useAddToQueue';
 import { toast } from '../Toast';
-
-export type Gauge = MeasurementKind | 'scale';
-
-/** The points being placed, and what for. */
-interface Trace {
-  gauge: Gauge;
-  points: Point[];
-  /** The measurement that they change, as it was when that began. */
-  adjusts?: ShownMeasurement;
-  /** The one saved just before, until the next is begun. */
-  savedId?: string;
-}
+import { useTrace } from './useTrace';
 
 export type Measuring = ReturnType<typeof useMeasuring>;
 
@@ -37,11 +22,10 @@ export function useMeasuring(page: ProjectPage) {
   const { ids } = useDevice();
   const addToQueue = useAddToQueue();
   const takeOff = usePageTakeOff(page);
-  const [trace, setTrace] = useState<Trace>({ gauge: 'length', points: [] });
+  const { trace, setTrace, isDirty, restored } = useTrace(page);
   const { points, adjusts } = trace;
   const usable = (wanted: Gauge) => (takeOff.scale || wanted === 'count' ? wanted : 'scale');
   const gauge = usable(trace.gauge);
-  const isDirty = points.length > 0 && points !== adjusts?.points && gauge !== 'scale';
 
   function place(placed: Point[]) {
     if (placed.length > MAX_MEASURED_POINTS) {
@@ -92,7 +76,8 @@ export function useMeasuring(page: ProjectPage) {
     points,
     adjusts,
     saved: takeOff.measurements.find(({ id }) => id === trace.savedId),
-    isDirty,
+    /** What was being traced here when the app was last closed. */
+    restored,
     begin,
     choose,
     save,

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import type { Opening } from '@/documents/links';
 import { useDocuments } from '@/documents/useDocuments';
+import { pageWithTrace } from '@/measuring/traces';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { documentsTab } from '../documents/wording';
 import { MissingRecord } from '../sync/MissingRecord';
 import { NoPageScreen } from './NoPageScreen';
@@ -14,7 +16,11 @@ interface DocumentScreenProps {
 
 export function DocumentScreen({ projectId, documentId, opening: first }: DocumentScreenProps) {
   const { query, documents } = useDocuments(projectId);
-  const [opening, setOpening] = useState(first);
+  const { drafts } = useWorkspace();
+  const [opening, setOpening] = useState<Opening>(() => ({
+    ...first,
+    page: first.page ?? pageWithTrace(drafts, projectId, documentId),
+  }));
   const document = documents.find(({ id }) => id === documentId);
 
   if (!document) {

@@ -14,7 +14,6 @@ import { SPACE } from '@/theme';
 import { Canvas } from '../canvas/Canvas';
 import { CanvasBody } from '../canvas/CanvasBody';
 import type { CanvasTool } from '../canvas/tool';
-import { useLeaveGuard } from '../dialogs/useLeaveGuard';
 import { documentsTab } from '../documents/wording';
 import { MarkShapes } from '../marks/MarkShapes';
 import { MarkTools } from '../marks/MarkTools';
@@ -55,11 +54,11 @@ export function PageScreen({ size, sharpest, opening, ...open }: PageScreenProps
   const marking = useMarking(projectId, { documentId, page: number });
   const measuring = useMeasuring(page);
   const pinning = usePinning(page, opening.pinPhotoId);
-  const [mode, setMode] = useState<Mode>(opening.pinPhotoId ? 'pin' : 'read');
+  const [chosenMode, setMode] = useState<Mode | undefined>(opening.pinPhotoId ? 'pin' : undefined);
+  const mode = chosenMode ?? (measuring.restored ? 'measure' : 'read');
   /** The measurement that was last brought into view, and the one whose sheet is open. */
   const [soughtId, setSoughtId] = useState(opening.measurementId);
   const [openId, setOpenId] = useState<string>();
-  useLeaveGuard(measuring.isDirty);
 
   const [sought, opened] = [soughtId, openId].map((wanted) =>
     measuring.measurements.find(({ id }) => id === wanted),
@@ -134,7 +133,7 @@ export function PageScreen({ size, sharpest, opening, ...open }: PageScreenProps
           label={`Page ${number} of ${documentName(document)}`}
           surface={size}
           maxScale={(LARGEST_PIXEL * sharpest.width) / size.width}
-          focus={sought?.points ?? (opening.at && [opening.at])}
+          focus={sought?.points ?? (opening.at ? [opening.at] : measuring.restored?.points)}
           tool={modes[mode].tool}
           renderPicture={(viewport) => (
             <Tiles tiles={tiles} page={size} sharpest={sharpest} viewport={viewport} />
