@@ -68,8 +68,15 @@ export type ProjectDocument = z.infer<typeof documentSchema>;
 /** "A-101 Ground floor plan, rev. C" */
 export function documentName(document: Pick<ProjectDocument, 'title' | 'number' | 'revision'>) {
   const { number, title, revision } = document;
-  return `${number} ${title}`.trim() + (revision && `, rev. ${revision}`);
+  const name = number === title ? title : `${number} ${title}`.trim();
+  return name + (revision && `, rev. ${revision}`);
 }
+
+/** How the phone and the office's script read a file's name such as "A-101 Ground floor Rev C". */
+export const FILE_NAME_PATTERNS = {
+  restAndRevision: /^(.+?)[ ,-]+(?:rev|Rev|REV)[ .-]*([A-Za-z]?\d{1,3}|[A-Za-z])$/.source,
+  numberAndTitle: /^((?=\S*[A-Z])[A-Z\d.-]*\d)(?:$| [ -]*(.+))/.source,
+};
 
 export const newDocumentSchema = z.object({
   id: blankable(idField('The document id')),

@@ -18,6 +18,9 @@ export function standingOf({ archived, supersededBy }: ProjectDocument): Standin
   return supersededBy ? 'superseded' : 'current';
 }
 
+export const canBeRevised = (document: ProjectDocument) =>
+  standingOf(document) === 'current' && document.state !== 'failed';
+
 const unsentDocument = (upload: QueueItem<QueuedDocument>, user: User): ShownDocument => ({
   ...upload.payload,
   projectId: upload.projectId,
@@ -49,6 +52,11 @@ export function mergeDocuments(
 ) {
   const all = [...uploads.map((upload) => unsentDocument(upload, user)), ...stored];
   const byId = new Map<string, ShownDocument>(all.map((document) => [document.id, document]));
+  for (const { state, payload } of uploads) {
+    const before = byId.get(payload.supersedes ?? '');
+    if (before && state === 'pending')
+      byId.set(before.id, { ...before, supersededBy: before.supersededBy ?? payload.id });
+  }
   for (const { state, payload } of changes) {
     const document = byId.get(payload.id);
     if (!document || state !== 'pending') continue;

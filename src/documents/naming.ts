@@ -2,10 +2,12 @@ import {
   documentNumberField,
   documentRevisionField,
   documentTitleField,
+  FILE_NAME_PATTERNS,
   type ProjectDocument,
 } from '@quoin/contract/documents';
 import type { NumberLocale } from '@quoin/contract/numberLocale';
 import { startReading } from '@/lib/reading';
+import { canBeRevised } from './listing';
 
 export type Naming = Pick<ProjectDocument, 'title' | 'number' | 'revision'>;
 
@@ -14,11 +16,26 @@ export function splitFileName(name: string) {
   return { stem, extension };
 }
 
-/** A new revision goes by the name of the one before, and anything else by its file's. */
+/** A first guess from a file's name. A new revision keeps the title and number of the one before. */
 export function firstNaming(fileName: string, before?: Naming): Naming {
-  const title = before?.title ?? documentTitleField.safeParse(splitFileName(fileName).stem).data;
-  return { title: title ?? 'Untitled', number: before?.number ?? '', revision: '' };
+  const stem = splitFileName(fileName).stem.replaceAll('_', ' ');
+  const [, rest = stem, revision = ''] = stem.match(FILE_NAME_PATTERNS.restAndRevision) ?? [];
+  const [, number = '', title = rest] = rest.match(FILE_NAME_PATTERNS.numberAndTitle) ?? [];
+  return {
+    title: before?.title ?? documentTitleField.safeParse(title).data ?? 'Untitled',
+    number: before?.number ?? documentNumberField.safeParse(number).data ?? '',
+    revision,
+  };
 }
+
+/** The current document that has the same number, of which this may be a new revision. */
+export const namesakeOf = ({ number }: Naming, documents: ProjectDocument[]) =>
+  documents.find(
+    (other) => other.number !== '' && other.number === number.trim() && canBeRevised(other),
+  );
+
+export const isLaterRevision = ({ revision }: Naming, before: Naming) =>
+  revision.localeCompare(before.revision, 'en', { numeric: true, sensitivity: 'base' }) > 0;
 
 export function readNaming({ title, number, revision }: Naming, locale: NumberLocale) {
   const { text, finish } = startReading(locale);

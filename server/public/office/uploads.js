@@ -4,6 +4,7 @@ const form = document.querySelector('.uploads');
 const picker = form.elements.file;
 const blank = form.querySelector('.names');
 const current = JSON.parse(form.dataset.current);
+const patterns = JSON.parse(form.dataset.patterns);
 const revised = current.find(({ id }) => id === form.elements.supersedes.value);
 let entries = [];
 
@@ -12,10 +13,8 @@ const create = (tag, properties) => Object.assign(document.createElement(tag), p
 /** A first guess, for the user to check: "A-101 Ground floor Rev C.pdf". */
 function guessNames(fileName) {
   const stem = fileName.replace(/(?<=.)\.\w+$/, '').replaceAll('_', ' ');
-  const [, rest = stem, revision = ''] =
-    /^(.+?)[ ,-]+rev[ .-]*([A-Z]?\d{1,3}|[A-Z])$/i.exec(stem) ?? [];
-  const [, number = '', title = rest] =
-    /^((?=\S*[A-Z])[A-Z\d.-]*\d)(?:$| [ -]*(.+))/.exec(rest) ?? [];
+  const [, rest = stem, revision = ''] = stem.match(patterns.restAndRevision) ?? [];
+  const [, number = '', title = rest] = rest.match(patterns.numberAndTitle) ?? [];
   const before = revised ?? current.find((other) => number && other.number === number);
   const isLater =
     before &&

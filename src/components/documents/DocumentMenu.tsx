@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { documentChangeWrite } from '@/documents/changeWrite';
 import { documentLink } from '@/documents/links';
-import { revisionsFrom, standingOf, type ShownDocument } from '@/documents/listing';
+import { canBeRevised, revisionsFrom, type ShownDocument } from '@/documents/listing';
 import { useDocuments } from '@/documents/useDocuments';
 import { formatDate } from '@/lib/dates';
 import { formatBytes } from '@/lib/numbers';
@@ -19,7 +19,7 @@ import { useDiscardItem } from '../sync/useDiscardItem';
 import { toast } from '../Toast';
 import { DocumentBadges } from './DocumentBadges';
 import { KeepOne } from './Keeping';
-import { NewDocumentSheet, RenameSheet } from './NamingSheets';
+import { NewRevisionSheet, RenameSheet } from './NamingSheets';
 import { useChosenFile } from './useChosenFile';
 import { useShareDocument } from './useShareDocument';
 
@@ -40,7 +40,7 @@ export function DocumentMenu({ document, onClose, children }: DocumentMenuProps)
   const addToQueue = useAddToQueue();
   const discardItem = useDiscardItem();
   const { share, isSharing } = useShareDocument(document);
-  const chosen = useChosenFile(projectId, id);
+  const chosen = useChosenFile(projectId);
   const [step, setStep] = useState<'rename' | 'revisions' | 'links'>();
   const name = documentName(document);
   const revisions = [
@@ -61,7 +61,7 @@ export function DocumentMenu({ document, onClose, children }: DocumentMenuProps)
   if (chosen.file) {
     const close = () => void chosen.close().then(onClose);
     return (
-      <NewDocumentSheet
+      <NewRevisionSheet
         file={chosen.file}
         supersedes={document}
         onSubmit={chosen.add}
@@ -126,7 +126,7 @@ export function DocumentMenu({ document, onClose, children }: DocumentMenuProps)
           onPress={() => setStep('revisions')}
         />
       )}
-      {canEdit && standingOf(document) === 'current' && document.state !== 'failed' && (
+      {canEdit && canBeRevised(document) && (
         <SheetItem
           icon="duplicate-outline"
           label="Add a new revision"

@@ -139,7 +139,13 @@ export function DocumentsTab({ project: { id: projectId, myRole } }: { project: 
       />
       {inMenu && <DocumentMenu document={inMenu} onClose={() => setMenuId(undefined)} />}
       {chosen.file && (
-        <NewDocumentSheet file={chosen.file} onSubmit={chosen.add} onClose={chosen.close} />
+        <NewDocumentSheet
+          key={chosen.file.id}
+          file={chosen.file}
+          documents={documents}
+          onSubmit={chosen.add}
+          onClose={chosen.close}
+        />
       )}
     </>
   );

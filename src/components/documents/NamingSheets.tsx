@@ -1,7 +1,14 @@
-import { documentName } from '@quoin/contract/documents';
-import { useState } from 'react';
+import { documentName, type ProjectDocument } from '@quoin/contract/documents';
+import { useState, type ReactNode } from 'react';
 import type { ChosenFile } from '@/documents/intake';
-import { changedNaming, firstNaming, readNaming, type Naming } from '@/documents/naming';
+import {
+  changedNaming,
+  firstNaming,
+  isLaterRevision,
+  namesakeOf,
+  readNaming,
+  type Naming,
+} from '@/documents/naming';
 import { formatBytes } from '@/lib/numbers';
 import { Button } from '../Button';
 import { FieldPair } from '../FieldPair';
@@ -9,18 +16,26 @@ import { Sheet } from '../sheets/Sheet';
 import { useSaveOnce } from '../useSaveOnce';
 import { useSheetForm } from '../sheets/useSheetForm';
 import { TextField } from '../TextField';
+import { ToggleRow } from '../ToggleRow';
 
 interface NamingSheetProps {
   title: string;
   subtitle?: string;
   naming: Naming;
+  renderQuestion?: (typed: Naming) => ReactNode;
   submitLabel: string;
   /** Says whether it was kept. */
   onSubmit: (naming: Naming) => Promise<boolean>;
   onClose: () => void;
 }
 
-function NamingSheet({ naming, submitLabel, onSubmit, ...sheet }: NamingSheetProps) {
+function NamingSheet({
+  naming,
+  renderQuestion,
+  submitLabel,
+  onSubmit,
+  ...sheet
+}: NamingSheetProps) {
   const { save, isSaving } = useSaveOnce(onSubmit, sheet.onClose);
   const form = useSheetForm(naming, readNaming, save);
   const asCode = { autoCapitalize: 'characters', autoCorrect: false } as const;
@@ -31,25 +46,80 @@ function NamingSheet({ naming, submitLabel, onSubmit, ...sheet }: NamingSheetPro
         <TextField label="Number" {...asCode} {...form.field('number', 'revision')} />
         <TextField label="Revision" {...asCode} {...form.field('revision')} />
       </FieldPair>
+      {renderQuestion?.(form.values)}
       <Button label={submitLabel} busy={isSaving} onPress={form.submit} />
     </Sheet>
   );
 }
 
-interface NewDocumentSheetProps extends Pick<NamingSheetProps, 'onSubmit' | 'onClose'> {
+interface NewDocumentSheetProps {
   file: ChosenFile;
-  supersedes?: Naming;
+  /** Says whether it was kept. */
+  onSubmit: (naming: Naming, supersedes?: string) => Promise<boolean>;
+  onClose: () => void;
 }
 
-export function NewDocumentSheet({ file, supersedes, ...sheet }: NewDocumentSheetProps) {
-  const facts = `${file.fileName}, ${formatBytes(file.fileBytes)}`;
+const factsOf = ({ fileName, fileBytes }: ChosenFile) => `${fileName}, ${formatBytes(fileBytes)}`;
+
+/** Where one of `documents` has the same number, it asks whether this supersedes that. */
+export function NewDocumentSheet({
+  file,
+  documents,
+  onSubmit,
+  onClose,
+}: NewDocumentSheetProps & { documents: ProjectDocument[] }) {
+  // Once it is queued it is among them itself.
+  const [seen] = useState(documents);
+  const [choice, setChoice] = useState<boolean>();
+  const guess = firstNaming(file.fileName);
+  const title = (guess.title === guess.number && namesakeOf(guess, seen)?.title) || guess.title;
+
+  function supersededBy(naming: Naming) {
+    const namesake = namesakeOf(naming, seen);
+    return namesake && (choice ?? isLaterRevision(naming, namesake)) ? namesake.id : undefined;
+  }
+
+  function renderQuestion(naming: Naming) {
+    const namesake = namesakeOf(naming, seen);
+    return (
+      namesake && (
+        <ToggleRow
+          title="It is a new revision"
+          subtitle={`Supersedes ${documentName(namesake)}`}
+          value={supersededBy(naming) !== undefined}
+          onChange={setChoice}
+        />
+      )
+    );
+  }
+
   return (
     <NamingSheet
-      {...sheet}
-      title={supersedes ? 'New revision' : 'New document'}
-      subtitle={supersedes ? `${facts}. It supersedes ${documentName(supersedes)}.` : facts}
+      title="New document"
+      subtitle={factsOf(file)}
+      naming={{ ...guess, title }}
+      renderQuestion={renderQuestion}
+      submitLabel="Add"
+      onSubmit={(naming) => onSubmit(naming, supersededBy(naming))}
+      onClose={onClose}
+    />
+  );
+}
+
+export function NewRevisionSheet({
+  file,
+  supersedes,
+  onSubmit,
+  onClose,
+}: NewDocumentSheetProps & { supersedes: ProjectDocument }) {
+  return (
+    <NamingSheet
+      title="New revision"
+      subtitle={`${factsOf(file)}. It supersedes ${documentName(supersedes)}.`}
       naming={firstNaming(file.fileName, supersedes)}
       submitLabel="Add"
+      onSubmit={(naming) => onSubmit(naming, supersedes.id)}
+      onClose={onClose}
     />
   );
 }

@@ -1,21 +1,26 @@
 import { useRef, useState } from 'react';
 import { documentWrite } from '@/documents/documentWrite';
 import { openDocumentIntake, type ChosenFile } from '@/documents/intake';
-import { firstNaming, type Naming } from '@/documents/naming';
+import { firstNaming, namesakeOf, type Naming } from '@/documents/naming';
+import { useDocuments } from '@/documents/useDocuments';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { inform } from '../dialogs/dialogs';
 import { useAddToQueue } from '../sync/useAddToQueue';
 
 const NOT_OPENED = { chosen: [], refusals: ['The phone could not open its files. Try again.'] };
 
-/** Adds documents from the phone's files. One alone waits as `file` to be named; several go by theirs. */
-export function useChosenFile(projectId: string, supersedes: string | null = null) {
+/**
+ * Adds documents from the phone's files. One alone waits as `file` to be named. Several go by their
+ * files' names, except any that may be a new revision: those wait in turn.
+ */
+export function useChosenFile(projectId: string) {
   const intake = useWorkspace().part(openDocumentIntake);
+  const { documents } = useDocuments(projectId);
   const addToQueue = useAddToQueue();
-  const [file, setFile] = useState<ChosenFile>();
-  const isQueued = useRef(Promise.resolve(false));
+  const [[file], setWaiting] = useState<ChosenFile[]>([]);
+  const additions = useRef(new WeakMap<ChosenFile, Promise<boolean>>());
 
-  const enqueue = (chosen: ChosenFile, naming: Naming) =>
+  const enqueue = (chosen: ChosenFile, naming: Naming, supersedes: string | null = null) =>
     addToQueue(documentWrite, {
       projectId,
       baseVersion: 0,
@@ -28,24 +33,29 @@ export function useChosenFile(projectId: string, supersedes: string | null = nul
     async pick(options: { multiple: boolean }) {
       const { chosen, refusals } = await intake.pick(options).catch(() => NOT_OPENED);
       const problems = [...refusals];
-      isQueued.current = Promise.resolve(false);
-      if (chosen.length === 1) setFile(chosen[0]);
-      for (const one of chosen.length > 1 ? chosen : []) {
-        if (await enqueue(one, firstNaming(one.fileName))) continue;
-        await intake.forget(one);
-        problems.push(`${one.fileName} could not be saved on this phone.`);
+      const waiting: ChosenFile[] = [];
+      for (const one of chosen) {
+        const naming = firstNaming(one.fileName);
+        if (chosen.length === 1 || namesakeOf(naming, documents)) waiting.push(one);
+        else if (!(await enqueue(one, naming))) {
+          await intake.forget(one);
+          problems.push(`${one.fileName} could not be saved on this phone.`);
+        }
       }
+      setWaiting(waiting);
       if (problems.length > 0) await inform({ title: 'Not added', message: problems.join('\n') });
     },
 
-    add(naming: Naming) {
-      if (file) isQueued.current = enqueue(file, naming);
-      return isQueued.current;
+    async add(naming: Naming, supersedes?: string) {
+      if (!file) return false;
+      const addition = enqueue(file, naming, supersedes);
+      additions.current.set(file, addition);
+      return addition;
     },
 
     async close() {
-      setFile(undefined);
-      if (file && !(await isQueued.current)) await intake.forget(file);
+      setWaiting((waiting) => waiting.filter((other) => other !== file));
+      if (file && !(await additions.current.get(file))) await intake.forget(file);
     },
   };
 }

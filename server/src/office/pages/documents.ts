@@ -1,5 +1,6 @@
 import {
   documentName,
+  FILE_NAME_PATTERNS,
   MAX_DOCUMENT_BYTES,
   MAX_DOCUMENT_MB,
   MAX_DOCUMENT_PAGES,
@@ -51,6 +52,7 @@ export const newDocuments = page({
   view: 'documents/add',
   load: async (visit, typed) => ({
     current: await listCurrent(visit),
+    patterns: FILE_NAME_PATTERNS,
     limits: { megabytes: MAX_DOCUMENT_MB, pages: MAX_DOCUMENT_PAGES },
     values: typed ?? visit.query,
   }),
