@@ -1,6 +1,7 @@
 import type { ShownDocument } from '@/documents/listing';
 import { useKeeping } from '@/documents/useKeeping';
 import { progressOf } from '@/documents/wishes';
+import { plural } from '@/lib/plural';
 import { useSendProgress } from '@/sync/useQueue';
 import { Badge, type BadgeProps } from '../Badge';
 import { Row } from '../Layout';
@@ -22,16 +23,19 @@ export function DocumentBadges({ document }: { document: ShownDocument }) {
     if (isWhole) return { label: 'Kept offline', tone: 'success' };
     const share = percent(held / bytes);
     return keeping.error
-      ? { label: `Only ${share} kept`, tone: 'warning' }
+      ? { label: held > 0 ? `Only ${share} kept` : 'Not kept yet', tone: 'warning' }
       : { label: `Storing ${share}`, tone: 'accent', icon: 'cloud-download' };
   }
 
   const prepared =
     pages.length > 1 ? ` ${pages.filter(({ tiles }) => tiles).length} of ${pages.length}` : '';
+  const lost = pages.filter(({ failure }) => failure).length;
   const badges: BadgeProps[] = [];
   if (archived) badges.push({ label: 'Archived', icon: 'archive-outline' });
   if (supersededBy) badges.push({ label: 'Superseded', tone: 'danger' });
   if (state === 'failed') badges.push({ label: 'Cannot be shown', tone: 'danger' });
+  else if (lost > 0)
+    badges.push({ label: `${plural(lost, 'page')} cannot be shown`, tone: 'warning' });
   if (state === 'preparing')
     badges.push({ label: `Preparing${prepared}`, icon: 'hourglass-outline' });
   if (state === 'ready' && keeping.heldBytes?.[id] !== undefined) badges.push(keptBadge());

@@ -4,8 +4,8 @@ import { ALL_CURRENT, offlineBytes, progressOf, wishesFor } from '@/documents/wi
 import { formatBytes } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import { isApiError } from '@/services/http/apiError';
-import { Card } from '../Card';
 import { confirm } from '../dialogs/dialogs';
+import { Column } from '../Layout';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
@@ -59,10 +59,10 @@ export function KeepAll({ projectId }: { projectId: string }) {
   const isCut = isApiError(error, 'unreachable');
   if (current.length === 0) return null;
   return (
-    <Card>
+    <Column gap="sm">
       <ToggleRow
         title="Keep all current offline"
-        subtitle={`${plural(current.length, 'document')}, ${formatBytes(progressOf(current, kept).bytes)}, and any that follow`}
+        subtitle={`${plural(current.length, 'document')}, ${formatBytes(progressOf(current, kept).bytes)}, and later ones`}
         value={kept.wishes.includes(ALL_CURRENT)}
         onChange={(isOn) => (isOn ? keep(ALL_CURRENT) : drop([ALL_CURRENT]))}
       />
@@ -81,6 +81,6 @@ export function KeepAll({ projectId }: { projectId: string }) {
           )}
         </>
       )}
-    </Card>
+    </Column>
   );
 }

@@ -15,7 +15,7 @@ export function KeptDocuments({ projectId, code }: { projectId: string; code: st
   return (
     <ListRow
       leading={<IconTile icon="documents-outline" />}
-      title={`${plural(wished.length, 'document')} kept offline`}
+      title={`${plural(wished.length, 'document')} ${held < bytes ? 'to keep' : 'kept'} offline`}
       subtitle={`${code} · ${size}`}
       trailing={
         <IconButton

@@ -103,7 +103,8 @@ export async function writePhotoReport({ firm, project, madeBy, madeAt, photos }
     ...((open || closed) && { Defects: `${open} open, ${closed} closed` }),
     Made: `${writeTime(madeAt)}, by ${madeBy}`,
   };
-  const footer = 'Marks were added after each photo was taken.';
+  const isMarked = photos.some(({ marks }) => marks.length > 0);
+  const footer = isMarked ? 'Marks were added after the photos were taken.' : '';
   return renderPdf(
     { title: `${project.name}, photo report`, project, header: 'Photo report', footer },
     (pages) => {
