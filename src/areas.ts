@@ -1,6 +1,7 @@
 import { assistant } from '@/assistant/area';
 import { budget } from '@/budget/area';
 import { calculations } from '@/calculations/area';
+import { deeds } from '@/deeds/area';
 import { documents } from '@/documents/area';
 import { estimates } from '@/estimates/area';
 import { marks } from '@/marks/area';
@@ -22,5 +23,6 @@ export const AREAS: Area[] = [
   marks,
   measuring,
   photos,
+  deeds,
   assistant,
 ];

@@ -41,8 +41,8 @@ export type Capabilities = z.infer<typeof capabilitiesSchema>;
 /** A record or a list in the chat's own project. */
 const linkSchema = z.discriminatedUnion('to', [
   z.object({ to: z.literal('calculation'), id: z.string(), revision: z.int().optional() }),
-  z.object({ to: z.literal('package'), id: z.string() }),
-  z.object({ to: z.enum(['calculations', 'boq', 'quotations', 'budget']) }),
+  z.object({ to: z.enum(['package', 'photo']), id: z.string() }),
+  z.object({ to: z.enum(['calculations', 'boq', 'quotations', 'budget', 'variations', 'photos']) }),
 ]);
 export type RecordLink = z.infer<typeof linkSchema>;
 

@@ -15,7 +15,7 @@ export const deedSchema = z.object({
   byName: z.string().nullable(),
   /** Follows the name: "accepted bill row 2.14". */
   text: z.string(),
-  /** The note or reason that came with it. */
+  /** The note or reason that came with it, or a photo's caption as it is now. */
   remark: z.string().nullable(),
   /** What it was done to, which may have gone since. */
   record: recordRefSchema.nullable(),

@@ -10,6 +10,23 @@ export const hasForecast = (figures: BudgetFigures): figures is ForecastFigures 
 export const isForecastOver = ({ forecastVariance }: ForecastFigures) =>
   forecastVariance.startsWith('-');
 
+/** How far a cost code is forecast to end over its budget. */
+export interface Overrun {
+  costCode: string;
+  name: string;
+  amount: string;
+}
+
+/** Until a project has a budget, nothing is over it. */
+export function overrunsOf({ lines, totals }: Budget): Overrun[] {
+  if (Big(totals.budget).eq(0)) return [];
+  return lines.filter(isForecastOver).map(({ costCode, name, forecastVariance }) => ({
+    costCode,
+    name,
+    amount: forecastVariance.slice(1),
+  }));
+}
+
 /** The largest overrun comes first. Among lines that are not over, the fullest does. */
 export function worstFirst<Line extends BudgetFigures>(lines: Line[]) {
   return lines

@@ -62,7 +62,7 @@ const MASONRY: Bidder[] = [
 ];
 
 const STEELWORK: Bidder[] = [
-  ['Redcar Fabrications', 1.02],
+  ['Redcar Fabrications', 1.02, {}, { validUntil: inDays(5) }],
   ['Wyre Steel', 0.98, { S3: null }],
 ];
 

@@ -12,6 +12,7 @@ import { feed } from './feed/feature';
 import { firm } from './firm/feature';
 import { fileStore } from './files/store';
 import { forgetOldKeys } from './http/idempotency';
+import { inbox } from './inbox/feature';
 import { marks } from './marks/feature';
 import { measuring } from './measuring/feature';
 import { outbox } from './outbox';
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   attachments,
   marks,
   deeds,
+  inbox,
   assistant,
   feed,
   office,

@@ -1,6 +1,8 @@
 import type { RecordLink } from '@quoin/contract/assistant';
 import type { Href } from 'expo-router';
+import { variationsLink } from '@/budget/links';
 import { calculationLink, revisionLink } from '@/calculations/links';
+import { photoLink } from '@/photos/links';
 import { packageLink } from '@/procurement/links';
 import { projectLink } from '@/projects/links';
 
@@ -10,9 +12,18 @@ export const assistantLink = (projectId: string, calculationId?: string): Href =
 });
 
 export function recordLink(projectId: string, link: RecordLink) {
-  if (link.to === 'package') return packageLink(projectId, link.id);
-  if (link.to !== 'calculation') return projectLink(projectId, link.to);
-  return link.revision
-    ? revisionLink(projectId, link.id, link.revision)
-    : calculationLink(projectId, link.id);
+  switch (link.to) {
+    case 'calculation':
+      return link.revision
+        ? revisionLink(projectId, link.id, link.revision)
+        : calculationLink(projectId, link.id);
+    case 'package':
+      return packageLink(projectId, link.id);
+    case 'photo':
+      return photoLink(projectId, link.id);
+    case 'variations':
+      return variationsLink(projectId);
+    default:
+      return projectLink(projectId, link.to);
+  }
 }

@@ -2,23 +2,18 @@ import { boqRowKind, packageKind } from '@quoin/contract/records';
 import { projectLink } from '@/projects/links';
 import type { Findable } from '@/sync/findable';
 import type { Workspace } from '@/sync/workspace';
-import { NO_FILTER } from './billReview';
 import { packageLink } from './links';
-import { openReviewPlaces } from './reviewPlaces';
+import { filterFor, narrowBill } from './reviewPlaces';
 
 /** A row has no screen of its own, so the bill opens searched for it. */
 export async function findableRows(workspace: Workspace, projectId: string) {
-  const { store } = workspace.part(openReviewPlaces);
   const rows = await workspace.records.list(boqRowKind, projectId);
-  return rows.map(({ ref, description, section }): Findable => ({
-    code: ref,
-    title: description,
-    detail: section ?? undefined,
+  return rows.map((row): Findable => ({
+    code: row.ref,
+    title: row.description,
+    detail: row.section ?? undefined,
     link: projectLink(projectId, 'boq'),
-    onOpen() {
-      const filter = { ...NO_FILTER, section: section ?? '', search: ref || description };
-      store.setState((places) => ({ [projectId]: { ...places[projectId], filter } }));
-    },
+    onOpen: () => narrowBill(workspace, projectId, filterFor(row)),
   }));
 }
 

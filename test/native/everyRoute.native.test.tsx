@@ -35,6 +35,7 @@ const DRAWING = `${PROJECT}/documents/[documentId]`;
 /** For each route, a text that shows it has its data, and then the same for each of its tabs. */
 const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?]> = {
   '/': ['Canal Street Offices'],
+  '/inbox': ['Column C1'],
   '/settings': ['Everything is synced'],
   '/+not-found': ['Nothing at this link'],
   [PROJECT]: [
@@ -75,6 +76,7 @@ const SCREENS: Record<string, [string | RegExp, Record<string, string | RegExp>?
   [`${ESTIMATE}/versions/[number]/quote`]: ['2.25 m2 × £70.64'],
   [`${ESTIMATE}/versions/[number]`]: ['+£14.45'],
   [`${ESTIMATE}/conflict`]: ['Nothing to resolve'],
+  [`${PROJECT}/what-changed`]: [/took the measurement Slab/],
   [`${PROJECT}/search`]: ['Find a record of this project'],
   [`${PROJECT}/costs`]: ['Reinforcement bar, 16 mm'],
   [`${PROJECT}/packages/[packageId]`]: ['Recommended', { 'Side by side': 'Not priced' }],

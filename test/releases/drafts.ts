@@ -4,6 +4,7 @@ import { chatDraftName, chatDraftSchema } from '@/assistant/draft';
 import { draftSchema, editDraftName, newDraftName } from '@/calculations/drafts';
 import { traceDraftName, traceSchema } from '@/measuring/traces';
 import { packDraftName, packDraftSchema } from '@/packs/draft';
+import { lastLookName, lastLookSchema } from '@/deeds/lastLook';
 import { photoDetailsName, photoDetailsSchema } from '@/photos/detailsDraft';
 import { PICKING_FOR } from '@/photos/intake';
 import { OVERLOADED } from '../support/calls/furnish';
@@ -66,6 +67,7 @@ export const draftsOf = ({ projectId = '', calculationId = '' }) => ({
       { category: 'progress', captions: { [randomUUID()]: 'Drain r' } },
     ],
   ],
+  'deeds/useNews.ts': [[lastLookName(projectId), lastLookSchema, 3]],
   // An estimate's draft is made and read through the core.
   'estimates/editing.ts': [],
   'photos/intake.ts': [[PICKING_FOR, z.string(), projectId]],

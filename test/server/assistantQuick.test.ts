@@ -120,11 +120,11 @@ test('finds what needs attention and where the budget is overrun, with links', a
   const [summary, ...points] = (await chat.quick('needs-attention')).blocks;
   assert.equal(
     summary.text,
-    '1 calculation fails, 1 cost code is heading over budget, 1 package awaits a decision and 3 bill rows await review.',
+    '1 calculation fails, 1 package awaits a decision, 3 bill rows await review and 1 cost code is heading over budget.',
   );
   assert.deepEqual(
     points.map(({ link }) => link),
-    [{ to: 'calculation', id }, { to: 'budget' }, { to: 'package', id: packageId }, { to: 'boq' }],
+    [{ to: 'calculation', id }, { to: 'package', id: packageId }, { to: 'boq' }, { to: 'budget' }],
   );
   assert.match(
     (await chat.quick('budget-overruns')).text,

@@ -49,6 +49,7 @@ test('no deed keeps a deleted photo’s caption, or tells of a chat', async () =
   const jpeg = await plain(64, 48).jpeg().toBuffer();
   const { id } = await editor.post(`${path}/attachments`, photoForm(jpeg));
   await editor.patch(`/attachments/${id}`, { caption: 'My passport' });
+  assert.equal((await viewer.get(`${path}/deeds`)).items[1].remark, 'My passport');
   await editor.delete(`/attachments/${id}`);
   const chat = { contextType: 'project', contextId: project.id };
   await editor.post('/assistant/messages', { ...chat, question: 'needs-attention' });

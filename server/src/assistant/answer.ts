@@ -1,4 +1,4 @@
-import type { Block, ChatContext, Point, Proposal } from '@quoin/contract/assistant';
+import type { Block, ChatContext, Point, Proposal, RecordLink } from '@quoin/contract/assistant';
 import type { Scope } from '../procurement/scope';
 import type { Workers } from '../workers/pool';
 import type { Wording } from './wording';
@@ -23,6 +23,17 @@ export function paragraph(...sentences: (string | false | undefined)[]): Block {
 
 export function point(title: string, text: string, more?: Pick<Point, 'tone' | 'link'>): Point {
   return { kind: 'point', title, text, ...more };
+}
+
+export type List = Exclude<RecordLink, { id: string }>['to'];
+
+/** The first few, and a link to the list that has the rest. */
+export function firstOf(points: Point[], most: number, to: List) {
+  if (points.length <= most + 1) return points;
+  return [
+    ...points.slice(0, most),
+    point(`And ${points.length - most} others`, `See the ${to}.`, { link: { to } }),
+  ];
 }
 
 export function plainText(blocks: Block[]) {

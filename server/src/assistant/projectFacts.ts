@@ -1,7 +1,7 @@
 import { explainRecommendation } from '@quoin/contract/awardWords';
-import type { BoqTallies } from '@quoin/contract/boq';
 import { isUncoded, type BudgetLine, type ForecastFigures } from '@quoin/contract/budget';
 import { isForecastOver } from '@quoin/contract/forecast';
+import { undecidedIn } from '@quoin/contract/inboxRules';
 import type { PackageSummary } from '@quoin/contract/packages';
 import type { QuotationSummary } from '@quoin/contract/quotations';
 import Big from 'big.js';
@@ -86,15 +86,6 @@ export function budgetPoint(line: BudgetLine, words: ProjectWording) {
   });
 }
 
-export function reviewPoint({ imported, flagged }: BoqTallies, { counted, money }: ProjectWording) {
-  const waiting = `${counted(imported.count, 'row awaits', 'rows await')} review, worth ${money(imported.amount)}.`;
-  const doubts = ` The bill has ${counted(flagged.count, 'flagged row', 'flagged rows')}.`;
-  return point('Bill of quantities', waiting + (flagged.count > 0 ? doubts : ''), {
-    tone: 'warning',
-    link: { to: 'boq' },
-  });
-}
-
 export function bidPrice(
   { total, levelledTotal, missingCount }: QuotationSummary,
   { counted, money }: ProjectWording,
@@ -126,9 +117,7 @@ function contest(bids: QuotationSummary[], words: ProjectWording) {
   return `${leader.supplierName} is lowest at ${price}. That is ${lead} ${rival}.${undercut}`;
 }
 
-export function awaitsDecision({ quotations }: PackageSummary) {
-  return quotations.some(({ status }) => status === 'received');
-}
+export const awaitsDecision = (summary: PackageSummary) => undecidedIn(summary).length > 0;
 
 export function undecidedFirst(packages: PackageSummary[]) {
   return packages.toSorted((a, b) => Number(awaitsDecision(b)) - Number(awaitsDecision(a)));

@@ -38,6 +38,7 @@ export function wordingWith(marks?: NumberMarks) {
 
   return {
     locale,
+    decimal,
     utilisation,
     value,
     checkAt,

@@ -31,7 +31,7 @@ export const postBudgetImport = route(endpoints.postBudgetImport, {
       return storeAlone(call, async (scope) => {
         const { request, report, preview } = await planBudget(scope, file, body.wholeEdition);
         requireAsPreviewed(body.confirm, () => preview);
-        await setBudget(scope, request);
+        await setBudget(scope, request, 'imported the budget from a file');
         return report;
       });
     }),

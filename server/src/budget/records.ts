@@ -18,6 +18,7 @@ import {
 import { namesTopic } from '../projects/topics';
 import { readBudget } from './budget';
 import { readOrders } from './orders';
+import { noteOverruns } from './overruns';
 import { readVariations } from './variations';
 import { noteWeek, readWeeks } from './weeks';
 
@@ -28,6 +29,12 @@ async function budgetIn(scope: ProjectScope) {
   const budget = budgets.get(scope) ?? (await readBudget(scope));
   budgets.set(scope, budget);
   return budget;
+}
+
+async function noteForecast(scope: ProjectScope) {
+  const budget = await budgetIn(scope);
+  await noteOverruns(scope, budget);
+  return noteWeek(scope, budget.totals);
 }
 
 const byNumber = <Shape extends { id: string; number: number }>(record: Shape) => ({
@@ -66,7 +73,7 @@ export const records = [
   storedRecords(forecastWeekKind, {
     list: async (scope) => (await readWeeks(scope)).map(({ week }, order) => ({ id: week, order })),
     // Every write that can move the forecast ends here, under the log's lock.
-    follows: [[budgetLineKind, async (scope) => noteWeek(scope, (await budgetIn(scope)).totals)]],
+    follows: [[budgetLineKind, noteForecast]],
     read: async (scope, ids) =>
       (await readWeeks(scope))
         .map((record, order) => ({ id: record.week, record, order }))

@@ -1,10 +1,15 @@
 import type { Deed, DeedsQuery } from '@quoin/contract/deeds';
+import { attachmentKind } from '@quoin/contract/records';
 import { z } from 'zod';
 import { runSql, type Connection } from '../db/sql';
 import { readCursor, toPage } from '../http/paging';
 import type { ProjectScope } from '../log/sources';
 
 type Scope = Connection & { projectId: string };
+
+/** It is looked up and never logged, since it must go when its photo is deleted. */
+const CAPTION = `CASE WHEN record_type = '${attachmentKind.type}' THEN
+  (SELECT nullif(caption, '') FROM attachments WHERE id = record_id::uuid) END`;
 
 /** The newest of a project's deeds that meet the SQL condition `where`. */
 export async function readDeeds(
@@ -14,7 +19,8 @@ export async function readDeeds(
 ) {
   const rows = await runSql<Omit<Deed, 'at'> & { at: Date }>(
     scope,
-    `SELECT deed_number AS number, at, user_id AS "byId", deed AS text, remark,
+    `SELECT deed_number AS number, at, user_id AS "byId", deed AS text,
+       coalesce(remark, ${CAPTION}) AS remark,
        (SELECT display_name FROM users WHERE id = user_id) AS "byName",
        CASE WHEN record_type IS NOT NULL THEN json_build_object('type', record_type, 'id', record_id)
        END AS record

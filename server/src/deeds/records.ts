@@ -1,5 +1,5 @@
 import { DEEDS_IN_FEED } from '@quoin/contract/deeds';
-import { deedKind } from '@quoin/contract/records';
+import { attachmentKind, deedKind } from '@quoin/contract/records';
 import { selectIds, storedRecords } from '../log/sources';
 import { namesTopic } from '../projects/topics';
 import { readDeeds } from './deeds';
@@ -16,7 +16,10 @@ export const records = [
   storedRecords(deedKind, {
     isLong: true,
     list: selectIds(LATEST),
-    follows: [[namesTopic, selectIds(`${LATEST} AND user_id = ANY($ids)`)]],
+    follows: [
+      [namesTopic, selectIds(`${LATEST} AND user_id = ANY($ids)`)],
+      [attachmentKind, selectIds(`${LATEST} AND record_id = ANY($ids)`)],
+    ],
     async read(scope, ids) {
       const where = `${IS_IN_FEED} AND ${FEED_ID} = ANY($ids)`;
       const deeds = await readDeeds(scope, where, { ids, limit: ids.length });

@@ -70,5 +70,5 @@ export async function makeBudget(scope: WriteScope, request: BudgetFromEstimate)
       `The net cost of ${credit.costCode} is below 0, which no budget can be.`,
     );
   }
-  return setBudget(scope, { lines });
+  return setBudget(scope, { lines }, `set the budget from the estimate ${preview.estimate.name}`);
 }

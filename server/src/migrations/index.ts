@@ -25,6 +25,7 @@ import * as forecast from './024-forecast';
 import * as packs from './025-packs';
 import * as deeds from './026-deeds';
 import * as tendering from './027-tendering';
+import * as inbox from './028-inbox';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -55,4 +56,5 @@ export const migrations: { name: string; sql: string }[] = [
   packs,
   deeds,
   tendering,
+  inbox,
 ];

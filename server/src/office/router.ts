@@ -12,9 +12,11 @@ import * as calculationForms from './pages/calculationForms';
 import * as calculations from './pages/calculations';
 import * as comparison from './pages/comparison';
 import * as costBooks from './pages/costBooks';
+import * as deeds from './pages/deeds';
 import * as documents from './pages/documents';
 import * as estimates from './pages/estimates';
 import * as firm from './pages/firm';
+import * as inbox from './pages/inbox';
 import * as members from './pages/members';
 import * as packages from './pages/packages';
 import * as packs from './pages/packs';
@@ -29,6 +31,8 @@ import { OFFICE } from './visit';
 
 const PAGES = [
   projects,
+  inbox,
+  deeds,
   costBooks,
   firm,
   members,

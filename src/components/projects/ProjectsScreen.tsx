@@ -1,21 +1,25 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { matchesSearch } from '@quoin/contract/matchesSearch';
+import { useInbox } from '@/inbox/useInbox';
 import { plural } from '@/lib/plural';
 import { useProjects } from '@/projects/useProjects';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
+import { InboxSummary } from '../inbox/InboxSummary';
 import { ListBody } from '../ListBody';
 import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
 import { DataAge } from '../sync/OfflineBanner';
 import { QueryContent } from '../sync/QueryContent';
 import { QueueLink } from '../sync/QueueLink';
+import { useInSight } from '../useInSight';
 import { ProjectCard } from './ProjectCard';
 
 export function ProjectsScreen() {
   const query = useProjects();
+  const inbox = useInbox(useInSight());
   const [search, setSearch] = useState('');
   const hasProjects = Boolean(query.data?.length);
 
@@ -83,12 +87,15 @@ export function ProjectsScreen() {
             spaced
             data={canFold && !showsArchived ? live : [...live, ...archived]}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <ProjectCard project={item} />}
-            onRefresh={query.refetch}
+            renderItem={({ item }) => (
+              <ProjectCard project={item} awaiting={inbox.itemsIn(item.id)} />
+            )}
+            onRefresh={() => Promise.all([query.refetch(), inbox.refetch()])}
             header={
               <>
                 <DataAge error={query.error} fetchedAt={query.dataUpdatedAt} />
                 <QueueLink />
+                {!search && <InboxSummary inbox={inbox} />}
               </>
             }
             empty={canFold ? undefined : empty}

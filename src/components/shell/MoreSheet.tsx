@@ -1,5 +1,7 @@
 import type { Project } from '@quoin/contract/projects';
 import { router } from 'expo-router';
+import { deedsLink } from '@/deeds/links';
+import { DeedsItem } from '../deeds/DeedsItem';
 import { Column, Row } from '../Layout';
 import { RoleBadge } from '../projects/RoleBadge';
 import { Sheet } from '../sheets/Sheet';
@@ -43,6 +45,10 @@ export function MoreSheet({ project, tabs, open, onChoose, onClose }: MoreSheetP
           ))}
         </Column>
       )}
+      <DeedsItem
+        projectId={project.id}
+        onPress={closeAnd(() => router.navigate(deedsLink(project.id)))}
+      />
       {PROJECT_LINKS.map(({ link, ...item }) => (
         <SheetItem
           key={item.label}

@@ -99,6 +99,7 @@ export const CALLS: Record<string, Call> = {
     approver.post(`/projects/${(await add.sisterProject()).id}/archive`),
   ),
   'GET /projects/:id/changes': read(MEMBERS, inProject()),
+  'GET /inbox': read(SIGNED_IN, list),
   'GET /projects/:id/deeds': read(MEMBERS, inProject()),
   'POST /projects/:id/deeds-seen': write(
     MEMBERS,

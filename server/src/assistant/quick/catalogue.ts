@@ -2,7 +2,8 @@ import type { Capabilities, ChatContext } from '@quoin/contract/assistant';
 import { refusedField } from '../../http/errors';
 import type { Answer, Subject } from '../answer';
 import { makeItPass, whatChanged, whatGoverns } from './calculationAnswers';
-import { budgetOverruns, lowestQuotations, needsAttention } from './projectAnswers';
+import { needsAttention } from './needsAttention';
+import { budgetOverruns, lowestQuotations } from './projectAnswers';
 
 type QuickQuestion = Capabilities['questions'][number] & {
   answer(subject: Subject): Promise<Answer>;

@@ -21,6 +21,7 @@ import {
   projectAddress,
 } from '../audiences';
 import { CURRENCIES } from '../currencies';
+import { summariseInbox } from '../inboxRows';
 import { page } from '../page';
 import { OFFICE } from '../visit';
 
@@ -28,12 +29,13 @@ export const projects = page({
   path: '/',
   audience: everyone,
   view: 'projects',
-  async load({ call, listAll, query, isAdmin }) {
+  async load(visit) {
+    const { call, listAll, query, isAdmin } = visit;
     const list = await call(getProjects, undefined, { query: { ...query, archived: 'false' } });
     const archived = await call(getProjects, undefined, { query: { archived: 'true', limit: 1 } });
     const hasArchived = archived.items.length > 0;
     const isFirstDay = isAdmin && (await Project.count()) === 0;
-    if (!isFirstDay) return { list, hasArchived };
+    if (!isFirstDay) return { list, hasArchived, inbox: await summariseInbox(visit) };
     const { name } = await call(getFirm);
     return { isFirstDay, hasLetterhead: name !== '', books: await listAll(getCostBooks) };
   },
