@@ -1,5 +1,6 @@
 import type { Sequelize } from 'sequelize';
 import type { Served } from './http/app';
+import type { Movable } from './http/movable';
 import type { Source } from './log/sources';
 import type { Job, Services } from './services';
 
@@ -9,8 +10,7 @@ export interface Feature extends Served {
   /** Its kinds of record in a project's feed. */
   records?: Source[];
   jobs?: Job<never>[];
-  /** What `services.callThread` can ask for by name, beside its routes. */
-  threadHandlers?: Record<string, (services: Services, request: never) => Promise<unknown>>;
+  movables?: Movable<never, unknown>[];
   /** Runs after the migrations and before the first request, perhaps on several copies at once. */
   prepare?(services: Services): Promise<void>;
   /** Runs every minute on every copy of the server, so it must be cheap and safe to overlap. */

@@ -3,7 +3,7 @@ import type { Identity } from './accessTokens';
 
 /** Asks a worker thread, which has the whole server's code and services of its own, for an answer. */
 export interface ThreadCall {
-  /** Of a route, or of one of a feature's `threadHandlers`. */
+  /** Of a route, or of one of a feature's `movables`. */
   name: string;
   /** Plain data, as the answer must be. */
   request: unknown;

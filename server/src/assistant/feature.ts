@@ -1,5 +1,6 @@
 import { editListeners } from '../calculations/save';
 import type { Feature } from '../feature';
+import { modelBriefing, quickAnswer } from './fromRecords';
 import { initModels } from './models';
 import { settleProposals } from './proposals';
 import * as routes from './routes';
@@ -9,4 +10,5 @@ editListeners.add(settleProposals);
 export const assistant: Feature = {
   initModels,
   routes: Object.values(routes),
+  movables: [quickAnswer, modelBriefing],
 };

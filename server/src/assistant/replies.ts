@@ -6,11 +6,10 @@ import { unavailable } from '../http/errors';
 import type { Services } from '../services';
 import type { Answer } from './answer';
 import { caveatsOn } from './caveats';
+import { quickAnswer, subjectOf } from './fromRecords';
 import { presentMessage } from './messages';
 import { Message, type MessageRow } from './models';
-import { quickQuestion } from './quick/catalogue';
 import { answerTyped } from './typed/answerTyped';
-import { wordingWith } from './wording';
 
 /** What an answer may take besides the model's time. */
 const OWN_WORK_SECONDS = 15;
@@ -42,13 +41,11 @@ async function answer(
   { numbers, waitingEdits = 0 }: Asker,
 ): Promise<Answer> {
   const { projectId, contextType, contextId, question } = asked;
-  const words = wordingWith(numbers);
-  const { db, workers } = services;
-  const subject = { db, workers, projectId, contextType, contextId, words, waitingEdits };
+  const chat = { projectId, contextType, contextId, numbers, waitingEdits };
   const { blocks, proposal } = await (question
-    ? quickQuestion(contextType, question).answer(subject)
-    : answerTyped(services, subject, asked));
-  return { blocks: [...(await caveatsOn(subject)), ...blocks], proposal };
+    ? quickAnswer.run(services, { chat, question })
+    : answerTyped(services, chat, asked));
+  return { blocks: [...(await caveatsOn(subjectOf(services, chat))), ...blocks], proposal };
 }
 
 async function writeReply(services: Services, asked: Message, asker: Asker) {

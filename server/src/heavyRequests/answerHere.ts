@@ -1,7 +1,7 @@
 import { createServices } from '../createServices';
 import { connect } from '../db/connect';
-import type { Feature } from '../feature';
 import { features } from '../features';
+import type { Movable } from '../http/movable';
 import { answerMoved } from '../http/movedRequest';
 import { createLogger } from '../logger';
 import type { Services } from '../services';
@@ -13,9 +13,9 @@ interface Order extends Omit<ThreadCall, 'sort'> {
   settings: Settings;
 }
 
-const handlers: NonNullable<Feature['threadHandlers']> = {};
-for (const { routes = [], threadHandlers } of features) {
-  Object.assign(handlers, threadHandlers);
+const handlers: Record<string, Movable<never, unknown>['work']> = {};
+for (const { routes = [], movables = [] } of features) {
+  for (const { name, work } of movables) handlers[name] = work;
   for (const route of routes) {
     handlers[routeName(route)] = (own, request: MovedRequest) => answerMoved(own, route, request);
   }
@@ -35,5 +35,5 @@ async function openServices(settings: Settings) {
 /** Runs on a worker thread. */
 export async function answerHere({ settings, name, request }: Order): Promise<unknown> {
   services ??= await openServices(settings);
-  return handlers[name]!(services, request as never);
+  return handlers[name]!(services, request as never, {});
 }

@@ -7,4 +7,4 @@ export const read = task({ name: 'Reading this', seconds: 60, isQuick: true, loa
 // Writes wait for each other's locks, and whoever holds one may need a thread to finish.
 export const write = task({ name: 'Saving this', seconds: 60, isQuick: true, atOnce: 1, load });
 
-export const long = task({ name: 'This request', seconds: 300, load });
+export const long = task({ name: 'This request', seconds: 600, load });

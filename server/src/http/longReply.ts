@@ -28,7 +28,7 @@ export const openObject = (fields: object) => `${JSON.stringify(fields).slice(0,
 export const prefersBrief = (request: Request) =>
   /\breturn=minimal\b/.test(request.get('Prefer') ?? '');
 
-const making = createTurns(2);
+const making = createTurns(1);
 
 /** Many long replies at once would take every connection, and most of the main thread's time. */
 async function* inTurn(pieces: AsyncIterable<string>, signal: AbortSignal) {

@@ -1,14 +1,14 @@
 import type { Feature } from '../feature';
 import { sweepStagedFiles } from './imports/stagedFiles';
 import { initModels } from './models';
-import { threadHandlers } from './pageSteps';
+import { showPage, takeForm } from './pageSteps';
 import { officeRouter } from './router';
 import { forgetLapsedSessions } from './sessions';
 
 export const office: Feature = {
   initModels,
   pages: officeRouter,
-  threadHandlers,
+  movables: [showPage, takeForm],
   async upkeep({ settings }) {
     await forgetLapsedSessions();
     await sweepStagedFiles(settings);

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { KEY_REUSED } from '@quoin/contract/common';
 import { explain } from '../http/errorHandler';
 import { forbidden, refused, type ApiError } from '../http/errors';
-import { hereOrOnThread, MoveToThread } from '../http/moveToThread';
+import { movable, type Circumstances } from '../http/movable';
+import { MoveToThread } from '../http/moveToThread';
 import type { UploadedFile } from '../http/upload';
 import { renderPage } from '../pages/render';
 import type { Services } from '../services';
@@ -12,7 +13,7 @@ import { fieldsOf } from './formBodies';
 import type { Texts } from './forms';
 import { unsealForm } from './heldForms';
 import { pageLinks, queryString } from './paging';
-import { startVisit, type Arrival, type Circumstances, type Visit } from './visit';
+import { startVisit, type Arrival, type Visit } from './visit';
 
 // Showing a page and taking its form each go from plain data to plain data. So either can start
 // again on a worker thread, when a route that it calls meets a long record.
@@ -89,8 +90,9 @@ export const pagesByPath = new Map<string, Page<Visit>>();
 async function show(
   services: Services,
   { path, arrival, typed, refusal, notice }: Showing,
-  circumstances?: Circumstances,
+  circumstances: Circumstances,
 ) {
+  if (Object.keys(typed ?? {}).length > MOST_FIELDS_IN_PLACE) circumstances.moveToThread?.();
   const { audience, load, view } = pagesByPath.get(path)!;
   const visit = await audience(startVisit(services, arrival, circumstances));
   const content = await load(visit, typed, refusal?.fields);
@@ -125,9 +127,10 @@ export function refuse({ logger }: Services, step: Step, typed: Texts, cause: un
 async function take(
   services: Services,
   step: Taking,
-  circumstances?: Circumstances,
+  circumstances: Circumstances,
 ): Promise<Answer> {
   const { path, arrival, form, file } = step;
+  if (form instanceof Uint8Array) circumstances.moveToThread?.();
   const typed = fieldsOf(form);
   if (typed.held) return handBack(step, await unsealForm(services.settings, typed.held));
   if (!isFormToken(arrival.formToken, typed.token)) return handBack(step, typed);
@@ -143,24 +146,5 @@ async function take(
   }
 }
 
-export const threadHandlers = { showPage: show, takeForm: take };
-
-export function showPage(services: Services, request: Showing, signal: AbortSignal) {
-  const call = { name: 'showPage', request, sort: 'read' } as const;
-  const onThread = () => services.callThread(call, signal) as ReturnType<typeof show>;
-  if (Object.keys(request.typed ?? {}).length > MOST_FIELDS_IN_PLACE) return onThread();
-  return hereOrOnThread(
-    (moveToThread) => show(services, request, { signal, moveToThread }),
-    onThread,
-  );
-}
-
-export function takeForm(services: Services, request: Taking, signal: AbortSignal) {
-  const call = { name: 'takeForm', request, sort: 'write' } as const;
-  const onThread = () => services.callThread(call, signal) as ReturnType<typeof take>;
-  if (request.form instanceof Uint8Array) return onThread();
-  return hereOrOnThread(
-    (moveToThread) => take(services, request, { signal, moveToThread }),
-    onThread,
-  );
-}
+export const showPage = movable({ name: 'show page', sort: 'read', work: show });
+export const takeForm = movable({ name: 'take form', sort: 'write', work: take });

@@ -1,6 +1,7 @@
 import { MAX_PAGE_SIZE, type Page } from '@quoin/contract/common';
 import type { Request } from 'express';
 import { isAdministrator } from '../http/access';
+import type { Circumstances } from '../http/movable';
 import type { Route, RouteRequest } from '../http/route';
 import type { Services } from '../services';
 import { textsOf, type Texts } from './forms';
@@ -32,22 +33,15 @@ export function readArrival(request: Request, { session, formToken }: SignedIn) 
 
 export type Arrival = ReturnType<typeof readArrival>;
 
-export interface Circumstances {
-  signal?: AbortSignal;
-  moveToThread?(): void;
-  /** The posted form, whose key makes sending it twice store it once. */
-  typed?: Texts;
-}
-
 /** One request of a signed-in user, who acts through the same routes as the phone does. */
 export function startVisit(
   services: Services,
   arrival: Arrival,
-  { signal, moveToThread, typed }: Circumstances = {},
+  { signal, moveToThread, typed }: Circumstances & { typed?: Texts } = {},
 ) {
   const { user, locale } = arrival;
 
-  /** `id` is the route's `:id`. */
+  /** `id` is the route's `:id`. The key in a posted form makes sending it twice store it once. */
   async function call<Reply>(route: Route<Reply>, id?: string, sent: RouteRequest = {}) {
     const own = { user, params: { id }, idempotencyKey: typed?.key, signal, moveToThread };
     const reply = await route.perform(services, { ...own, ...sent });

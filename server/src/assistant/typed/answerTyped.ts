@@ -5,18 +5,17 @@ import { calcType } from '@quoin/engine/library';
 import { findPassages } from '../../documents/passages';
 import { ApiError, refused } from '../../http/errors';
 import type { Services } from '../../services';
-import { paragraph, plainText, type Answer, type Subject } from '../answer';
+import { paragraph, plainText, type Answer } from '../answer';
+import { modelBriefing, subjectOf, type Chat } from '../fromRecords';
 import { findMessages } from '../messages';
 import type { MessageRow } from '../models';
 import { propose } from '../proposals';
 import { requireModel } from '../questions';
 import { clipped, wordingWith, type Wording } from '../wording';
 import type { Briefing, NamedCalculation } from './briefing';
-import { calculationBriefing } from './calculationBriefing';
 import type { Completion } from './completion';
 import { citedPages, passageSections } from './documentPages';
 import { complete } from './modelClient';
-import { projectBriefing } from './projectBriefing';
 import { writePrompt, type Exchange } from './prompt';
 import {
   findNamed,
@@ -94,18 +93,17 @@ async function toAnswer(
 }
 
 export async function answerTyped(
-  { settings, logger }: Services,
-  subject: Subject,
+  services: Services,
+  chat: Chat,
   asked: MessageRow,
 ) {
+  const { settings, logger } = services;
+  const subject = subjectOf(services, chat);
   const question = plainText(asked.blocks);
   const history = await readHistory(asked);
-  // The model reads and sends back figures with a decimal point, whatever the asker's marks are.
-  const forModel = { ...subject, words: wordingWith() };
   // A follow-up, such as "make it 7 m then", names its record only in the question before.
-  const briefing = await (subject.contextType === 'project'
-    ? projectBriefing(forModel, [question, history[0]?.question ?? ''])
-    : calculationBriefing(forModel));
+  const questions = [question, history[0]?.question ?? ''];
+  const briefing = await modelBriefing.run(services, { chat, questions });
   const passages = subject.contextType === 'project' ? await findPassages(subject, question) : [];
   briefing.sections.unshift(...passageSections(passages));
 
