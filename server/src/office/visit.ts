@@ -37,16 +37,21 @@ export type Arrival = ReturnType<typeof readArrival>;
 export function startVisit(
   services: Services,
   arrival: Arrival,
-  { signal, moveToThread, typed }: Circumstances & { typed?: Texts } = {},
+  { signal, moveToThread: move, typed }: Circumstances & { typed?: Texts } = {},
 ) {
   const { user, locale } = arrival;
+  let hasWritten = false;
+
+  /** A move starts the visit again, so it is too late for one after a write. */
+  function moveToThread() {
+    if (!hasWritten) move?.();
+  }
 
   /** `id` is the route's `:id`. The key in a posted form makes sending it twice store it once. */
   async function call<Reply>(route: Route<Reply>, id?: string, sent: RouteRequest = {}) {
     const own = { user, params: { id }, idempotencyKey: typed?.key, signal, moveToThread };
     const reply = await route.perform(services, { ...own, ...sent });
-    // A move starts the visit again, so it is too late for one now.
-    if (route.method !== 'get') moveToThread = undefined;
+    hasWritten ||= route.method !== 'get';
     return reply;
   }
 
@@ -54,7 +59,7 @@ export function startVisit(
     const items: Item[] = [];
     let cursor: string | undefined;
     do {
-      if (cursor) moveToThread?.();
+      if (cursor) moveToThread();
       const page = await call(route, id, { query: { limit: MAX_PAGE_SIZE, cursor } });
       items.push(...page.items);
       cursor = page.nextCursor ?? undefined;
@@ -71,6 +76,7 @@ export function startVisit(
     write: numberWriter(locale),
     call,
     listAll,
+    moveToThread,
   };
 }
 

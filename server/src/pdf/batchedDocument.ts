@@ -26,6 +26,19 @@ export class BatchedDocument extends PDFDocument {
     this.isPlacing = false;
   }
 
+  // PDFKit turns the page over for each run of text and back again, which `PageContent` leaves out.
+  override save() {
+    return this.isPlacing ? this : super.save();
+  }
+
+  override transform(...matrix: Parameters<PDFKit.PDFDocument['transform']>) {
+    return this.isPlacing ? this : super.transform(...matrix);
+  }
+
+  override restore() {
+    return this.isPlacing ? this : super.restore();
+  }
+
   override widthOfString(text: string, options?: PDFKit.Mixins.TextOptions) {
     return this.isPlacing ? 0 : super.widthOfString(text, options);
   }

@@ -3,7 +3,7 @@ import { readLetterhead } from '../firm/firm';
 import { route } from '../http/route';
 import { member } from '../projects/access';
 import { readProject } from '../projects/projects';
-import { readPackageTexts } from './linePages';
+import { isLongPackage, readPackageTexts } from './linePages';
 import { Award } from './models';
 import { presentAward } from './packages';
 import { awardPdf, awardWorkbook } from './tasks';
@@ -11,10 +11,11 @@ import { awardPdf, awardWorkbook } from './tasks';
 function reportRoute(format: keyof typeof getAwardReport, task: typeof awardPdf) {
   return route(getAwardReport[format], {
     access: member('viewer', Award),
-    async handle({ services, params, signal, project: membership }) {
+    async handle({ services, params, signal, project: membership, moveToThread }) {
       const project = await readProject(membership);
       const stored = await Award.findByPk(params.id, { include: 'decider', rejectOnEmpty: true });
       const { record } = stored;
+      if (isLongPackage(record)) moveToThread();
       const read = async () => {
         const texts = await readPackageTexts(services, record);
         return {

@@ -1,10 +1,12 @@
 import type { PackageSummary } from '@quoin/contract/packages';
 import type { Connection } from '../db/sql';
-import type { Services } from '../services';
 import { MOST_PRICES_IN_PLACE } from './comparisons';
 import { pickLines, type LinePageRequest, type SheetTexts } from './levelling/linePage';
 import { readSheetTexts } from './sheets';
-import { linePage } from './tasks';
+
+/** A request that reads all the lines of such a package is answered on a worker thread. */
+export const isLongPackage = ({ lineCount, quotations }: { lineCount: number; quotations: unknown[] }) =>
+  lineCount * quotations.length > MOST_PRICES_IN_PLACE;
 
 export async function readPackageTexts(
   connection: Connection,
@@ -20,11 +22,9 @@ export async function readPackageTexts(
 
 /** Some of a package's lines, with every supplier's offer on each. */
 export async function readLinePage(
-  { db, workers }: Services,
+  { db }: Connection,
   summary: PackageSummary,
   request: LinePageRequest,
 ) {
-  const read = async () => ({ ...request, texts: await readPackageTexts({ db }, summary) });
-  const isSmall = summary.lineCount * summary.quotations.length <= MOST_PRICES_IN_PLACE;
-  return isSmall ? pickLines(await read()) : workers.run(linePage, read, undefined);
+  return pickLines(await readPackageTexts({ db }, summary), request);
 }

@@ -5,6 +5,7 @@ import { refused, refusedField } from '../http/errors';
 import { logDeed, logRemark } from '../log/notes';
 import { toAmount } from '../money';
 import { asSeen } from './levelling/tender';
+import { isLongPackage } from './linePages';
 import { Package, Settlement } from './models';
 import { readPackage } from './packages';
 import { lockPackage, lockPackageOf, requireOpenAsSeen, revisePackage } from './packageVersions';
@@ -29,6 +30,7 @@ export async function settleLine(scope: WriteScope, quotationId: string, request
   const figures = held.comparison.quotations.find(({ id }) => id === quotationId);
   if (!quotation || !figures) throw refused('That quotation has been withdrawn.');
 
+  if (isLongPackage(held.comparison)) scope.moveToThread?.();
   const { lines } = await readSheet<PackageLines>(scope, held.comparison.linesDigest);
   const line = lines.find(({ id, basis }) => id === rowId && basis !== 'rateOnly');
   if (!line) throw refusedField('lineId', `${held.name} has no such line in its totals.`);

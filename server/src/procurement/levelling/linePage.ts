@@ -25,7 +25,7 @@ export interface LinePageRequest extends LineFilter {
   lineId?: string;
 }
 
-export function pickLines({ texts, ...request }: LinePageRequest & { texts: SheetTexts }) {
+export function pickLines(texts: SheetTexts, request: LinePageRequest) {
   const { start, count, lineId } = request;
   const { lines, alternateLines, compare } = openSheets(texts);
   const found = lineId
