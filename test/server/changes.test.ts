@@ -195,3 +195,21 @@ test('a cursor of another project or other formats is gone, and a made-up one ma
   t.after(() => kind.format--);
   assert.equal((await ask(follower.cursor)).status, 410);
 });
+
+test('members who catch up alike share one reading, but not across roles or writes', async (t) => {
+  const { project, admin, approver, viewer } = await server.newProject();
+  const path = `/projects/${project.id}`;
+  const { cursor } = await downloadAfresh(viewer, project.id);
+  async function seenBy(member: typeof viewer) {
+    const { changes } = await member.get(`${path}/changes?after=${cursor}`);
+    const { name, myRole } = changes.find(({ type }) => type === 'project').record;
+    return [name, myRole];
+  }
+  await admin.patch(path, { name: 'Depot' });
+  const readings = t.mock.method(server.services.inTurn, 'snapshot').mock;
+  assert.deepEqual(await seenBy(admin), await seenBy(approver));
+  assert.equal(readings.callCount(), 1);
+  assert.deepEqual(await seenBy(viewer), ['Depot', 'viewer']);
+  await admin.patch(path, { name: 'Yard' });
+  assert.deepEqual(await seenBy(approver), ['Yard', 'approver']);
+});

@@ -1,9 +1,11 @@
 import type { Calculation as CalculationReply } from '@quoin/contract/calculations';
-import type { PageQuery } from '@quoin/contract/common';
+import type { Page, PageQuery } from '@quoin/contract/common';
 import type { InferAttributes, Transaction } from 'sequelize';
 import { calcType, memberOf } from '@quoin/engine/library';
+import type { AdmittedProject } from '../http/access';
 import { notFound } from '../http/errors';
 import { pageBy } from '../http/paging';
+import { untilNextWrite } from '../log/untilNextWrite';
 import { Calculation } from './models';
 
 export function presentCalculation(row: InferAttributes<Calculation>): CalculationReply {
@@ -27,11 +29,15 @@ export function presentCalculation(row: InferAttributes<Calculation>): Calculati
   };
 }
 
+const sharedPage = untilNextWrite<Page<CalculationReply>>((page) => JSON.stringify(page).length);
+
 /** Oldest first, an order that no save changes, so that none slips between two pages. */
-export async function listCalculations(projectId: string, query: PageQuery) {
-  const page = pageBy('position', 'ASC', query);
-  const rows = await Calculation.findAll(page.where({ projectId }));
-  return page.of(rows, presentCalculation);
+export function listCalculations(project: AdmittedProject, query: PageQuery) {
+  return sharedPage(project, query, async () => {
+    const page = pageBy('position', 'ASC', query);
+    const rows = await Calculation.findAll(page.where({ projectId: project.id }));
+    return page.of(rows, presentCalculation);
+  });
 }
 
 export async function findCalculation(id: string, transaction?: Transaction) {

@@ -77,7 +77,7 @@ export const putNationalChoices = route(endpoints.putNationalChoices, {
 
 export const getCalculations = route(endpoints.getCalculations, {
   access: member('viewer'),
-  handle: ({ project, query }) => listCalculations(project.id, query),
+  handle: ({ project, query }) => listCalculations(project, query),
 });
 
 export const postCalculation = route(endpoints.postCalculation, {

@@ -4,6 +4,7 @@ import type { AdmittedProject } from '../http/access';
 import { openObject } from '../http/longReply';
 import { readLogEnd } from '../log/end';
 import type { ReaderScope, Source } from '../log/sources';
+import { untilNextWrite } from '../log/untilNextWrite';
 import type { Services } from '../services';
 import { decodeCursor, encodeCursor, isAt, requireInLog, type Cursor, type Pass } from './cursor';
 import { fillPage } from './fillPage';
@@ -48,21 +49,27 @@ async function readPage(
   return toPage(sources, changes, await listPending(scope, sources, next), { ...end, pass: next });
 }
 
+const sharedNews = untilNextWrite<Buffer>(({ length }) => length);
+
 /** Each page is one snapshot, so its records agree with each other and with its `position`. */
 export async function readChanges(
   { db, sources, inTurn }: Services,
-  { id: projectId, role, logEnd }: AdmittedProject,
+  project: AdmittedProject,
   { after, maxBytes }: ChangesQuery,
   { signal, moveToThread }: { signal: AbortSignal | undefined; moveToThread(): void },
 ) {
+  const { id: projectId, role, logEnd } = project;
   const cursor = decodeCursor(sources, after);
   if (cursor && !cursor.pass && isAt(cursor, logEnd)) return toPage(sources, [], [], cursor);
 
   const pageBytes = cursor ? maxBytes : Math.min(maxBytes, FIRST_PAGE_BYTES);
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
-  return inTurn.snapshot(signal, () =>
-    db.transaction({ isolationLevel }, (transaction) =>
-      readPage({ db, transaction, projectId, role, moveToThread }, sources, cursor, pageBytes),
-    ),
-  );
+  const read = () =>
+    inTurn.snapshot(signal, () =>
+      db.transaction({ isolationLevel }, (transaction) =>
+        readPage({ db, transaction, projectId, role, moveToThread }, sources, cursor, pageBytes),
+      ),
+    );
+  // After a write, every phone that follows the project asks for the same page.
+  return cursor && !cursor.pass ? sharedNews(project, { after, maxBytes }, read) : read();
 }

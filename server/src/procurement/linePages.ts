@@ -5,8 +5,13 @@ import { pickLines, type LinePageRequest, type SheetTexts } from './levelling/li
 import { readSheetTexts } from './sheets';
 
 /** A request that reads all the lines of such a package is answered on a worker thread. */
-export const isLongPackage = ({ lineCount, quotations }: { lineCount: number; quotations: unknown[] }) =>
-  lineCount * quotations.length > MOST_PRICES_IN_PLACE;
+export const isLongPackage = ({
+  lineCount,
+  quotations,
+}: {
+  lineCount: number;
+  quotations: unknown[];
+}) => lineCount * quotations.length > MOST_PRICES_IN_PLACE;
 
 export async function readPackageTexts(
   connection: Connection,

@@ -7,12 +7,6 @@ export const levelling = task({ name: 'Levelling this package', seconds: 10, loa
 /** Apart, so that a package of a usual size never waits behind long work. */
 export const longLevelling = task({ name: 'Levelling this long package', seconds: 30, load });
 
-export const linePage = task({
-  name: 'Finding these lines',
-  seconds: 10,
-  load: async () => (await import('./levelling/linePage')).pickLines,
-});
-
 export const awardPdf = task({
   name: 'Making this award’s PDF',
   seconds: 60,

@@ -92,11 +92,7 @@ async function toAnswer(
   }
 }
 
-export async function answerTyped(
-  services: Services,
-  chat: Chat,
-  asked: MessageRow,
-) {
+export async function answerTyped(services: Services, chat: Chat, asked: MessageRow) {
   const { settings, logger } = services;
   const subject = subjectOf(services, chat);
   const question = plainText(asked.blocks);
