@@ -23,6 +23,8 @@ import { projects } from './projects/feature';
 import { removeAbandonedFiles } from './temporaryFiles';
 
 export const features: Feature[] = [
+  // Routes are tried in order, and most requests are for the feed's.
+  feed,
   { upkeep: ({ db }) => forgetOldKeys(db) },
   outbox,
   fileStore,
@@ -43,6 +45,5 @@ export const features: Feature[] = [
   deeds,
   inbox,
   assistant,
-  feed,
   office,
 ];

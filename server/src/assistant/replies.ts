@@ -6,7 +6,7 @@ import { unavailable } from '../http/errors';
 import type { Services } from '../services';
 import type { Answer } from './answer';
 import { caveatsOn } from './caveats';
-import { quickAnswer, subjectOf } from './fromRecords';
+import { modelBriefing, quickAnswer, subjectOf } from './fromRecords';
 import { presentMessage } from './messages';
 import { Message, type MessageRow } from './models';
 import { answerTyped } from './typed/answerTyped';
@@ -42,10 +42,13 @@ async function answer(
 ): Promise<Answer> {
   const { projectId, contextType, contextId, question } = asked;
   const chat = { projectId, contextType, contextId, numbers, waitingEdits };
+  const subject = subjectOf(services, chat);
   const { blocks, proposal } = await (question
     ? quickAnswer.run(services, { chat, question })
-    : answerTyped(services, chat, asked));
-  return { blocks: [...(await caveatsOn(subjectOf(services, chat))), ...blocks], proposal };
+    : answerTyped(services, subject, asked, (questions) =>
+        modelBriefing.run(services, { chat, questions }),
+      ));
+  return { blocks: [...(await caveatsOn(subject)), ...blocks], proposal };
 }
 
 async function writeReply(services: Services, asked: Message, asker: Asker) {

@@ -20,6 +20,7 @@ export function createConnectionTurns(poolSize: number) {
   const writesOfProject = createTurnsByKey(share(5));
   const writes = createTurns(share(7));
   const snapshots = createTurns(share(3));
+  const downloads = createTurns(share(2));
   const all = createTurns(share(8));
 
   function inLine<Result>(signal: Write['signal'], take: (wait: AbortSignal) => Promise<Result>) {
@@ -38,6 +39,12 @@ export function createConnectionTurns(poolSize: number) {
     /** For a transaction that only reads. */
     snapshot: <Result>(signal: Write['signal'], work: () => Promise<Result>) =>
       inLine(signal, (wait) => snapshots.take(wait, () => all.take(wait, work))),
+
+    /** For one that reads megabytes. These leave a turn for shorter ones. */
+    download: <Result>(signal: Write['signal'], work: () => Promise<Result>) =>
+      inLine(signal, (wait) =>
+        downloads.take(wait, () => snapshots.take(wait, () => all.take(wait, work))),
+      ),
   };
 }
 

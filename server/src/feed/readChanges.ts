@@ -64,12 +64,13 @@ export async function readChanges(
 
   const pageBytes = cursor ? maxBytes : Math.min(maxBytes, FIRST_PAGE_BYTES);
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
+  const isCatchingUp = cursor && !cursor.pass;
   const read = () =>
-    inTurn.snapshot(signal, () =>
+    inTurn[isCatchingUp ? 'snapshot' : 'download'](signal, () =>
       db.transaction({ isolationLevel }, (transaction) =>
         readPage({ db, transaction, projectId, role, moveToThread }, sources, cursor, pageBytes),
       ),
     );
   // After a write, every phone that follows the project asks for the same page.
-  return cursor && !cursor.pass ? sharedNews(project, { after, maxBytes }, read) : read();
+  return isCatchingUp ? sharedNews(project, { after, maxBytes }, read) : read();
 }

@@ -60,10 +60,21 @@ export const sameIds: Affected = (_scope, ids) => ids.map((id) => ({ id }));
 /** For a kind that has one record in a project, under the project's id. */
 export const theProject = ({ projectId }: ProjectScope) => [{ id: projectId }];
 
+/** About 15,000 records. */
+const LONGEST_LIST_IN_PLACE = 1024 * 1024;
+
 /** Finds `id`, and perhaps `order`, with SQL that can use `$projectId` and a topic's `$ids`. */
 export function selectIds(sql: string) {
-  return (scope: ProjectScope, ids: string[] = []) =>
-    runSql<Listed>(scope, sql, { projectId: scope.projectId, ids });
+  return async (scope: ProjectScope, ids: string[] = []) => {
+    // One text is read several times faster than thousands of rows.
+    const [found] = await runSql<{ json: string }>(
+      scope,
+      `SELECT coalesce(json_agg(listed), '[]')::text AS json FROM (${sql}) listed`,
+      { projectId: scope.projectId, ids },
+    );
+    if (found!.json.length > LONGEST_LIST_IN_PLACE) scope.moveToThread?.();
+    return JSON.parse(found!.json) as Listed[];
+  };
 }
 
 /** Records whose ids a write knows, or can look up. */

@@ -20,7 +20,7 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
   async function show(arrival: Arrival, response: OfficeResponse, again: ShownAgain = {}) {
     const { services, session } = response.locals;
     const step = { path, arrival, notice: session.notice, ...again };
-    const { html, refreshSeconds } = await showPage(services, step, whenCallerLeaves(response));
+    const { html, refreshSeconds } = await showPage.run(services, step, whenCallerLeaves(response));
     await session.update({ notice: null });
     if (refreshSeconds) response.set('Refresh', String(refreshSeconds));
     response.status(again.refusal?.status ?? 200);
@@ -45,7 +45,9 @@ export function page<Admitted extends Visit>(declared: Page<Admitted>) {
     // Nothing is read from someone who may not open the page.
     await audience(startVisit(services, arrival));
     const answer = await receive(request, response)
-      .then((sent) => takeForm(services, { path, arrival, ...sent }, whenCallerLeaves(response)))
+      .then((sent) =>
+        takeForm.run(services, { path, arrival, ...sent }, whenCallerLeaves(response)),
+      )
       .catch((cause: unknown) => refuse(services, { path, arrival }, fieldsOf(request.body), cause))
       .finally(() => discardUpload(request));
     if (!('to' in answer)) return show(arrival, response, answer);

@@ -5,13 +5,12 @@ import { calcType } from '@quoin/engine/library';
 import { findPassages } from '../../documents/passages';
 import { ApiError, refused } from '../../http/errors';
 import type { Services } from '../../services';
-import { paragraph, plainText, type Answer } from '../answer';
-import { modelBriefing, subjectOf, type Chat } from '../fromRecords';
+import { paragraph, plainText, type Answer, type Subject } from '../answer';
 import { findMessages } from '../messages';
 import type { MessageRow } from '../models';
 import { propose } from '../proposals';
 import { requireModel } from '../questions';
-import { clipped, wordingWith, type Wording } from '../wording';
+import { clipped, type Wording } from '../wording';
 import type { Briefing, NamedCalculation } from './briefing';
 import type { Completion } from './completion';
 import { citedPages, passageSections } from './documentPages';
@@ -92,14 +91,16 @@ async function toAnswer(
   }
 }
 
-export async function answerTyped(services: Services, chat: Chat, asked: MessageRow) {
-  const { settings, logger } = services;
-  const subject = subjectOf(services, chat);
+export async function answerTyped(
+  { settings, logger }: Services,
+  subject: Subject,
+  asked: MessageRow,
+  brief: (questions: string[]) => Promise<Briefing>,
+) {
   const question = plainText(asked.blocks);
   const history = await readHistory(asked);
   // A follow-up, such as "make it 7 m then", names its record only in the question before.
-  const questions = [question, history[0]?.question ?? ''];
-  const briefing = await modelBriefing.run(services, { chat, questions });
+  const briefing = await brief([question, history[0]?.question ?? '']);
   const passages = subject.contextType === 'project' ? await findPassages(subject, question) : [];
   briefing.sections.unshift(...passageSections(passages));
 
