@@ -1,5 +1,6 @@
 import { withDeadline } from '../deadline';
 import { createTurns, createTurnsByKey } from '../turns';
+import { createArrivalOrder } from './arrivalOrder';
 import { LONGEST_WAIT_MS } from './connect';
 import { NoTurnError } from './errors';
 
@@ -16,6 +17,7 @@ interface Write {
  */
 export function createConnectionTurns(poolSize: number) {
   const share = (tenths: number) => Math.max(1, Math.floor((poolSize * tenths) / 10));
+  const inOrder = createArrivalOrder(share(5));
   const writesOfKind = createTurnsByKey(share(3));
   const writesOfProject = createTurnsByKey(share(5));
   const writes = createTurns(share(7));
@@ -31,8 +33,10 @@ export function createConnectionTurns(poolSize: number) {
   return {
     write: <Result>({ projectId = '', kind, signal }: Write, work: () => Promise<Result>) =>
       inLine(signal, (wait) =>
-        writesOfKind(projectId + kind, wait, () =>
-          writesOfProject(projectId, wait, () => writes.take(wait, () => all.take(wait, work))),
+        inOrder({ projectId, kind }, wait, () =>
+          writesOfKind(projectId + kind, wait, () =>
+            writesOfProject(projectId, wait, () => writes.take(wait, () => all.take(wait, work))),
+          ),
         ),
       ),
 
