@@ -45,6 +45,18 @@ test('work stops when its caller leaves', async () => {
   assert.equal(Atomics.load(count, 0), reached);
 });
 
+test('work that is left to finish outlives its caller, and the next of its kind waits for it', async () => {
+  const alone = { ...tasks.spin, isQuick: true, isLeftToFinish: true, atOnce: 1 };
+  const [caller, count] = [new AbortController(), counter()];
+  const both = [workers.run(alone, count, caller.signal), workers.run(alone, count)];
+  while (!Atomics.load(count, 0)) await setTimeout(10);
+  caller.abort(new Error('Gone'));
+
+  await stillWorks();
+  Atomics.store(count, 1, 1);
+  await Promise.all(both);
+});
+
 test('a full line is refused at once, reads no input as it waits, and holds up no quick task', async () => {
   const count = counter();
   let inputsRead = 0;

@@ -51,9 +51,10 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
   async function perform<Input, Output>(
     task: Task<Input, Output>,
     source: Source<Input>,
-    signal?: AbortSignal,
+    callerLeft?: AbortSignal,
   ) {
     const { name, seconds } = task;
+    const signal = task.isLeftToFinish ? undefined : callerLeft;
     const pool = await (opened ??= open());
     const input = await readInput<Input>(source);
     const reason = () => tooHeavy(task, `takes longer than the ${seconds} seconds allowed`);

@@ -10,6 +10,8 @@ export interface Task<Input, Output> {
   isQuick?: boolean;
   /** How many of it run at a time, where that is fewer than the threads would allow. */
   atOnce?: number;
+  /** Stopping a task ends its thread. This one costs less to finish than to load on a new one. */
+  isLeftToFinish?: boolean;
   /** Imports the function, so that only a thread that runs it loads its libraries. */
   load(): Promise<(input: Input) => Output | Promise<Output>>;
 }
