@@ -10,7 +10,7 @@ import type { KeptKind } from './keptKind';
 const CACHE_FORMAT = 2;
 
 /** The rest of the phone's store is the queue's. */
-export const CACHE_BUDGET_CHARACTERS = 48 * 1024 * 1024;
+const CACHE_BUDGET_CHARACTERS = 48 * 1024 * 1024;
 
 /** Stands for the project of data that has none, such as the list of projects itself. */
 export const NO_PROJECT = 'account';
@@ -35,7 +35,7 @@ export async function openStoredProjects(
   documents: Documents,
   userId: string,
   kept: KeptKind[],
-  budget = CACHE_BUDGET_CHARACTERS,
+  isOnScreen: (projectId: string) => boolean,
 ) {
   const root = `${cachePrefix(userId)}${CACHE_FORMAT}/`;
   const stateName = (projectId = '') => `${root}feed/${projectId}`;
@@ -94,15 +94,18 @@ export async function openStoredProjects(
   }
 
   async function dropAnother(projectId: string) {
-    const other = projectIds().find((id) => id !== projectId && id !== NO_PROJECT);
+    const other = projectIds().find(
+      (id) => id !== projectId && id !== NO_PROJECT && !isOnScreen(id),
+    );
     if (other) await drop(other);
     return other !== undefined;
   }
 
   async function write(batch: Batch) {
-    if (batch.length > budget) return false;
+    if (batch.length > CACHE_BUDGET_CHARACTERS) return false;
     do {
-      if (lengthOf(onDisk()) + batch.length <= budget) await batches.write(batch).catch(ignore);
+      const fits = lengthOf(onDisk()) + batch.length <= CACHE_BUDGET_CHARACTERS;
+      if (fits) await batches.write(batch).catch(ignore);
     } while (batch.unwritten && ((await dropOtherUsers()) || (await dropAnother(batch.projectId))));
     return !batch.unwritten;
   }
@@ -143,7 +146,6 @@ export async function openStoredProjects(
     store,
     batches,
     inTurn,
-    projectIds,
     feedOf,
     save,
     drop,

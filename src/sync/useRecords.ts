@@ -1,16 +1,11 @@
 import type { RecordKind } from '@quoin/contract/records';
-import {
-  queryOptions,
-  skipToken,
-  useQueries,
-  useQuery,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useOnline } from '@/services/useServices';
 import { FRESH_MS } from './cache';
 import { holdsAllOf, NOT_FOLLOWED } from './feedState';
+import { feedKey } from './onScreen';
 import { listOf, type Entries } from './recordLog';
 import { recordsKey } from './recordStore';
 import { useWorkspace } from './useWorkspace';
@@ -28,11 +23,6 @@ export interface Held<Data> {
   error: Error | null;
   refetch(): Promise<unknown>;
 }
-
-const feedKey = (projectId: string) => [projectId, 'feed'];
-
-export const isOnScreen = (client: QueryClient, projectId: string) =>
-  client.getQueryCache().find({ queryKey: feedKey(projectId), type: 'active' }) !== undefined;
 
 /** Follows a project's feed while the screen is open and the app is in front. */
 export function useFeed(projectId: string) {

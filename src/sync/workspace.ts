@@ -11,6 +11,7 @@ import { createCache, type Cache } from './cache';
 import { createFeed, type Feed } from './feed';
 import type { Findable } from './findable';
 import type { KeptKind } from './keptKind';
+import { isOnScreen } from './onScreen';
 import { createProjectFiles, type FileKind, type ProjectFiles } from './projectFiles';
 import { openQueue, type Queue } from './queue';
 import { createRecordStore, type RecordStore } from './recordStore';
@@ -68,7 +69,6 @@ export async function openWorkspace(
   const api = createApi(http, credentials, clock);
   const documents = await openDocuments(device.storage);
   const kinds = areas.flatMap((area) => area.records ?? []);
-  const stored = await openStoredProjects(documents, user.id, kinds);
   const client = new QueryClient({
     // A query must not pause with no signal: it has the disk to read, or a reason to give.
     defaultOptions: {
@@ -76,6 +76,9 @@ export async function openWorkspace(
       mutations: { networkMode: 'always' },
     },
   });
+  const stored = await openStoredProjects(documents, user.id, kinds, (id) =>
+    isOnScreen(client, id),
+  );
   const cache = createCache(stored, client, api, connection);
   const records = createRecordStore(kinds, stored, client);
   const feed = createFeed({

@@ -4,6 +4,7 @@ import {
   calculationKind,
   currentRevisionKind,
 } from '@quoin/contract/records';
+import { QueryObserver } from '@tanstack/react-query';
 import axios from 'axios';
 import assert from 'node:assert/strict';
 import { after, test, type TestContext } from 'node:test';
@@ -11,6 +12,8 @@ import { revisionWrite } from '@/calculations/revisionWrite';
 import { offlineStateOf } from '@/projects/offlineState';
 import { holdsAllOf } from '@/sync/feedState';
 import { put } from '@/sync/keptKind';
+import { feedKey } from '@/sync/onScreen';
+import { projectsQuery } from '@/sync/storedQuery';
 import { buyingOffice, longBill, rejecting } from '../support/procurement';
 import { startTestServer } from '../support/testServer';
 import { createFakeClock } from './support/fakeClock';
@@ -244,6 +247,18 @@ test('on a full phone the project left alone longest gives way', async (t) => {
   const held = phone.workspace.stored.getState();
   assert.deepEqual([held[idle], Boolean(held[busy])], [undefined, true]);
   await site.assertEqualToServer();
+});
+
+test('on a full phone the project on screen does not give way to the list of projects', async (t) => {
+  const site = await setUp(t);
+  const { storage, workspace } = site.phone;
+  const screen = { queryKey: feedKey(site.projectId), queryFn: () => null, gcTime: Infinity };
+  t.after(new QueryObserver(workspace.cache.client, screen).subscribe(() => {}));
+  await site.catchUp();
+
+  storage.capacityBytes = storage.usedBytes;
+  await workspace.cache.load(projectsQuery);
+  assert.deepEqual(await workspace.records.list(boqRowKind, site.projectId), site.rows);
 });
 
 test('after a page times out, a shorter one is asked for', async (t) => {

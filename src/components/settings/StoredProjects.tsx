@@ -9,7 +9,7 @@ import { useNow } from '@/lib/useNow';
 import { removeFromPhone } from '@/projects/projectList';
 import { useStoredBytes } from '@/projects/useOfflineState';
 import { useProjects } from '@/projects/useProjects';
-import { isOnScreen } from '@/sync/useRecords';
+import { isOnScreen } from '@/sync/onScreen';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { Card } from '../Card';
 import { confirm } from '../dialogs/dialogs';
