@@ -6,13 +6,15 @@ export default defineConfig({
   globalSetup: './test/browser/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // A test spends much of its time waiting, so two would leave even two cores idle.
+  workers: 3,
   timeout: 180_000,
   // The app itself may wait 15 s before it asks again whether the server is back.
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     ...PHONE,
+    actionTimeout: 60_000,
     // Each frame of an animation is drawn without a GPU, and a tap waits for it to end. The tests of
     // navigation keep theirs.
     contextOptions: { reducedMotion: 'reduce' },

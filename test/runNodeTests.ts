@@ -10,6 +10,15 @@ import { compile } from '../dev/compile';
  */
 const PROCESSES = 4;
 
+/** Most code here runs only briefly, and V8 would spend a quarter of the time tidying and tuning it. */
+const V8_FLAGS = [
+  '--min-semi-space-size=32',
+  '--max-semi-space-size=32',
+  '--initial-old-space-size=256',
+  '--wasm-tiering-budget=200000000',
+  ...(process.version.startsWith('v20.') ? ['--interrupt-budget=1000000'] : []),
+];
+
 // Node 20's runner takes no patterns, so this finds every *.test.ts under a folder.
 const testsIn = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
@@ -29,7 +38,11 @@ const shares = Array.from({ length: Math.min(PROCESSES, files.length) }, (_, sha
 });
 
 const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${PROCESSES}`];
-const run = spawnSync(process.execPath, ['--enable-source-maps', ...flags, ...shares], {
-  stdio: 'inherit',
-});
+const run = spawnSync(
+  process.execPath,
+  ['--enable-source-maps', ...V8_FLAGS, ...flags, ...shares],
+  {
+    stdio: 'inherit',
+  },
+);
 process.exit(run.status ?? 1);

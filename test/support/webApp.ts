@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { listen } from '@quoin/server/http/listen';
 import express from 'express';
@@ -37,7 +38,11 @@ export function chromiumOptions() {
 /** Minifying takes a quarter of a cold export's time, so it is left to whoever times the app. */
 export function exportWebApp({ minify = false } = {}) {
   const flags = ['--platform', 'web', '--output-dir', EXPORTED, ...(minify ? [] : ['--no-minify'])];
-  return runExpo(fromRoot('dev/web'), ['export', ...flags]);
+  // Metro would leave a core idle, which on two doubles its time.
+  const workers = ['--max-workers', `${Math.min(availableParallelism(), 4)}`];
+  return runExpo(fromRoot('dev/web'), ['export', ...flags, ...workers], {
+    NODE_OPTIONS: '--max-semi-space-size=64',
+  });
 }
 
 export async function serveWebApp() {
