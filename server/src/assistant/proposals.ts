@@ -2,6 +2,7 @@ import { appliedBy, holdsProposal, isOutOfDate, type Proposal } from '@quoin/con
 import { inputChanges, sameValue } from '@quoin/contract/calcChanges';
 import { inputValues, withValues } from '@quoin/contract/calcInputs';
 import { MAX_NOTE_LENGTH, summariseCheck } from '@quoin/contract/calculations';
+import { clipped } from '@quoin/contract/clipped';
 import { outcomeOn } from '@quoin/engine/calculate';
 import { evaluate } from '@quoin/engine/evaluate';
 import type { Transaction } from 'sequelize';
@@ -13,7 +14,7 @@ import type { SavedEdit } from '../calculations/save';
 import { notFound, refused, refusedField } from '../http/errors';
 import { presentMessage } from './messages';
 import { Message } from './models';
-import { clipped, type Wording } from './wording';
+import { type Wording } from './wording';
 
 const ALREADY_APPLIED = 'This proposal has already been applied.';
 

@@ -12,11 +12,6 @@ const LIST = new Intl.ListFormat(ENGLISH.tag);
 
 export const listed = (words: string[]) => LIST.format(words);
 
-export function clipped(text: string, length: number) {
-  const characters = [...text];
-  return characters.length > length ? `${characters.slice(0, length - 1).join('')}…` : text;
-}
-
 /** A label as it reads inside a sentence: `Bearing, C2` becomes `bearing (C2)`. */
 export function midSentence(label: string) {
   return label

@@ -35,7 +35,10 @@ export async function summariseInbox(visit: Visit) {
     rows: inboxRows(visit, firstFew(items, MOST_IN_SUMMARY), projects),
     inProject(id: string) {
       const own = items.filter(({ projectId }) => projectId === id);
-      return { count: own.length, kinds: describeCounts(own, write) };
+      return {
+        count: own.length,
+        kinds: describeCounts(own, write).map((words) => words.replace(' ', '\u00a0')),
+      };
     },
   };
 }

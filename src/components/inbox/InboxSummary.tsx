@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { keyOf } from '@/inbox/lines';
 import type { Inbox } from '@/inbox/useInbox';
 import { formatDecimal } from '@/lib/numbers';
+import { useQueueCount } from '@/sync/useQueue';
 import { useLargeText } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -22,6 +23,8 @@ const openAll = () => router.navigate('/inbox');
 export function InboxSummary({ inbox }: { inbox: Inbox }) {
   const { lines, projects, isWhole } = inbox;
   const [largeText, isShort] = [useLargeText(), useShortScreen()];
+  // The card that leads to the queue takes the room of one row.
+  const most = useQueueCount().count > 0 ? MOST_ROWS - 1 : MOST_ROWS;
   if (!lines) return null;
   if (lines.length === 0) {
     const mayAct = projects.some(({ myRole, archivedAt }) => myRole !== 'viewer' && !archivedAt);
@@ -52,7 +55,7 @@ export function InboxSummary({ inbox }: { inbox: Inbox }) {
         />
       </Row>
       <Card rows tone="accent">
-        {firstFew(lines, MOST_ROWS).map((line) => (
+        {firstFew(lines, most).map((line) => (
           <InboxRow key={keyOf(line)} brief line={line} projects={projects} />
         ))}
       </Card>

@@ -1,4 +1,5 @@
 import { withValues } from '@quoin/contract/calcInputs';
+import { clipped } from '@quoin/contract/clipped';
 import { withReadersMarks } from '@quoin/contract/readersMarks';
 import { findCalculation } from '../../calculations/calculations';
 import { calcType } from '@quoin/engine/library';
@@ -10,7 +11,7 @@ import { findMessages } from '../messages';
 import type { MessageRow } from '../models';
 import { propose } from '../proposals';
 import { requireModel } from '../questions';
-import { clipped, type Wording } from '../wording';
+import { type Wording } from '../wording';
 import type { Briefing, NamedCalculation } from './briefing';
 import type { Completion } from './completion';
 import { citedPages, passageSections } from './documentPages';

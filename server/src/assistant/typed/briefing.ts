@@ -1,4 +1,4 @@
-import { clipped } from '../wording';
+import { clipped } from '@quoin/contract/clipped';
 import type { Section } from './fitting';
 
 const MOST_QUOTED_CHARACTERS = 160;

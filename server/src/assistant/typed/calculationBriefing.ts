@@ -2,11 +2,12 @@ import { inputChanges } from '@quoin/contract/calcChanges';
 import { formatUtilisation, governingFirst } from '@quoin/contract/calcChecks';
 import { withUnit } from '@quoin/contract/calcInputs';
 import type { CalcCheck, CalcRevision } from '@quoin/contract/calculations';
+import { clipped } from '@quoin/contract/clipped';
 import { findCalculation } from '../../calculations/calculations';
 import { listRevisions } from '../../calculations/revisions';
 import { notFound } from '../../http/errors';
 import type { Subject } from '../answer';
-import { clipped, type Wording } from '../wording';
+import { type Wording } from '../wording';
 import { quoted, type Briefing } from './briefing';
 import { inputLines, limitsOf } from './inputLines';
 

@@ -1,4 +1,4 @@
-import { clipped } from '../wording';
+import { clipped } from '@quoin/contract/clipped';
 import type { Briefing } from './briefing';
 import { estimateTokens, fitSections } from './fitting';
 import { TOOL_NAME } from './tool';
