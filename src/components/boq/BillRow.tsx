@@ -71,6 +71,7 @@ export function BillRow({
           aside={
             !isSelecting && (
               <Evidence
+                quiet
                 projectId={project.id}
                 type="boqRow"
                 id={row.id}

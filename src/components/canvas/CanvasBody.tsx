@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Stack } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles, SPACE, useTextScale } from '@/theme';
+import { defineStyles, SPACE, useBarTextScale } from '@/theme';
 import { BodyFrame } from '../BodyFrame';
 import { usePaneWidth } from '../pageSize';
 
@@ -13,7 +13,7 @@ interface CanvasBodyProps {
   children: ReactNode;
 }
 
-const PANEL_WIDTH = { slim: 96, full: 224 };
+const PANEL_WIDTH = { slim: 96, full: 312 };
 
 // iOS would otherwise take a stroke to the right for a swipe back.
 const SCREEN_OPTIONS = { gestureEnabled: false };
@@ -24,7 +24,7 @@ export function CanvasBody({ tools, slim, children }: CanvasBodyProps) {
   const { left, right, bottom } = useSafeAreaInsets();
   const paneWidth = usePaneWidth();
   const isWide = paneWidth > useWindowDimensions().height;
-  const width = Math.min(PANEL_WIDTH[slim ? 'slim' : 'full'] * useTextScale(), paneWidth / 2);
+  const width = Math.min(PANEL_WIDTH[slim ? 'slim' : 'full'] * useBarTextScale(), paneWidth / 2);
   return (
     <BodyFrame footer={!isWide && tools}>
       <Stack.Screen options={SCREEN_OPTIONS} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { feel } from '@/lib/haptics';
-import { defineStyles, RADIUS, SIZE, SPACE } from '@/theme';
+import { defineStyles, RADIUS, SIZE, SPACE, TextScaleContext, useBarTextScale } from '@/theme';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -29,7 +29,7 @@ export function Tool({ icon, label, selected, onPress }: ToolProps) {
       style={[styles.tool, selected && styles.chosen]}
     >
       <Icon name={icon} size={22} tone={tone} />
-      <Text variant="tag" tone={tone} align="center">
+      <Text variant="tab" tone={tone} align="center">
         {label}
       </Text>
     </Tappable>
@@ -41,7 +41,7 @@ export function Tools({ label, children }: { label?: string; children: ReactNode
   const styles = useStyles();
   return (
     <View role={label ? 'radiogroup' : undefined} aria-label={label} style={styles.row}>
-      {children}
+      <TextScaleContext value={useBarTextScale()}>{children}</TextScaleContext>
     </View>
   );
 }

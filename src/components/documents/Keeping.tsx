@@ -1,6 +1,6 @@
 import type { ProjectDocument } from '@quoin/contract/documents';
 import { useKeeper, useKeeping, useKept } from '@/documents/useKeeping';
-import { ALL_CURRENT, offlineBytes, progressOf, wishesFor } from '@/documents/wishes';
+import { ALL_CURRENT, offlineBytes, wishesFor } from '@/documents/wishes';
 import { formatBytes } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import { isApiError } from '@/services/http/apiError';
@@ -32,12 +32,16 @@ export function useKeepSwitch(projectId: string) {
   };
 }
 
+function sizeOf(documents: ProjectDocument[]) {
+  const size = formatBytes(documents.reduce((sum, document) => sum + offlineBytes(document), 0));
+  return documents.some(({ state }) => state === 'preparing') ? `${size} so far` : size;
+}
+
 export function KeepOne({ document, all }: { document: ProjectDocument; all: ProjectDocument[] }) {
   const { keep, drop } = useKeepSwitch(document.projectId);
   const wishes = wishesFor(document, all, useKeeping(document.projectId).wishes);
   const isWithAll = wishes.includes(ALL_CURRENT);
-  const size =
-    formatBytes(offlineBytes(document)) + (document.state === 'preparing' ? ' so far' : '');
+  const size = sizeOf([document]);
   return (
     <ToggleRow
       icon="cloud-download-outline"
@@ -62,7 +66,7 @@ export function KeepAll({ projectId }: { projectId: string }) {
     <Column gap="sm">
       <ToggleRow
         title="Keep all current offline"
-        subtitle={`${plural(current.length, 'document')}, ${formatBytes(progressOf(current, kept).bytes)}, and later ones`}
+        subtitle={`${plural(current.length, 'document')}, ${sizeOf(current)}, and later ones`}
         value={kept.wishes.includes(ALL_CURRENT)}
         onChange={(isOn) => (isOn ? keep(ALL_CURRENT) : drop([ALL_CURRENT]))}
       />

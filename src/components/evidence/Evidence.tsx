@@ -9,12 +9,14 @@ import { LinkRow } from '../LinkRow';
 
 interface EvidenceProps extends Subject {
   projectId: string;
-  /** Makes it a lone button, for a row of a long list. It names that row to a screen reader. */
+  /** Makes it a lone button, and names its record to a screen reader. */
   buttonFor?: string;
+  /** That button has no frame, for a row too tight to hold one. */
+  quiet?: boolean;
 }
 
 /** The way to a record's photos and documents, which says how many it has. */
-export function Evidence({ projectId, buttonFor, ...subject }: EvidenceProps) {
+export function Evidence({ projectId, buttonFor, quiet, ...subject }: EvidenceProps) {
   const { photos, documents } = useEvidenceCount(projectId, subject);
   const isViewer = useProject(projectId)?.myRole === 'viewer';
   const held = [photos && plural(photos, 'photo'), documents && plural(documents, 'document')]
@@ -23,11 +25,12 @@ export function Evidence({ projectId, buttonFor, ...subject }: EvidenceProps) {
   if (!held && isViewer) return null;
 
   const title = held || 'Attach a photo or document';
+  const framed = held ? 'primary' : 'secondary';
   const open = () => router.navigate(evidenceLink(projectId, subject));
   return buttonFor ? (
     <IconButton
       icon={held ? 'images' : 'attach'}
-      variant={held ? 'primary' : 'quiet'}
+      variant={quiet ? 'quiet' : framed}
       label={`${title}, for ${buttonFor}`}
       onPress={open}
     />

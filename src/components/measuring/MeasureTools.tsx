@@ -2,7 +2,7 @@ import { quantityOf, scaleProblem, tracingProblem } from '@quoin/contract/measur
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KIND_NAMES } from '@/measuring/writes';
-import { SIZE, useTextScale } from '@/theme';
+import { SIZE, useLargeText } from '@/theme';
 import { Button, type ButtonProps } from '../Button';
 import { Tool, Tools } from '../canvas/Tools';
 import { IconButton } from '../IconButton';
@@ -37,7 +37,7 @@ const KINDS = [
 export function MeasureTools({ measuring, isPdf, onOpen, onDone }: MeasureToolsProps) {
   const { gauge, points, scale, saved } = measuring;
   const [asking, setAsking] = useState<'length' | 'ratio'>();
-  const flexBasis = 130 * useTextScale();
+  const largeText = useLargeText();
   const [from, to] = points;
 
   function scaleStep(): Step {
@@ -77,16 +77,25 @@ export function MeasureTools({ measuring, isPdf, onOpen, onDone }: MeasureToolsP
     if (problem) return { hint: problem, isProblem: true };
     return {
       figure: figureOf({ kind, quantity: quantityOf({ kind, points }, scale?.metresPerPoint) }),
-      hint: 'Drag a point to move it.',
+      hint: 'Drag to adjust.',
       action: { label: 'Save', onPress: measuring.save },
     };
   }
 
   const { figure, hint, isProblem, action } = nextStep();
   const sheet = { measuring, onClose: () => setAsking(undefined) };
+  const status = (
+    <Column role="status" gap="none" fill={!largeText}>
+      {figure && <Text variant="figure">{figure}</Text>}
+      <Text variant="caption" tone={isProblem ? 'danger' : undefined}>
+        {hint}
+      </Text>
+    </Column>
+  );
   return (
     <>
-      <Row wrap style={styles.step}>
+      {largeText && status}
+      <Row spread style={!largeText && styles.step}>
         {points.length > 0 && (
           <IconButton
             icon="arrow-undo"
@@ -94,12 +103,7 @@ export function MeasureTools({ measuring, isPdf, onOpen, onDone }: MeasureToolsP
             onPress={measuring.takeBack}
           />
         )}
-        <Column role="status" gap="none" style={{ flexGrow: 1, flexBasis }}>
-          {figure && <Text variant="figure">{figure}</Text>}
-          <Text variant="caption" tone={isProblem ? 'danger' : undefined}>
-            {hint}
-          </Text>
-        </Column>
+        {!largeText && status}
         {action && <Button {...action} />}
       </Row>
       <Tools>

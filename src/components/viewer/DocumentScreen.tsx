@@ -31,7 +31,11 @@ export function DocumentScreen({ projectId, documentId, opening: first }: Docume
         back={documentsTab(projectId)}
         query={query}
         what="this document"
-        absent={{ icon: 'document-outline', title: 'This document is not here' }}
+        absent={{
+          icon: 'document-outline',
+          title: 'This document is not here',
+          message: 'Go back to see the project’s documents.',
+        }}
       />
     );
   }
