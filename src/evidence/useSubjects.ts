@@ -10,16 +10,21 @@ import { useMemo } from 'react';
 import { calculationLink } from '@/calculations/links';
 import { estimateLink } from '@/estimates/links';
 import { packageLink } from '@/procurement/links';
+import { filterFor, narrowBill } from '@/procurement/reviewPlaces';
 import { projectLink } from '@/projects/links';
 import { useRecords } from '@/sync/useRecords';
+import { useWorkspace } from '@/sync/useWorkspace';
 
 export interface NamedSubject extends Subject {
   title: string;
   href: Href;
+  /** To be called as `href` is followed. */
+  onOpen?: () => void;
 }
 
 /** All that a project's photos and documents can be linked to. */
 export function useSubjects(projectId: string) {
+  const workspace = useWorkspace();
   const calculations = useRecords(calculationKind, projectId).data;
   const estimates = useRecords(estimateSummaryKind, projectId).data;
   const rows = useRecords(boqRowKind, projectId).data;
@@ -34,8 +39,10 @@ export function useSubjects(projectId: string) {
     for (const { id, name } of estimates ?? []) {
       subjects.push({ type: 'estimate', id, title: name, href: estimateLink(projectId, id) });
     }
-    for (const { id, ref, description } of rows ?? []) {
-      subjects.push({ type: 'boqRow', id, title: `${ref} ${description}`, href: bill });
+    for (const row of rows ?? []) {
+      const title = `${row.ref} ${row.description}`;
+      const onOpen = () => narrowBill(workspace, projectId, filterFor(row));
+      subjects.push({ type: 'boqRow', id: row.id, title, href: bill, onOpen });
     }
     for (const tender of packages ?? []) {
       const href = packageLink(projectId, tender.id);
@@ -44,5 +51,5 @@ export function useSubjects(projectId: string) {
       }
     }
     return subjects;
-  }, [projectId, calculations, estimates, rows, packages]);
+  }, [projectId, calculations, estimates, rows, packages, workspace]);
 }

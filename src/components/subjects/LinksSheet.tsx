@@ -44,17 +44,19 @@ export function LinksSheet({ projectId, links, onChange, onClose }: LinksSheetPr
   }
 
   function renderLink(link: Subject) {
-    const { title = 'Not on this phone', href } = subjects.find(({ id }) => id === link.id) ?? {};
+    const subject = subjects.find(({ id }) => id === link.id);
+    const title = subject?.title ?? 'Not on this phone';
     return (
       <ListRow
         key={link.id}
         title={title}
         subtitle={SUBJECT_NAMES[link.type]}
         onPress={
-          href &&
+          subject &&
           (() => {
             onClose();
-            router.navigate(href);
+            subject.onOpen?.();
+            router.navigate(subject.href);
           })
         }
         trailing={
