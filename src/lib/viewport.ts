@@ -47,20 +47,22 @@ function allowedScale(stage: Stage, wanted: number) {
   return Math.max(Math.min(wanted, stage.maxScale), fittingScale(stage));
 }
 
-/** What fits is centred. Otherwise an edge can come as far as the middle, clear of any button. */
-function allowedOffset(offset: number, length: number, room: number) {
+/**
+ * A whole surface is centred. It may move by as much as it has grown, so that a pinch holds what is
+ * under it, until an edge reaches the middle of the frame, clear of any button.
+ */
+export function keptInFrame(stage: Stage, { scale, x, y }: Placing): Placing {
   'worklet';
-  if (length <= room) return (room - length) / 2;
-  const slack = Math.min(length - room, room / 2);
-  return within(offset, room - length - slack, slack);
-}
-
-export function keptInFrame({ surface, frame }: Stage, { scale, x, y }: Placing): Placing {
-  'worklet';
+  const { surface, frame } = stage;
+  const play = within(scale - fittingScale(stage), 0, scale / 2);
+  const kept = (offset: number, length: number, room: number) => {
+    const centred = (room - length * scale) / 2;
+    return within(offset, centred - length * play, centred + length * play);
+  };
   return {
     scale,
-    x: allowedOffset(x, surface.width * scale, frame.width),
-    y: allowedOffset(y, surface.height * scale, frame.height),
+    x: kept(x, surface.width, frame.width),
+    y: kept(y, surface.height, frame.height),
   };
 }
 

@@ -21,7 +21,7 @@ test('a colleague’s scale is put to the user, a trace outlasts a restart, and 
   await button(page, 'Set scale').click();
   await expect(shown(page, /^Theirs is 1:50, and yours 1:100/)).toBeVisible();
   await button(page, 'Use mine').click();
-  await expect(shown(page, 'Scale 1:100')).toBeVisible();
+  await expect(shown(page, 'Rev. A · Scale 1:100')).toBeVisible();
 
   await tapPoints(page, ROOM_CORNERS.slice(0, 2));
   const figure = await shown(page, /^[\d.]+\sm$/).innerText();

@@ -4,6 +4,7 @@ import { splitFileName } from '@/documents/naming';
 import { formatDate } from '@/lib/dates';
 import { formatBytes } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
+import { detailOf } from '@/sync/findable';
 import type { Parent } from '../TopBar';
 
 export const documentsTab = (projectId: string): Parent => ({
@@ -11,13 +12,11 @@ export const documentsTab = (projectId: string): Parent => ({
   href: documentsLink(projectId),
 });
 
-const joined = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(' · ');
-
 export const referenceOf = ({ number, revision }: ShownDocument) =>
-  joined(number, revision && `Rev. ${revision}`);
+  detailOf(number, revision && `Rev. ${revision}`);
 
 export function factsOf({ format, pages, fileName, fileBytes, uploadedAt }: ShownDocument) {
   const date = formatDate(uploadedAt);
-  if (format === 'pdf' && pages.length > 0) return joined(plural(pages.length, 'page'), date);
-  return joined(splitFileName(fileName).extension?.toUpperCase(), formatBytes(fileBytes), date);
+  if (format === 'pdf' && pages.length > 0) return detailOf(plural(pages.length, 'page'), date);
+  return detailOf(splitFileName(fileName).extension?.toUpperCase(), formatBytes(fileBytes), date);
 }

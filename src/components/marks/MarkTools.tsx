@@ -2,7 +2,6 @@ import { INKS, markTextField, type Ink } from '@quoin/contract/marks';
 import { View } from 'react-native';
 import { MARK_NAMES } from '@/marks/writes';
 import { defineStyles, RADIUS, SIZE } from '@/theme';
-import { Button, ButtonRow } from '../Button';
 import { Tool, Tools } from '../canvas/Tools';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -35,7 +34,7 @@ export function MarkTools({ marking, onDone }: { marking: Marking; onDone: () =>
           />
         ))}
       </Tools>
-      <Row spread wrap>
+      <Row spread wrap gap="none">
         <Row role="radiogroup" aria-label="Colour" gap="none">
           {(Object.keys(INKS) as Ink[]).map((ink) => (
             <Tappable
@@ -51,9 +50,7 @@ export function MarkTools({ marking, onDone }: { marking: Marking; onDone: () =>
           ))}
         </Row>
         <IconButton icon="arrow-undo" label="Undo" disabled={!undo} onPress={() => undo?.()} />
-        <ButtonRow compact>
-          <Button label="Done" onPress={onDone} />
-        </ButtonRow>
+        <IconButton variant="primary" icon="checkmark" label="Done" onPress={onDone} />
       </Row>
       {unworded && (
         <WordsSheet

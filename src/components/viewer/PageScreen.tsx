@@ -27,7 +27,7 @@ import { Screen } from '../Screen';
 import { FailedWrite } from '../sync/FailedWrite';
 import { goBack } from '../TopBar';
 import { PageMenu } from './PageMenu';
-import { PageStatus } from './PageStatus';
+import { PageFacts, PageStatus } from './PageStatus';
 import { PageTurner, type OpenPage } from './PageTurner';
 import { PinShapes, PinTools } from './Pins';
 import { ReadingTools, type Mode } from './ReadingTools';
@@ -114,7 +114,8 @@ export function PageScreen({ size, sharpest, opening, ...open }: PageScreenProps
   return (
     <Screen
       compact
-      title={documentName(document)}
+      title={documentName({ ...document, revision: '' })}
+      summary={<PageFacts document={document} scale={measuring.scale} />}
       back={back}
       actions={<PageMenu {...open} hasUnsent={unsent.length > 0} />}
     >
@@ -159,7 +160,7 @@ export function PageScreen({ size, sharpest, opening, ...open }: PageScreenProps
           )}
         >
           {document.supersededBy && <SupersededStamp />}
-          <PageStatus document={document} tiles={tiles} scale={measuring.scale} unsent={unsent} />
+          <PageStatus tiles={tiles} unsent={unsent} />
           {document.pages.length > 1 && (mode === 'read' || opening.pinPhotoId) && (
             <View style={styles.turner}>
               <PageTurner {...open} />

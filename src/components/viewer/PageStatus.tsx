@@ -4,6 +4,7 @@ import type { ShownDocument } from '@/documents/listing';
 import type { PageTiles } from '@/documents/pageTiles';
 import type { ShownScale } from '@/measuring/takeOff';
 import { isApiError } from '@/services/http/apiError';
+import { detailOf } from '@/sync/findable';
 import type { QueueItem } from '@/sync/queueItem';
 import { SPACE } from '@/theme';
 import { Badge } from '../Badge';
@@ -11,16 +12,25 @@ import { Row } from '../Layout';
 import { ratioText } from '../measuring/wording';
 import { Notice } from '../Notice';
 import { SyncBadge } from '../sync/SyncBadge';
+import { Text } from '../Text';
 
-interface PageStatusProps {
-  document: ShownDocument;
-  tiles: PageTiles;
-  scale: ShownScale | undefined;
-  unsent: QueueItem[];
+/** They go under the title. On the page they could hide the first digit of a measurement. */
+export function PageFacts({ document, scale }: { document: ShownDocument; scale?: ShownScale }) {
+  const { revision, archived, format } = document;
+  const ratio = scale && (format === 'pdf' ? ratioText(scale.metresPerPoint) : 'set');
+  return (
+    <Text variant="tag" tone="neutral">
+      {detailOf(
+        revision && `Rev. ${revision}`,
+        ratio ? `Scale ${ratio}` : 'No scale',
+        archived && 'Archived',
+      )}
+    </Text>
+  );
 }
 
-/** What there is to know about the open page, over its top corner. */
-export function PageStatus({ document, tiles, scale, unsent }: PageStatusProps) {
+/** What has yet to come or to be sent, over the page's top corner. */
+export function PageStatus({ tiles, unsent }: { tiles: PageTiles; unsent: QueueItem[] }) {
   const error = useStore(tiles.store, (state) => state.error);
   const isBlank = useStore(tiles.store, ({ uris }) => uris.size === 0);
   const isCut = isApiError(error, 'unreachable');
@@ -28,15 +38,6 @@ export function PageStatus({ document, tiles, scale, unsent }: PageStatusProps) 
   return (
     <View style={styles.corner}>
       <Row wrap gap="xs" style={styles.badges}>
-        {document.revision !== '' && <Badge label={`Rev. ${document.revision}`} />}
-        {document.archived && <Badge icon="archive-outline" label="Archived" />}
-        {scale && (
-          <Badge
-            label={
-              document.format === 'pdf' ? `Scale ${ratioText(scale.metresPerPoint)}` : 'Scale set'
-            }
-          />
-        )}
         {pending > 0 && <SyncBadge state="pending" label={`${pending} pending`} />}
         {isBlank && !error && <Badge icon="cloud-download-outline" label="Loading the page" />}
         {error && !isBlank && (
