@@ -37,12 +37,13 @@ export const routeName = ({ method, path }: Endpoint) => `${method} ${path}`;
 
 export function answerOnThread(
   { callThread }: { callThread: CallThread },
-  endpoint: Endpoint,
+  endpoint: Endpoint & { access?: { needs: string } },
   request: MovedRequest,
   signal: AbortSignal | undefined,
 ) {
   const isLong =
     typeof endpoint.reply === 'string' || request.upload || request.body instanceof Uint8Array;
-  const sort = isLong ? 'long' : endpoint.method === 'get' ? 'read' : 'write';
+  const isRead = endpoint.method === 'get' || endpoint.access?.needs === 'viewer';
+  const sort = isLong ? 'long' : isRead ? 'read' : 'write';
   return callThread({ name: routeName(endpoint), request, sort }, signal) as Promise<MovedAnswer>;
 }

@@ -46,6 +46,10 @@ test('a long estimate is read on a thread, and is not kept again with its key', 
   assert.match(file.headers.get('Content-Disposition'), /v1 Boundary wall.xlsx/);
   assert.equal(file.body.toString('latin1', 0, 2), 'PK');
 
+  const changes = { ...request([line('F10', '2')]), id: saved.id, baseVersion: 1, removed: [] };
+  const priced = await onThread(() => viewer.post('/estimates/preview-changes', changes));
+  assert.equal(priced.total, '513888.44');
+
   const kept = `SELECT reply FROM idempotency_keys WHERE key = 'kept'`;
   assert.deepEqual(await server.services.db.query(kept, { plain: true }), { reply: 'null' });
 });

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { EstimateLine } from '@quoin/contract/estimateLines';
 import { runSql, type Connection } from '../db/sql';
+import { moveIfLong } from './longEstimates';
 import type { EstimateVersion } from './models';
 import { fromRuns, toRuns } from './runs';
 
@@ -41,8 +42,9 @@ function toStored({ estimateId: _, ...line }: EstimateLine) {
 
 export async function readLines(
   connection: Connection,
-  { estimateId, lineRuns }: EstimateVersion,
+  { estimateId, lineCount, lineRuns }: EstimateVersion,
 ): Promise<NumberedLines> {
+  moveIfLong(connection, { lineCount });
   const numbers = fromRuns(lineRuns);
   const rows = await selectLines(
     connection,

@@ -1,6 +1,5 @@
-import { idParams } from '@quoin/contract/endpoint';
 import { runSql, type Connection } from '../db/sql';
-import type { member } from '../projects/access';
+import type { Scope } from '../procurement/scope';
 
 /** Reading more would hold up other requests noticeably. */
 const MOST_LINES_IN_PLACE = 2500;
@@ -16,15 +15,7 @@ export async function isAnyLong(connection: Connection, ids: string[]) {
   return long.length > 0;
 }
 
-/** Moves a request about a long estimate, named by the path's `:id`, to a worker thread. */
-export function onThreadIfLong(access: ReturnType<typeof member>): typeof access {
-  return {
-    ...access,
-    async admit(services, applicant) {
-      const caller = await access.admit(services, applicant);
-      const { id } = idParams.parse(applicant.params);
-      if (await isAnyLong(services, [id])) applicant.moveToThread();
-      return caller;
-    },
-  };
+/** Moves the request to a worker thread, where the connection is a request's scope. */
+export function moveIfLong({ moveToThread }: Omit<Scope, 'projectId'>, version: { lineCount: number }) {
+  if (version.lineCount > MOST_LINES_IN_PLACE) moveToThread?.();
 }

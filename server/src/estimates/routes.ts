@@ -23,7 +23,7 @@ import {
 } from './estimates';
 import { estimatePdf, estimateWorkbook, quotePdf, quoteWorkbook } from './export/tasks';
 import { readLines } from './lines';
-import { isAnyLong, onThreadIfLong } from './longEstimates';
+import { moveIfLong } from './longEstimates';
 import { Estimate } from './models';
 import { previewChanges, previewEstimate } from './preview';
 import { toQuote } from './quote';
@@ -43,7 +43,7 @@ function memberOfNamedProject(needed: Role) {
   }));
 }
 
-const reader = onThreadIfLong(member('viewer', Estimate));
+const reader = member('viewer', Estimate);
 
 export const getEstimates = route(endpoints.getEstimates, {
   access: member('viewer'),
@@ -52,35 +52,35 @@ export const getEstimates = route(endpoints.getEstimates, {
 
 export const getEstimate = route(endpoints.getEstimate, {
   access: reader,
-  handle: ({ services: { db }, params }) => readEstimate({ db }, params.id),
+  handle: (call) => readEstimate(scopeOf(call), call.params.id),
 });
 
 export const postEstimate = route(endpoints.postEstimate, {
   access: memberOfNamedProject('editor'),
-  async handle({ services: { db }, user, body, store }) {
+  async handle(call) {
+    const { user, body, store } = call;
     let saved: EstimateReply | undefined;
     const kept = await store(async (transaction) => {
-      saved = await saveEstimate({ db, transaction }, user.id, body);
+      saved = await saveEstimate({ ...scopeOf(call), transaction }, user.id, body);
       return saved.lineCount <= MOST_LINES_KEPT_FOR_A_REPEAT ? saved : null;
     });
-    return saved ?? kept ?? readEstimate({ db }, body.id, body.baseVersion + 1);
+    return saved ?? kept ?? readEstimate(scopeOf(call), body.id, body.baseVersion + 1);
   },
 });
 
 export const patchEstimate = route(endpoints.patchEstimate, {
-  access: onThreadIfLong(member('editor', Estimate)),
-  handle: ({ services: { db }, params, body, store }) =>
-    store((transaction) => changeEstimate({ db, transaction }, params.id, body)),
+  access: member('editor', Estimate),
+  handle: (call) => call.store((transaction) => changeEstimate({ ...scopeOf(call), transaction }, call.params.id, call.body)),
 });
 
 export const postEstimatePreview = route(endpoints.postEstimatePreview, {
   access: memberOfNamedProject('viewer'),
-  handle: ({ services: { db }, user, body }) => previewEstimate({ db }, user.id, body),
+  handle: (call) => previewEstimate(scopeOf(call), call.user.id, call.body),
 });
 
 export const postChangesPreview = route(endpoints.postChangesPreview, {
   access: memberOfNamedProject('viewer'),
-  handle: ({ services: { db }, user, body }) => previewChanges({ db }, user.id, body),
+  handle: (call) => previewChanges(scopeOf(call), call.user.id, call.body),
 });
 
 export const getEstimateVersions = route(endpoints.getEstimateVersions, {
@@ -90,17 +90,18 @@ export const getEstimateVersions = route(endpoints.getEstimateVersions, {
 
 export const getEstimateVersion = route(endpoints.getEstimateVersion, {
   access: reader,
-  handle: ({ services: { db }, params }) => readEstimate({ db }, params.id, params.number),
+  handle: (call) => readEstimate(scopeOf(call), call.params.id, call.params.number),
 });
 
 export const getVersionComparison = route(endpoints.getVersionComparison, {
   access: reader,
-  async handle({ services: { db }, params, query }) {
+  async handle(call) {
+    const { params, query } = call;
     async function read(number: number) {
-      const version = await findVersion({ db }, params.id, number);
+      const version = await findVersion(scopeOf(call), params.id, number);
       return {
         summary: summarise(version),
-        lines: [...(await readLines({ db }, version)).values()],
+        lines: [...(await readLines(scopeOf(call), version)).values()],
       };
     }
     return compareVersions(await read(query.from), await read(query.to));
@@ -110,9 +111,10 @@ export const getVersionComparison = route(endpoints.getVersionComparison, {
 function exportRoute(format: ExportFormat, task: typeof estimatePdf) {
   return route(endpoints.getEstimateExport[format], {
     access: reader,
-    async handle({ services: { db, workers }, params, query, signal, project: membership }) {
+    async handle({ services: { db, workers }, params, query, signal, project: membership, moveToThread }) {
       const project = await readProject(membership);
       const version = await findVersion({ db }, params.id, query.version);
+      moveIfLong({ db, moveToThread }, version);
       const read = async () => ({ estimate: await withLines({ db }, version), project });
       const name = `${project.code} v${version.number} ${version.name}.${format}`;
       return { bytes: await workers.run(task, read, signal), name };
@@ -125,17 +127,17 @@ export const getEstimateWorkbook = exportRoute('xlsx', estimateWorkbook);
 
 export const getQuote = route(endpoints.getQuote, {
   access: reader,
-  handle: async ({ services: { db }, params, query }) =>
-    toQuote(await readEstimate({ db }, params.id, query.version)),
+  handle: async (call) => toQuote(await readEstimate(scopeOf(call), call.params.id, call.query.version)),
 });
 
 /** The task is given the quote alone, so nothing of the estimate's own can reach the file. */
 function quoteFileRoute(format: ExportFormat, task: typeof quotePdf) {
   return route(endpoints.getQuoteFile[format], {
     access: reader,
-    async handle({ services: { db, workers }, params, query, signal, project: membership }) {
+    async handle({ services: { db, workers }, params, query, signal, project: membership, moveToThread }) {
       const project = await readProject(membership);
       const version = await findVersion({ db }, params.id, query.version);
+      moveIfLong({ db, moveToThread }, version);
       const read = async () => {
         const quote = toQuote(await withLines({ db }, version));
         const detail = query.detail ?? quote.detail;
@@ -163,7 +165,6 @@ export const postBudgetFromEstimate = route(endpoints.postBudgetFromEstimate, {
 export const postBillFromEstimate = route(endpoints.postBillFromEstimate, {
   access: member('approver'),
   async handle(call) {
-    if (await isAnyLong(call.services, [call.body.estimateId])) call.moveToThread();
     if (call.body.dryRun) return (await planBillFromEstimate(scopeOf(call), call.body)).preview;
     return storeAlone(call, (scope) => makeBill(scope, call.body));
   },

@@ -8,6 +8,7 @@ import { readProject } from '../projects/projects';
 import { ASKED_FIELDS } from './enquiry/content';
 import { Bill, BoqRow } from './models';
 import { workOfBill } from './names';
+import { MOST_ROWS_IN_PLACE } from './rows';
 import { enquiryPdf, enquiryWorkbook } from './tasks';
 
 const MOST_ROWS = 10_000;
@@ -15,7 +16,7 @@ const MOST_ROWS = 10_000;
 function enquiryRoute(format: keyof typeof getEnquiry, task: typeof enquiryPdf) {
   return route(getEnquiry[format], {
     access: member('viewer', Bill),
-    async handle({ services, params, query, user, signal, project: membership }) {
+    async handle({ services, params, query, user, signal, project: membership, moveToThread }) {
       const { section } = query;
       const bill = await Bill.findByPk(params.id, { raw: true, rejectOnEmpty: true });
       if (bill.withdrawn) throw refused(`${bill.name} has been withdrawn.`);
@@ -28,6 +29,7 @@ function enquiryRoute(format: keyof typeof getEnquiry, task: typeof enquiryPdf) 
           `An enquiry can have at most ${MOST_ROWS} rows. Ask for one section.`,
         );
       }
+      if (count > MOST_ROWS_IN_PLACE) moveToThread();
 
       const project = await readProject(membership);
       const name = section ?? workOfBill(bill);

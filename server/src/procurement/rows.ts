@@ -9,6 +9,9 @@ import { BoqRow } from './models';
 import { reviewPresenter } from './reviews';
 import type { Scope } from './scope';
 
+/** A request that reads more rows of a bill is answered on a worker thread. */
+export const MOST_ROWS_IN_PLACE = 2500;
+
 export function presentItem(row: Omit<BoqItem, 'expectedAmount'>): BoqItem {
   const { ref, section, description, kind, quantity, unit, rate, amount, flag } = row;
   const expectedAmount = flag === 'amountDiffers' && rate ? lineTotal(quantity ?? 1, rate) : null;
