@@ -3,6 +3,7 @@ import { after, mock, test } from 'node:test';
 import { POSITION_HEADER } from '@quoin/contract/changes';
 import { readAllPages, send } from '../../dev/apiClient';
 import { startEstimating } from '../support/estimates';
+import { followerOf } from '../support/follower';
 import { finishJobs } from '../support/jobs';
 import { officeBrowser } from '../support/officeBrowser';
 import { BILL_HEADER, buyingOffice, longBill } from '../support/procurement';
@@ -65,6 +66,17 @@ test('the feed brings a long estimate from a thread', async () => {
   }
   assert.deepEqual(lineCounts, [4000, 4000]);
   assert.ok(run.mock.callCount() > 0);
+});
+
+test('a page that has begun to leave ends before a long record, which the next one brings', async () => {
+  const job = await startEstimating(await server.newProject());
+  for (const length of [2600, 1000]) {
+    await job.editor.post('/estimates', job.request(Array.from({ length }, () => job.line('F10', '2'))));
+  }
+  const follower = followerOf(job.viewer, job.project.id);
+  const lineCounts = async () =>
+    (await follower.readPage()).changes.flatMap(({ record }) => record.lines?.length ?? []);
+  assert.deepEqual([await lineCounts(), await lineCounts(), await onThread(lineCounts)], [[], [1000], [2600]]);
 });
 
 test('a long request is refused as a short one is', async () => {

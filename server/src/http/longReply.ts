@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Request, Response } from 'express';
 import { createTurns } from '../turns';
@@ -40,17 +41,26 @@ async function* inTurn(pieces: AsyncIterable<string>, signal: AbortSignal) {
   }
 }
 
-/** Bytes are JSON that has been written already. */
+/** The compressor would otherwise hold back megabytes. */
+async function* flushed(parts: Readable, response: Response) {
+  for await (const part of parts) {
+    yield part;
+    response.flush();
+  }
+}
+
+function sendPieces(response: Response, pieces: AsyncIterable<unknown>) {
+  return pipeline(pieces, response.type('json')).catch((error: NodeJS.ErrnoException) => {
+    // A caller who hangs up is no fault.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });
+}
+
+/** Bytes, or a stream of them, are JSON that has been written already. */
 export async function sendJson(response: Response, reply: unknown) {
   if (reply instanceof Uint8Array) response.type('json').send(reply);
+  else if (reply instanceof Readable) await sendPieces(response, flushed(reply, response));
   else if (!(reply instanceof LongReply)) response.json(reply);
   else if (prefersBrief(response.req)) response.json(reply.brief);
-  else {
-    await pipeline(inTurn(reply.pieces(), whenCallerLeaves(response)), response.type('json')).catch(
-      (error: NodeJS.ErrnoException) => {
-        // A caller who hangs up is no fault.
-        if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-      },
-    );
-  }
+  else await sendPieces(response, inTurn(reply.pieces(), whenCallerLeaves(response)));
 }

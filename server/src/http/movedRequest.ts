@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { parseJson } from '@quoin/contract/parseJson';
 import type { Services } from '../services';
@@ -21,6 +22,7 @@ function readLongBody(bytes: Uint8Array) {
 
 function toJson(reply: unknown, prefersBrief: boolean) {
   if (reply instanceof Uint8Array) return reply;
+  if (reply instanceof Readable) return buffer(reply);
   if (reply instanceof LongReply && !prefersBrief) return buffer(reply.pieces());
   return new TextEncoder().encode(JSON.stringify(reply instanceof LongReply ? reply.brief : reply));
 }

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { isMainThread } from 'node:worker_threads';
 import type { Endpoint, Parsed } from '@quoin/contract/endpoint';
 import type { z } from 'zod';
@@ -40,7 +41,7 @@ interface Call<Declared extends Endpoint> extends Pick<Applicant, 'moveToThread'
 }
 
 type Answer<Declared extends Endpoint> = Declared extends { writesOwnJson: true }
-  ? Uint8Array
+  ? Uint8Array | Readable
   : Declared extends { brief: z.ZodType<infer Brief> }
     ? LongReply<Brief>
     : Declared extends { reply: z.ZodType<infer Json> }

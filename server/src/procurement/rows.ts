@@ -10,7 +10,13 @@ import { reviewPresenter } from './reviews';
 import type { Scope } from './scope';
 
 /** A request that reads more rows of a bill is answered on a worker thread. */
-export const MOST_ROWS_IN_PLACE = 2500;
+export const MOST_ROWS_IN_PLACE = 5000;
+
+/** For work that may read every row of the project. */
+export async function moveIfManyRows({ projectId, transaction, moveToThread }: Scope) {
+  const count = await BoqRow.count({ where: { projectId }, transaction });
+  if (count > MOST_ROWS_IN_PLACE) moveToThread?.();
+}
 
 export function presentItem(row: Omit<BoqItem, 'expectedAmount'>): BoqItem {
   const { ref, section, description, kind, quantity, unit, rate, amount, flag } = row;
