@@ -71,12 +71,18 @@ test('the feed brings a long estimate from a thread', async () => {
 test('a page that has begun to leave ends before a long record, which the next one brings', async () => {
   const job = await startEstimating(await server.newProject());
   for (const length of [2600, 1000]) {
-    await job.editor.post('/estimates', job.request(Array.from({ length }, () => job.line('F10', '2'))));
+    await job.editor.post(
+      '/estimates',
+      job.request(Array.from({ length }, () => job.line('F10', '2'))),
+    );
   }
   const follower = followerOf(job.viewer, job.project.id);
   const lineCounts = async () =>
     (await follower.readPage()).changes.flatMap(({ record }) => record.lines?.length ?? []);
-  assert.deepEqual([await lineCounts(), await lineCounts(), await onThread(lineCounts)], [[], [1000], [2600]]);
+  assert.deepEqual(
+    [await lineCounts(), await lineCounts(), await onThread(lineCounts)],
+    [[], [1000], [2600]],
+  );
 });
 
 test('a long request is refused as a short one is', async () => {

@@ -16,6 +16,9 @@ export async function isAnyLong(connection: Connection, ids: string[]) {
 }
 
 /** Moves the request to a worker thread, where the connection is a request's scope. */
-export function moveIfLong({ moveToThread }: Omit<Scope, 'projectId'>, version: { lineCount: number }) {
+export function moveIfLong(
+  { moveToThread }: Omit<Scope, 'projectId'>,
+  version: { lineCount: number },
+) {
   if (version.lineCount > MOST_LINES_IN_PLACE) moveToThread?.();
 }

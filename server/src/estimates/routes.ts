@@ -8,6 +8,7 @@ import type { Role } from '@quoin/contract/projects';
 import { readLetterhead } from '../firm/firm';
 import { parse } from '../http/errors';
 import { route } from '../http/route';
+import { moveIfManyRows } from '../procurement/rows';
 import { scopeOf, storeAlone } from '../procurement/scope';
 import { member, memberBy } from '../projects/access';
 import { Project } from '../projects/models';
@@ -70,7 +71,10 @@ export const postEstimate = route(endpoints.postEstimate, {
 
 export const patchEstimate = route(endpoints.patchEstimate, {
   access: member('editor', Estimate),
-  handle: (call) => call.store((transaction) => changeEstimate({ ...scopeOf(call), transaction }, call.params.id, call.body)),
+  handle: (call) =>
+    call.store((transaction) =>
+      changeEstimate({ ...scopeOf(call), transaction }, call.params.id, call.body),
+    ),
 });
 
 export const postEstimatePreview = route(endpoints.postEstimatePreview, {
@@ -111,7 +115,14 @@ export const getVersionComparison = route(endpoints.getVersionComparison, {
 function exportRoute(format: ExportFormat, task: typeof estimatePdf) {
   return route(endpoints.getEstimateExport[format], {
     access: reader,
-    async handle({ services: { db, workers }, params, query, signal, project: membership, moveToThread }) {
+    async handle({
+      services: { db, workers },
+      params,
+      query,
+      signal,
+      project: membership,
+      moveToThread,
+    }) {
       const project = await readProject(membership);
       const version = await findVersion({ db }, params.id, query.version);
       moveIfLong({ db, moveToThread }, version);
@@ -127,14 +138,22 @@ export const getEstimateWorkbook = exportRoute('xlsx', estimateWorkbook);
 
 export const getQuote = route(endpoints.getQuote, {
   access: reader,
-  handle: async (call) => toQuote(await readEstimate(scopeOf(call), call.params.id, call.query.version)),
+  handle: async (call) =>
+    toQuote(await readEstimate(scopeOf(call), call.params.id, call.query.version)),
 });
 
 /** The task is given the quote alone, so nothing of the estimate's own can reach the file. */
 function quoteFileRoute(format: ExportFormat, task: typeof quotePdf) {
   return route(endpoints.getQuoteFile[format], {
     access: reader,
-    async handle({ services: { db, workers }, params, query, signal, project: membership, moveToThread }) {
+    async handle({
+      services: { db, workers },
+      params,
+      query,
+      signal,
+      project: membership,
+      moveToThread,
+    }) {
       const project = await readProject(membership);
       const version = await findVersion({ db }, params.id, query.version);
       moveIfLong({ db, moveToThread }, version);
@@ -165,6 +184,7 @@ export const postBudgetFromEstimate = route(endpoints.postBudgetFromEstimate, {
 export const postBillFromEstimate = route(endpoints.postBillFromEstimate, {
   access: member('approver'),
   async handle(call) {
+    await moveIfManyRows(scopeOf(call));
     if (call.body.dryRun) return (await planBillFromEstimate(scopeOf(call), call.body)).preview;
     return storeAlone(call, (scope) => makeBill(scope, call.body));
   },

@@ -23,7 +23,12 @@ async function readBatch(scope: ReaderScope, source: Source, ids: string[], repl
 }
 
 /** Writes changes until they reach `maxBytes`. What is `left` comes after the place `last`. */
-export async function fillPage(scope: ReaderScope, pending: Pending[], maxBytes: number, reply: ReplyWriter) {
+export async function fillPage(
+  scope: ReaderScope,
+  pending: Pending[],
+  maxBytes: number,
+  reply: ReplyWriter,
+) {
   let last: Place | undefined;
   let room = maxBytes;
 

@@ -15,7 +15,7 @@ import { listCorrections } from './corrections';
 import { currencyOf } from './currency';
 import { Bill, BoqRow } from './models';
 import { acceptRows, decideRow, reopenRow } from './rowDecisions';
-import { listRows } from './rows';
+import { listRows, moveIfManyRows } from './rows';
 import { scopeOf, storeAlone, storeAlongside, type Scope } from './scope';
 
 export const getBoqRows = route(endpoints.getBoqRows, {
@@ -47,6 +47,7 @@ export const postBoqImport = route(endpoints.postBoqImport, {
   access: member('approver'),
   handle: (call) =>
     importOnThread(call, async () => {
+      await moveIfManyRows(scopeOf(call));
       const { body, file } = call;
       const name = body.name || parse(billImportSchema, { name: file.name }).name || 'Bill';
       const bill = await readInPool(call, readers.bill, file.path, {
@@ -72,12 +73,18 @@ export const getBills = route(endpoints.getBills, {
 
 export const postBillWithdraw = route(endpoints.postBillWithdraw, {
   access: member('approver', Bill),
-  handle: (call) => storeAlone(call, (scope) => withdrawBill(scope, call.params.id)),
+  async handle(call) {
+    await moveIfManyRows(scopeOf(call));
+    return storeAlone(call, (scope) => withdrawBill(scope, call.params.id));
+  },
 });
 
 export const postBillRestore = route(endpoints.postBillRestore, {
   access: member('approver', Bill),
-  handle: (call) => storeAlone(call, (scope) => restoreBill(scope, call.params.id)),
+  async handle(call) {
+    await moveIfManyRows(scopeOf(call));
+    return storeAlone(call, (scope) => restoreBill(scope, call.params.id));
+  },
 });
 
 export const patchBill = route(endpoints.patchBill, {

@@ -7,6 +7,7 @@ import { Package, Quotation } from './models';
 import { renameSupplier } from './packageChanges';
 import { listPackages, readPackage } from './packages';
 import { importQuotations, previewImport, readUpload } from './quotationImport';
+import { moveIfManyRows } from './rows';
 import { scopeOf, storeAlone, storeAlongside } from './scope';
 import { chooseAlternate, settleLine } from './settlements';
 import { wholePackage, wholePackages, wholeQuotation } from './sheets';
@@ -42,6 +43,7 @@ export const postQuotationImport = route(endpoints.postQuotationImport, {
   access: member('approver'),
   handle: (call) =>
     importOnThread(call, async () => {
+      await moveIfManyRows(scopeOf(call));
       const upload = await readUpload(call, scopeOf(call), call.file.path, call.body);
       if (call.body.dryRun) return previewImport(scopeOf(call), upload);
       return storeAlone(call, (scope) => importQuotations(scope, upload));
