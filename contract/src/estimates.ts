@@ -7,6 +7,7 @@ import { markupRequestSchema, markupSchema, MAX_MARKUPS } from './markups';
 import { quoteDetailsSchema } from './quotes';
 
 export const MAX_ESTIMATE_LINES = 10_000;
+export const MAX_ESTIMATE_NAME = 200;
 export const MAX_SECTIONS = 1000;
 
 export const EXPORT_TYPES = {
@@ -15,7 +16,7 @@ export const EXPORT_TYPES = {
 } as const;
 export type ExportFormat = keyof typeof EXPORT_TYPES;
 
-export const estimateNameField = textField('Estimate name', { max: 200 });
+export const estimateNameField = textField('Estimate name', { max: MAX_ESTIMATE_NAME });
 
 export const sectionRequestSchema = z.object(
   {

@@ -6,6 +6,9 @@ import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Column, Row } from './Layout';
 
+/** A shorter list is quicker to scan than to search. */
+export const LEAST_TO_SEARCH = 5;
+
 export function SearchField({
   placeholder,
   ...props

@@ -1,4 +1,4 @@
-import type { EstimateSummary } from '@quoin/contract/estimates';
+import { MAX_ESTIMATE_NAME, type EstimateSummary } from '@quoin/contract/estimates';
 import type { QueuedSave } from './estimateWrite';
 import { marksOf, type Marks, type QueuedMark } from './markWrite';
 import { lastEditedAt, latestEdit, saveStateOf, type Draft, type SaveState } from './unsynced';
@@ -35,4 +35,16 @@ export function listEntries(summaries: EstimateSummary[], { saves, drafts, marks
   return [...new Set([...listed.keys(), ...edited])]
     .map(entryOf)
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+}
+
+/** A new estimate is named after its project, with a number if that name is taken. */
+export function nameForNew(projectName: string, entries: Pick<ListEntry, 'name'>[]) {
+  const taken = new Set(entries.map(({ name }) => name));
+  const stem = [...projectName]
+    .slice(0, MAX_ESTIMATE_NAME - ' (1000)'.length)
+    .join('')
+    .trim();
+  let name = stem;
+  for (let number = 2; taken.has(name); number++) name = `${stem} (${number})`;
+  return name;
 }

@@ -1,13 +1,14 @@
 import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useProject } from '@/projects/useProjects';
 import { useQueueItems } from '@/sync/useQueue';
 import { useRecord, useRecords } from '@/sync/useRecords';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { contentOf, type Content } from './content';
 import { openEditing } from './editing';
 import { estimateWrite } from './estimateWrite';
-import { listEntries } from './listEntries';
+import { listEntries, nameForNew } from './listEntries';
 import { marksOf, markWrite } from './markWrite';
 import { latestEdit, saveStateOf } from './unsynced';
 
@@ -28,6 +29,11 @@ export function useEstimateList(projectId: string) {
     drafts: useEstimateDrafts().filter((draft) => draft.projectId === projectId),
   });
   return { data: data || entries.length > 0 ? entries : undefined, error, refetch };
+}
+
+export function useNameForNew(projectId: string) {
+  const entries = useEstimateList(projectId).data ?? [];
+  return nameForNew(useProject(projectId)?.name ?? 'Estimate', entries);
 }
 
 /** An estimate as this phone knows it. `content` is undefined until there is any to show. */

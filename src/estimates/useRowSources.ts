@@ -25,6 +25,19 @@ export function useRowSources(projectId: string) {
   };
 }
 
+/** What has been measured on the project's current drawings, as rows. */
+export function useMeasuredRows(projectId: string) {
+  const { measurements } = useTakeOff(projectId);
+  const documents = useRecords(documentKind, projectId).data ?? [];
+  const current = new Map(
+    documents.flatMap((one) => (one.supersededBy || one.archived ? [] : [[one.id, one] as const])),
+  );
+  return measurements.flatMap((measurement) => {
+    const [row, document] = [measuredRow(measurement), current.get(measurement.documentId)];
+    return row && document ? { id: measurement.id, row, document } : [];
+  });
+}
+
 export function useMeasuredRow(projectId: string, measurementId: string | undefined) {
   const measurement = useTakeOff(projectId).measurements.find(({ id }) => id === measurementId);
   return measurement && measuredRow(measurement);

@@ -97,7 +97,7 @@ test('a gap is found, settled and awarded on offline, with its reason', async ({
   await expectAccessible(page);
   await context.setOffline(true);
 
-  await page.getByRole('radio', { name: 'Gaps' }).click();
+  await page.getByRole('checkbox', { name: 'Gaps' }).click();
   await expect(lowest).toBeHidden();
   await button(page, 'Birch, line B, Not priced, £6,400.00 allowed').click();
   await field(page, 'Your allowance').fill('5000');

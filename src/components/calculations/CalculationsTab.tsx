@@ -10,14 +10,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { usePane } from '@/components/pane';
-import { SearchField, SearchRow } from '@/components/SearchField';
+import { LEAST_TO_SEARCH, SearchField, SearchRow } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { CalculationCard } from './CalculationCard';
 import { UpdateNotice } from './UpdateNotice';
-
-/** A shorter list is quicker to scan than to search. */
-const LEAST_TO_SEARCH = 5;
 
 const inUse = ({ archived }: Listed) => !archived;
 

@@ -111,35 +111,37 @@ export function CostResults({
       ? `Price on application. Last priced ${rateText(rate, currency, unit)}`
       : undefined;
 
-  const header = (
-    <>
-      <Row wrap>
-        {online && hasBook && (
-          <>
-            <CostFilter
-              name="Unit"
-              choices={book.data?.units}
-              value={filters.unit}
-              onChange={(unit) => setFilters({ ...filters, unit })}
-            />
-            <CostFilter
-              name="Category"
-              choices={book.data?.categories}
-              value={filters.category}
-              onChange={(category) => setFilters({ ...filters, category })}
-            />
-          </>
-        )}
-        {chips}
-        {online && isPlaceholderData && (
-          <ActivityIndicator aria-label="Searching" color={palette.accent} />
-        )}
-      </Row>
-      {mended ? (
-        <Notice tone="accent" icon="search" title={`Showing results for “${mended}”`} />
-      ) : null}
-    </>
+  const choices = (
+    <Row wrap>
+      {online && hasBook && (
+        <>
+          <CostFilter
+            name="Unit"
+            choices={book.data?.units}
+            value={filters.unit}
+            onChange={(unit) => setFilters({ ...filters, unit })}
+          />
+          <CostFilter
+            name="Category"
+            choices={book.data?.categories}
+            value={filters.category}
+            onChange={(category) => setFilters({ ...filters, category })}
+          />
+        </>
+      )}
+      {chips}
+      {online && isPlaceholderData && (
+        <ActivityIndicator
+          aria-label="Searching"
+          color={palette.accent}
+          style={{ position: 'absolute', right: 0 }}
+        />
+      )}
+    </Row>
   );
+  const header = mended ? (
+    <Notice tone="accent" icon="search" title={`Showing results for “${mended}”`} />
+  ) : undefined;
 
   const more = search.isFetchNextPageError ? (
     <Notice tone="danger" message={error?.message} action={{ label: 'Retry', onPress: retry }} />
@@ -153,6 +155,7 @@ export function CostResults({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderItem(itemOf(item), remarkOn(item))}
+      filters={choices}
       header={header}
       empty={items.length === 0 ? whyEmpty() : undefined}
       footer={footer}

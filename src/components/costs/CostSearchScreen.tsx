@@ -5,7 +5,7 @@ import { AddLineSheet } from '@/components/estimates/line/AddLineSheet';
 import { rowText } from '@/components/estimates/wording';
 import { MissingProject } from '@/components/projects/MissingProject';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
+import { SearchField, SearchRow } from '@/components/SearchField';
 import { isOfItem, type Item, type Line } from '@/estimates/line';
 import { estimateLink, estimatesLink } from '@/estimates/links';
 import { useSearchText } from '@/estimates/useCostSearch';
@@ -14,6 +14,7 @@ import { usePrices } from '@/estimates/usePrices';
 import { useMeasuredRow } from '@/estimates/useRowSources';
 import { useProject } from '@/projects/useProjects';
 import { useDevice } from '@/services/useServices';
+import { useLargeText } from '@/theme';
 import { CostResults } from './CostResults';
 import { CostRow } from './CostRow';
 import { EstimateBar } from './EstimateBar';
@@ -47,13 +48,15 @@ function CostSearch({ project, estimateId, ...first }: Destination & { project: 
   const canAdd = hasRole(myRole, 'editor') && (isNew || content !== undefined);
   const typed = field.value.trim();
   const addOwn = () => setAdding({ description: typed.charAt(0).toUpperCase() + typed.slice(1) });
+  const ownItem = canAdd && <Chip icon="add" label="Own item" onPress={addOwn} />;
+  const largeText = useLargeText();
 
   const list = {
     project,
     q,
     chips: (
       <>
-        {canAdd && <Chip icon="add" label="Own item" onPress={addOwn} />}
+        {largeText && ownItem}
         <Chip label="Used before" selected={showsUsed} onPress={() => setShowsUsed(!showsUsed)} />
       </>
     ),
@@ -81,7 +84,18 @@ function CostSearch({ project, estimateId, ...first }: Destination & { project: 
           : { label: 'Estimate', href: estimateLink(projectId, estimateId) }
       }
       pinned={
-        <SearchField label="Search costs" placeholder="Description or code" autoFocus {...field} />
+        <SearchRow
+          search={
+            <SearchField
+              label="Search costs"
+              placeholder="Description or code"
+              autoFocus
+              {...field}
+            />
+          }
+        >
+          {!largeText && ownItem}
+        </SearchRow>
       }
     >
       {showsUsed ? (

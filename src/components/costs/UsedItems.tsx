@@ -26,7 +26,7 @@ export function UsedItems({ project, q, chips, renderItem, footer }: UsedItemsPr
       data={data?.filter(({ line }) => matchesSearch(wordsOf(line), q)) ?? []}
       keyExtractor={({ line }) => line.id}
       renderItem={({ item }) => renderItem(item.line, item.source)}
-      header={<Row wrap>{chips}</Row>}
+      filters={<Row wrap>{chips}</Row>}
       empty={
         data ? (
           <EmptyState

@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { Badge } from '@/components/Badge';
 import { Evidence } from '@/components/evidence/Evidence';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { TabStrip } from '@/components/TabStrip';
-import { Text } from '@/components/Text';
 import { estimatesLink } from '@/estimates/links';
-import { formatAgo } from '@/lib/dates';
-import { useNow } from '@/lib/useNow';
 import { useWorkspace } from '@/sync/useWorkspace';
+import { useLargeText } from '@/theme';
 import { Breakdown } from './Breakdown';
 import { EstimateMenu } from './EstimateMenu';
 import { EstimateNotices } from './EstimateNotices';
@@ -17,7 +14,6 @@ import { Lines } from './lines/Lines';
 import { Markups } from './Markups';
 import { SaveStateBadge } from './SaveStateBadge';
 import { ShareEstimate } from './ShareEstimate';
-import { StatusBadge } from './StatusBadge';
 import { TotalBar } from './TotalBar';
 import { Versions } from './versions/Versions';
 import { WithEstimate, type Editor, type EstimateParams } from './WithEstimate';
@@ -31,31 +27,17 @@ export function EstimateScreen(params: EstimateParams) {
 }
 
 function OpenEditor(editor: Editor) {
-  const { projectId, content, saved, saveState, marks } = editor.estimate;
+  const { projectId, content, saved, saveState } = editor.estimate;
   const { refresh } = useWorkspace();
-  const now = useNow();
   const [part, setPart] = useState<'lines' | 'markups' | 'breakdown' | 'versions'>('lines');
   const body = { footer: <TotalBar {...editor} />, onRefresh: () => refresh(projectId) };
 
   return (
     <Screen
+      compact={!useLargeText()}
       title={content.name}
       back={{ label: 'Estimates', href: estimatesLink(projectId) }}
-      summary={
-        <>
-          <SaveStateBadge saveState={saveState} />
-          <StatusBadge
-            {...marks}
-            version={saveState === 'synced' ? saved?.serverVersion : undefined}
-          />
-          {!editor.isEditor && <Badge icon="eye" label="Read-only for viewers" />}
-          {saved && saveState === 'synced' && (
-            <Text variant="caption">
-              {`Version ${saved.serverVersion} · ${saved.updatedByName} · ${formatAgo(saved.updatedAt, now)}`}
-            </Text>
-          )}
-        </>
-      }
+      summary={<SaveStateBadge saveState={saveState} />}
       banner={<OfflineBanner projectId={projectId} />}
       actions={
         <>

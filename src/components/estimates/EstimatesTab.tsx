@@ -1,11 +1,12 @@
+import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { useState } from 'react';
-import { Button, type ButtonProps } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { usePane } from '@/components/pane';
+import { LEAST_TO_SEARCH, SearchField } from '@/components/SearchField';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { costSearchLink } from '@/estimates/links';
 import { useEstimateList } from '@/estimates/useEstimates';
@@ -16,14 +17,15 @@ export function EstimatesTab({ project }: { project: Project }) {
   const list = useEstimateList(project.id);
   const { open } = usePane();
   const [isNaming, setNaming] = useState(false);
+  const [typed, setTyped] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
   const archivedCount = list.data?.filter(({ archived }) => archived).length ?? 0;
   const showsArchived = wantsArchived && archivedCount > 0;
-  const search: ButtonProps = {
+  const search = {
     label: 'Search costs',
     icon: 'search',
     onPress: () => open(costSearchLink(project.id)),
-  };
+  } as const;
 
   return (
     <>
@@ -31,31 +33,51 @@ export function EstimatesTab({ project }: { project: Project }) {
         {(entries) => (
           <ListBody
             spaced
-            data={entries.filter(({ archived }) => archived === showsArchived)}
+            data={entries.filter(
+              ({ archived, name, status }) =>
+                archived === showsArchived && matchesSearch(`${name} ${status}`, typed),
+            )}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <EstimateCard entry={item} project={project} />}
-            header={
+            filters={
               entries.length > 0 && (
                 <>
-                  {entries.length > archivedCount && <Button variant="secondary" {...search} />}
-                  {archivedCount > 0 && (
-                    <Row>
+                  {(entries.length >= LEAST_TO_SEARCH || typed !== '') && (
+                    <SearchField
+                      label="Search estimates"
+                      placeholder="Name, or draft, sent, won, lost"
+                      value={typed}
+                      onChangeText={setTyped}
+                    />
+                  )}
+                  <Row wrap>
+                    <Chip {...search} icon="book-outline" />
+                    {archivedCount > 0 && (
                       <Chip
                         label={`Archived ${archivedCount}`}
                         selected={showsArchived}
                         onPress={() => setWantsArchived(!showsArchived)}
                       />
-                    </Row>
-                  )}
+                    )}
+                  </Row>
                 </>
               )
             }
+            filteredBy={`${showsArchived} ${typed}`}
             empty={
-              <EmptyState
-                icon="receipt-outline"
-                title="No estimates – search the cost database to start."
-                action={search}
-              />
+              typed ? (
+                <EmptyState
+                  icon="search-outline"
+                  title="No estimate matches"
+                  message="Check the spelling, or type less."
+                />
+              ) : (
+                <EmptyState
+                  icon="receipt-outline"
+                  title="No estimates – search the cost database to start."
+                  action={search}
+                />
+              )
             }
             onRefresh={list.refetch}
             floatingAction={

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { usePane } from '@/components/pane';
 import { NO_CONTENT, type Content } from '@/estimates/content';
 import { estimateLink } from '@/estimates/links';
-import { useEditing } from '@/estimates/useEstimates';
+import { useEditing, useNameForNew } from '@/estimates/useEstimates';
 import { useDevice } from '@/services/useServices';
 import { NameSheet } from './NameSheet';
 import { useSaving } from './useSaving';
@@ -18,6 +18,7 @@ export function NewEstimateSheet({ projectId, copyOf, onClose }: NewEstimateShee
   const editing = useEditing();
   const pane = usePane();
   const [estimateId] = useState(useDevice().ids.uuid);
+  const usualName = useNameForNew(projectId);
   const [original] = useState(copyOf);
   const { save } = useSaving({ projectId, estimateId });
 
@@ -35,7 +36,7 @@ export function NewEstimateSheet({ projectId, copyOf, onClose }: NewEstimateShee
     <NameSheet
       title="New estimate"
       subtitle={copyOf && 'The same lines, rates, mark-ups and terms, with no client.'}
-      name={copyOf ? `${copyOf.name} (copy)` : ''}
+      name={copyOf ? `${copyOf.name} (copy)` : usualName}
       submitLabel={copyOf ? 'Copy estimate' : 'Start estimate'}
       onDone={start}
       onClose={onClose}

@@ -54,7 +54,7 @@ export function SectionRow({
             {words}
           </Tappable>
         ) : (
-          <View style={styles.head}>{words}</View>
+          <View style={[styles.head, styles.plain]}>{words}</View>
         )}
         {children}
       </Row>
@@ -73,4 +73,5 @@ const useStyles = defineStyles((palette) => ({
     gap: SPACE.sm,
     padding: SPACE.sm,
   },
+  plain: { paddingHorizontal: SPACE.lg },
 }));

@@ -1,11 +1,10 @@
 import type { LineFilter } from '@quoin/contract/lineComparison';
-import { SearchField } from '../SearchField';
-import { Segments } from '../Segments';
+import { Chip } from '../Chip';
+import { SearchField, SearchRow } from '../SearchField';
 
 export const EVERY_LINE: LineFilter = { search: '', view: 'all' };
 
 const VIEWS = [
-  { value: 'all', label: 'All lines' },
   { value: 'gaps', label: 'Gaps' },
   { value: 'flags', label: 'Flags' },
 ] as const;
@@ -16,19 +15,24 @@ export interface LineFiltersProps {
 }
 
 export function LineFilters({ filter, onFilter }: LineFiltersProps) {
+  const search = (
+    <SearchField
+      label="Search the lines"
+      placeholder="Search"
+      value={filter.search}
+      onChangeText={(typed) => onFilter({ ...filter, search: typed })}
+    />
+  );
   return (
-    <>
-      <SearchField
-        label="Search the lines"
-        value={filter.search}
-        onChangeText={(search) => onFilter({ ...filter, search })}
-      />
-      <Segments
-        label="Lines shown"
-        options={VIEWS}
-        value={filter.view}
-        onChange={(view) => onFilter({ ...filter, view })}
-      />
-    </>
+    <SearchRow search={search}>
+      {VIEWS.map(({ value, label }) => (
+        <Chip
+          key={value}
+          label={label}
+          selected={filter.view === value}
+          onPress={() => onFilter({ ...filter, view: filter.view === value ? 'all' : value })}
+        />
+      ))}
+    </SearchRow>
   );
 }

@@ -21,7 +21,7 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
   return (
     <Card link={packageLink(projectId, id)}>
       <CardHead>
-        <Text variant="heading">{name}</Text>
+        <Text variant="strong">{name}</Text>
         <Text variant="caption">{`${plural(quotations.length, 'supplier')} · ${plural(lineCount, 'line')}`}</Text>
       </CardHead>
       <Row wrap>
@@ -33,8 +33,10 @@ export function PackageCard({ tender, currency }: { tender: Tender; currency: st
       {leader && (
         <Column gap="none" style={styles.leader}>
           <Text variant="caption">{winner ? 'Accepted quotation' : 'Recommended'}</Text>
-          <Text variant="strong">{leader.supplierName}</Text>
-          <Text variant="figure">{formatMoney(leader.total, currency)}</Text>
+          <Row spread wrap gap="xs">
+            <Text>{leader.supplierName}</Text>
+            <Text variant="figure">{formatMoney(leader.total, currency)}</Text>
+          </Row>
         </Column>
       )}
     </Card>

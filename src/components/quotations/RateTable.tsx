@@ -1,8 +1,10 @@
 import { filterLines } from '@quoin/contract/lineComparison';
-import { useDeferredValue } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 import { useRates, type Rates } from '@/procurement/useRates';
+import { SPACE, useLargeText } from '@/theme';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { QueryContent } from '../sync/QueryContent';
@@ -44,12 +46,16 @@ function Columns({ comparing, rates, filter, onFilter, onRefresh }: ColumnsProps
   const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.x));
   const applied = useDeferredValue(filter);
   const lines = filterLines(rates.lines, rates.compare, applied);
+  const list = useRef<FlashListRef<(typeof lines)[number]>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [applied]);
+  const largeText = useLargeText();
 
+  const filters = <LineFilters filter={filter} onFilter={onFilter} />;
   const header = (
     <Pinned table={table}>
       <StuckAward {...comparing} />
       <WaitingNotice tender={tender} />
-      <LineFilters filter={filter} onFilter={onFilter} />
+      {largeText && filters}
     </Pinned>
   );
   const empty = (
@@ -67,27 +73,33 @@ function Columns({ comparing, rates, filter, onFilter, onRefresh }: ColumnsProps
   );
 
   return (
-    <Animated.ScrollView
-      horizontal
-      bounces={false}
-      persistentScrollbar
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={onScroll}
-    >
-      <View style={{ width: table.width + 2 * table.gutter }}>
-        <SupplierHeads table={table} />
-        <ListBody
-          data={lines}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <LineRates table={table} line={item} compared={rates.compare(item)} onOpen={settle} />
-          )}
-          header={header}
-          empty={empty}
-          onRefresh={onRefresh}
-        />
-      </View>
-    </Animated.ScrollView>
+    <>
+      {!largeText && (
+        <View style={{ paddingHorizontal: table.gutter, paddingTop: SPACE.sm }}>{filters}</View>
+      )}
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+      >
+        <View style={{ width: table.width + 2 * table.gutter }}>
+          <SupplierHeads table={table} />
+          <ListBody
+            ref={list}
+            data={lines}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <LineRates table={table} line={item} compared={rates.compare(item)} onOpen={settle} />
+            )}
+            header={header}
+            empty={empty}
+            onRefresh={onRefresh}
+          />
+        </View>
+      </Animated.ScrollView>
+    </>
   );
 }

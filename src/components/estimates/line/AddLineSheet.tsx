@@ -3,7 +3,7 @@ import { Notice } from '@/components/Notice';
 import { toast } from '@/components/Toast';
 import { withLine } from '@/estimates/arranging';
 import { isOfItem, newLine, type Line } from '@/estimates/line';
-import { formatDateTime } from '@/lib/dates';
+import { useNameForNew } from '@/estimates/useEstimates';
 import { useDevice } from '@/services/useServices';
 import { heldText, quantityText } from '../wording';
 import { ChangeLineSheet, type EstimateLineSheetProps } from './ChangeLineSheet';
@@ -15,17 +15,16 @@ interface AddLineSheetProps extends Omit<EstimateLineSheetProps, 'line'> {
   onAdded?: (line: Line) => void;
 }
 
-const defaultName = () => `Estimate ${formatDateTime(Date.now())}`;
-
 export function AddLineSheet({ start, onAdded, ...sheet }: AddLineSheetProps) {
   const { content, change } = sheet.estimate;
+  const nameIfNew = useNameForNew(sheet.project.id);
   const [id] = useState(useDevice().ids.uuid);
   const [changing, setChanging] = useState<Line>();
   const blank = newLine(id, start);
   const held = content?.lines.filter((line) => line.id !== id && isOfItem(line, blank)) ?? [];
 
   function add(line: Line) {
-    change((all) => ({ name: all.name || defaultName(), ...withLine(all, line) }));
+    change((all) => ({ name: all.name || nameIfNew, ...withLine(all, line) }));
     toast(`Added ${line.kind === 'measured' ? quantityText(line) : 'the sum'}`);
     onAdded?.(line);
   }

@@ -19,19 +19,30 @@ interface AddToEstimateProps {
   onClose: () => void;
 }
 
-/** Takes a measured row to an estimate, then to one of its lines or a new one. */
+/** Takes a measured row to a line of the draft in hand, or of an estimate that the user picks. */
 export function AddToEstimate({
   projectId,
   row,
   onClose,
 }: AddToEstimateProps & { projectId: string }) {
   const project = useProject(projectId);
-  const open = useEstimateList(projectId).data?.filter(({ archived }) => !archived) ?? [];
+  const all = useEstimateList(projectId).data;
+  const open = all?.filter(({ archived }) => !archived) ?? [];
   const [newId] = useState(useDevice().ids.uuid);
-  const [estimateId, setEstimateId] = useState<string>();
+  const [estimateId, setEstimateId] = useState(() => {
+    const [lastChanged] = open;
+    if (!lastChanged) return all && newId;
+    return lastChanged.status === 'draft' ? lastChanged.id : undefined;
+  });
 
   if (project && estimateId) {
-    return <AddToLine {...{ project, estimateId, row, onClose }} isNew={estimateId === newId} />;
+    return (
+      <AddToLine
+        {...{ project, estimateId, row, onClose }}
+        isNew={estimateId === newId}
+        onChooseAnother={open.length > 0 ? () => setEstimateId(undefined) : undefined}
+      />
+    );
   }
   const options = [
     ...open.map(({ id, name, lineCount }) => ({
@@ -57,13 +68,16 @@ const NEW_LINES = [
   { value: 'own', label: 'A new line at your own rate' },
 ];
 
+const ANOTHER = { value: 'another', label: 'In another estimate' };
+
 interface AddToLineProps extends AddToEstimateProps {
   project: Project;
   estimateId: string;
   isNew: boolean;
+  onChooseAnother?: () => void;
 }
 
-function AddToLine({ project, estimateId, isNew, row, onClose }: AddToLineProps) {
+function AddToLine({ project, estimateId, isNew, row, onChooseAnother, onClose }: AddToLineProps) {
   const estimate = useEstimate(project.id, estimateId);
   const { content } = estimate;
   const [choice, setChoice] = useState<string>();
@@ -73,6 +87,7 @@ function AddToLine({ project, estimateId, isNew, row, onClose }: AddToLineProps)
   const showEstimate = () => router.push(estimateLink(project.id, estimateId));
 
   function choose(value: string) {
+    if (value === ANOTHER.value) return onChooseAnother?.();
     if (value !== 'book') return setChoice(value);
     onClose();
     router.push(
@@ -100,13 +115,18 @@ function AddToLine({ project, estimateId, isNew, row, onClose }: AddToLineProps)
       <Badge tone="warning" label="Has it already" />
     ),
   }));
+  const elsewhere = onChooseAnother ? [ANOTHER] : [];
   const isHeld = isNew || content !== undefined;
   return (
     <OptionSheet
       leadsOn
       title="Which line?"
-      subtitle={isHeld ? content?.name : 'This estimate is not on the phone yet.'}
-      options={isHeld ? [...NEW_LINES, ...options] : []}
+      subtitle={
+        isHeld
+          ? `In ${content?.name ?? 'a new estimate'}`
+          : 'This estimate is not on the phone yet.'
+      }
+      options={isHeld ? [...NEW_LINES, ...elsewhere, ...options] : elsewhere}
       onChange={choose}
       onClose={onClose}
     />

@@ -44,7 +44,15 @@ export function DimensionRows({ rows, unit, drawings, error, onChange }: Dimensi
           />
         </ButtonRow>
       )}
-      {sheet && <DimensionSheet {...sheet} unit={unit} />}
+      {sheet && (
+        <DimensionSheet
+          key={sheet.entry.measurementId}
+          {...sheet}
+          unit={unit}
+          projectId={drawings.projectId}
+          onTake={add}
+        />
+      )}
     </>
   );
 }

@@ -5,23 +5,33 @@ import { Segments } from '@/components/Segments';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { dimensionFields } from '@/estimates/dimensions';
+import { dimensionFields, lackingField } from '@/estimates/dimensions';
 import { readRowForm, toRowForm } from '@/estimates/lineForm';
 import { PHONE_LOCALE } from '@/lib/numbers';
 import { FieldPair } from '@/components/FieldPair';
 import { useSheetForm } from '@/components/sheets/useSheetForm';
 import { optionsOf, quantityText, rowText } from '../wording';
+import { TakeMeasurement } from './TakeMeasurement';
 import type { EntrySheetProps } from './useListEntry';
 
 const SIGNS = optionsOf({ add: 'Add', deduct: 'Deduct' });
 
+interface DimensionSheetProps extends EntrySheetProps<DimensionRow> {
+  unit: string;
+  projectId: string;
+  /** Starts this new row again from a measurement. */
+  onTake: (row: DimensionRow) => void;
+}
+
 export function DimensionSheet({
   entry,
   unit,
+  projectId,
+  onTake,
   onDone,
   onRemove,
   onClose,
-}: EntrySheetProps<DimensionRow> & { unit: string }) {
+}: DimensionSheetProps) {
   const fields = dimensionFields(unit, entry);
   const form = useSheetForm(
     toRowForm(entry, PHONE_LOCALE),
@@ -29,6 +39,11 @@ export function DimensionSheet({
     onDone,
   );
   const quantity = form.value && rowQuantity(form.value).toFixed();
+
+  function take(row: DimensionRow) {
+    const { label, deduct } = form.values;
+    onTake({ ...row, ...(label && { label }), ...(deduct && { deduct }) });
+  }
 
   return (
     <Sheet
@@ -45,7 +60,12 @@ export function DimensionSheet({
         value={form.values.deduct ? 'deduct' : 'add'}
         onChange={(sign) => form.set({ deduct: sign === 'deduct' })}
       />
-      <TextField label="Label (optional)" autoFocus={!onRemove} {...form.field('label', 'count')} />
+      {!onRemove && !entry.measurementId && <TakeMeasurement projectId={projectId} onTake={take} />}
+      <TextField
+        label="Label (optional)"
+        autoFocus={!onRemove && !entry.measurementId}
+        {...form.field('label', 'count')}
+      />
       <FieldPair>
         {fields.map(({ key, isNeeded, ...words }, index) => (
           <NumberField
@@ -56,6 +76,7 @@ export function DimensionSheet({
                 ? '1'
                 : undefined
             }
+            autoFocus={key === lackingField(unit, entry)?.key}
             selectTextOnFocus
             {...form.field(key, fields[index + 1]?.key)}
           />

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { ListRow } from '@/components/ListRow';
-import { SearchField } from '@/components/SearchField';
+import { SearchField, SearchRow } from '@/components/SearchField';
 import { withLineStepped, withSectionStepped } from '@/estimates/arranging';
 import type { Section } from '@/estimates/content';
 import type { Line } from '@/estimates/line';
@@ -16,6 +16,7 @@ import { bookChanges } from '@/estimates/pricedLines';
 import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { useRowSources } from '@/estimates/useRowSources';
 import { DrawingFlags } from '../DrawingFlags';
+import { EstimateFacts } from '../EstimateFacts';
 import { EstimateNotices } from '../EstimateNotices';
 import { hasWorking } from '../line/LineFactsSheet';
 import { LineRow } from '../LineRow';
@@ -119,42 +120,52 @@ export function Lines({ editor, ...body }: LinesProps) {
   }
 
   const isAllFolded = sections.every(({ id }) => folded.includes(id));
+  const filters = (isLong || typed !== '' || canEdit) && (
+    <>
+      {(isLong || typed !== '') && (
+        <SearchRow
+          search={<SearchField label="Find a line" value={typed} onChangeText={setTyped} />}
+        >
+          {sections.length > 1 && !isFiltered && (
+            <Chip
+              label={isAllFolded ? 'Unfold all' : 'Fold all'}
+              onPress={() => setFolded(isAllFolded ? [] : sections.map(({ id }) => id))}
+            />
+          )}
+        </SearchRow>
+      )}
+      {canEdit && (
+        <Row wrap>
+          <Chip icon="add" label="Own item" onPress={() => setSheet({ name: 'ownItem' })} />
+          {sections.length < MAX_SECTIONS && (
+            <Chip icon="add" label="Section" onPress={() => setSheet({ name: 'section' })} />
+          )}
+          {rows.length > 1 && !isFiltered && (
+            <Chip
+              label="Reorder"
+              selected={isReordering}
+              onPress={() => setReordering(!isReordering)}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
   const header = (
     <>
+      <EstimateFacts {...editor} />
       <EstimateNotices {...editor} />
       <RatesNotice {...editor} />
-      <DrawingsNotice {...editor} />
-      {(isLong || typed !== '') && (
-        <SearchField label="Find a line" value={typed} onChangeText={setTyped} />
-      )}
-      <Row wrap>
-        {canEdit && (
-          <Chip icon="add" label="Own item" onPress={() => setSheet({ name: 'ownItem' })} />
-        )}
-        {canEdit && sections.length < MAX_SECTIONS && (
-          <Chip icon="add" label="Section" onPress={() => setSheet({ name: 'section' })} />
-        )}
-        {canEdit && rows.length > 1 && !isFiltered && (
-          <Chip
-            label="Reorder"
-            selected={isReordering}
-            onPress={() => setReordering(!isReordering)}
-          />
-        )}
-        {isLong && sections.length > 1 && !isFiltered && (
-          <Chip
-            label={isAllFolded ? 'Unfold all' : 'Fold all'}
-            onPress={() => setFolded(isAllFolded ? [] : sections.map(({ id }) => id))}
-          />
-        )}
-        {isLong && moved.size > 0 && (
+      {isLong && moved.size > 0 && (
+        <Row>
           <Chip
             label={`Only where the book has moved (${moved.size})`}
             selected={onlyMoved}
             onPress={() => setOnlyMoved(!onlyMoved)}
           />
-        )}
-      </Row>
+        </Row>
+      )}
+      <DrawingsNotice {...editor} />
     </>
   );
 
@@ -167,6 +178,8 @@ export function Lines({ editor, ...body }: LinesProps) {
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
         renderItem={({ item }) => renderRow(item)}
+        filters={filters}
+        filteredBy={search}
         header={header}
         empty={
           search ? (
