@@ -89,7 +89,7 @@ test('an extension is priced, quoted, revised and won', async ({ page, team, ope
   await expect(line(page, 'Version 4')).toContainText('£5,586.47');
 
   await press(page, 'More', 'Mark as sent, won or lost');
-  await radio(page, /^Won/).click();
+  await radio(page, /^Won.*version 2$/).click();
   await expectItems(editor, `/projects/${project.id}/estimates`).toMatchObject([
     { status: 'won', sentVersion: 2 },
   ]);

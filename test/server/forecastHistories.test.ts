@@ -226,6 +226,14 @@ function movesOn(team, model) {
     voidExpense: on(expenses, any, (one) =>
       approver.post(`/expenses/${Object.assign(one, { isVoid: true }).id}/void`),
     ),
+    restoreExpense: on(expenses, ({ isVoid }) => isVoid, async (one) =>
+      (await attempt(one.order?.status !== 'void', `/expenses/${one.id}/restore`)) && Object.assign(one, { isVoid: false }),
+    ),
+    reopenOrder: on(orders, ({ status }) => status !== 'open', (order) => {
+      const { award } = order;
+      const isFree = !award || (packages.some((one) => one.award === award) && !isLive(award));
+      return end(order, 'reopen', isFree, 'open');
+    }),
     close: on(orders, any, (order) => end(order, 'close', order.status !== 'void', 'closed')),
     void: on(orders, any, (order) =>
       end(order, 'void', model.invoicesOf(order).length === 0, 'void'),

@@ -26,21 +26,23 @@ export function AddToEstimate({
   onClose,
 }: AddToEstimateProps & { projectId: string }) {
   const project = useProject(projectId);
-  const all = useEstimateList(projectId).data;
+  const { data: all, error } = useEstimateList(projectId);
   const open = all?.filter(({ archived }) => !archived) ?? [];
   const [newId] = useState(useDevice().ids.uuid);
-  const [estimateId, setEstimateId] = useState(() => {
-    const [lastChanged] = open;
-    if (!lastChanged) return all && newId;
-    return lastChanged.status === 'draft' ? lastChanged.id : undefined;
-  });
+  // Null asks the user. It is set once, so that a colleague's save cannot change it.
+  const [estimateId, setEstimateId] = useState<string | null>();
+  if (all && estimateId === undefined) {
+    const { id = newId, status = 'draft' } = open[0] ?? {};
+    setEstimateId(status === 'draft' ? id : null);
+  }
 
+  if (!all && !error) return null;
   if (project && estimateId) {
     return (
       <AddToLine
         {...{ project, estimateId, row, onClose }}
         isNew={estimateId === newId}
-        onChooseAnother={open.length > 0 ? () => setEstimateId(undefined) : undefined}
+        onChooseAnother={open.length > 0 ? () => setEstimateId(null) : undefined}
       />
     );
   }
