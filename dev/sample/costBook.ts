@@ -9,7 +9,7 @@ export async function addCostBook({ admin, projects }: SampleFirm) {
   const file = fileForm('invented-rates.csv', toCsv(inventItems()));
   await admin.post(`/cost-books/${book.id}/imports`, file);
 
-  for (const project of [projects.wharf, projects.school, projects.pumping]) {
+  for (const project of [projects.wharf, projects.school, projects.pumping, projects.house]) {
     Object.assign(project, await admin.patch(`/projects/${project.id}`, { costBookId: book.id }));
   }
 }

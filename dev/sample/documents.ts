@@ -9,6 +9,7 @@ import { brickCorner } from './pictures/brickwork';
 
 const onPlan = (...points: Point[]) => points.map((point) => onPaper(PLAN, point));
 
+/** Gives the id of the floor's measurement. */
 export async function addDocuments({ projects: { house }, editor, approver }: SampleFirm) {
   const project = `/projects/${house.id}`;
   const add = async (
@@ -34,7 +35,7 @@ export async function addDocuments({ projects: { house }, editor, approver }: Sa
   const page = `/documents/${plan.id}/pages/1`;
   const [from, to] = onPlan([0, -1100], [WIDTH, -1100]);
   await editor.put(`${page}/scale`, { from, to, metres: WIDTH / 1000 });
-  await editor.post(`${page}/measurements`, {
+  const floor: { id: string } = await editor.post(`${page}/measurements`, {
     kind: 'area',
     label: 'Kitchen floor',
     points: onPlan([WALL, WALL], [WIDTH - WALL, WALL], [WIDTH - WALL, DEPTH], [WALL, DEPTH]),
@@ -58,4 +59,18 @@ export async function addDocuments({ projects: { house }, editor, approver }: Sa
   const [point] = onPlan([WIDTH, 0]);
   await editor.patch(`/attachments/${photo.id}`, { defect: 'open', pin: { ...on, point }, link });
   await editor.patch(`/documents/${plan.id}`, { link });
+  const arrow = {
+    kind: 'arrow',
+    weight: 8,
+    points: [
+      [260, 160],
+      [470, 300],
+    ],
+  };
+  await editor.post(`${project}/marks`, {
+    id: randomUUID(),
+    on: { attachmentId: photo.id },
+    ...arrow,
+  });
+  return floor.id;
 }

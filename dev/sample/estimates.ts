@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Estimate } from '@quoin/contract/estimates';
 import type { Project } from '@quoin/contract/projects';
 import { fileForm } from '../apiClient';
-import { extensionEstimate } from './extensionEstimate';
 import type { SampleFirm } from './firm';
 import { inventItems, toCsv } from './rates/items';
 
@@ -72,5 +71,4 @@ export async function addEstimates({ db, admin, editor, projects }: SampleFirm) 
   await save(projects.wharf, 'Variation 7: extra party walls, level 3', PARTITIONS, 6);
   await save(projects.wharf, 'Courtyard drainage diversion', DRAINAGE, 1);
   await save(projects.pumping, 'Overflow drain to the mill race', DRAINAGE, 12);
-  await editor.post('/estimates', extensionEstimate(projects.wharf.id));
 }

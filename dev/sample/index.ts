@@ -5,6 +5,7 @@ import { addChecksUnderWay } from './checks';
 import { addCostBook } from './costBook';
 import { addDocuments } from './documents';
 import { addEstimates } from './estimates';
+import { addExtensionJob } from './extensionJob';
 import { foundFirm } from './firm';
 import { addPhotos } from './photos';
 import { addProcurement } from './procurement';
@@ -17,6 +18,6 @@ export async function addSampleFirm(server: LocalServer) {
   await addEstimates(firm);
   await addBudgets(firm, await addProcurement(firm));
   await addPhotos(firm);
-  await addDocuments(firm);
+  await addExtensionJob(firm, await addDocuments(firm));
   return firm;
 }
