@@ -177,7 +177,8 @@ test('with large text, sums stay whole and neither title nor toast covers a bar'
   open,
 }) => {
   const job = await startEstimating(team, [['T1', 'Boring machine', 'nr', '1234567890.12']]);
-  const name = 'Variation 17: twin-bore tunnel under the estuary, with cross-passages, two shafts and a pumping station';
+  const name =
+    'Variation 17: twin-bore tunnel under the estuary, with cross-passages, two shafts and a pumping station';
   await crampScreen(page);
   await open(job.editor, routeOf(await job.create([job.line('T1', '2')], { name })));
   await expect(total(page)).toHaveText('Total£2,469,135,780.24');

@@ -125,10 +125,13 @@ function movesOn(team, model) {
   }
 
   async function end(order, action: string, isAllowed: boolean, status: string) {
-    return (
-      (await attempt(isAllowed, `/purchase-orders/${order.id}/${action}`)) &&
-      Object.assign(order, { status })
-    );
+    if (!(await attempt(isAllowed, `/purchase-orders/${order.id}/${action}`))) return false;
+    for (const one of variations.filter(
+      (each) => each.order === order && each.status === 'pending',
+    )) {
+      Object.assign(one, { status: 'withdrawn', version: one.version + 1 });
+    }
+    return Object.assign(order, { status });
   }
 
   /** A move on one of the items that `fits`, if there is any. */
@@ -226,14 +229,22 @@ function movesOn(team, model) {
     voidExpense: on(expenses, any, (one) =>
       approver.post(`/expenses/${Object.assign(one, { isVoid: true }).id}/void`),
     ),
-    restoreExpense: on(expenses, ({ isVoid }) => isVoid, async (one) =>
-      (await attempt(one.order?.status !== 'void', `/expenses/${one.id}/restore`)) && Object.assign(one, { isVoid: false }),
+    restoreExpense: on(
+      expenses,
+      ({ isVoid }) => isVoid,
+      async (one) =>
+        (await attempt(one.order?.status !== 'void', `/expenses/${one.id}/restore`)) &&
+        Object.assign(one, { isVoid: false }),
     ),
-    reopenOrder: on(orders, ({ status }) => status !== 'open', (order) => {
-      const { award } = order;
-      const isFree = !award || (packages.some((one) => one.award === award) && !isLive(award));
-      return end(order, 'reopen', isFree, 'open');
-    }),
+    reopenOrder: on(
+      orders,
+      ({ status }) => status !== 'open',
+      (order) => {
+        const { award } = order;
+        const isFree = !award || (packages.some((one) => one.award === award) && !isLive(award));
+        return end(order, 'reopen', isFree, 'open');
+      },
+    ),
     close: on(orders, any, (order) => end(order, 'close', order.status !== 'void', 'closed')),
     void: on(orders, any, (order) =>
       end(order, 'void', model.invoicesOf(order).length === 0, 'void'),

@@ -127,6 +127,28 @@ test('a section goes from estimate to enquiry, award and order, and no supplier 
   assert.doesNotMatch(text, /Birch|177\.77|168\.00|Undecided/);
 });
 
+test('a row of the tender that nobody prices is a gap, at the estimate’s amount', async () => {
+  const { approver, editor, path, estimate, ground, quote, packages, totals } =
+    await withEstimate();
+  const request = { estimateId: estimate.id, sectionIds: [ground] };
+  await approver.post(`${path}/bill-from-estimate`, request);
+  await quote('Ash', { '1.01': '10', '1.03': '300' }, 'groundworks');
+  assert.equal((await packages())[0].recommendedQuotationId, null);
+  assert.equal((await totals()).tendered, '1442.40');
+
+  const pump = {
+    id: randomUUID(),
+    sectionId: ground,
+    description: 'Pump',
+    kind: 'lump',
+    ownRate: '90',
+  };
+  await editor.post('/estimates', edited(estimate, { lines: [...estimate.lines, pump] }));
+  await approver.post(`${path}/bill-from-estimate`, request);
+  const [{ lineCount, version }] = await packages();
+  assert.deepEqual([lineCount, version, (await totals()).tendered], [4, 2, '1532.40']);
+});
+
 test('the office makes a bill of the version shown, and shows a new issue before it replaces one', async () => {
   const { approver, editor, path, estimate, ground, rows } = await withEstimate();
   const browser = officeBrowser(server);

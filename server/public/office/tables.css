@@ -147,6 +147,14 @@ td.supplier a {
   padding: 8px;
 }
 
+@media (44rem <= width < 90rem) {
+  .links div:has(> a:nth-child(3)) {
+    display: grid;
+    grid-template-columns: auto auto;
+    row-gap: 12px;
+  }
+}
+
 .entry:not(.wide) {
   min-width: 12rem;
 }
@@ -275,6 +283,7 @@ form:not(:has(.tick :checked)) .apply {
 
   .stacks .links div {
     display: flex;
+    flex-wrap: wrap;
     gap: 8px;
     margin-top: 8px;
   }

@@ -70,7 +70,10 @@ export async function makeBill(scope: WriteScope, request: BillFromEstimate) {
   );
   const { billId } = await storeBill(scope, plan);
   const costCode = code ? await spellCostCode(scope, code) : null;
-  await Bill.update({ costCode }, { where: { id: billId }, transaction: scope.transaction });
+  await Bill.update(
+    { costCode, estimateId: request.estimateId },
+    { where: { id: billId }, transaction: scope.transaction },
+  );
   const made = `${plan.replaces ? 'a new issue of ' : ''}the bill ${plan.bill.name}`;
   logDeed(scope, `made ${made} from version ${version.number} of ${version.name}`);
   return { ...preview, billId };

@@ -26,6 +26,7 @@ import * as packs from './025-packs';
 import * as deeds from './026-deeds';
 import * as tendering from './027-tendering';
 import * as inbox from './028-inbox';
+import * as tenderedBills from './029-tendered-bills';
 
 /** In the order that they apply. One that has been released never changes: add another. */
 export const migrations: { name: string; sql: string }[] = [
@@ -57,4 +58,5 @@ export const migrations: { name: string; sql: string }[] = [
   deeds,
   tendering,
   inbox,
+  tenderedBills,
 ];

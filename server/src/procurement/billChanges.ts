@@ -51,7 +51,7 @@ async function requireUnused(scope: WriteScope, { id, name }: Bill) {
     );
   }
   const rowIds = rows.map((row) => row.id);
-  const [pricing] = await findPackagesPricing(scope, rowIds);
+  const [pricing] = await findPackagesPricing(scope, rowIds, id);
   if (pricing) {
     throw refused(
       `${name} cannot be withdrawn, because the package ${pricing.name} prices its rows. ` +

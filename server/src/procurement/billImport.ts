@@ -85,7 +85,8 @@ async function updatePackages(scope: WriteScope, { bill, packages }: BillPlan, m
     await raiseVersion(scope, id, { sentence });
     if (status === 'awarded') await remeasureAward(scope, id);
   }
-  const touched = [...packages, ...(await findPackagesPricing(scope, movedIds))];
+  const moved = movedIds.length > 0 ? await findPackagesPricing(scope, movedIds, bill.id) : [];
+  const touched = [...packages, ...moved];
   const open = touched.flatMap(({ id, status }) => (status === 'open' ? id : []));
   for (const id of new Set(open)) await relevel(scope, id);
 }

@@ -101,12 +101,13 @@ export async function planBill(
   const reworked = rows.flatMap(({ before, after, otherWork }) =>
     before && otherWork ? { before, after, otherWork } : [],
   );
+  const isChanged = removed.length > 0 || rows.some(({ isUnchanged }) => !isUnchanged);
   const quoted = await findQuotedRows(scope, idsOf(reworked.map(({ before }) => before)));
   return {
     ...{ bill, replaces: Boolean(replaced), rows, removed, outdatedIds },
     undone: outdated.filter(({ status }) => status !== 'imported'),
     reworked: reworked.filter(({ before }) => quoted.has(before.id)),
-    packages: await findPackagesPricing(scope, outdatedIds),
+    packages: await findPackagesPricing(scope, outdatedIds, isChanged ? bill.id : null),
     overlaps: findOverlaps(given, bills, others),
     obstacle: await guardOrders(scope, { rows, removed }),
   };

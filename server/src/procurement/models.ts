@@ -26,6 +26,8 @@ export class Bill extends Model<InferAttributes<Bill>, InferCreationAttributes<B
   declare withdrawn: boolean;
   /** A package that is started on its rows takes this. */
   declare costCode: CreationOptional<string | null>;
+  /** The one that it was made from, if it was not imported. */
+  declare estimateId: CreationOptional<string | null>;
   declare importer: NonAttribute<User>;
 }
 
@@ -64,6 +66,8 @@ export class Package extends Model<InferAttributes<Package>, InferCreationAttrib
   declare lastChange: string;
   declare status: PackageSummary['status'];
   declare costCode: string | null;
+  /** The bill that it is the tender of. All its rows are lines, whether or not anyone prices them. */
+  declare billId: CreationOptional<string | null>;
   declare takenAlternates: CreationOptional<string[]>;
   declare comparison: CreationOptional<Comparison>;
   /** The last day on which `comparison` holds, where one of its quotations is going to lapse. */
@@ -161,6 +165,7 @@ export function initModels(sequelize: Sequelize) {
       importedAt: DATE,
       withdrawn: BOOLEAN,
       costCode: TEXT,
+      estimateId: UUID,
     },
     { sequelize, tableName: 'bills' },
   );
@@ -196,6 +201,7 @@ export function initModels(sequelize: Sequelize) {
       lastChange: TEXT,
       status: TEXT,
       costCode: TEXT,
+      billId: UUID,
       takenAlternates: JSON,
       comparison: JSON,
       holdsUntil: DATEONLY,

@@ -5,7 +5,7 @@ import type { Scope } from './scope';
 
 /**
  * The lines of the package `$1`: the rows that its suppliers priced or that took the place of one,
- * and then the alternates that no bill has.
+ * those of the bill that it is the tender of, and then the alternates that no bill has.
  */
 export const PACKAGE_ROWS = `priced AS (
     SELECT DISTINCT row_id FROM quotations JOIN quotation_lines ON quotation_id = id
@@ -15,7 +15,11 @@ export const PACKAGE_ROWS = `priced AS (
       alternate, ARRAY[0, boq_rows.position] AS place
     FROM boq_rows LEFT JOIN alternate_lines ON package_id = $1 AND row_id = id
     WHERE NOT removed
-      AND id IN (SELECT coalesce(successor_id, id) FROM priced JOIN boq_rows ON id = priced.row_id)
+      AND id IN (
+        SELECT coalesce(successor_id, id) FROM priced JOIN boq_rows ON id = priced.row_id
+        UNION ALL SELECT boq_rows.id FROM packages JOIN boq_rows USING (bill_id)
+        WHERE packages.id = $1 AND packages.status <> 'withdrawn'
+      )
     UNION ALL
     SELECT row_id, own.ref || CASE WHEN namesake.id IS NULL THEN '' ELSE ' (alternate)' END,
       own.section, own.description, own.kind, own.quantity, own.unit, NULL, NULL,
@@ -33,19 +37,23 @@ export function readPackageRows(scope: Scope, packageId: string) {
   return runSql<PackageRow>(scope, sql, [packageId]);
 }
 
-/** The packages that have any of these bill rows among their lines, or would if it came back. */
-export async function findPackagesPricing(scope: Scope, rowIds: string[]) {
-  if (rowIds.length === 0) return [];
+/**
+ * The packages that have any of these bill rows among their lines, or would if it came back, and any
+ * that is the tender of the whole bill `billId`.
+ */
+export async function findPackagesPricing(scope: Scope, rowIds: string[], billId: string | null) {
+  if (rowIds.length === 0 && !billId) return [];
   return runSql<Pick<Package, 'id' | 'name' | 'status'>>(
     scope,
     `SELECT id, name, status FROM packages WHERE id IN (
-       SELECT package_id FROM quotations JOIN quotation_lines ON quotation_id = id
+       SELECT id FROM packages WHERE project_id = $2 AND bill_id = $3 AND status <> 'withdrawn'
+       UNION ALL SELECT package_id FROM quotations JOIN quotation_lines ON quotation_id = id
        WHERE NOT withdrawn AND project_id = $2 AND row_id IN (
          SELECT unnest($1::uuid[])
          UNION SELECT id FROM boq_rows WHERE project_id = $2 AND successor_id = ANY($1)
        )
      ) ORDER BY name`,
-    [rowIds, scope.projectId],
+    [rowIds, scope.projectId, billId],
   );
 }
 
@@ -55,11 +63,12 @@ export async function findUnquotedRefs(scope: Scope, billId: string) {
     scope,
     `SELECT ref FROM boq_rows WHERE id IN (
        SELECT id FROM boq_rows WHERE bill_id = $1 AND NOT removed
+         AND NOT EXISTS (SELECT FROM packages WHERE project_id = $2 AND bill_id = $1 AND status <> 'withdrawn')
        EXCEPT SELECT coalesce(successor_id, row_id)
        FROM boq_rows JOIN quotation_lines ON row_id = boq_rows.id JOIN quotations ON quotation_id = quotations.id
        WHERE bill_id = $1 AND NOT withdrawn
      ) ORDER BY position`,
-    [billId],
+    [billId, scope.projectId],
   );
   return rows.map(({ ref }) => ref);
 }

@@ -4,6 +4,7 @@ import { runSql } from '../db/sql';
 import { refused, refusedField } from '../http/errors';
 import { logDeed } from '../log/notes';
 import { storeAlternateLines, type AlternateLine } from './alternates';
+import { findBillNamed } from './billChanges';
 import { Package, Quotation, QuotationLine } from './models';
 import { isSameName } from './names';
 import { findPackageNamed, findQuotations } from './packages';
@@ -87,6 +88,17 @@ async function storeQuotation(scope: WriteScope, packageId: string, planned: Pla
   );
 }
 
+/** One that is named after a bill made from an estimate is the tender of that whole bill. */
+async function startPackage(scope: WriteScope, name: string) {
+  const { projectId, transaction } = scope;
+  const bill = await findBillNamed(scope, name);
+  const billId = bill?.estimateId ? bill.id : null;
+  return Package.create(
+    { projectId, name, billId, version: 0, lastChange: '', status: 'open' },
+    { transaction },
+  );
+}
+
 /** Where all the bills that a package prices have one and the same cost code. */
 async function takeBillsCostCode(scope: WriteScope, packageId: string) {
   await runSql(
@@ -106,9 +118,7 @@ export async function storeQuotations(
   { held, name, quotations }: QuotationPlan,
   alternateLines: AlternateLine[],
 ) {
-  const { projectId, transaction } = scope;
-  const unused = { version: 0, lastChange: '', status: 'open' } as const;
-  const { id } = held ?? (await Package.create({ projectId, name, ...unused }, { transaction }));
+  const { id } = held ?? (await startPackage(scope, name));
   for (const planned of quotations) await storeQuotation(scope, id, planned);
   await storeAlternateLines(scope, id, alternateLines);
   if (!held) await takeBillsCostCode(scope, id);

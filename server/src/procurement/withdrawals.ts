@@ -80,9 +80,11 @@ async function bringBack(scope: WriteScope, { held, quotations }: Locked, return
   const id = returning.map((quotation) => quotation.id);
   const [gone] = await runSql<{ name: string }>(
     scope,
-    `SELECT name FROM quotation_lines JOIN boq_rows ON boq_rows.id = row_id JOIN bills ON bills.id = bill_id
-     WHERE quotation_id = ANY($1) AND withdrawn LIMIT 1`,
-    [id],
+    `SELECT name FROM bills WHERE withdrawn AND id IN (
+       SELECT bill_id FROM quotation_lines JOIN boq_rows ON id = row_id WHERE quotation_id = ANY($1)
+       UNION SELECT $2
+     ) LIMIT 1`,
+    [id, held.billId],
   );
   if (gone) {
     throw refused(
