@@ -6,7 +6,7 @@ export const costCodeLink = (projectId: string, code: string): Href => ({
   params: { projectId, code },
 });
 
-export const variationsLink = (projectId: string): Href => ({
+export const variationsLink = (projectId: string, search?: string): Href => ({
   pathname: '/projects/[projectId]/variations',
-  params: { projectId },
+  params: { projectId, search },
 });

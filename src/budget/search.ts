@@ -28,6 +28,6 @@ export async function findableVariations({ records }: Workspace, projectId: stri
     code: `Variation ${number}`,
     title: description,
     detail: supplierName,
-    link: variationsLink(projectId),
+    link: variationsLink(projectId, `Variation ${number}`),
   }));
 }

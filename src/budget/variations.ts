@@ -1,5 +1,6 @@
 import type { PurchaseOrder } from '@quoin/contract/budget';
 import { variationKind } from '@quoin/contract/records';
+import { searchRows, searchTextOf } from '@quoin/contract/rowSearch';
 import type { Variation } from '@quoin/contract/variations';
 import { useMemo } from 'react';
 import { useQueueItems } from '@/sync/useQueue';
@@ -38,4 +39,12 @@ export function needsDeciding({ status, queued }: HeldVariation) {
 export function choicesFor({ status }: Variation, order: PurchaseOrder | undefined) {
   const reject = status === 'pending';
   return { reject, accept: reject || (status === 'rejected' && order?.status === 'open') };
+}
+
+/** Where some have the very phrase, such as "Variation 1", those alone. */
+export function searchVariations(variations: HeldVariation[], search: string) {
+  const { exact, loose } = searchRows(variations, search, ({ number, supplierName, description }) =>
+    searchTextOf({ ref: `Variation ${number}`, section: supplierName, description }),
+  );
+  return exact.length > 0 ? exact : loose;
 }

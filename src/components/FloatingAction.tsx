@@ -14,7 +14,11 @@ export function FloatingAction({ icon, label, onPress }: FloatingActionProps) {
   const styles = useStyles();
   const largeText = useLargeText();
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={styles.action}>
+    <Tappable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.action, largeText && styles.round]}
+    >
       <Icon name={icon} size={22} tone="onFill" />
       {!largeText && (
         <Text variant="strong" tone="onFill">
@@ -36,4 +40,5 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.accent,
     boxShadow: `0 4px 14px ${palette.scrim}`,
   },
+  round: { width: SIZE.mainTarget, paddingHorizontal: 0, justifyContent: 'center' },
 }));

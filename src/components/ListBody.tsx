@@ -77,9 +77,11 @@ export function ListBody<Item>({
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             looseFilters || header ? (
-              <Column style={styles.header}>
+              <Column>
                 {looseFilters}
                 {header}
+                {/* Leaves a gap under the header only if that has drawn something. */}
+                <View />
               </Column>
             ) : undefined
           }
@@ -98,6 +100,5 @@ function Gap() {
 
 const styles = StyleSheet.create({
   filters: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
-  header: { paddingBottom: SPACE.md },
   gap: { height: SPACE.md },
 });

@@ -1,15 +1,18 @@
-import { router, type Href } from 'expo-router';
+import { router, useRoute, type Href } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE, SPACE, TextScaleContext, useBarTextScale } from '@/theme';
+import { agreesWith, routeOf } from '@/lib/routes';
+import { SIZE, SPACE, TextScaleContext, typeStyle, useBarTextScale } from '@/theme';
+import { widthOfWords } from '@/theme/typeScale';
 import { Appear } from './Appear';
 import { BareBadgesContext } from './Badge';
 import { QuoinMark } from './brand/QuoinMark';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { useGutter } from './pageSize';
+import { useGutter, usePageWidth } from './pageSize';
 import { usePane } from './pane';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -23,7 +26,7 @@ export interface Parent {
 interface TopBarProps {
   /** Takes the place of the parent's name. */
   title?: string;
-  /** A badge under the title, which is then smaller and may take two lines. */
+  /** A badge under the title. */
   summary?: ReactNode;
   back?: Parent;
   actions?: ReactNode;
@@ -34,37 +37,54 @@ export function goBack(fallback: Href) {
   else router.replace(fallback);
 }
 
+/** It names the parent only where it leads there, which after a search or a link it may not. */
+function BackButton({ parent, isNamed }: { parent: Parent; isNamed: boolean }) {
+  const { key } = useRoute();
+  const leadsToParent = useNavigationState(({ routes, routeNames }) => {
+    const below = routes[routes.findIndex((route) => route.key === key) - 1];
+    const linked = below && routeOf(parent.href, routeNames);
+    return !linked || agreesWith(below, linked);
+  });
+  return (
+    <Tappable
+      aria-label={leadsToParent ? `Back to ${parent.label}` : 'Back'}
+      onPress={() => goBack(parent.href)}
+      style={styles.back}
+    >
+      <Icon name="chevron-back" size={26} tone="accent" />
+      {isNamed && (
+        <Text variant="strong" tone="accent" numberOfLines={1}>
+          {leadsToParent ? parent.label : 'Back'}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+/** What the back button and two actions take from a title's line. */
+const BUTTONS_WIDTH = 3 * SIZE.target;
+
 export function TopBar({ title, summary, back, actions }: TopBarProps) {
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
   const { list } = usePane();
   const textScale = useBarTextScale();
+  const room = usePageWidth() - BUTTONS_WIDTH;
+  const isSmall =
+    summary || widthOfWords(title ?? '', typeStyle('heading', textScale).fontSize) > room;
   return (
     <View style={{ paddingTop: insets.top, paddingHorizontal: gutter }}>
       <Row style={styles.bar}>
         <TextScaleContext value={textScale}>
           <Row fill gap="none">
-            {back && (
-              <Tappable
-                aria-label={`Back to ${back.label}`}
-                onPress={() => goBack(back.href)}
-                style={styles.back}
-              >
-                <Icon name="chevron-back" size={26} tone="accent" />
-                {title === undefined && (
-                  <Text variant="strong" tone="accent" numberOfLines={1}>
-                    {back.label}
-                  </Text>
-                )}
-              </Tappable>
-            )}
+            {back && <BackButton parent={back} isNamed={title === undefined} />}
             {!back && title === undefined && <QuoinMark size={36} />}
             {title !== undefined && (
               <Appear style={styles.title}>
                 <Text
                   role="heading"
-                  variant={summary ? 'strong' : 'heading'}
-                  numberOfLines={summary ? 2 : 1}
+                  variant={isSmall ? 'strong' : 'heading'}
+                  numberOfLines={isSmall ? 2 : 1}
                 >
                   {title}
                 </Text>

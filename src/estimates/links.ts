@@ -3,9 +3,10 @@ import { projectLink } from '@/projects/links';
 
 export const estimatesLink = (projectId: string) => projectLink(projectId, 'estimates');
 
-export const estimateLink = (projectId: string, estimateId: string): Href => ({
+/** With a line, the estimate opens scrolled to it. */
+export const estimateLink = (projectId: string, estimateId: string, lineId?: string): Href => ({
   pathname: '/projects/[projectId]/estimates/[estimateId]',
-  params: { projectId, estimateId },
+  params: { projectId, estimateId, lineId },
 });
 
 export const conflictLink = (projectId: string, estimateId: string): Href => ({

@@ -24,22 +24,22 @@ export async function findableEstimates(
     if (edit.projectId === projectId) contents.set(edit.payload.estimateId, edit.payload.content);
   }
 
-  const all = [...contents].map(([id, content]) => ({
-    ...content,
-    link: estimateLink(projectId, id),
-  }));
   return [
-    ...all.map(({ name, quote, link }) => ({
+    ...[...contents].map(([id, { name, quote }]) => ({
       code: quote.reference ?? undefined,
       title: name,
       detail: quote.client?.split('\n')[0],
-      link,
+      link: estimateLink(projectId, id),
     })),
-    ...all.flatMap(({ name, link, ...content }) =>
-      groupBySection(content).flatMap(({ section, lines }) => {
-        const detail = detailOf(name, section?.name);
-        return lines.map(({ code, description }) => ({ code, title: description, detail, link }));
-      }),
+    ...[...contents].flatMap(([id, content]) =>
+      groupBySection(content).flatMap(({ section, lines }) =>
+        lines.map((line) => ({
+          code: line.code,
+          title: line.description,
+          detail: detailOf(content.name, section?.name),
+          link: estimateLink(projectId, id, line.id),
+        })),
+      ),
     ),
   ];
 }

@@ -33,7 +33,7 @@ test('an opening is widened with no signal, and one update carries it to the foo
   await button(page, 'Save').click();
   await expect(shown(page, PENDING)).toBeVisible();
 
-  await button(page, /^Back to/).click();
+  await button(page, 'Back').click();
   await expect(shown(page, 'May change')).toHaveCount(3);
   await button(page, 'See its effect').click();
   await expect(group(page, 'Padstone P1')).toContainText(/0\.76 → 1\.0\d.*Fail/);

@@ -30,6 +30,7 @@ export function Workbench({ serverUrl }: { serverUrl: string }) {
   const server = useDevServer(serverUrl, () =>
     frame.current?.contentWindow?.dispatchEvent(new Event(NETWORK_EVENT)),
   );
+  const [device, setDevice] = useState('phone');
   const biometrics = useSetting(BIOMETRICS_KEY, 'success');
   const textScale = useSetting(TEXT_SCALE_KEY, '1');
   const storage = useSetting(STORAGE_FULL_KEY, '');
@@ -46,7 +47,7 @@ export function Workbench({ serverUrl }: { serverUrl: string }) {
 
   return (
     <div className="workbench">
-      <iframe ref={frame} title="Quoin" src={openedAt} />
+      <iframe className={device} ref={frame} title="Quoin" src={openedAt} />
       <aside>
         <header>
           <h1>Test panel</h1>
@@ -80,6 +81,15 @@ export function Workbench({ serverUrl }: { serverUrl: string }) {
             textScale.onChange(scale);
             restart();
           }}
+        />
+        <Choice
+          title="Screen"
+          options={[
+            ['phone', 'Phone'],
+            ['tablet', 'Tablet'],
+          ]}
+          value={device}
+          onChange={setDevice}
         />
         <footer>
           <Choice

@@ -8,7 +8,8 @@
   display: flex;
   flex: 1;
   align-items: center;
-  justify-content: center;
+  justify-content: safe center;
+  overflow-x: auto;
   gap: 40px;
   min-height: 0;
   padding: 16px;
@@ -24,6 +25,11 @@
   height: min(844px, 100% - 16px);
   border: 8px solid #262e45;
   border-radius: 28px;
+}
+
+.workbench iframe.tablet {
+  width: 1024px;
+  min-width: 720px;
 }
 
 .workbench aside {

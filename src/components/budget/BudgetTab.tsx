@@ -2,8 +2,9 @@ import { matchesSearch } from '@quoin/contract/matchesSearch';
 import type { Project } from '@quoin/contract/projects';
 import { useState } from 'react';
 import { useBudget } from '@/budget/useBudget';
+import { formatDecimal } from '@/lib/numbers';
 import { EmptyState } from '../EmptyState';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import { ListBody, ON_FIRST_ROW } from '../ListBody';
 import { LoadingState } from '../LoadingState';
 import { QueryContent } from '../sync/QueryContent';
@@ -13,6 +14,7 @@ import { CostCodeRow } from './CostCodeRow';
 import { ProjectTotals } from './ProjectTotals';
 
 const MOST_LINES_WITHOUT_SEARCH = 8;
+const WEB_ONLY = 'Purchase orders and expenses: web only';
 
 export function BudgetTab({ project }: { project: Project }) {
   const { id, currency } = project;
@@ -44,10 +46,19 @@ export function BudgetTab({ project }: { project: Project }) {
           filteredBy={search}
           header={
             // A search's matches would otherwise be under the keyboard.
+            lineCount > 0 &&
             !search && (
               <Column gap="xs" style={ON_FIRST_ROW}>
-                {lineCount > 0 && <ProjectTotals figures={totals} currency={currency} />}
-                <Text variant="caption">Purchase orders and expenses: web only</Text>
+                <ProjectTotals figures={totals} currency={currency} />
+                <Row spread wrap gap="none">
+                  <Text variant="caption">{WEB_ONLY}</Text>
+                  {'overCount' in totals && totals.overCount > 0 && (
+                    <Text
+                      variant="label"
+                      tone="danger"
+                    >{`${formatDecimal(totals.overCount)} over`}</Text>
+                  )}
+                </Row>
               </Column>
             )
           }
@@ -75,7 +86,7 @@ function NoLines({ isSearching }: { isSearching: boolean }) {
     <EmptyState
       icon="bar-chart-outline"
       title="No budget yet"
-      message="Set the budget on the web, and follow commitments, actuals and the forecast against it here."
+      message={`Set it on the web, and follow the forecast against it here. ${WEB_ONLY}.`}
     />
   );
 }

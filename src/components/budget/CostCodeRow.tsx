@@ -4,13 +4,13 @@ import { costCodeLink } from '@/budget/links';
 import type { HeldLine } from '@/budget/useBudget';
 import { signOf } from '@/lib/decimalSign';
 import { formatMoney } from '@/lib/numbers';
-import { defineStyles, SPACE } from '@/theme';
+import { defineStyles, SPACE, useTextScale } from '@/theme';
 import { Row } from '../Layout';
 import { TappableRow } from '../TappableRow';
 import { Text } from '../Text';
 import { BudgetBars } from './BudgetBars';
 import { formatSize, MarginBadge } from './MarginBadge';
-import { ThreeSums } from './SeriesFigures';
+import { Sums, useSums } from './Sums';
 
 interface CostCodeRowProps {
   line: HeldLine;
@@ -21,13 +21,17 @@ export function explainUncoded({ forecast, metByOtherCodes }: ForecastFigures, c
   return `Packages worth ${formatMoney(forecast, currency)}. The other codes’ unspent budget meets ${formatMoney(metByOtherCodes, currency)} of that.`;
 }
 
+/** A badge that would leave the name less than this moves under it. */
+const LEAST_NAME_WIDTH = 160;
+
 export function CostCodeRow({ line, currency }: CostCodeRowProps) {
   const styles = useStyles();
+  const flexBasis = LEAST_NAME_WIDTH * useTextScale();
   const { projectId, costCode, name, isBudgeted } = line;
   return (
     <TappableRow link={costCodeLink(projectId, costCode)} style={styles.row}>
       <Row spread wrap>
-        <Text variant="strong" style={styles.name}>
+        <Text variant="strong" style={{ flexGrow: 1, flexBasis }}>
           {`${costCode} ${name || (isBudgeted ? '' : '(no budget set)')}`.trim()}
         </Text>
         <MarginBadge figures={line} currency={currency} />
@@ -43,6 +47,7 @@ export function CostCodeRow({ line, currency }: CostCodeRowProps) {
 
 function AgainstBudget({ line, currency }: CostCodeRowProps) {
   const { variance } = line;
+  const sums = useSums(line, currency);
   const today = `${formatSize(variance, currency)} ${signOf(variance) < 0 ? 'overspent' : 'left today'}`;
   return (
     <>
@@ -50,7 +55,7 @@ function AgainstBudget({ line, currency }: CostCodeRowProps) {
         {hasForecast(line) ? `${today} · Forecast ${formatMoney(line.forecast, currency)}` : today}
       </Text>
       <BudgetBars figures={line} />
-      <ThreeSums figures={line} currency={currency} />
+      <Sums {...sums} />
     </>
   );
 }
@@ -62,5 +67,4 @@ const useStyles = defineStyles((palette) => ({
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },
-  name: { flexShrink: 1 },
 }));

@@ -11,7 +11,8 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { BudgetBars } from './BudgetBars';
 import { marginOf } from './MarginBadge';
-import { SeriesFigures, Sum, ThreeSums } from './SeriesFigures';
+import { SeriesFigures } from './SeriesFigures';
+import { Sums, useSums, type Sum } from './Sums';
 import { WorkingSheet } from './WorkingSheet';
 
 /** The whole project, briefly enough to leave the screen to its cost codes. A tap gives the rest. */
@@ -21,6 +22,12 @@ export function ProjectTotals({ figures, currency }: { figures: BudgetFigures; c
   const outlook = outlookOf(figures);
   const { label, amount } = headlineOf(figures);
   const tone = outlook.tone === 'danger' ? outlook.tone : undefined;
+  const { sums, fitAcross } = useSums(figures, currency);
+  const variance: Sum = {
+    label: 'Variance today',
+    money: formatMoney(figures.variance, currency),
+    tone: signOf(figures.variance) < 0 ? 'danger' : 'text',
+  };
   return (
     <>
       <Tappable style={styles.totals} onPress={() => setShowsWorking(true)}>
@@ -37,14 +44,9 @@ export function ProjectTotals({ figures, currency }: { figures: BudgetFigures; c
           <Text variant="figureLarge" tone={tone}>
             {formatMoney(amount, currency)}
           </Text>
-          <Sum
-            atEnd
-            label="Variance today"
-            tone={signOf(figures.variance) < 0 ? 'danger' : 'text'}
-            money={formatMoney(figures.variance, currency)}
-          />
+          {fitAcross && <Sums fitAcross sums={[variance]} />}
         </Row>
-        <ThreeSums figures={figures} currency={currency} />
+        <Sums fitAcross={fitAcross} sums={fitAcross ? sums : [...sums, variance]} />
       </Tappable>
       {showsWorking && (
         <WorkingSheet

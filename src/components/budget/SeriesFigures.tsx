@@ -1,9 +1,9 @@
 import type { BudgetFigures } from '@quoin/contract/budget';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '@/lib/numbers';
-import { SPACE, useLargeText, usePalette } from '@/theme';
+import { SPACE, usePalette } from '@/theme';
 import { Column, Row } from '../Layout';
-import { Text, type Ink } from '../Text';
+import { Text } from '../Text';
 import { seriesOf } from './series';
 
 /** The key to a chart's bars, with the sum that each stands for. */
@@ -33,41 +33,7 @@ export function SeriesFigures({ figures, currency }: { figures: BudgetFigures; c
   );
 }
 
-interface SumProps {
-  label: string;
-  money: string;
-  tone?: Ink;
-  atEnd?: boolean;
-}
-
-export function Sum({ label, money, tone = 'text', atEnd }: SumProps) {
-  const isRight = !useLargeText() && atEnd;
-  return (
-    <Column
-      gap="none"
-      align={isRight ? 'flex-end' : undefined}
-      style={isRight ? styles.sum : styles.third}
-    >
-      <Text variant="caption">{label}</Text>
-      <Text variant="code" tone={tone}>
-        {money}
-      </Text>
-    </Column>
-  );
-}
-
-export function ThreeSums({ figures, currency }: { figures: BudgetFigures; currency: string }) {
-  return (
-    <Row wrap>
-      <Sum label="Budget" money={formatMoney(figures.budget, currency)} />
-      <Sum label="Commitments" money={formatMoney(figures.commitments, currency)} />
-      <Sum atEnd label="Actuals" money={formatMoney(figures.actuals, currency)} />
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  third: { minWidth: '32%' },
   key: { marginRight: SPACE.sm },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   marked: { borderRadius: 0, borderRightWidth: 2 },

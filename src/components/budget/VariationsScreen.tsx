@@ -1,27 +1,40 @@
 import type { Project } from '@quoin/contract/projects';
-import { useVariations } from '@/budget/variations';
+import { useState } from 'react';
+import { searchVariations, useVariations } from '@/budget/variations';
 import { projectLink } from '@/projects/links';
 import { useProject } from '@/projects/useProjects';
+import { useLargeText } from '@/theme';
 import { RoleNotice } from '../decisions/RoleNotice';
 import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { MissingProject } from '../projects/MissingProject';
 import { Screen } from '../Screen';
+import { SearchField } from '../SearchField';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { QueryContent } from '../sync/QueryContent';
 import { useVariationDecisions } from './useVariationDecisions';
 import { VariationCard } from './VariationCard';
 
-export function VariationsScreen({ projectId }: { projectId: string }) {
+const MOST_WITHOUT_SEARCH = 5;
+
+export function VariationsScreen({
+  projectId,
+  search = '',
+}: {
+  projectId: string;
+  search?: string;
+}) {
   const project = useProject(projectId);
-  return project ? <Variations project={project} /> : <MissingProject />;
+  return project ? <Variations project={project} firstSearch={search} /> : <MissingProject />;
 }
 
-function Variations({ project }: { project: Project }) {
+function Variations({ project, firstSearch }: { project: Project; firstSearch: string }) {
+  const [search, setSearch] = useState(firstSearch);
   const query = useVariations(project.id);
   const decisions = useVariationDecisions(project);
   return (
     <Screen
+      compact={!useLargeText()}
       title="Variations"
       back={{ label: 'Budget', href: projectLink(project.id, 'budget') }}
       banner={<OfflineBanner projectId={project.id} />}
@@ -30,18 +43,32 @@ function Variations({ project }: { project: Project }) {
         {(variations) => (
           <ListBody
             spaced
-            data={variations}
+            data={searchVariations(variations, search)}
+            filters={
+              (variations.length > MOST_WITHOUT_SEARCH || firstSearch !== '') && (
+                <SearchField label="Search variations" value={search} onChangeText={setSearch} />
+              )
+            }
+            filteredBy={search}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <VariationCard project={project} variation={item} decisions={decisions} />
             )}
             header={variations.length > 0 && <RoleNotice role={project.myRole} />}
             empty={
-              <EmptyState
-                icon="swap-vertical"
-                title="No variations"
-                message="Raise an addition or an omission on an order on the web, and an approver decides it here."
-              />
+              search ? (
+                <EmptyState
+                  icon="search"
+                  title="No variation matches"
+                  message="Try part of its description, or its supplier."
+                />
+              ) : (
+                <EmptyState
+                  icon="swap-vertical"
+                  title="No variations"
+                  message="Raise an addition or an omission on an order on the web, and an approver decides it here."
+                />
+              )
             }
             onRefresh={query.refetch}
           />

@@ -6,12 +6,11 @@ import { changeWrite } from '@/calculations/changeWrite';
 import { newCalculationLink } from '@/calculations/links';
 import type { Listed } from '@/calculations/listing';
 import { useCalculations } from '@/calculations/useCalculations';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SheetItem } from '@/components/sheets/SheetItem';
+import { WordsSheet } from '@/components/sheets/WordsSheet';
 import { announceSave } from '@/components/sync/announceSave';
-import { TextField } from '@/components/TextField';
 import { packsLink } from '@/packs/links';
 import { useSubmit } from '@/sync/useQueue';
 
@@ -65,33 +64,17 @@ export function CalculationMenu({ calculation }: { calculation: Listed }) {
           />
         </Sheet>
       )}
-      {sheet === 'rename' && <RenameSheet calculation={calculation} onClose={close} />}
+      {sheet === 'rename' && (
+        <WordsSheet
+          title="Rename calculation"
+          label="Title"
+          words={title}
+          rule={titleField}
+          submitLabel="Rename"
+          onSubmit={async (typed) => typed === title || change({ title: typed }, 'Renamed')}
+          onClose={close}
+        />
+      )}
     </>
-  );
-}
-
-function RenameSheet({ calculation, onClose }: { calculation: Listed; onClose: () => void }) {
-  const change = useChange(calculation);
-  const [typed, setTyped] = useState(calculation.title);
-  const { data: title, error } = titleField.safeParse(typed);
-
-  async function rename() {
-    if (!title) return;
-    if (title === calculation.title || (await change({ title }, 'Renamed'))) onClose();
-  }
-
-  return (
-    <Sheet title="Rename calculation" dirty={title !== calculation.title} onClose={onClose}>
-      <TextField
-        label="Title"
-        autoFocus
-        selectTextOnFocus
-        value={typed}
-        error={error?.issues[0]?.message}
-        onChangeText={setTyped}
-        onSubmitEditing={rename}
-      />
-      <Button label="Rename" disabled={!title} onPress={rename} />
-    </Sheet>
   );
 }

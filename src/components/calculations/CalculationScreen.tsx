@@ -16,6 +16,7 @@ import { AssistantButton } from '@/components/projects/AssistantButton';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionLabel } from '@/components/SectionLabel';
+import { FailedWrite } from '@/components/sync/FailedWrite';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
@@ -24,7 +25,7 @@ import { useWorkspace } from '@/sync/useWorkspace';
 import { EditBadge, SignOffBadge, VerdictBadges } from './badges';
 import { CalculationMenu, useChange } from './CalculationMenu';
 import { History } from './History';
-import { FailedWrite, QueuedEdits, QueuedInputs } from './QueuedEdits';
+import { QueuedEdits, QueuedInputs } from './QueuedEdits';
 import { ReportBar } from './ReportBar';
 import { PARTS } from './RevisionParts';
 import { SignOffRow } from './SignOffRow';
@@ -121,12 +122,11 @@ function Notices({ calculation, revision, role }: OpenCalculation) {
   const { id, projectId, currentRevision, archived } = calculation;
   const change = useChange(calculation);
   const changes = useQueueItems(changeWrite, { record: id });
-  const failed = changes.find(({ state }) => state !== 'pending');
   const canEdit = hasRole(role, 'editor');
   const restore = { label: 'Restore', onPress: () => change({ archived: false }, 'Restored') };
   return (
     <>
-      {failed && <FailedWrite item={failed} />}
+      <FailedWrite items={changes} />
       {revision && revision.number < currentRevision && (
         <Notice
           tone="warning"

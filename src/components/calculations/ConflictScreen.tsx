@@ -46,7 +46,7 @@ function Opened({ itemId, calculation, revision }: OpenCalculation & { itemId?: 
   const leave = useLeave(link);
 
   return (
-    <Screen title="Conflict" subtitle={title} back={{ label: 'Back', href: link }}>
+    <Screen title="Conflict" subtitle={title} back={{ label: 'Calculation', href: link }}>
       {edit && conflict ? (
         <Resolution calculation={calculation} edit={edit} conflict={conflict} leave={leave} />
       ) : (

@@ -7,36 +7,21 @@ import { madeBy, shownTo, startAfter } from '@/calculations/edits';
 import { updateLink } from '@/calculations/links';
 import { useCalculations } from '@/calculations/useCalculations';
 import { usePreview, useSubject } from '@/calculations/useEngine';
-import { Button, ButtonRow } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Sheet } from '@/components/sheets/Sheet';
-import { failureTitle } from '@/components/sync/failureTitle';
-import { useDiscardItem } from '@/components/sync/useDiscardItem';
+import { FailedWrite } from '@/components/sync/FailedWrite';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
 import type { QueueItem } from '@/sync/queueItem';
-import { useWorkspace } from '@/sync/useWorkspace';
 import { InputChanges } from './Changes';
 import { InputList } from './InputList';
 import { WholePreview } from './WholePreview';
 import type { OpenCalculation } from './WithCalculation';
 
-export function FailedWrite({ item }: { item: QueueItem }) {
-  const { queue } = useWorkspace();
-  const discard = useDiscardItem();
-  return (
-    <Notice tone="danger" title={failureTitle(item)} message={item.lastError}>
-      <ButtonRow compact>
-        <Button variant="secondary" label="Discard" onPress={() => discard(item)} />
-        <Button variant="secondary" label="Retry" onPress={() => queue.retry(item.id)} />
-      </ButtonRow>
-    </Notice>
-  );
-}
-
 function SyncNotice({ item }: { item: QueueItem }) {
-  if (item.state === 'failed') return <FailedWrite item={item} />;
+  if (item.state === 'failed') return <FailedWrite items={[item]} />;
   if (item.state === 'pending') return null;
   return <Notice tone="danger" title="A newer revision was saved first" message={item.lastError} />;
 }

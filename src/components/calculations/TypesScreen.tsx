@@ -1,14 +1,17 @@
 import { nationalChoicesSchema, type NationalChoices } from '@quoin/contract/calculations';
+import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { router } from 'expo-router';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { calculationsLink, newCalculationLink } from '@/calculations/links';
 import { NATIONAL_LABELS, nationalChoicesWrite } from '@/calculations/nationalChoicesWrite';
 import { useNationalChoices } from '@/calculations/useCalculations';
 import { useTypes } from '@/calculations/useEngine';
+import { EmptyState } from '@/components/EmptyState';
 import { LinkRow } from '@/components/LinkRow';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { SearchField } from '@/components/SearchField';
 import { SectionLabel } from '@/components/SectionLabel';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { announceSave } from '@/components/sync/announceSave';
@@ -16,15 +19,27 @@ import { useSubmit } from '@/sync/useQueue';
 import { TypeSketch } from './figure/TypeSketch';
 
 export function TypesScreen({ projectId }: { projectId: string }) {
-  const types = useTypes();
+  const [search, setSearch] = useState('');
+  const types = useTypes()?.filter(({ discipline, name, summary }) =>
+    matchesSearch(`${discipline} ${name} ${summary}`, search),
+  );
   const disciplines = [...new Set(types?.map(({ discipline }) => discipline))];
   return (
     <Screen
+      compact
       title="Choose a type"
       back={{ label: 'Calculations', href: calculationsLink(projectId) }}
+      pinned={<SearchField label="Search the types" value={search} onChangeText={setSearch} />}
     >
       <ScrollBody>
-        <NationalChoicesField projectId={projectId} />
+        {search === '' && <NationalChoicesField projectId={projectId} />}
+        {types?.length === 0 && (
+          <EmptyState
+            icon="search-outline"
+            title="No type matches"
+            message="Try a member or a material, such as beam or timber."
+          />
+        )}
         {!types && <LoadingState label="Loading the calculation types" />}
         {disciplines.map((discipline) => (
           <Fragment key={discipline}>

@@ -34,7 +34,7 @@ export function UpdateScreen({ projectId }: { projectId: string }) {
     <Screen
       title="Update all"
       subtitle="Top down, old beside new"
-      back={{ label: 'Back', href: calculationsLink(projectId) }}
+      back={{ label: 'Calculations', href: calculationsLink(projectId) }}
     >
       <QueryContent query={useCalculations(projectId)} what="the calculations">
         {(calculations) => <Preview projectId={projectId} calculations={calculations} />}

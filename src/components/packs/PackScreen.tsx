@@ -7,7 +7,6 @@ import { router } from 'expo-router';
 import { revisionLink } from '@/calculations/links';
 import { Badge } from '@/components/Badge';
 import { Button, ButtonRow } from '@/components/Button';
-import { FailedWrite } from '@/components/calculations/QueuedEdits';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/dialogs/dialogs';
 import { ListRow } from '@/components/ListRow';
@@ -17,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionLabel } from '@/components/SectionLabel';
 import { announceSave } from '@/components/sync/announceSave';
+import { FailedWrite } from '@/components/sync/FailedWrite';
 import { MissingRecord } from '@/components/sync/MissingRecord';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
@@ -177,7 +177,7 @@ function Withdrawal({ pack: { id, projectId, title, withdrawnAt } }: { pack: Pac
     announceSave(result, () => (withdrawn ? 'Withdrawn' : 'Restored'));
   }
 
-  if (queued && queued.state !== 'pending') return <FailedWrite item={queued} />;
+  if (queued && queued.state !== 'pending') return <FailedWrite items={[queued]} />;
   return (
     <Button
       variant="quiet"

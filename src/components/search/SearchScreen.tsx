@@ -1,10 +1,12 @@
 import { useDeferredValue, useState } from 'react';
+import { useStore } from 'zustand';
 import { formatDecimal } from '@/lib/numbers';
 import { projectLink } from '@/projects/links';
 import { useProject } from '@/projects/useProjects';
 import { findRecords, type FoundKind } from '@/search/findRecords';
 import { useFindable } from '@/search/useFindable';
 import type { Findable } from '@/sync/findable';
+import { useWorkspace } from '@/sync/useWorkspace';
 import { useLargeText } from '@/theme';
 import { TypeSketch } from '../calculations/figure/TypeSketch';
 import { Chip } from '../Chip';
@@ -73,16 +75,30 @@ function Results({ projectId, kinds, search }: ResultsProps) {
       getItemType={(row) => ('heading' in row ? 'heading' : 'record')}
       renderItem={({ item }) => ('heading' in item ? renderHeading(item) : <Result {...item} />)}
       header={<OfflineBanner projectId={projectId} />}
-      empty={
-        <EmptyState
-          icon="search-outline"
-          title={search ? 'Nothing on this phone matches' : 'Find a record of this project'}
-          message={
-            search
-              ? 'Check the spelling, or type less.'
-              : 'Type a name, a code or a supplier. It needs no signal.'
-          }
-        />
+      empty={<Nothing projectId={projectId} search={search} />}
+    />
+  );
+}
+
+function Nothing({ projectId, search }: Omit<ResultsProps, 'kinds'>) {
+  const isWhole = useStore(useWorkspace().stored, (all) => Boolean(all[projectId]?.feed.checkedAt));
+  if (!search) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Find a record of this project"
+        message="Type a name, a code or a supplier. It needs no signal."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search-outline"
+      title="Nothing on this phone matches"
+      message={
+        isWhole
+          ? 'Check the spelling, or type less.'
+          : 'Not all of this project has reached the phone yet.'
       }
     />
   );

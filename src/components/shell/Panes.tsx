@@ -3,11 +3,12 @@ import { CommonActions } from 'expo-router/react-navigation';
 import { useLayoutEffect, useState, type ComponentProps } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { routeOf, shows } from '@/lib/routes';
 import { defineStyles } from '@/theme';
 import { Coverable } from '../Coverable';
 import { PaneContext, type DetailPlace, type Pane } from '../pane';
 import { PaneWidth } from '../PaneWidth';
-import { listsBeside, listWidthIn, openedFrom, routeOf, shows } from './paneLayout';
+import { listsBeside, listWidthIn, openedFrom } from './paneLayout';
 
 type StackParts = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];
 

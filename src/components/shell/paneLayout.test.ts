@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listsBeside, listWidthIn, openedFrom, routeOf, shows } from './paneLayout';
+import { agreesWith, routeOf, shows } from '@/lib/routes';
+import { listsBeside, listWidthIn, openedFrom } from './paneLayout';
 
 const PROJECT = 'projects/[projectId]/index';
 const DOCUMENT = 'projects/[projectId]/documents/[documentId]';
@@ -29,6 +30,8 @@ test('a link names its route, with its values as text', () => {
   assert.deepEqual(routeOf('/', names), { name: 'index', params: {} });
   assert.ok(shows({ ...plan, ...linked }, plan));
   assert.ok(!shows(plan, linked));
+  assert.ok(agreesWith(plan, linked));
+  assert.ok(!agreesWith(project, { name: PROJECT, params: { tab: 'budget' } }));
 });
 
 test('what a list opens takes the place of all that was beside it', () => {

@@ -1,10 +1,4 @@
-import type { Href } from 'expo-router';
-
-export interface StackRoute {
-  key: string;
-  name: string;
-  params?: object;
-}
+import { shows, type StackRoute } from '@/lib/routes';
 
 /** A small phone for the list, and a usual one for its detail. */
 const NARROWEST_LIST = 320;
@@ -34,25 +28,6 @@ export function listsBeside(routes: readonly StackRoute[], isList: (key: string)
     else if (WHOLE_WINDOW.includes(name)) list = undefined;
     return list === key ? undefined : list;
   });
-}
-
-/** The route that a link names, as the stack would hold it. */
-export function routeOf(link: Href, routeNames: readonly string[]) {
-  const { pathname, params = {} } = typeof link === 'string' ? { pathname: link } : link;
-  const name = routeNames.find((one) => `/${one.replace(/\/?index$/, '')}` === pathname);
-  const given = Object.entries(params).flatMap(([key, value]) =>
-    value === undefined ? [] : [[key, String(value)] as const],
-  );
-  return name === undefined ? undefined : { name, params: Object.fromEntries(given) };
-}
-
-/** The route may hold more than the link says, such as a page number. */
-export function shows(route: StackRoute | undefined, linked: Omit<StackRoute, 'key'>) {
-  const held = new Map(Object.entries(route?.params ?? {}));
-  return (
-    route?.name === linked.name &&
-    Object.entries(linked.params ?? {}).every(([key, value]) => held.get(key) === value)
-  );
 }
 
 /** The stack once the list at `index` has opened a link, which may be to another view of itself. */

@@ -11,7 +11,7 @@ export function FailedWrite({ items }: { items: QueueItem[] }) {
   const discardItem = useDiscardItem();
   const item = items.find(({ state, current }) => state !== 'pending' && !current);
   if (!item) return null;
-  const title = failureTitle(item, `Not saved: ${queue.describe(item).title.toLowerCase()}`);
+  const title = failureTitle(item, `Not saved: ${queue.describe(item).title}`);
   return (
     <Notice tone="danger" title={title} message={item.lastError}>
       <ButtonRow compact>

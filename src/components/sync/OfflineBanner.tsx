@@ -19,8 +19,9 @@ export function OfflineBanner({ projectId }: { projectId: string }) {
   const { list } = usePane();
   const stored = useStore(useWorkspace().stored, (projects) => projects[projectId]);
   const { checkedAt } = stored?.feed ?? {};
-  const age = useDataAge({ error, fetchedAt: checkedAt, isPart: !checkedAt && !!stored?.length });
-  if (!age || (list && !list.isHidden)) return null;
+  const isPart = !checkedAt && !!stored?.length;
+  const age = useDataAge({ error, fetchedAt: checkedAt, isPart });
+  if (!age || !(checkedAt || isPart) || (list && !list.isHidden)) return null;
   return (
     <Row>
       <Icon name="cloud-offline" size={16} tone="warning" />

@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { VariationsScreen } from '@/components/budget/VariationsScreen';
 
 export default function VariationsRoute() {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  return <VariationsScreen projectId={projectId} />;
+  const { projectId, search } = useLocalSearchParams<{ projectId: string; search?: string }>();
+  return <VariationsScreen key={search} projectId={projectId} search={search} />;
 }

@@ -45,7 +45,7 @@ function Conflict(editor: Editor) {
   }
 
   return (
-    <Screen title="Conflict" subtitle={content.name} back={{ label: 'Back', href: link }}>
+    <Screen title="Conflict" subtitle={content.name} back={{ label: 'Estimate', href: link }}>
       {saveState === 'conflict' && latest && !isSaving ? (
         <Resolution
           // A pick must never come to mean a value that the user has not seen.

@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { ListedRow } from '@/estimates/lineRows';
 import type { OpenEstimate } from '@/estimates/useEstimates';
 
-/** Scrolls to what the user has just added, here or in the search, and up to a refusal. */
+/** Scrolls to the line that a link names, to what the user has just added, and up to a refusal. */
 export function useLinesInView(
   rows: ListedRow[],
   estimate: OpenEstimate,
@@ -30,6 +30,13 @@ export function useLinesInView(
   useEffect(() => {
     if (isFocused) scroll();
   }, [isFocused, count, isRefused]);
+
+  const { lineId } = useLocalSearchParams<{ lineId?: string }>();
+  const showLinked = useEffectEvent(() => {
+    const index = rows.findIndex(({ id }) => id === lineId);
+    if (index > 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  useEffect(() => showLinked(), [lineId]);
 
   return list;
 }
