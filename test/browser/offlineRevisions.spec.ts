@@ -19,6 +19,7 @@ test('Acceptance 3: Offline revision', async ({ page, team, open }) => {
   const beam = await openBeamOffline({ page, team, open });
   await saveSpan(page, '7');
   await expect(shown(page, PENDING)).toBeVisible();
+  expect(await shown(page, 'Saved on this phone').count(), 'The badge is its one notice').toBe(0);
   await expect(shown(page, 'Pass')).toHaveCount(0);
   await expect(button(page, 'Share PDF')).toBeDisabled();
   await button(page, /Calculations$/).click();

@@ -34,9 +34,7 @@ export function BillTotal({ project, tallies, pendingCount, status, note }: Bill
         </Row>
       )}
       {pendingCount > 0 && (
-        <Text variant="caption">
-          {`Counting ${plural(pendingCount, 'pending decision')}.`}
-        </Text>
+        <Text variant="caption">{`Counting ${plural(pendingCount, 'pending decision')}.`}</Text>
       )}
     </Column>
   );
