@@ -27,7 +27,7 @@ test('what awaits me and what changed are read, and acted on, with no signal', a
   await button(page, 'Accept variation 1').click();
   await button(page.getByRole('dialog'), /^Accept/).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await button(page, /^Back to/).click();
+  await button(page, 'Back').click();
   await button(page, 'Back to Project').click();
   await openChanges();
   await expect(shown(page, 'Nothing new since you last looked')).toBeVisible();

@@ -12,6 +12,7 @@ import { router } from 'expo-router';
 import { estimateSummaryKind } from '@quoin/contract/records';
 import { put } from '@/sync/keptKind';
 import { clear, noSignal, only, SAVES } from '../core/support/site';
+import { runOn } from './support/deviceScreen';
 import { startProjectServer } from './support/projectServer';
 import { openEditing } from '@/estimates/editing';
 
@@ -138,7 +139,8 @@ afterEach(() => {
 
 const sees = (text: string | RegExp) => screen.findAllByText(text);
 
-async function launch() {
+async function launch(device: 'phone' | 'tablet' = 'phone') {
+  runOn(device);
   render(<Root core={server.phone.core} />);
   await sees('Canal Street Offices');
 }
@@ -199,6 +201,17 @@ const type = async (label: string | RegExp, text: string) => {
   await act(async () => fireEvent.changeText(input, text));
 };
 
+test('on a tablet a calculation opens beside its list, and another tab closes it', async () => {
+  screen.unmount();
+  await launch('tablet');
+  await open(PROJECT);
+  await press(/^Beam B1/);
+  await sees('Edit inputs');
+  expect(screen.getByRole('button', { name: /^Beam B1/ })).toBeExpanded();
+  await openTab('Budget');
+  await sees('A cost code opens here.');
+});
+
 test('leaving during a slow save asks nothing, keeps no draft and closes no other screen', async () => {
   let answer = () => {};
   const answered = new Promise<void>((resolve) => (answer = resolve));
@@ -212,7 +225,7 @@ test('leaving during a slow save asks nothing, keeps no draft and closes no othe
   await waitFor(() => expect(drafts()).toEqual([]));
   expect(server.phone.items).toHaveLength(1);
 
-  await press('Back to Calculation');
+  await press('Back');
   expect(screen.queryByText('Discard your changes?')).toBeNull();
   await open('/settings');
   answer();
