@@ -6,7 +6,8 @@ export const costCodeLink = (projectId: string, code: string): Href => ({
   params: { projectId, code },
 });
 
-export const variationsLink = (projectId: string, search?: string): Href => ({
+/** With a variation, the list opens searched for it. */
+export const variationsLink = (projectId: string, variationId?: string): Href => ({
   pathname: '/projects/[projectId]/variations',
-  params: { projectId, search },
+  params: { projectId, variationId },
 });

@@ -24,10 +24,10 @@ export async function findableOrders({ records }: Workspace, projectId: string) 
 
 export async function findableVariations({ records }: Workspace, projectId: string) {
   const variations = await records.list(variationKind, projectId);
-  return variations.map(({ number, description, supplierName }): Findable => ({
+  return variations.map(({ id, number, description, supplierName }): Findable => ({
     code: `Variation ${number}`,
     title: description,
     detail: supplierName,
-    link: variationsLink(projectId, `Variation ${number}`),
+    link: variationsLink(projectId, id),
   }));
 }

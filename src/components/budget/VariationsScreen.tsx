@@ -19,18 +19,20 @@ const MOST_WITHOUT_SEARCH = 5;
 
 export function VariationsScreen({
   projectId,
-  search = '',
+  variationId,
 }: {
   projectId: string;
-  search?: string;
+  variationId?: string;
 }) {
   const project = useProject(projectId);
-  return project ? <Variations project={project} firstSearch={search} /> : <MissingProject />;
+  return project ? <Variations project={project} variationId={variationId} /> : <MissingProject />;
 }
 
-function Variations({ project, firstSearch }: { project: Project; firstSearch: string }) {
-  const [search, setSearch] = useState(firstSearch);
+function Variations({ project, variationId }: { project: Project; variationId?: string }) {
   const query = useVariations(project.id);
+  const linked = query.data?.find(({ id }) => id === variationId);
+  const [typed, setSearch] = useState<string>();
+  const search = typed ?? (linked ? `Variation ${linked.number}` : '');
   const decisions = useVariationDecisions(project);
   return (
     <Screen
@@ -45,7 +47,7 @@ function Variations({ project, firstSearch }: { project: Project; firstSearch: s
             spaced
             data={searchVariations(variations, search)}
             filters={
-              (variations.length > MOST_WITHOUT_SEARCH || firstSearch !== '') && (
+              (variations.length > MOST_WITHOUT_SEARCH || linked) && (
                 <SearchField label="Search variations" value={search} onChangeText={setSearch} />
               )
             }

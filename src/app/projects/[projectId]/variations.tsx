@@ -2,6 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { VariationsScreen } from '@/components/budget/VariationsScreen';
 
 export default function VariationsRoute() {
-  const { projectId, search } = useLocalSearchParams<{ projectId: string; search?: string }>();
-  return <VariationsScreen key={search} projectId={projectId} search={search} />;
+  const { projectId, variationId } = useLocalSearchParams<{
+    projectId: string;
+    variationId?: string;
+  }>();
+  return <VariationsScreen key={variationId} projectId={projectId} variationId={variationId} />;
 }
