@@ -6,6 +6,7 @@ import { REACH } from '@/lib/nearness';
 import { keptInFrame, toScreen, zoomedAt, type Placing, type Stage } from '@/lib/viewport';
 import { SHEET_TIMING } from '@/theme/easing';
 import type { CanvasTool } from './tool';
+import { usePinch } from './usePinch';
 import { useTouches } from './useTouches';
 
 const DOUBLE_TAP_ZOOM = 3;
@@ -54,11 +55,10 @@ export function useCanvasGestures(stage: Stage, placing: SharedValue<Placing>, t
     return keptInFrame(stage, { scale, x: x + right, y: y + down });
   }
 
-  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+  const pinch = usePinch((focus, factor) => {
     'worklet';
-    if (numberOfPointers < 2) return;
     const now = placing.get();
-    placing.set(zoomedAt(stage, now, [focalX, focalY], now.scale * scaleChange));
+    placing.set(zoomedAt(stage, now, focus, now.scale * factor));
   });
 
   const pan = Gesture.Pan()

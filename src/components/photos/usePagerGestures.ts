@@ -4,6 +4,7 @@ import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { keptInFrame, UNZOOMED, scaledAround, type Size } from '@/photos/geometry';
 import { SHEET_TIMING } from '@/theme/easing';
+import { usePinch } from '../canvas/usePinch';
 
 const DOUBLE_TAP_SCALE = 2.5;
 /** A flick counts for as far as it would have gone in this time. */
@@ -43,9 +44,9 @@ export function usePagerGestures({ index, count, frame, shown, currentId, onTurn
     return keptInFrame({ scale, x: x + right, y: y + down }, shown, frame);
   }
 
-  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
+  const pinch = usePinch((focus, factor) => {
     'worklet';
-    zoom.set(zoomedAt(focalX, focalY, zoom.get().scale * scaleChange));
+    zoom.set(zoomedAt(focus[0], focus[1], zoom.get().scale * factor));
   });
 
   const doubleTap = Gesture.Tap()
