@@ -98,11 +98,14 @@ test('the overruns of a budget from before an upgrade are worked out at the star
   assert.deepEqual(await itemsOf(site.approver), before);
 });
 
-test('the list is sent again only once it may have changed, and follows the team and the archive', async () => {
+test('the list is sent again only once it may have changed, and follows the team and the archive', async (t) => {
   const { admin, approver, editor, project, path } = await setUp();
+  // The digest also changes at midnight.
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
   const { digest } = await editor.get('/inbox');
   const askAgain = () => editor.get(`/inbox?unless=${digest}`);
   assert.deepEqual(await askAgain(), { items: [], nextCursor: null, digest, positions: {} });
+  t.mock.timers.reset();
 
   await admin.put(`${path}/members`, { email: approver.user.email, role: 'viewer' });
   assert.deepEqual([(await askAgain()).items[0].title, await titlesOf(approver)], ['Slab', []]);

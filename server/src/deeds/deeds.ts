@@ -4,6 +4,9 @@ import { z } from 'zod';
 import { runSql, type Connection } from '../db/sql';
 import { readCursor, toPage } from '../http/paging';
 import type { ProjectScope } from '../log/sources';
+import { MEMBER } from '../projects/teamLog';
+
+const MOST_TEAM_DEEDS = 20;
 
 type Scope = Connection & { projectId: string };
 
@@ -42,6 +45,11 @@ export async function listDeeds(scope: Scope, { limit, cursor, before }: DeedsQu
     ({ number }) => number,
     (deed) => deed,
   );
+}
+
+/** The latest changes to who is in a project. */
+export function readTeamDeeds(scope: Scope) {
+  return readDeeds(scope, 'record_type = $type', { type: MEMBER, limit: MOST_TEAM_DEEDS });
 }
 
 /** The mark never moves back, so a phone that reports late makes nothing new again. */

@@ -1,5 +1,6 @@
 import { idParams } from '@quoin/contract/endpoint';
 import type { Member } from '@quoin/contract/projects';
+import { readTeamDeeds } from '../../deeds/deeds';
 import { ApiError, notFound, parse } from '../../http/errors';
 import { readApprovers } from '../../projects/approvers';
 import { NO_MEMBER } from '../../projects/members';
@@ -11,7 +12,6 @@ import {
   postApprover,
   putMember,
 } from '../../projects/routes';
-import { readTeamDeeds } from '../../projects/teamLog';
 import { administrators, approvers, members, PROJECT, type ProjectVisit } from '../audiences';
 import type { Texts } from '../forms';
 import { page } from '../page';
@@ -56,7 +56,7 @@ export const memberList = page({
   view: 'members',
   load: async ({ services, call, project, query }) => ({
     list: await call(getMembers, project.id, { query }),
-    deeds: await readTeamDeeds(services, project.id),
+    deeds: await readTeamDeeds({ db: services.db, projectId: project.id }),
   }),
   submit: saveMember,
 });
