@@ -1,1 +1,6 @@
-export { exportWebApp as default } from '../../support/webApp';
+import { compileServer } from '../../../dev/compile';
+import { exportWebApp } from '../../support/webApp';
+
+export default async function prepare() {
+  await Promise.all([exportWebApp(), compileServer()]);
+}
