@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { lengthOf, type Batch } from './batches';
 
 /** A record as the project's log had it at `position`. A null `record` says that it is gone. */
@@ -15,13 +15,18 @@ export type Entries<Shape = unknown> = ReadonlyMap<string, Entry<Shape>>;
 const MOST_LOOSE_BATCHES = 16;
 const SMALL_LENGTH = 64 * 1024;
 
-const storedSchema = z.array(z.tuple([z.string(), z.int(), z.number().nullable(), z.unknown()]));
+type StoredEntry = [id: string, position: number, order: number | null, record: unknown];
+
+/** A tuple schema would take a third of the time that a long bill needs to open. */
+const isStoredEntry = (entry: unknown): entry is StoredEntry =>
+  Array.isArray(entry) && typeof entry[0] === 'string' && Number.isInteger(entry[1]);
 
 export const toStored = (entries: Entry[]) =>
   entries.map(({ id, position, order = null, record }) => [id, position, order, record]);
 
 export function fromStored(content: unknown): Entry[] | undefined {
-  return storedSchema.safeParse(content).data?.map(([id, position, order, record]) => ({
+  if (!Array.isArray(content) || !content.every(isStoredEntry)) return undefined;
+  return content.map(([id, position, order, record]) => ({
     id,
     position,
     order: order ?? undefined,
