@@ -18,8 +18,8 @@ import { draftsOf } from './drafts';
 const onlyPreviews: Link = (request, deliver) =>
   /"dryRun":true/.test(request.data) ? deliver() : noSignal(request, deliver);
 
-/** A write takes its first options, but a deletion needs a photo that has been sent. */
-const CHOICES = { attachmentDeletion: [1, -1] };
+/** A write takes its first options, but these take the photo that has already been sent. */
+const CHOICES = { attachmentChange: [-1], attachmentDeletion: [1, -1] };
 
 /** The simulation has a way to make every kind of write. These work in a project of their own. */
 async function planEveryWrite({ server, approver }: Furnished, phone: Phone) {
