@@ -49,11 +49,7 @@ function sectionFinder(
   };
 }
 
-function repeatDoubt(
-  { books, mark, lastRole, lastTotal }: Position,
-  entry: Entry,
-  party: number,
-): number {
+function repeatDoubt({ books, mark, lastRole }: Position, entry: Entry, party: number): number {
   const { line, inSummary, isAfterWork } = entry;
   if (entry.refersBack || line.saysTotal || isUnnamed(entry)) return LIKELY;
   const [worth = 0, book = EMPTY_BOOK, start = EMPTY_BOOK] = [
@@ -62,13 +58,10 @@ function repeatDoubt(
     mark.books[party],
   ];
   const hasSectionsLeft = book.repeated - start.repeated + worth < running(start) + 1;
-  // What follows a summary's own subtotal is added to it, and so is what sounds like an addition.
-  const isPastSubtotal =
-    start.repeated > 0 &&
-    worth < running(start) &&
-    Math.abs((lastTotal?.[party] ?? 0) - running(start)) < 1;
+  // A summary lists its sections first. What follows its subtotal, or a sum of its own, is added too.
+  const isPastSections = inSummary && !entry.startsRun && lastRole !== 'summary';
   const isChance =
-    couldBeChance(line.worths) && (!hasSectionsLeft || isPastSubtotal || isAddition(entry));
+    couldBeChance(line.worths) && (!hasSectionsLeft || isPastSections || isAddition(entry));
   if (inSummary) return hasSectionsLeft && !isChance ? A_LITTLE : POSSIBLE;
   if (!isAfterWork || isAddition(entry)) return UNLIKELY;
   if (line.hasUnit || isChance) return POSSIBLE;
@@ -97,7 +90,7 @@ export const asRepeat: Way = (at, entry, around) => {
       each.map(() => Math.abs(gap)),
     );
 
-  const saysTimes = wording.saysTimes(line.label);
+  const saysTimes = (line.form === 'work' && !line.hasUnit) || wording.saysTimes(line.label);
   const moves = entry.factors.flatMap((times): Move[] => {
     const once = sections.equalTo(worth / times);
     // "Total for 3 houses" can only be of the total just before it.
