@@ -168,6 +168,11 @@ test('a file that does not add up is refused until that very difference is accep
       `${TWO_BILLS}|,SUMMARY|1,Ground,,,,3500|2,Roof,,,,1000|,Subtotal,,,,4500|3,Crane,,,,1000|,Total,,,,4500`,
       '-1000.00',
     ],
+    [`${WORK}|,Total,,,,3500|${ROOF}|,Total,,,,1000|,Crane,,,,500|,Total,,,,1500`, '-3500.00'],
+    [
+      `${TWO_BILLS}|,Option 1|C,Canopy,1,nr,900,900|1,Ground,,,,4000|2,Roof,,,,1000|,Tender sum,,,,5000`,
+      '-3500.00',
+    ],
     [`${WORK}|,,,,,3499`, '-1.00'],
     [`${WORK}|,Kokku,,,,3500`, '-3500.00'],
     [`${WORK}|,Tender total,,,,3500|C,Canopy,1,nr,900,900`, '-900.00'],

@@ -46,7 +46,13 @@ function factorsOf({ table, row }: Line, words: string): number[] {
 /** Whether the last total is the whole file's, and not only the last of several alike. */
 function claimsAll(last: Entry, totals: Entry[], entries: Entry[], summaries: number): boolean {
   const kindOf = (entry: Entry) => entry.words.replace(/\d+/g, '');
-  const followsTotal = (entry: Entry) => entries[entries.indexOf(entry) - 1]?.line.saysTotal;
+  const followsTotal = (entry: Entry) => {
+    const end = entries.indexOf(entry);
+    const start = entries.findLastIndex(({ startsRun }, at) => startsRun && at <= end);
+    return entries
+      .slice(Math.max(Math.min(start, end - 1), 0), end)
+      .some(({ line }) => line.saysTotal);
+  };
   const [peer, ...others] = totals.filter((each) => each !== last && kindOf(each) === kindOf(last));
   const { table } = last.line;
   const isOnlyTable = entries[0]?.line.table === table;
@@ -72,7 +78,7 @@ function markFinal(entries: Entry[], summaries: number) {
   const isOfOptions = (worth: number, party: number) =>
     worth !== 0 &&
     Math.abs(options.reduce((left, { line }) => left - (line.worths[party] ?? 0), worth)) < 1;
-  if (last.line.worths.some(isOfOptions)) return;
+  if (last.line.worths.some(isOfOptions) && !options.some(({ refersBack }) => refersBack)) return;
   last.isFinal = last.words
     ? claimsAll(last, totals, entries, summaries)
     : totals.length === 1 && last.isAfterWork;

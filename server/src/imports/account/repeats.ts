@@ -105,7 +105,9 @@ export const asRepeat: Way = (at, entry, around) => {
     const amounts = each.map((one) => one * (times - 1));
     const books = withItems(listed(each, worth - once * times), amounts, 0, line.saysTotal ? 0 : 1);
     const isLikely =
-      saysTimes || refersBack || ((inSummary || !line.hasUnit) && !isAddition(entry));
+      (saysTimes && (inSummary || at.lastRole === 'summary')) ||
+      refersBack ||
+      ((inSummary || !line.hasUnit) && !isAddition(entry));
     return [
       { role: 'item', doubt: isLikely ? A_LITTLE : POSSIBLE, books, amounts, copies: times - 1 },
     ];
