@@ -1,5 +1,5 @@
 import { proposedValues } from '@quoin/contract/assistant';
-import { noteField, type CalcRevision } from '@quoin/contract/calculations';
+import type { CalcRevision } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ProposalMessage, ProposalStatus } from '@/assistant/proposalStatus';
@@ -8,6 +8,7 @@ import { ignore } from '@/lib/tasks';
 import { useWorkspace } from '@/sync/useWorkspace';
 import { Button } from '../Button';
 import { KeyChecks } from '../calculations/KeyChecks';
+import { useRevisionNote } from '../calculations/useRevisionNote';
 import { useSaveEdit } from '../calculations/useSaveEdit';
 import type { OpenCalculation } from '../calculations/WithCalculation';
 import { Card } from '../Card';
@@ -34,14 +35,12 @@ export function ApplySheet({
   const { proposal } = message;
   const { refresh, queue } = useWorkspace();
   const saveEdit = useSaveEdit();
-  const [typed, setTyped] = useState(proposal.note);
+  const { note, isChanged, field } = useRevisionNote(proposal.note);
   const [refusal, setRefusal] = useState<string>();
   const [isSaving, setSaving] = useState(false);
 
   // A colleague may have saved since the phone last looked.
   useEffect(() => void refresh(projectId), [refresh, projectId]);
-
-  const { data: note, error } = noteField.safeParse(typed);
 
   async function save() {
     if (!note) return;
@@ -72,7 +71,7 @@ export function ApplySheet({
     <Sheet
       title="Apply this proposal?"
       subtitle={title}
-      dirty={typed !== proposal.note && !isSaving}
+      dirty={isChanged && !isSaving}
       onClose={onClose}
     >
       <ProposedChanges proposal={proposal} />
@@ -88,13 +87,7 @@ export function ApplySheet({
           />
         </Card>
       )}
-      <TextField
-        multiline
-        label="Revision note"
-        error={error?.issues[0]?.message}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <TextField {...field} />
       {refusal && <Notice tone="danger" title="Not saved" message={refusal} />}
       <Button
         label="Confirm and save"

@@ -1,6 +1,5 @@
 import { withValues } from '@quoin/contract/calcInputs';
 import { changesWithLinks } from '@quoin/contract/calcParts';
-import { noteField } from '@quoin/contract/calculations';
 import type { Href } from 'expo-router';
 import { useState } from 'react';
 import { readConflict, type Conflict } from '@/calculations/conflict';
@@ -26,6 +25,7 @@ import { ConflictRows } from './ConflictRows';
 import { KeyResults } from './KeyResults';
 import { KeyChecks } from './KeyChecks';
 import { NoAnswer } from './NoAnswer';
+import { useRevisionNote } from './useRevisionNote';
 import { useSaveEdit } from './useSaveEdit';
 import { WithCalculation, type CalculationParams, type OpenCalculation } from './WithCalculation';
 
@@ -75,7 +75,7 @@ function Resolution({ calculation, edit, conflict, leave }: ResolutionProps) {
   const saveEdit = useSaveEdit(edit.id);
   const discardItem = useDiscardItem();
   const [picks, setPicks] = useState<Record<string, Side>>({});
-  const [typed, setTyped] = useState(edit.payload.note);
+  const { note, field } = useRevisionNote(edit.payload.note);
   const [isSending, setSending] = useState(false);
 
   const subject = useSubject(calculation, latest);
@@ -84,7 +84,6 @@ function Resolution({ calculation, edit, conflict, leave }: ResolutionProps) {
   const isEmpty = merged !== undefined && Object.keys(merged.changes).length === 0 && !merged.links;
   const made = merged && !isEmpty ? madeBy(merged) : undefined;
   const preview = usePreview(subject, made?.values);
-  const { data: note, error } = noteField.safeParse(typed);
 
   async function resubmit() {
     if (!merged || !note) return;
@@ -153,13 +152,7 @@ function Resolution({ calculation, edit, conflict, leave }: ResolutionProps) {
             {preview.answer?.checks.length === 0 && <KeyResults results={preview.answer.results} />}
             <KeyChecks checks={preview.answer?.checks ?? []} before={latest.checks} doubt={doubt} />
           </Card>
-          <TextField
-            multiline
-            label="Revision note"
-            error={error?.issues[0]?.message}
-            value={typed}
-            onChangeText={setTyped}
-          />
+          <TextField {...field} />
         </>
       )}
     </ScrollBody>

@@ -1,4 +1,4 @@
-import { noteField, type Update } from '@quoin/contract/calculations';
+import type { Update } from '@quoin/contract/calculations';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { calculationLink, calculationsLink } from '@/calculations/links';
@@ -26,6 +26,7 @@ import { TrialBadge } from './badges';
 import { InputChangeRows } from './Changes';
 import { KeyChecks } from './KeyChecks';
 import { NoAnswer } from './NoAnswer';
+import { useRevisionNote } from './useRevisionNote';
 
 const USUAL_NOTE = 'Updated to the loads from above.';
 
@@ -49,10 +50,9 @@ function Preview({ projectId, calculations }: { projectId: string; calculations:
   const submit = useSubmit(updateWrite, queued?.id);
   const discard = useDiscardItem();
   const leave = useLeave(calculationsLink(projectId));
-  const [typed, setTyped] = useState(USUAL_NOTE);
+  const { note, isChanged, field } = useRevisionNote(USUAL_NOTE);
   const [isSaving, setSaving] = useState(false);
-  const allowLeaving = useLeaveGuard(typed !== USUAL_NOTE);
-  const { data: note, error } = noteField.safeParse(typed);
+  const allowLeaving = useLeaveGuard(isChanged);
   const { answer: update } = preview;
 
   async function save() {
@@ -122,13 +122,7 @@ function Preview({ projectId, calculations }: { projectId: string; calculations:
           <KeyChecks checks={item.checks} before={item.checksBefore} />
         </Card>
       ))}
-      <TextField
-        multiline
-        label="Revision note"
-        error={error?.issues[0]?.message}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <TextField {...field} />
     </ScrollBody>
   );
 }
