@@ -41,17 +41,26 @@ export function createTurns(size: number) {
   };
 }
 
+export type Line = Pick<ReturnType<typeof createTurns>, 'take'>;
+
 /** As `createTurns`, with a line for each key. */
 export function createTurnsByKey(size: number) {
   const lines = new Map<string, ReturnType<typeof createTurns>>();
 
-  return async <Result>(key: string, signal: AbortSignal, work: () => Promise<Result>) => {
-    const line = lines.get(key) ?? createTurns(size);
-    lines.set(key, line);
-    try {
-      return await line.take(signal, work);
-    } finally {
-      if (lines.get(key)?.load === 0) lines.delete(key);
-    }
-  };
+  return (key: string): Line => ({
+    async take(signal, work) {
+      const line = lines.get(key) ?? createTurns(size);
+      lines.set(key, line);
+      try {
+        return await line.take(signal, work);
+      } finally {
+        if (lines.get(key)?.load === 0) lines.delete(key);
+      }
+    },
+  });
+}
+
+/** Takes a turn in each line, in order, and keeps them all until the work ends. */
+export function takeEach<Result>(lines: Line[], signal: AbortSignal, work: () => Promise<Result>) {
+  return lines.reduceRight((next, line) => () => line.take(signal, next), work)();
 }

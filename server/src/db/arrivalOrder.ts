@@ -1,4 +1,4 @@
-import { createTurnsByKey } from '../turns';
+import { createTurnsByKey, type Line } from '../turns';
 
 /** A write that takes longer is probably waiting for a lock, as the rest of its kind will. */
 const STUCK_AFTER_MS = 500;
@@ -8,22 +8,20 @@ const STUCK_AFTER_MS = 500;
  * would keep passing the commonest, until its phones timed out. A kind that is stuck is passed.
  */
 export function createArrivalOrder(size: number) {
-  const inTurn = createTurnsByKey(size);
+  const lineOf = createTurnsByKey(size);
   const stuck = new Set<string>();
 
-  return async <Result>(
-    { projectId, kind }: { projectId: string; kind: string },
-    wait: AbortSignal,
-    work: () => Promise<Result>,
-  ) => {
-    const key = projectId + kind;
-    const { result } = await inTurn(projectId, wait, async () => {
-      const started = { result: work().finally(() => stuck.delete(key)) };
-      if (!stuck.has(key) && (await outlasts(started.result, STUCK_AFTER_MS))) stuck.add(key);
-      return started;
-    });
-    return result;
-  };
+  return (projectId: string, kind: string): Line => ({
+    async take(wait, work) {
+      const key = projectId + kind;
+      const { result } = await lineOf(projectId).take(wait, async () => {
+        const started = { result: work().finally(() => stuck.delete(key)) };
+        if (!stuck.has(key) && (await outlasts(started.result, STUCK_AFTER_MS))) stuck.add(key);
+        return started;
+      });
+      return result;
+    },
+  });
 }
 
 function outlasts(work: Promise<unknown>, ms: number) {

@@ -1,5 +1,5 @@
 import { withDeadline } from '../deadline';
-import { createTurns, createTurnsByKey } from '../turns';
+import { createTurns, createTurnsByKey, takeEach, type Line } from '../turns';
 import { createArrivalOrder } from './arrivalOrder';
 import { LONGEST_WAIT_MS } from './connect';
 import { NoTurnError } from './errors';
@@ -25,30 +25,30 @@ export function createConnectionTurns(poolSize: number) {
   const downloads = createTurns(share(2));
   const all = createTurns(share(8));
 
-  function inLine<Result>(signal: Write['signal'], take: (wait: AbortSignal) => Promise<Result>) {
+  function inLines<Result>(lines: Line[], signal: Write['signal'], work: () => Promise<Result>) {
     const reason = () => new NoTurnError('A transaction waited too long behind others.');
-    return withDeadline({ ms: LONGEST_WAIT_MS, reason, signal }, take);
+    return withDeadline({ ms: LONGEST_WAIT_MS, reason, signal }, (wait) =>
+      takeEach([...lines, all], wait, work),
+    );
   }
 
   return {
-    write: <Result>({ projectId = '', kind, signal }: Write, work: () => Promise<Result>) =>
-      inLine(signal, (wait) =>
-        inOrder({ projectId, kind }, wait, () =>
-          writesOfKind(projectId + kind, wait, () =>
-            writesOfProject(projectId, wait, () => writes.take(wait, () => all.take(wait, work))),
-          ),
-        ),
-      ),
+    write<Result>({ projectId = '', kind, signal }: Write, work: () => Promise<Result>) {
+      const own = [
+        inOrder(projectId, kind),
+        writesOfKind(projectId + kind),
+        writesOfProject(projectId),
+      ];
+      return inLines([...own, writes], signal, work);
+    },
 
     /** For a transaction that only reads. */
     snapshot: <Result>(signal: Write['signal'], work: () => Promise<Result>) =>
-      inLine(signal, (wait) => snapshots.take(wait, () => all.take(wait, work))),
+      inLines([snapshots], signal, work),
 
     /** For one that reads megabytes. These leave a turn for shorter ones. */
     download: <Result>(signal: Write['signal'], work: () => Promise<Result>) =>
-      inLine(signal, (wait) =>
-        downloads.take(wait, () => snapshots.take(wait, () => all.take(wait, work))),
-      ),
+      inLines([downloads, snapshots], signal, work),
   };
 }
 

@@ -3,7 +3,7 @@ import { Piscina } from 'piscina';
 import { ApiError, busy } from '../apiError';
 import { withDeadline } from '../deadline';
 import type { Settings } from '../settings';
-import { createTurns } from '../turns';
+import { createTurns, takeEach } from '../turns';
 import type { Order, Outcome, Task } from './task';
 
 const MOST_WAITING = 32;
@@ -78,14 +78,6 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
     return [ownTurns.get(name)!, ...lines];
   }
 
-  function inTurn<Result>(
-    task: Task<never, unknown>,
-    wait: AbortSignal,
-    work: () => Promise<Result>,
-  ) {
-    return linesOf(task).reduceRight((next, line) => () => line.take(wait, next), work)();
-  }
-
   return {
     /**
      * For a request, whose `signal` stops the work. It is refused with 503 rather than wait long.
@@ -98,7 +90,7 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
     ) {
       if (linesOf(task)[0]!.load >= threads + MOST_WAITING) throw busy();
       return withDeadline({ ms: LONGEST_WAIT_MS, reason: busy, signal }, (wait) =>
-        inTurn(task, wait, () => perform(task, source, signal)),
+        takeEach(linesOf(task), wait, () => perform(task, source, signal)),
       );
     },
 
@@ -108,7 +100,7 @@ export function createWorkers(settings: Settings['workers'], logger: Logger, fin
       source: Source<Input>,
       signal: AbortSignal,
     ) {
-      return inTurn(task, signal, () => perform(task, source, signal));
+      return takeEach(linesOf(task), signal, () => perform(task, source, signal));
     },
 
     async close() {
