@@ -40,6 +40,7 @@ export function goBack(fallback: Href) {
 /** It names the parent only where it leads there, which after a search or a link it may not. */
 function BackButton({ parent, isNamed }: { parent: Parent; isNamed: boolean }) {
   const { key } = useRoute();
+  const leave = usePane().leaveBoth ?? goBack;
   const leadsToParent = useNavigationState(({ routes, routeNames }) => {
     const below = routes[routes.findIndex((route) => route.key === key) - 1];
     const linked = below && routeOf(parent.href, routeNames);
@@ -48,7 +49,7 @@ function BackButton({ parent, isNamed }: { parent: Parent; isNamed: boolean }) {
   return (
     <Tappable
       aria-label={leadsToParent ? `Back to ${parent.label}` : 'Back'}
-      onPress={() => goBack(parent.href)}
+      onPress={() => leave(parent.href)}
       style={styles.back}
     >
       <Icon name="chevron-back" size={26} tone="accent" />

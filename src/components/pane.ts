@@ -17,6 +17,8 @@ export interface Pane {
   isOpen(link: Href): boolean;
   /** On a list: how much of it a detail covers. */
   covered?: 'beside' | 'wholly';
+  /** On a list with a detail: goes back from both, or to `parent` if nothing is behind. */
+  leaveBoth?(parent: Href): void;
   /** On a detail: the list that it stands beside. */
   list?: { isHidden: boolean; toggle(): void };
 }

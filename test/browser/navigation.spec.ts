@@ -98,4 +98,8 @@ test('on a tablet a list stands beside its detail, and turning it loses no typin
   await button(page, 'Discard').click();
   await button(page, 'Back to Calculations').click();
   await expect(shown(page, 'A calculation opens here.')).toBeVisible();
+  await card.click();
+  await expect(button(page, 'Edit inputs')).toBeVisible();
+  await button(page, 'Back to Projects').click();
+  await expect(page.getByRole('searchbox', { name: 'Search projects' })).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { CommonActions } from 'expo-router/react-navigation';
 import { useLayoutEffect, useState, type ComponentProps } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { routeOf, shows } from '@/lib/routes';
+import { routeOf, shows, type StackRoute } from '@/lib/routes';
 import { defineStyles } from '@/theme';
 import { Coverable } from '../Coverable';
 import { PaneContext, type DetailPlace, type Pane } from '../pane';
@@ -32,6 +32,11 @@ export function Panes({ state, descriptors, navigation }: StackParts) {
 
   useLayoutEffect(() => () => Keyboard.dismiss(), [topKey]);
 
+  /** In one action, so that a form which refuses to be left stops all of it. */
+  function restack(next: Omit<StackRoute, 'key'>[]) {
+    navigation.dispatch(CommonActions.reset({ index: next.length - 1, routes: next }));
+  }
+
   function paneOf(key: string, index: number): Pane {
     const list = lists[index];
     const details = routes.filter((_, at) => lists[at] === key);
@@ -42,9 +47,7 @@ export function Panes({ state, descriptors, navigation }: StackParts) {
       open(link: Href) {
         const linked = routeOf(link, routeNames);
         if (!linked || details.length === 0) return router.navigate(link);
-        // One action, so that a form which refuses to be left stops all of it.
-        const next = openedFrom(routes, index, linked);
-        navigation.dispatch(CommonActions.reset({ index: next.length - 1, routes: next }));
+        restack(openedFrom(routes, index, linked));
       },
       isOpen(link) {
         const linked = details.length > 0 && routeOf(link, routeNames);
@@ -52,7 +55,13 @@ export function Panes({ state, descriptors, navigation }: StackParts) {
         const latest = details.findLast(({ name }) => name === linked.name);
         return shows(latest, linked);
       },
-      ...(details.length > 0 && { covered: isHidden(key) ? 'wholly' : 'beside' }),
+      ...(details.length > 0 && {
+        covered: isHidden(key) ? 'wholly' : 'beside',
+        leaveBoth: (parent) =>
+          restack(
+            index > 0 ? routes.slice(0, index) : [routeOf(parent, routeNames) ?? { name: 'index' }],
+          ),
+      }),
       ...(list && {
         list: {
           isHidden: isHidden(list),
