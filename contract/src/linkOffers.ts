@@ -18,7 +18,8 @@ function twinOf<One extends Loaded>(all: readonly One[], { key, unit, load }: Lo
 
 /**
  * The ways in which `field` can draw on a source. A permanent load and its variable one are offered
- * only together, since half a load is easily overlooked.
+ * only together, since half a load is easily overlooked. So is the length that they spread over: an
+ * answer of the source comes with them, if an input has its symbol and no link yet.
  */
 export function linkOffers(
   field: CalcInput,
@@ -27,6 +28,14 @@ export function linkOffers(
 ) {
   const held = new Set(form.links.map(linkKey));
   const twinField = twinOf(form.fields, field);
+  const unlinked = form.fields.filter(({ key }) => !form.links.some(({ input }) => input === key));
+  const namesakes = source.results
+    .filter(({ isAnswer, load }) => isAnswer && !load)
+    .flatMap((answer) =>
+      unlinked
+        .filter((one) => one.symbol === answer.symbol && suits(one, answer))
+        .map((one) => [one, answer] as const),
+    );
 
   return source.results
     .filter((result) => suits(field, result))
@@ -34,7 +43,7 @@ export function linkOffers(
       const twinResult = twinField && twinOf(source.results, result);
       const pairs = [
         [field, result] as const,
-        ...(twinResult ? [[twinField, twinResult] as const] : []),
+        ...(twinResult ? [[twinField, twinResult] as const, ...namesakes] : []),
       ];
       const made = pairs
         .map(([taker, given]) => ({ taker, link: linkTo(taker.key, source, given) }))

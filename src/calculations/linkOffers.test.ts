@@ -23,6 +23,13 @@ test('offers a support’s permanent and variable loads together', () => {
   ]);
 });
 
+test('offers a padstone’s loads with the length that it spreads them over', () => {
+  assert.deepEqual(joined(offers('masonry-wall', 'pointGk', 'masonry-bearing')), [
+    'pointGk=baseGk pointQk=baseQk spreadLength=lefm',
+  ]);
+  assert.deepEqual(joined(offers('pad-footing', 'gk', 'masonry-bearing')), ['gk=baseGk qk=baseQk']);
+});
+
 test('offers a load with no twin alone, and a factored input only factored loads', () => {
   assert.deepEqual(joined(offers('strip-footing', 'otherGk', 'masonry-wall')), ['otherGk=baseGk']);
   assert.deepEqual(joined(offers('steel-column', 'nEd', 'steel-beam')), [
