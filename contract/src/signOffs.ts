@@ -94,3 +94,9 @@ export function isToCheck(calculation: Signable, userId: string) {
   const isOpen = signOff?.state === 'asked' && !signOffObstacle(calculation, currentRevision);
   return isOpen && authorId !== userId;
 }
+
+/** This user's own revision, which could be checked and has not been asked about. */
+export function isToAskAbout(calculation: Signable, userId: string) {
+  const { signOff, authorId, currentRevision } = calculation;
+  return authorId === userId && !signOff && !signOffObstacle(calculation, currentRevision);
+}

@@ -120,6 +120,19 @@ test('a calculation is checked, and a pack issued with only the warnings that we
   assert.match((await open('packs')).text, /Building Control.*2 revised since/);
 });
 
+test('one request covers a chain, and leads its checker down it', async () => {
+  const { open, deskOf, approver, floor, beam } = await setUp();
+  const also = { Remark: 'By Friday', coversAll: 'on' };
+  await (await open(`calculations/${beam.id}`)).press('Ask for a check', also);
+
+  let page = await (await deskOf(approver))(`calculations/${floor.id}`);
+  for (const title of ['Beam', 'Column']) {
+    page = await (await page.press('Sign as checked')).follow(`Next: ${title}`);
+    assert.match(page.text, /asked a colleague to check it By Friday/);
+  }
+  assert.doesNotMatch((await page.press('Sign as checked')).text, /Next:/);
+});
+
 test('a viewer sees the photos, and is shown no form', async () => {
   const { deskOf, editor, viewer, project, beam } = await setUp();
   const { id } = await editor.post(

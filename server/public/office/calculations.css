@@ -71,6 +71,7 @@
   font-feature-settings:
     'calt' 0,
     'cv05';
+  letter-spacing: 0.03em;
   white-space: pre;
 }
 
@@ -80,6 +81,10 @@
   row-gap: 4px;
 }
 
+.formula :is(.fraction, .brackets) {
+  margin-inline: 2px;
+}
+
 .formula sub {
   line-height: 0;
 }
@@ -87,7 +92,6 @@
 .formula .fraction {
   display: grid;
   grid-template-rows: 1fr 1fr;
-  margin-inline: 2px;
   text-align: center;
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@quoin/contract/packRules';
 import { newPackSchema, type Pack } from '@quoin/contract/packs';
 import { packKind } from '@quoin/contract/records';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import type { Listed } from '@/calculations/listing';
@@ -74,6 +74,7 @@ interface IssueFormProps extends IssueParams {
 
 function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormProps) {
   const { ids } = useDevice();
+  const navigation = useNavigation();
   const queued = useQueueItems(issueWrite, { projectId });
   const reopened = queued.find((one) => one.id === item)?.payload;
   const [restored] = useState(() => {
@@ -124,6 +125,8 @@ function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormPr
     if (result.status === 'conflict') toast('Not issued: something has changed', 'danger');
     if (result.status !== 'synced' && result.status !== 'queued') return;
     release();
+    // A slow reply must not close whatever has been opened since.
+    if (!navigation.isFocused()) return;
     if (result.status === 'synced') router.replace(packLink(projectId, id));
     else router.dismissTo(packsLink(projectId));
   }

@@ -1,9 +1,13 @@
-import type { CalcRevision } from '@quoin/contract/calculations';
+import type { CalcRevision, Calculation } from '@quoin/contract/calculations';
+import { inReadingOrder } from '@quoin/contract/packRules';
 import { hasRole, type Role } from '@quoin/contract/projects';
-import { signOffObstacle } from '@quoin/contract/signOffs';
+import { isToAskAbout, isToCheck, signOffObstacle } from '@quoin/contract/signOffs';
+import { router } from 'expo-router';
 import { useState } from 'react';
+import { calculationLink } from '@/calculations/links';
 import type { Listed } from '@/calculations/listing';
 import { signOffWrite, type QueuedSignOff } from '@/calculations/signOffWrite';
+import { useCalculations } from '@/calculations/useCalculations';
 import { Button, ButtonRow } from '@/components/Button';
 import { confirm } from '@/components/dialogs/dialogs';
 import { announceSave } from '@/components/sync/announceSave';
@@ -22,6 +26,8 @@ const DONE = {
 
 const OWN_STEPS = { asked: 'request', checked: 'sign-off', returned: 'return' };
 
+const mayChange = ({ edits, doubt }: Listed) => edits.length > 0 || doubt === 'editAbove';
+
 interface SignOffActionsProps {
   calculation: Listed;
   revision: CalcRevision;
@@ -30,10 +36,15 @@ interface SignOffActionsProps {
 
 /** What the user can do next about the check of a revision, or why there is nothing. */
 export function SignOffActions({ calculation, revision, role }: SignOffActionsProps) {
-  const { id: calculationId, projectId, title, signOff, queuedSignOff, edits } = calculation;
+  const { id: calculationId, projectId, title, signOff, queuedSignOff } = calculation;
   const { user } = useWorkspace();
   const submit = useSubmit(signOffWrite);
   const discard = useDiscardItem();
+  const others = (useCalculations(projectId).data ?? []).filter(
+    (one) => one.id !== calculationId && !one.queuedSignOff && !mayChange(one),
+  );
+  const unasked = others.filter((one) => isToAskAbout(one, user.id));
+  const next = inReadingOrder(others).find((one) => isToCheck(one, user.id));
   // A step keeps the revision that it was begun on, whatever the feed brings while its sheet is open.
   const [step, setStep] = useState<Step>();
   const begin = (action: Step['action']) => () => setStep({ action, revision });
@@ -44,14 +55,34 @@ export function SignOffActions({ calculation, revision, role }: SignOffActionsPr
       revision: { number, signOffs },
     }: Pick<Step, 'revision'> & Pick<QueuedSignOff, 'action'>,
     words: Pick<QueuedSignOff, 'reason' | 'checkerId'>,
+    also: Calculation[] = [],
   ) {
-    const payload = { calculationId, title, number, action, seen: signOffs.length, ...words };
-    const result = await submit({ projectId, baseVersion: number, payload });
-    announceSave(result, () => DONE[action]);
-    return result.status !== 'notStored';
+    const concerned = [
+      { calculationId, title, number, seen: signOffs.length },
+      ...also.map((one) => ({
+        calculationId: one.id,
+        title: one.title,
+        number: one.currentRevision,
+        seen: 0,
+      })),
+    ];
+    const results = await Promise.all(
+      concerned.map((one) =>
+        submit({ projectId, baseVersion: one.number, payload: { ...one, action, ...words } }),
+      ),
+    );
+    announceSave(
+      results.find(({ status }) => status !== 'synced') ?? results[0]!,
+      () => DONE[action],
+    );
+    return results[0]!.status !== 'notStored';
   }
 
   const own = signOff?.byId === user.id && OWN_STEPS[signOff.state];
+  const hasDecided = queuedSignOff
+    ? ['accept', 'reject'].includes(queuedSignOff.payload.action)
+    : own && signOff.state !== 'asked';
+
   async function withdraw() {
     const message = 'It stays in the record, marked as withdrawn. No issued pack changes.';
     if (await confirm({ title: `Withdraw your ${own}?`, message, confirmLabel: 'Withdraw' })) {
@@ -72,10 +103,9 @@ export function SignOffActions({ calculation, revision, role }: SignOffActionsPr
       );
     }
 
-    const mayChange = edits.length > 0 || calculation.doubt === 'editAbove';
     const obstacle =
       signOffObstacle(calculation, revision.number) ??
-      (mayChange ? 'Your waiting edits must sync first.' : undefined);
+      (mayChange(calculation) ? 'Your waiting edits must sync first.' : undefined);
     const isAuthor = revision.authorId === user.id;
     return (
       <>
@@ -97,11 +127,18 @@ export function SignOffActions({ calculation, revision, role }: SignOffActionsPr
   return (
     <>
       {choices()}
+      {next && hasDecided && (
+        <Button
+          label={`Next: ${next.title}`}
+          onPress={() => router.dismissTo(calculationLink(projectId, next.id))}
+        />
+      )}
       {step && (
         <StepSheet
           {...step}
           calculation={calculation}
-          onTake={(words) => take(step, words)}
+          unasked={unasked}
+          onTake={(words, also) => take(step, words, also)}
           onClose={() => setStep(undefined)}
         />
       )}

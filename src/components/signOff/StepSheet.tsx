@@ -9,6 +9,8 @@ import { Notice } from '@/components/Notice';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { TextField } from '@/components/TextField';
+import { ToggleRow } from '@/components/ToggleRow';
+import { plural } from '@/lib/plural';
 
 const WORDS = {
   ask: { title: 'Ask for a check of', button: 'Ask', help: 'What should the checker look at?' },
@@ -25,15 +27,28 @@ export interface Step {
 
 interface StepSheetProps extends Step {
   calculation: Calculation;
+  /** The user's other revisions, which the same request can cover. */
+  unasked: Calculation[];
   /** Says whether the step was kept. If not, the sheet stays, with what was typed. */
-  onTake: (words: Pick<QueuedSignOff, 'reason' | 'checkerId'>) => Promise<boolean>;
+  onTake: (
+    words: Pick<QueuedSignOff, 'reason' | 'checkerId'>,
+    also: Calculation[],
+  ) => Promise<boolean>;
   onClose: () => void;
 }
 
-export function StepSheet({ action, revision, calculation, onTake, onClose }: StepSheetProps) {
+export function StepSheet({
+  action,
+  revision,
+  calculation,
+  unasked,
+  onTake,
+  onClose,
+}: StepSheetProps) {
   const members = useMembers(calculation.projectId).data ?? [];
   const [checkerId, setCheckerId] = useState(ANYONE);
   const [typed, setTyped] = useState('');
+  const [coversAll, setCoversAll] = useState(false);
   const [wasTried, setTried] = useState(false);
   const [isSaving, setSaving] = useState(false);
   const isReturn = action === 'reject';
@@ -44,7 +59,8 @@ export function StepSheet({ action, revision, calculation, onTake, onClose }: St
     setTried(true);
     if (reason === undefined) return;
     setSaving(true);
-    if (await onTake({ reason, ...(checkerId !== ANYONE && { checkerId }) })) onClose();
+    const words = { reason, ...(checkerId !== ANYONE && { checkerId }) };
+    if (await onTake(words, coversAll ? unasked : [])) onClose();
     else setSaving(false);
   }
 
@@ -65,6 +81,13 @@ export function StepSheet({ action, revision, calculation, onTake, onClose }: St
           options={[{ value: ANYONE, label: 'Anyone' }, ...checkers]}
           value={checkerId}
           onChange={setCheckerId}
+        />
+      )}
+      {action === 'ask' && unasked.length > 0 && (
+        <ToggleRow
+          title={`Also my ${plural(unasked.length, 'other unchecked calculation')}`}
+          value={coversAll}
+          onChange={setCoversAll}
         />
       )}
       {action === 'accept' && revision.checks.some(({ pass }) => !pass) && (

@@ -1,12 +1,19 @@
 import { filtersOf, isFoundBy } from '@quoin/contract/calcFilters';
+import { inReadingOrder } from '@quoin/contract/packRules';
 import { parseJson } from '@quoin/contract/parseJson';
-import { checkersAmong, latestSignOff, signOffObstacle } from '@quoin/contract/signOffs';
+import {
+  checkersAmong,
+  isToAskAbout,
+  isToCheck,
+  latestSignOff,
+  signOffObstacle,
+} from '@quoin/contract/signOffs';
 import { Op } from 'sequelize';
 import { findAttachments } from '../../attachments/attachments';
 import { readHistory } from '../../calculations/revisions';
 import * as routes from '../../calculations/routes';
 import { getMembers } from '../../projects/routes';
-import { editors, members, PROJECT } from '../audiences';
+import { editors, members, PROJECT, type ProjectVisit } from '../audiences';
 import { calculationView } from '../calculationView';
 import { download } from '../download';
 import { page } from '../page';
@@ -40,6 +47,16 @@ const STEPS = new Map([
   ['withdraw', { route: routes.deleteSignOff, notice: 'Your step has been withdrawn.' }],
 ]);
 
+/** Of the project's other calculations, those that the user could ask about, and the next to check. */
+async function readOthers({ listAll, project, params, user }: ProjectVisit) {
+  const all = inReadingOrder(await listAll(routes.getCalculations, project.id));
+  const others = all.filter(({ id }) => id !== params.id);
+  return {
+    unasked: others.filter((one) => isToAskAbout(one, user.id)),
+    next: others.find((one) => isToCheck(one, user.id)),
+  };
+}
+
 export const calculation = page({
   path: `${PROJECT}/calculations/:id`,
   audience: members,
@@ -51,6 +68,7 @@ export const calculation = page({
     return {
       calculation,
       revision,
+      ...(await readOthers(visit)),
       history: await readHistory(id),
       photos: await findAttachments({
         projectId: project.id,
@@ -63,11 +81,21 @@ export const calculation = page({
       values: { ...typed, number: String(number), seen: String(signOffs.length) },
     };
   },
-  async submit({ call, params: { id }, address }, { intent = '', number, seen, ...typed }) {
+  async submit(visit, { intent = '', number, seen, coversAll, ...typed }) {
+    const { call, params, address } = visit;
     const step = STEPS.get(intent);
     if (!step) return undefined;
     const body = { ...typed, decision: intent, seen: Number(seen) };
-    await call(step.route, id, { params: { id, number }, body });
+    const also = intent === 'ask' && coversAll ? (await readOthers(visit)).unasked : [];
+    await call(step.route, params.id, { params: { id: params.id, number }, body });
+    // The form's key is spent. Sent twice, it finds none of these left to ask about.
+    for (const { id, currentRevision } of also) {
+      await call(step.route, id, {
+        params: { id, number: String(currentRevision) },
+        body,
+        idempotencyKey: undefined,
+      });
+    }
     return { to: address, notice: step.notice };
   },
 });
