@@ -18,13 +18,18 @@ function reachable(from: Iterable<string>, steps: Map<string, string[]>) {
   return found;
 }
 
-/** The ids of all that draw on any of `ids`, directly or through others. */
-export function idsUnder(members: readonly Member[], ids: Iterable<string>) {
+/** By a source's id, the ids of those that draw straight on it. */
+export function carrierIds(members: readonly Member[]) {
   const carriers = new Map<string, string[]>();
   for (const member of members) {
     for (const id of sourceIds(member)) carriers.set(id, [...(carriers.get(id) ?? []), member.id]);
   }
-  return reachable(ids, carriers);
+  return carriers;
+}
+
+/** The ids of all that draw on any of `ids`, directly or through others. */
+export function idsUnder(members: readonly Member[], ids: Iterable<string>) {
+  return reachable(ids, carrierIds(members));
 }
 
 /** The ids of all that any of `ids` draws on, directly or through others. */

@@ -1,4 +1,4 @@
-import { sourceIds, type Member } from './loadPath';
+import { carrierIds, sourceIds, type Member } from './loadPath';
 
 /** A line of the drawing. A member's load runs down its lane until all that carry it have joined. */
 export interface PathRow<One> {
@@ -15,7 +15,8 @@ export interface PathRow<One> {
 /** Each member straight after its sources, so that few loads are on their way down at once. */
 export function inDrawingOrder<One extends Member>(members: readonly One[]) {
   const byId = new Map(members.map((member) => [member.id, member]));
-  const carriersOf = (id: string) => members.filter((one) => sourceIds(one).includes(id));
+  const carriers = carrierIds(members);
+  const carriersOf = (id: string) => (carriers.get(id) ?? []).map((each) => byId.get(each));
   const met = new Set<string>();
   const ordered: One[] = [];
 

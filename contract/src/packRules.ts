@@ -1,7 +1,14 @@
 import type { Calculation } from './calculations';
 import type { Member } from './loadPath';
 import { inDrawingOrder } from './loadPathLayout';
-import type { IssuedRevision, NewPack, Pack, PackWarning, ReissueChange } from './packs';
+import {
+  MOST_IN_A_PACK,
+  type IssuedRevision,
+  type NewPack,
+  type Pack,
+  type PackWarning,
+  type ReissueChange,
+} from './packs';
 
 export const WARNING_WORDS: Record<PackWarning, string> = {
   failing: 'Failing',
@@ -52,6 +59,10 @@ export function groupWarnings<One extends { warnings: PackWarning[] }>(revisions
 export const inReadingOrder = <One extends Member>(members: readonly One[]) => [
   ...new Set([...inDrawingOrder(members), ...members]),
 ];
+
+/** A new pack starts with everything, or with nothing if that would be too much. */
+export const chosenAtFirst = <One>(offered: One[]) =>
+  offered.length > MOST_IN_A_PACK ? [] : offered;
 
 export const packName = ({ number, issue }: Pick<Pack, 'number' | 'issue'>) =>
   `Pack ${number}, issue ${issue}`;

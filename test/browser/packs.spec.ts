@@ -1,6 +1,7 @@
 import { addLoadPath } from '../support/loadPath';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
+import { storedText } from './support/session';
 
 test('a revision is signed with no signal, and then issued under its warnings', async ({
   page,
@@ -24,6 +25,9 @@ test('a revision is signed with no signal, and then issued under its warnings', 
   await button(page, 'For approval').click();
   await button(page, 'Remove Column').click();
   await button(page, 'Move Beam up').click();
+  await field(page, 'Title').fill('Rear extension');
+  await expect.poll(() => storedText(page)).toContain('Rear extension');
+  await page.reload();
   await button(page, 'Review and issue').click();
   await expect(shown(page, 'Unchecked')).toBeVisible();
   await button(page, 'Issue').click();

@@ -1,6 +1,7 @@
 import { fieldMessages } from '@quoin/contract/common';
 import {
   asChosen,
+  chosenAtFirst,
   earlierIssue,
   groupWarnings,
   inReadingOrder,
@@ -22,7 +23,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
 import { announceSave } from '@/components/sync/announceSave';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryContent } from '@/components/sync/QueryContent';
@@ -94,7 +94,9 @@ function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormPr
     issuedTo: start?.issuedTo ?? '',
     purpose: start?.purpose ?? '',
     withPhotos: start?.withPhotos ?? true,
-    order: start?.revisions.map((one) => one.calculationId) ?? offered.map((one) => one.id),
+    order:
+      start?.revisions.map((one) => one.calculationId) ??
+      chosenAtFirst(offered).map((one) => one.id),
   });
   const form = useFormik({ initialValues: restored?.typed ?? fresh, onSubmit: issue });
   const isDirty = JSON.stringify(form.values) !== JSON.stringify(fresh);
@@ -149,8 +151,8 @@ function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormPr
       onPress={form.submitForm}
     />
   );
-  return (
-    <ScrollBody footer={footer}>
+  const header = (
+    <>
       {stuck && <Notice tone="danger" message={stuck.lastError} />}
       {restored && <Notice tone="accent" message="Your unsaved changes have been restored." />}
       {draft.problem && <Notice tone="danger" message={draft.problem} />}
@@ -171,23 +173,29 @@ function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormPr
         value={form.values.withPhotos}
         onChange={(value) => form.setFieldValue('withPhotos', value)}
       />
-      <Choices
-        chosen={chosen}
-        others={offered.filter((one) => !chosen.includes(one))}
-        onChange={(next) =>
-          form.setFieldValue(
-            'order',
-            next.map((one) => one.id),
-          )
-        }
-      />
-      {earlier && (
-        <ReissueChanges
-          since={earlier.issue}
-          changes={reissueChanges(earlier.revisions, pack.revisions)}
-        />
-      )}
-    </ScrollBody>
+    </>
+  );
+  return (
+    <Choices
+      chosen={chosen}
+      others={offered.filter((one) => !chosen.includes(one))}
+      onChange={(next) =>
+        form.setFieldValue(
+          'order',
+          next.map((one) => one.id),
+        )
+      }
+      header={header}
+      summary={
+        earlier && (
+          <ReissueChanges
+            since={earlier.issue}
+            changes={reissueChanges(earlier.revisions, pack.revisions)}
+          />
+        )
+      }
+      footer={footer}
+    />
   );
 }
 

@@ -78,8 +78,13 @@ export function RegisterScreen({ projectId }: { projectId: string }) {
 }
 
 function PackCard({ pack }: { pack: Pack }) {
-  const { id, projectId, title, issuedTo, issuedAt, revisions } = pack;
-  const facts = [packName(pack), formatDate(issuedAt), plural(revisions.length, 'calculation')];
+  const { id, projectId, title, issuedTo, purpose, issuedAt, revisions } = pack;
+  const facts = [
+    packName(pack),
+    purpose,
+    formatDate(issuedAt),
+    plural(revisions.length, 'calculation'),
+  ];
   return (
     <Card link={packLink(projectId, id)}>
       <CardHead>

@@ -1,5 +1,6 @@
 import {
   asChosen,
+  chosenAtFirst,
   describeWarnings,
   earlierIssue,
   groupWarnings,
@@ -57,10 +58,12 @@ async function readDraft({ listAll, project, query }: ProjectVisit, typed?: Text
   const packs = (await listAll(routes.getPacks, project.id)).reverse();
   const named = packs.find(({ id }) => id === query.reissues);
 
-  const ticks = (named?.revisions ?? offered).flatMap(({ calculationId: id }, index) => [
-    [`in.${id}`, 'on'],
-    [`place.${id}`, String(index + 1)],
-  ]);
+  const ticks = (named?.revisions ?? chosenAtFirst(offered)).flatMap(
+    ({ calculationId: id }, index) => [
+      [`in.${id}`, 'on'],
+      [`place.${id}`, String(index + 1)],
+    ],
+  );
   const { title = 'Calculations', issuedTo, purpose, withPhotos = true } = named ?? {};
   if (withPhotos) ticks.push(['withPhotos', 'on']);
   const values: Texts = typed ?? { title, issuedTo, purpose, ...Object.fromEntries(ticks) };

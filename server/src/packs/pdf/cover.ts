@@ -92,7 +92,7 @@ export function drawCover(pages: Pages, content: PackContent) {
   drawLetterhead(pages, firm);
   pages.space(70);
   const kind = { font: 'semibold', size: SIZES.heading, colour: COLOURS.accent } as const;
-  pages.paragraph({ text: `Calculations · ${packName(pack)}`, ...kind });
+  pages.paragraph({ text: packName(pack), ...kind });
   pages.paragraph({ text: pack.title.replace(/\s+/g, ' '), font: 'semibold', size: 26 });
   pages.paragraph({ text: project.name, size: 15, colour: COLOURS.muted });
   pages.space(28);
