@@ -13,8 +13,10 @@ interface Setting {
 
 const POWER_SIZE = 6;
 const SIGN_WIDTH = 6;
-/** A line that holds no more than this runs on into the gutter, so that no sign stands alone. */
-const LONE_SIGN_WIDTH = 12;
+/** A line never ends this soon, so `= min` stays with its bracket. */
+const SHORTEST_LINE = 40;
+/** Lines after the first may run this far under the value that stands beside it. */
+const OVERHANG = 40;
 
 function stroke(pages: Pages, path: string) {
   pages.paint((doc) => doc.path(path).lineWidth(0.55).stroke(COLOURS.ink));
@@ -123,19 +125,22 @@ function loosened(part: Part): Part[] {
 /** Parts one after another. A part is broken between lines only if it is wider than a whole one. */
 export function formulaBlock(pages: Pages, parts: Part[], width: number): Block {
   const lines: Setting[][] = [];
-  let room = 0;
+  const nextWidth = () => width + (lines.length > 0 ? OVERHANG : 0);
+  let [used, room] = [Infinity, -1];
   function add(part: Part, isWhole = false): void {
     const setting = set(pages, part, lines.at(-1)?.at(-1));
-    const smaller = setting.width > width ? loosened(part) : [];
+    const mostRoom = used < SHORTEST_LINE ? room : nextWidth();
+    const smaller = setting.width > mostRoom ? loosened(part) : [];
     if (smaller.length > 1) {
-      if (isWhole && room < 0.8 * width) room = 0;
+      if (isWhole && used >= SHORTEST_LINE) room = -1;
       return smaller.forEach((each) => add(each));
     }
-    if (lines.length === 0 || (setting.width > room && width - room > LONE_SIGN_WIDTH)) {
+    if (setting.width > room) {
+      [used, room] = [0, nextWidth()];
       lines.push([]);
-      room = width;
     }
     lines.at(-1)!.push(setting);
+    used += setting.width;
     room -= setting.width;
   }
   for (const part of parts) add(part, true);
