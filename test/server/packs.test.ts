@@ -7,7 +7,7 @@ import { Pack } from '@quoin/server/packs/models';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { downloadAfresh } from '../support/follower';
 import { finishJobs } from '../support/jobs';
-import { addLoadPath } from '../support/loadPath';
+import { addLoadPath, floorOf } from '../support/loadPath';
 import { photoForm, plain } from '../support/photos';
 import { startTestServer } from '../support/testServer';
 
@@ -114,6 +114,16 @@ test('the contents, bookmarks and page numbers agree, and each report carries it
     }
   }
   assert.doesNotMatch(pages.slice(starts[2]).join(), /PASS/);
+});
+
+test('a reissue gives the note of every revision since the last issue', async () => {
+  const { floor, revise, chosen, issue, fileOf } = await setUp();
+  const issueFloor = async () => (await issue({ revisions: (await chosen()).slice(0, 1) })).body;
+  await issueFloor();
+  await revise(floor, { inputs: floorOf(5), note: 'Wall moved' });
+  await revise(floor, { inputs: floorOf(6), note: 'Moved again' });
+  const pages = await pagesOf(await fileOf(await issueFloor()));
+  assert.match(pages[2], /Revision 1 → 3\nWall moved\nMoved again\nFloor: /);
 });
 
 test('linked photos end their calculation’s report, unless the issuer leaves them out', async () => {

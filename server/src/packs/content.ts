@@ -1,6 +1,7 @@
 import { changesSince } from '@quoin/contract/calcParts';
+import type { CalcRevision } from '@quoin/contract/calculations';
 import { Op } from 'sequelize';
-import { readRevision } from '../calculations/revisions';
+import { readHistory, readRevision } from '../calculations/revisions';
 import { readLetterhead } from '../firm/firm';
 import { readLinkedPhotos } from '../marks/markedFiles';
 import { readProject } from '../projects/projects';
@@ -8,6 +9,13 @@ import type { Services } from '../services';
 import { Pack } from './models';
 import type { PackContent } from './pdf/content';
 import { presenterOf, readPack } from './register';
+
+async function readNotesBetween(from: CalcRevision, to: CalcRevision) {
+  return (await readHistory(to.calculationId))
+    .filter(({ number }) => number > from.number && number < to.number)
+    .map(({ note }) => note)
+    .reverse();
+}
 
 /** All that a pack prints. Revisions are read singly, so that other requests get in between. */
 export async function readContent(services: Services, id: string): Promise<PackContent> {
@@ -34,6 +42,7 @@ export async function readContent(services: Services, id: string): Promise<PackC
       revision: { ...revision, checkedByName, checkedAt },
       previous,
       photos: pack.withPhotos ? await readLinkedPhotos(services, projectId, subject) : [],
+      notesBetween: previous ? await readNotesBetween(previous, revision) : [],
       changes: previous && changesSince(previous, revision),
     });
   }

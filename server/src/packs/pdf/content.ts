@@ -12,6 +12,8 @@ export type Entry = Pack['revisions'][number] & {
   /** The revision that the earlier issue held, if that was another, and how this differs. */
   previous?: CalcRevision;
   changes?: ChangesSince;
+  /** Of the revisions between those two, oldest first. */
+  notesBetween: string[];
 };
 
 export interface PackContent {

@@ -55,10 +55,11 @@ export function drawMembers(pages: Pages, { entries }: PackContent) {
   );
 }
 
-function detailsOf({ revision, previous, changes, governing }: Entry) {
+function detailsOf({ revision, previous, changes, notesBetween, governing }: Entry) {
   if (!previous || !changes) return [];
   const reading = ({ label, utilisation }: CheckSummary) =>
     `${label} ${formatUtilisation(utilisation)}`;
+  const notes = new Set([...notesBetween, revision.note]);
   const governed = governingCheck(previous.checks);
   const lines = changes.inputs.map(
     ({ input, from, to }) =>
@@ -70,8 +71,7 @@ function detailsOf({ revision, previous, changes, governing }: Entry) {
     lines.push(`Governing check: ${reading(governed)} → ${now}`);
   }
   return [
-    small('\n'),
-    small(revision.note.replace(/\s+/g, ' ')),
+    ...[...notes].flatMap((note) => [small('\n'), small(note.replace(/\s+/g, ' '))]),
     ...lines.map((line) => ({ text: `\n${line}`, size: SIZES.small })),
   ];
 }
