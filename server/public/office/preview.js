@@ -32,3 +32,5 @@ form.addEventListener('input', ({ target }) => {
   if (!target.closest('details'))
     setTimeout(() => refresh(signal).catch(() => {}), TYPING_PAUSE_MS);
 });
+
+form.addEventListener('submit', () => latest.abort());

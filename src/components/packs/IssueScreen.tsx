@@ -23,6 +23,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
 import { announceSave } from '@/components/sync/announceSave';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { QueryContent } from '@/components/sync/QueryContent';
@@ -114,8 +115,9 @@ function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormPr
 
   async function issue(): Promise<void> {
     if (!content) return;
+    const hasWarnings = groupWarnings(pack.revisions).length > 0;
     const isConfirmed = await confirm({
-      title: `Issue ${plural(chosen.length, 'calculation')}?`,
+      title: `Issue ${plural(chosen.length, 'calculation')}${hasWarnings ? ' with warnings' : ''}?`,
       message: `To ${content.issuedTo}${earlier ? `, in place of ${packName(earlier)}` : ''}. Once issued, a pack never changes.`,
       content: <Warnings chosen={chosen} />,
       confirmLabel: 'Issue',
@@ -135,7 +137,11 @@ function IssueForm({ projectId, reissues, item, packs, all, draft }: IssueFormPr
 
   if (offered.length === 0) {
     const message = 'A calculation can be issued once it is saved and has synced.';
-    return <EmptyState icon="calculator-outline" title="Nothing to issue" message={message} />;
+    return (
+      <ScrollBody>
+        <EmptyState icon="calculator-outline" title="Nothing to issue" message={message} />
+      </ScrollBody>
+    );
   }
 
   const field = (name: 'title' | 'issuedTo' | 'purpose') => ({

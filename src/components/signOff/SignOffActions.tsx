@@ -129,7 +129,7 @@ export function SignOffActions({ calculation, revision, role }: SignOffActionsPr
       {choices()}
       {next && hasDecided && (
         <Button
-          label={`Next: ${next.title}`}
+          label="Next to check"
           onPress={() => router.dismissTo(calculationLink(projectId, next.id))}
         />
       )}
