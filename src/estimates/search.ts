@@ -14,11 +14,12 @@ export async function findableEstimates(
   projectId: string,
 ): Promise<Findable[]> {
   const { records, queue } = workspace;
-  const contents = new Map<string, Content>();
-  for (const { id, name } of await records.list(estimateSummaryKind, projectId)) {
+  const summaries = await records.list(estimateSummaryKind, projectId);
+  const reads = summaries.map(async ({ id, name }): Promise<[string, Content]> => {
     const saved = await records.get(estimateKind, projectId, id);
-    contents.set(id, { ...(saved ? contentOf(saved) : NO_CONTENT), name });
-  }
+    return [id, { ...(saved ? contentOf(saved) : NO_CONTENT), name }];
+  });
+  const contents = new Map(await Promise.all(reads));
   const drafts = Object.values(workspace.part(openEditing).store.getState().drafts);
   for (const edit of [...queuedIn(queue, estimateWrite, projectId), ...drafts]) {
     if (edit.projectId === projectId) contents.set(edit.payload.estimateId, edit.payload.content);
