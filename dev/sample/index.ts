@@ -12,12 +12,15 @@ import { addProcurement } from './procurement';
 
 export async function addSampleFirm(server: LocalServer) {
   const firm = await foundFirm(server);
-  await addCostBook(firm);
-  await addCalculations(firm);
-  await addChecksUnderWay(firm);
-  await addEstimates(firm);
-  await addBudgets(firm, await addProcurement(firm));
-  await addPhotos(firm);
-  await addExtensionJob(firm, await addDocuments(firm));
+  // Most of the time goes on the cost book, the drawings and the photos, each on other threads.
+  const [floorId] = await Promise.all([
+    addCalculations(firm)
+      .then(() => addChecksUnderWay(firm))
+      .then(() => addDocuments(firm)),
+    addCostBook(firm).then(() => addEstimates(firm)),
+    addProcurement(firm).then((winner) => addBudgets(firm, winner)),
+    addPhotos(firm),
+  ]);
+  await addExtensionJob(firm, floorId);
   return firm;
 }
