@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { SPACE } from '@/theme';
+import { SPACE, useLargeText } from '@/theme';
 import { BodyFrame, useBodyScroller, type BodyProps } from './BodyFrame';
 import { Column } from './Layout';
 import { useGutter } from './pageSize';
@@ -19,7 +19,7 @@ type OwnedProps =
   'onRefresh' | 'onScroll' | 'contentContainerStyle' | 'ListHeaderComponent' | 'ListEmptyComponent';
 
 interface ListBodyProps<Item> extends BodyProps, Omit<FlashListProps<Item>, OwnedProps> {
-  /** Stay above the list on a compact screen. Under a large title they scroll away with it. */
+  /** Stay above the list on a compact screen. Under a large title, or with large text, they scroll. */
   filters?: ReactNode;
   /** What the filters are set to. When it changes, the list starts again from its top. */
   filteredBy?: unknown;
@@ -54,7 +54,8 @@ export function ListBody<Item>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const view = ref ?? ownRef;
   const gutter = useGutter();
-  const pinsFilters = useContext(ScreenScrollContext).headerHeight === 0 && Boolean(filters);
+  const isCompact = useContext(ScreenScrollContext).headerHeight === 0;
+  const pinsFilters = !useLargeText() && isCompact && Boolean(filters);
   const looseFilters = !pinsFilters && filters;
   useEffect(() => {
     if (pinsFilters) view.current?.scrollToOffset({ offset: 0, animated: false });

@@ -14,6 +14,7 @@ interface SectionRowProps {
   section: Pick<Section, 'id' | 'name'> & Partial<Section>;
   lineCount: number;
   isFolded?: boolean;
+  isFirst?: boolean;
   totals: { sections: { id: string; subtotal: string }[] } | undefined;
   currency: string;
   onFold?: () => void;
@@ -25,6 +26,7 @@ export function SectionRow({
   section,
   lineCount,
   isFolded,
+  isFirst,
   totals,
   currency,
   onFold,
@@ -46,7 +48,7 @@ export function SectionRow({
     </Narrower>
   );
   return (
-    <View style={styles.spaced}>
+    <View style={!isFirst && styles.spaced}>
       <Row gap="none" style={styles.band}>
         {onFold ? (
           <Tappable aria-expanded={!isFolded} onPress={onFold} style={styles.head}>

@@ -51,7 +51,7 @@ function Columns({ comparing, rates, filter, onFilter, onRefresh }: ColumnsProps
   const largeText = useLargeText();
 
   const filters = <LineFilters filter={filter} onFilter={onFilter} />;
-  const header = (
+  const header = (largeText || tender.stuck || tender.waiting.length > 0) && (
     <Pinned table={table}>
       <StuckAward {...comparing} />
       <WaitingNotice tender={tender} />
@@ -75,7 +75,7 @@ function Columns({ comparing, rates, filter, onFilter, onRefresh }: ColumnsProps
   return (
     <>
       {!largeText && (
-        <View style={{ paddingHorizontal: table.gutter, paddingTop: SPACE.sm }}>{filters}</View>
+        <View style={{ paddingHorizontal: table.gutter, paddingTop: SPACE.xs }}>{filters}</View>
       )}
       <Animated.ScrollView
         horizontal

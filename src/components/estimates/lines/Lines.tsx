@@ -69,6 +69,7 @@ export function Lines({ editor, ...body }: LinesProps) {
       return (
         <SectionRow
           {...row}
+          isFirst={row === rows[0]}
           totals={prices.totals}
           currency={currency}
           onFold={
