@@ -162,13 +162,15 @@ export const purchaseOrderSchema = entrySchema.extend({
 });
 export type PurchaseOrder = z.infer<typeof purchaseOrderSchema>;
 
+/** Printed on the order: what is ordered, where it goes and on what terms. */
+const orderDescriptionField = textField('Description', { min: 0, max: 2000 });
+
 export const newPurchaseOrderSchema = z.object({
   costCode: costCodeField,
   supplierName: supplierNameField,
   amount: amountField('Amount', 'positive'),
   quotationId: idField('The quotation id').nullish(),
-  /** Printed on the order: what is ordered, where it goes and on what terms. */
-  description: blankable(textField('Description', { min: 0, max: 2000 })),
+  description: blankable(orderDescriptionField),
 });
 export type NewPurchaseOrder = z.infer<typeof newPurchaseOrderSchema>;
 
@@ -176,6 +178,16 @@ export const quotationOrderSchema = newPurchaseOrderSchema.pick({
   costCode: true,
   description: true,
 });
+
+/** Its sum changes only by a variation. */
+export const orderChangeSchema = z
+  .object({
+    costCode: costCodeField,
+    supplierName: supplierNameField,
+    description: orderDescriptionField,
+  })
+  .partial();
+export type OrderChange = z.infer<typeof orderChangeSchema>;
 
 export const expenseSchema = entrySchema.extend({
   description: z.string(),

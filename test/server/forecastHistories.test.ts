@@ -245,6 +245,12 @@ function movesOn(team, model) {
         return end(order, 'reopen', isFree, 'open');
       },
     ),
+    recodeOrder: on(orders, any, (order, { pick }) => {
+      const code = pick(CODES);
+      for (const one of [order, ...expenses.filter((each) => each.order === order)])
+        one.code = code;
+      return approver.patch(`/purchase-orders/${order.id}`, { costCode: code });
+    }),
     close: on(orders, any, (order) => end(order, 'close', order.status !== 'void', 'closed')),
     void: on(orders, any, (order) =>
       end(order, 'void', model.invoicesOf(order).length === 0, 'void'),

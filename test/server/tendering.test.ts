@@ -122,7 +122,7 @@ test('a section goes from estimate to enquiry, award and order, and no supplier 
   const text = await textOf(await approver.get(`/purchase-orders/${order.id}/order.pdf`));
   assert.match(
     text,
-    /Start in May.*150\.00 945\.00.*lines 1,245\.80 Variation 1: Deeper 100\.00 Total \(GBP\) 1,345\.80/,
+    /Start in May.*150\.00 945\.00.*lines 1,245\.80 Variation 1: Deeper 100\.00 Total before tax \(GBP\) 1,345\.80/,
   );
   assert.doesNotMatch(text, /Birch|177\.77|168\.00|Undecided/);
 });

@@ -6,6 +6,7 @@ import {
   expenseSchema,
   newExpenseSchema,
   newPurchaseOrderSchema,
+  orderChangeSchema,
   purchaseOrderSchema,
   quotationOrderSchema,
 } from '../budget';
@@ -78,6 +79,14 @@ export const postQuotationOrder = endpoint({
   summary: 'Issue a purchase order for an accepted quotation’s total',
   body: quotationOrderSchema,
   status: 201,
+  reply: purchaseOrderSchema,
+});
+
+export const patchOrder = endpoint({
+  method: 'patch',
+  path: '/purchase-orders/:id',
+  summary: 'Correct an order’s supplier, description or cost code. Its expenses follow the code',
+  body: orderChangeSchema,
   reply: purchaseOrderSchema,
 });
 

@@ -91,7 +91,7 @@ td time {
 }
 
 .pinned .main {
-  min-width: 20rem;
+  min-width: 16rem;
 }
 
 .half {

@@ -9,6 +9,7 @@ import {
 import type { Project } from '@quoin/contract/projects';
 import type { Variation } from '@quoin/contract/variations';
 import Big from 'big.js';
+import { writeCalendarDate } from '../calendarDate';
 import { toAmount } from '../money';
 import { BOLD, day, INDENTED, number, text, title, wrapped } from '../workbook/cells';
 import { computed, subtotal } from '../workbook/formulas';
@@ -83,7 +84,7 @@ function codesSheet({ project, date, budget: { lines, totals } }: CostReport) {
     ],
     [
       [title(`Cost report: ${project.name}`)],
-      [text(`${project.code} · ${date} · In ${project.currency}`)],
+      [text(`${project.code} · ${writeCalendarDate(date)} · In ${project.currency}`)],
       [],
     ],
   );
@@ -97,7 +98,7 @@ function codesSheet({ project, date, budget: { lines, totals } }: CostReport) {
     return computed(subtotal(letter, sheet.headingRow + 1, lastRow), totals[name], BOLD);
   };
   sheet.add([null, text('Total', BOLD), ...FIGURES.map(total)]);
-  return sheet;
+  return { ...sheet, pinnedColumns: 2 };
 }
 
 function ordersSheet({ orders }: CostReport) {

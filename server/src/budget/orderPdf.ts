@@ -6,7 +6,7 @@ import type { Variation } from '@quoin/contract/variations';
 import Big from 'big.js';
 import { writeCalendarDate } from '../calendarDate';
 import { sumAmounts, toAmount } from '../money';
-import { drawTotal, figure, figureColumn, unitColumn } from '../pdf/figures';
+import { drawTotal, figure, pricedColumns } from '../pdf/figures';
 import { drawLetterhead, type Letterhead } from '../pdf/letterhead';
 import type { Pages } from '../pdf/pages';
 import { renderPdf } from '../pdf/renderPdf';
@@ -37,11 +37,13 @@ const NOTICES = {
   void: 'This order is void, and no longer stands.',
 };
 
-function readLines({ texts }: Ordered) {
+function readLines({ texts }: Ordered, currency: string) {
   const { lines, compare } = openSheets(texts);
   const all = lines.map((line) => ({ ...line, price: compare(line).offers[0]?.price }));
   return {
-    priced: all.flatMap(({ price, ...line }) => (price ? { ...line, ...price } : [])),
+    priced: all.flatMap(({ price, ...line }) =>
+      price ? { ...line, ...price, rate: padRate(price.rate, currency) } : [],
+    ),
     unpriced: all.filter(({ price }) => !price),
   };
 }
@@ -49,10 +51,9 @@ function readLines({ texts }: Ordered) {
 type PricedLine = ReturnType<typeof readLines>['priced'][number];
 
 function drawLines(pages: Pages, lines: PricedLine[], currency: string) {
-  const rateOf = ({ rate }: PricedLine) => padRate(rate, currency);
   const priceCells = (line: PricedLine) => {
     if (line.isIncluded) return ['', 'Included'];
-    const rate = line.ownAmount === 'alone' ? '' : figure(rateOf(line));
+    const rate = line.ownAmount === 'alone' ? '' : figure(line.rate);
     return [rate, line.amount ? figure(line.amount) : 'Rate only'];
   };
   drawTable(
@@ -60,21 +61,7 @@ function drawLines(pages: Pages, lines: PricedLine[], currency: string) {
     [
       { title: 'Ref', width: 56 },
       { title: 'Description' },
-      figureColumn(
-        'Quantity',
-        lines.flatMap(({ quantity }) => quantity ?? []),
-        48,
-      ),
-      unitColumn(
-        pages,
-        lines.map(({ unit }) => unit),
-      ),
-      figureColumn(`Rate (${currency})`, lines.map(rateOf), 62),
-      figureColumn(
-        `Amount (${currency})`,
-        lines.flatMap(({ amount }) => amount ?? []),
-        72,
-      ),
+      ...pricedColumns(pages, lines, currency),
     ],
     lines.map((line) => ({
       cells: [
@@ -100,7 +87,9 @@ function quotedSums({ amount }: PurchaseOrder, quotation: QuotationSummary, line
 }
 
 function drawOrder(pages: Pages, { order, variations, ordered, project }: OrderFile) {
-  const { priced, unpriced } = ordered ? readLines(ordered) : { priced: [], unpriced: [] };
+  const { priced, unpriced } = ordered
+    ? readLines(ordered, project.currency)
+    : { priced: [], unpriced: [] };
   pages.heading('What is ordered');
   if (order.description) {
     pages.paragraph(order.description);
@@ -113,7 +102,7 @@ function drawOrder(pages: Pages, { order, variations, ordered, project }: OrderF
   for (const { number, description, amount } of variations) {
     sums.push([`Variation ${number}: ${description}`, amount]);
   }
-  drawTotal(pages, sums, `Total (${project.currency})`, order.revisedAmount);
+  drawTotal(pages, sums, `Total before tax (${project.currency})`, order.revisedAmount);
 
   if (unpriced.length > 0) {
     pages.heading('Not priced in your quotation');

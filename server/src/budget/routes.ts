@@ -10,6 +10,7 @@ import { readBudget, setBudget } from './budget';
 import { mergeCostCodes, spellCostCode } from './costCodes';
 import { enterExpense, listExpenses, setExpenseStatus } from './expenses';
 import { Expense, PurchaseOrder, Variation } from './models';
+import { changeOrder } from './orderChange';
 import {
   closeOrder,
   issueOrder,
@@ -63,6 +64,11 @@ export const postOrder = route(endpoints.postOrder, {
 export const postQuotationOrder = route(endpoints.postQuotationOrder, {
   access: member('approver', Quotation),
   handle: (call) => storeAlone(call, (scope) => orderQuotation(scope, call.params.id, call.body)),
+});
+
+export const patchOrder = route(endpoints.patchOrder, {
+  access: member('approver', PurchaseOrder),
+  handle: (call) => storeAlone(call, (scope) => changeOrder(scope, call.params.id, call.body)),
 });
 
 export const postOrderClose = route(endpoints.postOrderClose, {

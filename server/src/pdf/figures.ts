@@ -31,6 +31,19 @@ export function unitColumn({ typesetter }: Pages, units: string[]) {
   return { title: 'Unit', width: Math.min(widest, UNIT_WIDTH.most) };
 }
 
+type Printed = Partial<Record<'quantity' | 'unit' | 'rate' | 'amount', string | null>>;
+
+/** The last four columns of a table of priced work. */
+export function pricedColumns(pages: Pages, rows: Printed[], currency: string) {
+  const all = (field: keyof Printed) => rows.flatMap((row) => row[field] ?? []);
+  return [
+    figureColumn('Quantity', all('quantity'), 52),
+    unitColumn(pages, all('unit')),
+    figureColumn(`Rate (${currency})`, all('rate'), 62),
+    figureColumn(`Amount (${currency})`, all('amount'), 72),
+  ];
+}
+
 /** Named amounts, and then any rows that close them. */
 export function drawAmounts(
   pages: Pages,

@@ -391,6 +391,11 @@ export const CALLS: Record<string, Call> = {
     id: (await add.award()).id,
     body: { costCode: '100' },
   })),
+  'PATCH /purchase-orders/:id': write(APPROVERS, async ({ add, approver, bodies }) => {
+    const { id } = await add.order();
+    await approver.post(`/purchase-orders/${id}/variations`, bodies.variation());
+    return { id, body: { supplierName: 'Alder', costCode: '999' } };
+  }),
   'POST /purchase-orders/:id/close': write(APPROVERS, ({ add }) => add.order()),
   'POST /purchase-orders/:id/void': write(APPROVERS, ({ add }) => add.order()),
   'POST /purchase-orders/:id/reopen': write(APPROVERS, async (site) =>

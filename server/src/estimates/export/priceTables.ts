@@ -1,6 +1,6 @@
 import { groupBySection } from '@quoin/contract/estimates';
 import type { Markup } from '@quoin/contract/markups';
-import { drawTotal, figure, figureColumn, unitColumn } from '../../pdf/figures';
+import { drawTotal, figure, figureColumn, pricedColumns } from '../../pdf/figures';
 import type { Pages } from '../../pdf/pages';
 import { COLOURS, small } from '../../pdf/style';
 import { drawTable, type Row } from '../../pdf/table';
@@ -30,8 +30,15 @@ export function drawLines(
   currency: string,
 ) {
   const { sections, lines } = priced;
-  const all = (field: 'quantity' | 'unit' | 'rate' | 'lineTotal') =>
-    lines.map((line) => line[field]);
+  const printed = [
+    ...lines.map(({ quantity, unit, rate, lineTotal: amount }) => ({
+      quantity,
+      unit,
+      rate,
+      amount,
+    })),
+    ...sections.map(({ subtotal: amount }) => ({ amount })),
+  ];
   let count = 0;
   const lineRow = (line: PrintedLine): Row => ({
     cells: [
@@ -52,14 +59,7 @@ export function drawLines(
     [
       figureColumn('No.', [String(lines.length)], 24),
       { title: 'Item' },
-      figureColumn('Quantity', all('quantity'), 48),
-      unitColumn(pages, all('unit')),
-      figureColumn(`Rate (${currency})`, all('rate'), 62),
-      figureColumn(
-        `Amount (${currency})`,
-        [...all('lineTotal'), ...sections.map(({ subtotal }) => subtotal)],
-        72,
-      ),
+      ...pricedColumns(pages, printed, currency),
     ],
     groupBySection(priced).flatMap(({ section, lines: own }) =>
       section

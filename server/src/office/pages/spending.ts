@@ -3,6 +3,7 @@ import { Expense, PurchaseOrder } from '../../budget/models';
 import {
   getExpenses,
   getOrders,
+  patchOrder,
   postExpense,
   postExpenseRestore,
   postExpenseVoid,
@@ -18,6 +19,7 @@ import { download } from '../download';
 import { readNumbers } from '../forms';
 import { orderIssued } from '../orderIssued';
 import { page } from '../page';
+import { findProjectRecord } from '../projectRecord';
 
 export const orders = page({
   path: `${PROJECT}/orders`,
@@ -39,6 +41,26 @@ export const newOrder = page({
       ...readNumbers(typed, ['amount'], visit.locale, visit.project.currency),
     };
     return orderIssued(visit, await visit.call(postOrder, visit.project.id, { body }));
+  },
+});
+
+export const editOrder = page({
+  path: `${PROJECT}/orders/:id/edit`,
+  audience: approvers,
+  view: 'editOrder',
+  async load(visit, typed) {
+    const order = await findProjectRecord(visit, PurchaseOrder);
+    const { supplierName, costCode, description } = order;
+    return {
+      order,
+      values: typed ?? { supplierName, costCode, description: description ?? '' },
+      costCodes: await costCodeChoices(visit),
+    };
+  },
+  async submit(visit, body) {
+    const { id, number } = await findProjectRecord(visit, PurchaseOrder);
+    await visit.call(patchOrder, id, { body });
+    return { to: `${visit.home}/orders`, notice: `Order ${number} is corrected.` };
   },
 });
 

@@ -1,4 +1,4 @@
-import { figure, figureColumn, unitColumn } from '../../pdf/figures';
+import { figure, pricedColumns } from '../../pdf/figures';
 import { drawLetterhead } from '../../pdf/letterhead';
 import type { Pages } from '../../pdf/pages';
 import { renderPdf } from '../../pdf/renderPdf';
@@ -39,17 +39,7 @@ function drawRows(pages: Pages, file: EnquiryFile) {
     [
       { title: 'Ref', width: 56 },
       { title: 'Description' },
-      figureColumn(
-        'Quantity',
-        rows.flatMap(({ quantity }) => quantity ?? []),
-        56,
-      ),
-      unitColumn(
-        pages,
-        rows.map(({ unit }) => unit),
-      ),
-      figureColumn(`Rate (${currency})`, [], 66),
-      figureColumn(`Amount (${currency})`, [], 84),
+      ...pricedColumns(pages, rows, currency),
     ],
     [
       ...rows.flatMap(rowsOf),
