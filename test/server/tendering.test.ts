@@ -164,6 +164,7 @@ test('the office makes a bill of the version shown, and shows a new issue before
 
   const asked = await (await open()).press('Make the bill', ticked);
   assert.match(asked.text, /This replaces Groundworks: 0 rows added, 1 changed/);
+  assert.equal(asked.field('Name of the bill (optional)').value, '');
   assert.equal((await rows())[0].quantity, '8.4');
   await asked.press('Replace the bill', ticked);
   assert.equal((await rows())[0].quantity, '20');

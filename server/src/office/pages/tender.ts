@@ -52,7 +52,7 @@ export const tender = page({
     const values = {
       ...(typed ?? only),
       version,
-      ...(report && { name: report.name, confirm: report.confirm }),
+      ...(report && { name: typed?.replace ?? typed?.name, confirm: report.confirm }),
     };
     return { estimate, sections, report, values };
   },
