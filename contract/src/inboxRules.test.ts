@@ -77,7 +77,7 @@ test('each kind is one line in plain words, and awaits those who can deal with i
     items.map((item, place) => `${item.title} | ${describeNeed(item, write)} | ${whom[place]}`),
     [
       'Ash, for Roofing | Lapses after 2026-05-12 | cy',
-      'Beam | To check for Bo | bo cy',
+      'Beam | Check asked by Bo | bo cy',
       'Beam | Returned by Bo | ann',
       'Beam | Out of date | ann bo cy',
       'Variation 2: Gutters | £-50.00 to decide | cy',

@@ -47,7 +47,7 @@ export function describeNeed(item: InboxItem, { decimal, money, date }: InboxWri
     case 'quotationLapsing':
       return `Lapses after ${date(validUntil)}`;
     case 'calculationToCheck':
-      return `To check for ${byName}`;
+      return `Check asked by ${byName}`;
     case 'calculationReturned':
       return `Returned by ${byName}`;
     case 'calculationOutOfDate':
