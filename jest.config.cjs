@@ -10,6 +10,7 @@ const project = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/test/native/support/globalSetup.mjs',
   // On a cold cache, whichever test or hook first draws the app also compiles every route.
   testTimeout: 180_000,
   // By default one core is left idle, which on two would compile the platforms one after the other.

@@ -25,7 +25,7 @@ async function overHttp(config: InternalAxiosRequestConfig) {
 
 /** The real server, with a project that holds one of everything, and its approver's phone. */
 export async function startProjectServer() {
-  const child = fork('test/native/support/serveProject.ts', { execArgv: ['--import=tsx'] });
+  const child = fork(process.env.QUOIN_PROJECT_SERVER, { execArgv: ['--enable-source-maps'] });
   const exited = once(child, 'exit');
   const [ready] = await Promise.race([once(child, 'message'), exited]);
   if (!ready?.url) throw new Error('The server stopped as it started.');
