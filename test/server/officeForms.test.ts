@@ -78,6 +78,21 @@ test('two approvers who edit the budget at once keep each other’s lines', asyn
   assert.equal(await amounts(), 'A 130.00,B 120.00,D 6.00');
 });
 
+test('a form that edits a record keeps a colleague’s change to another of its fields', async () => {
+  const { open, read, admin, path } = await newOffice();
+  const order = { costCode: 'A', supplierName: 'Ash', description: 'Oak\nBy May', amount: '60' };
+  const { id } = await admin.post(`${path}/purchase-orders`, order);
+  const [correction, settings] = await Promise.all([`orders/${id}/edit`, 'settings'].map(open));
+  await admin.patch(`/purchase-orders/${id}`, { costCode: 'B', description: 'Elm' });
+  await admin.patch(path, { name: 'Elm Court' });
+
+  await correction.press('Save order', { Supplier: 'Ash & Co' });
+  const [{ supplierName, costCode, description }] = (await read('purchase-orders')).items;
+  assert.deepEqual([supplierName, costCode, description], ['Ash & Co', 'B', 'Elm']);
+  assert.match((await settings.press('Save settings')).text, /The settings are saved/);
+  assert.equal((await admin.get(path)).name, 'Elm Court');
+});
+
 test('a variation is raised and withdrawn, and a cost to complete outlasts a colleague’s save', async () => {
   const { open, read, admin, path } = await newOffice();
   await admin.put(`${path}/budget`, { lines: [{ costCode: 'A', budget: '100' }] });

@@ -22,6 +22,7 @@ import { orderIssued } from '../orderIssued';
 import { page } from '../page';
 import { queryString } from '../paging';
 import { readProjectPackage } from '../projectPackage';
+import { openedWith, typedOver } from '../typedOver';
 
 const LINES_A_PAGE = 100;
 const PACKAGE = `${PROJECT}/quotations/packages/:id`;
@@ -87,12 +88,12 @@ export const editPackage = page({
   view: 'editPackage',
   async load(visit, typed) {
     const pack = await readProjectPackage(visit, visit.params.id);
-    const values = typed ?? { name: pack.name, costCode: pack.costCode ?? '' };
+    const values = typed ?? openedWith({ name: pack.name, costCode: pack.costCode });
     return { pack, values, costCodes: await costCodeChoices(visit), back: addressOf(visit) };
   },
-  async submit(visit, body) {
+  async submit(visit, typed) {
     const { id } = await readProjectPackage(visit, visit.params.id);
-    await visit.call(patchPackage, id, { body });
+    await visit.call(patchPackage, id, { body: typedOver(typed) });
     return { to: addressOf(visit), notice: 'The package is saved.' };
   },
 });

@@ -13,6 +13,7 @@ import { editors, members, PROJECT, type ProjectVisit } from '../audiences';
 import { download } from '../download';
 import { page } from '../page';
 import { filtersOf } from '../paging';
+import { openedWith, typedOver } from '../typedOver';
 
 export const file = download(routes.getDocumentFile);
 export const pageImage = download(routes.getPageImage);
@@ -99,18 +100,11 @@ export const editDocument = page({
   async load(visit, typed) {
     const shown = await readOwn(visit);
     const { title, number, revision, supersedes } = shown;
-    const fields = Object.entries({ title, number, revision, supersedes: supersedes ?? '' });
-    const seen = fields.map(([name, value]) => [`seen.${name}`, value]);
-    const values = typed ?? Object.fromEntries([...fields, ...seen]);
+    const values = typed ?? openedWith({ title, number, revision, supersedes });
     return { document: shown, current: await listCurrent(visit, shown), values };
   },
   async submit(visit, typed) {
-    // Only what was typed over is sent, so a colleague's change to another field stands.
-    const changed = (name: string) =>
-      typed[name] === typed[`seen.${name}`] ? undefined : typed[name];
-    const [title, number, revision, supersedes] = ['title', 'number', 'revision', 'supersedes'].map(
-      changed,
-    );
+    const { title, number, revision, supersedes } = typedOver(typed);
     const body = { title, number, revision, supersedes: supersedes === '' ? null : supersedes };
     const { id } = await visit.call(routes.patchDocument, (await readOwn(visit)).id, { body });
     return { to: `${visit.home}/documents/${id}`, notice: 'The document is saved.' };

@@ -3,6 +3,7 @@ import { deleteLogo, getFirm, getLogo, putFirm, putLogo } from '../../firm/route
 import { administrators } from '../audiences';
 import { download } from '../download';
 import { page } from '../page';
+import { openedWith, typedOver } from '../typedOver';
 import { OFFICE } from '../visit';
 
 const FIRM = `${OFFICE}/firm`;
@@ -15,14 +16,14 @@ export const firm = page({
   view: 'firm',
   async load({ call }, typed) {
     const { hasLogo, ...texts } = await call(getFirm);
-    return { hasLogo, values: { ...texts, ...typed } };
+    return { hasLogo, values: { ...openedWith(texts), ...typed } };
   },
-  async submit({ call }, body) {
-    if (body.intent === 'remove-logo') {
+  async submit({ call }, typed) {
+    if (typed.intent === 'remove-logo') {
       await call(deleteLogo);
       return { to: FIRM, notice: 'The logo is removed.' };
     }
-    await call(putFirm, undefined, { body });
+    await call(putFirm, undefined, { body: { ...(await call(getFirm)), ...typedOver(typed) } });
     return { to: FIRM, notice: 'The firm’s details are saved.' };
   },
 });

@@ -23,6 +23,7 @@ import {
 import { CURRENCIES } from '../currencies';
 import { summariseInbox } from '../inboxRows';
 import { page } from '../page';
+import { openedWith, typedOver } from '../typedOver';
 import { OFFICE } from '../visit';
 
 export const projects = page({
@@ -89,10 +90,12 @@ export const settings = page({
   view: 'settings',
   load: async ({ listAll, project }, typed) => ({
     books: await listAll(getProjectCostBooks, project.id),
-    values: typed ?? { name: project.name, costBookId: project.costBookId ?? '' },
+    values: typed ?? openedWith({ name: project.name, costBookId: project.costBookId }),
   }),
-  async submit({ call, project, home }, { name, costBookId }) {
-    await call(patchProject, project.id, { body: { name, costBookId: costBookId || null } });
+  async submit({ call, project, home }, typed) {
+    const { name, costBookId } = typedOver(typed);
+    const body = { name, costBookId: costBookId === '' ? null : costBookId };
+    await call(patchProject, project.id, { body });
     return { to: home, notice: 'The settings are saved.' };
   },
 });

@@ -20,6 +20,7 @@ import { readNumbers } from '../forms';
 import { orderIssued } from '../orderIssued';
 import { page } from '../page';
 import { findProjectRecord } from '../projectRecord';
+import { openedWith, typedOver } from '../typedOver';
 
 export const orders = page({
   path: `${PROJECT}/orders`,
@@ -53,13 +54,13 @@ export const editOrder = page({
     const { supplierName, costCode, description } = order;
     return {
       order,
-      values: typed ?? { supplierName, costCode, description: description ?? '' },
+      values: typed ?? openedWith({ supplierName, costCode, description }),
       costCodes: await costCodeChoices(visit),
     };
   },
-  async submit(visit, body) {
+  async submit(visit, typed) {
     const { id, number } = await findProjectRecord(visit, PurchaseOrder);
-    await visit.call(patchOrder, id, { body });
+    await visit.call(patchOrder, id, { body: typedOver(typed) });
     return { to: `${visit.home}/orders`, notice: `Order ${number} is corrected.` };
   },
 });
