@@ -54,7 +54,8 @@ export function ListBody<Item>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const view = ref ?? ownRef;
   const gutter = useGutter();
-  const isCompact = useContext(ScreenScrollContext).headerHeight === 0;
+  const { headerHeight, isUnderPinned } = useContext(ScreenScrollContext);
+  const isCompact = headerHeight === 0;
   const pinsFilters = !useLargeText() && isCompact && Boolean(filters);
   const looseFilters = !pinsFilters && filters;
   useEffect(() => {
@@ -64,7 +65,11 @@ export function ListBody<Item>({
   return (
     <>
       {pinsFilters && (
-        <View style={[styles.filters, { paddingHorizontal: gutter }]}>{filters}</View>
+        <View
+          style={[styles.filters, isUnderPinned && styles.apart, { paddingHorizontal: gutter }]}
+        >
+          {filters}
+        </View>
       )}
       <BodyFrame
         footer={footer}
@@ -101,5 +106,6 @@ function Gap() {
 
 const styles = StyleSheet.create({
   filters: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  apart: { paddingTop: SPACE.sm },
   gap: { height: SPACE.md },
 });

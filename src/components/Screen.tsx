@@ -133,7 +133,9 @@ export function Screen({
             </View>
           ) : null}
         </Animated.View>
-        <ScreenScrollContext value={{ offset, headerHeight, footHeight }}>
+        <ScreenScrollContext
+          value={{ offset, headerHeight, footHeight, isUnderPinned: Boolean(pinned) }}
+        >
           {children}
         </ScreenScrollContext>
         <ScreenToast clearance={footHeight} />

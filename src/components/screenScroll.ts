@@ -7,6 +7,8 @@ interface ScreenScroll {
   offset?: SharedValue<number>;
   /** The header lies over the body, which starts this far down. */
   headerHeight: number;
+  /** Tabs or a field stand directly above the body. */
+  isUnderPinned?: boolean;
   /** How far up the body's fixed bar and floating button reach. */
   footHeight?: SharedValue<number>;
 }
