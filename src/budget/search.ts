@@ -1,5 +1,6 @@
 import { budgetLineKind, purchaseOrderKind, variationKind } from '@quoin/contract/records';
-import { detailOf, type Findable } from '@/sync/findable';
+import { joined } from '@/lib/joined';
+import type { Findable } from '@/sync/findable';
 import type { Workspace } from '@/sync/workspace';
 import { costCodeLink, variationsLink } from './links';
 
@@ -17,7 +18,7 @@ export async function findableOrders({ records }: Workspace, projectId: string) 
   return orders.map(({ number, supplierName, costCode, status }): Findable => ({
     code: `Order ${number}`,
     title: supplierName,
-    detail: detailOf(`Cost code ${costCode}`, status === 'void' && 'Void'),
+    detail: joined([`Cost code ${costCode}`, status === 'void' && 'Void']),
     link: costCodeLink(projectId, costCode),
   }));
 }

@@ -1,5 +1,6 @@
 import { calculationKind } from '@quoin/contract/records';
-import { detailOf, type Findable } from '@/sync/findable';
+import { joined } from '@/lib/joined';
+import type { Findable } from '@/sync/findable';
 import { queuedIn } from '@/sync/queuedIn';
 import type { Workspace } from '@/sync/workspace';
 import { changeWrite } from './changeWrite';
@@ -15,7 +16,7 @@ export async function findableCalculations({ records, queue }: Workspace, projec
   ).map(({ id, title, type, typeName, member, archived }): Findable => ({
     title,
     type,
-    detail: detailOf(typeName, member, archived && 'Archived'),
+    detail: joined([typeName, member, archived && 'Archived']),
     link: calculationLink(projectId, id),
   }));
 }

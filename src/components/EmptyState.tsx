@@ -38,3 +38,11 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
     </Column>
   );
 }
+
+/** For a search that finds nothing. */
+export function NoMatch({
+  title,
+  message = 'Check the spelling, or type less.',
+}: Pick<EmptyStateProps, 'title' | 'message'>) {
+  return <EmptyState icon="search-outline" title={title} message={message} />;
+}

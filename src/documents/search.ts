@@ -1,6 +1,7 @@
 import { documentName, type PageRef, type ProjectDocument } from '@quoin/contract/documents';
 import { documentKind } from '@quoin/contract/records';
-import { detailOf, type Findable } from '@/sync/findable';
+import { joined } from '@/lib/joined';
+import type { Findable } from '@/sync/findable';
 import { queuedIn } from '@/sync/queuedIn';
 import type { Workspace } from '@/sync/workspace';
 import { documentChangeWrite } from './changeWrite';
@@ -25,7 +26,7 @@ export async function findableDocuments(workspace: Workspace, projectId: string)
   return documents.map((document): Findable => ({
     code: document.number,
     title: document.title,
-    detail: detailOf(document.revision && `Rev ${document.revision}`, warningOf(document)),
+    detail: joined([document.revision && `Rev ${document.revision}`, warningOf(document)]),
     link: documentLink(projectId, document.id),
   }));
 }
@@ -37,10 +38,10 @@ export async function pageNamer(workspace: Workspace, projectId: string) {
   return function namePage({ documentId, page }: PageRef) {
     const document = byId.get(documentId);
     if (!document) return undefined;
-    return detailOf(
+    return joined([
       documentName(document),
       document.pages.length > 1 && `Page ${page}`,
       warningOf(document),
-    );
+    ]);
   };
 }

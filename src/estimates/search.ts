@@ -1,6 +1,7 @@
 import { groupBySection } from '@quoin/contract/estimates';
 import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
-import { detailOf, type Findable } from '@/sync/findable';
+import { joined } from '@/lib/joined';
+import type { Findable } from '@/sync/findable';
 import { queuedIn } from '@/sync/queuedIn';
 import type { Workspace } from '@/sync/workspace';
 import { contentOf, NO_CONTENT, type Content } from './content';
@@ -37,7 +38,7 @@ export async function findableEstimates(
         lines.map((line) => ({
           code: line.code,
           title: line.description,
-          detail: detailOf(content.name, section?.name),
+          detail: joined([content.name, section?.name]),
           link: estimateLink(projectId, id, line.id),
         })),
       ),

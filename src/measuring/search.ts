@@ -1,7 +1,8 @@
 import { measurementKind, scaleKind } from '@quoin/contract/records';
 import { documentLink } from '@/documents/links';
 import { pageNamer } from '@/documents/search';
-import { detailOf, type Findable } from '@/sync/findable';
+import { joined } from '@/lib/joined';
+import type { Findable } from '@/sync/findable';
 import type { Workspace } from '@/sync/workspace';
 import { takeOffOf } from './takeOff';
 import { KIND_NAMES } from './writes';
@@ -17,7 +18,7 @@ export async function findableMeasurements(workspace: Workspace, projectId: stri
   return takeOffOf(stored, items).measurements.map(
     ({ id, kind, label, documentId, page }): Findable => ({
       title: label || KIND_NAMES[kind],
-      detail: detailOf(label && KIND_NAMES[kind], namePage({ documentId, page })),
+      detail: joined([label && KIND_NAMES[kind], namePage({ documentId, page })]),
       link: documentLink(projectId, documentId, { page, measurementId: id }),
     }),
   );

@@ -1,6 +1,7 @@
 import { packName } from '@quoin/contract/packRules';
 import { packKind } from '@quoin/contract/records';
-import { detailOf, type Findable } from '@/sync/findable';
+import { joined } from '@/lib/joined';
+import type { Findable } from '@/sync/findable';
 import type { Workspace } from '@/sync/workspace';
 import { packLink } from './links';
 
@@ -9,11 +10,11 @@ export async function findablePacks({ records }: Workspace, projectId: string) {
   return packs.map((pack): Findable => ({
     code: packName(pack),
     title: pack.title,
-    detail: detailOf(
+    detail: joined([
       `To ${pack.issuedTo}`,
       pack.purpose,
       pack.withdrawnAt ? 'Withdrawn' : pack.supersededBy && 'Reissued',
-    ),
+    ]),
     link: packLink(projectId, pack.id),
   }));
 }

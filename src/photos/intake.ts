@@ -17,7 +17,6 @@ import { takenAtOf } from './takenAt';
 const MAX_QUEUED_PHOTOS = 200;
 
 /** The draft that names the project for which the picker is open. */
-/** The draft that names the project for which the camera is open. */
 export const PICKING_FOR = 'photo-picker';
 
 const MESSAGES = {

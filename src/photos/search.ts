@@ -1,7 +1,8 @@
 import { DEFECT_NAMES } from '@quoin/contract/attachments';
 import { attachmentKind } from '@quoin/contract/records';
 import { formatDateTime } from '@/lib/dates';
-import { detailOf, type Findable } from '@/sync/findable';
+import { joined } from '@/lib/joined';
+import type { Findable } from '@/sync/findable';
 import { queuedIn } from '@/sync/queuedIn';
 import type { Workspace } from '@/sync/workspace';
 import { photoTitle } from './categories';
@@ -20,7 +21,7 @@ export async function findablePhotos({ records, queue, user }: Workspace, projec
   };
   return shownPhotos(stored, queued, user).map((photo): Findable => ({
     title: photoTitle(photo),
-    detail: detailOf(formatDateTime(photo.takenAt), photo.defect && DEFECT_NAMES[photo.defect]),
+    detail: joined([formatDateTime(photo.takenAt), photo.defect && DEFECT_NAMES[photo.defect]]),
     link: photoLink(projectId, photo.id),
   }));
 }

@@ -11,6 +11,3 @@ export interface Findable {
   /** Readies the linked screen to show the record. */
   onOpen?(): void;
 }
-
-export const detailOf = (...facts: (string | false | null | undefined)[]) =>
-  facts.filter(Boolean).join(' · ');

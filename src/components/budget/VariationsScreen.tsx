@@ -9,13 +9,11 @@ import { EmptyState } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { MissingProject } from '../projects/MissingProject';
 import { Screen } from '../Screen';
-import { SearchField } from '../SearchField';
+import { LEAST_TO_SEARCH, SearchField } from '../SearchField';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { QueryContent } from '../sync/QueryContent';
 import { useVariationDecisions } from './useVariationDecisions';
 import { VariationCard } from './VariationCard';
-
-const MOST_WITHOUT_SEARCH = 5;
 
 export function VariationsScreen({
   projectId,
@@ -47,7 +45,7 @@ function Variations({ project, variationId }: { project: Project; variationId?: 
             spaced
             data={searchVariations(variations, search)}
             filters={
-              (variations.length > MOST_WITHOUT_SEARCH || linked) && (
+              (variations.length >= LEAST_TO_SEARCH || linked) && (
                 <SearchField label="Search variations" value={search} onChangeText={setSearch} />
               )
             }

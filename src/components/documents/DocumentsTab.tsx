@@ -7,7 +7,7 @@ import { standingOf, type Standing } from '@/documents/listing';
 import { useDocuments, usePageSearch } from '@/documents/useDocuments';
 import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { useQueueItems } from '@/sync/useQueue';
-import { EmptyState } from '../EmptyState';
+import { EmptyState, NoMatch } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { Notice } from '../Notice';
 import { SearchField } from '../SearchField';
@@ -65,14 +65,7 @@ export function DocumentsTab({ project: { id: projectId, myRole } }: { project: 
   function renderEnding() {
     if (isSearching) return <Notice icon="search" message="Searching the pages…" />;
     if (listed.length > 0) return null;
-    if (words)
-      return (
-        <EmptyState
-          icon="search-outline"
-          title={`No ${standing} document matches`}
-          message="Check the spelling, or type less."
-        />
-      );
+    if (words) return <NoMatch title={`No ${standing} document matches`} />;
     if (documents.length > 0)
       return <EmptyState icon="documents-outline" title={`No ${standing} documents`} />;
     const firstStep = canAdd

@@ -11,11 +11,12 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { daysUntil } from '@/estimates/forms';
 import { formatDate } from '@/lib/dates';
+import { joined } from '@/lib/joined';
 import { formatMoney } from '@/lib/numbers';
 import { useNow } from '@/lib/useNow';
 import { EstimateNotices } from './EstimateNotices';
 import type { Editor } from './WithEstimate';
-import { joined, quantityText, totalText } from './wording';
+import { quantityText, totalText } from './wording';
 
 function oldestRateText(date: string, now: number) {
   const age =

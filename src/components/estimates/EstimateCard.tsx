@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { estimateLink } from '@/estimates/links';
 import type { ListEntry } from '@/estimates/listEntries';
 import { formatAgo } from '@/lib/dates';
+import { joined } from '@/lib/joined';
 import { plural } from '@/lib/plural';
 import { useNow } from '@/lib/useNow';
 import { SaveStateBadge } from './SaveStateBadge';
@@ -16,11 +17,7 @@ export function EstimateCard({ entry, project }: { entry: ListEntry; project: Pr
   const { id, name, lineCount, updatedAt, saveState, saved } = entry;
   const facts = [plural(lineCount, 'line'), saved?.updatedByName, formatAgo(updatedAt, useNow())];
   return (
-    <LinkRow
-      title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      link={estimateLink(project.id, id)}
-    >
+    <LinkRow title={name} subtitle={joined(facts)} link={estimateLink(project.id, id)}>
       <Row wrap>
         {!saved && <SaveStateBadge saveState={saveState} />}
         {(saved || saveState === 'pending') && (

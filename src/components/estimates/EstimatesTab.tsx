@@ -2,7 +2,7 @@ import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { hasRole, type Project } from '@quoin/contract/projects';
 import { useState } from 'react';
 import { Chip } from '@/components/Chip';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState, NoMatch } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
 import { usePane } from '@/components/pane';
@@ -66,11 +66,7 @@ export function EstimatesTab({ project }: { project: Project }) {
             filteredBy={`${showsArchived} ${typed}`}
             empty={
               typed ? (
-                <EmptyState
-                  icon="search-outline"
-                  title="No estimate matches"
-                  message="Check the spelling, or type less."
-                />
+                <NoMatch title="No estimate matches" />
               ) : (
                 <EmptyState
                   icon="receipt-outline"

@@ -6,8 +6,9 @@ import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { Line } from '@/estimates/line';
+import { joined } from '@/lib/joined';
 import { plural } from '@/lib/plural';
-import { joined, quantityText, rateText, totalText, wasteText } from './wording';
+import { quantityText, rateText, totalText, wasteText } from './wording';
 
 interface LineRowProps {
   line: Line;

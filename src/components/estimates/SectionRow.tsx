@@ -6,9 +6,10 @@ import { Narrower } from '@/components/Room';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Section } from '@/estimates/content';
+import { joined } from '@/lib/joined';
 import { plural } from '@/lib/plural';
 import { defineStyles, RADIUS, SIZE, SPACE } from '@/theme';
-import { joined, totalText } from './wording';
+import { totalText } from './wording';
 
 interface SectionRowProps {
   section: Pick<Section, 'id' | 'name'> & Partial<Section>;

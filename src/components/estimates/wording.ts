@@ -5,6 +5,7 @@ import type { MarkupKind, MarkupRequest } from '@quoin/contract/markups';
 import type { QuoteDetails } from '@quoin/contract/quotes';
 import type { Line, Part } from '@/estimates/line';
 import { formatDate, formatDateTime } from '@/lib/dates';
+import { joined } from '@/lib/joined';
 import { formatDecimal, formatMoney, formatRate } from '@/lib/numbers';
 
 export const RECALCULATING = 'recalculating';
@@ -85,10 +86,6 @@ export function partText(part: Part, currency: string) {
 
 export function savedText({ updatedByName, updatedAt }: EstimateSummary) {
   return `${updatedByName} · ${formatDateTime(updatedAt)}`;
-}
-
-export function joined(facts: (string | false | null | undefined)[], between = ' · ') {
-  return facts.filter(Boolean).join(between);
 }
 
 /** How much of one item an estimate has. */

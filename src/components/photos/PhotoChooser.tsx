@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatDateTime } from '@/lib/dates';
+import { joined } from '@/lib/joined';
 import { photoTitle } from '@/photos/categories';
 import type { Photo } from '@/photos/gallery';
 import { usePhotoImage } from '@/photos/usePhotos';
@@ -34,7 +35,7 @@ export function PhotoChooser({ photos, noteOf, onChoose, onClose }: PhotoChooser
   const options = photos.map((photo) => ({
     value: photo.id,
     label: photoTitle(photo),
-    detail: [formatDateTime(photo.takenAt), noteOf?.(photo)].filter(Boolean).join(' · '),
+    detail: joined([formatDateTime(photo.takenAt), noteOf?.(photo)]),
     picture: <Thumbnail photo={photo} />,
   }));
   return <OptionSheet title={TITLE} options={options} onChange={onChoose} onClose={onClose} />;

@@ -1,6 +1,7 @@
 import type { ComparedLine } from '@quoin/contract/lineComparison';
 import type { PackageLine } from '@quoin/contract/packages';
 import { View } from 'react-native';
+import { joined } from '@/lib/joined';
 import { defineStyles, SPACE } from '@/theme';
 import { quantityText } from '../boq/rowText';
 import { Column } from '../Layout';
@@ -38,9 +39,7 @@ export function LineRates(props: LineRatesProps) {
       <Pinned table={table}>
         <Column gap="none">
           <Text>{line.description}</Text>
-          <Text variant="caption">
-            {[line.boqRef, basisText(line), billRate].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="caption">{joined([line.boqRef, basisText(line), billRate])}</Text>
           {line.alternate ? (
             <Text
               variant="caption"

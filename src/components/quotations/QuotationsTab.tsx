@@ -7,7 +7,7 @@ import { tenderOf } from '@/procurement/award';
 import { quoteDecisionWrite } from '@/procurement/quoteDecisionWrite';
 import { useQueueItems } from '@/sync/useQueue';
 import { useRecords } from '@/sync/useRecords';
-import { EmptyState } from '../EmptyState';
+import { EmptyState, NoMatch } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { LEAST_TO_SEARCH, SearchField } from '../SearchField';
 import { QueryContent } from '../sync/QueryContent';
@@ -48,11 +48,7 @@ export function QuotationsTab({ project }: { project: Project }) {
           filteredBy={search}
           empty={
             search ? (
-              <EmptyState
-                icon="search-outline"
-                title="No package matches"
-                message="Check the spelling, or type less."
-              />
+              <NoMatch title="No package matches" />
             ) : (
               <EmptyState
                 icon="pricetags-outline"

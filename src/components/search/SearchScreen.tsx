@@ -10,7 +10,7 @@ import { useWorkspace } from '@/sync/useWorkspace';
 import { useLargeText } from '@/theme';
 import { TypeSketch } from '../calculations/figure/TypeSketch';
 import { Chip } from '../Chip';
-import { EmptyState } from '../EmptyState';
+import { EmptyState, NoMatch } from '../EmptyState';
 import { ListBody } from '../ListBody';
 import { ListRow } from '../ListRow';
 import { MissingProject } from '../projects/MissingProject';
@@ -92,14 +92,9 @@ function Nothing({ projectId, search }: Omit<ResultsProps, 'kinds'>) {
     );
   }
   return (
-    <EmptyState
-      icon="search-outline"
+    <NoMatch
       title="Nothing on this phone matches"
-      message={
-        isWhole
-          ? 'Check the spelling, or type less.'
-          : 'Not all of this project has reached the phone yet.'
-      }
+      message={isWhole ? undefined : 'Not all of this project has reached the phone yet.'}
     />
   );
 }

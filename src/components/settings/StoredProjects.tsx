@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { useStore } from 'zustand';
 import { useDocumentBytes } from '@/documents/useKeeping';
 import { formatAgo } from '@/lib/dates';
+import { joined } from '@/lib/joined';
 import { formatBytes } from '@/lib/numbers';
 import { useNow } from '@/lib/useNow';
 import { removeFromPhone } from '@/projects/projectList';
@@ -81,7 +82,7 @@ function StoredRow({ project, checkedAt }: { project: Project; checkedAt: number
     <ListRow
       code={code}
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(facts)}
       trailing={
         <IconButton
           icon="trash-outline"

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { feel } from '@/lib/haptics';
 import { matchesSearch } from '@quoin/contract/matchesSearch';
 import { defineStyles, RADIUS, SIZE, SPACE } from '@/theme';
-import { EmptyState } from '../EmptyState';
+import { NoMatch } from '../EmptyState';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import type { Option } from '../option';
@@ -111,13 +111,7 @@ export function OptionSheet<Value extends string>({
           paddingHorizontal: SPACE.lg,
           paddingBottom: insets.bottom + SPACE.lg,
         }}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No match"
-            message="Check the spelling, or type less."
-          />
-        }
+        ListEmptyComponent={<NoMatch title="No match" />}
       />
     </SheetFrame>
   );

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { formatAgo } from '@/lib/dates';
+import { joined } from '@/lib/joined';
 import { useNow } from '@/lib/useNow';
 import { useOnline } from '@/services/useServices';
 import { useFeed } from '@/sync/useRecords';
@@ -51,5 +52,5 @@ function useDataAge({ error, fetchedAt, isPart }: DataAgeProps) {
     fetchedAt && `data from ${formatAgo(fetchedAt, now)}`,
     isPart && 'only part is on this phone',
   ];
-  return facts.filter(Boolean).join(' · ');
+  return joined(facts);
 }

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ShownDocument } from '@/documents/listing';
 import type { PageTiles } from '@/documents/pageTiles';
+import { joined } from '@/lib/joined';
 import type { ShownScale } from '@/measuring/takeOff';
 import { isApiError } from '@/services/http/apiError';
-import { detailOf } from '@/sync/findable';
 import type { QueueItem } from '@/sync/queueItem';
 import { SPACE } from '@/theme';
 import { Badge } from '../Badge';
@@ -20,11 +20,11 @@ export function PageFacts({ document, scale }: { document: ShownDocument; scale?
   const ratio = scale && (format === 'pdf' ? ratioText(scale.metresPerPoint) : 'set');
   return (
     <Text variant="tag" tone="neutral">
-      {detailOf(
+      {joined([
         revision && `Rev. ${revision}`,
         ratio ? `Scale ${ratio}` : 'No scale',
         archived && 'Archived',
-      )}
+      ])}
     </Text>
   );
 }

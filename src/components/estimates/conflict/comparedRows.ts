@@ -5,9 +5,9 @@ import type { ComparedRow } from '@/components/VersionComparison';
 import type { Content } from '@/estimates/content';
 import { LINE_ASPECTS, type Aspect, type Line } from '@/estimates/line';
 import type { Comparison } from '@/estimates/mergeEstimate';
+import { joined } from '@/lib/joined';
 import type { MergeRow } from '@/sync/merge';
 import {
-  joined,
   LINE_KIND_NAMES,
   partText,
   percentText,

@@ -7,10 +7,11 @@ import { OptionSheet } from '@/components/sheets/OptionSheet';
 import { inShownOrder } from '@/estimates/content';
 import { costSearchLink, estimateLink } from '@/estimates/links';
 import { useEstimate, useEstimateList } from '@/estimates/useEstimates';
+import { joined } from '@/lib/joined';
 import { plural } from '@/lib/plural';
 import { useProject } from '@/projects/useProjects';
 import { useDevice } from '@/services/useServices';
-import { joined, quantityText } from '../wording';
+import { quantityText } from '../wording';
 import { AddLineSheet } from './AddLineSheet';
 import { ChangeLineSheet } from './ChangeLineSheet';
 

@@ -3,7 +3,8 @@ import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { Item } from '@/estimates/line';
 import { formatDate } from '@/lib/dates';
-import { joined, rateText } from '../wording';
+import { joined } from '@/lib/joined';
+import { rateText } from '../wording';
 
 export function BookItem({ item, currency }: { item: Item; currency: string }) {
   const { code, description, unit, rate, rateDate } = item;

@@ -8,9 +8,10 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { documentLink } from '@/documents/links';
 import { useRowSources } from '@/estimates/useRowSources';
+import { joined } from '@/lib/joined';
 import { formatDecimal } from '@/lib/numbers';
 import { DrawingFlags } from '../DrawingFlags';
-import { joined, rowText } from '../wording';
+import { rowText } from '../wording';
 
 /** Where measured rows came from, and the way there. */
 export interface Drawings {

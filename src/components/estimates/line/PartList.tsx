@@ -2,7 +2,8 @@ import { COST_KIND_NAMES } from '@quoin/contract/estimates';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import type { Part } from '@/estimates/line';
-import { joined, partText, rateText, RECALCULATING } from '../wording';
+import { joined } from '@/lib/joined';
+import { partText, rateText, RECALCULATING } from '../wording';
 
 interface PartListProps {
   parts: Part[];

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { OptionSheet } from '@/components/sheets/OptionSheet';
 import { useMeasuredRows } from '@/estimates/useRowSources';
-import { joined, rowText } from '../wording';
+import { joined } from '@/lib/joined';
+import { rowText } from '../wording';
 
 interface TakeMeasurementProps {
   projectId: string;

@@ -2,7 +2,7 @@ import { MAX_SECTIONS } from '@quoin/contract/estimates';
 import { useDeferredValue, useState } from 'react';
 import type { BodyProps } from '@/components/BodyFrame';
 import { Chip } from '@/components/Chip';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState, NoMatch } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { ListBody } from '@/components/ListBody';
@@ -184,11 +184,7 @@ export function Lines({ editor, ...body }: LinesProps) {
         header={header}
         empty={
           search ? (
-            <EmptyState
-              icon="search-outline"
-              title="No line matches"
-              message="Check the spelling, or type less."
-            />
+            <NoMatch title="No line matches" />
           ) : (
             <EmptyState
               icon="receipt-outline"

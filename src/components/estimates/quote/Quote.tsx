@@ -14,6 +14,7 @@ import { useShareWithRetry } from '@/components/sync/useShareWithRetry';
 import { Text } from '@/components/Text';
 import type { Content } from '@/estimates/content';
 import { useQuote } from '@/estimates/useVersions';
+import { joined } from '@/lib/joined';
 import { formatMoney } from '@/lib/numbers';
 import { useOnline } from '@/services/useServices';
 import { GrandTotal } from '../GrandTotal';
@@ -22,7 +23,7 @@ import { SectionRow } from '../SectionRow';
 import { NEEDS_CONNECTION } from '../ShareEstimate';
 import { useMarking } from '../useMarking';
 import type { VersionEditor } from '../WithVersion';
-import { joined, optionsOf, quantityText, rateText } from '../wording';
+import { optionsOf, quantityText, rateText } from '../wording';
 import { QuoteDetails } from './QuoteDetails';
 
 interface QuoteProps extends VersionEditor {

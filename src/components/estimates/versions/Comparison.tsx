@@ -9,10 +9,11 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { QueryContent } from '@/components/sync/QueryContent';
 import { useComparison, useVersions } from '@/estimates/useVersions';
+import { joined } from '@/lib/joined';
 import { formatMoney } from '@/lib/numbers';
 import { plural } from '@/lib/plural';
 import type { VersionEditor } from '../WithVersion';
-import { differenceText, joined, savedText } from '../wording';
+import { differenceText, savedText } from '../wording';
 import { ComparedLine } from './ComparedLine';
 
 interface ComparisonProps {

@@ -10,6 +10,7 @@ import { listRows } from '@/estimates/lineRows';
 import { estimateLink } from '@/estimates/links';
 import { pricedAsSaved } from '@/estimates/pricedLines';
 import { isUnsaved } from '@/estimates/unsynced';
+import { joined } from '@/lib/joined';
 import { formatMoney } from '@/lib/numbers';
 import { GrandTotal } from '../GrandTotal';
 import { MarkupList } from '../MarkupList';
@@ -19,7 +20,7 @@ import { StatusBadge } from '../StatusBadge';
 import { useSaving } from '../useSaving';
 import type { EstimateParams } from '../WithEstimate';
 import { WithVersion, type VersionEditor } from '../WithVersion';
-import { joined, optionsOf, savedText } from '../wording';
+import { optionsOf, savedText } from '../wording';
 import { Comparison } from './Comparison';
 
 const PARTS = optionsOf({ changes: 'Changes', lines: 'Lines' });
