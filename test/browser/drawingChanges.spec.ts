@@ -24,8 +24,8 @@ test('a colleague’s scale is put to the user, a trace outlasts a restart, and 
   await expect(shown(page, 'Rev. A · Scale 1:100')).toBeVisible();
 
   await tapPoints(page, ROOM_CORNERS.slice(0, 2));
-  const figure = await shown(page, /^[\d.]+\sm$/).innerText();
   await expect.poll(() => storedText(page)).toMatch(/\[\[[\d.,]+\],\[[\d.,]+\]\]/);
+  const figure = await shown(page, /^[\d.]+\sm$/).innerText();
   await page.goto(list);
   await button(page, /^A-101/).click();
   await expect(shown(page, figure)).toBeVisible();
