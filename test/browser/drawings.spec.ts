@@ -113,4 +113,16 @@ test('with no signal a kept drawing opens, is marked, measured and priced, and a
     await button(page, 'Show Row 1 on the drawing').click();
     await expect(page.getByTestId('surface')).toContainText(doubled);
   });
+
+  await test.step('a line takes a saved measurement as another row', async () => {
+    const measured = Number((await editor.get(`/measurements/${id}`)).quantity);
+    await page.goBack();
+    await button(page, /^Skirting/).click();
+    await button(page, 'Add row').click();
+    await button(page, 'From a drawing').click();
+    await choose(/A-101/);
+    await button(page, 'Done').click();
+    await button(page, 'Update line').click();
+    await expect(button(page, /^Skirting/)).toContainText(`${2 * measured} m ×`);
+  });
 });
