@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, IncomingMessage, ServerResponse } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { describeError } from '../logger';
@@ -11,29 +11,9 @@ const KEEP_ALIVE_MS = 65_000;
 /** Enough for a 10 MB photo at 3 KB a second. */
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 
-/**
- * Has Node make its objects with the prototype that Express would otherwise swap in. V8 is slow at
- * everything that it does with an object whose prototype has been changed.
- */
-function madeWith<Base extends typeof IncomingMessage | typeof ServerResponse>(
-  base: Base,
-  prototype: object,
-) {
-  function Made(this: object, ...values: unknown[]) {
-    Reflect.apply(base, this, values);
-  }
-  Made.prototype = prototype;
-  return Made as unknown as Base;
-}
-
 export async function listen(app: Express, port: number, host?: string) {
   const server = createServer(
-    {
-      IncomingMessage: madeWith(IncomingMessage, app.request),
-      ServerResponse: madeWith(ServerResponse, app.response),
-      keepAliveTimeout: KEEP_ALIVE_MS,
-      requestTimeout: REQUEST_TIMEOUT_MS,
-    },
+    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
     app,
   );
   await once(server.listen({ port, host, backlog: 4096 }), 'listening').catch((cause: unknown) => {
