@@ -53,9 +53,17 @@ export function useCalculation(projectId: string, calculationId: string | undefi
   return { list, calculation: list.data?.find(({ id }) => id === calculationId) };
 }
 
-/** The newest revision that the phone holds. */
-export function useCurrentRevision({ projectId, id }: Pick<Calculation, 'projectId' | 'id'>) {
-  return useRecord(currentRevisionKind, projectId, id);
+/** The newest revision that the phone holds. Given its `number`, it is fetched if there is none yet. */
+export function useCurrentRevision(
+  { projectId, id }: Pick<Calculation, 'projectId' | 'id'>,
+  number?: number,
+) {
+  return useRecord(
+    currentRevisionKind,
+    projectId,
+    id,
+    number ? revisionQuery(projectId, id, number).fetch : undefined,
+  );
 }
 
 /** Any revision. Only the newest is sure to be on the phone. */

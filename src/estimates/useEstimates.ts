@@ -1,3 +1,4 @@
+import { getEstimate } from '@quoin/contract/endpoints/estimates';
 import { estimateKind, estimateSummaryKind } from '@quoin/contract/records';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -45,7 +46,12 @@ export function useEstimate(projectId: string, estimateId: string) {
   const unsynced = { saves, draft };
 
   const listed = useRecord(estimateSummaryKind, projectId, estimateId).data;
-  const held = useRecord(estimateKind, projectId, estimateId);
+  const held = useRecord(
+    estimateKind,
+    projectId,
+    estimateId,
+    listed && ((api) => api.call(getEstimate, { params: { id: estimateId } })),
+  );
   const saved = held.data;
 
   return {

@@ -2,6 +2,7 @@ import type { RecordKind } from '@quoin/contract/records';
 import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { Api } from '@/services/http/api';
 import { useOnline } from '@/services/useServices';
 import { FRESH_MS } from './cache';
 import { holdsAllOf, NOT_FOLLOWED } from './feedState';
@@ -99,13 +100,26 @@ export function useRecords<Shape>(
   return { ...held, data: held.isWhole || list?.length ? list : undefined };
 }
 
+/** Given `fetchAhead`, it does not wait for a first download to reach the record. */
 export function useRecord<Shape>(
   kind: RecordKind<Shape>,
   projectId: string,
   id: string,
+  fetchAhead?: (api: Api) => Promise<Shape>,
 ): Held<Shape> {
   const { entries, ...held } = useEntries(kind, projectId, id);
-  return { ...held, data: entries?.get(id)?.record ?? undefined };
+  const entry = entries?.get(id);
+  const isAwaited = entries !== undefined && !entry && !held.isWhole;
+  const { api, cache } = useWorkspace();
+  const ahead = useQuery(
+    {
+      queryKey: [projectId, 'ahead', fetchAhead && kind.type, id],
+      queryFn: isAwaited && fetchAhead ? () => fetchAhead(api) : skipToken,
+      gcTime: 0,
+    },
+    cache.client,
+  );
+  return { ...held, data: entry ? (entry.record ?? undefined) : ahead.data };
 }
 
 /** Several records of a kind that is kept apart, in the order of `ids`. */

@@ -1,6 +1,9 @@
+import { startEstimating } from '../support/estimates';
 import { photoForm, plain } from '../support/photos';
+import { addBeam } from './support/beam';
+import { total } from './support/estimateScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/locators';
+import { button, shown } from './support/locators';
 
 test('projects load after a failure, can be searched, and open offline', async ({
   page,
@@ -81,4 +84,30 @@ test('what could not sync leads to Settings, where a project can be taken off th
   await button(page, 'Remove').click();
   await button(page, /1 waiting to sync/).click();
   await expect(page.getByText('Open a project to store it')).toBeVisible();
+});
+
+test('a calculation and an estimate open before a first download has reached them', async ({
+  page,
+  open,
+  team,
+}) => {
+  const job = await startEstimating(team);
+  await job.create([job.line('F10', '100')]);
+  const beam = await addBeam(team);
+  await page.route(/\/changes\b/, async (route) => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('maxBytes', '1');
+    const response = await route.fetch({ url: url.href });
+    const isLong = /"type":"(currentRevision|estimate)"/.test(await response.text());
+    if (!isLong) await route.fulfill({ response });
+  });
+
+  await open(team.editor, beam.route);
+  await expect(shown(page, 'Revision 1')).toBeVisible();
+  await button(page, /^Back/).click();
+  await page.getByRole('tab', { name: 'Estimates' }).click();
+  await expect(shown(page, /^Storing/)).toBeVisible();
+  await button(page, /^Boundary wall/).click();
+  await expect(total(page)).toHaveText('Total£6,422.00');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

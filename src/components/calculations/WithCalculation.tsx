@@ -25,7 +25,7 @@ interface WithCalculationProps extends CalculationParams {
 export function WithCalculation({ projectId, calculationId: id, children }: WithCalculationProps) {
   const role = useProject(projectId)?.myRole;
   const { list, calculation } = useCalculation(projectId, id);
-  const query = useCurrentRevision({ projectId, id });
+  const query = useCurrentRevision({ projectId, id }, calculation?.currentRevision);
   const missing = {
     back: { label: 'Calculations', href: calculationsLink(projectId) },
     what: 'this calculation',
