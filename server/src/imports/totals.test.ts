@@ -173,6 +173,10 @@ test('a file that does not add up is refused until that very difference is accep
       `${TWO_BILLS}|,Option 1|C,Canopy,1,nr,900,900|1,Ground,,,,4000|2,Roof,,,,1000|,Tender sum,,,,5000`,
       '-3500.00',
     ],
+    [
+      `,GROUND|${WORK}|,Subtotal,,,,3500|,Option 1|X,Canopy,1,nr,900,900|1,Ground,,,,3500|2,Preliminaries,,,,500|,Grand total,,,,3500`,
+      '-500.00',
+    ],
     [`${WORK}|,,,,,3499`, '-1.00'],
     [`${WORK}|,Kokku,,,,3500`, '-3500.00'],
     [`${WORK}|,Tender total,,,,3500|C,Canopy,1,nr,900,900`, '-900.00'],

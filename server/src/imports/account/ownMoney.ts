@@ -69,10 +69,10 @@ export const asItem: Way = ({ books, closing, lastOption, lastRole, lastTotal },
 
 export const asOption: Way = ({ books, lastOption, lastRole }, { line, option }) => {
   if (!option || line.saysTotal) return [];
-  const goesOn = option === lastOption;
+  const followsSum = lastRole === 'sectionTotal' || lastRole === 'total' || lastRole === 'summary';
+  const goesOn = option === lastOption && !followsSum;
   const opening = option.isMarked ? USUAL : POSSIBLE;
-  const doubt =
-    goesOn && lastRole !== 'sectionTotal' ? (lastRole === 'item' ? UNLIKELY : USUAL) : opening;
+  const doubt = goesOn ? (lastRole === 'item' ? UNLIKELY : USUAL) : opening;
   const hasCause = line.lacksAmount || line.isHidden;
   return [{ role: 'option', doubt, books: adding(books, 'apart', line.worths), hasCause }];
 };
