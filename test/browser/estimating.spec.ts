@@ -117,6 +117,8 @@ test('with no signal, an estimate takes own and used items, and is copied, renam
   const gate = { Description: 'Gate', Quantity: '2', Unit: 'nr', Rate: '250' };
   for (const [label, text] of Object.entries(gate)) {
     await expect(field(page, label)).toBeFocused();
+    // A starting value is selected a moment after its field takes the focus.
+    await expect(field(page, label)).toHaveJSProperty('selectionStart', 0);
     await page.keyboard.insertText(text);
     await page.keyboard.press('Enter');
   }
