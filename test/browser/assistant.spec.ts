@@ -124,7 +124,9 @@ test('a failed question keeps its text through a restart, and is asked once', as
 
   server.faults.set();
   await page.reload();
-  await button(page, 'Retry').click();
+  // The chat scrolls to its end as it opens, which would cancel a tap.
+  await expect(button(page, 'Retry')).toBeEnabled();
+  await button(page, 'Retry').press('Enter');
   await expect(shown(page, 'Because it buckles.')).toBeInViewport();
   await expect(group(page, 'Your question')).toHaveCount(2);
   await expect.poll(() => chatAbout(team.viewer, calculation).messages()).toHaveLength(4);
