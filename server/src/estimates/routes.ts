@@ -9,7 +9,7 @@ import { readLetterhead } from '../firm/firm';
 import { parse } from '../http/errors';
 import { route } from '../http/route';
 import { moveIfManyRows } from '../procurement/rows';
-import { scopeOf, storeAlone } from '../procurement/scope';
+import { scopeOf, storeAlone, type Scope } from '../procurement/scope';
 import { member, memberBy } from '../projects/access';
 import { Project } from '../projects/models';
 import { readProject } from '../projects/projects';
@@ -112,23 +112,23 @@ export const getVersionComparison = route(endpoints.getVersionComparison, {
   },
 });
 
+/** A long one moves the request now, before its task has waited for a thread. */
+async function findVersionToPrint(scope: Scope, id: string, number?: number) {
+  const version = await findVersion(scope, id, number);
+  moveIfLong(scope, version);
+  return version;
+}
+
 function exportRoute(format: ExportFormat, task: typeof estimatePdf) {
   return route(endpoints.getEstimateExport[format], {
     access: reader,
-    async handle({
-      services: { db, workers },
-      params,
-      query,
-      signal,
-      project: membership,
-      moveToThread,
-    }) {
-      const project = await readProject(membership);
-      const version = await findVersion({ db }, params.id, query.version);
-      moveIfLong({ db, moveToThread }, version);
-      const read = async () => ({ estimate: await withLines({ db }, version), project });
+    async handle(call) {
+      const { services, params, query, signal } = call;
+      const project = await readProject(call.project);
+      const version = await findVersionToPrint(scopeOf(call), params.id, query.version);
+      const read = async () => ({ estimate: await withLines(scopeOf(call), version), project });
       const name = `${project.code} v${version.number} ${version.name}.${format}`;
-      return { bytes: await workers.run(task, read, signal), name };
+      return { bytes: await services.workers.run(task, read, signal), name };
     },
   });
 }
@@ -146,24 +146,17 @@ export const getQuote = route(endpoints.getQuote, {
 function quoteFileRoute(format: ExportFormat, task: typeof quotePdf) {
   return route(endpoints.getQuoteFile[format], {
     access: reader,
-    async handle({
-      services: { db, workers },
-      params,
-      query,
-      signal,
-      project: membership,
-      moveToThread,
-    }) {
-      const project = await readProject(membership);
-      const version = await findVersion({ db }, params.id, query.version);
-      moveIfLong({ db, moveToThread }, version);
+    async handle(call) {
+      const { services, params, query, signal } = call;
+      const project = await readProject(call.project);
+      const version = await findVersionToPrint(scopeOf(call), params.id, query.version);
       const read = async () => {
-        const quote = toQuote(await withLines({ db }, version));
+        const quote = toQuote(await withLines(scopeOf(call), version));
         const detail = query.detail ?? quote.detail;
         return { quote: { ...quote, detail }, project, firm: await readLetterhead() };
       };
       const name = `Quote ${project.code} v${version.number} ${version.name}.${format}`;
-      return { bytes: await workers.run(task, read, signal), name };
+      return { bytes: await services.workers.run(task, read, signal), name };
     },
   });
 }
